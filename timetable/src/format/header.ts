@@ -1,0 +1,87 @@
+import type { Day, IsoDate } from '../time/dates';
+import type { ZoneOffset } from '../time/zone';
+import type { Mode } from './modes';
+
+/** The file's one `header` row: all that is small and always needed. */
+export interface Header {
+  format: number;
+  name: string;
+  /** An http(s) address, or null. */
+  website: string | null;
+  /** True for the fictional sample metro. */
+  sample: boolean;
+  timezone: string;
+  offsets: ZoneOffset[];
+  publishedAt: IsoDate;
+  validFrom: IsoDate;
+  validUntil: IsoDate;
+  /** The largest time of any call, in seconds into its service day. */
+  latestSecond: number;
+  feeds: Feed[];
+  agencies: Agency[];
+  /** In the order that riders see them. */
+  lines: LineRecord[];
+  services: Service[];
+}
+
+export interface Feed {
+  /** Prefixes the feed's ids where several feeds are built together. */
+  id: string;
+  /** Its agencies, as riders know them. */
+  name: string;
+  /** Whom to credit for the data. */
+  publisher: string;
+  /** The dates that the calendars of its trips span, both included. */
+  firstDay: Day;
+  lastDay: Day;
+  /** Runs of dates with under a third of that weekday's usual trips. */
+  thinDays: [first: Day, last: Day][];
+}
+
+export interface Agency {
+  id: string;
+  name: string;
+  url: string | null;
+}
+
+export interface LineRecord {
+  /** The first of `routeIds`. */
+  id: string;
+  /** Every route that this line stands for; see `qualifiedId`. */
+  routeIds: string[];
+  /** An index into the header's agencies. */
+  agency: number;
+  /** Empty where the line is known by its long name. */
+  shortName: string;
+  longName: string;
+  /** GTFS `route_type`, basic or extended. */
+  type: number;
+  mode: Mode;
+  /** `#RRGGBB`, or null where the feed gives none. */
+  color: string | null;
+  textColor: string | null;
+}
+
+/** The dates on which some trips run. */
+export interface Service {
+  /** Bit 0 is Monday. */
+  weekdays: number;
+  firstDay: Day;
+  lastDay: Day;
+  added: Day[];
+  removed: Day[];
+}
+
+/** What `GET /db/meta` says of the published file. */
+export interface DbMeta {
+  format: number;
+  /** Changes exactly when the file's bytes do. */
+  version: string;
+  name: string;
+  sample: boolean;
+  publishedAt: IsoDate;
+  validFrom: IsoDate;
+  validUntil: IsoDate;
+  sizeBytes: number;
+  sha256: string;
+}

@@ -1,0 +1,128 @@
+import type { Packed } from './packed';
+
+/** GTFS `wheelchair_boarding`: unknown, possible, not possible. */
+export type WheelchairCode = 0 | 1 | 2;
+
+/** GTFS `pickup_type`: regular, none, phone ahead, ask the driver. */
+export type BoardingCode = 0 | 1 | 2 | 3;
+
+/** A place as a rider means it. Ids follow the natural order of the names. */
+export interface StationRow {
+  id: number;
+  /** See `stationId`. */
+  publicId: string;
+  /** The `MODE_BITS` of the lines that call here. */
+  modes: number;
+  /** See `searchTerms`. */
+  terms: string;
+  /** See `searchCodes`. */
+  codes: string;
+  name: string;
+  code: string | null;
+  lat: number;
+  lon: number;
+  /** 1 or 2 only where every boarding point agrees. */
+  wheelchair: WheelchairCode;
+  /** Indexes into the header's lines, ascending. */
+  lines: Packed;
+}
+
+/** A boarding point that at least one trip calls at. */
+export interface StopRow {
+  id: number;
+  station: number;
+  modes: number;
+  /** See `spherePoint`. */
+  x: number;
+  y: number;
+  z: number;
+  /** An index into the header's feeds. */
+  feed: number;
+  /** The feed's own `stop_id` and `parent_station`. */
+  sourceId: string;
+  parentId: string | null;
+  /** Null where it is the station's name. */
+  name: string | null;
+  code: string | null;
+  platform: string | null;
+  /** Whole degrees from north in which vehicles leave, where they agree. */
+  heading: number | null;
+  lat: number;
+  lon: number;
+  wheelchair: WheelchairCode;
+}
+
+/** A way into the parent station `parentId`. */
+export interface EntranceRow {
+  feed: number;
+  parentId: string;
+  lat: number;
+  lon: number;
+}
+
+/**
+ * The trips of one line that make the same calls. A trip is one position in
+ * `starts`, `timings` and `headways`, sorted by service and then by start.
+ */
+export interface PatternRow {
+  id: number;
+  /** Lowercase letters and digits, hashed from the feed's own ids and texts. */
+  key: string;
+  feed: number;
+  /** An index into the header's lines. */
+  line: number;
+  direction: 0 | 1;
+  headsign: string;
+  shape: number;
+  /** Its calls are the consecutive ids from `firstCall` to `lastCall`. */
+  firstCall: number;
+  lastCall: number;
+  /** The station of each call. */
+  stations: Packed;
+  /** Indexes into the header's services, each once. */
+  services: Packed;
+  /** For each of `services`, the position after its last trip. */
+  serviceEnds: Packed;
+  /** Seconds into the service day at which each trip leaves its first stop. */
+  starts: Packed;
+  /** Each trip's position in its calls' `departures` and `dwells`. */
+  timings: Packed;
+  /** Seconds between inexact frequency trips, else 0. Null if all are 0. */
+  headways: Packed | null;
+}
+
+/** One position of a pattern. */
+export interface CallRow {
+  id: number;
+  stop: number;
+  pattern: number;
+  /** Always 1 at a pattern's last call. */
+  pickup: BoardingCode;
+  /** Always 1 at a pattern's first call. */
+  dropOff: BoardingCode;
+  /** 1 where the feed left the time blank. */
+  approximate: 0 | 1;
+  /** Null where it is the pattern's headsign. */
+  headsign: string | null;
+  /** Seconds from the trip's start to leaving here, for each timing. */
+  departures: Packed;
+  /** Seconds from arriving to leaving, for each timing. Null if all are 0. */
+  dwells: Packed | null;
+}
+
+/** A path and its bounds; see `packPath`. Stop to stop where a feed has none. */
+export interface ShapeRow {
+  id: number;
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+  lats: Packed;
+  lons: Packed;
+}
+
+/** One of the few shapes that together draw the whole of a line. */
+export interface StrokeRow {
+  line: number;
+  shape: number;
+}

@@ -1,0 +1,57 @@
+/** Raised whenever a reader of the previous format would misread the file. */
+export const FORMAT_VERSION = 1;
+
+/**
+ * The schedule file. `rows.ts` explains each column. Packed columns are text
+ * because expo-sqlite's web build returns wrong bytes for BLOBs.
+ */
+export const TABLES = `
+CREATE TABLE header (json TEXT NOT NULL);
+CREATE TABLE station (
+  id INTEGER PRIMARY KEY, publicId TEXT NOT NULL, modes INTEGER NOT NULL,
+  terms TEXT NOT NULL, codes TEXT NOT NULL, name TEXT NOT NULL, code TEXT,
+  lat REAL NOT NULL, lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
+  lines TEXT NOT NULL
+);
+CREATE TABLE stop (
+  id INTEGER PRIMARY KEY, station INTEGER NOT NULL, modes INTEGER NOT NULL,
+  x INTEGER NOT NULL, y INTEGER NOT NULL, z INTEGER NOT NULL,
+  feed INTEGER NOT NULL, sourceId TEXT NOT NULL, parentId TEXT, name TEXT,
+  code TEXT, platform TEXT, heading INTEGER, lat REAL NOT NULL,
+  lon REAL NOT NULL, wheelchair INTEGER NOT NULL
+);
+CREATE TABLE entrance (
+  feed INTEGER NOT NULL, parentId TEXT NOT NULL, lat REAL NOT NULL,
+  lon REAL NOT NULL
+);
+CREATE TABLE pattern (
+  id INTEGER PRIMARY KEY, key TEXT NOT NULL, feed INTEGER NOT NULL,
+  line INTEGER NOT NULL, direction INTEGER NOT NULL, headsign TEXT NOT NULL,
+  shape INTEGER NOT NULL, firstCall INTEGER NOT NULL, lastCall INTEGER NOT NULL,
+  stations TEXT NOT NULL, services TEXT NOT NULL, serviceEnds TEXT NOT NULL,
+  starts TEXT NOT NULL, timings TEXT NOT NULL, headways TEXT
+);
+CREATE TABLE call (
+  id INTEGER PRIMARY KEY, stop INTEGER NOT NULL, pattern INTEGER NOT NULL,
+  pickup INTEGER NOT NULL, dropOff INTEGER NOT NULL,
+  approximate INTEGER NOT NULL, headsign TEXT, departures TEXT NOT NULL,
+  dwells TEXT
+);
+CREATE TABLE shape (
+  id INTEGER PRIMARY KEY, south REAL NOT NULL, west REAL NOT NULL,
+  north REAL NOT NULL, east REAL NOT NULL, lats TEXT NOT NULL,
+  lons TEXT NOT NULL
+);
+CREATE TABLE stroke (line INTEGER NOT NULL, shape INTEGER NOT NULL);
+`;
+
+/** Created after the rows are in, which packs their pages full. */
+export const INDEXES = `
+CREATE INDEX stop_by_station ON stop (station);
+CREATE INDEX stop_by_source ON stop (sourceId);
+CREATE INDEX stop_by_parent ON stop (parentId) WHERE parentId IS NOT NULL;
+CREATE INDEX entrance_by_parent ON entrance (parentId);
+CREATE UNIQUE INDEX pattern_by_key ON pattern (key);
+CREATE INDEX pattern_by_line ON pattern (line);
+CREATE INDEX call_by_stop ON call (stop);
+`;

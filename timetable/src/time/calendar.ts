@@ -1,0 +1,12 @@
+import type { Service } from '../format/header';
+import { weekdayOf } from './dates';
+import type { Day } from './dates';
+
+export function runsOn(service: Service, day: Day): boolean {
+  if (service.removed.includes(day)) return false;
+  const byWeekday =
+    day >= service.firstDay &&
+    day <= service.lastDay &&
+    (service.weekdays & (1 << weekdayOf(day))) !== 0;
+  return byWeekday || service.added.includes(day);
+}
