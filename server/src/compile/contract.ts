@@ -1,0 +1,31 @@
+import type { DbMeta, Mode } from '@offline-transit/timetable';
+
+export interface CompileOptions {
+  /** Each path is a zip or a folder. */
+  feeds: { id: string; path: string }[];
+  outFile: string;
+  name?: string;
+  website?: string;
+  sample?: boolean;
+  /** The operator's overrides, keyed by qualified route id or by `type:715`. */
+  modes?: Record<string, Mode>;
+  onProgress?: (message: string) => void;
+}
+
+export interface BuildReport {
+  counts: {
+    lines: number;
+    stations: number;
+    stops: number;
+    trips: number;
+    stopTimes: number;
+    patterns: number;
+  };
+  /** Sentences that count each lesser fault and repair. */
+  notes: string[];
+}
+
+export interface Compiled {
+  meta: DbMeta;
+  report: BuildReport;
+}
