@@ -1,0 +1,2 @@
+export { backendUrl } from './address';
+export { fetchJson } from './fetch-json';

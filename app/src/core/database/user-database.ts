@@ -1,0 +1,77 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { ResultAsync } from 'neverthrow';
+import { create } from 'zustand';
+import type { Failure } from '../failures/failure';
+import { onDevice } from '../failures/on-device';
+import { sqlite } from './sqlite';
+import { USER_MIGRATIONS } from './user-schema';
+
+type Param = string | number | null;
+
+export interface UserSql {
+  all<Row>(query: string, params?: Param[]): Promise<Row[]>;
+  /** Gives the number of rows changed. */
+  run(query: string, params?: Param[]): Promise<number>;
+}
+
+const connection = create<{
+  database: SQLiteDatabase | null;
+  /** Settles when the work queued so far has. */
+  queue: PromiseLike<unknown>;
+}>(() => ({ database: null, queue: Promise.resolve() }));
+
+async function migrate(database: SQLiteDatabase): Promise<void> {
+  const [row] = await database.getAllAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  for (const [index, step] of USER_MIGRATIONS.entries()) {
+    if (index < (row?.user_version ?? 0)) continue;
+    await inTransaction(database, () =>
+      database.execAsync(`${step}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+}
+
+async function inTransaction<T>(
+  database: SQLiteDatabase,
+  work: () => Promise<T>,
+): Promise<T> {
+  let result!: T;
+  await database.withTransactionAsync(async () => {
+    result = await work();
+  });
+  return result;
+}
+
+async function opened(): Promise<SQLiteDatabase> {
+  const { database } = connection.getState();
+  if (database) return database;
+  const fresh = await sqlite.get().openOwn('user.sqlite');
+  await migrate(fresh);
+  connection.setState({ database: fresh });
+  return fresh;
+}
+
+/**
+ * Runs `work` as one transaction on the rider's own database, which sync never
+ * touches. Calls run in turn, so `work` must not wait for another call. If it
+ * throws, nothing is changed and the failure is `storage`.
+ */
+export function withUserDatabase<T>(
+  work: (sql: UserSql) => Promise<T>,
+): ResultAsync<T, Failure> {
+  const { queue } = connection.getState();
+  const result = onDevice(async () => {
+    await queue;
+    const database = await opened();
+    return inTransaction(database, () =>
+      work({
+        all: (query, params = []) => database.getAllAsync(query, params),
+        run: async (query, params = []) =>
+          (await database.runAsync(query, params)).changes,
+      }),
+    );
+  });
+  connection.setState({ queue: result });
+  return result;
+}

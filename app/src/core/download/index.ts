@@ -1,0 +1,9 @@
+export { downloadFile } from './download-file';
+export {
+  isPartial,
+  readVerified,
+  removeStored,
+  storedName,
+  storedUri,
+  type RemoteFile,
+} from './stored-files';

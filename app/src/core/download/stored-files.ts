@@ -1,0 +1,68 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import type { ResultAsync } from 'neverthrow';
+import type { Failure } from '../failures/failure';
+import { onDevice } from '../failures/on-device';
+import { fileStore, type Bytes } from './file-store';
+
+/** One version of a file that the backend publishes. */
+export interface RemoteFile {
+  /** What all its versions share, without dots: `schedule`, `map-rail`. */
+  family: string;
+  /** Its path on the backend, which ends in its extension. */
+  path: string;
+  sizeBytes: number;
+  sha256: string;
+}
+
+const PARTIAL = '.part';
+
+/** Each version has a name of its own, so nothing is ever overwritten. */
+export function storedName({ family, path, sha256 }: RemoteFile): string {
+  return `${family}.${sha256.slice(0, 16)}${path.slice(path.lastIndexOf('.'))}`;
+}
+
+export const partialName = (file: RemoteFile): string =>
+  storedName(file) + PARTIAL;
+
+export const isPartial = (name: string): boolean => name.endsWith(PARTIAL);
+
+/** The bytes under `name`, or null unless they are exactly `expected`. */
+export async function readVerified(
+  name: string,
+  expected: RemoteFile,
+): Promise<Bytes | null> {
+  const files = fileStore.get();
+  if ((await files.size(name)) !== expected.sizeBytes) return null;
+  const bytes = await files.read(name);
+  const sum = await digest(CryptoDigestAlgorithm.SHA256, bytes);
+  const hex = Array.from(new Uint8Array(sum), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+  return hex === expected.sha256 ? bytes : null;
+}
+
+/** Deletes a family's files, whole or partial, bar those that `keep` picks. */
+export function removeStored(
+  family: string,
+  keep: (name: string) => boolean = () => false,
+): ResultAsync<void, Failure> {
+  return onDevice(async () => {
+    const files = fileStore.get();
+    for (const name of await files.list()) {
+      if (name.startsWith(`${family}.`) && !keep(name)) {
+        await files.remove(name);
+      }
+    }
+  });
+}
+
+/**
+ * An address that `Image` can show, or null where the file is gone. Save the
+ * name, never this: it changes between launches.
+ */
+export function storedUri(name: string): ResultAsync<string | null, Failure> {
+  return onDevice(async () => {
+    const files = fileStore.get();
+    return (await files.size(name)) === null ? null : files.uri(name);
+  });
+}

@@ -1,0 +1,2 @@
+export type { Failure } from './failure';
+export { onDevice } from './on-device';

@@ -1,0 +1,1 @@
+export { loadSettings, settingsStore } from './settings-store';

@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import {
+  createJSONStorage,
+  persist,
+  type StateStorage,
+} from 'zustand/middleware';
+
+const PREFIX = 'settings/';
+
+// Screens load lazily, and their stores with them. Reading every setting at
+// launch lets a store made later start out with its saved value.
+let saved = new Map<string, string | null>();
+const rehydrators: (() => void)[] = [];
+
+const storage: StateStorage = {
+  getItem: (key) => saved.get(key) ?? null,
+  setItem(key, value) {
+    if (saved.get(key) === value) return;
+    saved.set(key, value);
+    AsyncStorage.setItem(key, value).catch(() => saved.delete(key));
+  },
+  removeItem(key) {
+    saved.delete(key);
+    return AsyncStorage.removeItem(key);
+  },
+};
+
+/**
+ * A small zustand store that outlives the app: `setState` saves it. Raise
+ * `version` when its shape changes, and it starts again from `initial`.
+ */
+export function settingsStore<State extends object>(
+  name: string,
+  initial: State,
+  version = 1,
+): UseBoundStore<StoreApi<State>> {
+  const store = create<State>()(
+    persist(() => initial, {
+      name: PREFIX + name,
+      version,
+      storage: createJSONStorage(() => storage),
+      migrate: () => initial,
+      merge: (stored) => ({ ...initial, ...(stored as Partial<State>) }),
+    }),
+  );
+  rehydrators.push(() => void store.persist.rehydrate());
+  return store;
+}
+
+/** Reads the saved settings. Start-up awaits it before any screen shows. */
+export async function loadSettings(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  saved = new Map(
+    await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(PREFIX))),
+  );
+  for (const rehydrate of rehydrators) rehydrate();
+}
