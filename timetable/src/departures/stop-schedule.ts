@@ -1,0 +1,141 @@
+import { coverageOf, daysRunningOver, feedsAt } from '../time/coverage';
+import type { Coverage } from '../time/coverage';
+import { dayOf, startOfMinute } from '../time/dates';
+import type { Day, Instant, IsoDate } from '../time/dates';
+import { canBoard } from './board';
+import type { Board } from './board';
+import { inTimeOrder, serviceDayDepartures } from './service-day';
+import type { Departure } from './service-day';
+import type { Group } from './via';
+
+/** How far ahead to look for the next departure of a seasonal line. */
+const NEXT_DEPARTURE_DAYS = 370;
+
+/** A stop's departures, or one group's, as seen from a moment. */
+export interface DayView {
+  /** The rest of the service day, and other days' departures on this date. */
+  departures: Departure[];
+  /** The date's whole service day, whatever the moment. */
+  serviceDay: Departure[];
+  /** The last of an earlier service day, until it has left. */
+  overnightLast: Departure | undefined;
+}
+
+export interface GroupSchedule extends DayView {
+  group: Group;
+}
+
+export type EmptyReason =
+  'not-covered' | 'arrivals-only' | 'no-service' | 'no-more';
+
+export interface StopSchedule extends DayView {
+  date: IsoDate;
+  from: Instant;
+  /** By next departure; those that have ended for the day come last. */
+  groups: GroupSchedule[];
+  coverage: Coverage;
+  /** Why there are no `departures`, and the next one after them. */
+  empty: { reason: EmptyReason; next: Departure | undefined } | undefined;
+}
+
+/** What leaves a stop from a moment on. The current minute still counts. */
+export function stopSchedule(board: Board, moment: Instant): StopSchedule {
+  const { zone, header } = board.timetable;
+  const from = startOfMinute(moment);
+  const { date } = zone.wallTime(from);
+  const day = dayOf(date);
+  const dateEnd = zone.midnight(day + 1);
+
+  const serviceDay = serviceDayDepartures(board, day);
+  const listed = serviceDay.filter(({ at }) => at >= from);
+  const overnightLasts: Departure[] = [];
+  for (let other = day - daysRunningOver(header); other <= day + 1; other++) {
+    const start = zone.serviceDayStart(other);
+    const reaches = start < dateEnd && start + header.latestSecond >= from;
+    if (other === day || !reaches) continue;
+    for (const departure of serviceDayDepartures(board, other)) {
+      if (departure.at < from || departure.at >= dateEnd) continue;
+      listed.push(departure);
+      if (other < day && departure.last) overnightLasts.push(departure);
+    }
+  }
+
+  const departures = inTimeOrder(listed);
+  const overnight = inTimeOrder(overnightLasts);
+  const feeds = board.calls.map((call) => call.feed);
+  const coverage = coverageOf(feedsAt(header, feeds), date);
+  return {
+    date,
+    from,
+    departures,
+    serviceDay,
+    overnightLast: overnight.at(-1),
+    groups: groupSchedules(departures, serviceDay, overnight),
+    coverage,
+    empty:
+      departures.length > 0
+        ? undefined
+        : {
+            reason: emptyReason(board, day, serviceDay, coverage),
+            next: coverage.covered
+              ? nextDeparture(board, from, dayOf(coverage.until))
+              : undefined,
+          },
+  };
+}
+
+function groupSchedules(
+  departures: readonly Departure[],
+  serviceDay: readonly Departure[],
+  overnightLasts: readonly Departure[],
+): GroupSchedule[] {
+  const schedules = new Map<Group, GroupSchedule>();
+  const scheduleOf = ({ group }: Departure): GroupSchedule => {
+    let schedule = schedules.get(group);
+    if (!schedule) {
+      schedule = {
+        group,
+        departures: [],
+        serviceDay: [],
+        overnightLast: undefined,
+      };
+      schedules.set(group, schedule);
+    }
+    return schedule;
+  };
+  for (const each of departures) scheduleOf(each).departures.push(each);
+  for (const each of serviceDay) scheduleOf(each).serviceDay.push(each);
+  for (const each of overnightLasts) scheduleOf(each).overnightLast = each;
+  return [...schedules.values()];
+}
+
+function emptyReason(
+  board: Board,
+  day: Day,
+  serviceDay: readonly Departure[],
+  coverage: Coverage,
+): EmptyReason {
+  if (!coverage.covered) return 'not-covered';
+  if (serviceDay.length > 0) return 'no-more';
+  const arrives = board.calls.some((call) => call.trips.runningOn(day).length);
+  return arrives || !board.calls.some(canBoard)
+    ? 'arrivals-only'
+    : 'no-service';
+}
+
+function nextDeparture(
+  board: Board,
+  from: Instant,
+  lastCovered: Day,
+): Departure | undefined {
+  const { zone, header } = board.timetable;
+  const today = dayOf(zone.wallTime(from).date);
+  const lastDay = Math.min(lastCovered, today + NEXT_DEPARTURE_DAYS);
+  let next: Departure | undefined;
+  for (let day = today - daysRunningOver(header); day <= lastDay; day++) {
+    if (next && zone.serviceDayStart(day) > next.at) break;
+    const first = serviceDayDepartures(board, day).find(({ at }) => at >= from);
+    if (first && (!next || first.at < next.at)) next = first;
+  }
+  return next;
+}

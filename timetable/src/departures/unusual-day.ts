@@ -1,0 +1,69 @@
+import { feedsAt, servesFully } from '../time/coverage';
+import { dayOf } from '../time/dates';
+import type { Day, IsoDate } from '../time/dates';
+import { canBoard } from './board';
+import type { Board } from './board';
+
+/** Seasons change the timetable, so "usual" is judged on the weeks around. */
+const WEEKS_EACH_WAY = 4;
+
+export interface UnusualDay {
+  departures: number;
+  usualDepartures: number;
+}
+
+interface DayPrint {
+  count: number;
+  /** Equal for days with the same departures. */
+  key: string;
+}
+
+function dayPrint(board: Board, day: Day): DayPrint {
+  const seen = new Set<number>();
+  let sum = 0;
+  for (const call of board.calls) {
+    if (!canBoard(call)) continue;
+    const place = call.group.order * board.stop.points.length;
+    const slot = place + board.stop.points.indexOf(call.point);
+    for (const trip of call.trips.runningOn(day)) {
+      const second = call.trips.departure(trip, call.times);
+      const { size } = seen;
+      seen.add(slot * (board.timetable.header.latestSecond + 1) + second);
+      // Riders see minutes, so a change of seconds is no change.
+      if (seen.size > size) sum += Math.floor(second / 60) ** 2;
+    }
+  }
+  return { count: seen.size, key: `${seen.size} ${sum}` };
+}
+
+/**
+ * How a date's service at a stop differs from what most of that weekday's
+ * neighbours have. Undefined where it does not, or nothing is usual.
+ */
+export function unusualDay(
+  board: Board,
+  date: IsoDate,
+): UnusualDay | undefined {
+  const day = dayOf(date);
+  const feeds = feedsAt(
+    board.timetable.header,
+    board.calls.map((call) => call.feed),
+  );
+  const others: DayPrint[] = [];
+  for (let week = -WEEKS_EACH_WAY; week <= WEEKS_EACH_WAY; week++) {
+    const other = day + week * 7;
+    if (week !== 0 && feeds.every((feed) => servesFully(feed, other))) {
+      others.push(dayPrint(board, other));
+    }
+  }
+  const own = dayPrint(board, day);
+  const votes = ({ key }: DayPrint): number =>
+    [own, ...others].filter((print) => print.key === key).length;
+  const usual = others.reduce(
+    (best, print) => (votes(print) > votes(best) ? print : best),
+    own,
+  );
+  return usual === own
+    ? undefined
+    : { departures: own.count, usualDepartures: usual.count };
+}

@@ -1,0 +1,40 @@
+import type { Instant } from '../time/dates';
+import { arrives, leaves } from './ways';
+import type { Ride, Way } from './ways';
+
+/**
+ * Each vehicle's ride between the two stations, leaving in the span. Where a
+ * loop gives several, it is the earliest to arrive and then the last to leave.
+ */
+export function directRides(
+  leaving: readonly Way[],
+  reaching: readonly Way[],
+  from: Instant,
+  until: Instant,
+): Ride[] {
+  const exits = new Map(reaching.map((way) => [way.pattern, way.calls]));
+  const rides: Ride[] = [];
+  for (const way of leaving) {
+    const ends = exits.get(way.pattern);
+    if (!ends) continue;
+    for (const run of way.runs) {
+      let best: Ride | undefined;
+      for (const call of way.calls) {
+        const departure = leaves(way, run, call);
+        if (departure < from || departure > until) continue;
+        const end = ends.find(({ position }) => position > call.position);
+        if (!end || (best && end.position > best.alight)) break;
+        best = {
+          way,
+          run,
+          board: call.position,
+          alight: end.position,
+          departure,
+          arrival: arrives(way, run, end),
+        };
+      }
+      if (best) rides.push(best);
+    }
+  }
+  return rides;
+}

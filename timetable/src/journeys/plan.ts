@@ -1,0 +1,165 @@
+import type { Mode } from '../format/modes';
+import type { Line } from '../network/line';
+import type { Station } from '../network/station';
+import { findTrip, tripId } from '../network/trip';
+import type { Trip, TripCall } from '../network/trip';
+import { coverageOf, feedsAt } from '../time/coverage';
+import type { Coverage } from '../time/coverage';
+import { DAY, HOUR, dateOf, startOfMinute } from '../time/dates';
+import type { Instant } from '../time/dates';
+import type { Timetable } from '../timetable';
+import { ridesWithAChange } from './changes';
+import { directRides } from './direct';
+import { loadWays } from './ways';
+import type { Ride, Way } from './ways';
+
+export const MAX_JOURNEYS = 5;
+
+/** Most searches end in the first span; every vehicle leaves within the last. */
+const SPANS = [2 * HOUR, 6 * HOUR, DAY];
+
+export interface JourneySearch {
+  from: Station;
+  to: Station;
+  mode: Mode;
+  /** The current minute still counts. */
+  leavingAt: Instant;
+}
+
+export interface Leg {
+  trip: Trip;
+  /** From where the rider gets on to where they get off. */
+  calls: TripCall[];
+  from: TripCall;
+  to: TripCall;
+  departure: Instant;
+  arrival: Instant;
+}
+
+export interface Journey {
+  /** One, or two with a change. */
+  legs: Leg[];
+  departure: Instant;
+  arrival: Instant;
+}
+
+export interface JourneyPlan {
+  /** By arrival. Empty where both stations are the same. */
+  journeys: Journey[];
+  coverage: Coverage;
+}
+
+type Option = Ride[];
+
+const departureOf = (option: Option): Instant => option[0]!.departure;
+const arrivalOf = (option: Option): Instant => option.at(-1)!.arrival;
+
+/** Every direct ride, and the changes that nothing else matches or beats. */
+function worthListing(direct: Ride[], changes: Option[]): Option[] {
+  const options = [...direct.map((ride) => [ride]), ...changes].sort(
+    (a, b) =>
+      arrivalOf(a) - arrivalOf(b) ||
+      departureOf(b) - departureOf(a) ||
+      a.length - b.length,
+  );
+  const seen = new Set<string>();
+  let latestDeparture = -Infinity;
+  return options.filter((option) => {
+    const departure = departureOf(option);
+    const beaten = departure <= latestDeparture;
+    latestDeparture = Math.max(latestDeparture, departure);
+    if (option.length > 1) return !beaten;
+    // Overlapping services can repeat a trip.
+    const key = `${option[0]!.way.line.row} ${departure} ${arrivalOf(option)}`;
+    return !seen.has(key) && seen.add(key);
+  });
+}
+
+function topWithADirect(options: Option[]): Option[] {
+  const top = options.slice(0, MAX_JOURNEYS);
+  const direct = options.find((option) => option.length === 1);
+  return !direct || top.includes(direct) ? top : [...top.slice(0, -1), direct];
+}
+
+async function toLeg(timetable: Timetable, ride: Ride): Promise<Leg> {
+  const { way, run, board, alight, departure, arrival } = ride;
+  const id = tripId(way.key, board, departure - run.dayStart);
+  const trip = (await findTrip(timetable, id, dateOf(run.day), run.trip))!;
+  const calls = trip.calls.slice(board, alight + 1);
+  const [from, to] = [calls[0]!, calls.at(-1)!];
+  return { trip, calls, from, to, departure, arrival };
+}
+
+async function loadEnds(
+  timetable: Timetable,
+  search: JourneySearch,
+): Promise<{ leaving: Way[]; reaching: Way[]; from: Instant; direct: Ride[] }> {
+  const from = startOfMinute(search.leavingAt);
+  const span = { mode: search.mode, from, until: from + DAY };
+  const [leaving, reaching] = await Promise.all([
+    loadWays(timetable, { ...span, station: search.from, end: 'pickup' }),
+    loadWays(timetable, { ...span, station: search.to, end: 'dropOff' }),
+  ]);
+  const direct = directRides(leaving, reaching, from, span.until);
+  return { leaving, reaching, from, direct };
+}
+
+/** Up to five direct or one-change journeys that leave within 24 hours. */
+export async function planJourneys(
+  timetable: Timetable,
+  search: JourneySearch,
+): Promise<JourneyPlan> {
+  const { leaving, reaching, from, direct } = await loadEnds(timetable, search);
+  const feeds = [...leaving, ...reaching].map((way) => way.feed);
+  const coverage = coverageOf(
+    feedsAt(timetable.header, feeds),
+    timetable.zone.wallTime(from).date,
+  );
+  if (search.from.row === search.to.row) return { journeys: [], coverage };
+
+  let options: Option[] = [];
+  for (const span of SPANS) {
+    const until = from + span;
+    const changes = await ridesWithAChange(timetable, {
+      leaving,
+      reaching,
+      endStations: [search.from.row, search.to.row],
+      from,
+      until,
+    });
+    options = worthListing(direct, changes);
+    // What arrives within the span cannot be beaten by what leaves after it.
+    const last = options[MAX_JOURNEYS - 1];
+    if (last && arrivalOf(last) <= until) break;
+  }
+
+  const journeys = await Promise.all(
+    topWithADirect(options).map(async (option) => ({
+      legs: await Promise.all(option.map((ride) => toLeg(timetable, ride))),
+      departure: departureOf(option),
+      arrival: arrivalOf(option),
+    })),
+  );
+  return { journeys, coverage };
+}
+
+/** The line's ride between two stations that leaves in exactly that minute. */
+export async function findLeg(
+  timetable: Timetable,
+  search: Omit<JourneySearch, 'mode'> & { line: Line; arrival: Instant },
+): Promise<Leg | undefined> {
+  const { line, arrival } = search;
+  const { from, direct } = await loadEnds(timetable, {
+    ...search,
+    mode: line.mode,
+  });
+  const [ride] = direct
+    .filter(
+      (each) =>
+        each.way.line === line && startOfMinute(each.departure) === from,
+    )
+    .sort(
+      (a, b) => Math.abs(a.arrival - arrival) - Math.abs(b.arrival - arrival),
+    );
+  return ride && toLeg(timetable, ride);
+}

@@ -1,0 +1,66 @@
+import type { Mode } from '../format/modes';
+import { searchTerms } from '../format/search-keys';
+import type { Line } from '../network/line';
+import { foldWords } from '../text/fold';
+import type { Timetable } from '../timetable';
+
+/** The line that a line's or a route's id belongs to. */
+export function findLine(timetable: Timetable, id: string): Line | undefined {
+  return timetable.lines.find((line) => line.routeIds.includes(id));
+}
+
+/** A mode's lines whose names or agency hold the words; exact labels first. */
+export function filterLines(
+  timetable: Timetable,
+  mode: Mode,
+  text: string,
+): Line[] {
+  const lines = timetable.lines.filter((line) => line.mode === mode);
+  if (text.trim() === '') return lines;
+  const words = foldWords(text);
+  const exact = (line: Line): number =>
+    Number(foldWords(line.label).join('') === words.join(''));
+  return lines
+    .filter((line) => {
+      const terms = searchTerms([line.label, line.longName, line.agency.name]);
+      return words.length > 0 && words.every((word) => terms.includes(word));
+    })
+    .sort((a, b) => exact(b) - exact(a));
+}
+
+/** What to store of a line so that a later schedule can find it again. */
+export interface LineRef {
+  id: string;
+  label: string;
+  longName: string;
+  agencyName: string;
+  mode: Mode;
+}
+
+export function lineRef({ id, label, longName, agency, mode }: Line): LineRef {
+  return { id, label, longName, agencyName: agency.name, mode };
+}
+
+/**
+ * Finds a stored line by id, unless the id now has other names; else by its
+ * agency and names. Undefined where it is gone.
+ */
+export function rematchLine(
+  timetable: Timetable,
+  ref: LineRef,
+): Line | undefined {
+  const byId = findLine(timetable, ref.id);
+  if (byId?.mode === ref.mode && byId.label === ref.label) return byId;
+  const namesakes = timetable.lines.filter(
+    (line) =>
+      line.mode === ref.mode &&
+      line.label === ref.label &&
+      line.agency.name === ref.agencyName,
+  );
+  const relabelled = ref.longName !== '' && byId?.longName === ref.longName;
+  return (
+    namesakes.find((line) => line.longName === ref.longName) ??
+    (namesakes.length === 1 ? namesakes[0] : undefined) ??
+    (relabelled ? byId : undefined)
+  );
+}

@@ -1,0 +1,114 @@
+import type { Station } from '../network/station';
+import { tripId } from '../network/trip';
+import { coverageOf } from '../time/coverage';
+import type { Coverage } from '../time/coverage';
+import { dayOf } from '../time/dates';
+import type { Instant, IsoDate } from '../time/dates';
+import type { LineDirection, LinePlan, PlanPattern } from './line-plan';
+
+export interface TripSummary {
+  tripId: string;
+  serviceDate: IsoDate;
+  from: Station;
+  to: Station;
+  departure: Instant;
+  arrival: Instant;
+  approximate: boolean;
+}
+
+export interface LineStop {
+  station: Station;
+  /** The share of the date's trips that call here, from 0 to 1. */
+  share: number;
+  /** Some trip goes from here straight to the next stop of the list. */
+  leadsToNext: boolean;
+  /** Where the stop above is on another branch: the one that trips come from. */
+  branchesFrom: Station | null;
+  /** Where the stop below is on another branch: the one that trips go on to. */
+  continuesTo: Station | null;
+}
+
+export interface LineDay {
+  coverage: Coverage;
+  tripCount: number;
+  first: TripSummary | undefined;
+  last: TripSummary | undefined;
+  stops: LineStop[];
+}
+
+/** One direction of a line on one service day. */
+export function lineDay(
+  plan: LinePlan,
+  direction: LineDirection,
+  date: IsoDate,
+): LineDay {
+  const day = dayOf(date);
+  const dayStart = plan.timetable.zone.serviceDayStart(day);
+  const calling = direction.stations.map(() => 0);
+  const trips: TripSummary[] = [];
+  for (const pattern of direction.patterns) {
+    const { boarding, path } = pattern;
+    if (!boarding) continue;
+    const running = pattern.trips.runningOn(day);
+    for (const index of path) calling[index]! += running.length;
+    for (const trip of running) {
+      const second = pattern.trips.departure(trip, boarding.times);
+      trips.push({
+        tripId: tripId(pattern.key, boarding.position, second),
+        serviceDate: date,
+        from: direction.stations[path[boarding.position]!]!,
+        to: direction.stations[path.at(-1)!]!,
+        departure: dayStart + second,
+        arrival: dayStart + pattern.trips.arrival(trip, pattern.end),
+        approximate: boarding.approximate || pattern.trips.headway(trip) > 0,
+      });
+    }
+  }
+  trips.sort((a, b) => a.departure - b.departure || a.arrival - b.arrival);
+  return {
+    coverage: coverageOf(plan.feeds, date),
+    tripCount: trips.length,
+    first: trips[0],
+    last: trips.at(-1),
+    stops: linkStops(direction).map((stop, index) => ({
+      ...stop,
+      share: trips.length === 0 ? 0 : calling[index]! / trips.length,
+    })),
+  };
+}
+
+function linkStops({
+  stations,
+  patterns,
+}: LineDirection): Omit<LineStop, 'share'>[] {
+  const after = neighbours(patterns, 1);
+  const before = neighbours(patterns, -1);
+  const elsewhere = (
+    links: number[] | undefined,
+    adjacent: number,
+  ): Station | null =>
+    links && !links.includes(adjacent) ? stations[links[0]!]! : null;
+  return stations.map((station, index) => ({
+    station,
+    leadsToNext: after.get(index)?.includes(index + 1) ?? false,
+    branchesFrom: elsewhere(before.get(index), index - 1),
+    continuesTo: elsewhere(after.get(index), index + 1),
+  }));
+}
+
+/** For each stop, those one step on or back, the busiest pattern's first. */
+function neighbours(
+  patterns: readonly PlanPattern[],
+  step: 1 | -1,
+): Map<number, number[]> {
+  const links = new Map<number, number[]>();
+  for (const { path } of patterns) {
+    path.forEach((index, at) => {
+      const other = path[at + step];
+      const known = links.get(index) ?? [];
+      if (other === undefined || known.includes(other)) return;
+      links.set(index, [...known, other]);
+    });
+  }
+  return links;
+}

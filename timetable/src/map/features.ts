@@ -1,0 +1,84 @@
+import { MODE_BITS } from '../format/modes';
+import type { Mode } from '../format/modes';
+import { unpackPath } from '../format/paths';
+import type { ShapeRow } from '../format/rows';
+import type { Point } from '../geo/distance';
+import type { Line } from '../network/line';
+import { selectStations } from '../network/station';
+import type { Station } from '../network/station';
+import type { Timetable } from '../timetable';
+import type { Bounds } from './plane';
+
+const WORLD: Bounds = { south: -90, west: -180, north: 90, east: 180 };
+
+/** One stretch of a line on the map. */
+export interface Stroke {
+  line: Line;
+  points: Point[];
+}
+
+/** SQL for rows that overlap the bounds, also across the 180th meridian. */
+function overlap(
+  [south, west, north, east]: string[],
+  bounds: Bounds,
+): { sql: string; params: number[] } {
+  const turn = bounds.east > 180 ? -360 : bounds.west < -180 ? 360 : 0;
+  const across = `${east} >= ? AND ${west} <= ?`;
+  return {
+    sql: `${north} >= ? AND ${south} <= ? AND (${across} OR ${across})`,
+    params: [
+      ...[bounds.south, bounds.north, bounds.west, bounds.east],
+      ...[bounds.west + turn, bounds.east + turn],
+    ],
+  };
+}
+
+/** The paths of a mode's lines that pass through the bounds. */
+export async function strokesWithin(
+  timetable: Timetable,
+  mode: Mode,
+  bounds = WORLD,
+): Promise<Stroke[]> {
+  const lines = timetable.lines.filter((line) => line.mode === mode);
+  const { sql, params } = overlap(['south', 'west', 'north', 'east'], bounds);
+  const rows = await timetable.sql.all<ShapeRow & { line: number }>(
+    `SELECT line, south, west, lats, lons
+     FROM stroke JOIN shape ON shape.id = stroke.shape
+     WHERE line IN (SELECT value FROM json_each(?)) AND ${sql}
+     ORDER BY line DESC, shape.id`,
+    [JSON.stringify(lines.map((line) => line.row)), ...params],
+  );
+  return rows.map((row) => ({
+    line: timetable.lines[row.line]!,
+    points: unpackPath(row),
+  }));
+}
+
+/** A mode's stations in the bounds; those with the most lines come first. */
+export function stationsWithin(
+  timetable: Timetable,
+  mode: Mode,
+  bounds = WORLD,
+  limit = -1,
+): Promise<Station[]> {
+  const { sql, params } = overlap(['lat', 'lon', 'lat', 'lon'], bounds);
+  return selectStations(
+    timetable,
+    `WHERE modes & ? AND ${sql} ORDER BY length(lines) DESC, id LIMIT ?`,
+    [MODE_BITS[mode], ...params, limit],
+  );
+}
+
+/** A mode's outermost stations, which frame its network. */
+export async function networkCorners(
+  timetable: Timetable,
+  mode: Mode,
+): Promise<Point[]> {
+  const bit = MODE_BITS[mode];
+  const edges = ['min(lat)', 'max(lat)', 'min(lon)', 'max(lon)'].map(
+    (edge) => `SELECT lat, lon, ${edge} FROM station WHERE modes & ${bit}`,
+  );
+  return timetable.sql.all<Point>(
+    `SELECT lat, lon FROM (${edges.join(' UNION ALL ')}) WHERE lat IS NOT NULL`,
+  );
+}

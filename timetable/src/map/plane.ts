@@ -1,0 +1,113 @@
+import { EARTH_RADIUS_M, RADIANS } from '../geo/distance';
+import type { Point } from '../geo/distance';
+
+const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+
+/** Pixels from the top left of a picture. */
+export interface Pixel {
+  x: number;
+  y: number;
+}
+
+/** What a north-up picture of the ground shows. */
+export interface Viewport {
+  center: Point;
+  metresPerPixel: number;
+  width: number;
+  height: number;
+}
+
+/** Around the 180th meridian `west` or `east` may lie beyond ±180. */
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+function wrapped(degrees: number): number {
+  return degrees - 360 * Math.round(degrees / 360);
+}
+
+function pixelsPerDegree({ center, metresPerPixel }: Viewport): Pixel {
+  const y = METRES_PER_DEGREE / metresPerPixel;
+  return { x: y * Math.max(0.01, Math.cos(center.lat * RADIANS)), y };
+}
+
+/** A flat projection about the centre, which is true enough for one metro. */
+export function projector(view: Viewport): (point: Point) => Pixel {
+  const scale = pixelsPerDegree(view);
+  return ({ lat, lon }) => ({
+    x: view.width / 2 + wrapped(lon - view.center.lon) * scale.x,
+    y: view.height / 2 - (lat - view.center.lat) * scale.y,
+  });
+}
+
+/** The place under a pixel. Its longitude is not wrapped. */
+export function pointAt(view: Viewport, { x, y }: Pixel): Point {
+  const scale = pixelsPerDegree(view);
+  return {
+    lat: view.center.lat - (y - view.height / 2) / scale.y,
+    lon: view.center.lon + (x - view.width / 2) / scale.x,
+  };
+}
+
+export function boundsOf(view: Viewport): Bounds {
+  const northWest = pointAt(view, { x: 0, y: 0 });
+  const southEast = pointAt(view, { x: view.width, y: view.height });
+  return {
+    north: northWest.lat,
+    west: northWest.lon,
+    south: southEast.lat,
+    east: southEast.lon,
+  };
+}
+
+/**
+ * The closest view that holds at least one point and all the others.
+ * @param padding Pixels kept clear on every side.
+ */
+export function viewportAround(
+  points: readonly Point[],
+  { width, height }: { width: number; height: number },
+  padding: number,
+  leastMetresPerPixel = 1,
+): Viewport {
+  const origin = { center: points[0]!, metresPerPixel: 1, width: 0, height: 0 };
+  const span = (view: Viewport): [Pixel, Pixel] => {
+    const least = { x: Infinity, y: Infinity };
+    const most = { x: -Infinity, y: -Infinity };
+    for (const { x, y } of points.map(projector(view))) {
+      [least.x, least.y] = [Math.min(least.x, x), Math.min(least.y, y)];
+      [most.x, most.y] = [Math.max(most.x, x), Math.max(most.y, y)];
+    }
+    return [least, most];
+  };
+  const [a, b] = span(origin);
+  const center = pointAt(origin, { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+  const [least, most] = span({ ...origin, center });
+  const metresPerPixel = Math.max(
+    leastMetresPerPixel,
+    (most.x - least.x) / Math.max(1, width - 2 * padding),
+    (most.y - least.y) / Math.max(1, height - 2 * padding),
+  );
+  return { center, metresPerPixel, width, height };
+}
+
+/** An SVG path through the points, without steps too small to see. */
+export function svgPath(
+  points: readonly Point[],
+  project: (point: Point) => Pixel,
+): string {
+  const steps: string[] = [];
+  let last: Pixel | undefined;
+  points.forEach((point, index) => {
+    const pixel = project(point);
+    const tiny =
+      last && Math.abs(pixel.x - last.x) + Math.abs(pixel.y - last.y) < 1.5;
+    if (tiny && index < points.length - 1) return;
+    steps.push(`${pixel.x.toFixed(1)} ${pixel.y.toFixed(1)}`);
+    last = pixel;
+  });
+  return `M${steps.join('L')}`;
+}

@@ -1,0 +1,61 @@
+import { DERIVED_STATION } from '../format/ids';
+import { pointsOf } from '../network/boarding-point';
+import type { BoardingPoint } from '../network/boarding-point';
+import { selectStations } from '../network/station';
+import type { Station } from '../network/station';
+import type { Timetable } from '../timetable';
+
+/** A station, or just one of its boarding points. */
+export interface Stop {
+  station: Station;
+  points: BoardingPoint[];
+}
+
+export async function wholeStation(
+  timetable: Timetable,
+  station: Station,
+): Promise<Stop> {
+  return { station, points: await pointsOf(timetable, station) };
+}
+
+/** The station that a station's, a parent's or a boarding point's id is in. */
+export async function findStation(
+  timetable: Timetable,
+  id: string,
+): Promise<Station | undefined> {
+  const station = await stationHolding(timetable, id);
+  if (station || !id.startsWith(DERIVED_STATION)) return station;
+  return stationHolding(timetable, id.slice(DERIVED_STATION.length));
+}
+
+/** A boarding point's id gives that point, and a station's all of its points. */
+export async function findStop(
+  timetable: Timetable,
+  id: string,
+): Promise<Stop | undefined> {
+  const station = await findStation(timetable, id);
+  if (!station) return undefined;
+  const points = await pointsOf(timetable, station);
+  const asked = points.filter((point) => point.id === id);
+  return { station, points: asked.length > 0 ? asked : points };
+}
+
+async function stationHolding(
+  timetable: Timetable,
+  id: string,
+): Promise<Station | undefined> {
+  const { feeds } = timetable.header;
+  for (const [index, feed] of feeds.entries()) {
+    const prefix = feeds.length > 1 ? `${feed.id}:` : '';
+    if (!id.startsWith(prefix)) continue;
+    const sourceId = id.slice(prefix.length);
+    const [station] = await selectStations(
+      timetable,
+      `WHERE id = (SELECT station FROM stop
+         WHERE feed = ? AND (sourceId = ? OR parentId = ?))`,
+      [index, sourceId, sourceId],
+    );
+    if (station) return station;
+  }
+  return undefined;
+}

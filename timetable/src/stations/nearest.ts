@@ -1,0 +1,98 @@
+import { MODE_BITS } from '../format/modes';
+import type { Mode } from '../format/modes';
+import type { EntranceRow } from '../format/rows';
+import {
+  bearingBetween,
+  closestTo,
+  metresBetween,
+  spherePoint,
+  walkMinutes,
+} from '../geo/distance';
+import type { Point } from '../geo/distance';
+import { POINT_COLUMNS, toBoardingPoint } from '../network/boarding-point';
+import type { BoardingPoint, PointRow } from '../network/boarding-point';
+import { stationsByRow } from '../network/station';
+import type { Timetable } from '../timetable';
+import type { Stop } from './find-stop';
+
+export const NEAREST_COUNT = 5;
+
+/** SQLite ranks to within millimetres; a few more let haversine settle ties. */
+const SPARE_CANDIDATES = 3;
+
+/** A station with its boarding points of one mode, as seen from a position. */
+export interface NearbyStation extends Stop {
+  /** The boarding point that was measured. */
+  point: BoardingPoint;
+  /** Whole metres, in a straight line. */
+  distanceM: number;
+  walkMin: number;
+  /** Degrees from north, from the position to `point`. */
+  bearing: number;
+}
+
+export function measureStop(from: Point, stop: Stop): NearbyStation {
+  const point = closestTo(from, stop.points)!;
+  const metres = metresBetween(from, point);
+  return {
+    station: stop.station,
+    points: stop.points,
+    point,
+    distanceM: Math.round(metres),
+    walkMin: walkMinutes(metres),
+    bearing: bearingBetween(from, point),
+  };
+}
+
+/** The nearest stations of a mode, however far, nearest first. */
+export async function nearestStations(
+  timetable: Timetable,
+  from: Point,
+  mode: Mode,
+  count = NEAREST_COUNT,
+): Promise<NearbyStation[]> {
+  const { x, y, z } = spherePoint(from);
+  const bit = MODE_BITS[mode];
+  // The `+ 0.0` keeps the squares from overflowing as integers.
+  const rows = await timetable.sql.all<PointRow>(
+    `SELECT ${POINT_COLUMNS} FROM stop WHERE modes & ? AND station IN (
+       SELECT station FROM stop WHERE modes & ? GROUP BY station
+       ORDER BY min((x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
+         + (z - ? + 0.0) * (z - ?)), station
+       LIMIT ?)`,
+    [bit, bit, x, x, y, y, z, z, count + SPARE_CANDIDATES],
+  );
+  const stations = await stationsByRow(
+    timetable,
+    rows.map((row) => row.station),
+  );
+  return [...stations.values()]
+    .map((station) =>
+      measureStop(from, {
+        station,
+        points: rows
+          .filter((row) => row.station === station.row)
+          .map((row) => toBoardingPoint(timetable, row, station)),
+      }),
+    )
+    .sort((a, b) => metresBetween(from, a.point) - metresBetween(from, b.point))
+    .slice(0, count);
+}
+
+/**
+ * Where to send a rider on foot: the entrance to this boarding point's station
+ * that is nearest to `from`, or the point itself where the feed has none.
+ */
+export async function walkingTarget(
+  timetable: Timetable,
+  point: BoardingPoint,
+  from: Point = point,
+): Promise<Point> {
+  const entrances = await timetable.sql.all<EntranceRow>(
+    `SELECT entrance.* FROM stop JOIN entrance USING (parentId, feed)
+     WHERE stop.id = ?`,
+    [point.row],
+  );
+  const { lat, lon } = closestTo(from, entrances) ?? point;
+  return { lat, lon };
+}
