@@ -1,0 +1,107 @@
+import type { BoardingCode } from '@offline-transit/timetable';
+import { FeedError } from '../gtfs/feed-error';
+import { LIMITS, overLimit } from '../gtfs/limits';
+import type { GtfsFeed } from '../gtfs/read-feed';
+import { BLANK } from '../gtfs/stop-times';
+import type { StopTime } from '../gtfs/stop-times';
+import type { GtfsStop } from '../gtfs/stops';
+import type { GtfsTrip } from '../gtfs/trips';
+import { getOrAdd, keyOfNumbers } from './collections';
+import { interpolate } from './interpolate';
+import { orderedCalls } from './trip-times';
+
+const NOT_ALLOWED = 1;
+
+export interface Call {
+  stop: GtfsStop;
+  pickup: BoardingCode;
+  dropOff: BoardingCode;
+  approximate: boolean;
+  headsign: string;
+}
+
+/** Seconds from a trip's start: each call's departure, then each one's dwell. */
+export type Timing = Int32Array;
+
+/** A trip's calls and times. Equal calls, and equal timings, are one array. */
+export interface Course {
+  calls: Call[];
+  timing: Timing;
+  start: number;
+  /** Seconds that the trip has run by then, where its first stop is unknown. */
+  lead: number;
+}
+
+/** Reduces a feed's trips to the few courses that they share. */
+export class Courses {
+  private readonly callLists = new Map<string, Call[]>();
+  private readonly timings = new Map<string, Timing>();
+  private readonly scratch = new Int32Array(2 * LIMITS.callsOfTrip);
+  private distinctCalls = 0;
+
+  constructor(private readonly feed: GtfsFeed) {}
+
+  /**
+   * Undefined where no rider could board the trip.
+   *
+   * @throws FeedError where its times cannot be read without guessing.
+   */
+  of(trip: GtfsTrip): Course | undefined {
+    const { notes } = this.feed;
+    const all = orderedCalls(this.feed, trip);
+    const known = all.filter(({ visit }) => {
+      if (!visit.stop) notes.add('unknownStop', JSON.stringify(visit.stopId));
+      return visit.stop;
+    });
+    const last = all.at(-1);
+    if (known.length === 0 || known[0] === last) {
+      notes.add('shortTrip', `trip ${trip.id}`);
+      return undefined;
+    }
+    const calls = this.callsOf(known, last!);
+    const blanks = known.filter((call) => call.departure === BLANK).length;
+    if (blanks > 0) {
+      notes.add('blankTime', `trip ${trip.id}`, blanks);
+      interpolate(all);
+    }
+    const start = known[0]!.departure;
+    const timing = this.timingOf(known, start);
+    return { calls, timing, start, lead: start - all[0]!.departure };
+  }
+
+  /** Riders still board at the last known stop if the trip goes on from it. */
+  private callsOf(known: StopTime[], last: StopTime): Call[] {
+    const { scratch } = this;
+    known.forEach((call, index) => {
+      const flags = +(call.departure === BLANK) + 2 * +(call === last);
+      scratch[index] = call.visit.index * 4 + flags;
+    });
+    const key = keyOfNumbers(scratch.subarray(0, known.length));
+    return getOrAdd(this.callLists, key, () => {
+      this.distinctCalls += known.length;
+      if (this.distinctCalls > LIMITS.distinctCalls) {
+        throw new FeedError(
+          { feed: this.feed.id, file: 'stop_times.txt' },
+          overLimit(LIMITS.distinctCalls, 'distinct calls'),
+        );
+      }
+      return known.map((call, index) => ({
+        stop: call.visit.stop!,
+        pickup: call === last ? NOT_ALLOWED : call.visit.pickup,
+        dropOff: index === 0 ? NOT_ALLOWED : call.visit.dropOff,
+        approximate: call.departure === BLANK,
+        headsign: call === last ? '' : call.visit.headsign,
+      }));
+    });
+  }
+
+  private timingOf(known: StopTime[], start: number): Timing {
+    const { scratch } = this;
+    known.forEach(({ arrival, departure }, index) => {
+      scratch[index] = departure - start;
+      scratch[known.length + index] = departure - arrival;
+    });
+    const timing = scratch.subarray(0, 2 * known.length);
+    return getOrAdd(this.timings, keyOfNumbers(timing), () => timing.slice());
+  }
+}

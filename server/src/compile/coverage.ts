@@ -1,0 +1,88 @@
+import { weekdayOf } from '@offline-transit/timetable';
+import type { Day, Feed, Service } from '@offline-transit/timetable';
+import type { Calendar } from '../gtfs/calendars';
+import { addTo } from './collections';
+import { nextOn, weeklyStarts } from './services';
+import type { Services } from './services';
+
+const NEIGHBOURS = [-7, -1, 1, 7];
+
+export interface Coverage extends Pick<
+  Feed,
+  'firstDay' | 'lastDay' | 'thinDays'
+> {
+  /** The last date with trips that is not thin. */
+  lastFullDay: Day;
+}
+
+/** The dates that a feed covers; undefined if no trip runs on any. */
+export function coverageOf(
+  tripCounts: Map<Calendar, number>,
+  services: Services,
+): Coverage | undefined {
+  let firstDay = Infinity;
+  let lastDay = -Infinity;
+  const byService = new Map<Service, number>();
+  for (const [calendar, count] of tripCounts) {
+    addTo(byService, services.of(calendar), count);
+    const ends = calendar.ranges.flatMap((r) => [r.firstDay, r.lastDay]);
+    for (const day of [...ends, ...calendar.added]) {
+      firstDay = Math.min(firstDay, day);
+      lastDay = Math.max(lastDay, day);
+    }
+  }
+  if (firstDay > lastDay) return undefined;
+
+  const trips = tripsByDay(byService, firstDay, lastDay);
+  const usual = usualTrips(trips, firstDay);
+  const thinDays: Feed['thinDays'] = [];
+  let lastFullDay: Day | undefined;
+  for (const [index, count] of trips.entries()) {
+    const day = firstDay + index;
+    const run = thinDays.at(-1);
+    if (count * 3 >= usual[weekdayOf(day)]!) {
+      if (count > 0) lastFullDay = day;
+    } else if (run?.[1] === day - 1) run[1] = day;
+    else thinDays.push([day, day]);
+  }
+  return lastFullDay === undefined
+    ? undefined
+    : { firstDay, lastDay, thinDays, lastFullDay };
+}
+
+/** Sums week-to-week changes, so a century-long calendar costs no more. */
+function tripsByDay(
+  byService: Map<Service, number>,
+  firstDay: Day,
+  lastDay: Day,
+): Float64Array {
+  const length = lastDay - firstDay + 1;
+  const trips = new Float64Array(length + 7);
+  const change = (from: Day, until: Day, count: number): void => {
+    trips[from - firstDay]! += count;
+    trips[until - firstDay]! -= count;
+  };
+  for (const [service, count] of byService) {
+    for (const day of weeklyStarts(service)) {
+      change(day, nextOn(weekdayOf(day), service.lastDay + 1), count);
+    }
+    for (const day of service.added) change(day, day + 7, count);
+    for (const day of service.removed) change(day, day + 7, -count);
+  }
+  for (let i = 7; i < length; i++) trips[i]! += trips[i - 7]!;
+  return trips.subarray(0, length);
+}
+
+/** By weekday. Neighbours cap a day, so one odd date sets no standard. */
+function usualTrips(trips: Float64Array, firstDay: Day): number[] {
+  const usual = new Array<number>(7).fill(0);
+  trips.forEach((count, index) => {
+    const busiest = Math.max(...NEIGHBOURS.map((by) => trips[index + by] ?? 0));
+    const weekday = weekdayOf(firstDay + index);
+    usual[weekday] = Math.max(
+      usual[weekday]!,
+      Math.min(count, busiest || count),
+    );
+  });
+  return usual;
+}

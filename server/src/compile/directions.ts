@@ -1,0 +1,82 @@
+import { RADIANS, bearingBetween } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable';
+import { pairsOf } from './collections';
+import { sortedBy } from './order';
+
+/** Each way is compared with this many of the longest settled ones. */
+const MOST_REFERENCES = 50;
+
+type Direction = 0 | 1;
+
+/** Trips of one line that pass the same stations. */
+export interface Way {
+  /** The same station is the same object. */
+  stations: Point[];
+  /** The feed's `direction_id`. */
+  given: Direction | null;
+}
+
+interface Reference {
+  way: Way;
+  direction: Direction;
+  positions: Map<Point, number>;
+}
+
+/**
+ * The direction of each of a line's ways. The feed's own are kept where it
+ * tells two apart; the rest follow from the order of shared stations.
+ */
+export function directionsOf<T extends Way>(ways: T[]): Map<T, Direction> {
+  const given = new Set(ways.map((way) => way.given));
+  const trusted = given.has(0) && given.has(1);
+  const directions = new Map<T, Direction>();
+  const references: Reference[] = [];
+  const ordered = sortedBy(ways, (way) => [
+    +(way.given === null),
+    -new Set(way.stations).size,
+  ]);
+  for (const way of ordered) {
+    const direction =
+      (trusted ? way.given : null) ??
+      (references[0] ? infer(way, references) : (way.given ?? 0));
+    directions.set(way, direction);
+    if (references.length < MOST_REFERENCES) {
+      const positions = new Map(
+        way.stations.map((s, i): [Point, number] => [s, i]).reverse(),
+      );
+      references.push({ way, direction, positions });
+    }
+  }
+  return directions;
+}
+
+function infer(way: Way, references: Reference[]): Direction {
+  let best = references[0]!;
+  let score = 0;
+  for (const reference of references) {
+    const own = agreement(way, reference);
+    if (Math.abs(own) > Math.abs(score)) [best, score] = [reference, own];
+  }
+  const same = (score || alignment(way, best.way)) >= 0;
+  return same ? best.direction : best.direction === 0 ? 1 : 0;
+}
+
+/** Steps between shared stations taken in the same order, less the others. */
+function agreement({ stations }: Way, { positions }: Reference): number {
+  const shared = stations.flatMap((station) => positions.get(station) ?? []);
+  return pairsOf(shared).reduce((sum, [a, b]) => sum + Math.sign(b - a), 0);
+}
+
+/** Negative where two ways head for opposite sides of the map. */
+function alignment(a: Way, b: Way): number {
+  if (isLoop(a) || isLoop(b)) return 0;
+  return Math.cos((bearingOf(a) - bearingOf(b)) * RADIANS);
+}
+
+function isLoop({ stations }: Way): boolean {
+  return stations[0] === stations.at(-1);
+}
+
+function bearingOf({ stations }: Way): number {
+  return bearingBetween(stations[0]!, stations.at(-1)!);
+}

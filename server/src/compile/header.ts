@@ -1,0 +1,53 @@
+import { FORMAT_VERSION, dateOf } from '@offline-transit/timetable';
+import type { Feed, Header } from '@offline-transit/timetable';
+import { clocksOf } from './clocks';
+import type { CompileOptions } from './contract';
+import type { FeedTrips } from './feed-trips';
+import type { Lines } from './lines';
+import type { PatternRows } from './pattern-rows';
+
+/** A name lists this many agencies, and counts the rest. */
+const MOST_NAMES = 3;
+
+/** @throws FeedError where two agencies' clocks differ. */
+export function headerOf(
+  options: CompileOptions,
+  feeds: FeedTrips[],
+  { agencies, lines }: Lines,
+  { services, latestSecond }: PatternRows,
+): Header {
+  const coverages = feeds.map(({ coverage }) => coverage);
+  const published = feeds.map((f) => f.info.startDay ?? f.coverage.firstDay);
+  return {
+    format: FORMAT_VERSION,
+    name: options.name ?? listed(agencies.map(({ name }) => name)),
+    website:
+      options.website ??
+      feeds.flatMap((feed) => feed.agencies).find(({ url }) => url)?.url ??
+      null,
+    sample: options.sample ?? false,
+    ...clocksOf(feeds),
+    publishedAt: dateOf(Math.max(...published)),
+    validFrom: dateOf(Math.min(...coverages.map((c) => c.firstDay))),
+    validUntil: dateOf(Math.min(...coverages.map((c) => c.lastFullDay))),
+    latestSecond,
+    feeds: feeds.map(feedRecord),
+    agencies,
+    lines,
+    services,
+  };
+}
+
+function feedRecord({ id, info, groups, coverage }: FeedTrips): Feed {
+  const { firstDay, lastDay, thinDays } = coverage;
+  const names = new Set(groups.map(({ route }) => route.agency.name));
+  const name = listed([...names].sort());
+  const publisher = info.publisher || name;
+  return { id, name, publisher, firstDay, lastDay, thinDays };
+}
+
+function listed(names: string[]): string {
+  if (names.length <= MOST_NAMES + 1) return names.join(', ');
+  const rest = names.length - MOST_NAMES;
+  return `${names.slice(0, MOST_NAMES).join(', ')} and ${rest} more`;
+}

@@ -1,0 +1,73 @@
+import { foldWords } from '@offline-transit/timetable';
+import type { GtfsStop } from '../gtfs/stops';
+import { commonest, getOrAdd, pairsOf } from './collections';
+import type { FeedTrips, TripGroup } from './feed-trips';
+
+const ONLY_A_DIRECTION = new RegExp(
+  `^(${[
+    '(north|south)?(east|west)?(bound)?|[nsew]b|(in|out)(bound|ward)',
+    '(anti|counter)?clockwise|up|down',
+    'nord|sud|est|ouest|aller|retour',
+    'norte|sur|sul|este|oeste|ida|vuelta|volta',
+    '上り|下り|[内外右左]回り',
+  ].join('|')})$`,
+);
+
+export interface Headsigns {
+  /** The one that most calls show. */
+  usual: string;
+  /** For each call; null where it is the usual one. */
+  atCalls: (string | null)[];
+}
+
+/** Settles what one feed's vehicles show, given their last station's name. */
+export function headsignReader(
+  feed: FeedTrips,
+): (group: TripGroup, lastStation: string) => Headsigns {
+  const folded = new Map<string, string>();
+  const fold = (text: string): string =>
+    getOrAdd(folded, text, () => foldWords(text).join(''));
+  const trustCalls = !namesNextStops(feed, fold);
+
+  return ({ calls, headsign }, lastStation) => {
+    const shown = calls.map((call) => {
+      const text = (trustCalls && call.headsign) || headsign || lastStation;
+      const words = fold(text);
+      const vague = words !== fold(lastStation) && ONLY_A_DIRECTION.test(words);
+      if (!vague) return text;
+      return words ? `${text} to ${lastStation}` : lastStation;
+    });
+    const usual = commonest(shown.slice(0, Math.max(1, shown.length - 1)))!;
+    const ends = (index: number): boolean =>
+      index === calls.length - 1 && calls[index]!.pickup === 1;
+    return {
+      usual,
+      atCalls: shown.map((text, i) =>
+        text === usual || ends(i) ? null : text,
+      ),
+    };
+  };
+}
+
+function namesNextStops(
+  { groups, notes }: FeedTrips,
+  fold: (text: string) => string,
+): boolean {
+  const names = ({ name, parent }: GtfsStop, headsign: string): boolean =>
+    [name, parent?.name ?? name].map(fold).includes(fold(headsign));
+  let given = 0;
+  let matching = 0;
+  let example = '';
+  for (const { calls, trips } of groups) {
+    for (const [{ headsign }, next] of pairsOf(calls)) {
+      if (!headsign) continue;
+      given += trips.length;
+      if (!names(next.stop, headsign)) continue;
+      matching += trips.length;
+      example ||= headsign;
+    }
+  }
+  const misused = given > 0 && matching * 10 >= given * 9;
+  if (misused) notes.add('nextStopHeadsign', JSON.stringify(example), given);
+  return misused;
+}

@@ -1,0 +1,59 @@
+import { metresBetween } from '@offline-transit/timetable';
+import { BLANK } from '../gtfs/stop-times';
+import type { StopTime } from '../gtfs/stop-times';
+import { pairsOf } from './collections';
+
+/** Gives each blank call a time between those around it, by distance. */
+export function interpolate(calls: StopTime[]): void {
+  let from = 0;
+  calls.forEach((call, to) => {
+    if (call.departure === BLANK) return;
+    if (to - from > 1) fillSpan(calls.slice(from, to + 1));
+    from = to;
+  });
+}
+
+function fillSpan(span: StopTime[]): void {
+  const start = span[0]!.departure;
+  const duration = span.at(-1)!.arrival - start;
+  const hops = pairsOf(span);
+  const lengths =
+    alongShape(hops) ?? inStraightLines(span) ?? hops.map(() => 1);
+  const total = sum(lengths);
+  let covered = 0;
+  span.slice(1, -1).forEach((call, index) => {
+    covered += lengths[index]!;
+    const time = start + Math.round((duration * covered) / total);
+    call.arrival = call.departure = time;
+  });
+}
+
+function alongShape(hops: [StopTime, StopTime][]): number[] | undefined {
+  const lengths = hops.map(([from, to]) =>
+    from.distance === BLANK ? NaN : to.distance - from.distance,
+  );
+  return usable(lengths);
+}
+
+/** An unknown stop within the span takes no time. At an end it has no place. */
+function inStraightLines(span: StopTime[]): number[] | undefined {
+  let last = span[0]!.visit.stop;
+  if (!span.at(-1)!.visit.stop) return undefined;
+  return usable(
+    span.slice(1).map(({ visit: { stop = last } }) => {
+      const metres = last && stop ? metresBetween(last, stop) : NaN;
+      last = stop;
+      return metres;
+    }),
+  );
+}
+
+function usable(lengths: number[]): number[] | undefined {
+  const total = sum(lengths);
+  const sound = lengths.every((length) => length >= 0);
+  return sound && total > 0 && total < Infinity ? lengths : undefined;
+}
+
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

@@ -1,0 +1,154 @@
+import {
+  EARTH_RADIUS_M,
+  RADIANS,
+  closestTo,
+  metresBetween,
+} from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable';
+import type { GtfsStop, ParentStation } from '../gtfs/stops';
+import { getOrAdd, groupBy, pairsOf } from './collections';
+import type { FeedTrips } from './feed-trips';
+import { sortedBy } from './order';
+import { namesMatch, spellingsOf } from './place-names';
+import type { Spelling } from './place-names';
+
+const WIDEST_M = 300;
+const CLOSE_M = 150;
+
+/** Bounds the work where a feed gives thousands of stops one name. */
+const MOST_NEIGHBOURS = 100;
+
+/** A parent station with its stops, or a stop on its own. */
+export interface Site extends Point {
+  feed: number;
+  parent: ParentStation | null;
+  stops: GtfsStop[];
+  spellings: Spelling[];
+  /** Stops that a trip calls at just before or after one of these. */
+  adjacent: Set<GtfsStop>;
+  transfers: Set<ParentStation> | undefined;
+}
+
+/** Groups sites into places as riders mean them, the nearest pairs first. */
+export function findPlaces(feeds: FeedTrips[]): Site[][] {
+  const sites = feeds.flatMap(sitesOf);
+  const placeOf = new Map(sites.map((site) => [site, [site]]));
+  for (const [a, b] of namesakes(sites)) {
+    const [kept, joined] = [placeOf.get(a)!, placeOf.get(b)!];
+    if (kept === joined || !canJoin(kept, joined)) continue;
+    for (const site of joined) {
+      kept.push(site);
+      placeOf.set(site, kept);
+    }
+  }
+  return [...new Set(placeOf.values())];
+}
+
+function sitesOf({ groups, transfers }: FeedTrips, feed: number): Site[] {
+  const adjacent = new Map<GtfsStop, Set<GtfsStop>>();
+  const around = (stop: GtfsStop): Set<GtfsStop> =>
+    getOrAdd(adjacent, stop, () => new Set());
+  for (const calls of new Set(groups.map((group) => group.calls))) {
+    around(calls[0]!.stop);
+    for (const [from, to] of pairsOf(calls)) {
+      around(from.stop).add(to.stop);
+      around(to.stop).add(from.stop);
+    }
+  }
+  const used = sortedBy(adjacent.keys(), ({ id }) => [id]);
+  return [...groupBy(used, (stop) => stop.parent ?? stop).values()].map(
+    (stops) => {
+      const { parent, name } = stops[0]!;
+      const { lat, lon } = positionOf(parent, stops);
+      return {
+        feed,
+        parent,
+        stops,
+        lat,
+        lon,
+        spellings: spellingsOf(parent?.name || name),
+        adjacent: new Set(stops.flatMap((stop) => [...around(stop)])),
+        transfers: parent ? transfers.get(parent) : undefined,
+      };
+    },
+  );
+}
+
+/** The parent's own position, unless it lies far from all of the stops. */
+export function positionOf(
+  parent: ParentStation | null,
+  stops: GtfsStop[],
+): Point {
+  const own = parent?.position;
+  if (own && metresBetween(own, closestTo(own, stops)!) <= WIDEST_M) return own;
+  const first = stops[0]!;
+  let [north, east] = [0, 0];
+  for (const { lat, lon } of stops) {
+    north += lat - first.lat;
+    east += wrapDegrees(lon - first.lon);
+  }
+  return {
+    lat: first.lat + north / stops.length,
+    lon: wrapDegrees(first.lon + east / stops.length),
+  };
+}
+
+/** The same angle, from -180 to 180. */
+export function wrapDegrees(degrees: number): number {
+  return Math.abs(degrees) <= 180
+    ? degrees
+    : degrees - 360 * Math.round(degrees / 360);
+}
+
+/** Pairs of sites that might be one place, the nearest first. */
+function namesakes(sites: Site[]): [Site, Site, number][] {
+  const byKey = new Map<string, Site[]>();
+  for (const site of sortedBy(sites, ({ lat, lon }) => [lat, lon])) {
+    for (const { key } of site.spellings) {
+      getOrAdd(byKey, key, () => []).push(site);
+    }
+  }
+  // A parent's position may itself lie that far from its stops.
+  const reach = 3 * WIDEST_M;
+  const reachDegrees = reach / EARTH_RADIUS_M / RADIANS;
+  const pairs: [Site, Site, number][] = [];
+  for (const named of byKey.values()) {
+    named.forEach((a, index) => {
+      for (const b of named.slice(index + 1, index + 1 + MOST_NEIGHBOURS)) {
+        if (b.lat - a.lat > reachDegrees) break;
+        const metres = metresBetween(a, b);
+        if (metres <= reach) pairs.push([a, b, metres]);
+      }
+    });
+  }
+  return pairs.sort((a, b) => a[2] - b[2]);
+}
+
+function canJoin(these: Site[], those: Site[]): boolean {
+  const all = [...these, ...those];
+  return (
+    all.length <= MOST_NEIGHBOURS &&
+    these.every((a) => those.every((b) => canShare(a, b, all)))
+  );
+}
+
+function canShare(a: Site, b: Site, all: Site[]): boolean {
+  if (!namesMatch(a.spellings, b.spellings)) return false;
+  const apart = a.parent && b.parent && metresBetween(a, b) > CLOSE_M;
+  if (apart && !byTransfers(a, b, all)) return false;
+  return b.stops.every((stop) => {
+    const limit = a.adjacent.has(stop) ? CLOSE_M : WIDEST_M;
+    return a.stops.every((own) => metresBetween(own, stop) <= limit);
+  });
+}
+
+/** True where transfers lead from one to the other within `all`. */
+function byTransfers(from: Site, to: Site, all: Site[]): boolean {
+  const reached = new Set([from]);
+  for (const { transfers } of reached) {
+    for (const site of all) {
+      if (site.parent && transfers?.has(site.parent)) reached.add(site);
+    }
+  }
+  return reached.has(to);
+}

@@ -1,0 +1,92 @@
+import { runsOn, weekdayOf } from '@offline-transit/timetable';
+import type { Day, Service } from '@offline-transit/timetable';
+import type { Calendar, DateRange } from '../gtfs/calendars';
+import { getOrAdd } from './collections';
+
+const NEVER: DateRange = { weekdays: 0, firstDay: 0, lastDay: 0 };
+
+/** Hands out one object for all services of the same content. */
+export class Services {
+  private readonly byContent = new Map<string, Service>();
+  private readonly byCalendar = new WeakMap<Calendar, Service>();
+
+  of(calendar: Calendar): Service {
+    let service = this.byCalendar.get(calendar);
+    if (!service) {
+      const fresh = serviceOf(calendar);
+      service = getOrAdd(this.byContent, JSON.stringify(fresh), () => fresh);
+      this.byCalendar.set(calendar, service);
+    }
+    return service;
+  }
+}
+
+/** Keeps only the exceptions that change something. */
+function serviceOf({ ranges, added, removed }: Calendar): Service {
+  const [range, ...others] = ranges.filter(({ weekdays }) => weekdays !== 0);
+  if (range && others.length === 0) {
+    return {
+      ...range,
+      added: ascending(added).filter(
+        (day) => !removed.has(day) && !inRange(range, day),
+      ),
+      removed: ascending(removed).filter((day) => inRange(range, day)),
+    };
+  }
+  const days = new Set(added);
+  for (const each of ranges) for (const day of daysOf(each)) days.add(day);
+  for (const day of removed) days.delete(day);
+  return fittedTo(days);
+}
+
+/** A list of dates as a weekly rule with the fewest exceptions. */
+function fittedTo(days: Set<Day>): Service {
+  const sorted = ascending(days);
+  const [firstDay, lastDay] = [sorted[0], sorted.at(-1)];
+  if (firstDay === undefined || lastDay === undefined) {
+    return { ...NEVER, added: [], removed: [] };
+  }
+  let weekdays = 0;
+  for (let weekday = 0; weekday < 7; weekday++) {
+    const runs = sorted.filter((day) => weekdayOf(day) === weekday).length;
+    const first = nextOn(weekday, firstDay);
+    const possible = Math.floor((lastDay - first) / 7) + 1;
+    if (runs * 2 > possible) weekdays |= 1 << weekday;
+  }
+  const range = { weekdays, firstDay, lastDay };
+  return {
+    ...range,
+    added: sorted.filter((day) => !inRange(range, day)),
+    removed: ascending(daysOf(range).filter((day) => !days.has(day))),
+  };
+}
+
+function inRange(range: DateRange, day: Day): boolean {
+  return runsOn({ ...range, added: [], removed: [] }, day);
+}
+
+function daysOf(range: DateRange): Day[] {
+  return weeklyStarts(range).flatMap((first) =>
+    Array.from(
+      { length: Math.floor((range.lastDay - first) / 7) + 1 },
+      (_, week) => first + week * 7,
+    ),
+  );
+}
+
+/** The range's first date on each of its weekdays. */
+export function weeklyStarts(range: DateRange): Day[] {
+  return [0, 1, 2, 3, 4, 5, 6]
+    .filter((weekday) => range.weekdays & (1 << weekday))
+    .map((weekday) => nextOn(weekday, range.firstDay))
+    .filter((day) => day <= range.lastDay);
+}
+
+/** The first date from `day` on that falls on `weekday`. */
+export function nextOn(weekday: number, day: Day): Day {
+  return day + ((weekday - weekdayOf(day) + 7) % 7);
+}
+
+function ascending(days: Iterable<Day>): Day[] {
+  return [...days].sort((a, b) => a - b);
+}

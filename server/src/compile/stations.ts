@@ -1,0 +1,69 @@
+import { qualifiedId, stationId } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable';
+import type { GtfsStop, ParentStation } from '../gtfs/stops';
+import type { FeedTrips } from './feed-trips';
+import { naturalKey, sortedBy } from './order';
+import { sharedName } from './place-names';
+import { findPlaces, positionOf } from './places';
+import type { Site } from './places';
+
+export interface Station extends Point {
+  publicId: string;
+  name: string;
+  parents: { feed: number; parent: ParentStation }[];
+  stops: { feed: number; stop: GtfsStop }[];
+}
+
+export interface Stations {
+  /** In the natural order of their names. */
+  stations: Station[];
+  /** Indexes into `stations`. */
+  stationOf: Map<GtfsStop, number>;
+}
+
+export function joinStations(feeds: FeedTrips[]): Stations {
+  const stations = sortedBy(
+    findPlaces(feeds).map((sites) => stationAt(feeds, sites)),
+    ({ name, publicId }) => [naturalKey(name), name, publicId],
+  );
+  const stationOf = new Map(
+    stations.flatMap(({ stops }, index) => stops.map((s) => [s.stop, index])),
+  );
+  return { stations, stationOf };
+}
+
+function stationAt(feeds: FeedTrips[], sites: Site[]): Station {
+  const idOf = (feed: number, { id }: { id: string }): string =>
+    qualifiedId(feeds, feed, id);
+  const withParent = sortedBy(
+    sites.filter(({ parent }) => parent),
+    ({ feed, parent }) => [idOf(feed, parent!)],
+  );
+  const parents = withParent.map(({ feed, parent }) => ({
+    feed,
+    parent: parent!,
+  }));
+  const stops = sortedBy(
+    sites.flatMap(({ feed, stops }) => stops.map((stop) => ({ feed, stop }))),
+    ({ feed, stop }) => [idOf(feed, stop)],
+  );
+  const { lat, lon } = positionOf(
+    parents.length === 1 ? parents[0]!.parent : null,
+    stops.map(({ stop }) => stop),
+  );
+  const namers = parents.length > 0 ? withParent : sites;
+  return {
+    publicId: stationId(
+      parents.map(({ feed, parent }) => idOf(feed, parent)),
+      stops.map(({ feed, stop }) => idOf(feed, stop)),
+    ),
+    name: sharedName(
+      sites.map(({ spellings }) => spellings),
+      namers.map(({ spellings }) => spellings),
+    ),
+    lat,
+    lon,
+    parents,
+    stops,
+  };
+}

@@ -1,0 +1,127 @@
+import { DAY, MINUTE } from '@offline-transit/timetable';
+import { FeedError } from '../gtfs/feed-error';
+import type { NoteKind } from '../gtfs/notes';
+import type { GtfsFeed } from '../gtfs/read-feed';
+import { BLANK } from '../gtfs/stop-times';
+import type { StopTime } from '../gtfs/stop-times';
+import { restartsAtMidnight } from '../gtfs/trips';
+import type { GtfsTrip } from '../gtfs/trips';
+
+/** A step back in time that rounding in the publisher's tools can explain. */
+const SLIP = 5 * MINUTE;
+
+interface Verdicts {
+  note(kind: NoteKind): void;
+  refuse(call: StopTime, column: string, reason: string): never;
+}
+
+/**
+ * A trip's calls in order, with times that run forwards. Calls between the
+ * first and the last may be blank.
+ *
+ * @throws FeedError where the order or a time would be a guess.
+ */
+export function orderedCalls(feed: GtfsFeed, trip: GtfsTrip): StopTime[] {
+  const verdicts: Verdicts = {
+    note: (kind) => feed.notes.add(kind, `trip ${trip.id}`),
+    refuse({ line }, column, reason) {
+      const place = { feed: feed.id, file: 'stop_times.txt', line, column };
+      throw new FeedError(place, `trip ${trip.id} ${reason}`);
+    },
+  };
+  const calls = inSequence(feed.stopTimes(trip), verdicts);
+  if (calls.length < 2) return calls;
+  for (const end of [calls[0]!, calls.at(-1)!]) {
+    if (end.departure !== BLANK) continue;
+    verdicts.refuse(end, 'departure_time', 'needs a time at each end');
+  }
+  const timed = calls.filter((call) => call.departure !== BLANK);
+  if (stepBack(timed, 0) >= 0) mendTimes(timed, verdicts);
+  return calls;
+}
+
+function inSequence(calls: StopTime[], verdicts: Verdicts): StopTime[] {
+  if (calls.every((c, i) => i === 0 || c.sequence > calls[i - 1]!.sequence)) {
+    return calls;
+  }
+  calls.sort((a, b) => a.sequence - b.sequence || a.departure - b.departure);
+  return calls.filter((call, index) => {
+    const before = calls[index - 1];
+    if (before?.sequence !== call.sequence) return true;
+    const sameTime = before.departure === call.departure;
+    if (
+      sameTime &&
+      before.arrival === call.arrival &&
+      before.visit === call.visit
+    ) {
+      verdicts.note('repeatedRow');
+      return false;
+    }
+    const sameStop = before.visit.stopId === call.visit.stopId;
+    if (sameTime || sameStop || before.departure === BLANK) {
+      const reason = `has this stop_sequence on line ${before.line} too`;
+      verdicts.refuse(call, 'stop_sequence', reason);
+    }
+    verdicts.note('sharedSequence');
+    return true;
+  });
+}
+
+/** The first call with a time over `slip` before an earlier one, or -1. */
+function stepBack(timed: StopTime[], slip: number): number {
+  let latest = 0;
+  return timed.findIndex(({ arrival, departure }) => {
+    const back = Math.max(
+      latest - arrival,
+      Math.max(latest, arrival) - departure,
+    );
+    latest = Math.max(latest, arrival, departure);
+    return back > slip;
+  });
+}
+
+function mendTimes(timed: StopTime[], verdicts: Verdicts): void {
+  const moved = acrossMidnight(timed);
+  const wrong = stepBack(moved, SLIP);
+  if (wrong < 0) {
+    if (stepBack(timed, SLIP) >= 0) verdicts.note('pastMidnight');
+    if (stepBack(moved, 0) >= 0) verdicts.note('slippedTime');
+    moved.forEach(({ arrival, departure }, index) => {
+      const times = { arrival: Math.min(arrival, departure), departure };
+      Object.assign(timed[index]!, times);
+    });
+    return;
+  }
+  // A time can be given up only where it alone explains the disorder.
+  const strays = timed
+    .slice(Math.max(0, wrong - 1), wrong + 1)
+    .filter((call) => stepBack(acrossMidnight(without(timed, call)), SLIP) < 0);
+  const [stray, rival] = strays;
+  if (!stray || rival || stray === timed[0] || stray === timed.at(-1)) {
+    const { arrival, departure } = moved[wrong]!;
+    verdicts.refuse(
+      timed[wrong]!,
+      departure < arrival ? 'departure_time' : 'arrival_time',
+      'has a time that is earlier than the one before it',
+    );
+  }
+  verdicts.note('strayTime');
+  stray.arrival = stray.departure = BLANK;
+  mendTimes(without(timed, stray), verdicts);
+}
+
+function without(calls: StopTime[], left: StopTime): StopTime[] {
+  return calls.filter((call) => call !== left);
+}
+
+/** Copies in which 23:58, 00:03 reads 23:58, 24:03. */
+function acrossMidnight(timed: StopTime[]): StopTime[] {
+  let previous = 0;
+  const next = (time: number): number =>
+    (previous = restartsAtMidnight(previous, time) ? time + DAY : time);
+  return timed.map((call) => ({
+    ...call,
+    arrival: next(call.arrival),
+    departure: next(call.departure),
+  }));
+}

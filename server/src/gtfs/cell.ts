@@ -1,0 +1,137 @@
+import { HOUR, MINUTE, dayOf, isIsoDate } from '@offline-transit/timetable';
+import type { Day } from '@offline-transit/timetable';
+import { FeedError } from './feed-error';
+import type { FeedPlace } from './feed-error';
+import { LIMITS, overLimit } from './limits';
+import type { Notes } from './notes';
+
+const TIME = /^\d{1,3}:[0-5]\d(:[0-5]\d)?$/;
+const DATE = /^(\d{4})-?(\d\d)-?(\d\d)$/;
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+const LARGEST_INTEGER = 2 ** 31 - 1;
+const SHOWN_CHARACTERS = 40;
+
+/** The row that a table is at. */
+export interface Cursor {
+  cells: string[];
+  line: number;
+}
+
+/**
+ * One column of the current row. A reading that is not marked optional throws
+ * a FeedError that names the place.
+ */
+export class Cell {
+  constructor(
+    private readonly cursor: Cursor,
+    /** Negative where the table lacks the column. */
+    private readonly index: number,
+    private readonly place: FeedPlace,
+    private readonly notes: Notes,
+  ) {}
+
+  text(): string {
+    return this.index < 0 ? '' : (this.cursor.cells[this.index]?.trim() ?? '');
+  }
+
+  id(): string {
+    return this.text() || this.refuse('an id');
+  }
+
+  /** Text for riders, on one line and with single spaces. */
+  name(): string {
+    const text = this.text();
+    if (text.length > LIMITS.nameLength) {
+      throw this.error(overLimit(LIMITS.nameLength, 'characters in a name'));
+    }
+    return text && text.replace(/[ \p{Cc}]+/gu, ' ').trim();
+  }
+
+  /** NaN where it is blank or no number. */
+  optionalNumber(): number {
+    const text = this.text();
+    return text && DECIMAL.test(text) ? Number(text) : NaN;
+  }
+
+  /** NaN unless it is a whole number from 0 to `most`. */
+  optionalInteger(most = LARGEST_INTEGER): number {
+    const value = this.optionalNumber();
+    return Number.isInteger(value) && value >= 0 && value <= most ? value : NaN;
+  }
+
+  integer(most = LARGEST_INTEGER): number {
+    const value = this.optionalInteger(most);
+    return Number.isNaN(value)
+      ? this.refuse(`a whole number from 0 to ${most}`)
+      : value;
+  }
+
+  /** An enumeration in which blank means 0. */
+  code(most: number): number {
+    return this.text() ? this.integer(most) : 0;
+  }
+
+  /** An enumeration that no time depends on, so a bad value is only noted. */
+  optionalCode(most: number): number | null {
+    const value = this.optionalInteger(most);
+    if (!Number.isNaN(value)) return value;
+    if (this.text()) {
+      this.notes.add('badOption', `${this.place.column} ${this.shown()}`);
+    }
+    return null;
+  }
+
+  /** Seconds into the service day. */
+  time(): number {
+    const text = this.text();
+    if (!TIME.test(text)) this.refuse('a time such as 08:05:00 or 25:30:00');
+    let at = 0;
+    let hours = 0;
+    while (text[at] !== ':') hours = hours * 10 + digit(text, at++);
+    const seconds = text.length > at + 3 ? twoDigits(text, at + 4) : 0;
+    return hours * HOUR + twoDigits(text, at + 1) * MINUTE + seconds;
+  }
+
+  /** Undefined where it is no date. */
+  optionalDay(): Day | undefined {
+    const date = DATE.exec(this.text())?.slice(1).join('-');
+    return date && isIsoDate(date) ? dayOf(date) : undefined;
+  }
+
+  day(): Day {
+    return this.optionalDay() ?? this.refuse('a date such as 20260131');
+  }
+
+  /** Null unless it is an http(s) address. */
+  optionalUrl(): string | null {
+    const text = this.text();
+    return /^https?:\/\//i.test(text) && URL.canParse(text) ? text : null;
+  }
+
+  shown(): string {
+    const text = this.text();
+    const cut = text.length > SHOWN_CHARACTERS ? '…' : '';
+    return JSON.stringify(text.slice(0, SHOWN_CHARACTERS) + cut);
+  }
+
+  error(reason: string): FeedError {
+    return new FeedError({ ...this.place, line: this.cursor.line }, reason);
+  }
+
+  mismatch(expected: string): string {
+    const found = this.text() ? this.shown() : 'a blank';
+    return `expected ${expected}, but found ${found}`;
+  }
+
+  refuse(expected: string): never {
+    throw this.error(this.mismatch(expected));
+  }
+}
+
+function digit(text: string, at: number): number {
+  return text.charCodeAt(at) - 48;
+}
+
+function twoDigits(text: string, at: number): number {
+  return digit(text, at) * 10 + digit(text, at + 1);
+}

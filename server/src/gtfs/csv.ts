@@ -1,0 +1,89 @@
+import { isUtf8 } from 'node:buffer';
+import Papa from 'papaparse';
+import type { ParseResult } from 'papaparse';
+import { LIMITS, overLimit } from './limits';
+
+const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
+
+/** Padding would hide an opening quote. An escaped quote is left alone. */
+const PADDED_QUOTE = /(^|,)[ \t]+"(?!"[^,\s])/gm;
+
+export interface CsvRow {
+  cells: string[];
+  /** Where the row starts, counted from 1. */
+  line: number;
+  /** A quote inside a quoted cell was not doubled. */
+  looseQuote: boolean;
+}
+
+type Fail = (reason: string, line: number, cell?: number) => never;
+
+/** Streams the rows of comma-separated UTF-8, blank ones included. */
+export async function readCsv(
+  bytes: AsyncIterable<Buffer>,
+  onRow: (row: CsvRow) => void,
+  fail: Fail,
+): Promise<void> {
+  const parser = new Papa.Parser({ delimiter: ',', fastMode: false });
+  const tooLong = overLimit(LIMITS.rowLength, 'characters in a row');
+  let line = 1;
+  let openRow = '';
+  let openLine: Buffer = Buffer.alloc(0);
+
+  function parse(lines: Buffer): void {
+    const valid = isUtf8(lines);
+    let text = openRow + lines.toString();
+    if (line === 1) text = text.replace(/^\uFEFF/, '');
+    if (text.includes('\r')) text = text.replace(/\r\n?/g, '\n');
+    const quoted = text.includes('"');
+    if (quoted) text = text.replace(PADDED_QUOTE, '$1"');
+
+    const parsed: ParseResult<string[]> = parser.parse(text, 0, true);
+    const looseRows = new Set(parsed.errors.map((error) => error.row));
+    parsed.data.forEach((cells, index) => {
+      const garbled = valid ? -1 : cells.findIndex(isGarbled);
+      if (garbled >= 0) {
+        fail('the text is not UTF-8; save the file as UTF-8', line, garbled);
+      }
+      if (text.length > LIMITS.rowLength && length(cells) > LIMITS.rowLength) {
+        fail(tooLong, line);
+      }
+      onRow({ cells, line, looseQuote: quoted && looseRows.has(index) });
+      line += 1 + (quoted ? innerBreaks(cells) : 0);
+    });
+    openRow = text.slice(parsed.meta.cursor);
+    if (openRow.length > LIMITS.rowLength) {
+      fail(`a quote is not closed, or the row is ${tooLong}`, line);
+    }
+  }
+
+  for await (const chunk of bytes) {
+    const pending = Buffer.concat([openLine, chunk]);
+    // A final carriage return may be the first half of a line break.
+    const end =
+      pending.lastIndexOf(LINE_FEED) + 1 ||
+      pending.subarray(0, -1).lastIndexOf(CARRIAGE_RETURN) + 1;
+    parse(pending.subarray(0, end));
+    openLine = pending.subarray(end);
+    if (openLine.length > LIMITS.rowLength) fail(tooLong, line);
+  }
+  parse(Buffer.concat([openLine, Buffer.of(LINE_FEED)]));
+  if (openRow) fail('a quote is not closed', line);
+}
+
+function isGarbled(cell: string): boolean {
+  return cell.includes('\uFFFD');
+}
+
+function length(cells: string[]): number {
+  return cells.reduce((sum, cell) => sum + cell.length, cells.length - 1);
+}
+
+export function innerBreaks(cells: string[]): number {
+  let count = 0;
+  for (const cell of cells) {
+    if (cell.includes('\n')) count += cell.split('\n').length - 1;
+  }
+  return count;
+}

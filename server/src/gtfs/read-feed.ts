@@ -1,0 +1,56 @@
+import { readAgencies, readFeedInfo } from './agencies';
+import type { FeedInfo, GtfsAgency } from './agencies';
+import { readCalendars } from './calendars';
+import { Notes } from './notes';
+import { readRoutes } from './routes';
+import { readShapes } from './shapes';
+import type { Shapes } from './shapes';
+import { openSource } from './source';
+import { readStopTimes } from './stop-times';
+import type { StopTimes } from './stop-times';
+import { readStops } from './stops';
+import { readTransfers } from './transfers';
+import type { Transfers } from './transfers';
+import { readTrips } from './trips';
+import type { GtfsTrip } from './trips';
+
+/** Routes, services and stops are reached through the trips that use them. */
+export interface GtfsFeed {
+  id: string;
+  info: FeedInfo;
+  agencies: GtfsAgency[];
+  trips: GtfsTrip[];
+  stopTimes: StopTimes;
+  shapes: Shapes;
+  transfers: Transfers;
+  notes: Notes;
+}
+
+/**
+ * Reads the zip or folder at `path`.
+ *
+ * @throws FeedError where it cannot be read without guessing.
+ */
+export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
+  const source = await openSource(id, path);
+  const reading = { feed: id, source, notes: new Notes(id) };
+  try {
+    const agencies = await readAgencies(reading);
+    const routes = await readRoutes(reading, agencies);
+    const stops = await readStops(reading);
+    const calendars = await readCalendars(reading);
+    const trips = await readTrips(reading, routes, calendars);
+    return {
+      id,
+      info: await readFeedInfo(reading),
+      agencies: [...agencies.values()],
+      trips: [...trips.values()],
+      transfers: await readTransfers(reading, stops),
+      stopTimes: await readStopTimes(reading, trips, stops),
+      shapes: await readShapes(reading, trips.values()),
+      notes: reading.notes,
+    };
+  } finally {
+    source.close();
+  }
+}

@@ -1,0 +1,156 @@
+import type { BoardingCode } from '@offline-transit/timetable';
+import { GroupedRows } from './grouped-rows';
+import { LIMITS, overLimit } from './limits';
+import type { GtfsStop, Stops } from './stops';
+import { readTable } from './table';
+import type { Reading } from './table';
+import type { GtfsTrip } from './trips';
+
+/** Stands for a blank time or distance. */
+export const BLANK = -1;
+
+/** All of a call but its times. Equal visits are one object. */
+export interface Visit {
+  /** Its position among the feed's visits. */
+  index: number;
+  /** Undefined where stops.txt lacks the stop. */
+  stop: GtfsStop | undefined;
+  stopId: string;
+  pickup: BoardingCode;
+  dropOff: BoardingCode;
+  headsign: string;
+}
+
+export interface StopTime {
+  visit: Visit;
+  sequence: number;
+  arrival: number;
+  departure: number;
+  /** Along the shape, in the feed's own unit. */
+  distance: number;
+  line: number;
+}
+
+/** A trip's rows in the file's order, as new objects. */
+export type StopTimes = (trip: GtfsTrip) => StopTime[];
+
+const FIELDS = 6;
+
+// Distances are kept as the bits of a 32-bit float.
+const float = new Float32Array(1);
+const floatBits = new Int32Array(float.buffer);
+
+export async function readStopTimes(
+  reading: Reading,
+  trips: Map<string, GtfsTrip>,
+  stops: Stops,
+): Promise<StopTimes> {
+  const { notes } = reading;
+  const rows = new GroupedRows(trips.size, FIELDS);
+  const callCounts = new Int32Array(trips.size);
+  const visits = new Visits(stops);
+  let trip: GtfsTrip | undefined;
+  await readTable(
+    reading,
+    {
+      file: 'stop_times.txt',
+      essential: true,
+      required: ['trip_id', 'stop_id', 'stop_sequence', 'departure_time'],
+      optional: [
+        'arrival_time',
+        'stop_headsign',
+        'pickup_type',
+        'drop_off_type',
+        'shape_dist_traveled',
+        'start_pickup_drop_off_window',
+      ],
+    },
+    (row, line) => {
+      const tripId = row.trip_id.id();
+      if (tripId !== trip?.id) trip = trips.get(tripId);
+      const sequence = row.stop_sequence.integer();
+      if (!trip) return notes.add('unknownTrip', row.trip_id.shown());
+      if (trip.listings.size === 0) return;
+      if (++callCounts[trip.index]! > LIMITS.callsOfTrip) {
+        throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
+      }
+
+      let arrival = row.arrival_time.text() ? row.arrival_time.time() : BLANK;
+      const departure = row.departure_time.text()
+        ? row.departure_time.time()
+        : arrival;
+      if (arrival === BLANK) arrival = departure;
+      if (arrival === BLANK && row.start_pickup_drop_off_window.text()) {
+        return notes.add('onDemand', `trip ${trip.id}`);
+      }
+      const visit = visits.intern(
+        row.stop_id.text(),
+        row.pickup_type.code(3) as BoardingCode,
+        row.drop_off_type.code(3) as BoardingCode,
+        row.stop_headsign.name(),
+      );
+      if (visit.index >= LIMITS.distinctCalls) {
+        throw row.stop_id.error(
+          overLimit(LIMITS.distinctCalls, 'distinct calls'),
+        );
+      }
+      const distance = row.shape_dist_traveled.optionalNumber();
+      float[0] = distance >= 0 ? distance : BLANK;
+      rows.add(trip.index, [
+        visit.index,
+        sequence,
+        arrival,
+        departure,
+        floatBits[0]!,
+        line,
+      ]);
+    },
+  );
+
+  return ({ index }) =>
+    rows.read(index, (values, at) => {
+      floatBits[0] = values[at + 4]!;
+      return {
+        visit: visits.all[values[at]!]!,
+        sequence: values[at + 1]!,
+        arrival: values[at + 2]!,
+        departure: values[at + 3]!,
+        distance: float[0]!,
+        line: values[at + 5]!,
+      };
+    });
+}
+
+class Visits {
+  readonly all: Visit[] = [];
+  private readonly byStop = new Map<
+    string,
+    { stop: GtfsStop | undefined; kinds: Map<string | number, Visit> }
+  >();
+
+  constructor(private readonly stops: Stops) {}
+
+  intern(
+    stopId: string,
+    pickup: BoardingCode,
+    dropOff: BoardingCode,
+    headsign: string,
+  ): Visit {
+    let atStop = this.byStop.get(stopId);
+    if (!atStop) {
+      atStop = { stop: this.stops.calledAt(stopId), kinds: new Map() };
+      this.byStop.set(stopId, atStop);
+    }
+    const { stop, kinds } = atStop;
+    const flags = pickup * 4 + dropOff;
+    const kind = headsign ? `${flags} ${headsign}` : flags;
+    let visit = kinds.get(kind);
+    if (!visit) {
+      const index = this.all.length;
+      visit = { index, stop, stopId, pickup, dropOff, headsign };
+      kinds.set(kind, visit);
+      this.all.push(visit);
+    }
+    return visit;
+  }
+}
