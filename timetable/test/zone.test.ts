@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Zone, dayOf } from '../src';
 
 const utc = (text: string) => Date.parse(`${text}Z`) / 1000;

@@ -47,7 +47,7 @@ export function stopSchedule(board: Board, moment: Instant): StopSchedule {
   const dateEnd = zone.midnight(day + 1);
 
   const serviceDay = serviceDayDepartures(board, day);
-  const listed = serviceDay.filter(({ at }) => at >= from);
+  const listed: Departure[] = [];
   const overnightLasts: Departure[] = [];
   for (let other = day - daysRunningOver(header); other <= day + 1; other++) {
     const start = zone.serviceDayStart(other);
@@ -60,7 +60,10 @@ export function stopSchedule(board: Board, moment: Instant): StopSchedule {
     }
   }
 
-  const departures = inTimeOrder(listed);
+  // Where two service days repeat a departure, the running day's one stays.
+  const departures = inTimeOrder(
+    listed.concat(serviceDay.filter(({ at }) => at >= from)),
+  );
   const overnight = inTimeOrder(overnightLasts);
   const feeds = board.calls.map((call) => call.feed);
   const coverage = coverageOf(feedsAt(header, feeds), date);

@@ -4,10 +4,12 @@ import type { ShapeRow } from './rows';
 
 /** About a metre. */
 const UNITS_PER_DEGREE = 1e5;
+const TURN = 360 * UNITS_PER_DEGREE;
 
 /**
  * Each point is stored as its step from the one before, and the first as its
- * step from the south-west corner.
+ * step from the south-west corner. A step east over the 180th meridian runs on
+ * past it, since nearly a whole turn back would not pack.
  */
 export function packPath(points: readonly Point[]): Omit<ShapeRow, 'id'> {
   const lats = packAxis(points.map((point) => point.lat));
@@ -33,7 +35,11 @@ function packAxis(degrees: number[]): {
   return {
     least: least / UNITS_PER_DEGREE,
     most: most / UNITS_PER_DEGREE,
-    steps: pack(units.map((value, i) => value - (units[i - 1] ?? least))),
+    steps: pack(
+      units
+        .map((value, i) => value - (units[i - 1] ?? least))
+        .map((step) => (step < -TURN / 2 ? step + TURN : step)),
+    ),
   };
 }
 
@@ -48,6 +54,7 @@ export function unpackPath(
   for (let i = 0; i < lats.length; i++) {
     lat += lats.get(i);
     lon += lons.get(i);
+    if (lon > TURN / 2) lon -= TURN;
     points.push({ lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE });
   }
   return points;

@@ -43,7 +43,7 @@ export async function rematchStation(
     byId?.modes.includes(mode) && metresBetween(ref, byId) <= SAME_PLACE_M;
   if (byId && idHolds && nameKey(byId.name) === name) return byId;
 
-  // Renumbering can hand the id to a neighbour, so the name goes before it.
+  // Renumbering can hand the id to a neighbour, so name and code go first.
   const near = (await nearestStations(timetable, ref, mode, CANDIDATES))
     .filter(({ distanceM }) => distanceM <= SAME_PLACE_M)
     .map(({ station, points }) => ({ station, labels: [station, ...points] }));
@@ -53,5 +53,5 @@ export async function rematchStation(
   const byCode = near.find(({ labels }) =>
     labels.some((each) => each.code && foldCode(each.code) === code),
   );
-  return byName?.station ?? (idHolds ? byId : byCode?.station);
+  return (byName ?? byCode)?.station ?? (idHolds ? byId : undefined);
 }
