@@ -1,0 +1,64 @@
+import { MODES, nearestStations } from '@offline-transit/timetable';
+import type { Random } from '../support/random';
+import type { Pair } from './pair';
+import { haversine } from './plain/geo';
+import type { Place } from './plain/geo';
+
+/** From the platform itself to the far side of the Earth. */
+const SPREADS = [0, 0.001, 0.01, 0.01, 0.1, 3, 180];
+
+function pickPosition({ stops }: Pair, random: Random): Place {
+  const { lat, lon } = random.pick(random.pick(stops).points);
+  const spread = random.pick(SPREADS);
+  const stray = () => (random.fraction() * 2 - 1) * spread;
+  return {
+    lat: Math.max(-90, Math.min(90, lat + stray() / 2)),
+    lon: ((lon + stray() + 540) % 360) - 180,
+  };
+}
+
+export async function expectSameNearest(
+  pair: Pair,
+  random: Random,
+  positions: number,
+) {
+  for (const mode of MODES) {
+    const stations = pair.stops
+      .map(({ station, points }) => ({
+        id: station.id,
+        points: points.filter((point) => point.modes.includes(mode)),
+      }))
+      .filter(({ points }) => points.length > 0);
+    const rounds = stations.length > 0 ? positions : 1;
+    for (let round = 0; round < rounds; round++) {
+      const from = pickPosition(pair, random);
+      const measured = stations.map(({ points }) =>
+        points.reduce((least, point) => {
+          const metres = haversine(from, point);
+          return metres < least ? metres : least;
+        }, 1e9),
+      );
+      const five = [...Float64Array.from(measured).sort().subarray(0, 5)];
+      const found = await nearestStations(pair.timetable, from, mode);
+      expect({
+        from,
+        distinct: new Set(found.map(({ station }) => station.id)).size,
+        rows: found.map(({ station, point, distanceM, walkMin }) => [
+          measured[stations.findIndex(({ id }) => id === station.id)],
+          haversine(from, point),
+          distanceM,
+          walkMin,
+        ]),
+      }).toEqual({
+        from,
+        distinct: five.length,
+        rows: five.map((metres) => [
+          expect.closeTo(metres, 3),
+          expect.closeTo(metres, 3),
+          Math.round(metres),
+          Math.ceil(Math.round(metres) / 80),
+        ]),
+      });
+    }
+  }
+}

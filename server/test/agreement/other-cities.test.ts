@@ -1,0 +1,21 @@
+import { describeAgreement } from './suite';
+
+const effort = { questions: 150, positions: 1000 };
+
+describeAgreement('okayama', { ...effort, journeys: 150 });
+describeAgreement('porto-alegre', effort);
+
+for (const feed of [
+  'gtfs-sample',
+  'la-metro',
+  'mexico-city',
+  'okayama-chutetsu',
+  'okayama-okaden',
+  'okayama-ryobi',
+  'okayama-tram',
+  'porto-alegre-eptc',
+  'porto-alegre-trensurb',
+  'riga',
+]) {
+  describeAgreement(feed, effort);
+}

@@ -1,0 +1,78 @@
+import { existsSync, readFileSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { parse } from 'csv-parse/sync';
+import { unzipSync } from 'fflate';
+
+export type Row = Record<string, string>;
+
+/** Columns that riders read, where a run of spaces is as good as one. */
+const SHOWN = /_(name|headsign)$/;
+
+/** A file of a zipped or unpacked feed; empty where it is absent. */
+export function readText(feed: string, file: string) {
+  if (statSync(feed).isDirectory()) {
+    const path = join(feed, file);
+    return existsSync(path) ? readFileSync(path, 'utf8') : '';
+  }
+  const [bytes] = Object.values(
+    unzipSync(readFileSync(feed), {
+      filter: ({ name }) => basename(name) === file,
+    }),
+  );
+  return bytes ? new TextDecoder().decode(bytes) : '';
+}
+
+export function parseRows(text: string): Row[] {
+  const rows: string[][] = parse(text, {
+    bom: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_empty_lines: true,
+    trim: true,
+  });
+  const header = rows.shift() ?? [];
+  return rows
+    .filter((cells) => cells.some((cell) => cell !== ''))
+    .map((cells) => {
+      const row: Row = {};
+      header.forEach((name, i) => {
+        const cell = cells[i]?.trim() ?? '';
+        row[name] = SHOWN.test(name) ? cell.replace(/ +/g, ' ') : cell;
+      });
+      return row;
+    });
+}
+
+export const readRows = (feed: string, file: string) =>
+  parseRows(readText(feed, file));
+
+/**
+ * The stop times of only those trips that call at one of these stops, which
+ * is all that there is time to parse of a very large feed.
+ */
+export function readStopTimesThrough(feed: string, stopIds: Set<string>) {
+  const text = readText(feed, 'stop_times.txt');
+  if (text.includes('"')) throw new Error('Quoted cells need a full reading');
+  const [header, ...lines] = text.split(/\r?\n/);
+  const columns = header.split(',');
+  const cell = (name: string) => {
+    const pattern = new RegExp(`^(?:[^,]*,){${columns.indexOf(name)}}([^,]*)`);
+    return (line: string) => pattern.exec(line)?.[1] ?? '';
+  };
+  const [stopOf, tripOf] = [cell('stop_id'), cell('trip_id')];
+  const tripIds = new Set(
+    lines.filter((line) => stopIds.has(stopOf(line))).map(tripOf),
+  );
+  const kept = lines.filter((line) => tripIds.has(tripOf(line)));
+  return parseRows([header, ...kept].join('\n'));
+}
+
+export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K) {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)!.push(item);
+  }
+  return groups;
+}

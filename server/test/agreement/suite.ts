@@ -1,0 +1,89 @@
+import { seededRandom } from '../support/random';
+import { describeShared, sharedFeeds } from '../support/shared-data';
+import { expectSameDepartures, pickQuestion } from './departures';
+import { expectSameJourneys } from './journeys';
+import { expectEveryBranch, expectSameLineEnds } from './lines';
+import { expectSameNearest } from './nearest';
+import { openPair } from './pair';
+import type { Pair } from './pair';
+import {
+  expectFindable,
+  expectSamePoints,
+  expectSoundStations,
+} from './stations';
+
+const SLOW = 600_000;
+
+interface Effort {
+  /** How many stop and date pairs, positions and pairs of stations to try. */
+  questions: number;
+  positions: number;
+  journeys?: number;
+  /** For feeds too large to read whole; see `openPair`. */
+  sample?: (path: string) => Set<string>;
+}
+
+/** Checks the real feeds whose path starts so, built as one, every way. */
+export function describeAgreement(prefix: string, effort: Effort) {
+  const { questions, positions, journeys, sample } = effort;
+  describeShared(`${prefix}* against a plain reading`, () => {
+    let pair: Pair;
+    beforeAll(async () => {
+      pair = await openPair(sharedFeeds(prefix), sample);
+    }, SLOW);
+    afterAll(() => {
+      pair = undefined!;
+    });
+    const check = (name: string, body: () => Promise<void> | void) =>
+      test(name, async () => body(), SLOW);
+
+    check(`departures agree for ${questions} stops and dates`, async () => {
+      const random = seededRandom(1);
+      let rows = 0;
+      for (let i = 0; i < questions; i++) {
+        rows += await expectSameDepartures(pair, pickQuestion(pair, random));
+      }
+      expect(rows).toBeGreaterThan(questions);
+    });
+
+    check('every stop keeps its name, place, modes and lines', () =>
+      expectSamePoints(pair),
+    );
+
+    check('stations hold what belongs together, and nothing far off', () =>
+      expectSoundStations(pair),
+    );
+
+    check('stations are found by their names and codes', () =>
+      expectFindable(pair, seededRandom(2)),
+    );
+
+    check(`the nearest five are right at ${positions} positions`, () =>
+      expectSameNearest(pair, seededRandom(3), positions),
+    );
+
+    check('lines list every stop of every branch in order', () =>
+      expectEveryBranch(pair),
+    );
+
+    if (sample) return;
+
+    check('lines have the right first and last trips', async () => {
+      expect(pair.stopOf.size).toBe(pair.known.size);
+      await expectSameLineEnds(pair, seededRandom(4));
+    });
+
+    if (!journeys) return;
+
+    check(`journeys agree with brute force for ${journeys} pairs`, async () => {
+      const random = seededRandom(5);
+      const legCounts = new Set<number>();
+      for (let i = 0; i < journeys; i++) {
+        for (const { legs } of await expectSameJourneys(pair, random)) {
+          legCounts.add(legs.length);
+        }
+      }
+      expect(legCounts).toEqual(new Set([1, 2]));
+    });
+  });
+}

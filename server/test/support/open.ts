@@ -1,0 +1,18 @@
+import { openScheduleFile } from '../../src/sqlite/open-schedule';
+import { compileFeeds } from './compile';
+import type { CompileOptions, FeedInput } from './compile';
+
+const closers: (() => void)[] = [];
+
+/** Compiles and opens. The file is closed when the test file ends. */
+export async function openFeeds(
+  input: FeedInput | FeedInput[],
+  options?: CompileOptions,
+) {
+  const compiled = await compileFeeds(input, options);
+  const { timetable, close } = await openScheduleFile(compiled.file);
+  closers.push(close);
+  return { ...compiled, timetable };
+}
+
+afterAll(() => closers.forEach((close) => close()));
