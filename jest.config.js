@@ -1,3 +1,44 @@
+const { join } = require('node:path');
+
+/** Packages that ship only ES modules or untranspiled source. */
+const UNTRANSPILED = [
+  '@?expo',
+  '@?react-native',
+  '@notifee',
+  '@shopify/flash-list',
+  'kdbush',
+  'lucide-react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/app/src', '<rootDir>/app/test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+  transform: {
+    '\\.[jt]sx?$': babel(platform),
+    '\\.mjs$': babel(platform),
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+    '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+  ],
+  globalSetup: '<rootDir>/app/test/support/run-folder.js',
+  setupFilesAfterEnv: ['<rootDir>/app/test/support/setup.ts'],
+});
+
+const babel = (platform) => [
+  'babel-jest',
+  {
+    configFile: join(__dirname, 'app/babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', platform },
+  },
+];
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -8,5 +49,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       transform: { '\\.ts$': '<rootDir>/scripts/jest-esbuild.js' },
     },
+    phone('ios'),
+    phone('android'),
   ],
 };

@@ -17,7 +17,7 @@ export interface UserSql {
 const connection = create<{
   database: SQLiteDatabase | null;
   /** Settles when the work queued so far has. */
-  queue: PromiseLike<unknown>;
+  queue: Promise<unknown>;
 }>(() => ({ database: null, queue: Promise.resolve() }));
 
 async function migrate(database: SQLiteDatabase): Promise<void> {
@@ -72,6 +72,6 @@ export function withUserDatabase<T>(
       }),
     );
   });
-  connection.setState({ queue: result });
+  connection.setState({ queue: Promise.resolve(result) });
   return result;
 }

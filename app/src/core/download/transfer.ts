@@ -8,8 +8,11 @@ import { partialName, type RemoteFile } from './stored-files';
 /** How long the connection may stay silent. */
 const STALL_MS = 20_000;
 
-/** Bytes gathered before each write, and so the most that a kill loses. */
-const PIECE_BYTES = 256 * 1024;
+/**
+ * A file is written in about this many pieces, and a kill loses one at most.
+ * More would be slow in a browser, where each append copies the whole file.
+ */
+const PIECES = 20;
 
 export type OnProgress = (receivedBytes: number) => void;
 
@@ -51,7 +54,7 @@ async function saveBody(
     chunks.push(chunk);
     received += chunk.length;
     if (received > file.sizeBytes) return err({ kind: 'damagedDownload' });
-    if (received - written >= PIECE_BYTES) await write();
+    if (received - written >= file.sizeBytes / PIECES) await write();
     onProgress(received);
   }
   await write();

@@ -1,0 +1,107 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const GREEN = '#53C46C';
+
+const appId = process.env.APP_ID || 'org.offlinetransit.app';
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+const release =
+  process.env.APP_PROFILE === 'production' ||
+  // How Gradle and Xcode bundle a release, whoever starts them.
+  (process.argv.includes('export:embed') &&
+    process.env.NODE_ENV === 'production');
+
+// The address is compiled in, and release builds refuse plain HTTP, so one
+// without it could never download a schedule.
+if (
+  release &&
+  !/^https:\/\/./.test(process.env.EXPO_PUBLIC_BACKEND_URL ?? '')
+) {
+  throw new Error(
+    'Set EXPO_PUBLIC_BACKEND_URL to the https address of your backend.',
+  );
+}
+
+const permissions = (...names: string[]): string[] =>
+  names.map((name) => `android.permission.${name}`);
+
+const config: ExpoConfig = {
+  name: 'Offline Transit',
+  slug: 'offline-transit',
+  description: 'Rail and bus timetables that work without a connection.',
+  scheme: 'offlinetransit',
+  version,
+  icon: './assets/icon.png',
+  primaryColor: GREEN,
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: GREEN,
+    },
+    permissions: permissions(
+      'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
+      'RECEIVE_BOOT_COMPLETED',
+    ),
+    // Added by the template and by libraries, for features that go unused.
+    blockedPermissions: permissions(
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_DATA_SYNC',
+      'USE_FULL_SCREEN_INTENT',
+    ),
+  },
+  web: { output: 'single', lang: 'en' },
+  extra: { hasMapsKey: mapsKey !== undefined },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-sqlite',
+    'expo-font',
+    'expo-status-bar',
+    'expo-web-browser',
+    'expo-localization',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash.png', backgroundColor: '#0E0E11' },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location finds the nearest stations. It never leaves this device.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Relative to android/app. Notifee ships its core in its package.
+          extraMavenRepos: [
+            '../../../node_modules/@notifee/react-native/android/libs',
+          ],
+        },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,33 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gate } from '@/bootstrap/gate';
+import { launch } from '@/bootstrap/launch';
+import { RunningApp } from '@/bootstrap/running-app';
+import { AppTheme } from '@/core/theme';
+import { CrashScreen } from '@/screens/first-run';
+
+/** A link opens over the tabs, so Back has somewhere to go. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <AppTheme>
+      <CrashScreen {...props} />
+    </AppTheme>
+  );
+}
+
+// The router itself provides the safe area.
+export default function RootLayout(): ReactNode {
+  useEffect(() => void launch(), []);
+  return (
+    <GestureHandlerRootView>
+      <AppTheme>
+        <Gate>
+          <RunningApp />
+        </Gate>
+      </AppTheme>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { dotted, t } from '@/core/strings';
+import { sizeText } from '@/core/strings/size-text';
+import { space, useColors } from '@/core/theme';
+import { Text } from '@/core/widgets';
+
+export interface DownloadProgressProps {
+  /** What is being downloaded, for screen readers. */
+  label: string;
+  receivedBytes: number;
+  totalBytes: number;
+}
+
+export function DownloadProgress({
+  label,
+  receivedBytes,
+  totalBytes,
+}: DownloadProgressProps): ReactNode {
+  const colors = useColors();
+  const percent = Math.floor((100 * receivedBytes) / totalBytes);
+  const amount = t('sync.progress', {
+    received: sizeText(receivedBytes),
+    total: sizeText(totalBytes),
+  });
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.progress}
+    >
+      <Bar
+        progress={percent / 100}
+        width={null}
+        height={8}
+        borderWidth={0}
+        color={colors.fill}
+        unfilledColor={colors.control}
+      />
+      <Text variant="caption" tone="secondary" tabular>
+        {dotted(`${percent}%`, amount)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: space.s, paddingVertical: space.s },
+});

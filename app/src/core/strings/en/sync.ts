@@ -1,0 +1,38 @@
+export const sync = {
+  kilobytes: '{{value}} KB',
+  megabytes: '{{value}} MB',
+  progress: '{{received}} of {{total}}',
+  downloading: 'Downloading the schedule',
+  title: 'Schedule database',
+  version: 'Version {{version}}',
+  published: 'Published {{date}}',
+  covers: 'Covers {{from}} to {{until}}',
+  check: 'Check for update',
+  sync: 'Sync',
+  upToDate: 'The schedule is up to date',
+  synced: 'Schedule updated',
+  newer: 'A newer schedule is available',
+  checkFailed: 'Could not check for an update',
+  syncFailed: 'Sync failed. Your schedule is unchanged',
+  firstRun: {
+    title: 'Offline Transit',
+    pitch:
+      'Download the schedule once. Departures, routes and the nearest stations then work with no connection.',
+    size: 'Download size: {{size}}',
+    download: 'Download schedule database',
+    connect: 'Connect once to download schedules',
+    failed: 'The schedule could not be downloaded',
+    lost: 'The saved schedule can no longer be read',
+    lostHelp: 'Download it again. Your favorites and alarms are safe.',
+  },
+  launch: {
+    failed: 'The app could not start',
+    otherTab: 'The app is open in another tab',
+    otherTabHelp:
+      'It works in one tab at a time. Close the other one, and it will open here.',
+    crashed: 'This screen ran into a problem',
+    crashedHelp: 'Your schedule, favorites and alarms are safe.',
+    notFound: 'There is no such page',
+    toLines: 'Go to Lines',
+  },
+} as const;

@@ -1,0 +1,72 @@
+import Download from 'lucide-react-native/icons/download';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactNode } from 'react';
+import { DownloadProgress } from '@/core/download';
+import { failureMessage, type Failure } from '@/core/failures';
+import { t } from '@/core/strings';
+import { sizeText } from '@/core/strings/size-text';
+import { Banner, Button, WorkBar } from '@/core/widgets';
+import { ScheduleCard } from './schedule-card';
+import { checkForUpdate, syncSchedule, useSyncState } from './sync-state';
+import { useNewerSchedule } from './updates';
+
+function Trouble({ failure }: { failure: Failure }): ReactNode {
+  return failure.kind === 'offline' || failure.kind === 'timeout' ? (
+    <Banner kind="warning" icon={WifiOff} title={t('sync.firstRun.connect')} />
+  ) : (
+    <Banner
+      kind="failure"
+      title={t('sync.firstRun.failed')}
+      text={failureMessage(failure)}
+    />
+  );
+}
+
+function NextStep(): ReactNode {
+  const state = useSyncState();
+  switch (state.status) {
+    case 'checked':
+      return (
+        <Button
+          kind="primary"
+          icon={Download}
+          label={t('sync.firstRun.download')}
+          onPress={() => void syncSchedule()}
+        />
+      );
+    case 'downloading':
+      return <DownloadProgress label={t('sync.downloading')} {...state} />;
+    case 'failed': {
+      const again = state.action === 'sync' ? syncSchedule : checkForUpdate;
+      return (
+        <>
+          <Trouble failure={state.failure} />
+          <Button
+            kind="primary"
+            label={t('common.retry')}
+            onPress={() => void again()}
+          />
+        </>
+      );
+    }
+    default:
+      return <WorkBar />;
+  }
+}
+
+/** Asks the backend what it publishes, and offers to download it. */
+export function FirstDownload(): ReactNode {
+  const meta = useNewerSchedule();
+  useEffect(() => void checkForUpdate(), []);
+  return (
+    <>
+      {meta && (
+        <ScheduleCard
+          meta={meta}
+          facts={[t('sync.firstRun.size', { size: sizeText(meta.sizeBytes) })]}
+        />
+      )}
+      <NextStep />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { t } from '@/core/strings';
+import { space } from '@/core/theme';
+import { Banner, Screen, Text, useListFoot } from '@/core/widgets';
+import { FirstDownload } from '@/features/sync';
+import { NetworkArt } from './network-art';
+
+/** Stands in for every route until there is a schedule. */
+export function FirstRunScreen({
+  scheduleLost,
+}: {
+  scheduleLost: boolean;
+}): ReactNode {
+  return (
+    <Screen>
+      <ScrollView
+        testID="first-run"
+        contentContainerStyle={[styles.page, useListFoot()]}
+      >
+        <NetworkArt />
+        <View style={styles.words}>
+          <Text variant="title" role="heading" aria-level={1}>
+            {t('sync.firstRun.title')}
+          </Text>
+          <Text tone="secondary">{t('sync.firstRun.pitch')}</Text>
+        </View>
+        <View style={styles.download}>
+          {scheduleLost && (
+            <Banner
+              kind="warning"
+              title={t('sync.firstRun.lost')}
+              text={t('sync.firstRun.lostHelp')}
+            />
+          )}
+          <FirstDownload />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    padding: space.m,
+    gap: space.l,
+  },
+  words: { gap: space.s },
+  // As tall as the card and its button, so the page holds still as they load.
+  download: { minHeight: 170, gap: space.m, justifyContent: 'flex-end' },
+});

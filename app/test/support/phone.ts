@@ -1,0 +1,42 @@
+// The app's process without its screens.
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { launch, useLaunch } from '@/bootstrap/launch';
+import { useScheduleStore } from '@/core/database';
+import { syncSchedule, useSyncState } from '@/features/sync';
+import { backend } from './fakes/backend';
+import { device } from './fakes/device';
+import { closeConnections } from './fakes/expo-sqlite';
+import { resetStores } from './fakes/zustand';
+import type { Metro } from './metro';
+
+/** Ends the app's process: only what it saved remains. */
+export function quit() {
+  closeConnections();
+  resetStores();
+  device.killed = false;
+  device.onCall = () => {};
+}
+
+export async function relaunch() {
+  quit();
+  await launch();
+  return useLaunch.getState();
+}
+
+/** Publishes `metro`, then launches the app and downloads it. */
+export async function install(metro: Metro) {
+  backend.metro = metro;
+  await relaunch();
+  await syncSchedule();
+  expect(useSyncState.getState()).toEqual({ status: 'idle' });
+  backend.requests = [];
+}
+
+export const openSchedule = () => useScheduleStore.getState().schedule;
+
+export const downloadPath = (name = '') =>
+  join(device.documents, 'downloads', name);
+
+export const downloadedFiles = () =>
+  existsSync(downloadPath()) ? readdirSync(downloadPath()).sort() : [];

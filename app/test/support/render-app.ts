@@ -1,0 +1,74 @@
+import { join } from 'node:path';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
+import { adapters, type Adapters } from '@/bootstrap/adapters';
+import { useLaunch } from '@/bootstrap/launch';
+import { backend } from './fakes/backend';
+import { SAMPLE, type Metro } from './metro';
+import { install, quit } from './phone';
+
+interface Options {
+  /** What the backend publishes. */
+  metro?: Metro;
+  /** False leaves the phone without a schedule. */
+  installed?: boolean;
+  /** An ISO 8601 instant. */
+  now?: string;
+  online?: boolean;
+  /** Used in place of the phone's own. */
+  adapters?: Partial<Adapters>;
+}
+
+const ROUTES = join(__dirname, '../../src/app');
+const phoneAdapters = { ...adapters };
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+beforeEach(() => {
+  Object.assign(adapters, phoneAdapters);
+  appStateListeners.clear();
+  AppState.currentState = 'active';
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((type, listener) => {
+      if (type === 'change') appStateListeners.add(listener);
+      return { remove: () => appStateListeners.delete(listener) };
+    });
+});
+
+/** Lets `ms` pass on the pinned clock, and the app act on it. */
+export const advance = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Sends the app to the background, or brings it back. */
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  await act(async () => appStateListeners.forEach((hear) => hear(state)));
+  await advance();
+}
+
+async function start(url: string) {
+  quit();
+  const app = renderRouter(ROUTES, { initialUrl: url });
+  await waitFor(() =>
+    expect(useLaunch.getState().status).toMatch(/ready|failed/),
+  );
+  await advance();
+  return app;
+}
+
+/** Launches the real app at `url`, on a phone that has the schedule. */
+export async function renderApp(url: string, options: Options = {}) {
+  const { metro = SAMPLE, installed = true, online = true, now } = options;
+  if (now) jest.setSystemTime(new Date(now));
+  Object.assign(adapters, options.adapters);
+  backend.metro = metro;
+  if (installed) await install(metro);
+  backend.online = online;
+  return start(url);
+}
+
+/** Kills the app, and launches it again at `url` on the same phone. */
+export function reopenApp(url: string) {
+  screen.unmount();
+  return start(url);
+}

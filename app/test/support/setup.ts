@@ -1,0 +1,28 @@
+import 'react-native-gesture-handler/jestSetup';
+import { backend, replaceBackend } from './fakes/backend';
+import { replaceDevice } from './fakes/device';
+import { closeConnections } from './fakes/expo-sqlite';
+import { resetStores } from './fakes/zustand';
+import { NOW } from './metro';
+
+jest.mock('zustand', () => jest.requireActual('./fakes/zustand'));
+jest.mock('expo-crypto', () => jest.requireActual('./fakes/expo-crypto'));
+jest.mock('expo-sqlite', () => jest.requireActual('./fakes/expo-sqlite'));
+jest.mock('expo-file-system', () =>
+  jest.requireActual('./fakes/expo-file-system'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('./fakes/async-storage'),
+);
+
+globalThis.fetch = (url, init) => backend.fetch(String(url), init);
+
+// Each test has a new phone, a new backend and the same time of day.
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  jest.clearAllTimers();
+  closeConnections();
+  resetStores();
+  replaceDevice();
+  replaceBackend();
+});

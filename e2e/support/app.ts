@@ -1,0 +1,45 @@
+import { expect, type Page } from '@playwright/test';
+import type { Network } from './network';
+
+/** What a rider does with the app as a whole. */
+export class App {
+  constructor(
+    private page: Page,
+    private network: Network,
+  ) {}
+
+  /** Opens the app for the first time, downloads the schedule, and shows `path`. */
+  async install(path = '/') {
+    const download = this.page.getByRole('button', {
+      name: 'Download schedule database',
+    });
+    await this.page.goto(path);
+    await download.click();
+    await expect(this.page.getByTestId('first-run')).toBeHidden();
+  }
+
+  /** Waits until the browser has stored the app itself. */
+  async cached() {
+    await this.page.evaluate(() =>
+      navigator.serviceWorker.ready.then(() => {}),
+    );
+  }
+
+  /** Cuts the network, and then reloads the page or opens `path`. */
+  async goOffline(path?: string) {
+    await this.cached();
+    await this.setOnline(false);
+    await (path ? this.page.goto(path) : this.page.reload());
+  }
+
+  /** Installs the schedule, then opens `path` with no network. */
+  async openOffline(path = '/') {
+    await this.install();
+    await this.goOffline(path);
+  }
+
+  async setOnline(online: boolean) {
+    this.network.up = online;
+    await this.page.context().setOffline(!online);
+  }
+}

@@ -1,0 +1,10 @@
+export { expect } from '@playwright/test';
+export {
+  metaOf,
+  NOW,
+  REVISED_SAMPLE,
+  SAMPLE,
+} from '../../app/test/support/metro';
+export { expectAccessible } from './axe';
+export { test } from './fixtures';
+export { realMetro, sharedPath } from './real-feeds';

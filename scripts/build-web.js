@@ -1,0 +1,85 @@
+// Builds the web app: node scripts/build-web.js [outDir]
+const { createHash } = require('node:crypto');
+const fs = require('node:fs');
+const { join, relative, resolve } = require('node:path');
+const { APP, ROOT, expo, withScratch } = require('./expo');
+
+const INPUTS = [
+  'app/src',
+  'app/public',
+  'app/assets',
+  'app/app.config.ts',
+  'app/babel.config.js',
+  'app/metro.config.js',
+  'timetable/src',
+  'package-lock.json',
+  'scripts/build-web.js',
+];
+
+/** Names the inputs of the build that it lies in. */
+const STAMP = '.build-stamp';
+
+function filesUnder(path) {
+  if (!fs.statSync(path).isDirectory()) return [path];
+  return fs
+    .readdirSync(path)
+    .sort()
+    .flatMap((name) => filesUnder(join(path, name)));
+}
+
+function fingerprint() {
+  const hash = createHash('sha256');
+  hash.update(process.env.EXPO_PUBLIC_BACKEND_URL ?? '');
+  for (const file of INPUTS.flatMap((path) => filesUnder(join(ROOT, path)))) {
+    hash.update(relative(ROOT, file)).update(fs.readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+async function addServiceWorker(folder) {
+  const { warnings } = await require('workbox-build').generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // Workbox leaves out node_modules by default, where fonts and SQLite are.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
+    swDest: join(folder, 'sw.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(db|maps)\//],
+  });
+  // A warning means that some file would be missing offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function buildWeb(outDir) {
+  const stamp = fingerprint();
+  const stampFile = join(outDir, STAMP);
+  if (fs.existsSync(stampFile)) {
+    if (fs.readFileSync(stampFile, 'utf8') === stamp) return;
+  } else if (fs.existsSync(outDir) && fs.readdirSync(outDir).length > 0) {
+    throw new Error(`${outDir} is not empty and holds no earlier web build.`);
+  }
+
+  console.error('Building the web app…');
+  // A failed export leaves the last build whole.
+  await withScratch(async (staging) => {
+    expo(['export', '--platform', 'web', '--output-dir', staging]);
+    fs.rmSync(join(staging, 'metadata.json'));
+    await addServiceWorker(staging);
+    fs.rmSync(outDir, { recursive: true, force: true });
+    fs.mkdirSync(outDir, { recursive: true });
+    fs.writeFileSync(stampFile, 'unfinished');
+    fs.cpSync(staging, outDir, { recursive: true });
+    fs.writeFileSync(stampFile, stamp);
+  });
+}
+
+buildWeb(resolve(process.argv[2] ?? join(APP, 'dist'))).catch((error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
