@@ -1,0 +1,56 @@
+import { qualifiedId } from '@offline-transit/timetable';
+import type { Header, LineRecord } from '@offline-transit/timetable';
+
+import type { AlertBatch, Selector } from './alert';
+
+/** A function from an alert's selectors to the ids of the lines they name. */
+export function lineMatcher(
+  { feeds, agencies, lines }: Header,
+  batch: AlertBatch,
+): (selectors: readonly Selector[]) => string[] {
+  const byRoute = new Map(
+    lines.flatMap((line) => line.routeIds.map((id) => [id, line] as const)),
+  );
+
+  function select(feed: number, selector: Selector): LineRecord[] {
+    const { routeId, agencyId, routeType } = selector;
+    const qualified = (id: string): string => qualifiedId(feeds, feed, id);
+    // A route id is enough: publishers' agency ids often differ from the schedule's.
+    if (routeId) return [byRoute.get(qualified(routeId)) ?? []].flat();
+    return lines.filter(
+      (line) =>
+        line.routeIds.some((id) => id.startsWith(qualified(''))) &&
+        (!agencyId || agencies[line.agency]?.id === qualified(agencyId)) &&
+        (routeType === undefined || line.type === routeType),
+    );
+  }
+
+  /** Route "1" may be in every feed, so go by the one that knows the most. */
+  function likeliestFeeds(selector: Selector): number[] {
+    const candidates = ranked.filter(
+      ({ feed }) => select(feed, selector).length > 0,
+    );
+    return candidates
+      .filter(({ known }) => known === candidates[0]?.known)
+      .map(({ feed }) => feed);
+  }
+
+  const named = batch.alerts.flatMap((alert) => alert.selectors);
+  const ranked = feeds
+    .map(({ id }, feed) => ({
+      id,
+      feed,
+      known: named.filter((one) => select(feed, one).length > 0).length,
+    }))
+    .filter(({ id }) => !batch.feed || id === batch.feed)
+    .sort((a, b) => b.known - a.known);
+
+  return (selectors) => {
+    const matched = new Set(
+      selectors.flatMap((selector) =>
+        likeliestFeeds(selector).flatMap((feed) => select(feed, selector)),
+      ),
+    );
+    return lines.filter((line) => matched.has(line)).map((line) => line.id);
+  };
+}

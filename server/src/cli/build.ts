@@ -1,0 +1,44 @@
+import { publish } from '../publish/publish';
+import type { Outcome } from '../publish/publish';
+import { publishSample } from '../sample/publish-sample';
+import { log, print, printJson } from './output';
+import type { OutputOptions } from './output';
+import { readSettings } from './settings';
+import type { SettingsOptions } from './settings';
+
+interface BuildOptions extends SettingsOptions, OutputOptions {
+  out?: string;
+  sample?: boolean;
+}
+
+const VERBS: Record<Outcome['status'], string> = {
+  published: 'Published',
+  unchanged: 'Unchanged:',
+  kept: 'Kept',
+};
+
+export async function build(options: BuildOptions): Promise<void> {
+  const { feeds, ...config } = await readSettings(options);
+  const out = options.out ?? config.out;
+  if (!out) throw new Error('Give --out, or "out" in the config.');
+  if (!feeds && !options.sample) {
+    throw new Error('Give --gtfs, or "feeds" in the config, or --sample.');
+  }
+  const outcome =
+    feeds && !options.sample
+      ? await publish({ ...config, feeds, out, log })
+      : await publishSample({ ...config, out, log });
+  if (options.json) return printJson(outcome);
+
+  const { status, meta, report } = outcome;
+  const count = (n: number): string => n.toLocaleString('en');
+  const { lines, stations, trips, stopTimes } = report.counts;
+  print(`${VERBS[status]} ${meta.name}, version ${meta.version}`);
+  print(`  Valid   ${meta.validFrom} to ${meta.validUntil}`);
+  print(`  Size    ${count(meta.sizeBytes)} bytes`);
+  if (status === 'kept') return;
+  print(
+    `  Holds   ${count(lines)} lines, ${count(stations)} stations, ` +
+      `${count(trips)} trips, ${count(stopTimes)} stop times`,
+  );
+}

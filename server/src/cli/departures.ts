@@ -1,0 +1,75 @@
+import {
+  dayOf,
+  findStop,
+  loadBoard,
+  stopSchedule,
+} from '@offline-transit/timetable';
+import type { EmptyReason, IsoDate } from '@offline-transit/timetable';
+
+import { log, printJson, printTable } from './output';
+import { logCoverage, noSuchStop, openData, wallText } from './query';
+import type { QueryOptions } from './query';
+
+interface DeparturesOptions extends QueryOptions {
+  stop: string;
+  date: IsoDate;
+  time?: number;
+}
+
+const REASONS: Record<EmptyReason, string> = {
+  'not-covered': 'There are no departures to show.',
+  'arrivals-only': 'Vehicles only arrive here that day.',
+  'no-service': 'There is no service here that day.',
+  'no-more': 'There are no more departures that day.',
+};
+
+export async function departures(options: DeparturesOptions): Promise<void> {
+  const { date, time } = options;
+  const timetable = await openData(options.data);
+  const { zone } = timetable;
+  const stop =
+    (await findStop(timetable, options.stop)) ??
+    noSuchStop(timetable, options.stop);
+  const board = await loadBoard(timetable, stop);
+  const schedule = stopSchedule(
+    board,
+    zone.instantOf({ date, minutes: time ?? 0 }),
+  );
+  const listed = time === undefined ? schedule.serviceDay : schedule.departures;
+
+  logCoverage(schedule.coverage, date);
+  if (listed.length === 0) {
+    // The day before may leave departures after midnight, which hide the reason.
+    const { empty } = schedule.empty
+      ? schedule
+      : stopSchedule(board, zone.midnight(dayOf(date) + 1) - 1);
+    const next = empty?.next && ` Next: ${wallText(timetable, empty.next.at)}.`;
+    log(REASONS[empty?.reason ?? 'no-service'] + (next ?? ''));
+  }
+
+  if (options.json) {
+    return printJson(
+      listed.map((each) => ({
+        at: zone.isoText(each.at),
+        serviceDate: each.serviceDate,
+        stopId: each.point.id,
+        line: each.group.line.label,
+        headsign: each.group.headsign,
+        first: each.first,
+        last: each.last,
+        approximate: each.approximate,
+      })),
+    );
+  }
+  printTable(
+    listed.map(({ at, group, point, first, last, approximate }) => ({
+      Time: wallText(timetable, at),
+      Line: group.line.label,
+      To: group.headsign + (group.via ? ` via ${group.via}` : ''),
+      Stop: point.id,
+      Notes: [first && 'first', last && 'last', approximate && 'approximate']
+        .filter(Boolean)
+        .join(', '),
+    })),
+  );
+}

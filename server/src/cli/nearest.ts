@@ -1,0 +1,39 @@
+import { nearestStations } from '@offline-transit/timetable';
+import type { Mode, Point } from '@offline-transit/timetable';
+
+import { log, printJson, printTable } from './output';
+import { openData } from './query';
+import type { QueryOptions } from './query';
+
+interface NearestOptions extends QueryOptions, Point {
+  mode: Mode;
+}
+
+export async function nearest(options: NearestOptions): Promise<void> {
+  const timetable = await openData(options.data);
+  const nearby = await nearestStations(timetable, options, options.mode);
+  if (nearby.length === 0)
+    log(`This schedule has no ${options.mode} stations.`);
+
+  if (options.json) {
+    return printJson(
+      nearby.map(({ station, point, points, distanceM, walkMin }) => ({
+        id: station.id,
+        name: station.name,
+        lat: point.lat,
+        lon: point.lon,
+        distanceM,
+        walkMin,
+        stopIds: points.map(({ id }) => id),
+      })),
+    );
+  }
+  printTable(
+    nearby.map(({ station, distanceM, walkMin }) => ({
+      Station: station.name,
+      Distance: `${distanceM} m`,
+      Walk: `${walkMin} min`,
+      Id: station.id,
+    })),
+  );
+}

@@ -1,0 +1,98 @@
+import { MODES } from '@offline-transit/timetable';
+import { Command, Option } from 'commander';
+
+import { description, version } from '../../../package.json';
+import * as values from './values';
+
+const DEFAULT_PORT = 8080;
+
+const gtfs = (): Option =>
+  new Option(
+    '--gtfs <feed>',
+    'a GTFS zip, folder or URL; repeat it for several feeds',
+  ).argParser(values.repeated);
+
+const config = (): Option =>
+  new Option('--config <file>', 'a JSON file of settings').argParser(
+    values.text,
+  );
+
+const mode = (): Option =>
+  new Option('--mode <mode>', 'the network to look in')
+    .choices(MODES)
+    .makeOptionMandatory();
+
+/** Each command loads its own libraries, and only when it runs. */
+export function createProgram(): Command {
+  const program = new Command('offline-transit')
+    .description(description)
+    .version(version)
+    .showHelpAfterError('Add --help to see the options.');
+
+  const command = (name: string, summary: string): Command =>
+    program
+      .command(name)
+      .description(summary)
+      .option('--json', 'print only JSON on standard output');
+  const query = (name: string, summary: string): Command =>
+    command(name, summary).requiredOption(
+      '--data <dir>',
+      'a folder made by build',
+      values.text,
+    );
+
+  command('build', 'compile feeds and publish them into a folder')
+    .addOption(gtfs())
+    .addOption(
+      new Option('--sample', 'build the fictional sample metro').conflicts(
+        'gtfs',
+      ),
+    )
+    .option('--out <dir>', 'the folder to publish into', values.text)
+    .addOption(config())
+    .action(async (options) => (await import('./build')).build(options));
+
+  command(
+    'serve',
+    'run the backend and the web app; by default, the sample metro',
+  )
+    .addOption(gtfs().conflicts('data'))
+    .option('--data <dir>', 'serve a folder made by build', values.text)
+    .option('--port <n>', '0 takes any free port', values.port, DEFAULT_PORT)
+    .option(
+      '--host <host>',
+      'the address to listen on',
+      values.text,
+      '127.0.0.1',
+    )
+    .addOption(config())
+    .action(async (options) => (await import('./serve')).serve(options));
+
+  query('departures', "list a stop's departures")
+    .requiredOption('--stop <id>', 'a station or one boarding point')
+    .requiredOption('--date <date>', 'YYYY-MM-DD', values.date)
+    .option(
+      '--time <time>',
+      'HH:MM; by default the whole service day',
+      values.time,
+    )
+    .action(async (options) =>
+      (await import('./departures')).departures(options),
+    );
+
+  query('nearest', 'list the five nearest stations')
+    .requiredOption('--lat <degrees>', 'latitude', values.degrees(90))
+    .requiredOption('--lon <degrees>', 'longitude', values.degrees(180))
+    .addOption(mode())
+    .action(async (options) => (await import('./nearest')).nearest(options));
+
+  query('route', 'list up to five trips, direct or with one change')
+    .requiredOption('--from <id>', 'any id of the first station')
+    .requiredOption('--to <id>', 'any id of the last station')
+    .addOption(mode())
+    .requiredOption('--date <date>', 'YYYY-MM-DD', values.date)
+    .requiredOption('--time <time>', 'HH:MM', values.time)
+    .action(async (options) => (await import('./route')).route(options));
+
+  return program;
+}

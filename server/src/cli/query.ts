@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { clockText } from '@offline-transit/timetable';
+import type { Coverage, Instant, Timetable } from '@offline-transit/timetable';
+
+import { openScheduleFile } from '../sqlite/open-schedule';
+import { log } from './output';
+import type { OutputOptions } from './output';
+
+export interface QueryOptions extends OutputOptions {
+  data: string;
+}
+
+/** The timetable in a folder made by `build`, open until the process ends. */
+export async function openData(dir: string): Promise<Timetable> {
+  const file = join(dir, 'db/latest.sqlite');
+  if (!existsSync(file)) {
+    throw new Error(`${dir} holds no schedule. Make one with "build --out".`);
+  }
+  try {
+    return (await openScheduleFile(file)).timetable;
+  } catch (error) {
+    throw new Error(`Cannot read ${file}: ${(error as Error).message}`);
+  }
+}
+
+export function noSuchStop(
+  { header: { feeds } }: Timetable,
+  id: string,
+): never {
+  const prefixes = feeds.map((feed) => `"${feed.id}:"`).join(', ');
+  const hint = feeds.length > 1 ? ` Ids start with one of ${prefixes}.` : '';
+  throw new Error(`No served stop or station has the id "${id}".${hint}`);
+}
+
+/** An instant on the agency's clocks, as `2026-01-24 05:03`. */
+export function wallText({ zone }: Timetable, at: Instant): string {
+  const { date, minutes } = zone.wallTime(at);
+  return `${date} ${clockText(minutes)}`;
+}
+
+/** Says what the feeds have not published for a date. */
+export function logCoverage(coverage: Coverage, date: string): void {
+  if (!coverage.covered) {
+    const { from, until } = coverage;
+    return log(
+      `${date} is not covered: the schedule runs ${from} to ${until}.`,
+    );
+  }
+  for (const { name } of coverage.missing) {
+    log(`The schedule of ${name} does not cover ${date}.`);
+  }
+  for (const { name } of coverage.thin) {
+    log(`${name} publishes little or no service for ${date}.`);
+  }
+}

@@ -1,0 +1,37 @@
+import { isIsoDate, parseClock } from '@offline-transit/timetable';
+import type { IsoDate } from '@offline-transit/timetable';
+import { InvalidArgumentError } from 'commander';
+
+import { parseDegrees } from '../places/degrees';
+
+function refuse(expected: string): never {
+  throw new InvalidArgumentError(`Expected ${expected}.`);
+}
+
+export function text(value: string): string {
+  return value.trim() ? value : refuse('some text');
+}
+
+export function repeated(value: string, earlier: string[] = []): string[] {
+  return [...earlier, text(value)];
+}
+
+export function date(value: string): IsoDate {
+  return isIsoDate(value) ? value : refuse('a date as YYYY-MM-DD');
+}
+
+/** Minutes after midnight. */
+export function time(value: string): number {
+  return parseClock(value) ?? refuse('a time from 00:00 to 23:59');
+}
+
+export function degrees(limit: number): (value: string) => number {
+  return (value) =>
+    parseDegrees(value, limit) ?? refuse(`degrees from -${limit} to ${limit}`);
+}
+
+export function port(value: string): number {
+  return /^\d+$/.test(value) && Number(value) <= 65_535
+    ? Number(value)
+    : refuse('a port from 0 to 65535');
+}

@@ -1,0 +1,33 @@
+import type { Mode } from '@offline-transit/timetable';
+
+export interface FeedSource {
+  /** Defaults to the source's base name. */
+  id?: string;
+  /** A zip, a folder or an http(s) URL. */
+  source: string;
+}
+
+export interface AlertSource {
+  /** The id of the feed whose routes the alerts name. */
+  feed?: string;
+  /** A GTFS-Realtime file or http(s) URL. */
+  source: string;
+}
+
+/** The operator's settings. */
+export interface Config {
+  name?: string;
+  website?: string;
+  feeds?: FeedSource[];
+  /** The folder to publish into. */
+  out?: string;
+  /** The operator's own PNG images. */
+  maps?: Partial<Record<Mode, string>>;
+  /** Keyed by qualified route id, or by `type:715`. */
+  modes?: Record<string, Mode>;
+  alerts?: AlertSource[];
+  /** The language to prefer among an alert's translations. */
+  language?: string;
+  /** A GeoJSON file of points. */
+  places?: string;
+}

@@ -1,0 +1,31 @@
+import { buffer } from 'node:stream/consumers';
+
+import type { z } from 'zod';
+
+import { readSource, sourceLabel } from './source';
+
+const LIMITS = { megabytes: 200, seconds: 120 };
+const FAULTS_SHOWN = 5;
+
+/** @throws Error naming the file, and each key that the schema refuses. */
+export async function readJsonFile<T>(
+  source: string,
+  schema: z.ZodType<T>,
+): Promise<T> {
+  const bytes = await buffer(readSource(source, LIMITS));
+  const label = sourceLabel(source);
+  let json: unknown;
+  try {
+    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (error) {
+    throw new Error(`${label} is not UTF-8 JSON: ${(error as Error).message}`);
+  }
+  const result = schema.safeParse(json);
+  if (result.success) return result.data;
+  const faults = result.error.issues
+    .slice(0, FAULTS_SHOWN)
+    .map(({ path, message }) =>
+      [label, path.join('.'), message].filter(Boolean).join(': '),
+    );
+  throw new Error(faults.join('\n'));
+}

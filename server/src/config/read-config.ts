@@ -1,0 +1,52 @@
+import { dirname, resolve } from 'node:path';
+
+import { MODES } from '@offline-transit/timetable';
+import { z } from 'zod';
+
+import type { Config } from './config';
+import { readJsonFile } from './json-file';
+import { isUrl } from './source';
+
+/**
+ * Paths come back resolved against the file's folder.
+ * @throws Error naming the file and each unknown or wrong key.
+ */
+export function readConfig(file: string): Promise<Config> {
+  const text = z.string().trim().min(1, 'Expected some text');
+  const path = text.transform((value) => resolve(dirname(file), value));
+  const source = text.transform((value) =>
+    isUrl(value) ? value : resolve(dirname(file), value),
+  );
+  const feedId = text.regex(/^[^:]+$/, 'A feed id cannot contain ":"');
+  const mode = z.enum(MODES);
+
+  return readJsonFile(
+    file,
+    z
+      .strictObject({
+        name: text,
+        website: text.pipe(
+          z.url({ protocol: /^https?$/, error: 'Expected an http(s) address' }),
+        ),
+        feeds: sourceList(z.strictObject({ id: feedId.optional(), source })),
+        out: path,
+        maps: z.partialRecord(mode, source),
+        modes: z.record(text, mode),
+        alerts: sourceList(z.strictObject({ feed: feedId.optional(), source })),
+        language: text,
+        places: source,
+      })
+      .partial(),
+  );
+}
+
+/** A list of one needs no brackets, and a bare source no braces. */
+function sourceList<T>(entry: z.ZodType<T>): z.ZodType<T[]> {
+  return z.preprocess(
+    (value) =>
+      [value]
+        .flat()
+        .map((item) => (typeof item === 'string' ? { source: item } : item)),
+    z.array(entry).min(1, 'Expected at least one'),
+  );
+}

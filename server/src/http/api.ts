@@ -1,0 +1,74 @@
+import { MODES } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable';
+import type { FastifyInstance } from 'fastify';
+
+import type { Advisory } from '../alerts/advisories';
+import { mapsMeta } from '../maps/map-image';
+import { parseDegrees } from '../places/degrees';
+import type { NearbyPlace } from '../places/nearby';
+import type { Release } from '../publish/release';
+import { sendAsset } from './send-asset';
+
+export interface ApiSources {
+  release(): Release;
+  /** Undefined while alerts are configured but have never been read. */
+  advisories(): Promise<Advisory[] | undefined>;
+  placesNear(point: Point): NearbyPlace[];
+}
+
+/** The read-only API. It is public, so any origin may call it. */
+export function addApi(api: FastifyInstance, sources: ApiSources): void {
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.headers({
+      'cache-control': 'no-cache',
+      'access-control-allow-origin': '*',
+      'access-control-expose-headers': 'ETag, Content-Range, Accept-Ranges',
+    });
+  });
+
+  api.options('/*', (_request, reply) =>
+    reply
+      .code(204)
+      .headers({
+        'access-control-allow-methods': 'GET, HEAD',
+        'access-control-allow-headers': '*',
+        'access-control-max-age': 86_400,
+      })
+      .send(),
+  );
+
+  api.get('/db/meta', () => sources.release().schedule.meta);
+
+  api.get('/db/latest.sqlite', (_request, reply) =>
+    sendAsset(reply, sources.release().schedule, 'application/vnd.sqlite3'),
+  );
+
+  api.get('/maps/meta', () => mapsMeta(sources.release().maps));
+
+  for (const mode of MODES) {
+    api.get(`/maps/${mode}.png`, (_request, reply) => {
+      const image = sources.release().maps[mode];
+      return image
+        ? sendAsset(reply, image, 'image/png')
+        : reply.code(404).send({ error: `There is no ${mode} map` });
+    });
+  }
+
+  api.get('/advisories', async (_request, reply) => {
+    const advisories = await sources.advisories();
+    if (advisories) return advisories;
+    return reply.code(503).send({ error: 'The alerts could not be read yet' });
+  });
+
+  api.get('/places', (request, reply) => {
+    const query = request.query as Record<string, unknown>;
+    const lat = parseDegrees(query.lat, 90);
+    const lon = parseDegrees(query.lon, 180);
+    if (lat !== undefined && lon !== undefined) {
+      return sources.placesNear({ lat, lon });
+    }
+    return reply.code(400).send({
+      error: 'lat must be from -90 to 90, and lon from -180 to 180',
+    });
+  });
+}

@@ -1,0 +1,102 @@
+import type { AddressInfo } from 'node:net';
+
+import type { Instant } from '@offline-transit/timetable';
+import Fastify from 'fastify';
+
+import { advisoriesAt } from '../alerts/advisories';
+import { AlertPoller } from '../alerts/alert-poller';
+import type { Config } from '../config/config';
+import { placesNear } from '../places/nearby';
+import { readPlaces } from '../places/read-places';
+import type { Release } from '../publish/release';
+import { sampleAlerts } from '../sample/alerts';
+import { SAMPLE_PLACES } from '../sample/places';
+import { addApi } from './api';
+import { followRelease } from './live-release';
+import { addWebApp } from './web-app';
+
+export interface ServerOptions extends Pick<
+  Config,
+  'alerts' | 'language' | 'places'
+> {
+  /** A folder that `build` publishes into. */
+  dataDir: string;
+  /** The web export. Without it, only the API is served. */
+  webDir?: string;
+  host?: string;
+  /** Any free port by default. */
+  port?: number;
+  now?: () => Instant;
+  log?: (message: string) => void;
+}
+
+export interface RunningServer {
+  /** Without a trailing slash. */
+  url: string;
+  release(): Release;
+  close(): Promise<void>;
+}
+
+const SAFE_HEADERS = {
+  'x-content-type-options': 'nosniff',
+  'referrer-policy': 'no-referrer',
+  'content-security-policy':
+    "object-src 'none'; base-uri 'self'; frame-ancestors 'none'",
+};
+
+const IDLE_SOCKET_MS = 120_000;
+
+/** @throws Error for missing data, a bad places file or a port in use. */
+export async function startServer({
+  host = '127.0.0.1',
+  port = 0,
+  now = () => Date.now() / 1000,
+  log = () => {},
+  ...options
+}: ServerOptions): Promise<RunningServer> {
+  const release = followRelease(options.dataDir, log);
+  const isSample = (): boolean => release().schedule.meta.sample;
+  const places = options.places && (await readPlaces(options.places, log));
+  const poller = new AlertPoller(options.alerts ?? [], {
+    language: options.language,
+    now,
+    log,
+  });
+
+  const server = Fastify({
+    connectionTimeout: IDLE_SOCKET_MS,
+    forceCloseConnections: true,
+  });
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.headers(SAFE_HEADERS);
+  });
+  server.addHook('onClose', async () => poller.stop());
+  await server.register(async (api) =>
+    addApi(api, {
+      release,
+      advisories: async () => {
+        const batches =
+          !options.alerts && isSample()
+            ? [sampleAlerts(now())]
+            : await poller.latest();
+        const { header } = release().schedule;
+        return batches && advisoriesAt(batches, header, now());
+      },
+      placesNear: (point) =>
+        placesNear(places || (isSample() ? SAMPLE_PLACES : []), point),
+    }),
+  );
+  if (options.webDir) await addWebApp(server, options.webDir);
+
+  await server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${port} is in use. Choose another with --port.`);
+  });
+  poller.start();
+  const address = server.server.address() as AddressInfo;
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${address.port}`,
+    release,
+    close: () => server.close(),
+  };
+}

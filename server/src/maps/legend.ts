@@ -1,0 +1,41 @@
+import type { Line } from '@offline-transit/timetable';
+
+import { INK, chip, fitted, text, textWidth } from './svg';
+
+const SIZE = 22;
+const ROW = 46;
+const CHIP_HEIGHT = 34;
+const COLUMN = 460;
+/** Past this many rows a key is no help; the lines' own labels remain. */
+const MOST_ROWS = 10;
+
+export interface Legend {
+  height: number;
+  /** Drawn from the origin. */
+  markup: string[];
+}
+
+/** The key to the lines, in as many columns as fit the width. */
+export function drawLegend(lines: readonly Line[], width: number): Legend {
+  const rows = Math.ceil(
+    lines.length / Math.max(1, Math.floor(width / COLUMN)),
+  );
+  if (rows > MOST_ROWS) return { height: 0, markup: [] };
+
+  const labels = lines.map((line) => fitted(line.shortName, SIZE, COLUMN / 3));
+  const chipWidth =
+    Math.max(SIZE, ...labels.map((label) => textWidth(label, SIZE))) + 18;
+  const markup = lines.map((line, i) => {
+    const [x, y] = [Math.floor(i / rows) * COLUMN, (i % rows) * ROW];
+    return (
+      chip(line, labels[i]!, { x, y, width: chipWidth, height: CHIP_HEIGHT }) +
+      text(fitted(line.longName, SIZE, COLUMN - chipWidth - 20), {
+        x: x + chipWidth + 12,
+        y: y + CHIP_HEIGHT / 2,
+        size: SIZE,
+        fill: INK,
+      })
+    );
+  });
+  return { height: rows * ROW, markup };
+}

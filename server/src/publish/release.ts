@@ -1,0 +1,90 @@
+import { join } from 'node:path';
+
+import { MODES } from '@offline-transit/timetable';
+import type { DbMeta, Header, Mode } from '@offline-transit/timetable';
+import Database from 'better-sqlite3';
+
+import { mapImageOf, mapsMeta } from '../maps/map-image';
+import type { MapImage, MapImages } from '../maps/map-image';
+import { assetOf, jsonBytes } from './asset';
+import type { Asset } from './asset';
+import { REMOVED, commitFiles, readPublished } from './journal';
+import type { PublishedPath } from './journal';
+
+export interface Schedule extends Asset {
+  meta: DbMeta;
+  header: Header;
+}
+
+/** One whole version of all that `build` publishes. */
+export interface Release {
+  schedule: Schedule;
+  maps: MapImages;
+}
+
+export function scheduleOf(bytes: Buffer, meta: DbMeta): Schedule {
+  const asset = assetOf(bytes);
+  if (asset.sha256 !== meta.sha256) {
+    throw new Error('db/latest.sqlite does not match db/meta');
+  }
+  const database = new Database(bytes);
+  try {
+    const json = database.prepare('SELECT json FROM header').pluck().get();
+    return { ...asset, meta, header: JSON.parse(json as string) as Header };
+  } finally {
+    database.close();
+  }
+}
+
+/** @throws Error where the folder holds no schedule, or a damaged one. */
+export function readSchedule(dir: string): Schedule {
+  const meta = readPublished(dir, 'db/meta');
+  const bytes = readPublished(dir, 'db/latest.sqlite');
+  if (!meta || !bytes) {
+    throw new Error(`${dir} holds no schedule. Make one with "build --out".`);
+  }
+  try {
+    return scheduleOf(bytes, JSON.parse(meta.toString()) as DbMeta);
+  } catch (error) {
+    const cause = (error as Error).message;
+    throw new Error(`${dir} is damaged (${cause}). Build it again.`);
+  }
+}
+
+/** @throws Error as `readSchedule` does, or for a damaged map image. */
+export function readRelease(dir: string): Release {
+  const map = (mode: Mode): MapImage | null => {
+    const path = `maps/${mode}.png` as const;
+    const bytes = readPublished(dir, path);
+    return bytes ? mapImageOf(bytes, join(dir, path)) : null;
+  };
+  return {
+    schedule: readSchedule(dir),
+    maps: { rail: map('rail'), bus: map('bus') },
+  };
+}
+
+export function commitRelease(
+  dir: string,
+  scratch: string,
+  { schedule, maps }: Release,
+): void {
+  const files = new Map<PublishedPath, Buffer>([
+    ['db/latest.sqlite', schedule.bytes],
+    ['db/meta', jsonBytes(schedule.meta)],
+    ['maps/meta', jsonBytes(mapsMeta(maps))],
+  ]);
+  for (const mode of MODES) {
+    const path = `maps/${mode}.png` as const;
+    if (maps[mode]) files.set(path, maps[mode].bytes);
+    else if (isOwnImage(dir, path)) files.set(path, REMOVED);
+  }
+  commitFiles(dir, scratch, files);
+}
+
+/** True for an image that an earlier build put there and listed. */
+function isOwnImage(dir: string, path: PublishedPath): boolean {
+  const bytes = readPublished(dir, path);
+  const listed = readPublished(dir, 'maps/meta');
+  return !!bytes && !!listed?.includes(assetOf(bytes).sha256);
+}

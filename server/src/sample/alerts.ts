@@ -1,0 +1,36 @@
+import { DAY, HOUR } from '@offline-transit/timetable';
+import type { Instant } from '@offline-transit/timetable';
+
+import type { AlertBatch } from '../alerts/alert';
+
+/** Fictional alerts: two in force and one to come, laid around now. */
+export function sampleAlerts(now: Instant): AlertBatch {
+  const inDays = (days: number): Instant =>
+    (Math.floor(now / DAY) + days) * DAY + 14 * HOUR;
+  return {
+    fetchedAt: now,
+    alerts: [
+      {
+        id: 'elevator',
+        title: 'Elevator out of service at Foundry',
+        body: 'The north elevator is being replaced. For step-free access, use the ramp at the south entrance.',
+        selectors: [{ routeId: 'red' }, { routeId: 'green' }],
+        periods: [{ start: inDays(-3), end: inDays(10) }],
+      },
+      {
+        id: 'detour',
+        title: 'Buses detour around road works on Alder Avenue',
+        body: 'All stops stay open. Allow five more minutes between City Hall and Alder & 20th.',
+        selectors: [{ routeId: '2' }],
+        periods: [{ start: inDays(-1), end: null }],
+      },
+      {
+        id: 'regatta',
+        title: 'Busy ferries during the Alder Bay Regatta',
+        body: 'Come early: boarding closes once a boat is full. Bicycles are not carried that day.',
+        selectors: [{ routeId: 'f' }],
+        periods: [{ start: inDays(5), end: inDays(6) }],
+      },
+    ],
+  };
+}

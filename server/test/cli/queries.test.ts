@@ -1,0 +1,155 @@
+import { version } from '../../../package.json';
+import { publishFeeds } from '../publish/published';
+import { onlyOn, placed } from '../support/feed';
+import { scratchFolder } from '../support/scratch';
+import { runCli } from './run-cli';
+
+const data = scratchFolder();
+
+beforeAll(() =>
+  publishFeeds(data, {
+    trips: [
+      'A1 08:00 > B 08:10',
+      'A2 12:00 > B 12:10',
+      'A1 25:00 > B 25:10',
+      { calls: 'B 08:15 > C 08:30', route_id: 'Q' },
+    ],
+    stops: {
+      A: { stop_name: 'Alder', location_type: 1, ...placed(0) },
+      A1: { stop_name: 'Alder', parent_station: 'A', ...placed(81) },
+      A2: { stop_name: 'Alder', parent_station: 'A', ...placed(100) },
+      B: placed(1000),
+      C: placed(2000),
+    },
+    services: { S: onlyOn('friday') },
+  }),
+);
+
+const run = (line: string) => runCli(...line.split(' '), '--data', data);
+const json = async (line: string) =>
+  JSON.parse((await run(`${line} --json`)).stdout);
+
+describe('departures', () => {
+  const row = (at, stopId, first, last) => ({
+    at: `${at}:00-08:00`,
+    serviceDate: '2026-01-23',
+    stopId,
+    line: 'R',
+    headsign: 'B',
+    first,
+    last,
+    approximate: false,
+  });
+  const LAST = row('2026-01-24T01:00', 'A1', false, true);
+
+  test("lists a station's whole service day", async () => {
+    expect(await json('departures --stop A --date 2026-01-23')).toEqual([
+      row('2026-01-23T08:00', 'A1', true, false),
+      row('2026-01-23T12:00', 'A2', false, false),
+      LAST,
+    ]);
+  });
+
+  test('lists one boarding point from a time on, with the night before', async () => {
+    expect(
+      await json('departures --stop=A1 --date=2026-01-23 --time=08:01'),
+    ).toEqual([LAST]);
+    expect(
+      await json('departures --stop A --date 2026-01-24 --time 00:30'),
+    ).toEqual([LAST]);
+  });
+
+  test('prints a table', async () => {
+    const { stdout } = await run('departures --stop A --date 2026-01-23');
+    expect(stdout.split('\n').slice(0, 2)).toEqual([
+      'Time              Line  To  Stop  Notes',
+      '2026-01-23 08:00  R     B   A1    first',
+    ]);
+  });
+});
+
+test('nearest takes negative numbers and measures to the boarding point', async () => {
+  const [nearest, ...others] = await json(
+    'nearest --lat 34 --lon -118 --mode bus',
+  );
+  expect(nearest).toEqual({
+    id: 'A',
+    name: 'Alder',
+    lat: expect.closeTo(Number(placed(81).stop_lat), 5),
+    lon: -118,
+    distanceM: 81,
+    walkMin: 2,
+    stopIds: ['A1', 'A2'],
+  });
+  expect(others.map(({ id }) => id)).toEqual(['B', 'C']);
+});
+
+test('route takes any id for its station', async () => {
+  const leg = (line, fromStopId, toStopId, leaves, arrives) => ({
+    line,
+    fromStopId,
+    toStopId,
+    departure: `2026-01-23T${leaves}:00-08:00`,
+    arrival: `2026-01-23T${arrives}:00-08:00`,
+  });
+  expect(
+    await json(
+      'route --from A2 --to C --mode bus --date 2026-01-23 --time 07:00',
+    ),
+  ).toEqual([
+    {
+      legs: [
+        leg('R', 'A1', 'B', '08:00', '08:10'),
+        leg('Q', 'B', 'C', '08:15', '08:30'),
+      ],
+    },
+  ]);
+});
+
+test.each([
+  [
+    'departures --stop A --date 2026-01-24',
+    'no service here that day. Next: 2026-01-30 08:00',
+  ],
+  ['departures --stop B --date 2026-01-23 --time 09:00', 'no more departures'],
+  ['departures --stop C --date 2026-01-23', 'only arrive'],
+  ['departures --stop A --date 2030-01-01', 'not covered'],
+  ['nearest --lat 34 --lon -118 --mode rail', 'no rail stations'],
+  [
+    'route --from C --to A --mode bus --date 2026-01-23 --time 07:00',
+    'No trip',
+  ],
+  [
+    'route --from A --to C --mode rail --date 2026-01-23 --time 07:00',
+    'No rail line calls at Alder',
+  ],
+])('%s says why it is empty', async (line, reason) => {
+  const { code, stdout, stderr } = await run(`${line} --json`);
+  expect([code, stdout]).toEqual([0, '[]\n']);
+  expect(stderr).toContain(reason);
+});
+
+test.each([
+  ['departures --stop X --date 2026-01-23', 'has the id "X"'],
+  ['departures --stop A --date 2026-02-30', 'YYYY-MM-DD'],
+  ['departures --stop A --date 2026-01-23 --time 24:00', '00:00 to 23:59'],
+  ['departures --stop A', '--date'],
+  ['nearest --lat= --lon 0 --mode bus', '-90 to 90'],
+  ['nearest --lat 0 --lon 0 --mode tram', 'rail, bus'],
+  [
+    'route --from A1 --to A2 --mode bus --date 2026-01-23 --time 07:00',
+    'Choose two different stops',
+  ],
+  ['serve --gtfs feed.zip', 'cannot be used with'],
+  ['serve --port 70000', '0 to 65535'],
+  ['depart', 'unknown command'],
+])('%s fails with its cause', async (line, cause) => {
+  const { code, stdout, stderr } = await run(line);
+  expect([code, stdout]).toEqual([1, '']);
+  expect(stderr).toContain(cause);
+});
+
+test('--version and --help', async () => {
+  expect((await runCli('--version')).stdout).toBe(`${version}\n`);
+  expect((await runCli('route', '--help')).stdout).toContain('--from <id>');
+});

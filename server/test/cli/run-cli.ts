@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const { bundleCli } = require('../../../scripts/bundle');
+
+let bundle: Promise<string> | undefined;
+const children: ChildProcess[] = [];
+
+afterEach(() => children.splice(0).forEach((child) => child.kill()));
+
+/** Starts the bundle that the package ships. */
+export async function startCli(args: string[], env = {}) {
+  bundle ??= bundleCli();
+  const child = spawn(process.execPath, [(await bundle)!, ...args], {
+    env: { ...process.env, ...env },
+  });
+  children.push(child);
+  return child;
+}
+
+export async function runCli(...args: string[]) {
+  const child = await startCli(args);
+  const [stdout, stderr, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  return { code, stdout, stderr };
+}

@@ -1,0 +1,72 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { makeMaps } from '../../src/maps/make-maps';
+import { systemMapSvg } from '../../src/maps/system-map';
+import { openScheduleFile } from '../../src/sqlite/open-schedule';
+import { BUS_ONLY, TRAM_AND_BUS } from '../publish/published';
+import { compileFeeds } from '../support/compile';
+import { placed } from '../support/feed';
+import { scratchFolder } from '../support/scratch';
+
+async function svgOf(file: string, mode) {
+  const { timetable, close } = await openScheduleFile(file);
+  return systemMapSvg(timetable, mode).finally(close);
+}
+
+test("a map shows its own mode's lines and stations", async () => {
+  const { file } = await compileFeeds({
+    ...TRAM_AND_BUS,
+    routes: {
+      T: { route_type: 0, route_color: 'D7263D' },
+      R: { route_color: '13854A' },
+    },
+    stops: { A: { stop_name: 'Tram only' }, C: { stop_name: 'Bus only' } },
+  });
+  const rail = await svgOf(file, 'rail');
+  expect(rail).toMatch(/<path[^>]*#D7263D/);
+  expect(rail).toContain('>Tram only<');
+  expect(rail).not.toMatch(/#13854A|Bus only/);
+});
+
+test('markup and control characters in names stay text', async () => {
+  const name = '<image href="a"/>&\u0001';
+  const { file } = await compileFeeds(
+    {
+      ...BUS_ONLY,
+      stops: { A: { stop_name: name } },
+      routes: { R: { route_long_name: name } },
+    },
+    { name },
+  );
+  const svg = await svgOf(file, 'bus');
+  expect(svg).not.toContain('<image');
+  expect(svg!.match(/&#60;image/g)).toHaveLength(3);
+  expect((await makeMaps(file)).bus).not.toBeNull();
+});
+
+test('a large network fits 4096 pixels, and a mode without lines has no map', async () => {
+  const ids = Array.from({ length: 400 }, (_, i) => `S${i}`);
+  const { file } = await compileFeeds({
+    trips: [ids.map((id) => `${id} 08:00`).join(' > ')],
+    stops: Object.fromEntries(
+      ids.map((id, i) => [
+        id,
+        placed((i % 20) * 900, Math.floor(i / 20) * 500),
+      ]),
+    ),
+  });
+  const { rail, bus } = await makeMaps(file);
+  expect(rail).toBeNull();
+  expect(bus!.height).toBe(4096);
+  expect(bus!.width).toBeLessThan(4096);
+});
+
+test("the operator's image is used as it is, if it is whole", async () => {
+  const { file } = await compileFeeds(BUS_ONLY);
+  const { bus } = await makeMaps(file);
+  const rail = join(scratchFolder(), 'rail.png');
+  writeFileSync(rail, bus!.bytes);
+  expect((await makeMaps(file, { rail })).rail!.sha256).toBe(bus!.sha256);
+  writeFileSync(rail, bus!.bytes.subarray(0, 500));
+  await expect(makeMaps(file, { rail })).rejects.toThrow('rail.png is cut off');
+});

@@ -1,0 +1,82 @@
+import { join } from 'node:path';
+import { placesNear } from '../../src/places/nearby';
+import { readPlaces } from '../../src/places/read-places';
+import { backend, getJson } from '../http/loopback';
+import { BUS_ONLY, publishFeeds } from '../publish/published';
+import { ORIGIN, point, writeFolder } from '../support/feed';
+import { scratchFolder } from '../support/scratch';
+import { describeShared, sharedPath } from '../support/shared-data';
+
+const feature = (properties, { lat, lon } = ORIGIN) => ({
+  type: 'Feature',
+  properties,
+  geometry: { type: 'Point', coordinates: [lon, lat] },
+});
+
+const saved = (json) =>
+  join(
+    writeFolder({ 'places.geojson': JSON.stringify(json) }),
+    'places.geojson',
+  );
+
+test('lists named places within a walk, nearest first and once each', async () => {
+  const dataDir = scratchFolder();
+  await publishFeeds(dataDir, BUS_ONLY);
+  const features = [
+    feature({ name: 'Tower', tourism: 'viewpoint' }, point(0, 790)),
+    feature({ name: 'Cafe Aroma', category: 'Cafe', rating: 4.5 }, point(180)),
+    feature({ name: 'Cafe Aroma', category: 'Cafe' }, point(190)),
+    feature({ name: 'Cafe Aroma', amenity: 'fast_food;cafe' }, point(-400)),
+    feature({ name: 'Too far', category: 'Bar' }, point(810)),
+    feature({ name: null, amenity: 'bar' }),
+    { type: 'Feature', properties: { name: 'Nowhere' }, geometry: null },
+  ];
+  const url = await backend({ dataDir, places: saved({ features }) });
+  expect(await getJson(`${url}/places?lat=34&lon=-118`)).toEqual([
+    { name: 'Cafe Aroma', category: 'Cafe', rating: 4.5, distanceM: 180 },
+    { name: 'Cafe Aroma', category: 'Fast food', rating: null, distanceM: 400 },
+    { name: 'Tower', category: 'Viewpoint', rating: null, distanceM: 790 },
+  ]);
+});
+
+test('takes a rating only where it is one, and says so', async () => {
+  const ratings = ['4.5', '3,5', 0, '', null, 9, 'good', true];
+  const features = ratings.map((rating) => feature({ name: 'A', rating }));
+  const log = jest.fn();
+  const places = await readPlaces(saved({ features }), log);
+  expect(places.map(({ rating }) => rating)).toEqual([
+    4.5,
+    3.5,
+    0,
+    null,
+    null,
+    null,
+    null,
+    null,
+  ]);
+  expect(log).toHaveBeenCalledWith(expect.stringContaining('ignored 2 rating'));
+});
+
+test.each([
+  [{ name: 'A' }, /FeatureCollection/],
+  [
+    { features: [feature({ name: 'A' }, { lat: 6279000, lon: 771000 })] },
+    /"A".*WGS 84/,
+  ],
+])('refuses %j', async (json, message) => {
+  await expect(readPlaces(saved(json), () => {})).rejects.toThrow(message);
+});
+
+describeShared("Montpellier's places", () => {
+  test('give twenty around Comédie, with no ratings', async () => {
+    const file = sharedPath('places/montpellier-restaurants-bars.geojson');
+    const places = await readPlaces(file, () => {});
+    const near = placesNear(places, { lat: 43.6085, lon: 3.8795 });
+    const distances = near.map(({ distanceM }) => distanceM);
+    expect(near).toHaveLength(20);
+    expect(distances).toEqual([...distances].sort((a, b) => a - b));
+    expect(near.every(({ name, rating }) => name && rating === null)).toBe(
+      true,
+    );
+  });
+});

@@ -1,0 +1,196 @@
+import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { feedIds } from '../../src/publish/feed-sources';
+import { publisher } from '../http/loopback';
+import { zipFeed } from '../support/feed';
+import { scratchFolder } from '../support/scratch';
+import {
+  BUS_ONLY,
+  TRAM_AND_BUS,
+  contentsOf,
+  instant,
+  publishFeeds,
+} from './published';
+
+const running = (start_date: number, end_date: number, id?: string) => ({
+  ...BUS_ONLY,
+  id,
+  services: { S: { start_date, end_date } },
+});
+const JANUARY = running(20260101, 20260131);
+const FEBRUARY = running(20260201, 20260228);
+
+let out: string;
+beforeEach(() => {
+  out = scratchFolder();
+});
+
+describe('the published folder', () => {
+  test('mirrors the URLs, and its meta files describe the rest', async () => {
+    const { meta } = await publishFeeds(out, TRAM_AND_BUS);
+    const files = contentsOf(out);
+    const json = (path) => JSON.parse(readFileSync(join(out, path), 'utf8'));
+    expect(Object.keys(files)).toEqual([
+      'db/latest.sqlite',
+      'db/meta',
+      'maps/bus.png',
+      'maps/meta',
+      'maps/rail.png',
+    ]);
+    expect(json('db/meta')).toEqual(meta);
+    expect(meta.sha256).toBe(files['db/latest.sqlite']);
+    expect(json('maps/meta').rail.sha256).toBe(files['maps/rail.png']);
+  });
+
+  test('is not touched by a build of the same feed', async () => {
+    await publishFeeds(out, TRAM_AND_BUS);
+    const inodes = () =>
+      Object.keys(contentsOf(out)).map((path) => statSync(join(out, path)).ino);
+    const before = inodes();
+    expect((await publishFeeds(out, TRAM_AND_BUS)).status).toBe('unchanged');
+    expect(inodes()).toEqual(before);
+  });
+
+  test('loses the map of a mode that is gone', async () => {
+    await publishFeeds(out, TRAM_AND_BUS);
+    await publishFeeds(out, BUS_ONLY);
+    expect(Object.keys(contentsOf(out))).not.toContain('maps/rail.png');
+  });
+
+  test("keeps the operator's other files", async () => {
+    const own = [
+      'notes.txt',
+      'db/old.sqlite',
+      'maps/rail.png',
+      '.offline-transit-build-notes',
+    ];
+    mkdirSync(join(out, 'db'));
+    mkdirSync(join(out, 'maps'));
+    for (const path of own) writeFileSync(join(out, path), 'mine');
+    await publishFeeds(out, BUS_ONLY);
+    await publishFeeds(out, JANUARY);
+    for (const path of own) {
+      expect(readFileSync(join(out, path), 'utf8')).toBe('mine');
+    }
+  });
+
+  test('is mended by the next build where it was damaged', async () => {
+    await publishFeeds(out, JANUARY);
+    const whole = contentsOf(out);
+    writeFileSync(join(out, 'db/latest.sqlite'), 'damaged');
+    await publishFeeds(out, JANUARY);
+    expect(contentsOf(out)).toEqual(whole);
+  });
+
+  test.each([
+    ['broken', { trips: ['A 8:61 > B 09:00'] }, {}, /stop_times\.txt, line 2/],
+    [
+      'empty',
+      {
+        ...BUS_ONLY,
+        files: {
+          'stop_times.txt':
+            'trip_id,stop_id,stop_sequence,arrival_time,departure_time\n',
+        },
+      },
+      {},
+      /has no rows/,
+    ],
+    ['missing', [], { feeds: [{ source: '/no/such/feed.zip' }] }, /feed\.zip/],
+    ['mapless', BUS_ONLY, { maps: { bus: __filename } }, /is not a PNG/],
+  ])('outlives a %s build', async (_, spec, options, message) => {
+    await publishFeeds(out, JANUARY);
+    const before = contentsOf(out);
+    await expect(publishFeeds(out, spec, options)).rejects.toThrow(message);
+    expect(contentsOf(out)).toEqual(before);
+  });
+});
+
+describe('a feed that does not cover today', () => {
+  test('waits for its first day in the zone of the agency', async () => {
+    const january = await publishFeeds(out, JANUARY);
+    const early = await publishFeeds(out, FEBRUARY, {
+      now: instant('2026-01-31T23:59:00-08:00'),
+    });
+    expect(early).toMatchObject({ status: 'kept', meta: january.meta });
+    expect(early.messages).toMatch(/keeping the published.*2026-02-01/);
+    expect(contentsOf(out)['db/latest.sqlite']).toBe(january.meta.sha256);
+
+    const due = await publishFeeds(out, FEBRUARY, {
+      now: instant('2026-02-01T00:01:00-08:00'),
+    });
+    expect(due.status).toBe('published');
+  });
+
+  test('does not replace a current one when it has expired', async () => {
+    await publishFeeds(out, JANUARY);
+    const old = await publishFeeds(out, running(20250101, 20250131));
+    expect(old.status).toBe('kept');
+  });
+
+  test.each([
+    [running(20250101, 20250131), 'expired on 2025-01-31'],
+    [FEBRUARY, 'does not start until 2026-02-01'],
+  ])(
+    'is published with a warning where none is lost',
+    async (spec, warning) => {
+      const { status, messages } = await publishFeeds(out, spec);
+      expect(status).toBe('published');
+      expect(messages).toContain(warning);
+    },
+  );
+
+  test('waits although another agency has run out', async () => {
+    const ended = running(20250101, 20250131, 'ferry');
+    const steady = running(20260101, 20261231, 'tram');
+    await publishFeeds(out, [ended, steady, { ...JANUARY, id: 'bus' }]);
+    const next = await publishFeeds(out, [
+      ended,
+      steady,
+      { ...FEBRUARY, id: 'bus' },
+    ]);
+    expect(next.status).toBe('kept');
+  });
+
+  test('may join as a new agency', async () => {
+    const bus = { ...JANUARY, id: 'bus' };
+    await publishFeeds(out, bus);
+    const next = await publishFeeds(out, [bus, { ...FEBRUARY, id: 'tram' }]);
+    expect(next.status).toBe('published');
+  });
+
+  test('replaces the sample metro', async () => {
+    await publishFeeds(out, JANUARY, { sample: true });
+    expect((await publishFeeds(out, FEBRUARY)).status).toBe('published');
+  });
+});
+
+describe('feed sources', () => {
+  test('are named by their base names, made unique', () => {
+    expect(
+      feedIds([
+        { source: '/a/gtfs.zip' },
+        { source: 'https://transit.example/b/gtfs.ZIP?key=secret' },
+        { source: '/c/10:30/' },
+        { id: 'gtfs-2', source: '/d.zip' },
+      ]),
+    ).toEqual(['gtfs', 'gtfs-3', '10-30', 'gtfs-2']);
+  });
+
+  test('cannot share an id', () => {
+    const feed = { id: 'bus', source: '/a.zip' };
+    expect(() => feedIds([feed, feed])).toThrow('Two feeds have the id "bus"');
+  });
+
+  test('give the same schedule from a URL as from a file', async () => {
+    const zip = zipFeed(BUS_ONLY);
+    const url = await publisher((_, response) =>
+      response.end(readFileSync(zip)),
+    );
+    const from = (source) => publishFeeds(out, [], { feeds: [{ source }] });
+    await from(zip);
+    const before = contentsOf(out);
+    expect((await from(`${url}/feed.zip`)).status).toBe('unchanged');
+    expect(contentsOf(out)).toEqual(before);
+  });
+});
