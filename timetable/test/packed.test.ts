@@ -52,9 +52,12 @@ describe('packed integers', () => {
 test('a packed path keeps every point to about a metre, anywhere on Earth', () => {
   const degrees = (limit: number) =>
     fc.double({ min: -limit, max: limit, noNaN: true });
-  const points = fc.array(fc.record({ lat: degrees(90), lon: degrees(179.9999) }), {
-    minLength: 1,
-  });
+  const points = fc.array(
+    fc.record({ lat: degrees(90), lon: degrees(179.9999) }),
+    {
+      minLength: 1,
+    },
+  );
   const acrossTheMeridian = [
     { lat: -16.8, lon: 179.99 },
     { lat: -16.8, lon: -179.99 },

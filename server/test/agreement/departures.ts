@@ -2,6 +2,7 @@ import {
   dayOf,
   findStop,
   findTrip,
+  groupsLeaving,
   loadBoard,
   parseClock,
   serviceDayDepartures,
@@ -40,7 +41,7 @@ const text = (row: Listed) =>
   `${identity(row)} ${row.label} ${row.serviceDate} approximate=${row.approximate} first=${row.first} last=${row.last} lastOfLine=${row.lastOfLine}`;
 
 /**
- * A service day as the rules want it. Where the feed gives no direction, the
+ * A service day as the rules want it. Where the feed's direction is in doubt, the
  * one that the compiler inferred stands in for it.
  */
 function expectedDay(plain: PlainDeparture[], actual: Listed[]) {
@@ -110,7 +111,14 @@ export async function expectSameDepartures(pair: Pair, question: Question) {
         .find(({ station }) => station.id === id)!
         .points.map((point) => point.id);
 
-  const faults: string[] = [];
+  const faults = [
+    ...groupBy(
+      groupsLeaving(board, board.stop.points),
+      ({ line, headsign, via }) => `${lineKey(line)} ${headsign} via ${via}`,
+    ),
+  ]
+    .filter(([, groups]) => groups.length > 1)
+    .map(([reading]) => `two groups read ${reading}`);
   const expected = plain.serviceDatesAround(date).flatMap((serviceDate) => {
     const day = serviceDayDepartures(board, dayOf(serviceDate));
     const actual = day.map(fromProduct);

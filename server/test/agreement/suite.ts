@@ -1,3 +1,4 @@
+import type { FeedInput } from '../support/compile';
 import { seededRandom } from '../support/random';
 import { describeShared, sharedFeeds } from '../support/shared-data';
 import { expectSameDepartures, pickQuestion } from './departures';
@@ -23,67 +24,75 @@ interface Effort {
   sample?: (path: string) => Set<string>;
 }
 
-/** Checks the real feeds whose path starts so, built as one, every way. */
-export function describeAgreement(prefix: string, effort: Effort) {
+/** Declares the tests that check some feeds, built as one, every way. */
+export function agreementTests(
+  feeds: () => Promise<FeedInput[]>,
+  effort: Effort,
+) {
   const { questions, positions, journeys, sample } = effort;
-  describeShared(`${prefix}* against a plain reading`, () => {
-    let pair: Pair;
-    beforeAll(async () => {
-      pair = await openPair(sharedFeeds(prefix), sample);
-    }, SLOW);
-    afterAll(() => {
-      pair = undefined!;
-    });
-    const check = (name: string, body: () => Promise<void> | void) =>
-      test(name, async () => body(), SLOW);
-
-    check(`departures agree for ${questions} stops and dates`, async () => {
-      const random = seededRandom(1);
-      let rows = 0;
-      for (let i = 0; i < questions; i++) {
-        rows += await expectSameDepartures(pair, pickQuestion(pair, random));
-      }
-      expect(rows).toBeGreaterThan(questions);
-    });
-
-    check('every stop keeps its name, place, modes and lines', () =>
-      expectSamePoints(pair),
-    );
-
-    check('stations hold what belongs together, and nothing far off', () =>
-      expectSoundStations(pair),
-    );
-
-    check('stations are found by their names and codes', () =>
-      expectFindable(pair, seededRandom(2)),
-    );
-
-    check(`the nearest five are right at ${positions} positions`, () =>
-      expectSameNearest(pair, seededRandom(3), positions),
-    );
-
-    check('lines list every stop of every branch in order', () =>
-      expectEveryBranch(pair),
-    );
-
-    if (sample) return;
-
-    check('lines have the right first and last trips', async () => {
-      expect(pair.stopOf.size).toBe(pair.known.size);
-      await expectSameLineEnds(pair, seededRandom(4));
-    });
-
-    if (!journeys) return;
-
-    check(`journeys agree with brute force for ${journeys} pairs`, async () => {
-      const random = seededRandom(5);
-      const legCounts = new Set<number>();
-      for (let i = 0; i < journeys; i++) {
-        for (const { legs } of await expectSameJourneys(pair, random)) {
-          legCounts.add(legs.length);
-        }
-      }
-      expect(legCounts).toEqual(new Set([1, 2]));
-    });
+  let pair: Pair;
+  beforeAll(async () => {
+    pair = await openPair(await feeds(), sample);
+  }, SLOW);
+  afterAll(() => {
+    pair = undefined!;
   });
+  const check = (name: string, body: () => Promise<void> | void) =>
+    test(name, async () => body(), SLOW);
+
+  check(`departures agree for ${questions} stops and dates`, async () => {
+    const random = seededRandom(1);
+    let rows = 0;
+    for (let i = 0; i < questions; i++) {
+      rows += await expectSameDepartures(pair, pickQuestion(pair, random));
+    }
+    expect(rows).toBeGreaterThan(questions);
+  });
+
+  check('every stop keeps its name, place, modes and lines', () =>
+    expectSamePoints(pair),
+  );
+
+  check('stations hold what belongs together, and nothing far off', () =>
+    expectSoundStations(pair),
+  );
+
+  check('stations are found by their names and codes', () =>
+    expectFindable(pair, seededRandom(2)),
+  );
+
+  check(`the nearest five are right at ${positions} positions`, () =>
+    expectSameNearest(pair, seededRandom(3), positions),
+  );
+
+  check('lines list every stop of every branch in order', () =>
+    expectEveryBranch(pair),
+  );
+
+  if (sample) return;
+
+  check('lines have the right first and last trips', async () => {
+    expect(pair.stopOf.size).toBe(pair.known.size);
+    await expectSameLineEnds(pair, seededRandom(4));
+  });
+
+  if (!journeys) return;
+
+  check(`journeys agree with brute force for ${journeys} pairs`, async () => {
+    const random = seededRandom(5);
+    const legCounts = new Set<number>();
+    for (let i = 0; i < journeys; i++) {
+      for (const { legs } of await expectSameJourneys(pair, random)) {
+        legCounts.add(legs.length);
+      }
+    }
+    expect(legCounts).toEqual(new Set([1, 2]));
+  });
+}
+
+/** The same for the real feeds whose path starts so. */
+export function describeAgreement(prefix: string, effort: Effort) {
+  describeShared(`${prefix}* against a plain reading`, () =>
+    agreementTests(async () => sharedFeeds(prefix), effort),
+  );
 }

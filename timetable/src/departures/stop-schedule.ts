@@ -120,7 +120,7 @@ function emptyReason(
 ): EmptyReason {
   if (!coverage.covered) return 'not-covered';
   if (serviceDay.length > 0) return 'no-more';
-  const arrives = board.calls.some((call) => call.trips.runningOn(day).length);
+  const arrives = board.calls.some((call) => call.trips.servicesOn(day).length);
   return arrives || !board.calls.some(canBoard)
     ? 'arrivals-only'
     : 'no-service';

@@ -49,14 +49,23 @@ export function unusualDay(
     board.timetable.header,
     board.calls.map((call) => call.feed),
   );
+  // Most weeks run the same services, and so need no second look.
+  const prints = new Map<string, DayPrint>();
+  const printOf = (each: Day): DayPrint => {
+    const key = board.calls
+      .map((call) => call.trips.servicesOn(each))
+      .join(';');
+    if (!prints.has(key)) prints.set(key, dayPrint(board, each));
+    return prints.get(key)!;
+  };
   const others: DayPrint[] = [];
   for (let week = -WEEKS_EACH_WAY; week <= WEEKS_EACH_WAY; week++) {
     const other = day + week * 7;
     if (week !== 0 && feeds.every((feed) => servesFully(feed, other))) {
-      others.push(dayPrint(board, other));
+      others.push(printOf(other));
     }
   }
-  const own = dayPrint(board, day);
+  const own = printOf(day);
   const votes = ({ key }: DayPrint): number =>
     [own, ...others].filter((print) => print.key === key).length;
   const usual = others.reduce(

@@ -23,21 +23,66 @@ export interface GroupCall {
   trips: PatternTrips;
 }
 
-/** Sets of groups that read the same, each group by its busiest call. */
+/** The names of the stations that each call goes on to. */
+type Onward = Map<GroupCall, string[]>;
+
+/** The calls of groups that read the same, in sets, the busiest first. */
 function lookalikes(calls: readonly GroupCall[]): GroupCall[][] {
-  const busiest = new Map<Group, GroupCall>();
-  for (const call of calls) {
-    const best = busiest.get(call.group);
-    if (!best || call.trips.count > best.trips.count) {
-      busiest.set(call.group, call);
-    }
-  }
   const byReading = new Map<string, GroupCall[]>();
-  for (const [{ line, headsign }, call] of busiest) {
-    const reading = `${line.label}\n${headsign}`;
-    byReading.set(reading, [...(byReading.get(reading) ?? []), call]);
+  for (const call of calls) {
+    const reading = `${call.group.line.label}\n${call.group.headsign}`;
+    if (!byReading.has(reading)) byReading.set(reading, []);
+    byReading.get(reading)!.push(call);
   }
-  return [...byReading.values()].filter((same) => same.length > 1);
+  return [...byReading.values()]
+    .filter((same) => same.some((call) => call.group !== same[0]!.group))
+    .map((same) => same.sort((a, b) => b.trips.count - a.trips.count));
+}
+
+async function loadOnward(
+  timetable: Timetable,
+  calls: readonly GroupCall[],
+): Promise<Onward> {
+  const rows = await timetable.sql.all<Pick<PatternRow, 'id' | 'stations'>>(
+    `SELECT id, stations FROM pattern
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(calls.map((call) => call.pattern))],
+  );
+  const patterns = new Map(rows.map((row) => [row.id, unpack(row.stations)]));
+  const ways = calls.map(({ pattern, position }) =>
+    patterns.get(pattern)!.slice(position),
+  );
+  const stations = await stationsByRow(timetable, new Set(ways.flat()));
+  return new Map(
+    ways.map((way, index) => {
+      const names = way.map((row) => stations.get(row)!.name);
+      const leaving = names.findIndex((name) => name !== names[0]);
+      return [
+        calls[index]!,
+        leaving < 0 ? names.slice(1) : names.slice(leaving),
+      ];
+    }),
+  );
+}
+
+/**
+ * Moves calls into their line's busier group where they never part from it,
+ * as on a line that doubles back. Gives each remaining group's way.
+ */
+function joinSameWays(same: GroupCall[], onward: Onward): Map<Group, string[]> {
+  const ways = new Map<Group, string[]>();
+  for (const call of same) {
+    const own = onward.get(call)!;
+    const [twin] =
+      [...ways].find(
+        ([{ line }, way]) =>
+          line === call.group.line &&
+          way.every((name, at) => name === (own[at] ?? name)),
+      ) ?? [];
+    if (twin) call.group = twin;
+    else if (!ways.has(call.group)) ways.set(call.group, own);
+  }
+  return ways;
 }
 
 /**
@@ -50,27 +95,16 @@ export async function tellApart(
 ): Promise<void> {
   const sets = lookalikes(calls);
   if (sets.length === 0) return;
-  const patterns = await timetable.sql.all<Pick<PatternRow, 'id' | 'stations'>>(
-    `SELECT id, stations FROM pattern
-     WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(sets.flat().map((call) => call.pattern))],
-  );
-  const onward = ({ pattern, position }: GroupCall): number[] => {
-    const all = unpack(patterns.find(({ id }) => id === pattern)!.stations);
-    return all.slice(position).filter((station) => station !== all[position]);
-  };
-
-  const vias = new Map<Group, number>();
+  const onward = await loadOnward(timetable, sets.flat());
   for (const same of sets) {
-    const ways = same.map(onward);
-    ways.forEach((way, index) => {
-      const others = ways.filter((other) => other !== way);
-      const station =
-        way.find((each, at) => others.every((other) => other[at] !== each)) ??
-        way[0];
-      if (station !== undefined) vias.set(same[index]!.group, station);
-    });
+    const ways = joinSameWays(same, onward);
+    if (ways.size === 1) continue;
+    for (const [group, way] of ways) {
+      const others = [...ways.values()].filter((other) => other !== way);
+      group.via =
+        way.find((name, at) => others.every((other) => other[at] !== name)) ??
+        way[0] ??
+        null;
+    }
   }
-  const stations = await stationsByRow(timetable, vias.values());
-  for (const [group, row] of vias) group.via = stations.get(row)!.name;
 }

@@ -5,6 +5,7 @@ export interface Point {
 
 export const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 const WALK_M_PER_MINUTE = 80;
 

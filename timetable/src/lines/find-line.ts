@@ -9,6 +9,18 @@ export function findLine(timetable: Timetable, id: string): Line | undefined {
   return timetable.lines.find((line) => line.routeIds.includes(id));
 }
 
+/** Folding every name again would be felt at each key press. */
+const termsByLine = new WeakMap<Line, string>();
+
+function termsOf(line: Line): string {
+  let terms = termsByLine.get(line);
+  if (terms === undefined) {
+    terms = searchTerms([line.label, line.longName, line.agency.name]);
+    termsByLine.set(line, terms);
+  }
+  return terms;
+}
+
 /** A mode's lines whose names or agency hold the words; exact labels first. */
 export function filterLines(
   timetable: Timetable,
@@ -18,14 +30,14 @@ export function filterLines(
   const lines = timetable.lines.filter((line) => line.mode === mode);
   if (text.trim() === '') return lines;
   const words = foldWords(text);
-  const exact = (line: Line): number =>
-    Number(foldWords(line.label).join('') === words.join(''));
-  return lines
-    .filter((line) => {
-      const terms = searchTerms([line.label, line.longName, line.agency.name]);
-      return words.length > 0 && words.every((word) => terms.includes(word));
-    })
-    .sort((a, b) => exact(b) - exact(a));
+  if (words.length === 0) return [];
+  const found = lines.filter((line) =>
+    words.every((word) => termsOf(line).includes(word)),
+  );
+  const exact = found.filter(
+    (line) => foldWords(line.label).join('') === words.join(''),
+  );
+  return [...new Set([...exact, ...found])];
 }
 
 /** What to store of a line so that a later schedule can find it again. */

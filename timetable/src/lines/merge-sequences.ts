@@ -64,5 +64,63 @@ export function mergeSequences(
     known.set(key, path);
     return path;
   });
-  return { slots, paths };
+  return withoutNeedlessRepeats({ slots, paths });
+}
+
+/** For each slot, those that some path comes to it from. */
+function predecessors(paths: readonly Slot[][]): Map<Slot, Set<Slot>> {
+  const before = new Map<Slot, Set<Slot>>();
+  for (const path of paths) {
+    path.forEach((slot, at) => {
+      if (at === 0) return;
+      before.set(
+        slot,
+        (before.get(slot) ?? new Set<Slot>()).add(path[at - 1]!),
+      );
+    });
+  }
+  return before;
+}
+
+/** These slots in their order, but each after all that lead to it. */
+function afterPredecessors(
+  slots: readonly Slot[],
+  before: Map<Slot, Set<Slot>>,
+): Set<Slot> {
+  const placed = new Set<Slot>();
+  const place = (slot: Slot): void => {
+    if (placed.has(slot)) return;
+    before.get(slot)?.forEach(place);
+    placed.add(slot);
+  };
+  slots.forEach(place);
+  return placed;
+}
+
+/**
+ * Stops that different trips skip are first placed by a guess, and listed
+ * again when a later sequence shows another order. Two slots of a station
+ * become one wherever no path leads from one to the other.
+ */
+function withoutNeedlessRepeats(merged: MergedSequences): MergedSequences {
+  let { paths } = merged;
+  let before = predecessors(paths);
+  const leadsTo = (from: Slot, to: Slot): boolean =>
+    afterPredecessors([to], before).has(from);
+  const kept: Slot[] = [];
+  for (const slot of merged.slots) {
+    const twin = kept.find(
+      (other) =>
+        other.station === slot.station &&
+        !leadsTo(other, slot) &&
+        !leadsTo(slot, other),
+    );
+    if (twin) {
+      paths = paths.map((path) => path.map((s) => (s === slot ? twin : s)));
+      before = predecessors(paths);
+    } else {
+      kept.push(slot);
+    }
+  }
+  return { slots: [...afterPredecessors(kept, before)], paths };
 }

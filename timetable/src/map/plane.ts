@@ -1,7 +1,5 @@
-import { EARTH_RADIUS_M, RADIANS } from '../geo/distance';
+import { METRES_PER_DEGREE, RADIANS } from '../geo/distance';
 import type { Point } from '../geo/distance';
-
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** Pixels from the top left of a picture. */
 export interface Pixel {

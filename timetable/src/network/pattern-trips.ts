@@ -35,11 +35,19 @@ export class PatternTrips {
     return this.starts.length;
   }
 
+  /** Which of its services run on a day; equal for days with the same trips. */
+  servicesOn(day: Day): number[] {
+    const running: number[] = [];
+    for (let i = 0; i < this.services.length; i++) {
+      if (runsOn(this.calendar[this.services.get(i)]!, day)) running.push(i);
+    }
+    return running;
+  }
+
   /** The trips of a service day, in no useful order. */
   runningOn(day: Day): number[] {
     const trips: number[] = [];
-    for (let i = 0; i < this.services.length; i++) {
-      if (!runsOn(this.calendar[this.services.get(i)]!, day)) continue;
+    for (const i of this.servicesOn(day)) {
       const end = this.serviceEnds.get(i);
       const first = i === 0 ? 0 : this.serviceEnds.get(i - 1);
       for (let trip = first; trip < end; trip++) trips.push(trip);

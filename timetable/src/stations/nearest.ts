@@ -2,6 +2,8 @@ import { MODE_BITS } from '../format/modes';
 import type { Mode } from '../format/modes';
 import type { EntranceRow } from '../format/rows';
 import {
+  EARTH_RADIUS_M,
+  METRES_PER_DEGREE,
   bearingBetween,
   closestTo,
   metresBetween,
@@ -19,6 +21,9 @@ export const NEAREST_COUNT = 5;
 
 /** SQLite ranks to within millimetres; a few more let haversine settle ties. */
 const SPARE_CANDIDATES = 3;
+
+/** In town the five lie within this, so the rest of a metro goes unranked. */
+const USUAL_REACH_M = 1500;
 
 /** A station with its boarding points of one mode, as seen from a position. */
 export interface NearbyStation extends Stop {
@@ -51,16 +56,35 @@ export async function nearestStations(
   mode: Mode,
   count = NEAREST_COUNT,
 ): Promise<NearbyStation[]> {
+  const near = await nearestInBand(timetable, from, mode, count, USUAL_REACH_M);
+  const last = near[count - 1];
+  return last && last.distanceM < USUAL_REACH_M
+    ? near
+    : nearestInBand(timetable, from, mode, count, Math.PI * EARTH_RADIUS_M);
+}
+
+/** Ranks only the stops that lie within so many metres north or south. */
+async function nearestInBand(
+  timetable: Timetable,
+  from: Point,
+  mode: Mode,
+  count: number,
+  metres: number,
+): Promise<NearbyStation[]> {
+  const degrees = metres / METRES_PER_DEGREE;
+  const band = [from.lat - degrees, from.lat + degrees];
   const { x, y, z } = spherePoint(from);
   const bit = MODE_BITS[mode];
-  // The `+ 0.0` keeps the squares from overflowing as integers.
+  // The `+ 0.0` keeps the squares from overflowing as integers, and
+  // `+station` keeps SQLite from walking an index where a scan is quicker.
   const rows = await timetable.sql.all<PointRow>(
     `SELECT ${POINT_COLUMNS} FROM stop WHERE modes & ? AND station IN (
-       SELECT station FROM stop WHERE modes & ? GROUP BY station
+       SELECT station FROM stop WHERE modes & ? AND lat BETWEEN ? AND ?
+       GROUP BY +station
        ORDER BY min((x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
          + (z - ? + 0.0) * (z - ?)), station
        LIMIT ?)`,
-    [bit, bit, x, x, y, y, z, z, count + SPARE_CANDIDATES],
+    [bit, bit, ...band, x, x, y, y, z, z, count + SPARE_CANDIDATES],
   );
   const stations = await stationsByRow(
     timetable,

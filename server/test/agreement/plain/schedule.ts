@@ -33,9 +33,7 @@ export class PlainSchedule {
     this.timezone = feeds[0].timezone;
     this.trips = feeds.flatMap((feed) => feed.trips);
     for (const trips of groupBy(this.trips, (trip) => trip.line.key).values()) {
-      // One direction id on all of a line's trips says nothing.
-      if (trips.some((trip) => trip.direction !== trips[0].direction)) continue;
-      for (const trip of trips) trip.direction = '';
+      this.forgetDoubtfulDirections(trips);
     }
     this.visits = groupBy(
       this.trips.flatMap((trip) => trip.calls.map((call) => ({ trip, call }))),
@@ -80,6 +78,28 @@ export class PlainSchedule {
     const end = momentOf(this.timezone, shiftDate(date, 1), '00:00');
     return ({ at, serviceDate }: { at: number; serviceDate: string }) =>
       at >= from && (serviceDate === date || at < end);
+  }
+
+  /**
+   * A direction id says nothing where a line has only one, or where trips with
+   * both ids make the same hop between stations.
+   */
+  private forgetDoubtfulDirections(trips: PlainTrip[]) {
+    const hops = trips.flatMap((trip) => {
+      const names = trip.calls.map(({ stop }) => this.stationName(stop.id));
+      return names
+        .slice(1)
+        .map((to, i) => ({ trip, hop: `${names[i]}>${to}` }));
+    });
+    const mixed = (some: PlainTrip[]) =>
+      some.some((trip) => trip.direction !== some[0].direction);
+    const doubtful = mixed(trips)
+      ? [...groupBy(hops, ({ hop }) => hop).values()]
+          .map((same) => same.map(({ trip }) => trip))
+          .filter(mixed)
+          .flat()
+      : trips;
+    for (const trip of doubtful) trip.direction = '';
   }
 
   private headsign(trip: PlainTrip, call: PlainCall) {

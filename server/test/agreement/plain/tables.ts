@@ -37,7 +37,7 @@ export function parseRows(text: string): Row[] {
       const row: Row = {};
       header.forEach((name, i) => {
         const cell = cells[i]?.trim() ?? '';
-        row[name] = SHOWN.test(name) ? cell.replace(/ +/g, ' ') : cell;
+        row[name] = SHOWN.test(name) ? cell.replace(/[ \t]+/g, ' ') : cell;
       });
       return row;
     });
