@@ -1,0 +1,92 @@
+import {
+  findStation,
+  findStop,
+  loadBoard,
+  parseClock,
+  planJourneys,
+  searchStops,
+  stopSchedule,
+} from '@offline-transit/timetable';
+import type { Departure, Mode } from '@offline-transit/timetable';
+import type { CompileOptions, FeedInput } from '../support/compile';
+import { openFeeds } from '../support/open';
+
+/** An ordinary Wednesday within the default calendar. */
+export const WEDNESDAY = '2027-01-06';
+
+/** Compiles feeds, and asks what a rider would. Moments are `DATE HH:MM`. */
+export async function riderOf(
+  input: FeedInput | FeedInput[],
+  options?: CompileOptions,
+) {
+  const opened = await openFeeds(input, options);
+  const { timetable } = opened;
+  const { zone } = timetable;
+
+  const instant = (moment: string) => {
+    const [date, time = '00:00'] = moment.split(' ');
+    return zone.instantOf({ date, minutes: parseClock(time)! });
+  };
+  const clock = (at: number) => zone.isoText(at).slice(11, 16);
+  const moment = (departure?: Pick<Departure, 'at'>) =>
+    departure && zone.isoText(departure.at).slice(0, 16).replace('T', ' ');
+  const station = async (id: string) => (await findStation(timetable, id))!;
+  const board = async (id: string, mode?: Mode) =>
+    loadBoard(timetable, (await findStop(timetable, id))!, mode);
+  const schedule = async (id: string, from = WEDNESDAY, mode?: Mode) =>
+    stopSchedule(await board(id, mode), instant(from));
+  const search = (text: string, mode: Mode = 'bus') =>
+    searchStops(timetable, { mode, text, limit: 1000 });
+  const plan = async (from: string, to: string, at: string, mode: Mode) =>
+    planJourneys(timetable, {
+      from: await station(from),
+      to: await station(to),
+      mode,
+      leavingAt: instant(at),
+    });
+
+  return {
+    ...opened,
+    instant,
+    clock,
+    moment,
+    station,
+    board,
+    schedule,
+    plan,
+    /** What Stop Schedule lists, as `HH:MM`. */
+    times: async (...question: Parameters<typeof schedule>) =>
+      (await schedule(...question)).departures.map(({ at }) => clock(at)),
+    /** The names that Stations lists. */
+    names: async (text = '', mode?: Mode) =>
+      (await search(text, mode)).map(({ name }) => name),
+    /** Each journey as `A 08:00 > B 08:10, B 08:15 > C 08:30`. */
+    journeys: async (
+      from: string,
+      to: string,
+      at = `${WEDNESDAY} 07:00`,
+      mode: Mode = 'bus',
+    ) =>
+      (await plan(from, to, at, mode)).journeys.map(({ legs }) =>
+        legs
+          .map(
+            (leg) =>
+              `${leg.from.point.id} ${clock(leg.departure)} > ${leg.to.point.id} ${clock(leg.arrival)}`,
+          )
+          .join(', '),
+      ),
+  };
+}
+
+export type Rider = Awaited<ReturnType<typeof riderOf>>;
+
+/** A row of calendar.txt for these dates alone, as `YYYYMMDD`. */
+export const between = (first: number, last = first) => ({
+  start_date: first,
+  end_date: last,
+});
+
+/** Rows of calendar_dates.txt, each written `S,20270109,1`. */
+export const exceptions = (...rows: string[]) => ({
+  'calendar_dates.txt': ['service_id,date,exception_type', ...rows].join('\n'),
+});
