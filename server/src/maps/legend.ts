@@ -2,9 +2,9 @@ import type { Line } from '@offline-transit/timetable';
 
 import { INK, chip, fitted, text, textWidth } from './svg';
 
-const SIZE = 22;
-const ROW = 46;
-const CHIP_HEIGHT = 34;
+const SIZE = 18;
+const ROW = 38;
+const CHIP_HEIGHT = 28;
 const COLUMN = 460;
 /** Past this many rows a key is no help; the lines' own labels remain. */
 const MOST_ROWS = 10;
@@ -22,13 +22,12 @@ export function drawLegend(lines: readonly Line[], width: number): Legend {
   );
   if (rows > MOST_ROWS) return { height: 0, markup: [] };
 
-  const labels = lines.map((line) => fitted(line.shortName, SIZE, COLUMN / 3));
-  const chipWidth =
-    Math.max(SIZE, ...labels.map((label) => textWidth(label, SIZE))) + 18;
   const markup = lines.map((line, i) => {
+    const label = fitted(line.shortName, SIZE, COLUMN / 3);
+    const chipWidth = Math.max(2 * SIZE, textWidth(label, SIZE)) + 14;
     const [x, y] = [Math.floor(i / rows) * COLUMN, (i % rows) * ROW];
     return (
-      chip(line, labels[i]!, { x, y, width: chipWidth, height: CHIP_HEIGHT }) +
+      chip(line, label, { x, y, width: chipWidth, height: CHIP_HEIGHT }) +
       text(fitted(line.longName, SIZE, COLUMN - chipWidth - 20), {
         x: x + chipWidth + 12,
         y: y + CHIP_HEIGHT / 2,

@@ -29,7 +29,7 @@ export async function makeMaps(
   const imageFor = (mode: Mode): Promise<MapImage | null> =>
     own[mode] ? readImage(own[mode]) : drawImage(timetable, mode);
   try {
-    const [rail, bus] = await Promise.all([imageFor('rail'), imageFor('bus')]);
+    const [bus, rail] = await Promise.all([imageFor('bus'), imageFor('rail')]);
     return { rail, bus };
   } finally {
     close();

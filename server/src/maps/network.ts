@@ -1,12 +1,10 @@
 import {
   lineColors,
   linesOf,
-  placeLabels,
   projector,
   svgPath,
 } from '@offline-transit/timetable';
 import type {
-  Box,
   LabelRequest,
   Line,
   Mode,
@@ -16,6 +14,8 @@ import type {
   Viewport,
 } from '@offline-transit/timetable';
 
+import { LabelLayout } from './label-layout';
+import type { Label } from './label-layout';
 import { INK, PAPER, chip, element, fitted, text } from './svg';
 
 export interface Network {
@@ -25,16 +25,23 @@ export interface Network {
   stations: Station[];
 }
 
+/** The size of names and the weight of lines, by the number of stations. */
+const SCALES = [
+  { upTo: 60, size: 24, weight: 9 },
+  { upTo: 200, size: 17, weight: 7 },
+  { upTo: 2000, size: 15, weight: 5 },
+  { upTo: Infinity, size: 15, weight: 2.5 },
+];
+
 /** Beyond these, names only crowd the picture and slow the build. */
 const MOST_NAMES = 1500;
-const LONGEST_NAME_EMS = 18;
+const LONGEST_NAME_EMS = 21;
 const LONGEST_LABEL_EMS = 7;
 
 /** The lines, stations and names of one mode, drawn from the origin. */
 export function drawNetwork(network: Network, view: Viewport): string[] {
   const { mode, strokes, stations } = network;
-  const size = stations.length <= 120 ? 26 : stations.length <= 2000 ? 19 : 16;
-  const weight = size * (stations.length <= 2000 ? 0.36 : 0.2);
+  const { size, weight } = SCALES.find(({ upTo }) => stations.length <= upTo)!;
   const project = projector(view);
 
   const paths = strokes.map(({ line, points }) =>
@@ -57,29 +64,22 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
   );
 
   const frame = { x: 0, y: 0, width: view.width, height: view.height };
-  const names = markers.slice(0, MOST_NAMES).map(({ station, at, radius }) => ({
-    item: at,
-    text: fitted(station.name, size, LONGEST_NAME_EMS * size),
-    at,
-    gap: radius + size / 3,
-  }));
-  const dots = markers
-    .slice(0, MOST_NAMES)
-    .map(({ at, radius }) => boxAround(at, radius * 0.8));
-  const chips = placeLabels(lineEnds(strokes, project, size), size, frame);
-  const placed = placeLabels(names, size, frame, [...chips, ...dots]);
-
-  const labels = placed.map(({ item: at, text: name, x, y, width, height }) => {
-    // The box errs wide, so the text hugs the side that faces its station.
-    const [anchor, share] =
-      x > at.x ? ['start', 0] : x + width < at.x ? ['end', 1] : ['middle', 0.5];
-    return text(name, {
-      x: x + width * share,
-      y: y + height / 2,
-      size,
-      'text-anchor': anchor,
-    });
-  });
+  const layout = new LabelLayout(frame, size);
+  const named = markers.slice(0, MOST_NAMES);
+  for (const { points } of strokes) layout.addTrack(points.map(project));
+  for (const { at, radius } of named) layout.addMarker(at, radius);
+  const chips = lineEnds(strokes, project, size).flatMap(
+    (end) => layout.place(end) ?? [],
+  );
+  const names = named.flatMap(
+    ({ station, at, radius }) =>
+      layout.place({
+        item: at,
+        text: fitted(station.name, size, LONGEST_NAME_EMS * size),
+        at,
+        gap: radius + size / 3,
+      }) ?? [],
+  );
 
   const rounded = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
   return [
@@ -87,26 +87,34 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
     element('g', { fill: PAPER, 'stroke-width': weight * 0.4 }, circles),
     element(
       'g',
-      {
-        fill: INK,
-        stroke: PAPER,
-        'stroke-width': size / 4,
-        'paint-order': 'stroke',
-        ...rounded,
-      },
-      labels,
+      { fill: INK, ...rounded },
+      names.map((name) => drawName(name, size)),
     ),
     ...chips.map((box) => chip(box.item, box.text.trim(), box)),
   ];
 }
 
-function boxAround({ x, y }: Pixel, radius: number): Box {
-  return {
-    x: x - radius,
-    y: y - radius,
-    width: 2 * radius,
-    height: 2 * radius,
+function drawName(label: Label<Pixel>, size: number): string {
+  const { item: station, x, y, width, height, overTrack } = label;
+  // The box errs wide, so the text hugs the side that faces its station.
+  const [anchor, share] =
+    x > station.x
+      ? ['start', 0]
+      : x + width < station.x
+        ? ['end', 1]
+        : ['middle', 0.5];
+  const halo = {
+    stroke: PAPER,
+    'stroke-width': size / 3,
+    'paint-order': 'stroke',
   };
+  return text(label.text, {
+    x: x + width * share,
+    y: y + height / 2,
+    size,
+    'text-anchor': anchor,
+    ...(overTrack && halo),
+  });
 }
 
 /** A label for each place at which a line ends. */

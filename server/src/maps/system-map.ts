@@ -1,12 +1,15 @@
 import {
+  closestTo,
   projector,
   stationsWithin,
   strokesWithin,
   viewportAround,
+  wholeStation,
 } from '@offline-transit/timetable';
 import type {
   Mode,
   Point,
+  Station,
   Timetable,
   Viewport,
 } from '@offline-transit/timetable';
@@ -21,7 +24,7 @@ const SHORTEST_SIDE = 1400;
 const MARGIN = 64;
 const TITLE_HEIGHT = 170;
 /** Room around the network for the outermost names. */
-const PADDING = 150;
+const PADDING = 170;
 
 const SUBTITLES: Record<Mode, string> = {
   rail: 'Rail network',
@@ -33,12 +36,16 @@ export async function systemMapSvg(
   timetable: Timetable,
   mode: Mode,
 ): Promise<string | undefined> {
-  const stations = await stationsWithin(timetable, mode);
+  const stations = await Promise.all(
+    (await stationsWithin(timetable, mode)).map((station) =>
+      onItsMode(timetable, station, mode),
+    ),
+  );
   if (stations.length === 0) return undefined;
   const strokes = await strokesWithin(timetable, mode);
   const lines = timetable.lines.filter((line) => line.mode === mode);
 
-  const side = Math.min(LONGEST_SIDE, 600 + 230 * Math.sqrt(stations.length));
+  const side = Math.min(LONGEST_SIDE, 1400 + 75 * Math.sqrt(stations.length));
   const { width, height: wanted } = sizeFor(stations, side);
   const legend = drawLegend(lines, width - 2 * MARGIN);
   const trim = TITLE_HEIGHT + legend.height + MARGIN;
@@ -77,6 +84,19 @@ export async function systemMapSvg(
       ),
     ],
   );
+}
+
+/** A shared station's middle can lie off the track, among its bus stops. */
+async function onItsMode(
+  timetable: Timetable,
+  station: Station,
+  mode: Mode,
+): Promise<Station> {
+  if (station.modes.length === 1) return station;
+  const { points } = await wholeStation(timetable, station);
+  const own = points.filter((point) => point.modes.includes(mode));
+  const { lat, lon } = closestTo(station, own) ?? station;
+  return { ...station, lat, lon };
 }
 
 /** A picture in the network's own proportions, at most `side` each way. */

@@ -1,6 +1,10 @@
+import { SITES } from './sites';
 import type { Spot } from './sites';
 
 const STEPS_PER_LEG = 12;
+
+/** Both branches pass their junction in line with the trunk. */
+const { willow: JUNCTION, southgate: TRUNK } = SITES;
 
 export function kmBetween(a: Spot, b: Spot): number {
   return Math.hypot(b.x - a.x, b.y - a.y);
@@ -9,8 +13,12 @@ export function kmBetween(a: Spot, b: Spot): number {
 /** The unit vector along a path at one of its spots. */
 export function headingAt(path: readonly Spot[], index: number): Spot {
   const closed = path[0] === path.at(-1);
-  const before = path[index - 1] ?? path.at(closed ? -2 : 0)!;
-  const after = path[index + 1] ?? path.at(closed ? 1 : -1)!;
+  const [before, after] = [
+    path[index - 1] ?? path.at(closed ? -2 : 0)!,
+    path[index + 1] ?? path.at(closed ? 1 : -1)!,
+  ].map((spot) =>
+    path[index] === JUNCTION && spot !== TRUNK ? JUNCTION : spot,
+  ) as [Spot, Spot];
   const km = kmBetween(before, after);
   return { x: (after.x - before.x) / km, y: (after.y - before.y) / km };
 }

@@ -89,7 +89,7 @@ const STREET_STOPS = {
   sandpiper: ['Sandpiper Way', -1.4, -5.8],
   rose: ['Rose Hill', 3.1, 2.3],
   otter: ['Otter Island', -5.4, 0.4],
-  gull: ['Gull Rock Pier', -4.9, -2.4],
+  gull: ['Gull Rock Pier', -4.3, -0.9],
 } satisfies Record<string, Entry>;
 
 export type SiteId = keyof typeof RAIL_STATIONS | keyof typeof STREET_STOPS;

@@ -45,13 +45,13 @@ test('markup and control characters in names stay text', async () => {
 });
 
 test('a large network fits 4096 pixels, and a mode without lines has no map', async () => {
-  const ids = Array.from({ length: 400 }, (_, i) => `S${i}`);
+  const ids = Array.from({ length: 1600 }, (_, i) => `S${i}`);
   const { file } = await compileFeeds({
     trips: [ids.map((id) => `${id} 08:00`).join(' > ')],
     stops: Object.fromEntries(
       ids.map((id, i) => [
         id,
-        placed((i % 20) * 900, Math.floor(i / 20) * 500),
+        placed((i % 40) * 900, Math.floor(i / 40) * 500),
       ]),
     ),
   });
