@@ -6,6 +6,9 @@ import { sortedBy } from './order';
 /** Each way is compared with this many of the longest settled ones. */
 const MOST_REFERENCES = 50;
 
+/** Steps between shared stations that put a way's direction beyond doubt. */
+const CLEAR_AGREEMENT = 3;
+
 type Direction = 0 | 1;
 
 /** Trips of one line that pass the same stations. */
@@ -14,6 +17,7 @@ export interface Way {
   stations: Point[];
   /** The feed's `direction_id`. */
   given: Direction | null;
+  trips: number;
 }
 
 interface Reference {
@@ -24,11 +28,15 @@ interface Reference {
 
 /**
  * The direction of each of a line's ways. The feed's own are kept where it
- * tells two apart; the rest follow from the order of shared stations.
+ * tells two apart, unless the stops plainly contradict one; the rest follow
+ * from the order of shared stations.
  */
 export function directionsOf<T extends Way>(ways: T[]): Map<T, Direction> {
-  const given = new Set(ways.map((way) => way.given));
-  const trusted = given.has(0) && given.has(1);
+  const busiest = sortedBy(ways, (way) => [-way.trips * way.stations.length]);
+  const mains = ([0, 1] as const).flatMap((direction) => {
+    const main = busiest.find(({ given }) => given === direction);
+    return main ? referenceTo(main, direction) : [];
+  });
   const directions = new Map<T, Direction>();
   const references: Reference[] = [];
   const ordered = sortedBy(ways, (way) => [
@@ -37,17 +45,30 @@ export function directionsOf<T extends Way>(ways: T[]): Map<T, Direction> {
   ]);
   for (const way of ordered) {
     const direction =
-      (trusted ? way.given : null) ??
+      (mains.length === 2 ? checked(way, mains) : null) ??
       (references[0] ? infer(way, references) : (way.given ?? 0));
     directions.set(way, direction);
     if (references.length < MOST_REFERENCES) {
-      const positions = new Map(
-        way.stations.map((s, i): [Point, number] => [s, i]).reverse(),
-      );
-      references.push({ way, direction, positions });
+      references.push(referenceTo(way, direction));
     }
   }
   return directions;
+}
+
+function referenceTo(way: Way, direction: Direction): Reference {
+  const positions = way.stations.map((s, i): [Point, number] => [s, i]);
+  return { way, direction, positions: new Map(positions.reverse()) };
+}
+
+/** Some publishers give every depot run or short working the same id. */
+function checked(way: Way, mains: Reference[]): Direction | null {
+  if (way.given === null) return null;
+  const [own, other] = [mains[way.given]!, mains[1 - way.given]!];
+  const contradicted =
+    ![way, own.way, other.way].some(isLoop) &&
+    agreement(way, own) <= -CLEAR_AGREEMENT &&
+    agreement(way, other) >= CLEAR_AGREEMENT;
+  return contradicted ? other.direction : way.given;
 }
 
 function infer(way: Way, references: Reference[]): Direction {

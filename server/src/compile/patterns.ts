@@ -41,6 +41,7 @@ export function joinPatterns(
         line: lineOf.get(group.route)!,
         stations: passed,
         given: group.direction,
+        trips: group.trips.length,
         headsigns: headsignsOf(group, passed.at(-1)!.name),
       };
     });
@@ -54,6 +55,10 @@ export function joinPatterns(
     for (const [way, direction] of directionsOf(own)) {
       const { feed, line, headsigns, group } = way;
       const { calls } = group;
+      if (direction !== (way.given ?? direction)) {
+        const example = `route ${group.route.id}`;
+        feeds[feed]!.notes.add('wrongDirection', example, way.trips);
+      }
       const hash = hashOf([
         qualifiedId(feeds, feed, ''),
         lines[line]!.id,

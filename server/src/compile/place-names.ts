@@ -19,7 +19,7 @@ const CLOSE = '[)\\]）〕］]';
 /** What tells apart the boarding points of one place. */
 const ENDING = new RegExp(
   `(?:${[
-    '_\\d+',
+    '(?:_\\d{1,4}){1,8}',
     `${OPEN}(?:${MARK}|[a-z]?\\p{Nd}{1,2}|[ａ-ｚ]|上り|下り)${CLOSE}`,
     `(?<=[ ,:–-])(?:${MARK})`,
     `${OPEN}?(?:\\p{Nd}{1,2}番?|[a-zａ-ｚ])(?:のりば|乗り場|乗場)${CLOSE}?`,
@@ -45,7 +45,11 @@ export function spellingsOf(name: string): Spelling[] {
     if (!shorter) break;
     texts.push(shorter);
   }
-  return texts.map((text) => ({ text, key: keyOf(text) }));
+  // An apostrophe may part words or not: "l'Europe", "St John's".
+  return texts.flatMap((text) => {
+    const keys = new Set([text, text.replace(/['’`´]/g, '')]);
+    return Array.from(keys, (each) => ({ text, key: keyOf(each) }));
+  });
 }
 
 function withoutEnding(name: string): string | undefined {

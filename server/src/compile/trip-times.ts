@@ -96,7 +96,9 @@ function mendTimes(timed: StopTime[], verdicts: Verdicts): void {
   const strays = timed
     .slice(Math.max(0, wrong - 1), wrong + 1)
     .filter((call) => stepBack(acrossMidnight(without(timed, call)), SLIP) < 0);
-  const [stray, rival] = strays;
+  // Some publishers write 00:00:00 for a time that they do not know.
+  const zero = strays.find(({ departure }) => departure === 0);
+  const [stray, rival] = zero ? [zero] : strays;
   if (!stray || rival || stray === timed[0] || stray === timed.at(-1)) {
     const { arrival, departure } = moved[wrong]!;
     verdicts.refuse(

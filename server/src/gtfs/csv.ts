@@ -26,7 +26,8 @@ export async function readCsv(
   fail: Fail,
 ): Promise<void> {
   const parser = new Papa.Parser({ delimiter: ',', fastMode: false });
-  const tooLong = overLimit(LIMITS.rowLength, 'characters in a row');
+  const tooLong = (): string =>
+    overLimit(LIMITS.rowLength, 'characters in a row');
   let line = 1;
   let openRow = '';
   let openLine: Buffer = Buffer.alloc(0);
@@ -47,14 +48,14 @@ export async function readCsv(
         fail('the text is not UTF-8; save the file as UTF-8', line, garbled);
       }
       if (text.length > LIMITS.rowLength && length(cells) > LIMITS.rowLength) {
-        fail(tooLong, line);
+        fail(tooLong(), line);
       }
       onRow({ cells, line, looseQuote: quoted && looseRows.has(index) });
       line += 1 + (quoted ? innerBreaks(cells) : 0);
     });
     openRow = text.slice(parsed.meta.cursor);
     if (openRow.length > LIMITS.rowLength) {
-      fail(`a quote is not closed, or the row is ${tooLong}`, line);
+      fail(`a quote is not closed, or the row is ${tooLong()}`, line);
     }
   }
 
@@ -66,7 +67,7 @@ export async function readCsv(
       pending.subarray(0, -1).lastIndexOf(CARRIAGE_RETURN) + 1;
     parse(pending.subarray(0, end));
     openLine = pending.subarray(end);
-    if (openLine.length > LIMITS.rowLength) fail(tooLong, line);
+    if (openLine.length > LIMITS.rowLength) fail(tooLong(), line);
   }
   parse(Buffer.concat([openLine, Buffer.of(LINE_FEED)]));
   if (openRow) fail('a quote is not closed', line);

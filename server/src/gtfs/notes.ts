@@ -21,6 +21,7 @@ const SENTENCES = {
   strayTime: 'Times out of order were interpolated and marked approximate',
   emptyFrequency: 'Frequencies that end as they start were ignored',
   nextStopHeadsign: 'Stop headsigns only name the next stop, and were ignored',
+  wrongDirection: 'Trips that run against their direction_id were turned round',
   missingShape: 'Missing or unreadable shapes are drawn stop to stop',
   strayShape: "Shapes far from their trips' stops are drawn stop to stop",
 } as const;

@@ -65,6 +65,11 @@ async function listZip(zip: ZipFile): Promise<StoredFile[]> {
   }
   const files: StoredFile[] = [];
   for await (const entry of zip.eachEntry()) {
+    // No checksum covers a name, and a damaged one would hide its table.
+    const { fileName } = await zip.readLocalFileHeaderPromise(entry);
+    if (tableAt(fileName.toString()) && !tableAt(entry.fileName)) {
+      throw new Error(`${fileName} is listed under another name`);
+    }
     files.push({
       path: entry.fileName,
       size: entry.uncompressedSize,

@@ -1,0 +1,161 @@
+import {
+  dayOf,
+  findStop,
+  loadBoard,
+  serviceDayDepartures,
+} from '@offline-transit/timetable';
+import { onlyOn, placed } from '../support/feed';
+import type { FeedSpec } from '../support/feed';
+import { openFeeds } from '../support/open';
+
+async function built(spec: FeedSpec) {
+  const { timetable, report, meta } = await openFeeds(spec);
+  return {
+    meta,
+    notes: report.notes.join('\n'),
+    rows: (sql: string) => timetable.sql.all(sql, []),
+    /** Clock times, with `~` before approximate ones. */
+    async leaving(stop: string, date = '2026-06-01') {
+      const board = await loadBoard(timetable, await findStop(timetable, stop));
+      return serviceDayDepartures(board, dayOf(date)).map(
+        ({ at, approximate }) =>
+          (approximate ? '~' : '') + timetable.zone.isoText(at).slice(8, 16),
+      );
+    },
+  };
+}
+
+const unknownX = { X: { stop_id: 'unused' } };
+
+test.each([
+  ['A 23:58 > B 00:03 > C 00:10', '02T00:03', 'restart at midnight'],
+  ['A 23:50 > B 23:59/00:01 > C 24:10', '02T00:01', 'restart at midnight'],
+  ['A 08:10 > B 08:09 > C 08:20', '01T08:09', 'kept as given'],
+  ['A 08:00 > B 00:00 > C 08:20', '~01T08:10', 'out of order'],
+  ['A 23:00 > B 00:00 > C 23:20', '~01T23:10', 'out of order'],
+  ['A 08:00 > B 18:10 > C 08:20 > D 08:30', '~01T08:10', 'out of order'],
+  ['A 08:00 > B 08:10 > X 08:20', '01T08:10', 'unknown stop'],
+  ['B 08:10 > X 08:20', '01T08:10', 'unknown stop'],
+  ['A 08:00 > X 08:10 > B > C 08:20', '~01T08:15', 'unknown stop'],
+  [
+    'A 08:00 > C 08:20 {stop_sequence=2} > B 08:10 {stop_sequence=2}',
+    '01T08:10',
+    'ordered by time',
+  ],
+  [
+    'A 08:00 {shape_dist_traveled=0} > B {shape_dist_traveled=3} > C 08:20 {shape_dist_traveled=4}',
+    '~01T08:15',
+    'Blank times',
+  ],
+  [
+    'A 08:00 {shape_dist_traveled=0} > B {shape_dist_traveled=9} > C 08:20 {shape_dist_traveled=4}',
+    '~01T08:10',
+    'Blank times',
+  ],
+])('%s leaves B at %s', async (calls, time, note) => {
+  const feed = await built({ trips: [calls], stops: unknownX });
+  expect(await feed.leaving('B')).toEqual([time]);
+  expect(feed.notes).toContain(note);
+});
+
+test('frequencies count from the first stop, also an unknown one', async () => {
+  const frequencies = [
+    {
+      start_time: '23:30:00',
+      end_time: '00:30:00',
+      headway_secs: 1800,
+      exact_times: 1,
+    },
+  ];
+  const feed = await built({
+    trips: [{ calls: 'X 00:00 > B 00:10 > C 00:20', frequencies }],
+    stops: unknownX,
+  });
+  expect(await feed.leaving('B')).toEqual(['01T23:40', '02T00:10']);
+});
+
+test('only an unknown route or service drops a trip', async () => {
+  const feed = await built({
+    trips: [
+      { calls: 'A 08:00 > B 08:10', shape_id: 'gone', direction_id: 'east' },
+      { calls: 'A 09:00 > B 09:10', route_id: 'Q' },
+      { calls: 'A 10:00 > B 10:10', service_id: 'Z' },
+    ],
+    stops: { A: { parent_station: 'gone' }, spare: { stop_lat: 'north' } },
+    routes: { R: { route_color: 'red' }, Q: { route_id: 'other' } },
+    services: { Z: { service_id: 'other' } },
+  });
+  expect(await feed.leaving('A')).toEqual(['01T08:00']);
+  expect(feed.notes.split('\n')).toEqual([
+    'f1: Bad colours were ignored (1, such as "red").',
+    'f1: Bad parent stations were ignored (1, such as stop A).',
+    'f1: Bad values in optional columns were ignored (1, such as direction_id "east").',
+    'f1: Trips of an unknown route were dropped (1, such as "Q").',
+    'f1: Trips of an unknown service were dropped (1, such as "Z").',
+    'f1: Missing or unreadable shapes are drawn stop to stop (1, such as gone).',
+  ]);
+});
+
+test('a trip listed under two services runs on both', async () => {
+  const calls = 'A 08:00 > B 08:10';
+  const feed = await built({
+    trips: ['M', 'W'].map((service_id) => ({
+      calls,
+      trip_id: 'T',
+      service_id,
+    })),
+    services: { M: onlyOn('monday'), W: onlyOn('wednesday') },
+  });
+  expect(await feed.leaving('A', '2026-06-01')).toEqual(['01T08:00']);
+  expect(await feed.leaving('A', '2026-06-02')).toEqual([]);
+  expect(await feed.leaving('A', '2026-06-03')).toEqual(['03T08:00']);
+});
+
+test('a calendar for all time is cut to 1970-2099', async () => {
+  const { meta } = await built({
+    trips: ['A 08:00 > B 08:10'],
+    services: { S: { start_date: '00010101', end_date: 99991231 } },
+  });
+  expect(meta).toMatchObject({
+    validFrom: '1970-01-01',
+    validUntil: '2099-12-31',
+  });
+});
+
+test('a depot run takes the direction that it runs in', async () => {
+  const back = 'D 09:00 > C 09:10 > B 09:20 > A 09:30';
+  const feed = await built({
+    trips: [
+      {
+        calls: 'A 08:00 > B 08:10 > C 08:20 > D 08:30 > E 08:40',
+        direction_id: 0,
+      },
+      { calls: `E 08:50 > ${back}`, direction_id: 1 },
+      { calls: back, direction_id: 0, trip_headsign: 'Depot' },
+    ],
+  });
+  expect(
+    await feed.rows('SELECT headsign, direction FROM pattern ORDER BY 1'),
+  ).toEqual([
+    { headsign: 'A', direction: 1 },
+    { headsign: 'Depot', direction: 1 },
+    { headsign: 'E', direction: 0 },
+  ]);
+  expect(feed.notes).toContain('against their direction_id');
+});
+
+test.each([
+  ["St. John's", 'ST JOHNS', ["St. John's"]],
+  ['La Raza_1', 'La Raza_1_3', ['La Raza']],
+  ['Hub Bay 1', 'Hub (B)', ['Hub']],
+  ['16th & K', '16th & L', ['16th & K', '16th & L']],
+  ['5 Av/6 St', '6 Av/5 St', ['5 Av/6 St', '6 Av/5 St']],
+])('%s beside %s', async (a, b, names) => {
+  const feed = await built({
+    trips: ['A 08:00 > Z 08:10', 'B 09:00 > Z 09:10'],
+    stops: { A: { stop_name: a }, B: { stop_name: b, ...placed(40) } },
+  });
+  expect(await feed.rows("SELECT name FROM station WHERE name <> 'Z'")).toEqual(
+    names.map((name) => ({ name })),
+  );
+});

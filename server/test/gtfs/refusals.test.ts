@@ -1,0 +1,204 @@
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { zipSync } from 'fflate';
+import { FeedError } from '../../src/gtfs/feed-error';
+import { compileFeeds } from '../support/compile';
+import { feedFiles, writeFolder, writeZip } from '../support/feed';
+import { scratchFolder } from '../support/scratch';
+
+const spec = { trips: ['A 08:00 > B 08:10 > C 08:20'] };
+const good = feedFiles(spec) as Record<string, string>;
+
+/** The error's message, having checked that nothing was written. */
+async function refusal(path: string) {
+  const folder = scratchFolder();
+  const outFile = join(folder, 'out.sqlite');
+  const error = await compileFeeds({ id: 'metro', path }, { outFile }).catch(
+    (thrown) => thrown,
+  );
+  expect(error).toBeInstanceOf(FeedError);
+  expect(readdirSync(folder)).toEqual([]);
+  return error.message;
+}
+
+function saved(bytes: Uint8Array | string) {
+  const path = join(scratchFolder(), 'feed.zip');
+  writeFileSync(path, bytes);
+  return path;
+}
+
+describe('a table that cannot be read without guessing', () => {
+  test.each([
+    [
+      'stop_times',
+      '08:10:00',
+      '8h10',
+      'line 3, column arrival_time: expected a time',
+    ],
+    ['stop_times', '08:10:00,B', '08:61:00,B', 'line 3, column departure_time'],
+    ['stop_times', '08:10:00', '-1:00:00', 'line 3, column arrival_time'],
+    ['stop_times', 'T1,2', 'T1,two', 'line 3, column stop_sequence'],
+    [
+      'stop_times',
+      /2,(.*),B/g,
+      '1,$1,A',
+      'line 3, column stop_sequence: trip T1',
+    ],
+    [
+      'stop_times',
+      /08:00:00/g,
+      '',
+      'line 2, column departure_time: trip T1 needs a time',
+    ],
+    [
+      'stop_times',
+      /08:20:00/g,
+      '07:00:00',
+      'line 4, column arrival_time: trip T1 has a time that is earlier',
+    ],
+    [
+      'stop_times',
+      'stop_id',
+      'stop',
+      'line 1, column stop_id: the header lacks',
+    ],
+    ['stop_times', /,/g, ';', 'with commas'],
+    ['stop_times', /\n[^]*/g, '', 'has no rows'],
+    ['stops', /[^]+/g, '', 'is empty'],
+    ['stops', 'B,B', 'B,"B', 'line 3: a quote is not closed'],
+    ['stops', /(B|C),\w/g, '$1,"x', 'line 3: a quote is not closed'],
+    ['stops', 'B,B', 'B,Main, North', 'line 3: the row has 5 cells'],
+    [
+      'stops',
+      'B,B',
+      'A,B',
+      'line 3, column stop_id: an earlier, different row',
+    ],
+    ['stops', /B,B,[\d.]+/g, 'B,B,', 'line 3, column stop_lat'],
+    ['stops', 'stop_name', 'stop_id', 'names this column twice'],
+    [
+      'calendar',
+      '20271231',
+      '20270231',
+      'line 2, column end_date: expected a date',
+    ],
+    ['calendar', 'S,1', 'S,yes', 'line 2, column monday'],
+    ['routes', ',3', ',bus', 'line 2, column route_type'],
+    ['agency', 'Los_Angeles', 'Nowhere', 'line 2, column agency_timezone'],
+  ])('%s: %s as %s', async (table, from, to, cause) => {
+    const file = `${table}.txt`;
+    const text = good[file].replace(from, to);
+    const message = await refusal(writeFolder({ ...good, [file]: text }));
+    expect(message).toContain(`Feed metro, ${file}`);
+    expect(message).toContain(cause);
+  });
+
+  test.each([
+    ['latin1', 'line 3, column stop_name: the text is not UTF-8'],
+    ['utf16le', 'line 1: the text is not UTF-8'],
+  ] as const)('text in %s', async (encoding, cause) => {
+    const mark = encoding === 'utf16le' ? '\uFEFF' : '';
+    const text = mark + good['stops.txt'].replace('B,B', 'B,Comédie');
+    const files = { ...good, 'stops.txt': Buffer.from(text, encoding) };
+    expect(await refusal(writeFolder(files))).toContain(cause);
+  });
+
+  test.each([
+    ['stops.txt', 'stops.txt: the file is missing'],
+    ['calendar.txt', 'calendar.txt and calendar_dates.txt are both missing'],
+  ])('without %s', async (file, cause) => {
+    const files = feedFiles({ ...spec, files: { [file]: null } });
+    expect(await refusal(writeFolder(files))).toContain(cause);
+  });
+
+  test('a feed whose trips are all dropped says why', async () => {
+    const trips = good['trips.txt'].replace('R,', 'Q,');
+    expect(await refusal(writeFolder({ ...good, 'trips.txt': trips }))).toMatch(
+      /no trip runs on any date\n.*unknown route/,
+    );
+  });
+
+  test('agencies must share their clocks, but not their zone', async () => {
+    const beside = (timezone: string) =>
+      compileFeeds([
+        { ...spec, timezone: 'Europe/Paris' },
+        { ...spec, timezone },
+      ]);
+    await expect(beside('Europe/London')).rejects.toThrow(/f2.*clocks.*differ/);
+    expect((await beside('Europe/Berlin')).report.counts.trips).toBe(2);
+  });
+});
+
+describe('a bad archive', () => {
+  const zip = () => readFileSync(writeZip(good));
+
+  test.each([
+    ['missing', () => join(scratchFolder(), 'no.zip'), 'no file or folder'],
+    ['empty', () => saved(''), 'is empty'],
+    ['a web page', () => saved('<html>Sign in</html>'), 'not a zip file'],
+    ['cut off', () => saved(zip().subarray(0, -40)), 'cut off'],
+    ['without tables', () => writeZip({ 'a.txt': 'a' }), 'no GTFS files'],
+    [
+      'two feeds',
+      () => writeZip({ 'a/stops.txt': '', 'b/stops.txt': '' }),
+      'several feeds',
+    ],
+    [
+      'reaching outside',
+      () => writeZip({ ...good, '../stops.txt': '' }),
+      'invalid relative path',
+    ],
+  ])('%s', async (_, path, cause) => {
+    expect(await refusal(path())).toContain(cause);
+  });
+
+  test('a flipped digit that still reads as a time', async () => {
+    const entries = Object.entries(good).map(([n, t]) => [n, Buffer.from(t)]);
+    const bytes = Buffer.from(
+      zipSync(Object.fromEntries(entries), { level: 0 }),
+    );
+    bytes.write('08:11', bytes.indexOf('08:10'));
+    expect(await refusal(saved(bytes))).toContain(
+      'stop_times.txt: the file is damaged: its checksum does not match',
+    );
+  });
+
+  test('past the limit on unpacked size, before any is unpacked', async () => {
+    const bytes = zip();
+    const entry = bytes.indexOf('PK\x01\x02');
+    bytes.writeUInt32LE(4_200_000_000, entry + 24);
+    expect(await refusal(saved(bytes))).toContain('4,000,000,000 unpacked');
+  });
+});
+
+describe('past a limit', () => {
+  const calls = Array.from({ length: 5001 }, (_, i) => `T1,${i + 4},,,A\n`);
+
+  test.each([
+    ['a row without end', 'stops.txt', 'x'.repeat(1e6), '100,000 characters'],
+    [
+      'a long row',
+      'stops.txt',
+      `${'x'.repeat(110_000)}\n`,
+      '100,000 characters',
+    ],
+    [
+      'an open quote',
+      'stops.txt',
+      `"${'x\n'.repeat(1e6)}`,
+      '100,000 characters',
+    ],
+    ['a long name', 'stops.txt', `Z,${'x'.repeat(1001)}`, '1,000 characters'],
+    ['lines', 'routes.txt', '\n'.repeat(1e6), '100,000 lines'],
+    ['calls', 'stop_times.txt', calls.join(''), '5,000 calls'],
+    [
+      'frequencies',
+      'frequencies.txt',
+      `trip_id,start_time,end_time,headway_secs\n${'T1,0:00:00,999:00:00,1\n'.repeat(2)}`,
+      '5,000,000 trips',
+    ],
+  ])('%s', async (_, file, more, limit) => {
+    const files = { ...good, [file]: (good[file] ?? '') + more };
+    expect(await refusal(writeZip(files))).toContain(`the limit of ${limit}`);
+  });
+});
