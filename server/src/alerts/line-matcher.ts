@@ -1,6 +1,7 @@
 import { qualifiedId } from '@offline-transit/timetable';
 import type { Header, LineRecord } from '@offline-transit/timetable';
 
+import type { AlertSource } from '../config/config';
 import type { AlertBatch, Selector } from './alert';
 
 /** A function from an alert's selectors to the ids of the lines they name. */
@@ -53,4 +54,18 @@ export function lineMatcher(
     );
     return lines.filter((line) => matched.has(line)).map((line) => line.id);
   };
+}
+
+/** @throws Error where a source is tied to a feed that the schedule lacks. */
+export function checkAlertFeeds(
+  sources: readonly AlertSource[],
+  { feeds }: Header,
+): void {
+  const ids = feeds.map(({ id }) => id);
+  const stray = sources.find(({ feed }) => feed && !ids.includes(feed));
+  if (stray) {
+    throw new Error(
+      `alerts: there is no feed "${stray.feed}". The feeds are ${ids.join(', ')}.`,
+    );
+  }
 }

@@ -18,7 +18,8 @@ export async function readJsonFile<T>(
   try {
     json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    throw new Error(`${label} is not UTF-8 JSON: ${(error as Error).message}`);
+    const cause = (error as Error).message.replace(/\s+/g, ' ');
+    throw new Error(`${label} is not UTF-8 JSON: ${cause}`);
   }
   const result = schema.safeParse(json);
   if (result.success) return result.data;

@@ -5,6 +5,7 @@ import Fastify from 'fastify';
 
 import { advisoriesAt } from '../alerts/advisories';
 import { AlertPoller } from '../alerts/alert-poller';
+import { checkAlertFeeds } from '../alerts/line-matcher';
 import type { Config } from '../config/config';
 import { placesNear } from '../places/nearby';
 import { readPlaces } from '../places/read-places';
@@ -46,7 +47,7 @@ const SAFE_HEADERS = {
 
 const IDLE_SOCKET_MS = 120_000;
 
-/** @throws Error for missing data, a bad places file or a port in use. */
+/** @throws Error for missing data, bad alerts or places settings, or a port in use. */
 export async function startServer({
   host = '127.0.0.1',
   port = 0,
@@ -57,6 +58,7 @@ export async function startServer({
   const release = followRelease(options.dataDir, log);
   const isSample = (): boolean => release().schedule.meta.sample;
   const places = options.places && (await readPlaces(options.places, log));
+  checkAlertFeeds(options.alerts ?? [], release().schedule.header);
   const poller = new AlertPoller(options.alerts ?? [], {
     language: options.language,
     now,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { readJsonFile } from '../config/json-file';
 import { sourceLabel } from '../config/source';
+import { parseDegrees } from './degrees';
 import type { Place } from './nearby';
 
 const Collection = z.object({
@@ -10,13 +11,18 @@ const Collection = z.object({
 
 const Text = z
   .union([z.string(), z.number().transform(String)])
-  .transform((text) => text.trim())
+  .transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
   .catch('');
+
+/** Converters from spreadsheets write these as text. */
+const Coordinate = Text.transform((text) => parseDegrees(text, Infinity)).pipe(
+  z.number(),
+);
 
 const NamedPoint = z.object({
   geometry: z.object({
     type: z.literal('Point'),
-    coordinates: z.tuple([z.number(), z.number()], z.unknown()),
+    coordinates: z.tuple([Coordinate, Coordinate], z.unknown()),
   }),
   properties: z.object({
     name: Text.refine(Boolean),

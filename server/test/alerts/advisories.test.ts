@@ -116,6 +116,12 @@ describe('affected lines', () => {
     expect(await linesOf([[{ routeId: 'R2' }]], [spec])).toEqual([['R']]);
   });
 
+  test('cannot be sought in a feed that does not exist', async () => {
+    await expect(linesOf([], undefined, 'typo')).rejects.toThrow(
+      'there is no feed "typo"',
+    );
+  });
+
   test('stay in one feed where several use a route id', async () => {
     const specs = [
       { id: 'north', trips: ['A 08:00 > B 08:10'] },

@@ -57,6 +57,15 @@ test('takes a rating only where it is one, and says so', async () => {
   expect(log).toHaveBeenCalledWith(expect.stringContaining('ignored 2 rating'));
 });
 
+test('reads coordinates saved as text, and tidies names', async () => {
+  const features = [
+    feature({ name: ' Café\n A\0' }, { lat: '43.6', lon: '3.87' }),
+  ];
+  expect(await readPlaces(saved({ features }), () => {})).toMatchObject([
+    { name: 'Café A', lat: 43.6, lon: 3.87 },
+  ]);
+});
+
 test.each([
   [{ name: 'A' }, /FeatureCollection/],
   [
