@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves out the components of Paper that the app does not use.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

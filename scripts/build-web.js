@@ -2,6 +2,7 @@
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const { join, relative, resolve } = require('node:path');
+const zlib = require('node:zlib');
 const { APP, ROOT, expo, withScratch } = require('./expo');
 
 const INPUTS = [
@@ -56,6 +57,16 @@ async function addServiceWorker(folder) {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
+/** The backend sends a file's `.br` twin to browsers that accept it. */
+function compress(folder) {
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const file of filesUnder(folder)) {
+    if (!/\.(js|wasm|ttf)$/.test(file)) continue;
+    const bytes = zlib.brotliCompressSync(fs.readFileSync(file), { params });
+    fs.writeFileSync(`${file}.br`, bytes);
+  }
+}
+
 async function buildWeb(outDir) {
   const stamp = fingerprint();
   const stampFile = join(outDir, STAMP);
@@ -71,6 +82,7 @@ async function buildWeb(outDir) {
     expo(['export', '--platform', 'web', '--output-dir', staging]);
     fs.rmSync(join(staging, 'metadata.json'));
     await addServiceWorker(staging);
+    compress(staging);
     fs.rmSync(outDir, { recursive: true, force: true });
     fs.mkdirSync(outDir, { recursive: true });
     fs.writeFileSync(stampFile, 'unfinished');

@@ -18,10 +18,11 @@ const APPLICATIONS = [
 
 /** The path of a Chrome or Chromium, which is installed if there is none. */
 export function findBrowser() {
-  const { CHROME_PATH, PATH = '' } = process.env;
-  if (CHROME_PATH) return CHROME_PATH;
+  if (process.env.CHROME_PATH) return process.env.CHROME_PATH;
   const onPath = COMMANDS.flatMap((command) =>
-    PATH.split(delimiter).map((folder) => join(folder, command)),
+    (process.env.PATH ?? '')
+      .split(delimiter)
+      .map((folder) => join(folder, command)),
   );
   const playwrights = chromium.executablePath();
   const found = [playwrights, ...onPath, ...APPLICATIONS].find(existsSync);

@@ -5,6 +5,8 @@ import {
   persist,
   type StateStorage,
 } from 'zustand/middleware';
+import { t } from '@/core/strings';
+import { showNotice } from '@/core/widgets/notice';
 
 const PREFIX = 'settings/';
 
@@ -18,7 +20,10 @@ const storage: StateStorage = {
   setItem(key, value) {
     if (saved.get(key) === value) return;
     saved.set(key, value);
-    AsyncStorage.setItem(key, value).catch(() => saved.delete(key));
+    AsyncStorage.setItem(key, value).catch(() => {
+      saved.delete(key);
+      showNotice(t('failures.storage'));
+    });
   },
   removeItem(key) {
     saved.delete(key);

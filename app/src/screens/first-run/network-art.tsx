@@ -7,8 +7,8 @@ const [GREEN, , AMBER, CORAL] = TIME_FILLS;
 
 const LINES = [
   { color: CORAL, path: 'M250 -200V90L310 150V600' },
-  { color: AMBER, path: 'M-200 110H90L250 270H600' },
-  { color: GREEN, path: 'M-200 260H110L280 90H600' },
+  { color: AMBER, path: 'M-400 110H90L250 270H800' },
+  { color: GREEN, path: 'M-400 260H110L280 90H800' },
 ];
 
 const STOPS = [

@@ -41,7 +41,10 @@ function streamOf(bytes: Uint8Array, asked: Asked, fault: BodyFault) {
   if (flipAt !== undefined) bytes[flipAt]! ^= 1;
   const end = cutAfter ?? stallAfter ?? bytes.length;
   let sent = 0;
-  const pull = async (stream: { enqueue(chunk: Uint8Array): void; close(): void }) => {
+  const pull = async (stream: {
+    enqueue(chunk: Uint8Array): void;
+    close(): void;
+  }) => {
     device.call('receive');
     if (sent < end) {
       const chunk = bytes.slice(sent, Math.min(end, sent + CHUNK_BYTES));

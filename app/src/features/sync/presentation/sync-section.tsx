@@ -14,7 +14,6 @@ import { ScheduleCard } from './schedule-card';
 import {
   checkForUpdate,
   forgetOutcome,
-  isBusy,
   syncSchedule,
   useSyncState,
 } from './sync-state';
@@ -68,7 +67,7 @@ function SyncStatus(): ReactNode {
 /** The installed schedule, and the way to a newer one. */
 export function SyncSection(): ReactNode {
   const meta = useInstalledMeta();
-  const busy = useSyncState(isBusy);
+  const downloading = useSyncState(({ status }) => status === 'downloading');
   const newer = useNewerSchedule();
   useEffect(() => forgetOutcome, []);
   return (
@@ -81,25 +80,25 @@ export function SyncSection(): ReactNode {
         ]}
       />
       <SyncStatus />
-      <Inline>
-        <Button
-          small
-          label={t('sync.check')}
-          icon={RefreshCw}
-          disabled={busy}
-          onPress={() => void checkForUpdate()}
-          style={styles.action}
-        />
-        <Button
-          small
-          kind={newer ? 'primary' : 'secondary'}
-          label={t('sync.sync')}
-          icon={Download}
-          disabled={busy}
-          onPress={() => void syncSchedule()}
-          style={styles.action}
-        />
-      </Inline>
+      {!downloading && (
+        <Inline>
+          <Button
+            small
+            label={t('sync.check')}
+            icon={RefreshCw}
+            onPress={() => void checkForUpdate()}
+            style={styles.action}
+          />
+          <Button
+            small
+            kind={newer ? 'primary' : 'secondary'}
+            label={t('sync.sync')}
+            icon={Download}
+            onPress={() => void syncSchedule()}
+            style={styles.action}
+          />
+        </Inline>
+      )}
     </Section>
   );
 }

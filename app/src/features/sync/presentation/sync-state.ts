@@ -19,7 +19,7 @@ export const useSyncState = create<SyncState>(() => ({ status: 'idle' }));
 
 const show = (state: SyncState): void => useSyncState.setState(state, true);
 
-export const isBusy = ({ status }: SyncState): boolean =>
+const isBusy = ({ status }: SyncState): boolean =>
   status === 'checking' || status === 'downloading';
 
 type Outcome = Result<'idle' | 'checked' | 'synced', Failure>;

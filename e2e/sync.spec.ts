@@ -1,0 +1,71 @@
+import {
+  expect,
+  expectAccessible,
+  metaOf,
+  REVISED_SAMPLE,
+  SAMPLE,
+  test,
+} from './support';
+
+const FILE = '/db/latest.sqlite';
+
+test('check 10: a cut sync keeps the old version, and a later one resumes', async ({
+  page,
+  app,
+  backend,
+  network,
+}) => {
+  const [old, revised] = [metaOf(SAMPLE), metaOf(REVISED_SAMPLE)];
+  const half = Math.floor(revised.sizeBytes / 2);
+  const sync = page.getByRole('button', { name: 'Sync', exact: true });
+  await app.install('/settings');
+  let pageLoads = 0;
+  page.on('load', () => pageLoads++);
+
+  backend.publish(REVISED_SAMPLE);
+  await page.getByRole('button', { name: 'Check for update' }).click();
+  await expect(page.getByText('A newer schedule is available')).toBeVisible();
+
+  network.cutOnce(FILE, half);
+  await sync.click();
+  await expect(page.getByRole('alert')).toContainText('interrupted');
+  await expect(page.getByText(`Version ${old.version}`)).toBeVisible();
+  await expectAccessible(page);
+
+  await sync.click();
+  await expect(page.getByText(`Version ${revised.version}`)).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  expect(network.requests.filter(({ url }) => url === FILE).at(-1)).toEqual({
+    url: FILE,
+    range: `bytes=${half}-`,
+    status: 206,
+  });
+  expect(pageLoads).toBe(0);
+
+  await app.goOffline();
+  await expect(page.getByText(`Version ${revised.version}`)).toBeVisible();
+});
+
+test('the gear marks a newer schedule, and screens follow the sync', async ({
+  page,
+  app,
+  backend,
+}) => {
+  const marked = page.getByRole('button', { name: /a newer schedule/ });
+  const closingStop = page.getByRole('button', { name: /^Quarry Gate/ });
+  await app.install();
+  backend.publish(REVISED_SAMPLE);
+  await page.clock.fastForward('01:00:01');
+  await page.goto('/stations');
+  await page.getByText('Bus', { exact: true }).click();
+  await page.getByPlaceholder(/Search/).fill('quarry');
+  await expect(closingStop).toBeVisible();
+
+  await marked.click();
+  await page.getByRole('button', { name: 'Sync', exact: true }).click();
+  await expect(page.getByText('Schedule updated')).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByPlaceholder(/Search/)).toHaveValue('quarry');
+  await expect(closingStop).toHaveCount(0);
+  await expect(marked).toHaveCount(0);
+});
