@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 import { adapters, type Adapters } from '@/bootstrap/adapters';
 import { useLaunch } from '@/bootstrap/launch';
@@ -21,6 +21,11 @@ interface Options {
 }
 
 const ROUTES = join(__dirname, '../../src/app');
+
+// Loaded now, since compiling them could use up the first test's time.
+const routes = getMockContext(ROUTES);
+for (const route of routes.keys()) routes(route);
+
 const phoneAdapters = { ...adapters };
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { backend, replaceBackend } from './fakes/backend';
 import { replaceDevice } from './fakes/device';
 import { closeConnections } from './fakes/expo-sqlite';
+import './fakes/native-views';
 import { resetStores } from './fakes/zustand';
 import { NOW } from './metro';
 

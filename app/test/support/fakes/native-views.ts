@@ -1,0 +1,24 @@
+// The native halves of libraries whose JavaScript runs as it is.
+import { NativeModules } from 'react-native';
+
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${picker}Picker`] = {
+    open: jest.fn(async () => ({ action: 'dismissedAction' })),
+    dismiss: jest.fn(async () => true),
+  };
+}
+
+NativeModules.RNMapsAirModule = {};
+
+// Nothing is laid out, so lists are given a tall phone's size to fill.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(2000),
+    measureFirstChildLayout: box(2000),
+    measureItemLayout: box(60),
+  };
+});
