@@ -125,3 +125,14 @@ test('a browser without storage is told so', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText(/Open the https address/)).toBeVisible();
 });
+
+test('SQLite that never starts ends in a message', async ({ page }) => {
+  await page.addInitScript(() => {
+    Worker.prototype.postMessage = () => void (document.title = 'Opening');
+  });
+  await page.goto('/');
+  await download(page).click();
+  await expect(page).toHaveTitle('Opening');
+  await page.clock.fastForward('01:00');
+  await expect(page.getByRole('alert')).toContainText('could not be opened');
+});
