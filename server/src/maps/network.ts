@@ -1,4 +1,5 @@
 import {
+  contrast,
   lineColors,
   linesOf,
   projector,
@@ -37,6 +38,7 @@ const SCALES = [
 const MOST_NAMES = 1500;
 const LONGEST_NAME_EMS = 21;
 const LONGEST_LABEL_EMS = 7;
+const FAINTEST_CONTRAST = 1.4;
 
 /** The lines, stations and names of one mode, drawn from the origin. */
 export function drawNetwork(network: Network, view: Viewport): string[] {
@@ -45,10 +47,7 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
   const project = projector(view);
 
   const paths = strokes.map(({ line, points }) =>
-    element('path', {
-      d: svgPath(points, project),
-      stroke: lineColors(line).fill,
-    }),
+    element('path', { d: svgPath(points, project), stroke: inkOf(line) }),
   );
   const markers = stations.map((station) => {
     const [line, other] = linesOf(station, mode);
@@ -56,7 +55,7 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
       station,
       at: project(station),
       radius: weight * (other ? 1 : 0.75),
-      color: other || !line ? INK : lineColors(line).fill,
+      color: other || !line ? INK : inkOf(line),
     };
   });
   const circles = markers.map(({ at, radius, color }) =>
@@ -92,6 +91,17 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
     ),
     ...chips.map((box) => chip(box.item, box.text.trim(), box)),
   ];
+}
+
+/** The line's colour, darkened where it would vanish into the paper. */
+function inkOf(line: Line): string {
+  const { fill } = lineColors(line);
+  if (contrast(fill, PAPER) >= FAINTEST_CONTRAST) return fill;
+  return fill.replace(/\w\w/g, (channel) =>
+    Math.round(parseInt(channel, 16) * 0.8)
+      .toString(16)
+      .padStart(2, '0'),
+  );
 }
 
 function drawName(label: Label<Pixel>, size: number): string {

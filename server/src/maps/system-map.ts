@@ -14,6 +14,7 @@ import type {
   Viewport,
 } from '@offline-transit/timetable';
 
+import { withoutOutliers } from './framing';
 import { drawLegend } from './legend';
 import { drawNetwork } from './network';
 import { INK, PAPER, SECONDARY_INK, element, fitted, text } from './svg';
@@ -46,14 +47,19 @@ export async function systemMapSvg(
   const lines = timetable.lines.filter((line) => line.mode === mode);
 
   const side = Math.min(LONGEST_SIDE, 1400 + 75 * Math.sqrt(stations.length));
-  const { width, height: wanted } = sizeFor(stations, side);
+  const framed = withoutOutliers(stations);
+  const { width, height: wanted } = sizeFor(framed, side);
   const legend = drawLegend(lines, width - 2 * MARGIN);
   const trim = TITLE_HEIGHT + legend.height + MARGIN;
   const height = Math.min(wanted, LONGEST_SIDE - trim);
-  const view = viewportAround(stations, { width, height }, PADDING);
+  const view = viewportAround(framed, { width, height }, PADDING);
 
+  const isCut = framed.length < stations.length;
   const { name, sample } = timetable.header;
-  const subtitle = SUBTITLES[mode] + (sample ? ' (fictional sample)' : '');
+  const subtitle =
+    SUBTITLES[mode] +
+    (sample ? ' (fictional sample)' : '') +
+    (isCut ? '. Some lines run beyond this map.' : '');
   return element(
     'svg',
     { xmlns: 'http://www.w3.org/2000/svg', width, height: height + trim },
@@ -73,8 +79,14 @@ export async function systemMapSvg(
         fill: SECONDARY_INK,
       }),
       element(
-        'g',
-        { transform: `translate(0 ${TITLE_HEIGHT})` },
+        'svg',
+        // Clipping doubles the time to draw, so it is done only where needed.
+        {
+          y: TITLE_HEIGHT,
+          width,
+          height,
+          overflow: isCut ? 'hidden' : 'visible',
+        },
         drawNetwork({ mode, strokes, stations }, view),
       ),
       element(

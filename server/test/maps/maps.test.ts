@@ -1,11 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { withoutOutliers } from '../../src/maps/framing';
 import { makeMaps } from '../../src/maps/make-maps';
 import { systemMapSvg } from '../../src/maps/system-map';
 import { openScheduleFile } from '../../src/sqlite/open-schedule';
 import { BUS_ONLY, TRAM_AND_BUS } from '../publish/published';
 import { compileFeeds } from '../support/compile';
-import { placed } from '../support/feed';
+import { placed, point } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
 
 async function svgOf(file: string, mode) {
@@ -69,4 +70,18 @@ test("the operator's image is used as it is, if it is whole", async () => {
   expect((await makeMaps(file, { rail })).rail!.sha256).toBe(bus!.sha256);
   writeFileSync(rail, bus!.bytes.subarray(0, 500));
   await expect(makeMaps(file, { rail })).rejects.toThrow('rail.png is cut off');
+});
+
+test('a white line can be seen', async () => {
+  const { file } = await compileFeeds({
+    ...BUS_ONLY,
+    routes: { R: { route_color: 'FFFFFF' } },
+  });
+  expect(await svgOf(file, 'bus')).toMatch(/<path[^>]*#cccccc/);
+});
+
+test('a far-off town does not shrink the city, and a suburb stays', () => {
+  const city = Array.from({ length: 300 }, (_, i) => point(i * 30));
+  expect(withoutOutliers([...city, point(150_000)])).toEqual(city);
+  expect(withoutOutliers([...city, point(13_000)])).toHaveLength(301);
 });
