@@ -1,5 +1,4 @@
 import {
-  closestTo,
   projector,
   stationsWithin,
   strokesWithin,
@@ -107,8 +106,8 @@ async function onItsMode(
   if (station.modes.length === 1) return station;
   const { points } = await wholeStation(timetable, station);
   const own = points.filter((point) => point.modes.includes(mode));
-  const { lat, lon } = closestTo(station, own) ?? station;
-  return { ...station, lat, lon };
+  const { center } = viewportAround(own, { width: 1, height: 1 }, 0);
+  return { ...station, ...center };
 }
 
 /** A picture in the network's own proportions, at most `side` each way. */
