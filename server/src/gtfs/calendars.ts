@@ -59,7 +59,7 @@ export async function readCalendars(
       const id = row.service_id.id();
       const { ranges } = calendarOf(id);
       const weekdays = WEEKDAYS.reduce(
-        (bits, name, bit) => bits | (row[name].code(1) << bit),
+        (bits, name, bit) => bits | (row[name].integer(1) << bit),
         0,
       );
       const [start, end] = [row.start_date.day(), row.end_date.day()];

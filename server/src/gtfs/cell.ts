@@ -6,9 +6,9 @@ import { LIMITS, overLimit } from './limits';
 import type { Notes } from './notes';
 
 const TIME = /^\d{1,3}:[0-5]\d(:[0-5]\d)?$/;
-const DATE = /^(\d{4})-?(\d\d)-?(\d\d)$/;
+const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:\.0)?$/;
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-const BAD_SPACING = /[\0- \x7f]{2,}|[\0-\x1f\x7f]/g;
+const BAD_SPACING = /[\0- \x7f-\xa0]{2,}|[\0-\x1f\x7f-\xa0]/g;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 const SHOWN_CHARACTERS = 40;
 
@@ -45,7 +45,7 @@ export class Cell {
     if (text.length > LIMITS.nameLength) {
       throw this.error(overLimit(LIMITS.nameLength, 'characters in a name'));
     }
-    return text && text.replace(BAD_SPACING, ' ').trim();
+    return text && text.replace(BAD_SPACING, ' ').trim().normalize();
   }
 
   /** NaN where it is blank or no number. */

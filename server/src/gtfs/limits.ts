@@ -23,7 +23,7 @@ export const LIMITS = {
   nameLength: 1_000,
   callsOfTrip: 5_000,
   /** Once frequencies are expanded. */
-  trips: 5_000_000,
+  trips: 2_000_000,
   /** The calls of all trips that differ in more than their times. */
   distinctCalls: 3_000_000,
 } as const;

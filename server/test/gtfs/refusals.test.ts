@@ -82,6 +82,7 @@ describe('a table that cannot be read without guessing', () => {
       '20270231',
       'line 2, column end_date: expected a date',
     ],
+    ['calendar', 'S,1', 'S,', 'line 2, column monday'],
     ['calendar', 'S,1', 'S,yes', 'line 2, column monday'],
     ['routes', ',3', ',bus', 'line 2, column route_type'],
     ['agency', 'Los_Angeles', 'Nowhere', 'line 2, column agency_timezone'],
@@ -195,7 +196,7 @@ describe('past a limit', () => {
       'frequencies',
       'frequencies.txt',
       `trip_id,start_time,end_time,headway_secs\n${'T1,0:00:00,999:00:00,1\n'.repeat(2)}`,
-      '5,000,000 trips',
+      '2,000,000 trips',
     ],
   ])('%s', async (_, file, more, limit) => {
     const files = { ...good, [file]: (good[file] ?? '') + more };
