@@ -36,6 +36,8 @@ const SCALES = [
 
 /** Beyond these, names only crowd the picture and slow the build. */
 const MOST_NAMES = 1500;
+/** The busiest stations are named before the lines that end there crowd in. */
+const HUBS = 10;
 const LONGEST_NAME_EMS = 21;
 const LONGEST_LABEL_EMS = 7;
 const FAINTEST_CONTRAST = 1.4;
@@ -67,18 +69,22 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
   const named = markers.slice(0, MOST_NAMES);
   for (const { points } of strokes) layout.addTrack(points.map(project));
   for (const { at, radius } of named) layout.addMarker(at, radius);
+  const nameOf = ({
+    station,
+    at,
+    radius,
+  }: (typeof named)[number]): Label<Pixel> | [] =>
+    layout.place({
+      item: at,
+      text: fitted(station.name, size, LONGEST_NAME_EMS * size),
+      at,
+      gap: radius + size / 3,
+    }) ?? [];
+  const hubNames = named.slice(0, HUBS).flatMap(nameOf);
   const chips = lineEnds(strokes, project, size).flatMap(
     (end) => layout.place(end) ?? [],
   );
-  const names = named.flatMap(
-    ({ station, at, radius }) =>
-      layout.place({
-        item: at,
-        text: fitted(station.name, size, LONGEST_NAME_EMS * size),
-        at,
-        gap: radius + size / 3,
-      }) ?? [],
-  );
+  const names = [...hubNames, ...named.slice(HUBS).flatMap(nameOf)];
 
   const rounded = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
   return [

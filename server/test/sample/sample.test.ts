@@ -4,8 +4,10 @@ import {
   findStop,
   loadBoard,
   serviceDayDepartures,
+  stationsWithin,
   weekdayOf,
 } from '@offline-transit/timetable';
+import { systemMapSvg } from '../../src/maps/system-map';
 import { sampleCalendar } from '../../src/sample/calendar';
 import { publishSample } from '../../src/sample/publish-sample';
 import { openScheduleFile } from '../../src/sqlite/open-schedule';
@@ -96,3 +98,13 @@ test('is served with advisories on its lines, and places', async () => {
   const places = await getJson(`${url}/places?lat=40.79&lon=-124.1`);
   expect(places.length).toBeGreaterThan(3);
 });
+
+test.each(['rail', 'bus'])(
+  'has every station named on its %s map',
+  async (mode) => {
+    const svg = await systemMapSvg(schedule.timetable, mode);
+    const stations = await stationsWithin(schedule.timetable, mode);
+    const names = stations.map(({ name }) => name.replace('&', '&#38;'));
+    expect(names.filter((name) => !svg!.includes(`>${name}<`))).toEqual([]);
+  },
+);
