@@ -1,0 +1,33 @@
+import type { Mode, Station } from '@offline-transit/timetable';
+import { useLocalSearchParams } from 'expo-router';
+import { useTimetable } from '@/core/database';
+import { settingsStore } from '@/core/settings';
+
+const useModeStore = settingsStore<{ mode: Mode | null }>('mode', {
+  mode: null,
+});
+
+/** The rider's choice; until they make one, Rail where the metro has any. */
+export function useMode(): Mode {
+  const { lines } = useTimetable();
+  const chosen = useModeStore((state) => state.mode);
+  return (
+    chosen ?? (lines.some((line) => line.mode === 'rail') ? 'rail' : 'bus')
+  );
+}
+
+export function setMode(mode: Mode): void {
+  useModeStore.setState({ mode });
+}
+
+/** The mode that the screen's link names, else the rider's. */
+export function useLinkedMode(): Mode {
+  const { mode } = useLocalSearchParams<{ mode?: string }>();
+  const chosen = useMode();
+  return mode === 'rail' || mode === 'bus' ? mode : chosen;
+}
+
+/** A link can open a station that only the other mode serves. */
+export function modeAt(place: Pick<Station, 'modes'>, wanted: Mode): Mode {
+  return place.modes.includes(wanted) ? wanted : (place.modes[0] ?? wanted);
+}

@@ -1,0 +1,47 @@
+import type { BoardingPoint, Group } from '@offline-transit/timetable';
+import { t } from '@/core/strings';
+
+const COMPASS = {
+  short: t('common.compass.short').split(','),
+  long: t('common.compass.long').split(','),
+};
+
+/** "NE", or "north-east". */
+export function compassText(
+  bearing: number,
+  length: 'short' | 'long' = 'long',
+): string {
+  return COMPASS[length][Math.round(bearing / 45) % 8]!;
+}
+
+/** Metres while a walk is thinkable, then kilometres. */
+export function distanceText(metres: number): string {
+  if (metres < 10_000) return t('common.metres', { count: Math.round(metres) });
+  return t('common.kilometres', { value: Math.round(metres / 1000) });
+}
+
+export function withVia(name: string, via: string | null): string {
+  return via ? t('common.via', { name, via }) : name;
+}
+
+export function destinationText({ headsign, via }: Group): string {
+  return withVia(headsign, via);
+}
+
+export function platformText({ platform }: BoardingPoint): string | null {
+  return platform && t('common.platform', { name: platform });
+}
+
+/** Where to stand: the platform, else the way that vehicles leave. */
+export function sideText(point: BoardingPoint): string | null {
+  return (
+    platformText(point) ??
+    (point.heading === null
+      ? null
+      : t('common.heading', { way: compassText(point.heading) }))
+  );
+}
+
+export function codeText({ code }: { code: string | null }): string | null {
+  return code && t('common.stopCode', { code });
+}

@@ -1,0 +1,15 @@
+export { advisories } from './advisories';
+export { alarms } from './alarms';
+export { common } from './common';
+export { failures } from './failures';
+export { favorites } from './favorites';
+export { journeys } from './journeys';
+export { lines } from './lines';
+export { maps } from './maps';
+export { nearest } from './nearest';
+export { places } from './places';
+export { schedule } from './schedule';
+export { settings } from './settings';
+export { stations } from './stations';
+export { sync } from './sync';
+export { time } from './time';

@@ -1,0 +1,35 @@
+import { createInstance } from 'i18next';
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: { ...en } } },
+  initAsync: false,
+  // React Native draws strings as text, so nothing needs escaping.
+  interpolation: { escapeValue: false },
+});
+
+/** Every word that the app shows or speaks comes from the catalogue. */
+export const t = i18n.getFixedT('en');
+
+/** Joins the parts of a spoken sentence, leaving out those that are absent. */
+export function spoken(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Joins facts on one line, leaving out those that are absent. */
+export function dotted(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

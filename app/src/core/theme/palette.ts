@@ -1,0 +1,80 @@
+export interface Palette {
+  ground: string;
+  card: string;
+  /** A control that sits on a card. */
+  control: string;
+  /** The chosen segment, or a card that floats over a map. */
+  raised: string;
+  hairline: string;
+  text: string;
+  secondary: string;
+  fill: string;
+  onFill: string;
+  green: string;
+  greenTint: string;
+  link: string;
+  warning: string;
+  warningTint: string;
+  danger: string;
+  dangerTint: string;
+  land: string;
+  /** Text for a short to a long wait or walk. */
+  timeScale: readonly [string, string, string, string];
+}
+
+/** The same scale as fills, under `onFill` text. */
+export const TIME_FILLS = ['#53C46C', '#C5DB4A', '#FFBE45', '#FF8A75'] as const;
+
+export const LIGHT: Palette = {
+  ground: '#FFFFFF',
+  card: '#F3F2F8',
+  control: '#E4E3EB',
+  raised: '#FFFFFF',
+  hairline: '#DEDDE5',
+  text: '#000000',
+  secondary: '#66666B',
+  fill: '#53C46C',
+  onFill: '#000000',
+  green: '#1B7A34',
+  greenTint: '#E3F6E7',
+  link: '#0662DB',
+  warning: '#7A4A00',
+  warningTint: '#FFF2D6',
+  danger: '#B3261E',
+  dangerTint: '#FDE9E7',
+  land: '#F6F4EE',
+  timeScale: ['#1B7A34', '#5F7000', '#9A5600', '#B3261E'],
+};
+
+export const DARK: Palette = {
+  ground: '#0E0E11',
+  card: '#1E1E23',
+  control: '#303038',
+  raised: '#34343C',
+  hairline: '#34343C',
+  text: '#F5F5F7',
+  secondary: '#A8A8B0',
+  fill: '#53C46C',
+  onFill: '#000000',
+  green: '#6FD886',
+  greenTint: '#15301C',
+  link: '#7DB3FF',
+  warning: '#FFD489',
+  warningTint: '#352808',
+  danger: '#FF9C92',
+  dangerTint: '#3D1714',
+  land: '#1B1D21',
+  timeScale: ['#6FD886', '#CFDF62', '#FFBE45', '#FF9C92'],
+};
+
+/** The minutes up to which a time keeps each of the first three colours. */
+const TIME_STEPS = { wait: [5, 15, 30], walk: [5, 10, 20] };
+
+/** An index into `timeScale` and `TIME_FILLS`. */
+export function timeStep(
+  kind: keyof typeof TIME_STEPS,
+  minutes: number,
+): 0 | 1 | 2 | 3 {
+  return TIME_STEPS[kind].filter((limit) => minutes > limit).length as
+    0 | 1 | 2 | 3;
+}

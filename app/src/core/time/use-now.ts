@@ -1,0 +1,31 @@
+import { startOfMinute, type Instant } from '@offline-transit/timetable';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+const MINUTE_MS = 60_000;
+
+/** The present, to the second. */
+export function currentInstant(): Instant {
+  return Math.floor(Date.now() / 1000);
+}
+
+function subscribe(onChange: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const tick = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    onChange();
+  };
+  tick();
+  // Timers stand still while the app is in the background.
+  const resumes = AppState.addEventListener('change', tick);
+  return () => {
+    clearTimeout(timer);
+    resumes.remove();
+  };
+}
+
+/** The start of the current minute. It moves on by itself, and on resume. */
+export function useNow(): Instant {
+  return useSyncExternalStore(subscribe, () => startOfMinute(currentInstant()));
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, themedStyles } from '@/core/theme';
+import { Text } from './text';
+
+const COLUMN_WIDTH = 720;
+
+/** A screen's ground: one column, clear of the status bar and the notch. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.ground,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View role="main" style={styles.column}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** The padding that keeps the end of a list clear of the home bar. */
+export function useListFoot(): { paddingBottom: number } {
+  return { paddingBottom: useSafeAreaInsets().bottom + space.l };
+}
+
+/** A screen whose parts scroll together, a gutter apart. */
+export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Screen>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, useListFoot()]}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** The parts above a list, inside the gutter. */
+export function ScreenHead({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().head}>{children}</View>;
+}
+
+/** Things side by side, which wrap when they no longer fit. */
+export function Inline({
+  gap = space.s,
+  style,
+  ...props
+}: ViewProps & { gap?: number }): ReactNode {
+  return <View {...props} style={[useStyles().inline, { gap }, style]} />;
+}
+
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={useStyles().section}>
+      <Text variant="label" tone="secondary" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function Card({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[useStyles().card, style]} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  content: { padding: space.m, gap: space.m },
+  head: { padding: space.m, paddingBottom: space.s, gap: space.s },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  section: { gap: space.s, paddingTop: space.s },
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    padding: space.m,
+    gap: space.s,
+  },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Snackbar } from 'react-native-paper';
+import { create } from 'zustand';
+import { radius, space, themedStyles, useColors } from '@/core/theme';
+import type { Action } from './banner';
+import { Text } from './text';
+
+interface Notice {
+  id: number;
+  text: string;
+  action?: Action;
+}
+
+const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+const SHOWN_MS = 6000;
+const ABOVE_TAB_BAR = 64;
+
+/** Tells the rider the outcome of what they just did. */
+export function showNotice(text: string, action?: Action): void {
+  useNotice.setState(({ notice }) => ({
+    notice: { id: (notice?.id ?? 0) + 1, text, action },
+  }));
+}
+
+/** Shows the latest notice. The root layout mounts it once. */
+export function NoticeHost(): ReactNode {
+  const notice = useNotice((state) => state.notice);
+  const styles = useStyles();
+  const colors = useColors();
+  if (!notice) return null;
+  const dismiss = (): void =>
+    useNotice.setState((state) =>
+      state.notice === notice ? { notice: null } : state,
+    );
+  return (
+    <Snackbar
+      key={notice.id}
+      visible
+      duration={SHOWN_MS}
+      onDismiss={dismiss}
+      action={notice.action && { ...notice.action, textColor: colors.link }}
+      wrapperStyle={styles.place}
+      style={styles.bar}
+    >
+      <Text variant="secondary">{notice.text}</Text>
+    </Snackbar>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: { bottom: ABOVE_TAB_BAR, maxWidth: 520, alignSelf: 'center' },
+  bar: {
+    margin: space.m,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.raised,
+  },
+}));

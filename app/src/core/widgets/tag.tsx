@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from '@/core/theme';
+import { Text } from './text';
+
+const KINDS = {
+  plain: ['card', 'secondary'],
+  good: ['greenTint', 'green'],
+  warning: ['warningTint', 'warning'],
+  danger: ['dangerTint', 'danger'],
+} as const;
+
+export interface TagProps {
+  text: string;
+  kind?: keyof typeof KINDS;
+}
+
+/** A word or two that marks a row, such as "Last". */
+export function Tag({ text, kind = 'plain' }: TagProps): ReactNode {
+  const [ground, tone] = KINDS[kind];
+  const backgroundColor = useColors()[ground];
+  return (
+    <View
+      style={{
+        backgroundColor,
+        borderRadius: 6,
+        paddingHorizontal: 6,
+        paddingVertical: 1,
+        maxWidth: '100%',
+      }}
+    >
+      <Text variant="tag" tone={tone}>
+        {text}
+      </Text>
+    </View>
+  );
+}

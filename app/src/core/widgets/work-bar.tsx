@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { t } from '@/core/strings';
+import { useColors } from '@/core/theme';
+
+const HEIGHT = 3;
+
+/** A thin shimmering bar, for work of unknown length. */
+export function WorkBar({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[{ height: HEIGHT }, style]}>
+      <ProgressBar
+        indeterminate
+        aria-label={t('common.loading')}
+        color={colors.fill}
+        style={{ height: HEIGHT, backgroundColor: 'transparent' }}
+      />
+    </View>
+  );
+}

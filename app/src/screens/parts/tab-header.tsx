@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { links } from '@/core/links';
+import { t } from '@/core/strings';
+import { space, themedStyles } from '@/core/theme';
+import { IconButton, ModeSwitch, Text } from '@/core/widgets';
+import { useUpdateAvailable } from '@/features/sync';
+
+/** The top of a tab: the mode switch, or a title in its place, and the gear. */
+export function TabHeader({ title }: { title?: string }): ReactNode {
+  const styles = useStyles();
+  const updateAvailable = useUpdateAvailable();
+  return (
+    <View style={styles.header}>
+      {title ? (
+        <Text variant="title" role="heading" aria-level={1} style={styles.main}>
+          {title}
+        </Text>
+      ) : (
+        <ModeSwitch style={styles.main} />
+      )}
+      <View>
+        <IconButton
+          icon={Settings}
+          label={t(
+            updateAvailable ? 'common.settingsWithUpdate' : 'common.settings',
+          )}
+          ground="card"
+          onPress={() => router.push(links.settings)}
+        />
+        {updateAvailable && <View style={styles.mark} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  main: { flex: 1 },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.ground,
+    backgroundColor: colors.link,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,61 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Map from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import Star from 'lucide-react-native/icons/star';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/core/strings';
+import { fonts, useColors } from '@/core/theme';
+
+const TABS = [
+  ['map', Map],
+  ['lines', Waypoints],
+  ['stations', MapPin],
+  ['route', Route],
+  ['favorites', Star],
+] as const;
+
+const BAR_HEIGHT = 56;
+
+export function TabsScreen(): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.green,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        // Five labels cannot grow and still fit; the system's own bars do not.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: fonts.semibold,
+          fontWeight: 'normal',
+          fontSize: 11,
+          lineHeight: 14,
+        },
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(([name, Glyph]) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Glyph
+                size={23}
+                color={focused ? colors.green : colors.secondary}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
