@@ -62,6 +62,13 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
+    // Only `npm run bench` installs what these import.
+    files: ['bench/peers/*.js'],
+    rules: {
+      'import/no-unresolved': ['error', { ignore: ['^(gtfs|minotor)(/|$)'] }],
+    },
+  },
+  {
     files: SOURCE,
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: __dirname },

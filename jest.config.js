@@ -44,6 +44,18 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      // Global look-ups in hot loops are slow inside Jest's sandbox.
+      sandboxInjectedGlobals: [
+        'Math',
+        'Number',
+        'String',
+        'Map',
+        'Set',
+        'Array',
+        'Object',
+        'JSON',
+        'Buffer',
+      ],
       testEnvironment: 'node',
       roots: ['<rootDir>/timetable', '<rootDir>/server'],
       testMatch: ['**/*.test.ts'],

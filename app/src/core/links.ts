@@ -29,5 +29,5 @@ export const links = {
     link('/trip/[id]', { id: trip.tripId, date: trip.serviceDate }),
   route: (from: string, to: string): Href => link('/route', { from, to }),
   settings: '/settings',
-  advisories: '/advisories',
+  advisories: '/settings/advisories',
 } as const;

@@ -37,3 +37,5 @@ export { Tap } from './tap';
 export { Text } from './text';
 export { TitleCard, goBack } from './title-card';
 export { WorkBar } from './work-bar';
+export { List } from './list';
+export { Unanswered } from './unanswered';

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
   Platform,
@@ -22,6 +22,8 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
 /** Anything that can be pressed. It dims at once and fades back. */
 export function Tap({ style, disabled, ...props }: TapProps): ReactNode {
   const [opacity] = useState(() => new Animated.Value(1));
+  // Disabling it mid-press would leave the fade stuck.
+  useEffect(() => opacity.setValue(1), [disabled, opacity]);
   const fade = (toValue: number, duration: number): void =>
     Animated.timing(opacity, {
       toValue,

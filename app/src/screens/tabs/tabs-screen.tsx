@@ -24,6 +24,7 @@ export function TabsScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      initialRouteName="lines"
       backBehavior="history"
       screenOptions={{
         headerShown: false,

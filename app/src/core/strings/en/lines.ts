@@ -1,1 +1,20 @@
-export const lines = {} as const;
+export const lines = {
+  filter: 'Filter lines',
+  noMatch: 'No line matches “{{text}}”',
+  none: 'This schedule has no {{mode}} lines',
+  notFound: 'This line is not in the schedule',
+  browse: 'Browse lines',
+  direction: 'Direction',
+  to: 'To {{name}}',
+  firstTrip: 'First trip',
+  lastTrip: 'Last trip',
+  ends: '{{from}} to {{to}}, arrives {{time}}',
+  noTrips: 'No trips this way on {{date}}',
+  stops_one: '{{count}} stop',
+  stops_other: '{{count}} stops',
+  someTrips: 'Some trips',
+  notServed: 'Not on this date',
+  branchFrom: 'Branch from {{name}}',
+  continuesTo: 'Continues to {{name}}',
+  change: 'change for {{lines}}',
+} as const;

@@ -1,1 +1,15 @@
-export const stations = {} as const;
+export const stations = {
+  noMatch: 'No {{mode}} station matches “{{text}}”',
+  noMatchHelp: 'Try the start of a name or a stop code, or the other mode.',
+  none: 'This schedule has no {{mode}} stations',
+  switchMode: 'Show {{mode}}',
+  notFound: 'This stop is not in the schedule',
+  notFoundHelp: 'It may have been renamed or closed.',
+  browse: 'Browse stations',
+  schedule: 'Schedule',
+  lines: 'Lines',
+  next: 'Next departures',
+  points: 'Where to board',
+  pointsHelp: 'Pick one to get directions to it.',
+  arrivalsOnly: 'Arrivals only',
+} as const;

@@ -1,0 +1,1 @@
+export { LineDetailScreen as default } from '@/screens/line-detail/line-detail-screen';

@@ -1,0 +1,1 @@
+export { StopScheduleScreen as default } from '@/screens/stop-schedule/stop-schedule-screen';

@@ -1,0 +1,1 @@
+export { StationInfoScreen as default } from '@/screens/station-info/station-info-screen';

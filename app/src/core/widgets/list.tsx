@@ -1,0 +1,16 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useListFoot } from './layout';
+
+/** A long list that draws only the rows in view. */
+export function List<Item>(props: FlashListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // New results start at the top, not beside a row that they kept.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={useListFoot()}
+      {...props}
+    />
+  );
+}

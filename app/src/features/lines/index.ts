@@ -1,0 +1,3 @@
+export { LineList } from './presentation/line-list';
+export { LineStopRow } from './presentation/line-stop-row';
+export { TripEnds } from './presentation/trip-ends';

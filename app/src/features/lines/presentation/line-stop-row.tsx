@@ -1,0 +1,63 @@
+import {
+  lineColors,
+  linesOf,
+  type Line,
+  type LineStop,
+} from '@offline-transit/timetable';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { dotted, spoken, t } from '@/core/strings';
+import { DottedStop, LineChips, Text, lineName } from '@/core/widgets';
+
+/** Under this share of the day's trips, a stop says that only some call. */
+const MOST_TRIPS = 0.6;
+
+interface LineStopRowProps {
+  line: Line;
+  stop: LineStop;
+  /** Whether the line runs this way on the date at all. */
+  running: boolean;
+  onPress(): void;
+}
+
+export function LineStopRow({
+  line,
+  stop,
+  running,
+  onPress,
+}: LineStopRowProps): ReactNode {
+  const { fill, text } = lineColors(line);
+  const changes = linesOf(stop.station, line.mode).filter(
+    (each) => each !== line,
+  );
+  const note = dotted(
+    stop.branchesFrom &&
+      t('lines.branchFrom', { name: stop.branchesFrom.name }),
+    running &&
+      stop.share < MOST_TRIPS &&
+      t(stop.share === 0 ? 'lines.notServed' : 'lines.someTrips'),
+    stop.continuesTo && t('lines.continuesTo', { name: stop.continuesTo.name }),
+  );
+  return (
+    <DottedStop
+      testID="line-stop"
+      aria-label={spoken(
+        stop.station.name,
+        note,
+        changes.length > 0 &&
+          t('lines.change', { lines: spoken(...changes.map(lineName)) }),
+      )}
+      marker={{ icon: MapPin, fill, color: text }}
+      joined={stop.leadsToNext}
+      onPress={onPress}
+    >
+      <Text variant="heading">{stop.station.name}</Text>
+      {!!note && (
+        <Text variant="caption" tone="secondary">
+          {note}
+        </Text>
+      )}
+      <LineChips lines={changes} />
+    </DottedStop>
+  );
+}

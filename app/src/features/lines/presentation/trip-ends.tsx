@@ -1,0 +1,55 @@
+import type { IsoDate, LineDay, TripSummary } from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { links } from '@/core/links';
+import { dotted, t } from '@/core/strings';
+import { dayText, useClockFace } from '@/core/time';
+import { Banner, Row } from '@/core/widgets';
+
+/** A direction's first and last trip, with where each starts and ends. */
+export function TripEnds({
+  day: { first, last },
+  date,
+}: {
+  day: LineDay;
+  date: IsoDate;
+}): ReactNode {
+  if (!first || !last) {
+    return (
+      <Banner title={t('lines.noTrips', { date: dayText(date, 'long') })} />
+    );
+  }
+  return (
+    <>
+      <TripEnd label={t('lines.firstTrip')} trip={first} />
+      <TripEnd label={t('lines.lastTrip')} trip={last} />
+    </>
+  );
+}
+
+function TripEnd({
+  label,
+  trip,
+}: {
+  label: string;
+  trip: TripSummary;
+}): ReactNode {
+  const face = useClockFace();
+  const time = face.timeFrom(trip.serviceDate, trip.departure);
+  return (
+    <Row
+      title={dotted(
+        label,
+        trip.approximate ? t('time.about', { time }) : time,
+        face.repetition(trip.departure),
+      )}
+      subtitle={t('lines.ends', {
+        from: trip.from.name,
+        to: trip.to.name,
+        time: face.timeFrom(trip.serviceDate, trip.arrival),
+      })}
+      onPress={() => router.push(links.trip(trip))}
+      style={{ paddingTop: 2 }}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { DayView, Departure, IsoDate } from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { links } from '@/core/links';
+import { dotted, t } from '@/core/strings';
+import { TOUCH_TARGET, radius, themedStyles } from '@/core/theme';
+import { useClockFace, type ClockFace } from '@/core/time';
+import { Inline, Tap, Text } from '@/core/widgets';
+import { about } from './departure-words';
+
+interface End {
+  label: string;
+  time: string;
+  departure: Departure;
+}
+
+/** The running night's last, if it is still to come; then the day's ends. */
+export function endsOf(face: ClockFace, view: DayView, date: IsoDate): End[] {
+  const ends = [
+    [t('schedule.lastTonight'), view.overnightLast],
+    [t('schedule.first'), view.serviceDay[0]],
+    [t('schedule.last'), view.serviceDay.at(-1)],
+  ] as const;
+  return ends.flatMap(([label, departure]) => {
+    if (!departure) return [];
+    const clock = about(
+      departure.approximate,
+      face.timeFrom(date, departure.at),
+    );
+    return {
+      label,
+      departure,
+      time: dotted(clock, face.repetition(departure.at)),
+    };
+  });
+}
+
+export function DayEnds({
+  view,
+  date,
+}: {
+  view: DayView;
+  date: IsoDate;
+}): ReactNode {
+  const styles = useStyles();
+  const ends = endsOf(useClockFace(), view, date);
+  if (ends.length === 0) return null;
+  return (
+    <Inline gap={6} testID="day-ends">
+      {ends.map(({ label, time, departure }) => (
+        <Tap
+          key={label}
+          aria-label={`${label} ${time}`}
+          onPress={() => router.push(links.trip(departure))}
+          style={styles.end}
+        >
+          <Text variant="secondary" tone="green">
+            {label}
+          </Text>
+          <Text variant="heading" tabular>
+            {time}
+          </Text>
+        </Tap>
+      ))}
+    </Inline>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  end: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    paddingHorizontal: 10,
+    borderRadius: radius.button,
+    backgroundColor: colors.greenTint,
+  },
+}));

@@ -1,0 +1,98 @@
+import type { Departure, Instant, IsoDate } from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { links } from '@/core/links';
+import { destinationText, sideText } from '@/core/place-words';
+import { spoken } from '@/core/strings';
+import {
+  TOUCH_TARGET,
+  space,
+  themedStyles,
+  timeStep,
+  useColors,
+} from '@/core/theme';
+import { minutesBetween, useClockFace, waitText } from '@/core/time';
+import { Chevron, Inline, LineChip, Tag, Tap, Text } from '@/core/widgets';
+import { about, marksOf, spokenDeparture } from './departure-words';
+
+/** Further off than this, the clock time says more than a countdown. */
+const COUNTDOWN_MINUTES = 180;
+
+interface DepartureRowProps {
+  departure: Departure;
+  date: IsoDate;
+  now: Instant;
+  /** In a mixed list: with its line and destination. */
+  named?: boolean;
+  /** Where its group leaves from more than one place. */
+  showSide?: boolean;
+}
+
+export function DepartureRow({
+  departure,
+  date,
+  now,
+  named,
+  showSide,
+}: DepartureRowProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const face = useClockFace();
+  const { at, group } = departure;
+  const minutes = minutesBetween(now, at);
+  const wait =
+    minutes >= 0 && minutes <= COUNTDOWN_MINUTES ? minutes : undefined;
+  const side = showSide && sideText(departure.point);
+  const repetition = face.repetition(at);
+  return (
+    <Tap
+      testID="departure"
+      aria-label={spoken(spokenDeparture(face, departure, date, wait), side)}
+      onPress={() => router.push(links.trip(departure))}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        {named && (
+          <Inline gap={6}>
+            <LineChip line={group.line} small />
+            <Text variant="secondary">{destinationText(group)}</Text>
+          </Inline>
+        )}
+        <Inline style={styles.facts}>
+          <Text variant="heading" tabular>
+            {about(departure.approximate, face.timeFrom(date, at))}
+          </Text>
+          {wait !== undefined && (
+            <Text style={{ color: colors.timeScale[timeStep('wait', wait)] }}>
+              {waitText(wait)}
+            </Text>
+          )}
+          {repetition && <Tag kind="warning" text={repetition} />}
+          {marksOf(departure, date).map((mark) => (
+            <Tag key={mark.text} {...mark} />
+          ))}
+          {!!side && (
+            <Text variant="caption" tone="secondary">
+              {side}
+            </Text>
+          )}
+        </Inline>
+      </View>
+      <Chevron />
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
+  words: { flex: 1, gap: space.xs },
+  facts: { rowGap: 2 },
+}));

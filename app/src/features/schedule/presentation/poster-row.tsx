@@ -1,0 +1,111 @@
+import {
+  HOUR,
+  twoDigits,
+  type Instant,
+  type IsoDate,
+} from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { links } from '@/core/links';
+import { dotted } from '@/core/strings';
+import {
+  TOUCH_TARGET,
+  radius,
+  space,
+  themedStyles,
+  useTextScale,
+} from '@/core/theme';
+import { useClockFace, weekdayText } from '@/core/time';
+import { Inline, Tap, Text } from '@/core/widgets';
+import type { PosterHour } from '../domain/poster-hours';
+import { spokenDeparture } from './departure-words';
+
+/** One hour of the poster: its minutes, each of which opens its trip. */
+export function PosterRow({
+  hour,
+  date,
+  from,
+}: {
+  hour: PosterHour;
+  date: IsoDate;
+  from: Instant;
+}): ReactNode {
+  const styles = useStyles();
+  const face = useClockFace();
+  const current = from >= hour.start && from < hour.start + HOUR;
+  const note = dotted(
+    hour.date !== date && weekdayText(hour.date, 'short'),
+    face.repetition(hour.departures[0]!.at),
+  );
+  return (
+    <View
+      testID={current ? 'current-hour' : 'poster-hour'}
+      style={[styles.row, current && styles.current]}
+    >
+      <View style={[styles.hour, { width: 60 * useTextScale() }]}>
+        <Text variant="heading" tabular>
+          {face.hour(hour.hour)}
+        </Text>
+        {!!note && (
+          <Text variant="caption" tone="secondary">
+            {note}
+          </Text>
+        )}
+      </View>
+      <Inline gap={0} style={styles.minutes}>
+        {hour.departures.map((departure) => {
+          const { at, first, last, approximate, pickup } = departure;
+          const minute = twoDigits(Math.floor((at - hour.start) / 60));
+          return (
+            <Tap
+              key={departure.serviceDate + departure.tripId}
+              aria-label={spokenDeparture(face, departure, date)}
+              onPress={() => router.push(links.trip(departure))}
+              style={styles.minute}
+            >
+              <Text
+                tabular
+                variant={first || last ? 'heading' : 'body'}
+                tone={
+                  last
+                    ? 'danger'
+                    : first
+                      ? 'green'
+                      : at < from
+                        ? 'secondary'
+                        : 'text'
+                }
+              >
+                {`${approximate ? '~' : ''}${minute}${pickup === 'regular' ? '' : '*'}`}
+              </Text>
+            </Tap>
+          );
+        })}
+      </Inline>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
+  current: { backgroundColor: colors.greenTint, borderRadius: radius.card },
+  hour: {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.s,
+    justifyContent: 'center',
+    alignSelf: 'flex-start',
+  },
+  minutes: { flex: 1 },
+  minute: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,79 @@
+import {
+  clockText,
+  unusualDay,
+  type Board,
+  type StopSchedule,
+} from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import Moon from 'lucide-react-native/icons/moon';
+import { useMemo, type ReactNode } from 'react';
+import { t } from '@/core/strings';
+import { useClockFace, weekdayText, type Moment } from '@/core/time';
+import {
+  Banner,
+  CoverageNotes,
+  NotCovered,
+  OutdatedBanner,
+  ZoneNote,
+} from '@/core/widgets';
+import { emptyText } from './departure-words';
+
+interface ScheduleNotesProps {
+  board: Board;
+  schedule: StopSchedule;
+  moment: Moment;
+}
+
+/** All that qualifies a day's times, or says why there are none. */
+export function ScheduleNotes({
+  board,
+  schedule,
+  moment,
+}: ScheduleNotesProps): ReactNode {
+  const face = useClockFace();
+  const { coverage, date, empty } = schedule;
+  const unusual = useMemo(
+    () => coverage.covered && unusualDay(board, date),
+    [board, date, coverage.covered],
+  );
+  const next = empty?.next && face.zone.wallTime(empty.next.at);
+  return (
+    <>
+      <OutdatedBanner />
+      <ZoneNote />
+      <CoverageNotes coverage={coverage} />
+      {unusual && (
+        <Banner
+          title={t('schedule.unusual', { weekday: weekdayText(date) })}
+          text={
+            unusual.departures === unusual.usualDepartures
+              ? t('schedule.unusualTimes')
+              : t('schedule.unusualCount', {
+                  count: unusual.departures,
+                  usual: unusual.usualDepartures,
+                })
+          }
+        />
+      )}
+      {!coverage.covered && (
+        <NotCovered coverage={coverage} date={date} onDate={moment.setDate} />
+      )}
+      {coverage.covered && empty && (
+        <Banner
+          icon={Moon}
+          title={emptyText(face, schedule, moment.today)}
+          action={
+            next && {
+              label: t('schedule.showNext'),
+              onPress: () =>
+                router.setParams({
+                  date: next.date,
+                  time: clockText(next.minutes),
+                }),
+            }
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  clockText,
+  type Trip,
+  type TripCall,
+} from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement, ReactNode } from 'react';
+import { links } from '@/core/links';
+import { platformText } from '@/core/place-words';
+import { dotted, spoken, t } from '@/core/strings';
+import { TIME_FILLS, timeStep, useColors } from '@/core/theme';
+import { durationText, minutesBetween, useClockFace } from '@/core/time';
+import { DottedStop, List, Text } from '@/core/widgets';
+import { about } from './departure-words';
+
+/** A vehicle's stops and times, opened at the rider's. */
+export function TripStops({
+  trip,
+  head,
+}: {
+  trip: Trip;
+  head?: ReactElement;
+}): ReactNode {
+  return (
+    <List
+      data={trip.calls}
+      initialScrollIndex={
+        trip.boardingIndex > 1 ? trip.boardingIndex - 1 : undefined
+      }
+      ListHeaderComponent={head}
+      renderItem={({ index }) => <TripStop trip={trip} index={index} />}
+    />
+  );
+}
+
+function restriction(
+  { pickup, dropOff }: TripCall,
+  first: boolean,
+  last: boolean,
+): string | false {
+  const request = [pickup, dropOff].find(
+    (way) => way === 'phone' || way === 'driver',
+  );
+  if (request) return t(`common.pickup.${request}`);
+  if (first || last) return false;
+  if (pickup !== 'none')
+    return dropOff === 'none' && t('schedule.trip.pickupOnly');
+  return t(
+    dropOff === 'none' ? 'schedule.trip.noStop' : 'schedule.trip.dropOffOnly',
+  );
+}
+
+function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
+  const face = useClockFace();
+  const colors = useColors();
+  const { calls, boardingIndex, line } = trip;
+  const timeAt = (at: number): number =>
+    at === calls.length - 1 ? calls[at]!.arrival : calls[at]!.departure;
+  const call = calls[index]!;
+  const last = index === calls.length - 1;
+  const { date } = face.zone.wallTime(timeAt(boardingIndex));
+  const at = timeAt(index);
+  const wall = face.zone.wallTime(at);
+  const facts = [
+    about(call.approximate, face.timeFrom(date, at)),
+    face.repetition(at),
+    minutesBetween(call.arrival, at) > 1 &&
+      t('schedule.trip.arrives', { time: face.time(call.arrival) }),
+    index === boardingIndex && t('schedule.trip.yourStop'),
+    platformText(call.point),
+    restriction(call, index === 0, last),
+  ];
+  const ridden = minutesBetween(timeAt(boardingIndex), at);
+  const marker =
+    index < boardingIndex
+      ? { fill: colors.control, color: colors.secondary }
+      : {
+          fill: TIME_FILLS[timeStep('wait', ridden / 2)],
+          color: colors.onFill,
+        };
+  const gap = last ? 0 : minutesBetween(at, timeAt(index + 1));
+  return (
+    <DottedStop
+      testID="trip-stop"
+      aria-label={spoken(call.point.station.name, ...facts)}
+      marker={{ icon: MapPin, ...marker }}
+      joined={!last}
+      between={
+        gap > 0
+          ? t('schedule.trip.gap', { duration: durationText(gap) })
+          : undefined
+      }
+      highlighted={index === boardingIndex}
+      onPress={() =>
+        router.push(
+          links.schedule(call.point.station.id, {
+            mode: line.mode,
+            date: wall.date,
+            time: clockText(wall.minutes),
+          }),
+        )
+      }
+    >
+      <Text variant="heading">{call.point.station.name}</Text>
+      <Text variant="secondary" tabular>
+        {dotted(...facts)}
+      </Text>
+    </DottedStop>
+  );
+}

@@ -1,0 +1,135 @@
+import {
+  linesOf,
+  searchStops,
+  type Mode,
+  type Station,
+} from '@offline-transit/timetable';
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTimetable } from '@/core/database';
+import { setMode } from '@/core/mode';
+import { codeText } from '@/core/place-words';
+import { spoken, t } from '@/core/strings';
+import { space, useColors } from '@/core/theme';
+import { useAnswer } from '@/core/use-answer';
+import {
+  Chevron,
+  EmptyState,
+  Inline,
+  LineChips,
+  List,
+  MODE_ICONS,
+  ReadFailed,
+  RoundIcon,
+  Row,
+  WorkBar,
+  lineName,
+} from '@/core/widgets';
+
+const FIRST_PAGE = 60;
+
+interface StationListProps {
+  mode: Mode;
+  text: string;
+  onPick(station: Station): void;
+}
+
+/** A mode's stations that match the text, read as the rider scrolls. */
+export function StationList({
+  mode,
+  text,
+  onPick,
+}: StationListProps): ReactNode {
+  const timetable = useTimetable();
+  const search = `${mode} ${text}`;
+  const [extended, setExtended] = useState({ search, limit: FIRST_PAGE });
+  const limit = extended.search === search ? extended.limit : FIRST_PAGE;
+  const answer = useAnswer(
+    useCallback(
+      async () => ({
+        mode,
+        text,
+        stations: await searchStops(timetable, { mode, text, limit }),
+      }),
+      [timetable, mode, text, limit],
+    ),
+  );
+  if (answer.status === 'loading') return <WorkBar />;
+  if (answer.status === 'failed') return <ReadFailed />;
+
+  const found = answer.value;
+  return (
+    <List
+      key={`${found.mode} ${found.text}`}
+      data={found.stations}
+      keyExtractor={(station) => station.id}
+      renderItem={({ item }) => (
+        <StationRow station={item} mode={found.mode} onPick={onPick} />
+      )}
+      onEndReachedThreshold={2}
+      onEndReached={() => {
+        if (found.stations.length === limit)
+          setExtended({ search, limit: limit * 2 });
+      }}
+      ListEmptyComponent={
+        <NoStations mode={found.mode} text={found.text.trim()} />
+      }
+    />
+  );
+}
+
+function StationRow({
+  station,
+  mode,
+  onPick,
+}: Omit<StationListProps, 'text'> & { station: Station }): ReactNode {
+  const colors = useColors();
+  const lines = linesOf(station, mode);
+  return (
+    <Row
+      testID="station-row"
+      aria-label={spoken(
+        station.name,
+        ...lines.map(lineName),
+        codeText(station),
+        station.wheelchair && t('common.wheelchair'),
+      )}
+      leading={<RoundIcon icon={MODE_ICONS[mode]} />}
+      title={station.name}
+      trailing={
+        <Inline>
+          {station.wheelchair && (
+            <Accessibility size={18} color={colors.secondary} />
+          )}
+          <Chevron />
+        </Inline>
+      }
+      onPress={() => onPick(station)}
+      style={{ marginHorizontal: space.m }}
+    >
+      <LineChips lines={lines} />
+    </Row>
+  );
+}
+
+function NoStations({
+  mode,
+  text,
+}: Omit<StationListProps, 'onPick'>): ReactNode {
+  const other = mode === 'rail' ? 'bus' : 'rail';
+  const words = { mode: t(`common.mode.${mode}`).toLowerCase(), text };
+  return (
+    <EmptyState
+      icon={Search}
+      title={text ? t('stations.noMatch', words) : t('stations.none', words)}
+      text={text && t('stations.noMatchHelp')}
+      actions={[
+        {
+          label: t('stations.switchMode', { mode: t(`common.mode.${other}`) }),
+          onPress: () => setMode(other),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import {
+  findLine,
+  lineDay,
+  loadLinePlan,
+  type LinePlan,
+} from '@offline-transit/timetable';
+import { router, useLocalSearchParams } from 'expo-router';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTimetable } from '@/core/database';
+import { links } from '@/core/links';
+import { withVia } from '@/core/place-words';
+import { dotted, t } from '@/core/strings';
+import { useMoment } from '@/core/time';
+import { useAnswer, valueOf } from '@/core/use-answer';
+import {
+  CoverageNotes,
+  List,
+  MomentPicker,
+  NotCovered,
+  OutdatedBanner,
+  Screen,
+  ScreenHead,
+  Section,
+  Segments,
+  TitleCard,
+  Unanswered,
+  ZoneNote,
+  lineName,
+} from '@/core/widgets';
+import { AdvisoryBanner } from '@/features/advisories';
+import { FavoriteStar } from '@/features/favorites';
+import { LineStopRow, TripEnds } from '@/features/lines';
+
+const MISSING_LINE = {
+  icon: Waypoints,
+  title: t('lines.notFound'),
+  actions: [
+    { label: t('lines.browse'), onPress: () => router.dismissTo('/lines') },
+  ],
+};
+
+export function LineDetailScreen(): ReactNode {
+  const timetable = useTimetable();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const answer = useAnswer(
+    useCallback(async () => {
+      const line = findLine(timetable, id);
+      return line && loadLinePlan(timetable, line);
+    }, [timetable, id]),
+  );
+  const plan = valueOf(answer);
+  if (plan) return <LineDetail plan={plan} />;
+  return (
+    <Unanswered
+      title={t('common.tabs.lines')}
+      answer={answer}
+      missing={MISSING_LINE}
+    />
+  );
+}
+
+function LineDetail({ plan }: { plan: LinePlan }): ReactNode {
+  const { line, directions } = plan;
+  const moment = useMoment();
+  const [way, setWay] = useState(0);
+  const direction = directions[way] ?? directions[0]!;
+  const day = useMemo(
+    () => lineDay(plan, direction, moment.date),
+    [plan, direction, moment.date],
+  );
+  // Another day's schedule opens at its start, not at the present time.
+  const when = moment.isNow ? {} : { date: moment.date, time: '00:00' };
+  return (
+    <Screen>
+      <List
+        data={day.stops}
+        ListHeaderComponent={
+          <ScreenHead>
+            <TitleCard
+              title={lineName(line)}
+              subtitle={dotted(
+                line.longName !== line.label && line.longName,
+                line.agency.name,
+              )}
+              action={<FavoriteStar target={{ kind: 'line', line }} />}
+            />
+            <AdvisoryBanner line={line} />
+            <OutdatedBanner />
+            <ZoneNote />
+            <Segments
+              label={t('lines.direction')}
+              options={directions.map(({ destinations, via }, value) => ({
+                value,
+                label: t('lines.to', {
+                  name: withVia(destinations.join(' / '), via),
+                }),
+              }))}
+              value={directions.indexOf(direction)}
+              onChange={setWay}
+            />
+            <MomentPicker moment={moment} dateOnly />
+            <CoverageNotes coverage={day.coverage} />
+            {day.coverage.covered ? (
+              <TripEnds day={day} date={moment.date} />
+            ) : (
+              <NotCovered
+                coverage={day.coverage}
+                date={moment.date}
+                onDate={moment.setDate}
+              />
+            )}
+            <Section title={t('lines.stops', { count: day.stops.length })} />
+          </ScreenHead>
+        }
+        renderItem={({ item: stop }) => (
+          <LineStopRow
+            line={line}
+            stop={stop}
+            running={day.tripCount > 0}
+            onPress={() =>
+              router.push(
+                links.schedule(stop.station.id, {
+                  mode: line.mode,
+                  line: line.id,
+                  ...when,
+                }),
+              )
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import type { Board, Mode } from '@offline-transit/timetable';
+import { router, useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { links } from '@/core/links';
+import { TransitMap } from '@/core/map';
+import { codeText } from '@/core/place-words';
+import { dotted, t } from '@/core/strings';
+import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
+import { valueOf } from '@/core/use-answer';
+import {
+  Button,
+  Inline,
+  LineChip,
+  ScrollScreen,
+  Section,
+  Tap,
+  TitleCard,
+  Unanswered,
+  lineName,
+} from '@/core/widgets';
+import { FavoriteStar } from '@/features/favorites';
+import { Directions } from '@/features/nearest';
+import { NearbyPlaces } from '@/features/places';
+import { NextDepartures, useBoard } from '@/features/schedule';
+import {
+  BoardingPoints,
+  MISSING_STOP,
+  boardingSpots,
+} from '@/features/stations';
+
+const MUTED_PIN = '#D0D0D6';
+
+export function StationInfoScreen(): ReactNode {
+  const answer = useBoard(useLocalSearchParams<{ id: string }>().id);
+  const found = valueOf(answer);
+  if (found) return <StationInfo {...found} />;
+  return (
+    <Unanswered
+      title={t('common.tabs.stations')}
+      answer={answer}
+      missing={MISSING_STOP}
+    />
+  );
+}
+
+function StationInfo({ board, mode }: { board: Board; mode: Mode }): ReactNode {
+  const { station } = board.stop;
+  const colors = useColors();
+  const spots = useMemo(() => boardingSpots(board), [board]);
+  const points = useMemo(() => spots.flatMap((spot) => spot.points), [spots]);
+  const [choice, setPicked] = useState<(typeof spots)[number]>();
+  // A sync replaces the spots, and with them the choice.
+  const picked = spots.find((spot) => spot === choice);
+  const pins = spots.map((spot) => ({
+    key: String(spot.number),
+    lat: spot.points[0]!.lat,
+    lon: spot.points[0]!.lon,
+    text: spots.length > 1 ? String(spot.number) : undefined,
+    fill: !picked || spot === picked ? colors.fill : MUTED_PIN,
+  }));
+  const access =
+    station.wheelchair !== null &&
+    t(station.wheelchair ? 'common.wheelchair' : 'common.noWheelchair');
+  return (
+    <ScrollScreen>
+      <TitleCard
+        title={station.name}
+        subtitle={dotted(t(`common.mode.${mode}`), codeText(station), access)}
+        action={<FavoriteStar target={{ kind: 'station', station, mode }} />}
+      />
+      <Inline gap={0} role="group" aria-label={t('stations.lines')}>
+        {board.lines.map((line) => (
+          <Tap
+            key={line.id}
+            aria-label={lineName(line)}
+            onPress={() => router.push(links.line(line.id))}
+            style={styles.line}
+          >
+            <LineChip line={line} />
+          </Tap>
+        ))}
+      </Inline>
+      <Button
+        kind="primary"
+        icon={Clock}
+        label={t('stations.schedule')}
+        onPress={() => router.push(links.schedule(station.id, { mode }))}
+      />
+      <TransitMap
+        mode={mode}
+        frame={points}
+        pins={pins}
+        interactive={false}
+        style={styles.map}
+      />
+      <Directions points={picked?.points ?? points} />
+      <BoardingPoints
+        board={board}
+        spots={spots}
+        picked={picked}
+        onPick={setPicked}
+      />
+      <Section title={t('stations.next')}>
+        <NextDepartures board={board} />
+      </Section>
+      <NearbyPlaces at={station} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  map: {
+    height: 190,
+    flexGrow: 0,
+    flexBasis: 190,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,116 @@
+import {
+  onlyLine,
+  stopSchedule,
+  type Board,
+  type Mode,
+} from '@offline-transit/timetable';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { codeText } from '@/core/place-words';
+import { dotted, t } from '@/core/strings';
+import { space, useCramped } from '@/core/theme';
+import { useMoment } from '@/core/time';
+import { valueOf } from '@/core/use-answer';
+import {
+  MomentPicker,
+  Screen,
+  ScreenHead,
+  Segments,
+  TitleCard,
+  Unanswered,
+} from '@/core/widgets';
+import { FavoriteStar } from '@/features/favorites';
+import {
+  DayEnds,
+  LineFilter,
+  ScheduleList,
+  ScheduleNotes,
+  useBoard,
+} from '@/features/schedule';
+import { MISSING_STOP } from '@/features/stations';
+
+const VIEWS = [
+  { value: 'next', label: t('schedule.next') },
+  { value: 'day', label: t('schedule.wholeDay') },
+];
+
+export function StopScheduleScreen(): ReactNode {
+  const answer = useBoard(useLocalSearchParams<{ id: string }>().id);
+  const found = valueOf(answer);
+  if (found) return <StopSchedule {...found} />;
+  return (
+    <Unanswered
+      title={t('stations.schedule')}
+      answer={answer}
+      missing={MISSING_STOP}
+    />
+  );
+}
+
+function StopSchedule({
+  board,
+  mode,
+}: {
+  board: Board;
+  mode: Mode;
+}): ReactNode {
+  const { station } = board.stop;
+  const moment = useMoment();
+  const cramped = useCramped();
+  const [view, setView] = useState('next');
+  const { line: lineId = '' } = useLocalSearchParams<{ line?: string }>();
+  const line = board.lines.find(({ routeIds }) => routeIds.includes(lineId));
+  const filtered = useMemo(
+    () => (line ? onlyLine(board, line) : board),
+    [board, line],
+  );
+  const schedule = useMemo(
+    () => stopSchedule(filtered, moment.at),
+    [filtered, moment.at],
+  );
+
+  const top = (
+    <ScreenHead>
+      <TitleCard
+        title={station.name}
+        subtitle={dotted(t(`common.mode.${mode}`), codeText(station))}
+        action={<FavoriteStar target={{ kind: 'station', station, mode }} />}
+      />
+      <MomentPicker moment={moment} />
+      <DayEnds view={schedule} date={schedule.date} />
+    </ScreenHead>
+  );
+  return (
+    <Screen>
+      {!cramped && top}
+      <ScheduleList
+        schedule={schedule}
+        wholeDay={view === 'day'}
+        head={
+          <>
+            {cramped && top}
+            <View style={{ paddingHorizontal: space.m, gap: space.s }}>
+              <Segments
+                label={t('schedule.view')}
+                options={VIEWS}
+                value={view}
+                onChange={setView}
+              />
+              <LineFilter
+                lines={board.lines}
+                chosen={line}
+                onChoose={(next) => router.setParams({ line: next?.id })}
+              />
+              <ScheduleNotes
+                board={filtered}
+                schedule={schedule}
+                moment={moment}
+              />
+            </View>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

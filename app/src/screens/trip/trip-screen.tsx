@@ -1,0 +1,82 @@
+import { findTrip, isIsoDate } from '@offline-transit/timetable';
+import { useLocalSearchParams } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
+import { useCallback, type ReactNode } from 'react';
+import { useTimetable } from '@/core/database';
+import { dotted, t } from '@/core/strings';
+import { useCramped } from '@/core/theme';
+import { dayText } from '@/core/time';
+import { useAnswer, valueOf } from '@/core/use-answer';
+import {
+  Inline,
+  LineChip,
+  OutdatedBanner,
+  Screen,
+  ScreenHead,
+  Text,
+  TitleCard,
+  Unanswered,
+  ZoneNote,
+} from '@/core/widgets';
+import { TripStops } from '@/features/schedule';
+
+const MISSING_TRIP = {
+  icon: Route,
+  title: t('schedule.trip.notFound'),
+  text: t('schedule.trip.notFoundHelp'),
+};
+
+export function TripScreen(): ReactNode {
+  const timetable = useTimetable();
+  const cramped = useCramped();
+  const { id, date = '' } = useLocalSearchParams<{
+    id: string;
+    date?: string;
+  }>();
+  const answer = useAnswer(
+    useCallback(
+      async () => (isIsoDate(date) ? findTrip(timetable, id, date) : undefined),
+      [timetable, id, date],
+    ),
+  );
+  const trip = valueOf(answer);
+  if (!trip)
+    return (
+      <Unanswered
+        title={t('stations.schedule')}
+        answer={answer}
+        missing={MISSING_TRIP}
+      />
+    );
+
+  const boarding = trip.calls[trip.boardingIndex]!;
+  const every =
+    trip.headway > 0 &&
+    t('time.every', { count: Math.max(1, Math.round(trip.headway / 60)) });
+  const head = (
+    <ScreenHead>
+      <TitleCard
+        title={boarding.headsign}
+        subtitle={
+          <Inline>
+            <LineChip line={trip.line} small />
+            <Text variant="secondary" tone="secondary">
+              {dotted(
+                dayText(timetable.zone.wallTime(boarding.departure).date),
+                every,
+              )}
+            </Text>
+          </Inline>
+        }
+      />
+      <OutdatedBanner />
+      <ZoneNote />
+    </ScreenHead>
+  );
+  return (
+    <Screen>
+      {!cramped && head}
+      <TripStops trip={trip} head={cramped ? head : undefined} />
+    </Screen>
+  );
+}
