@@ -1,12 +1,10 @@
-import { placeLabels } from '@offline-transit/timetable';
+import { placeLabels, textWidth } from '@offline-transit/timetable';
 import type {
   Box,
   LabelRequest,
   Pixel,
   PlacedLabel,
 } from '@offline-transit/timetable';
-
-import { textWidth } from './svg';
 
 const CELL = 64;
 

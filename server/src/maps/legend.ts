@@ -1,6 +1,6 @@
-import type { Line } from '@offline-transit/timetable';
+import { textWidth, type Line } from '@offline-transit/timetable';
 
-import { INK, chip, fitted, text, textWidth } from './svg';
+import { INK, chip, fitted, text } from './svg';
 
 const SIZE = 18;
 const ROW = 38;

@@ -1,4 +1,4 @@
-import { lineColors, placeLabels } from '@offline-transit/timetable';
+import { lineColors, textWidth } from '@offline-transit/timetable';
 import type { Box, Line } from '@offline-transit/timetable';
 
 export const INK = '#1C1C1E';
@@ -87,10 +87,4 @@ export function chip(line: Line, label: string, box: Box): string {
       'text-anchor': 'middle',
     })
   );
-}
-
-export function textWidth(text: string, size: number): number {
-  const frame = { x: 0, y: 0, width: Infinity, height: Infinity };
-  const request = { item: text, text, at: { x: 0, y: size }, gap: 0 };
-  return placeLabels([request], size, frame)[0]!.width;
 }

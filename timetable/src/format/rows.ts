@@ -96,7 +96,7 @@ export interface CallRow {
   id: number;
   stop: number;
   pattern: number;
-  /** Always 1 at a pattern's last call. */
+  /** 1 at a trip's last call, unless the feed lacks the trip's last stop. */
   pickup: BoardingCode;
   /** Always 1 at a pattern's first call. */
   dropOff: BoardingCode;

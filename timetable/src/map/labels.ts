@@ -20,7 +20,7 @@ export interface PlacedLabel<T> extends Box {
 }
 
 /** Nothing measures text here, so this errs on the wide side. */
-function textWidth(text: string, fontSize: number): number {
+export function textWidth(text: string, fontSize: number): number {
   let ems = 0;
   for (const letter of text) {
     const capital = letter !== letter.toLowerCase();

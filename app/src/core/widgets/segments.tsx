@@ -16,7 +16,7 @@ export interface SegmentsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: Icon }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 }
 
