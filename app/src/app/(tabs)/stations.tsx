@@ -1,0 +1,1 @@
+export { StationsScreen as default } from '@/screens/stations/stations-screen';

@@ -1,0 +1,55 @@
+import { metresBetween, type Point } from '@offline-transit/timetable';
+
+export interface Fix extends Point {
+  accuracyM: number | null;
+  /** When it was taken, in milliseconds since 1970. */
+  takenMs: number;
+}
+
+/** `denied` can be asked again; `blocked` changes only in the settings. */
+export type Access =
+  'unasked' | 'granted' | 'approximate' | 'denied' | 'blocked' | 'services-off';
+
+export type Unwatch = () => void;
+
+export interface DeviceLocation {
+  readAccess(): Promise<Access>;
+  /** Shows the system's question, where it still may. */
+  askAccess(): Promise<Access>;
+  /** Tells of changes that are made without leaving the app. */
+  watchAccess?(onChange: () => void): Unwatch;
+  lastFix?(): Promise<Fix | null>;
+  watchFix(onFix: (fix: Fix) => void, onError: () => void): Unwatch;
+  /** Degrees from north; null while the compass cannot be trusted. */
+  watchHeading?(onHeading: (degrees: number | null) => void): Unwatch;
+  openSettings?(page: 'app' | 'location'): void;
+}
+
+export const FIX_TIMEOUT_MS = 20_000;
+/** From this age a fix is shown with a warning. */
+export const OLD_FIX_MINUTES = 2;
+/** Past this age a fix says nothing of where the rider is. */
+export const USELESS_FIX_MS = 30 * 60_000;
+export const WEAK_ACCURACY_M = 150;
+export const FAR_AWAY_M = 10_000;
+
+const JITTER_M = { least: 8, most: 40 };
+
+export function isAllowed(access: Access): boolean {
+  return access === 'granted' || access === 'approximate';
+}
+
+export function isRefused(access: Access): boolean {
+  return access === 'denied' || access === 'blocked';
+}
+
+/** The newer fix, kept at the shown place where the move is only jitter. */
+export function steadied(shown: Fix | null, next: Fix): Fix {
+  if (!shown) return next;
+  if (next.takenMs < shown.takenMs && shown.takenMs <= Date.now()) return shown;
+  const { least, most } = JITTER_M;
+  const jitter = Math.min(most, Math.max(least, (next.accuracyM ?? 0) / 2));
+  return metresBetween(shown, next) < jitter
+    ? { ...next, lat: shown.lat, lon: shown.lon }
+    : next;
+}

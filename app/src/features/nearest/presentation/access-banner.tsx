@@ -1,0 +1,60 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactNode } from 'react';
+import { t } from '@/core/strings';
+import { Banner, Button, Inline, type Action } from '@/core/widgets';
+import { deviceLocation } from '../data/device-location';
+import type { Nearest } from './use-nearest';
+
+/** Absent in a browser, whose settings a page cannot open. */
+export function settingsAction(page: 'app' | 'location'): Action | undefined {
+  return (
+    deviceLocation.openSettings && {
+      label: t('common.openSettings'),
+      onPress: () => deviceLocation.openSettings?.(page),
+    }
+  );
+}
+
+/** Says what keeps the app from the rider's location, and how to mend it. */
+export function AccessBanner({
+  nearest: { access, refused },
+  wanted,
+  onAsk,
+}: {
+  nearest: Nearest;
+  wanted: boolean;
+  onAsk(): void;
+}): ReactNode {
+  if (wanted && access === 'unasked') {
+    return (
+      <Banner
+        title={t('nearest.access.asking')}
+        text={t('nearest.access.askingHelp')}
+      />
+    );
+  }
+  if (!refused && !(wanted && access === 'services-off')) return null;
+
+  const settings = settingsAction(refused ? 'app' : 'location');
+  const how = settings ? 'inSettings' : 'inBrowser';
+  return (
+    <>
+      <Banner
+        kind="warning"
+        icon={LocateOff}
+        title={t(`nearest.access.${refused ? 'needed' : 'servicesOff'}`)}
+        text={t(`nearest.access.${refused ? how : 'servicesOffHelp'}`)}
+        action={settings}
+      />
+      {access !== 'blocked' && (
+        <Inline>
+          <Button
+            small
+            label={t(refused ? 'nearest.access.askAgain' : 'common.retry')}
+            onPress={onAsk}
+          />
+        </Inline>
+      )}
+    </>
+  );
+}

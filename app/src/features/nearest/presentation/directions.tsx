@@ -1,0 +1,72 @@
+import { closestTo, type BoardingPoint } from '@offline-transit/timetable';
+import Car from 'lucide-react-native/icons/car';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTimetable } from '@/core/database';
+import { t } from '@/core/strings';
+import { Button, Inline } from '@/core/widgets';
+import { copyCoordinates, startDirections, useMapApp } from './hand-off';
+import { MapAppSheet } from './map-app-sheet';
+import { useLastFix } from './use-location';
+
+/** Directions to the point nearest to the rider's last fix, else the first. */
+export function Directions({
+  points,
+}: {
+  points: readonly BoardingPoint[];
+}): ReactNode {
+  const timetable = useTimetable();
+  const fix = useLastFix((state) => state.fix);
+  const app = useMapApp((state) => state.app);
+  const [choosing, setChoosing] = useState(false);
+  const point = fix ? closestTo(fix, points) : points[0];
+  if (!point) return null;
+  return (
+    <View>
+      <Inline>
+        <Button
+          small
+          kind="primary"
+          icon={Footprints}
+          label={t('nearest.go.walking')}
+          onPress={() => void startDirections(timetable, point, 'walking')}
+          style={styles.way}
+        />
+        <Button
+          small
+          icon={Car}
+          label={t('nearest.go.driving')}
+          onPress={() => void startDirections(timetable, point, 'driving')}
+          style={styles.way}
+        />
+      </Inline>
+      <Inline gap={0} style={styles.options}>
+        <Button
+          small
+          kind="link"
+          label={`${t('nearest.go.mapApp')}: ${t(`nearest.go.apps.${app}`)}`}
+          onPress={() => setChoosing(true)}
+        />
+        <Button
+          small
+          kind="link"
+          label={t('nearest.go.copy')}
+          onPress={() => void copyCoordinates(point)}
+        />
+      </Inline>
+      {choosing && (
+        <MapAppSheet
+          title={t('nearest.go.mapApp')}
+          point={point}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  way: { flexGrow: 1, paddingHorizontal: 10 },
+  options: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { distanceText } from '@/core/place-words';
+import { t } from '@/core/strings';
+import { durationText, useNow } from '@/core/time';
+import { Banner } from '@/core/widgets';
+import {
+  FAR_AWAY_M,
+  OLD_FIX_MINUTES,
+  WEAK_ACCURACY_M,
+  type Access,
+  type Fix,
+} from '../domain/location';
+import { settingsAction } from './access-banner';
+
+/** Each reason to doubt the list. */
+export function FixNotes({
+  access,
+  fix,
+  nearestM,
+}: {
+  access: Access;
+  fix: Fix;
+  nearestM: number;
+}): ReactNode {
+  const age = Math.round((useNow() * 1000 - fix.takenMs) / 60_000);
+  const error = fix.accuracyM ?? 0;
+  return (
+    <>
+      {access === 'approximate' && (
+        <Banner
+          kind="warning"
+          title={t('nearest.fix.approximate')}
+          text={t('nearest.fix.approximateHelp')}
+          action={settingsAction('app')}
+        />
+      )}
+      {access !== 'approximate' && error > WEAK_ACCURACY_M && (
+        <Banner
+          kind="warning"
+          title={t('nearest.fix.approximate')}
+          text={t('nearest.fix.weak', { distance: distanceText(error) })}
+        />
+      )}
+      {age >= OLD_FIX_MINUTES && (
+        <Banner
+          kind="warning"
+          title={t('nearest.fix.old', { duration: durationText(age) })}
+          text={t('nearest.fix.oldHelp')}
+        />
+      )}
+      {nearestM > FAR_AWAY_M && (
+        <Banner
+          title={t('nearest.fix.far')}
+          text={t('nearest.fix.farHelp', { distance: distanceText(nearestM) })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Mode } from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { links } from '@/core/links';
+import { DrawnMap } from '@/core/map';
+import { TIME_FILLS, timeStep } from '@/core/theme';
+import { valueOf } from '@/core/use-answer';
+import { FAR_AWAY_M } from '../domain/location';
+import type { Nearest } from './use-nearest';
+
+/** The rider and the nearest stations, numbered as in the list. */
+export function NearestMap({
+  mode,
+  nearest: { fix, answer },
+}: {
+  mode: Mode;
+  nearest: Nearest;
+}): ReactNode {
+  const stations = valueOf(answer)?.stations ?? [];
+  const open = (id: string): void => router.push(links.station(id, mode));
+  const pins = stations.map(({ station, point, walkMin }, index) => ({
+    key: station.id,
+    lat: point.lat,
+    lon: point.lon,
+    text: String(index + 1),
+    label: station.name,
+    fill: TIME_FILLS[timeStep('walk', walkMin)],
+    onPress: () => open(station.id),
+  }));
+  // With a distant rider in the frame, the stations would merge into one dot.
+  const near = fix && stations[0] && stations[0].distanceM <= FAR_AWAY_M;
+  const frame = near ? [fix, ...pins] : pins;
+  return (
+    <DrawnMap
+      mode={mode}
+      frame={frame.length > 0 ? frame : undefined}
+      pins={pins}
+      rider={fix ?? undefined}
+      onStationPress={(station) => open(station.id)}
+    />
+  );
+}

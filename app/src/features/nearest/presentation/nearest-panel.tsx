@@ -1,0 +1,114 @@
+import Locate from 'lucide-react-native/icons/locate';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { t } from '@/core/strings';
+import { space } from '@/core/theme';
+import { valueOf } from '@/core/use-answer';
+import {
+  Button,
+  EmptyState,
+  Inline,
+  MODE_ICONS,
+  OutdatedBanner,
+  ReadFailed,
+  Text,
+  ZoneNote,
+} from '@/core/widgets';
+import { FixNotes } from './fix-notes';
+import { NearestRow } from './nearest-row';
+import { useCompass } from './use-heading';
+import type { Nearest } from './use-nearest';
+
+export function NearestPanel({
+  nearest,
+  onClose,
+}: {
+  nearest: Nearest;
+  onClose(): void;
+}): ReactNode {
+  useCompass(nearest.watching);
+  const release = (): void => nearest.hold(false);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onTouchStart={() => nearest.hold(true)}
+      onTouchEnd={release}
+      onTouchCancel={release}
+      onScrollEndDrag={release}
+    >
+      <Inline style={styles.head}>
+        <Text variant="heading" role="heading" aria-level={1}>
+          {t('nearest.title')}
+        </Text>
+        <Button
+          small
+          kind="link"
+          label={t('nearest.allStations')}
+          onPress={onClose}
+        />
+      </Inline>
+      <Stations nearest={nearest} />
+    </ScrollView>
+  );
+}
+
+function Stations({
+  nearest: { access, fix, timedOut, answer, ask },
+}: {
+  nearest: Nearest;
+}): ReactNode {
+  const found = valueOf(answer);
+  if (answer.status === 'failed') return <ReadFailed />;
+  if (!fix && timedOut) {
+    return (
+      <EmptyState
+        icon={LocateOff}
+        title={t('nearest.fix.timedOut')}
+        text={t('nearest.fix.timedOutHelp')}
+        actions={[{ label: t('common.retry'), onPress: ask }]}
+      />
+    );
+  }
+  if (!fix || !found) {
+    return (
+      <EmptyState
+        icon={Locate}
+        title={t('nearest.fix.searching')}
+        text={t('nearest.fix.searchingHelp')}
+      />
+    );
+  }
+  const { mode, stations } = found;
+  if (!stations[0]) {
+    const name = t(`common.mode.${mode}`).toLowerCase();
+    return (
+      <EmptyState
+        icon={MODE_ICONS[mode]}
+        title={t('nearest.none', { mode: name })}
+        text={t('nearest.noneHelp')}
+      />
+    );
+  }
+  return (
+    <>
+      <FixNotes access={access} fix={fix} nearestM={stations[0].distanceM} />
+      <OutdatedBanner />
+      <ZoneNote />
+      {stations.map((nearby, index) => (
+        <NearestRow
+          key={nearby.station.id}
+          rank={index + 1}
+          mode={mode}
+          nearby={nearby}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.m, paddingBottom: space.m, gap: space.s },
+  head: { justifyContent: 'space-between', marginBottom: -space.s },
+});

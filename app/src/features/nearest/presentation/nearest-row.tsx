@@ -1,0 +1,155 @@
+import type { Mode } from '@offline-transit/timetable';
+import { router } from 'expo-router';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Car from 'lucide-react-native/icons/car';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTimetable } from '@/core/database';
+import { links } from '@/core/links';
+import { compassText, distanceText } from '@/core/place-words';
+import { dotted, spoken, t } from '@/core/strings';
+import {
+  TIME_FILLS,
+  space,
+  themedStyles,
+  timeStep,
+  useColors,
+} from '@/core/theme';
+import { durationText, spokenDuration } from '@/core/time';
+import { Button, Chevron, IconButton, Inline, Tap, Text } from '@/core/widgets';
+import { startDirections } from './hand-off';
+import { MapAppSheet } from './map-app-sheet';
+import { RowDepartures } from './row-departures';
+import { useHeading } from './use-heading';
+import type { Found } from './use-nearest';
+
+const BADGE = 32;
+
+export function NearestRow({
+  rank,
+  mode,
+  nearby: { station, point, board, distanceM, walkMin, bearing },
+}: {
+  rank: number;
+  mode: Mode;
+  nearby: Found['stations'][number];
+}): ReactNode {
+  const styles = useStyles();
+  const timetable = useTimetable();
+  const [choosing, setChoosing] = useState(false);
+  const { name } = station;
+  const fill = TIME_FILLS[timeStep('walk', walkMin)];
+  const open = (): void => router.push(links.station(station.id, mode));
+  return (
+    <View testID="nearest-row" style={styles.row}>
+      <Tap
+        aria-label={spoken(
+          name,
+          distanceText(distanceM),
+          t('nearest.walkTime', { duration: spokenDuration(walkMin) }),
+          t('nearest.lies', { way: compassText(bearing) }),
+        )}
+        onPress={open}
+        style={styles.head}
+      >
+        <View style={[styles.badge, { backgroundColor: fill }]}>
+          <Text variant="label" tone="onFill">
+            {rank}
+          </Text>
+        </View>
+        <View style={styles.grow}>
+          <Text variant="heading">{name}</Text>
+          <Text variant="secondary" tone="secondary" tabular>
+            {dotted(
+              distanceText(distanceM),
+              t('nearest.walkTime', { duration: durationText(walkMin) }),
+            )}
+          </Text>
+        </View>
+        <Way bearing={bearing} />
+        <Chevron />
+      </Tap>
+      <View style={styles.body}>
+        {/* Screen readers read each departure, and open it by the head. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={open}>
+          <RowDepartures board={board} walkMin={walkMin} />
+        </Pressable>
+        <Inline>
+          <Button
+            small
+            kind={rank === 1 ? 'primary' : 'secondary'}
+            icon={Footprints}
+            label={t('nearest.go.walk')}
+            aria-label={t('nearest.go.walkTo', { name })}
+            onPress={() => void startDirections(timetable, point, 'walking')}
+            style={styles.way}
+          />
+          <Button
+            small
+            icon={Car}
+            label={t('nearest.go.drive')}
+            aria-label={t('nearest.go.driveTo', { name })}
+            onPress={() => void startDirections(timetable, point, 'driving')}
+            style={styles.way}
+          />
+          <IconButton
+            icon={Ellipsis}
+            ground="card"
+            label={t('nearest.go.options', { name })}
+            onPress={() => setChoosing(true)}
+          />
+        </Inline>
+      </View>
+      {choosing && (
+        <MapAppSheet
+          title={name}
+          point={point}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** An arrow that follows the compass, or a compass point without one. */
+function Way({ bearing }: { bearing: number }): ReactNode {
+  const heading = useHeading((state) => state.degrees);
+  const colors = useColors();
+  if (heading === null) {
+    return (
+      <Text variant="label" tone="secondary">
+        {compassText(bearing, 'short')}
+      </Text>
+    );
+  }
+  return (
+    <View
+      testID="way-arrow"
+      style={{ transform: [{ rotate: `${Math.round(bearing - heading)}deg` }] }}
+    >
+      <ArrowUp size={22} color={colors.text} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    paddingBottom: 12,
+    gap: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48 },
+  badge: {
+    minWidth: BADGE,
+    minHeight: BADGE,
+    borderRadius: BADGE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  grow: { flex: 1 },
+  body: { paddingLeft: BADGE + 12, gap: space.s },
+  way: { flexGrow: 1 },
+}));
