@@ -3,14 +3,17 @@ import { deviceSqlite } from '@/core/database/device-sqlite';
 import { sqlite } from '@/core/database/sqlite';
 import { deviceFiles } from '@/core/download/device-files';
 import { fileStore } from '@/core/download/file-store';
+import { alarmScheduler, deviceAlarms } from '@/features/alarms';
 
 // A new adapter is one line in each of these two objects.
 const slots = {
+  alarmScheduler,
   fileStore,
   sqlite,
 };
 
 export const adapters: Adapters = {
+  alarmScheduler: deviceAlarms,
   fileStore: deviceFiles,
   sqlite: deviceSqlite,
 };

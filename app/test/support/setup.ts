@@ -3,10 +3,12 @@ import { backend, replaceBackend } from './fakes/backend';
 import { replaceDevice } from './fakes/device';
 import { closeConnections } from './fakes/expo-sqlite';
 import './fakes/native-views';
+import { replaceCentre } from './fakes/notifee';
 import { resetStores } from './fakes/zustand';
 import { NOW } from './metro';
 
 jest.mock('zustand', () => jest.requireActual('./fakes/zustand'));
+jest.mock('@notifee/react-native', () => jest.requireActual('./fakes/notifee'));
 jest.mock('expo-crypto', () => jest.requireActual('./fakes/expo-crypto'));
 jest.mock('expo-sqlite', () => jest.requireActual('./fakes/expo-sqlite'));
 jest.mock('expo-file-system', () =>
@@ -26,4 +28,5 @@ beforeEach(() => {
   resetStores();
   replaceDevice();
   replaceBackend();
+  replaceCentre();
 });

@@ -1,1 +1,25 @@
-export const journeys = {} as const;
+export const journeys = {
+  from: 'From',
+  to: 'To',
+  choose: 'Choose a stop',
+  search: 'Search by name or stop code',
+  swap: 'Swap From and To',
+  start: 'Where are you going?',
+  startHelp: 'Choose two stops to see the next trips between them.',
+  same: 'Choose two different stops',
+  unknown: 'A stop is no longer in the schedule',
+  unknownHelp: 'Choose it again above.',
+  notServed: '{{station}} has no {{mode}} service',
+  switchMode: 'Switch to {{mode}}',
+  none: 'No trips found',
+  noneHelp:
+    'Nothing runs between these stops, directly or with one change, in the 24 hours from this time.',
+  span: '{{departure}} – {{arrival}}',
+  spokenSpan: 'Leaves {{departure}}, arrives {{arrival}}',
+  direct: 'Direct',
+  change: 'Change at {{station}}',
+  changeWalking: 'Change at {{station}}, walk to {{next}}',
+  changeTime: '{{duration}} to change',
+  approximate: 'Approximate times',
+  setAlarm: 'Set arrival alarm',
+} as const;

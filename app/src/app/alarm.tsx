@@ -1,0 +1,1 @@
+export { AlarmSetupScreen as default } from '@/screens/alarm-setup/alarm-setup-screen';

@@ -1,0 +1,26 @@
+import type { Instant } from '@offline-transit/timetable';
+import { adapterSlot } from '@/core/adapter-slot';
+import type { Obstacle } from './alarm';
+
+export interface Ring {
+  id: string;
+  at: Instant;
+  title: string;
+  body: string;
+}
+
+/** The device's local notifications. Any call may reject. */
+export interface AlarmScheduler {
+  /** True where nothing rings once the app is closed. */
+  needsOpenPage: boolean;
+  /** Asks for permission, where the system still lets the app ask. */
+  askPermission(): Promise<void>;
+  obstacle(): Promise<Obstacle | undefined>;
+  /** Absent where the app cannot open the settings. */
+  openSettings?(obstacle: Obstacle): Promise<void>;
+  /** Replaces any ring with the same id. */
+  schedule(ring: Ring): Promise<void>;
+  cancel(id: string): Promise<void>;
+}
+
+export const alarmScheduler = adapterSlot<AlarmScheduler>('alarm scheduler');

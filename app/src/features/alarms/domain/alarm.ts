@@ -1,0 +1,75 @@
+import {
+  MINUTE,
+  lineRef,
+  stationRef,
+  type Instant,
+  type IsoDate,
+  type Leg,
+  type LineRef,
+  type StationRef,
+} from '@offline-transit/timetable';
+
+export const LEAD_MINUTES = { least: 1, most: 30, usual: 5 } as const;
+export const MAX_ACTIVE_ALARMS = 10;
+
+/** The ride that an alarm is for, in terms that outlive a sync. */
+export interface AlarmRide {
+  tripId: string;
+  serviceDate: IsoDate;
+  line: LineRef;
+  from: StationRef;
+  to: StationRef;
+  departureAt: Instant;
+  arrivalAt: Instant;
+}
+
+export interface Alarm extends AlarmRide {
+  /** Its notification's id too. */
+  id: string;
+  leadMin: number;
+  state: 'scheduled' | 'fired' | 'cancelled';
+  message: { title: string; body: string };
+}
+
+/** What keeps the device from ringing. */
+export type Obstacle =
+  'notificationsOff' | 'exactAlarmsOff' | 'siteBlocked' | 'unsupported';
+
+/** Why an alarm was not set. */
+export type Refusal = Obstacle | 'lead' | 'past' | 'tooMany' | 'failed';
+
+type Timing = Pick<Alarm, 'arrivalAt' | 'leadMin'>;
+
+export function rideOf(leg: Leg): AlarmRide {
+  return {
+    tripId: leg.trip.id,
+    serviceDate: leg.trip.serviceDate,
+    line: lineRef(leg.trip.line),
+    from: stationRef(leg.from.point.station),
+    to: stationRef(leg.to.point.station),
+    departureAt: leg.departure,
+    arrivalAt: leg.arrival,
+  };
+}
+
+export function ringsAt({ arrivalAt, leadMin }: Timing): Instant {
+  return arrivalAt - leadMin * MINUTE;
+}
+
+export function isActive(alarm: Alarm, now: Instant): boolean {
+  return alarm.state === 'scheduled' && ringsAt(alarm) > now;
+}
+
+/** The rule that a new alarm would break, if any. */
+export function brokenRule(
+  wanted: Timing,
+  others: readonly Alarm[],
+  now: Instant,
+): Refusal | undefined {
+  const { leadMin } = wanted;
+  if (!(leadMin >= LEAD_MINUTES.least && leadMin <= LEAD_MINUTES.most))
+    return 'lead';
+  if (ringsAt(wanted) <= now) return 'past';
+  const active = others.filter((alarm) => isActive(alarm, now));
+  return active.length >= MAX_ACTIVE_ALARMS ? 'tooMany' : undefined;
+}

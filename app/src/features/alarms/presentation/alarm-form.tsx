@@ -1,0 +1,125 @@
+import type { Leg } from '@offline-transit/timetable';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/core/strings';
+import { space } from '@/core/theme';
+import { durationText, useClockFace, useNow } from '@/core/time';
+import {
+  Banner,
+  Button,
+  Card,
+  IconButton,
+  LineIcon,
+  Row,
+  Text,
+  lineName,
+} from '@/core/widgets';
+import { LEAD_MINUTES, rideOf, ringsAt, type Refusal } from '../domain/alarm';
+import { alarmScheduler } from '../domain/alarm-scheduler';
+import { setAlarm } from './alarm-store';
+import { refusalText, settingsAction } from './refusal-words';
+
+/** Chooses how long before the leg's arrival to ring, and sets the alarm. */
+export function AlarmForm({
+  leg,
+  onSet,
+}: {
+  leg: Leg;
+  onSet(): void;
+}): ReactNode {
+  const face = useClockFace();
+  const today = face.zone.wallTime(useNow()).date;
+  const [leadMin, setLeadMin] = useState<number>(LEAD_MINUTES.usual);
+  const [refusal, setRefusal] = useState<Refusal>();
+  const [busy, setBusy] = useState(false);
+  const wanted = { ...rideOf(leg), leadMin };
+  const [station, line, duration] = [
+    wanted.to.name,
+    lineName(leg.trip.line),
+    durationText(leadMin),
+  ];
+
+  const step = (minutes: number): void => {
+    setRefusal(undefined);
+    setLeadMin(leadMin + minutes);
+  };
+  const confirm = async (): Promise<void> => {
+    setBusy(true);
+    const result = await setAlarm({
+      ...wanted,
+      message: {
+        title: t('alarms.notification.title', { station, duration }),
+        body: t('alarms.notification.body', {
+          line,
+          time: face.time(leg.arrival),
+        }),
+      },
+    });
+    if (result.isOk()) return onSet();
+    setRefusal(result.error);
+    setBusy(false);
+  };
+
+  return (
+    <>
+      <Row
+        leading={<LineIcon line={leg.trip.line} />}
+        title={t('alarms.arrives', {
+          station,
+          time: face.timeFrom(today, leg.arrival),
+        })}
+        subtitle={line}
+      />
+      <Card style={styles.stepper}>
+        <IconButton
+          icon={Minus}
+          label={t('alarms.shorter')}
+          disabled={leadMin <= LEAD_MINUTES.least}
+          onPress={() => step(-1)}
+        />
+        <View aria-live="polite" style={styles.lead}>
+          <Text variant="heading" tabular style={styles.centered}>
+            {t('alarms.lead', { duration })}
+          </Text>
+          <Text variant="secondary" tone="secondary" style={styles.centered}>
+            {t('alarms.ringsAt', {
+              time: face.timeFrom(today, ringsAt(wanted)),
+            })}
+          </Text>
+        </View>
+        <IconButton
+          icon={Plus}
+          label={t('alarms.longer')}
+          disabled={leadMin >= LEAD_MINUTES.most}
+          onPress={() => step(1)}
+        />
+      </Card>
+      <Banner text={t('alarms.bySchedule')} />
+      {alarmScheduler.get().needsOpenPage && (
+        <Banner kind="warning" text={t('alarms.keepOpen')} />
+      )}
+      {refusal && (
+        <Banner
+          kind="failure"
+          title={t('alarms.notSet')}
+          text={refusalText(refusal)}
+          action={settingsAction(refusal)}
+        />
+      )}
+      <Button
+        kind="primary"
+        label={t('alarms.confirm')}
+        disabled={busy}
+        onPress={confirm}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  lead: { flex: 1, gap: space.xs },
+  centered: { textAlign: 'center' },
+});

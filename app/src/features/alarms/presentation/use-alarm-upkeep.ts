@@ -1,0 +1,27 @@
+import { DAY } from '@offline-transit/timetable';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { ringsAt } from '../domain/alarm';
+import { settleAlarms, useAlarmStore } from './alarm-store';
+
+/** Settles the alarms at launch, on resume, and as each one falls due. */
+export function useAlarmUpkeep(): void {
+  const next = useAlarmStore(({ alarms }) =>
+    alarms.find((alarm) => alarm.state === 'scheduled'),
+  );
+
+  useEffect(() => {
+    void settleAlarms();
+    const resumes = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void settleAlarms();
+    });
+    return () => resumes.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!next) return undefined;
+    const delay = Math.min(ringsAt(next) * 1000 - Date.now(), DAY * 1000);
+    const timer = setTimeout(() => void settleAlarms(), delay);
+    return () => clearTimeout(timer);
+  }, [next]);
+}

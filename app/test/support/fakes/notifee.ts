@@ -1,0 +1,69 @@
+// Notifee's surface, with the silences and refusals that its source has.
+import type { Notification, TimestampTrigger } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+const TYPES = '@notifee/react-native/dist/types';
+
+export const { AuthorizationStatus } = jest.requireActual(
+  `${TYPES}/Notification`,
+);
+export const { AndroidImportance, AndroidNotificationSetting } =
+  jest.requireActual(`${TYPES}/NotificationAndroid`);
+export const { AlarmType, TriggerType } = jest.requireActual(
+  `${TYPES}/Trigger`,
+);
+
+const newCentre = () => ({
+  allowed: true,
+  exactAllowed: true,
+  channelBlocked: false,
+  channels: new Set<string>(),
+  pending: new Map<
+    string,
+    { notification: Notification; trigger: TimestampTrigger }
+  >(),
+  settingsOpened: [] as string[],
+});
+
+/** The phone's notification centre. */
+export const centre = newCentre();
+
+export const replaceCentre = () => Object.assign(centre, newCentre());
+
+const exactDenied = () => Platform.OS === 'android' && !centre.exactAllowed;
+
+const settings = async () => ({
+  authorizationStatus:
+    AuthorizationStatus[centre.allowed ? 'AUTHORIZED' : 'DENIED'],
+  android: {
+    alarm: AndroidNotificationSetting[exactDenied() ? 'DISABLED' : 'ENABLED'],
+  },
+});
+
+const notifee = {
+  getNotificationSettings: settings,
+  requestPermission: settings,
+  createChannel: async ({ id }: { id: string }) =>
+    centre.channels.add(id) && id,
+  isChannelBlocked: async () =>
+    Platform.OS === 'android' && centre.channelBlocked,
+  async createTriggerNotification(
+    notification: Notification,
+    trigger: TimestampTrigger,
+  ) {
+    if (trigger.timestamp <= Date.now()) {
+      throw new Error("'trigger.timestamp' date must be in the future.");
+    }
+    // Without the exact-alarm permission it reports success all the same.
+    if (!exactDenied())
+      centre.pending.set(notification.id!, { notification, trigger });
+    return notification.id;
+  },
+  cancelNotification: async (id: string) => void centre.pending.delete(id),
+  openNotificationSettings: async () =>
+    void centre.settingsOpened.push('notifications'),
+  openAlarmPermissionSettings: async () =>
+    void centre.settingsOpened.push('alarms'),
+};
+
+export default notifee;
