@@ -1,1 +1,17 @@
-export const advisories = {} as const;
+export const advisories = {
+  title: 'Advisories',
+  lastUpdated: 'Last updated {{time}}',
+  notUpdated: 'Advisories could not be updated',
+  refresh: 'Refresh',
+  none: 'No advisories',
+  noneHelp: 'No disruptions were reported at the last update.',
+  count_one: '{{count}} advisory on this line',
+  count_other: '{{count}} advisories on this line',
+  view: 'View advisories',
+  between: '{{from}} to {{until}}',
+  from: 'From {{from}}, until further notice',
+  until: 'Until {{until}}',
+  always: 'Until further notice',
+  upcoming: 'Upcoming',
+  ended: 'Ended',
+} as const;

@@ -1,1 +1,19 @@
-export const favorites = {} as const;
+export const favorites = {
+  add: 'Add to Favorites',
+  inFavorites: 'Saved in Favorites',
+  saved: 'Saved to Favorites',
+  alreadySaved: 'Already saved',
+  remove: 'Remove',
+  removed: 'Removed from Favorites',
+  undo: 'Undo',
+  notChanged: 'Favorites were not changed. {{reason}}',
+  unreadable: 'Favorites could not be read',
+  emptyTitle: 'No favorites yet',
+  empty: 'Star a station or route to keep it here.',
+  gone: 'No longer served',
+  route: '{{from}} to {{to}}',
+  kind: { station: 'Station', route: 'Route', line: 'Line' },
+  options: 'Move or remove {{name}}',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+} as const;

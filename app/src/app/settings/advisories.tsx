@@ -1,0 +1,1 @@
+export { AdvisoriesScreen as default } from '@/screens/advisories/advisories-screen';

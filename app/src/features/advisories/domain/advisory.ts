@@ -1,0 +1,27 @@
+import type { Instant, Line } from '@offline-transit/timetable';
+
+export interface Advisory {
+  id: string;
+  title: string;
+  body: string;
+  routeIds: string[];
+  activeFrom: Instant | null;
+  activeTo: Instant | null;
+}
+
+export interface AdvisoryList {
+  advisories: Advisory[];
+  updatedAt: Instant;
+}
+
+export function phaseOf(
+  { activeFrom, activeTo }: Advisory,
+  now: Instant,
+): 'upcoming' | 'current' | 'ended' {
+  if (activeTo !== null && activeTo <= now) return 'ended';
+  return activeFrom !== null && activeFrom > now ? 'upcoming' : 'current';
+}
+
+export function affects({ routeIds }: Advisory, line: Line): boolean {
+  return line.routeIds.some((id) => routeIds.includes(id));
+}

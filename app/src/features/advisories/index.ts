@@ -1,0 +1,7 @@
+export { AdvisoryBanner } from './presentation/advisory-banner';
+export { AdvisoryCard } from './presentation/advisory-card';
+export { lastUpdatedText } from './presentation/advisory-words';
+export {
+  refreshAdvisories,
+  useAdvisories,
+} from './presentation/use-advisories';

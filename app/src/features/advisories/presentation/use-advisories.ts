@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import type { Failure } from '@/core/failures';
+import { settingsStore } from '@/core/settings';
+import { fetchAdvisories } from '../data/fetch-advisories';
+import type { AdvisoryList } from '../domain/advisory';
+
+interface Refresh {
+  busy: boolean;
+  failure: Failure | null;
+}
+
+const useCache = settingsStore<{ list: AdvisoryList | null }>('advisories', {
+  list: null,
+});
+const useRefresh = create<Refresh>(() => ({ busy: false, failure: null }));
+
+/** A failure leaves the cached list as it is. */
+export async function refreshAdvisories(): Promise<void> {
+  if (useRefresh.getState().busy) return;
+  useRefresh.setState({ busy: true, failure: null });
+  const result = await fetchAdvisories();
+  if (result.isOk()) useCache.setState({ list: result.value });
+  useRefresh.setState({
+    busy: false,
+    failure: result.isErr() ? result.error : null,
+  });
+}
+
+/** The last fetched list, which is refreshed on mounting and on resume. */
+export function useAdvisories(): Refresh & { list: AdvisoryList | null } {
+  useEffect(() => {
+    void refreshAdvisories();
+    const resumes = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshAdvisories();
+    });
+    return () => resumes.remove();
+  }, []);
+  return { ...useRefresh(), ...useCache() };
+}

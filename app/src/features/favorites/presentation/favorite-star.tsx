@@ -1,0 +1,30 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTimetable } from '@/core/database';
+import { t } from '@/core/strings';
+import { useColors } from '@/core/theme';
+import { valueOf } from '@/core/use-answer';
+import { IconButton } from '@/core/widgets';
+import { isSame, type FavoriteTarget } from '../domain/favorite';
+import { addFavorite } from './favorites-store';
+import { useFavorites } from './use-favorites';
+
+/** Saves its target. A second tap says so, and offers to remove it. */
+export function FavoriteStar({
+  target,
+}: {
+  target: FavoriteTarget;
+}): ReactNode {
+  const timetable = useTimetable();
+  const colors = useColors();
+  const targets = valueOf(useFavorites().targets)?.values() ?? [];
+  const saved = [...targets].some((each) => isSame(target, each));
+  return (
+    <IconButton
+      icon={Star}
+      label={t(saved ? 'favorites.inFavorites' : 'favorites.add')}
+      fill={saved ? colors.text : undefined}
+      onPress={() => void addFavorite(timetable, target)}
+    />
+  );
+}

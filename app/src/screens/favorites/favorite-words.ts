@@ -1,0 +1,21 @@
+import { dotted, t } from '@/core/strings';
+import type { Favorite, FavoriteTarget } from '@/features/favorites';
+
+type Subject = Favorite['ref'] | FavoriteTarget;
+
+export function favoriteName(subject: Subject): string {
+  if (subject.kind === 'station') return subject.station.name;
+  if (subject.kind === 'route') {
+    return t('favorites.route', {
+      from: subject.from.name,
+      to: subject.to.name,
+    });
+  }
+  const { label, longName } = subject.line;
+  return dotted(label, longName !== label && longName);
+}
+
+export function favoriteKind(subject: Subject): string {
+  const { mode } = subject.kind === 'line' ? subject.line : subject;
+  return dotted(t(`favorites.kind.${subject.kind}`), t(`common.mode.${mode}`));
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+import Globe from 'lucide-react-native/icons/globe';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTimetable } from '@/core/database';
+import { links } from '@/core/links';
+import { t } from '@/core/strings';
+import {
+  Card,
+  RoundIcon,
+  Row,
+  ScrollScreen,
+  Section,
+  Text,
+  TitleCard,
+  showNotice,
+} from '@/core/widgets';
+import { MapDownloads } from '@/features/maps';
+import { SyncSection } from '@/features/sync';
+
+const WEB_ADDRESS = /^https?:\/\//i;
+
+function openWebsite(url: string): void {
+  openBrowserAsync(url).catch(() => showNotice(t('settings.websiteFailed')));
+}
+
+export function SettingsScreen(): ReactNode {
+  const { name, website, sample, feeds } = useTimetable().header;
+  const publishers = new Set(feeds.map((feed) => feed.publisher));
+  return (
+    <ScrollScreen>
+      <TitleCard title={t('common.settings')} />
+      <SyncSection />
+      <MapDownloads />
+      <Section title={t('settings.information')}>
+        <View>
+          <Row
+            leading={<RoundIcon icon={Megaphone} />}
+            title={t('advisories.title')}
+            onPress={() => router.push(links.advisories)}
+          />
+          {!!website && WEB_ADDRESS.test(website) && (
+            <Row
+              leading={<RoundIcon icon={Globe} />}
+              title={t('settings.website')}
+              onPress={() => openWebsite(website)}
+            />
+          )}
+        </View>
+      </Section>
+      <Section title={t('settings.about')}>
+        <Card>
+          <Text variant="heading">{name}</Text>
+          {sample && <Text variant="secondary">{t('settings.fictional')}</Text>}
+          <Text variant="secondary" tone="secondary">
+            {t('settings.credit', { names: [...publishers].join(', ') })}
+          </Text>
+        </Card>
+      </Section>
+    </ScrollScreen>
+  );
+}
