@@ -1,1 +1,19 @@
-export const maps = {} as const;
+export const maps = {
+  view: 'Kind of map',
+  system: 'System map',
+  street: 'Street map',
+  stops: 'Stop map',
+  name: { rail: 'Rail system map', bus: 'Bus system map' },
+  absent: 'Download it once, and it opens without a connection.',
+  unpublished: 'No map is published for this mode.',
+  notDownloaded: 'Not downloaded',
+  downloaded: 'Downloaded',
+  outdated: 'A newer map is available',
+  download: 'Download',
+  downloadSized: 'Download ({{size}})',
+  update: 'Update',
+  delete: 'Delete',
+  actionOn: '{{action}}: {{name}}',
+  section: 'Offline maps',
+  streetsOffline: 'Streets need a connection. Lines and stops work offline.',
+} as const;

@@ -1,0 +1,184 @@
+import {
+  lineColors,
+  projector,
+  svgPath,
+  type PlacedLabel,
+  type Stroke,
+  type Viewport,
+} from '@offline-transit/timetable';
+import { useMemo, type ReactNode } from 'react';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import { fonts, useColors } from '@/core/theme';
+import type { MapProps } from './map-props';
+import { LABEL_SIZE, type Mark } from './marks';
+
+/** Drawn beyond each edge, so that a drag does not uncover bare ground. */
+export const OVERSCAN = 140;
+
+interface StrokesProps {
+  view: Viewport;
+  strokes: readonly Stroke[];
+  width: number;
+  color?: string;
+}
+
+/** One path for each colour, since a city's buses have thousands of strokes. */
+function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
+  const { lat, lon } = view.center;
+  const { metresPerPixel, width: across, height } = view;
+  const paths = useMemo(() => {
+    const project = projector({
+      center: { lat, lon },
+      metresPerPixel,
+      width: across,
+      height,
+    });
+    const byColor = new Map<string, string>();
+    for (const { line, points } of strokes) {
+      if (points.length < 2) continue;
+      const fill = color ?? lineColors(line).fill;
+      byColor.set(fill, (byColor.get(fill) ?? '') + svgPath(points, project));
+    }
+    return [...byColor];
+  }, [strokes, color, lat, lon, metresPerPixel, across, height]);
+  return paths.map(([stroke, d]) => (
+    <Path
+      key={stroke}
+      d={d}
+      fill="none"
+      stroke={stroke}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  ));
+}
+
+function Disc({ mark: { x, y, radius, pin } }: { mark: Mark }): ReactNode {
+  const colors = useColors();
+  return (
+    <>
+      <Circle
+        cx={x}
+        cy={y}
+        r={radius}
+        fill={pin ? (pin.fill ?? colors.fill) : colors.ground}
+        stroke={pin?.text ? colors.ground : colors.text}
+        strokeWidth={pin ? 2 : 1.5}
+      />
+      {!!pin?.text && (
+        <Text
+          x={x}
+          y={y + 4.5}
+          textAnchor="middle"
+          fontSize={13}
+          fontFamily={fonts.semibold}
+          fill={colors.onFill}
+        >
+          {pin.text}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Label({ label }: { label: PlacedLabel<Mark> }): ReactNode {
+  const colors = useColors();
+  const { item, x, y, width, text } = label;
+  // The box errs on the wide side, so the text hugs the edge nearest its mark.
+  const side = x > item.x ? 0 : x + width < item.x ? 2 : 1;
+  const common = {
+    x: x + (side * width) / 2,
+    y: y + LABEL_SIZE,
+    textAnchor: (['start', 'middle', 'end'] as const)[side],
+    fontSize: LABEL_SIZE,
+    fontFamily: item.pin ? fonts.semibold : fonts.regular,
+  };
+  return (
+    <>
+      <Text
+        {...common}
+        stroke={colors.land}
+        strokeWidth={3}
+        strokeLinejoin="round"
+      >
+        {text}
+      </Text>
+      <Text {...common} fill={colors.text}>
+        {text}
+      </Text>
+    </>
+  );
+}
+
+export interface DrawingProps extends Pick<
+  MapProps,
+  'mode' | 'routes' | 'rider'
+> {
+  view: Viewport;
+  strokes: readonly Stroke[];
+  marks: readonly Mark[];
+  labels: readonly PlacedLabel<Mark>[];
+}
+
+export function Drawing({
+  view,
+  mode,
+  strokes,
+  routes = [],
+  marks,
+  labels,
+  rider,
+}: DrawingProps): ReactNode {
+  const colors = useColors();
+  const here = rider && projector(view)(rider);
+  return (
+    <Svg
+      width={view.width + 2 * OVERSCAN}
+      height={view.height + 2 * OVERSCAN}
+      style={{ position: 'absolute', left: -OVERSCAN, top: -OVERSCAN }}
+    >
+      <G transform={`translate(${OVERSCAN} ${OVERSCAN})`}>
+        <G opacity={routes.length > 0 ? 0.22 : 1}>
+          <Strokes
+            view={view}
+            strokes={strokes}
+            width={mode === 'rail' ? 4 : 2.5}
+          />
+        </G>
+        <Strokes
+          view={view}
+          strokes={routes}
+          width={10}
+          color={colors.ground}
+        />
+        <Strokes view={view} strokes={routes} width={6} />
+        {here && !!rider.accuracyM && (
+          <Circle
+            cx={here.x}
+            cy={here.y}
+            r={rider.accuracyM / view.metresPerPixel}
+            fill={colors.link}
+            opacity={0.14}
+          />
+        )}
+        {[...marks].reverse().map((mark) => (
+          <Disc key={mark.key} mark={mark} />
+        ))}
+        {labels.map((label) => (
+          <Label key={label.item.key} label={label} />
+        ))}
+        {here && (
+          <Circle
+            cx={here.x}
+            cy={here.y}
+            r={7}
+            fill={colors.link}
+            stroke={colors.ground}
+            strokeWidth={3}
+          />
+        )}
+      </G>
+    </Svg>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Mode, Point, Station, Stroke } from '@offline-transit/timetable';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export type MapPin = Point & {
+  key: string;
+  /** A character or two inside the pin, such as "1". */
+  text?: string;
+  label?: string;
+  fill?: string;
+  onPress?(): void;
+};
+
+export interface MapProps {
+  mode: Mode;
+  /** What to fit until the rider moves the map; by default the network. */
+  frame?: readonly Point[];
+  pins?: readonly MapPin[];
+  /** Drawn bold, over a dimmed network. */
+  routes?: readonly Stroke[];
+  rider?: Point & { accuracyM: number | null };
+  /** What overlays cover. */
+  insets?: { top?: number; bottom?: number };
+  interactive?: boolean;
+  onStationPress?(station: Station): void;
+  style?: StyleProp<ViewStyle>;
+}

@@ -1,0 +1,104 @@
+import type { Pixel } from '@offline-transit/timetable';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MapButtons } from './map-buttons';
+import { AT_REST, shifted, zoomed, type Pose, type PoseLimits } from './pose';
+import type { Size } from './use-size';
+import { useWheel } from './use-wheel';
+
+const TAP_SLOP = 8;
+
+export interface PanZoomProps {
+  /** What the picture is spoken as. */
+  label: string;
+  size: Size;
+  limits: PoseLimits;
+  bottomInset?: number;
+  /** Called after each move; with `AT_REST` itself after recentring. */
+  onSettle?(pose: Pose): void;
+  onTap?(at: Pixel): void;
+  children: ReactNode;
+}
+
+/** Fills its parent, and moves its children by drag, pinch, wheel and buttons. */
+export function PanZoom({
+  label,
+  size,
+  limits,
+  bottomInset,
+  onSettle,
+  onTap,
+  children,
+}: PanZoomProps): ReactNode {
+  const pose = useSharedValue(AT_REST);
+  const settle = (): void => onSettle?.(pose.get());
+  const jumpTo = (next: Pose): void => {
+    pose.set(next);
+    onSettle?.(next);
+  };
+  const surface = useWheel(
+    (factor, focus) => pose.set(zoomed(pose.get(), factor, focus, limits)),
+    settle,
+  );
+
+  const pan = Gesture.Pan()
+    .minDistance(TAP_SLOP)
+    .averageTouches(true)
+    .onChange(({ changeX: x, changeY: y }) => {
+      pose.set(shifted(pose.get(), { x, y }, limits));
+    })
+    .onEnd(() => scheduleOnRN(settle));
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const focus = { x: focalX - size.width / 2, y: focalY - size.height / 2 };
+      pose.set(zoomed(pose.get(), scaleChange, focus, limits));
+    })
+    .onEnd(() => scheduleOnRN(settle));
+  const tap = Gesture.Tap()
+    .maxDistance(TAP_SLOP)
+    .runOnJS(true)
+    .onEnd(({ x, y }, tapped) => tapped && onTap?.({ x, y }));
+
+  const moved = useAnimatedStyle(() => {
+    const { x, y, scale } = pose.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <View ref={surface} style={styles.surface}>
+      <GestureDetector
+        gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}
+      >
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          style={styles.surface}
+        >
+          <Animated.View style={[styles.picture, moved]}>
+            {children}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <MapButtons
+        bottom={bottomInset}
+        onZoom={(factor) =>
+          jumpTo(zoomed(pose.get(), factor, { x: 0, y: 0 }, limits))
+        }
+        onRecenter={() => jumpTo(AT_REST)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+  picture: { flex: 1, pointerEvents: 'none' },
+});

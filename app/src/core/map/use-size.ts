@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+const UNTIL_MEASURED: Size = { width: 360, height: 320 };
+
+/** A view's size, and the `onLayout` that measures it. */
+export function useSize(): [Size, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState(UNTIL_MEASURED);
+  return [
+    size,
+    ({ nativeEvent: { layout } }) => {
+      const { width, height } = layout;
+      // A browser measures a covered screen as empty.
+      if (width > 0 && height > 0) setSize({ width, height });
+    },
+  ];
+}

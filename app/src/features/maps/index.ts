@@ -1,0 +1,2 @@
+export { MapDownloads } from './presentation/map-downloads';
+export { SystemMap } from './presentation/system-map';

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { links } from '@/core/links';
+import { TransitMap, useStreets } from '@/core/map';
+import { useMode } from '@/core/mode';
+import { t } from '@/core/strings';
+import { Banner, Screen, ScreenHead, Segments } from '@/core/widgets';
+import { SystemMap } from '@/features/maps';
+import { TabHeader } from '../parts/tab-header';
+
+export function MapScreen(): ReactNode {
+  const mode = useMode();
+  const streets = useStreets();
+  const [kind, setKind] = useState<'system' | 'street'>('system');
+  return (
+    <Screen>
+      <ScreenHead>
+        <TabHeader />
+        <Segments
+          label={t('maps.view')}
+          options={[
+            { value: 'system', label: t('maps.system') },
+            {
+              value: 'street',
+              label: t(
+                streets === 'unsupported' ? 'maps.stops' : 'maps.street',
+              ),
+            },
+          ]}
+          value={kind}
+          onChange={setKind}
+        />
+        {kind === 'street' && streets === 'offline' && (
+          <Banner text={t('maps.streetsOffline')} />
+        )}
+      </ScreenHead>
+      {kind === 'system' ? (
+        <SystemMap key={mode} mode={mode} />
+      ) : (
+        <TransitMap
+          mode={mode}
+          onStationPress={({ id }) => router.push(links.station(id, mode))}
+        />
+      )}
+    </Screen>
+  );
+}
