@@ -1,0 +1,56 @@
+import {
+  legPath,
+  lineColors,
+  type Journey,
+  type Mode,
+} from '@offline-transit/timetable';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useTimetable } from '@/core/database';
+import { TransitMap } from '@/core/map';
+import { useAnswer, valueOf } from '@/core/use-answer';
+
+/** The ridden part of each line, with its stops marked and its ends named. */
+export function JourneyMap({
+  journey: { legs },
+  mode,
+}: {
+  journey: Journey;
+  mode: Mode;
+}): ReactNode {
+  const timetable = useTimetable();
+  const routes = valueOf(
+    useAnswer(
+      useCallback(
+        () =>
+          Promise.all(
+            legs.map(async (leg) => ({
+              line: leg.trip.line,
+              points: await legPath(timetable, leg),
+            })),
+          ),
+        [timetable, legs],
+      ),
+    ),
+  );
+  const pins = useMemo(
+    () =>
+      legs.flatMap(({ trip, calls, from, to }, legIndex) =>
+        calls.map((call, index) => ({
+          key: `${legIndex} ${index}`,
+          lat: call.point.lat,
+          lon: call.point.lon,
+          fill: lineColors(trip.line).fill,
+          label:
+            call === to || (call === from && legIndex === 0)
+              ? call.point.station.name
+              : undefined,
+        })),
+      ),
+    [legs],
+  );
+  const frame = useMemo(
+    () => [...pins, ...(routes ?? []).flatMap(({ points }) => points)],
+    [pins, routes],
+  );
+  return <TransitMap mode={mode} frame={frame} pins={pins} routes={routes} />;
+}

@@ -1,0 +1,103 @@
+import {
+  planJourneys,
+  type Journey,
+  type Mode,
+  type Station,
+} from '@offline-transit/timetable';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTimetable } from '@/core/database';
+import { modeAt, setMode } from '@/core/mode';
+import { t } from '@/core/strings';
+import type { Moment } from '@/core/time';
+import { useAnswer } from '@/core/use-answer';
+import {
+  CoverageNotes,
+  EmptyState,
+  NotCovered,
+  ReadFailed,
+  WorkBar,
+} from '@/core/widgets';
+import { JourneyRow } from './journey-row';
+
+interface JourneyResultsProps {
+  from: Station;
+  to: Station;
+  mode: Mode;
+  moment: Moment;
+  onChoose(journey: Journey): void;
+}
+
+/** The next journeys between two stations, or why there is no search. */
+export function JourneyResults(props: JourneyResultsProps): ReactNode {
+  const { from, to, mode } = props;
+  if (from.id === to.id)
+    return <EmptyState icon={RouteOff} title={t('journeys.same')} />;
+  const unserved = [from, to].find(({ modes }) => !modes.includes(mode));
+  if (!unserved) return <Search {...props} />;
+  const other = modeAt(unserved, mode);
+  return (
+    <EmptyState
+      icon={RouteOff}
+      title={t('journeys.notServed', {
+        station: unserved.name,
+        mode: t(`common.mode.${mode}`).toLowerCase(),
+      })}
+      actions={[
+        {
+          label: t('journeys.switchMode', { mode: t(`common.mode.${other}`) }),
+          onPress: () => setMode(other),
+        },
+      ]}
+    />
+  );
+}
+
+function Search({
+  from,
+  to,
+  mode,
+  moment,
+  onChoose,
+}: JourneyResultsProps): ReactNode {
+  const timetable = useTimetable();
+  const { at, date } = moment;
+  const answer = useAnswer(
+    useCallback(
+      () => planJourneys(timetable, { from, to, mode, leavingAt: at }),
+      [timetable, from, to, mode, at],
+    ),
+  );
+  if (answer.status === 'loading') return <WorkBar />;
+  if (answer.status === 'failed') return <ReadFailed />;
+
+  const { journeys, coverage } = answer.value;
+  return (
+    <>
+      <CoverageNotes coverage={coverage} />
+      {!coverage.covered && (
+        <NotCovered coverage={coverage} date={date} onDate={moment.setDate} />
+      )}
+      {coverage.covered && journeys.length === 0 && (
+        <EmptyState
+          icon={RouteOff}
+          title={t('journeys.none')}
+          text={t('journeys.noneHelp')}
+        />
+      )}
+      <View>
+        {journeys.map((journey) => (
+          <JourneyRow
+            key={journey.legs
+              .map(({ trip, arrival }) => `${trip.id} ${arrival}`)
+              .join()}
+            journey={journey}
+            date={date}
+            onPress={() => onChoose(journey)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import { findStation, type Journey } from '@offline-transit/timetable';
+import { router, useLocalSearchParams } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Route from 'lucide-react-native/icons/route';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTimetable } from '@/core/database';
+import { useMode } from '@/core/mode';
+import { t } from '@/core/strings';
+import { space } from '@/core/theme';
+import { useMoment } from '@/core/time';
+import { useAnswer, valueOf } from '@/core/use-answer';
+import {
+  EmptyState,
+  IconButton,
+  MomentPicker,
+  OutdatedBanner,
+  ReadFailed,
+  ScrollScreen,
+  WorkBar,
+  ZoneNote,
+} from '@/core/widgets';
+import { FavoriteStar } from '@/features/favorites';
+import { JourneyResults } from '@/features/journeys';
+import { TabHeader } from '../parts/tab-header';
+import { ChosenJourney } from './chosen-journey';
+import { EndField } from './end-field';
+
+export function RouteScreen(): ReactNode {
+  const timetable = useTimetable();
+  const mode = useMode();
+  const moment = useMoment();
+  const {
+    from: fromId,
+    to: toId,
+    date,
+    time,
+  } = useLocalSearchParams<{
+    from?: string;
+    to?: string;
+    date?: string;
+    time?: string;
+  }>();
+  const ends = useAnswer(
+    useCallback(
+      async () => ({
+        from: fromId ? await findStation(timetable, fromId) : undefined,
+        to: toId ? await findStation(timetable, toId) : undefined,
+      }),
+      [timetable, fromId, toId],
+    ),
+  );
+  const { from, to } = valueOf(ends) ?? {};
+  const settled = ends.status === 'ready' && !ends.stale;
+
+  // The clock is no part of this, so a chosen journey stays once it has left.
+  const search = JSON.stringify([fromId, toId, mode, date, time]);
+  const [chosen, setChosen] = useState<{
+    journey: Journey;
+    search: string;
+    timetable: typeof timetable;
+  }>();
+  if (chosen && (chosen.search !== search || chosen.timetable !== timetable)) {
+    setChosen(undefined);
+  }
+
+  const star = from && to && from.id !== to.id && (
+    <FavoriteStar target={{ kind: 'route', from, to, mode }} />
+  );
+  if (chosen) {
+    return (
+      <ChosenJourney
+        journey={chosen.journey}
+        mode={mode}
+        date={moment.date}
+        star={star}
+        onBack={() => setChosen(undefined)}
+      />
+    );
+  }
+
+  const lost = (fromId && !from) || (toId && !to);
+  return (
+    <ScrollScreen>
+      <TabHeader />
+      <View style={styles.form}>
+        <View style={styles.fields}>
+          <EndField
+            end="from"
+            mode={mode}
+            station={from}
+            onPick={({ id }) => router.setParams({ from: id })}
+          />
+          <EndField
+            end="to"
+            mode={mode}
+            station={to}
+            onPick={({ id }) => router.setParams({ to: id })}
+          />
+        </View>
+        <View style={styles.buttons}>
+          <IconButton
+            icon={ArrowUpDown}
+            label={t('journeys.swap')}
+            ground="card"
+            onPress={() => router.setParams({ from: toId, to: fromId })}
+          />
+          {star}
+        </View>
+      </View>
+      <MomentPicker moment={moment} />
+      <OutdatedBanner />
+      <ZoneNote />
+      {ends.status === 'failed' ? <ReadFailed /> : !settled && <WorkBar />}
+      {settled &&
+        (from && to ? (
+          <JourneyResults
+            key={search}
+            from={from}
+            to={to}
+            mode={mode}
+            moment={moment}
+            onChoose={(journey) => setChosen({ journey, search, timetable })}
+          />
+        ) : (
+          <EmptyState
+            icon={Route}
+            title={t(lost ? 'journeys.unknown' : 'journeys.start')}
+            text={t(lost ? 'journeys.unknownHelp' : 'journeys.startHelp')}
+          />
+        ))}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexDirection: 'row', gap: space.s },
+  fields: { flex: 1, gap: space.s },
+  buttons: { justifyContent: 'space-around' },
+});
