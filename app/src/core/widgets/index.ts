@@ -39,3 +39,4 @@ export { TitleCard, goBack } from './title-card';
 export { WorkBar } from './work-bar';
 export { List } from './list';
 export { Unanswered } from './unanswered';
+export { GroupLabel } from './group-label';

@@ -32,13 +32,11 @@ export function scheduleItems(
     headsign?: string,
   ): ScheduleItem[] => {
     const count = atFirst + (taps[list] ?? 0) * SHOWN_PER_TAP;
-    const shown = all
-      .slice(0, count)
-      .map((departure): ScheduleItem => ({
-        kind: 'departure',
-        departure,
-        named: list === SOONEST,
-      }));
+    const shown = all.slice(0, count).map((departure): ScheduleItem => ({
+      kind: 'departure',
+      departure,
+      named: list === SOONEST,
+    }));
     return all.length > count
       ? [...shown, { kind: 'later', list, headsign }]
       : shown;

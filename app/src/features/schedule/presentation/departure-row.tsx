@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { links } from '@/core/links';
-import { destinationText, sideText } from '@/core/place-words';
+import { sideText } from '@/core/place-words';
 import { spoken } from '@/core/strings';
 import {
   TOUCH_TARGET,
@@ -13,7 +13,7 @@ import {
   useColors,
 } from '@/core/theme';
 import { minutesBetween, useClockFace, waitText } from '@/core/time';
-import { Chevron, Inline, LineChip, Tag, Tap, Text } from '@/core/widgets';
+import { Chevron, Inline, GroupLabel, Tag, Tap, Text } from '@/core/widgets';
 import { about, marksOf, spokenDeparture } from './departure-words';
 
 /** Further off than this, the clock time says more than a countdown. */
@@ -53,12 +53,7 @@ export function DepartureRow({
       style={styles.row}
     >
       <View style={styles.words}>
-        {named && (
-          <Inline gap={6}>
-            <LineChip line={group.line} small />
-            <Text variant="secondary">{destinationText(group)}</Text>
-          </Inline>
-        )}
+        {named && <GroupLabel group={group} />}
         <Inline style={styles.facts}>
           <Text variant="heading" tabular>
             {about(departure.approximate, face.timeFrom(date, at))}

@@ -7,17 +7,10 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { codeText, destinationText, sideText } from '@/core/place-words';
+import { codeText, sideText } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
 import { useColors } from '@/core/theme';
-import {
-  Inline,
-  LineChip,
-  RoundIcon,
-  Row,
-  Section,
-  Text,
-} from '@/core/widgets';
+import { GroupLabel, RoundIcon, Row, Section, Text } from '@/core/widgets';
 
 /** Boarding points at one position, as when several feeds list one pole. */
 export interface Spot {
@@ -88,10 +81,7 @@ export function BoardingPoints({
               onPress={() => onPick(chosen ? undefined : spot)}
             >
               {groups.map((group) => (
-                <Inline key={group.order} gap={6}>
-                  <LineChip line={group.line} small />
-                  <Text variant="secondary">{destinationText(group)}</Text>
-                </Inline>
+                <GroupLabel key={group.order} group={group} />
               ))}
             </Row>
           );

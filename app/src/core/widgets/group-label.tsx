@@ -1,0 +1,24 @@
+import type { Group } from '@offline-transit/timetable';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { destinationText } from '@/core/place-words';
+import { Inline } from './layout';
+import { LineChip } from './line-chip';
+import { Text } from './text';
+
+/** A line's chip and where it goes. */
+export function GroupLabel({ group }: { group: Group }): ReactNode {
+  return (
+    <Inline gap={6}>
+      <LineChip line={group.line} small />
+      <Text variant="secondary" style={styles.destination}>
+        {destinationText(group)}
+      </Text>
+    </Inline>
+  );
+}
+
+// It wraps beside a short chip, and moves under a long one.
+const styles = StyleSheet.create({
+  destination: { flexGrow: 1, flexBasis: 140 },
+});
