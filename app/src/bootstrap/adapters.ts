@@ -4,17 +4,20 @@ import { sqlite } from '@/core/database/sqlite';
 import { deviceFiles } from '@/core/download/device-files';
 import { fileStore } from '@/core/download/file-store';
 import { alarmScheduler, deviceAlarms } from '@/features/alarms';
+import { backendPlaces, placesSource } from '@/features/places';
 
 // A new adapter is one line in each of these two objects.
 const slots = {
   alarmScheduler,
   fileStore,
+  placesSource,
   sqlite,
 };
 
 export const adapters: Adapters = {
   alarmScheduler: deviceAlarms,
   fileStore: deviceFiles,
+  placesSource: backendPlaces,
   sqlite: deviceSqlite,
 };
 
