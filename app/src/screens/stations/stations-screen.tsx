@@ -33,7 +33,7 @@ export function StationsScreen(): ReactNode {
   return (
     <MapLayout
       mapShare={nearest.shown ? MAP_SHARE : 0}
-      map={nearest.shown && <NearestMap mode={mode} nearest={nearest} />}
+      map={<NearestMap mode={mode} nearest={nearest} />}
       header={
         <>
           <TabHeader />

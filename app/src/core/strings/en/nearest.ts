@@ -13,7 +13,8 @@ export const nearest = {
   noDepartures: 'No further departures are scheduled here.',
   access: {
     asking: 'Waiting for your permission',
-    askingHelp: 'Your location never leaves this device.',
+    askingHelp:
+      'Tap Nearest to give it. Your location never leaves this device.',
     needed: 'Allow location to find nearby stations',
     askAgain: 'Ask again',
     inSettings: 'Location is turned off for this app in your settings.',

@@ -20,14 +20,15 @@ export function nextByGroup(
   { groups, from }: StopSchedule,
   walkMin: number,
 ): NextDeparture[] {
+  // `from` is the start of this minute, so the walk ends a little after this.
   const arrival: Instant = from + walkMin * MINUTE;
   return groups
     .flatMap(({ departures }) => {
       const [departure] = departures;
       if (!departure) return [];
-      const tooSoon = departure.at < arrival;
+      const tooSoon = departure.at <= arrival;
       const catchable = tooSoon
-        ? departures.find(({ at }) => at >= arrival)
+        ? departures.find(({ at }) => at > arrival)
         : undefined;
       return { departure, tooSoon, catchable };
     })

@@ -11,7 +11,7 @@ import type { Nearest } from './use-nearest';
 /** The rider and the nearest stations, numbered as in the list. */
 export function NearestMap({
   mode,
-  nearest: { fix, answer },
+  nearest: { fix, answer, shown },
 }: {
   mode: Mode;
   nearest: Nearest;
@@ -35,7 +35,7 @@ export function NearestMap({
       mode={mode}
       frame={frame.length > 0 ? frame : undefined}
       pins={pins}
-      rider={fix ?? undefined}
+      rider={shown && fix ? fix : undefined}
       onStationPress={(station) => open(station.id)}
     />
   );
