@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test } from './support';
+
+declare global {
+  var shownNotifications: { title: string; at: number }[];
+}
+
+/** A headless browser has no notification centre, so this stands in for it. */
+const fakeNotifications = (page: Page, permission: NotificationPermission) =>
+  page.addInitScript((answer) => {
+    globalThis.shownNotifications = [];
+    Object.defineProperty(Notification, 'permission', { value: answer });
+    Notification.requestPermission = async () => answer;
+    ServiceWorkerRegistration.prototype.showNotification = async (title) => {
+      shownNotifications.push({ title, at: Date.now() });
+    };
+  }, permission);
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name });
+
+async function pick(page: Page, end: 'From' | 'To', name: string) {
+  await button(page, new RegExp(`^${end},`)).click();
+  await page.getByRole('searchbox').fill(name);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+const LATER = '/route?from=central&to=airport&date=2026-10-14&time=13:00';
+
+async function openAlarmSetup(page: Page) {
+  await page.getByTestId('journey-row').first().click();
+  await button(page, 'Set arrival alarm').click();
+}
+
+test('check 5: the same stop at both ends is refused, with no search', async ({
+  page,
+  app,
+}) => {
+  await app.openOffline('/route');
+  await pick(page, 'From', 'Central');
+  await pick(page, 'To', 'Central');
+  await expect(page.getByText('Choose two different stops')).toBeVisible();
+  await expect(page.getByTestId('journey-row')).toHaveCount(0);
+
+  await pick(page, 'To', 'Airport');
+  await expect(page.getByTestId('journey-row')).toHaveCount(5);
+  await expectAccessible(page);
+  await button(page, 'Swap From and To').click();
+  await expect(button(page, /^From, Airport/)).toBeVisible();
+});
+
+test('check 6: an alarm fires five minutes before the arrival, after a reload too', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'granted');
+  await app.openOffline(LATER);
+  const row = await page
+    .getByTestId('journey-row')
+    .first()
+    .getAttribute('aria-label');
+  const arrival = /arrives (\d\d:\d\d)/.exec(row!)![1];
+  const rings = Date.parse(`2026-10-14T${arrival}:00-07:00`) - 5 * 60_000;
+  await openAlarmSetup(page);
+  await expect(page.getByText('5 min before arrival')).toBeVisible();
+  await expect(page.getByText('based on the schedule')).toBeVisible();
+  await expect(page.getByText('Keep this page open')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Confirm alarm').click();
+
+  const banner = page.getByTestId('alarm-banner');
+  const shown = () => page.evaluate(() => shownNotifications);
+  await expect(banner).toContainText(`at ${arrival}`);
+  await page.reload();
+  await expect(banner).toContainText('Alarm in 1 h');
+  await page.clock.pauseAt(rings - 1000);
+  await expect(banner).toContainText('Alarm in 1 min');
+  expect(await shown()).toEqual([]);
+
+  // The schedule may hold seconds that the screen leaves out.
+  await page.clock.runFor(60_000);
+  await page.clock.resume();
+  await expect(banner).toContainText('Alarm fired');
+  expect(await shown()).toMatchObject([
+    { title: expect.stringMatching(/^Airport.* in 5 min$/) },
+  ]);
+});
+
+test('a cancelled alarm never rings', async ({ page, app }) => {
+  await fakeNotifications(page, 'granted');
+  await app.openOffline(LATER);
+  await openAlarmSetup(page);
+  await button(page, 'Confirm alarm').click();
+  await button(page, 'Cancel alarm').click();
+  await expect(page.getByTestId('alarm-banner')).toHaveCount(0);
+  await page.clock.fastForward('03:00:00');
+  expect(await page.evaluate(() => shownNotifications)).toEqual([]);
+});
+
+test('with notifications blocked, the alarm is not set', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'denied');
+  await app.install(LATER);
+  await openAlarmSetup(page);
+  await button(page, 'Confirm alarm').click();
+  await expect(page.getByRole('alert')).toContainText('The alarm is not set');
+  await expect(page.getByTestId('alarm-banner')).toHaveCount(0);
+});
