@@ -60,7 +60,7 @@ export function FavoriteRow({
   const swiping = useRef(false);
   const subject = target ?? favorite.ref;
   const name = favoriteName(subject);
-  const grey = gone && { fill: colors.card, color: colors.secondary };
+  const grey = gone && { fill: colors.control, color: colors.secondary };
   return (
     <Swipeable
       ref={swipeable}
@@ -82,9 +82,9 @@ export function FavoriteRow({
         </View>
       )}
     >
-      <View testID="favorite" style={styles.row}>
+      <View testID="favorite" style={[styles.row, gone && styles.gone]}>
         <Row
-          style={[styles.main, gone && styles.gone]}
+          style={styles.main}
           title={name}
           subtitle={favoriteKind(subject)}
           leading={
@@ -104,7 +104,7 @@ export function FavoriteRow({
         >
           {gone && (
             <View style={styles.tag}>
-              <Tag text={t('favorites.gone')} />
+              <Tag kind="warning" text={t('favorites.gone')} />
             </View>
           )}
         </Row>
@@ -137,7 +137,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.ground,
   },
   main: { flex: 1, borderBottomWidth: 0 },
-  gone: { opacity: 0.6 },
+  gone: { backgroundColor: colors.card },
   tag: { alignItems: 'flex-start' },
   handle: {
     width: TOUCH_TARGET,
