@@ -5,6 +5,7 @@ import { t } from '@/core/strings';
 import { themedStyles } from '@/core/theme';
 import { useInsets } from './covered-foot';
 import { Drawing, OVERSCAN } from './drawing';
+import { BUTTONS } from './map-buttons';
 import type { MapProps } from './map-props';
 import { labelsOf, markAt, marksOf } from './marks';
 import { PanZoom } from './pan-zoom';
@@ -16,8 +17,7 @@ import { fitted, posed } from './views';
 
 const MOST_STATIONS = 300;
 const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };
-/** The strip along the foot that holds the scale and the buttons. */
-const CONTROLS_HEIGHT = 28;
+const SCALE_HEIGHT = 28;
 
 /** The network drawn from the schedule alone, so it needs no connection. */
 export function DrawnMap(props: MapProps): ReactNode {
@@ -30,7 +30,7 @@ export function DrawnMap(props: MapProps): ReactNode {
   const points = useFrame(mode, frame);
   const origin = moved
     ? { ...moved.from, ...size }
-    : fitted(points, size, insets);
+    : fitted(points, size, insets, interactive);
   const pose = moved?.pose ?? AT_REST;
   const view = origin && posed(origin, pose);
   const { strokes, stations } = useNetwork(
@@ -47,12 +47,20 @@ export function DrawnMap(props: MapProps): ReactNode {
     return <View onLayout={onLayout} style={[styles.land, style]} />;
 
   const marks = marksOf(view, stations, props);
-  const labels = labelsOf(marks, {
-    x: 0,
-    y: top,
-    width: size.width,
-    height: size.height - top - bottom - CONTROLS_HEIGHT,
-  });
+  const foot = size.height - bottom;
+  const labels = labelsOf(
+    marks,
+    { x: 0, y: top, width: size.width, height: foot - top - SCALE_HEIGHT },
+    interactive
+      ? [
+          {
+            ...BUTTONS,
+            x: size.width - BUTTONS.width,
+            y: foot - BUTTONS.height,
+          },
+        ]
+      : [],
+  );
   const drawing = (
     <Drawing
       {...props}

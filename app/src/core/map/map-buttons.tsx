@@ -4,8 +4,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { space } from '@/core/theme';
+import { TOUCH_TARGET, space } from '@/core/theme';
 import { IconButton } from '@/core/widgets';
+
+/** The corner of the map that the buttons take. */
+export const BUTTONS = {
+  width: 3 * TOUCH_TARGET + 2 * space.s + space.m,
+  height: TOUCH_TARGET + space.s,
+};
 
 export interface MapButtonsProps {
   /** What an overlay covers of the map's foot. */

@@ -61,6 +61,7 @@ export function marksOf(
 export function labelsOf(
   marks: readonly Mark[],
   frame: Box,
+  covered: readonly Box[],
 ): PlacedLabel<Mark>[] {
   const names = new Set<string>();
   const requests = marks.flatMap((mark) => {
@@ -74,9 +75,10 @@ export function labelsOf(
     width: 2 * radius,
     height: 2 * radius,
   }));
-  return placeLabels(requests, LABEL_SIZE, frame, discs).filter(
-    ({ item }, index) => item.pin || index < MOST_STATION_LABELS,
-  );
+  return placeLabels(requests, LABEL_SIZE, frame, [
+    ...covered,
+    ...discs,
+  ]).filter(({ item }, index) => item.pin || index < MOST_STATION_LABELS);
 }
 
 /** The nearest pressable mark under a finger. */

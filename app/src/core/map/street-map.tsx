@@ -67,7 +67,7 @@ export function StreetMap({
   const [ready, setReady] = useState(false);
   const [moved, setMoved] = useState(false);
   const [seen, setSeen] = useState<Region>();
-  const view = fitted(useFrame(mode, frame), size, insets);
+  const view = fitted(useFrame(mode, frame), size, insets, interactive);
   const home = view && regionOf(boundsOf(view));
   const region = seen ?? home;
   const { strokes, stations } = useNetwork(

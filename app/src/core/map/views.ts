@@ -4,11 +4,12 @@ import {
   type Point,
   type Viewport,
 } from '@offline-transit/timetable';
-import type { MapProps } from './map-props';
+import { BUTTONS } from './map-buttons';
 import type { Pose } from './pose';
 import type { Size } from './use-size';
 
 const PADDING = 44;
+const PIN_ROOM = 12;
 const CLOSEST_FIT_METRES_PER_PIXEL = 1.5;
 
 /** What a view shows once its picture has taken the pose. */
@@ -24,20 +25,22 @@ export function posed(view: Viewport, { x, y, scale }: Pose): Viewport {
   };
 }
 
-/** The view that holds the points clear of the insets; none without points. */
+/** The view that holds the points clear of the insets and buttons, if any. */
 export function fitted(
   points: readonly Point[],
   size: Size,
-  { top = 0, bottom = 0 }: MapProps['insets'] = {},
+  { top, bottom }: { top: number; bottom: number },
+  hasButtons: boolean,
 ): Viewport | undefined {
   if (points.length === 0) return undefined;
-  const clear = { width: size.width, height: size.height - top - bottom };
-  const padding = Math.min(PADDING, clear.height / 4);
+  const padding = Math.min(PADDING, (size.height - top - bottom) / 7);
+  const foot = bottom + (hasButtons ? BUTTONS.height + PIN_ROOM - padding : 0);
+  const clear = { width: size.width, height: size.height - top - foot };
   const view = viewportAround(
     points,
     clear,
     padding,
     CLOSEST_FIT_METRES_PER_PIXEL,
   );
-  return posed({ ...view, ...size }, { x: 0, y: (top - bottom) / 2, scale: 1 });
+  return posed({ ...view, ...size }, { x: 0, y: (top - foot) / 2, scale: 1 });
 }
