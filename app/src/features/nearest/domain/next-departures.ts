@@ -5,7 +5,8 @@ import {
   type StopSchedule,
 } from '@offline-transit/timetable';
 
-const GROUPS_SHOWN = 3;
+/** Enough for both directions of two lines. */
+const GROUPS_SHOWN = 4;
 
 export interface NextDeparture {
   departure: Departure;
