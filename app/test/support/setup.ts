@@ -17,6 +17,12 @@ jest.mock('expo-file-system', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('./fakes/async-storage'),
 );
+jest.mock('expo-network', () => ({
+  useNetworkState: () => {
+    const { online } = jest.requireActual('./fakes/backend').backend;
+    return { isConnected: online, isInternetReachable: online };
+  },
+}));
 
 globalThis.fetch = (url, init) => backend.fetch(String(url), init);
 
