@@ -5,9 +5,6 @@ import { advance, renderApp, reopenApp } from '../support/render-app';
 import { resetPhone } from './fake-location';
 import { moveTo, press } from './rider';
 
-jest.mock('expo-network', () => ({
-  useNetworkState: () => ({ isConnected: false }),
-}));
 jest.mock('expo-location', () => jest.requireActual('./fake-location'));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: jest.fn(async () => true),

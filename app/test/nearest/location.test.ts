@@ -4,9 +4,6 @@ import { advance, renderApp, setAppState } from '../support/render-app';
 import { phone, resetPhone } from './fake-location';
 import { moveTo, position, press, rows, tapNearest } from './rider';
 
-jest.mock('expo-network', () => ({
-  useNetworkState: () => ({ isConnected: false }),
-}));
 jest.mock('expo-location', () => jest.requireActual('./fake-location'));
 beforeEach(resetPhone);
 
