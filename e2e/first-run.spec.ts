@@ -78,7 +78,7 @@ test('any address opens offline, even an unknown one', async ({
   app,
 }) => {
   await app.openOffline('/line/red');
-  await expect(page.getByRole('heading', { name: /Red Line/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Line R' })).toBeVisible();
 
   await page.goto('/no/such/page');
   await page.getByRole('button', { name: 'Go to Lines' }).click();
