@@ -30,6 +30,9 @@ import {
   boardingSpots,
 } from '@/features/stations';
 
+/** More would push Schedule and the directions off the screen. */
+const MOST_LINES_ON_TOP = 12;
+
 const MUTED_PIN = '#D0D0D6';
 
 export function StationInfoScreen(): ReactNode {
@@ -63,6 +66,21 @@ function StationInfo({ board, mode }: { board: Board; mode: Mode }): ReactNode {
   const access =
     station.wheelchair !== null &&
     t(station.wheelchair ? 'common.wheelchair' : 'common.noWheelchair');
+  const fewLines = board.lines.length <= MOST_LINES_ON_TOP;
+  const lines = (
+    <Inline gap={0} role="group" aria-label={t('stations.lines')}>
+      {board.lines.map((line) => (
+        <Tap
+          key={line.id}
+          aria-label={lineName(line)}
+          onPress={() => router.push(links.line(line.id))}
+          style={styles.line}
+        >
+          <LineChip line={line} />
+        </Tap>
+      ))}
+    </Inline>
+  );
   return (
     <ScrollScreen>
       <TitleCard
@@ -70,18 +88,7 @@ function StationInfo({ board, mode }: { board: Board; mode: Mode }): ReactNode {
         subtitle={dotted(t(`common.mode.${mode}`), codeText(station), access)}
         action={<FavoriteStar target={{ kind: 'station', station, mode }} />}
       />
-      <Inline gap={0} role="group" aria-label={t('stations.lines')}>
-        {board.lines.map((line) => (
-          <Tap
-            key={line.id}
-            aria-label={lineName(line)}
-            onPress={() => router.push(links.line(line.id))}
-            style={styles.line}
-          >
-            <LineChip line={line} />
-          </Tap>
-        ))}
-      </Inline>
+      {fewLines && lines}
       <Button
         kind="primary"
         icon={Clock}
@@ -96,6 +103,7 @@ function StationInfo({ board, mode }: { board: Board; mode: Mode }): ReactNode {
         style={styles.map}
       />
       <Directions points={picked?.points ?? points} />
+      {!fewLines && <Section title={t('stations.lines')}>{lines}</Section>}
       <BoardingPoints
         board={board}
         spots={spots}
