@@ -101,6 +101,30 @@ test.each([
   await expectOnly(NEW);
 });
 
+test('a body that never settles is given up, and the next sync works', async () => {
+  backend.once(FILE, (asked) => backend.file(asked, { hangs: true }));
+  expect(await sync()).toBe('interrupted');
+  expect(await sync()).toBe('synced');
+});
+
+test('metadata that the time limit cuts short is a timeout', async () => {
+  // Android resolves with the text so far.
+  backend.once('/db/meta', (asked) =>
+    Object.assign(json({}), {
+      text: () => silence(asked).catch(() => '{"format":'),
+    }),
+  );
+  expect(await sync()).toBe('timeout');
+});
+
+test('nothing is taken from the phone’s HTTP cache', async () => {
+  await sync();
+  expect(backend.requests).toMatchObject([
+    { path: '/db/meta', cacheable: false },
+    { path: FILE, cacheable: false },
+  ]);
+});
+
 test('a flipped byte is refused, and nothing of it is kept', async () => {
   backend.once(FILE, (asked) => backend.file(asked, { flipAt: HALF }));
   expect(await sync()).toBe('damagedDownload');

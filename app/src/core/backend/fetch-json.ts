@@ -1,7 +1,7 @@
 import { err, ok, ResultAsync, type Result } from 'neverthrow';
 import type { ZodMiniType } from 'zod/mini';
 import type { Failure } from '../failures/failure';
-import { backendUrl } from './address';
+import { request } from './request';
 
 const TIMEOUT_MS = 10_000;
 
@@ -13,19 +13,19 @@ const parseJson = (text: string): unknown => {
   }
 };
 
-async function request<T>(
+async function readJson<T>(
   path: string,
   schema: ZodMiniType<T>,
 ): Promise<Result<T, Failure>> {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
   try {
-    const response = await fetch(backendUrl(path), {
-      signal: abort.signal,
-      cache: 'no-store',
-    });
+    const response = await request(path, abort.signal);
     if (!response.ok) return err({ kind: 'server', status: response.status });
-    const reply = schema.safeParse(parseJson(await response.text()));
+    const text = await response.text();
+    // Android answers an abort with the text so far.
+    if (abort.signal.aborted) return err({ kind: 'timeout' });
+    const reply = schema.safeParse(parseJson(text));
     return reply.success ? ok(reply.data) : err({ kind: 'unexpectedReply' });
   } catch {
     return err({ kind: abort.signal.aborted ? 'timeout' : 'offline' });
@@ -42,5 +42,5 @@ export function fetchJson<T>(
   path: string,
   schema: ZodMiniType<T>,
 ): ResultAsync<T, Failure> {
-  return new ResultAsync(request(path, schema));
+  return new ResultAsync(readJson(path, schema));
 }

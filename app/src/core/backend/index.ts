@@ -1,2 +1,1 @@
-export { backendUrl } from './address';
 export { fetchJson } from './fetch-json';

@@ -1,5 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
-import { backendUrl } from '../backend/address';
+import { request } from '../backend/request';
 import type { Failure } from '../failures/failure';
 import { fileStore, type Bytes } from './file-store';
 import { bodyStart } from './read-reply';
@@ -71,20 +71,28 @@ export async function transfer(
   onProgress: OnProgress,
 ): Promise<Result<void, Failure>> {
   const abort = new AbortController();
-  const patiently: Patiently = (wait) => {
-    const timer = setTimeout(() => abort.abort(), STALL_MS);
-    return wait.catch(() => null).finally(() => clearTimeout(timer));
-  };
+  // The abort alone is not enough: on iOS, a body that was cut before its
+  // first read never settles, and no longer hears of an abort.
+  const patiently: Patiently = (wait) =>
+    new Promise((resolve) => {
+      const timer = setTimeout(() => {
+        abort.abort();
+        resolve(null);
+      }, STALL_MS);
+      void wait
+        .then(resolve, () => resolve(null))
+        .finally(() => clearTimeout(timer));
+    });
   try {
     const response = await patiently(
-      fetch(backendUrl(file.path), {
-        signal: abort.signal,
-        cache: 'no-store',
+      request(
+        file.path,
+        abort.signal,
         // Offsets count the file's own bytes, not compressed ones.
-        headers: offset
+        offset
           ? { Range: `bytes=${offset}-`, 'Accept-Encoding': 'identity' }
           : {},
-      }),
+      ),
     );
     if (!response) {
       return err({ kind: abort.signal.aborted ? 'timeout' : 'offline' });

@@ -11,6 +11,8 @@ export interface Asked {
   path: string;
   query: string;
   range: string | null;
+  /** Whether the phone's HTTP cache may answer. `cache` has no effect on it. */
+  cacheable: boolean;
   signal: AbortSignal;
 }
 
@@ -21,6 +23,8 @@ export interface BodyFault {
   cutAfter?: number;
   stallAfter?: number;
   flipAt?: number;
+  /** As on iOS after an early cut: not even an abort ends the read. */
+  hangs?: boolean;
 }
 
 const CHUNK_BYTES = 8192;
@@ -37,7 +41,7 @@ export const json = (value: unknown) =>
   });
 
 function streamOf(bytes: Uint8Array, asked: Asked, fault: BodyFault) {
-  const { cutAfter, stallAfter, flipAt } = fault;
+  const { cutAfter, stallAfter, flipAt, hangs } = fault;
   if (flipAt !== undefined) bytes[flipAt]! ^= 1;
   const end = cutAfter ?? stallAfter ?? bytes.length;
   let sent = 0;
@@ -46,6 +50,7 @@ function streamOf(bytes: Uint8Array, asked: Asked, fault: BodyFault) {
     close(): void;
   }) => {
     device.call('receive');
+    if (hangs) await new Promise(() => {});
     if (sent < end) {
       const chunk = bytes.slice(sent, Math.min(end, sent + CHUNK_BYTES));
       sent += chunk.length;
@@ -99,8 +104,10 @@ class Backend {
     const { pathname: path, search: query } = new URL(url);
     device.call(`fetch ${path}`);
     if (!this.online) throw new Error('Network request failed');
-    const range = new Headers(headers).get('range');
-    const asked = { path, query, range, signal: signal! };
+    const sent = new Headers(headers);
+    const range = sent.get('range');
+    const cacheable = !/no-cache/.test(sent.get('cache-control') ?? '');
+    const asked = { path, query, range, cacheable, signal: signal! };
     this.requests.push(asked);
     return (await this.routes[path]?.(asked)) ?? this.file(asked);
   }
