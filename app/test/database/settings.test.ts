@@ -19,10 +19,11 @@ test('a store made after launch starts out with its saved value', async () => {
   expect(settingsStore('late', INITIAL).getState().count).toBe(3);
 });
 
-test('a new version starts again', async () => {
+test('a later release that adds a field keeps the saved ones', async () => {
   settingsStore('reshaped', INITIAL).setState({ count: 3 });
   await relaunch();
-  expect(settingsStore('reshaped', INITIAL, 2).getState()).toEqual(INITIAL);
+  const later = settingsStore('reshaped', { ...INITIAL, sound: true });
+  expect(later.getState()).toEqual({ size: 'small', count: 3, sound: true });
 });
 
 test('a garbled setting falls back, and can be set again', async () => {

@@ -32,20 +32,20 @@ const storage: StateStorage = {
 };
 
 /**
- * A small zustand store that outlives the app: `setState` saves it. Raise
- * `version` when its shape changes, and it starts again from `initial`.
+ * A small zustand store that outlives the app: `setState` saves it. What any
+ * release saved is laid over `initial`, so a later one may add fields, but must
+ * go on reading the old ones as they are.
  */
 export function settingsStore<State extends object>(
   name: string,
   initial: State,
-  version = 1,
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initial, {
       name: PREFIX + name,
-      version,
+      // zustand discards what was saved under any other number.
+      version: 1,
       storage: createJSONStorage(() => storage),
-      migrate: () => initial,
       merge: (stored) => ({ ...initial, ...(stored as Partial<State>) }),
     }),
   );
