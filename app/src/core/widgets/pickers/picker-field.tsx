@@ -1,4 +1,4 @@
-import { twoDigits, type WallTime } from '@offline-transit/timetable';
+import type { WallTime } from '@offline-transit/timetable';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -12,23 +12,18 @@ import { Sheet } from '../sheet';
 import { Tap } from '../tap';
 import type { PickerFieldProps } from './picker-field-props';
 
-type Kind = PickerFieldProps['kind'];
+// Hermes and the system disagree on local time after the phone changes zone,
+// and on past dates. So a wall time crosses between them as if it were in GMT.
+const PICKER_ZONE = 'GMT';
+const MINUTE_MS = 60_000;
 
-/** Dates sit at noon, and times on a day on which no zone moved its clocks. */
-function toDeviceDate(kind: Kind, { date, minutes }: WallTime): Date {
-  if (kind === 'time') return new Date(2001, 0, 17, 0, minutes);
-  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
-  return new Date(year, month - 1, day, 12);
-}
+const toPicker = ({ date, minutes }: WallTime): Date =>
+  new Date(Date.parse(`${date}T00:00:00Z`) + minutes * MINUTE_MS);
 
-function fromDeviceDate(kind: Kind, old: WallTime, picked: Date): WallTime {
-  if (kind === 'time') {
-    return { ...old, minutes: picked.getHours() * 60 + picked.getMinutes() };
-  }
-  const month = twoDigits(picked.getMonth() + 1);
-  const day = twoDigits(picked.getDate());
-  return { ...old, date: `${picked.getFullYear()}-${month}-${day}` };
-}
+const fromPicker = (picked: Date): WallTime => ({
+  date: picked.toISOString().slice(0, 10),
+  minutes: picked.getUTCHours() * 60 + picked.getUTCMinutes(),
+});
 
 /** Opens the system's date or time picker. */
 export function PickerField({
@@ -47,14 +42,15 @@ export function PickerField({
   const close = (): void => setDraft(undefined);
   const choose = (picked: Date): void => {
     close();
-    onChange(fromDeviceDate(kind, value, picked));
+    onChange(fromPicker(picked));
   };
   const open = (): void => {
-    const start = toDeviceDate(kind, value);
+    const start = toPicker(value);
     if (Platform.OS !== 'android') return setDraft(start);
     DateTimePickerAndroid.open({
       mode: kind,
       value: start,
+      timeZoneName: PICKER_ZONE,
       is24Hour,
       onValueChange: (_, picked) => choose(picked),
     });
@@ -70,6 +66,7 @@ export function PickerField({
             mode={kind}
             display={kind === 'date' ? 'inline' : 'spinner'}
             value={draft}
+            timeZoneName={PICKER_ZONE}
             accentColor={colors.green}
             onValueChange={(_, picked) => setDraft(picked)}
             style={{ alignSelf: 'center' }}
