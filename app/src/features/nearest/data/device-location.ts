@@ -1,6 +1,24 @@
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
-import type { Access, DeviceLocation, Fix, Unwatch } from '../domain/location';
+import { Dimensions, Linking, Platform } from 'react-native';
+import { settingsStore } from '@/core/settings';
+import {
+  isAllowed,
+  isRefused,
+  type Access,
+  type DeviceLocation,
+  type Fix,
+  type Unwatch,
+} from '../domain/location';
+
+/** What either platform gives while it cannot tell true north. */
+const NO_HEADING = -1;
+
+// Android reports a lapsed "Only this time" as a refusal, and a lasting refusal
+// as still in force after "Ask every time". So the rider's answer is kept.
+const lastAnswer = settingsStore<{ refusal: Access | null }>(
+  'location-answer',
+  { refusal: null },
+);
 
 async function accessBy(
   permission: () => Promise<Location.LocationPermissionResponse>,
@@ -14,6 +32,42 @@ async function accessBy(
   }
   if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
   return canAskAgain ? 'denied' : 'blocked';
+}
+
+async function readAccess(): Promise<Access> {
+  const access = await accessBy(Location.getForegroundPermissionsAsync);
+  if (isAllowed(access)) lastAnswer.setState({ refusal: null });
+  return Platform.OS === 'android' && isRefused(access)
+    ? (lastAnswer.getState().refusal ?? 'unasked')
+    : access;
+}
+
+async function askAccess(): Promise<Access> {
+  const access = await accessBy(Location.requestForegroundPermissionsAsync);
+  lastAnswer.setState({ refusal: isRefused(access) ? access : null });
+  return access;
+}
+
+function openSettings(page: 'app' | 'location'): void {
+  // The rider may come back having chosen "Ask every time".
+  if (lastAnswer.getState().refusal) lastAnswer.setState({ refusal: 'denied' });
+  void (page === 'location' && Platform.OS === 'android'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(
+        () => Linking.openSettings(),
+      )
+    : Linking.openSettings());
+}
+
+function toDegrees({
+  trueHeading,
+  accuracy,
+}: Location.LocationHeadingObject): number | null {
+  // The heading is that of the phone's top edge, however the screen is turned.
+  const { width, height } = Dimensions.get('window');
+  if (width > height || accuracy <= 0 || trueHeading === NO_HEADING)
+    return null;
+  // Android goes below zero where magnetic north lies to the west.
+  return (trueHeading + 360) % 360;
 }
 
 function toFix({ coords, timestamp }: Location.LocationObject): Fix {
@@ -31,8 +85,8 @@ function unwatch(
 }
 
 export const deviceLocation: DeviceLocation = {
-  readAccess: () => accessBy(Location.getForegroundPermissionsAsync),
-  askAccess: () => accessBy(Location.requestForegroundPermissionsAsync),
+  readAccess,
+  askAccess,
   async lastFix() {
     const position = await Location.getLastKnownPositionAsync();
     return position && toFix(position);
@@ -54,16 +108,8 @@ export const deviceLocation: DeviceLocation = {
     ),
   watchHeading: (onHeading) =>
     unwatch(
-      Location.watchHeadingAsync(({ trueHeading, accuracy }) =>
-        onHeading(trueHeading >= 0 && accuracy > 0 ? trueHeading : null),
-      ),
+      Location.watchHeadingAsync((heading) => onHeading(toDegrees(heading))),
       () => onHeading(null),
     ),
-  openSettings(page) {
-    void (page === 'location' && Platform.OS === 'android'
-      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(
-          () => Linking.openSettings(),
-        )
-      : Linking.openSettings());
-  },
+  openSettings,
 };
