@@ -64,7 +64,10 @@ test.describe('Montpellier', () => {
     timezoneId: 'Europe/Paris',
     serverOptions: {
       alerts: [{ source: sharedPath('alerts/montpellier-tam-2025-03-12.pb') }],
-      places: sharedPath('places/montpellier-restaurants-bars.geojson'),
+      places: {
+        source: sharedPath('places/montpellier-restaurants-bars.geojson'),
+        credit: '© OpenStreetMap contributors',
+      },
     },
   });
 
@@ -85,5 +88,6 @@ test.describe('Montpellier', () => {
       .click();
     await expect(page.getByTestId('place')).toHaveCount(20);
     await expect(page.getByText(/^Rated/)).toHaveCount(0);
+    await expect(page.getByText('© OpenStreetMap contributors')).toBeVisible();
   });
 });

@@ -14,6 +14,13 @@ export interface AlertSource {
   source: string;
 }
 
+export interface PlacesSource {
+  /** A GeoJSON file of points, or its http(s) URL. */
+  source: string;
+  /** Defaults to the file's own `copyright` or `attribution`. */
+  credit?: string;
+}
+
 /** The operator's settings. */
 export interface Config {
   name?: string;
@@ -28,6 +35,5 @@ export interface Config {
   alerts?: AlertSource[];
   /** The language to prefer among an alert's translations. */
   language?: string;
-  /** A GeoJSON file of points. */
-  places?: string;
+  places?: PlacesSource;
 }

@@ -34,19 +34,24 @@ export function readConfig(file: string): Promise<Config> {
         modes: z.record(text, mode),
         alerts: sourceList(z.strictObject({ feed: feedId.optional(), source })),
         language: text,
-        places: source,
+        places: z.preprocess(
+          braced,
+          z.strictObject({ source, credit: text.optional() }),
+        ),
       })
       .partial(),
   );
 }
 
-/** A list of one needs no brackets, and a bare source no braces. */
+/** A bare source needs no braces. */
+function braced(entry: unknown): unknown {
+  return typeof entry === 'string' ? { source: entry } : entry;
+}
+
+/** A list of one needs no brackets. */
 function sourceList<T>(entry: z.ZodType<T>): z.ZodType<T[]> {
   return z.preprocess(
-    (value) =>
-      [value]
-        .flat()
-        .map((item) => (typeof item === 'string' ? { source: item } : item)),
+    (value) => [value].flat().map(braced),
     z.array(entry).min(1, 'Expected at least one'),
   );
 }

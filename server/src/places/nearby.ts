@@ -6,6 +6,8 @@ export interface Place extends Point {
   category: string;
   /** Out of 5. */
   rating: number | null;
+  /** What the data's licence asks to be shown with it. */
+  credit?: string;
 }
 
 export interface NearbyPlace extends Omit<Place, keyof Point> {
@@ -39,10 +41,13 @@ export function placesNear(
     );
     if (!repeats && listed.push(next) === MOST) break;
   }
-  return listed.map(({ place: { name, category, rating }, metres }) => ({
-    name,
-    category,
-    rating,
-    distanceM: Math.round(metres),
-  }));
+  return listed.map(
+    ({ place: { name, category, rating, credit }, metres }) => ({
+      name,
+      category,
+      rating,
+      distanceM: Math.round(metres),
+      credit,
+    }),
+  );
 }

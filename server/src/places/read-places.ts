@@ -1,18 +1,21 @@
 import { z } from 'zod';
 
+import type { PlacesSource } from '../config/config';
 import { readJsonFile } from '../config/json-file';
 import { sourceLabel } from '../config/source';
 import { parseDegrees } from './degrees';
 import type { Place } from './nearby';
 
-const Collection = z.object({
-  features: z.array(z.unknown(), 'Expected a GeoJSON FeatureCollection'),
-});
-
 const Text = z
   .union([z.string(), z.number().transform(String)])
   .transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
   .catch('');
+
+const Collection = z.object({
+  features: z.array(z.unknown(), 'Expected a GeoJSON FeatureCollection'),
+  copyright: Text,
+  attribution: Text,
+});
 
 /** Converters from spreadsheets write these as text. */
 const Coordinate = Text.transform((text) => parseDegrees(text, Infinity)).pipe(
@@ -40,10 +43,14 @@ const BEST_RATING = 5;
  * @throws Error where the file is no GeoJSON, or is not in degrees.
  */
 export async function readPlaces(
-  source: string,
+  { source, credit: givenCredit }: PlacesSource,
   log: (message: string) => void,
 ): Promise<Place[]> {
-  const { features } = await readJsonFile(source, Collection);
+  const { features, copyright, attribution } = await readJsonFile(
+    source,
+    Collection,
+  );
+  const credit = givenCredit || copyright || attribution || undefined;
   const label = sourceLabel(source);
   const places: Place[] = [];
   let badRatings = 0;
@@ -60,7 +67,7 @@ export async function readPlaces(
     const rating = ratingOf(point.properties.rating);
     if (rating === null && point.properties.rating) badRatings++;
     const kind = categoryText(category || amenity || tourism || 'place');
-    places.push({ name, category: kind, rating, lat, lon });
+    places.push({ name, category: kind, rating, credit, lat, lon });
   }
 
   const skipped = features.length - places.length;

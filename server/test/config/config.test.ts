@@ -19,6 +19,7 @@ describe('the config', () => {
       maps: { rail: 'rail.png' },
       modes: { 'type:715': 'rail' },
       out: '../public',
+      places: 'places.geojson',
     };
     const file = saved(`\uFEFF${JSON.stringify(settings)}\r\n`);
     const beside = (path: string) => join(file, '..', path);
@@ -28,7 +29,14 @@ describe('the config', () => {
       maps: { rail: beside('rail.png') },
       modes: settings.modes,
       out: beside('../public'),
+      places: { source: beside('places.geojson') },
     });
+  });
+
+  test('takes a credit for places', async () => {
+    const places = { source: 'https://transit.example/a', credit: '© Us' };
+    const file = saved(JSON.stringify({ places }));
+    expect(await readConfig(file)).toEqual({ places });
   });
 
   test.each([

@@ -13,11 +13,12 @@ const feature = (properties, { lat, lon } = ORIGIN) => ({
   geometry: { type: 'Point', coordinates: [lon, lat] },
 });
 
-const saved = (json) =>
-  join(
+const saved = (json) => ({
+  source: join(
     writeFolder({ 'places.geojson': JSON.stringify(json) }),
     'places.geojson',
-  );
+  ),
+});
 
 test('lists named places within a walk, nearest first and once each', async () => {
   const dataDir = scratchFolder();
@@ -36,6 +37,20 @@ test('lists named places within a walk, nearest first and once each', async () =
     { name: 'Cafe Aroma', category: 'Cafe', rating: 4.5, distanceM: 180 },
     { name: 'Cafe Aroma', category: 'Fast food', rating: null, distanceM: 400 },
     { name: 'Tower', category: 'Viewpoint', rating: null, distanceM: 790 },
+  ]);
+});
+
+test.each([
+  ['© Ours', { copyright: '© Theirs' }, '© Ours'],
+  [undefined, { copyright: ' © Theirs\n', attribution: 'Other' }, '© Theirs'],
+  [undefined, { copyright: { year: 2026 }, attribution: 'Other' }, 'Other'],
+])('the credit %s, over a file with %j, is %s', async (credit, own, shown) => {
+  const dataDir = scratchFolder();
+  await publishFeeds(dataDir, BUS_ONLY);
+  const file = saved({ ...own, features: [feature({ name: 'A' })] });
+  const url = await backend({ dataDir, places: { ...file, credit } });
+  expect(await getJson(`${url}/places?lat=34&lon=-118`)).toMatchObject([
+    { name: 'A', credit: shown },
   ]);
 });
 
@@ -78,8 +93,8 @@ test.each([
 
 describeShared("Montpellier's places", () => {
   test('give twenty around Comédie, with no ratings', async () => {
-    const file = sharedPath('places/montpellier-restaurants-bars.geojson');
-    const places = await readPlaces(file, () => {});
+    const source = sharedPath('places/montpellier-restaurants-bars.geojson');
+    const places = await readPlaces({ source }, () => {});
     const near = placesNear(places, { lat: 43.6085, lon: 3.8795 });
     const distances = near.map(({ distanceM }) => distanceM);
     expect(near).toHaveLength(20);

@@ -8,6 +8,7 @@ const PLACES = z.array(
     category: z.string(),
     rating: z.nullish(z.number()),
     distanceM: z.number(),
+    credit: z.nullish(z.string()),
   }),
 );
 

@@ -9,6 +9,8 @@ export interface NearbyPlace {
   /** Out of 5. */
   rating?: number | null;
   distanceM: number;
+  /** What the data's licence asks to be shown with it. */
+  credit?: string | null;
 }
 
 export interface PlacesSource {

@@ -1,9 +1,10 @@
 import type { Point } from '@offline-transit/timetable';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { distanceText } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
+import { space } from '@/core/theme';
 import { useAnswer } from '@/core/use-answer';
 import { Banner, Row, Section, Text, WorkBar } from '@/core/widgets';
 import { placesSource, type NearbyPlace } from '../domain/places-source';
@@ -28,6 +29,16 @@ function PlaceRow({
         </Text>
       }
     />
+  );
+}
+
+function Credit({ places }: { places: NearbyPlace[] }): ReactNode {
+  const credits = new Set(places.flatMap(({ credit }) => credit || []));
+  if (credits.size === 0) return null;
+  return (
+    <Text variant="caption" tone="secondary" style={styles.credit}>
+      {dotted(...credits)}
+    </Text>
   );
 }
 
@@ -58,6 +69,7 @@ function Places({ lat, lon, onRetry }: Point & { onRetry(): void }): ReactNode {
       {answer.value.map((place, index) => (
         <PlaceRow key={index} {...place} />
       ))}
+      <Credit places={answer.value} />
     </View>
   );
 }
@@ -76,3 +88,7 @@ export function NearbyPlaces({ at }: { at: Point }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  credit: { paddingTop: space.s },
+});
