@@ -1,7 +1,6 @@
-import { publish } from '../publish/publish';
 import type { Outcome } from '../publish/publish';
-import { publishSample } from '../sample/publish-sample';
-import { log, print, printJson } from './output';
+import { buildWithinMemory } from './memory-cap';
+import { print, printJson } from './output';
 import type { OutputOptions } from './output';
 import { readSettings } from './settings';
 import type { SettingsOptions } from './settings';
@@ -24,10 +23,11 @@ export async function build(options: BuildOptions): Promise<void> {
   if (!feeds && !options.sample) {
     throw new Error('Give --gtfs, or "feeds" in the config, or --sample.');
   }
-  const outcome =
-    feeds && !options.sample
-      ? await publish({ ...config, feeds, out, log })
-      : await publishSample({ ...config, out, log });
+  const outcome = await buildWithinMemory({
+    ...config,
+    feeds: options.sample ? undefined : feeds,
+    out,
+  });
   if (options.json) return printJson(outcome);
 
   const { status, meta, report } = outcome;

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { ParseResult } from 'papaparse';
 import { LIMITS, overLimit } from './limits';
 
-const LINE_FEED = 10;
+export const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
 
 /** Padding would hide an opening quote. An escaped quote is left alone. */
@@ -69,7 +69,7 @@ export async function readCsv(
     openLine = pending.subarray(end);
     if (openLine.length > LIMITS.rowLength) fail(tooLong(), line);
   }
-  parse(Buffer.concat([openLine, Buffer.of(LINE_FEED)]));
+  if (openLine.length) parse(Buffer.concat([openLine, Buffer.of(LINE_FEED)]));
   if (openRow) fail('a quote is not closed', line);
 }
 

@@ -26,6 +26,8 @@ export const LIMITS = {
   trips: 2_000_000,
   /** The calls of all trips that differ in more than their times. */
   distinctCalls: 3_000_000,
+  /** Of the whole build, however many feeds it has. */
+  memoryBytes: 4_000_000_000,
 } as const;
 
 /** The cause to give for anything past its limit. */

@@ -1,6 +1,7 @@
 import { readAgencies, readFeedInfo } from './agencies';
 import type { FeedInfo, GtfsAgency } from './agencies';
 import { readCalendars } from './calendars';
+import { refuseLongTables } from './long-tables';
 import { Notes } from './notes';
 import { readRoutes } from './routes';
 import { readShapes } from './shapes';
@@ -35,6 +36,7 @@ export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
   const source = await openSource(id, path);
   const reading = { feed: id, source, notes: new Notes(id) };
   try {
+    await refuseLongTables(id, source);
     const agencies = await readAgencies(reading);
     const routes = await readRoutes(reading, agencies);
     const stops = await readStops(reading);

@@ -17,7 +17,8 @@ interface StoredFile {
 
 /** The tables of a zip or a folder. Nothing is ever unpacked to disk. */
 export interface Source {
-  has(file: TableName): boolean;
+  /** In unpacked bytes; undefined for an absent table. */
+  size(file: TableName): number | undefined;
   /** Empty for an absent table. @throws FeedError where it is damaged. */
   bytes(file: TableName): AsyncIterable<Buffer>;
   close(): void;
@@ -38,7 +39,7 @@ export async function openSource(feed: string, path: string): Promise<Source> {
     const files = zip ? await listZip(zip) : await listFolder(path);
     const tables = chooseTables(feed, files);
     return {
-      has: (file) => tables.has(file),
+      size: (file) => tables.get(file)?.size,
       async *bytes(file) {
         try {
           yield* tables.get(file)?.bytes() ?? [];

@@ -92,7 +92,9 @@ export async function readTable<Column extends string>(
     );
   }
 
-  if (essential && !source.has(file)) fail('the file is missing');
+  if (essential && source.size(file) === undefined) {
+    fail('the file is missing');
+  }
   await readCsv(source.bytes(file), accept, fail);
   if (essential && !row)
     fail(`the file ${header ? 'has no rows' : 'is empty'}`);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { DAY } from '@offline-transit/timetable';
 
 const PREFIX = '.offline-transit-build-';
+const OWN_PREFIX = `${PREFIX}${process.pid}-`;
 
 /**
  * Lends a folder inside `dir`, where a rename into place cannot cross file
@@ -17,11 +18,18 @@ export async function withScratch<T>(
   for (const name of await readdir(dir)) {
     if (await isLeftover(dir, name)) await remove(join(dir, name));
   }
-  const scratch = await mkdtemp(join(dir, `${PREFIX}${process.pid}-`));
+  const scratch = await mkdtemp(join(dir, OWN_PREFIX));
   try {
     return await work(scratch);
   } finally {
     await remove(scratch);
+  }
+}
+
+/** Clears up after a thread of this process that was stopped half-way. */
+export async function removeOwnScratch(dir: string): Promise<void> {
+  for (const name of await readdir(dir).catch(() => [])) {
+    if (name.startsWith(OWN_PREFIX)) await remove(join(dir, name));
   }
 }
 

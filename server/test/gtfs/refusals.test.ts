@@ -202,4 +202,23 @@ describe('past a limit', () => {
     const files = { ...good, [file]: (good[file] ?? '') + more };
     expect(await refusal(writeZip(files))).toContain(`the limit of ${limit}`);
   });
+
+  test('a long table is refused before any other is parsed', async () => {
+    const files = {
+      ...good,
+      'agency.txt': 'unreadable',
+      'routes.txt': 'R,a route with a long name\n'.repeat(100_001),
+    };
+    expect(await refusal(writeZip(files))).toBe(
+      'Feed metro, routes.txt: over the limit of 100,000 lines',
+    );
+  });
+
+  test('a table of exactly as many lines is read', async () => {
+    const lines = good['routes.txt']!.trimEnd().split('\n');
+    const routes = lines.join('\n') + '\n'.repeat(100_001 - lines.length);
+    const path = writeZip({ ...good, 'routes.txt': routes });
+    const { report } = await compileFeeds({ id: 'metro', path });
+    expect(report.counts.lines).toBe(1);
+  });
 });

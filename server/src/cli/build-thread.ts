@@ -1,0 +1,25 @@
+import { parentPort, workerData } from 'node:worker_threads';
+
+import type { Config } from '../config/config';
+import { publish } from '../publish/publish';
+import type { Outcome } from '../publish/publish';
+import { publishSample } from '../sample/publish-sample';
+
+/** Without `feeds`, the sample metro. */
+export interface BuildJob extends Config {
+  out: string;
+}
+
+export type BuildMessage = { log: string } | { outcome: Outcome };
+
+/** Does the job that `buildWithinMemory` started this thread with. */
+export async function runBuildJob(): Promise<void> {
+  const { feeds, ...job } = workerData as BuildJob;
+  const send = (message: BuildMessage): void =>
+    parentPort!.postMessage(message);
+  const options = { ...job, log: (log: string) => send({ log }) };
+  const outcome = feeds
+    ? await publish({ ...options, feeds })
+    : await publishSample(options);
+  send({ outcome });
+}
