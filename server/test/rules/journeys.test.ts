@@ -207,18 +207,22 @@ describe('a leg', () => {
 
   test('is found again after a sync, unless it now leaves at another time', async () => {
     const { leg } = await legOf({ trips: [calls] });
-    const arrivalIn = async (trip: string) => {
-      const rider = await riderOf({ trips: [trip] });
+    const arrivalIn = async (trips: string | string[], within = 0) => {
+      const rider = await riderOf({ trips: [trips].flat() });
       const found = await findLeg(rider.timetable, {
         from: await rider.station('A'),
         to: await rider.station('Z'),
         line: rider.timetable.lines[0],
         leavingAt: leg.departure,
         arrival: leg.arrival,
+        within,
       });
       return found && rider.clock(found.arrival);
     };
     expect(await arrivalIn('A 08:00 > Z 08:13')).toBe('08:13');
     expect(await arrivalIn('A 08:01 > Z 08:10')).toBeUndefined();
+    const shifted = ['A 07:57 > Z 08:07', 'A 08:05 > Z 08:10'];
+    expect(await arrivalIn(shifted, 300)).toBe('08:07');
+    expect(await arrivalIn(shifted, 120)).toBeUndefined();
   });
 });

@@ -143,23 +143,33 @@ export async function planJourneys(
   return { journeys, coverage };
 }
 
-/** The line's ride between two stations that leaves in exactly that minute. */
+export interface LegSearch extends Omit<JourneySearch, 'mode'> {
+  line: Line;
+  /** Settles between rides that leave equally near `leavingAt`. */
+  arrival: Instant;
+  /** Seconds by which the ride may leave earlier or later; none by default. */
+  within?: number;
+}
+
+/** The line's ride between two stations that leaves nearest that minute. */
 export async function findLeg(
   timetable: Timetable,
-  search: Omit<JourneySearch, 'mode'> & { line: Line; arrival: Instant },
+  { line, arrival, within = 0, ...search }: LegSearch,
 ): Promise<Leg | undefined> {
-  const { line, arrival } = search;
-  const { from, direct } = await loadEnds(timetable, {
+  const minute = startOfMinute(search.leavingAt);
+  const { direct } = await loadEnds(timetable, {
     ...search,
     mode: line.mode,
+    leavingAt: minute - within,
   });
+  const shift = ({ departure }: Ride): number =>
+    Math.abs(startOfMinute(departure) - minute);
   const [ride] = direct
-    .filter(
-      (each) =>
-        each.way.line === line && startOfMinute(each.departure) === from,
-    )
+    .filter((each) => each.way.line === line && shift(each) <= within)
     .sort(
-      (a, b) => Math.abs(a.arrival - arrival) - Math.abs(b.arrival - arrival),
+      (a, b) =>
+        shift(a) - shift(b) ||
+        Math.abs(a.arrival - arrival) - Math.abs(b.arrival - arrival),
     );
   return ride && toLeg(timetable, ride);
 }
