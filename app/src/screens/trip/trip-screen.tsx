@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { useCallback, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
+import { headwayText } from '@/core/departure-words';
 import { dotted, t } from '@/core/strings';
 import { useCramped } from '@/core/theme';
 import { dayText } from '@/core/time';
@@ -50,9 +51,6 @@ export function TripScreen(): ReactNode {
     );
 
   const boarding = trip.calls[trip.boardingIndex]!;
-  const every =
-    trip.headway > 0 &&
-    t('time.every', { count: Math.max(1, Math.round(trip.headway / 60)) });
   const head = (
     <ScreenHead>
       <TitleCard
@@ -63,7 +61,7 @@ export function TripScreen(): ReactNode {
             <Text variant="secondary" tone="secondary">
               {dotted(
                 dayText(timetable.zone.wallTime(boarding.departure).date),
-                every,
+                headwayText(trip.headway),
               )}
             </Text>
           </Inline>

@@ -1,6 +1,7 @@
 import type { IsoDate, LineDay, TripSummary } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { about } from '@/core/departure-words';
 import { links } from '@/core/links';
 import { dotted, t } from '@/core/strings';
 import { dayText, useClockFace } from '@/core/time';
@@ -40,7 +41,7 @@ function TripEnd({
     <Row
       title={dotted(
         label,
-        trip.approximate ? t('time.about', { time }) : time,
+        about(trip.approximate, time),
         face.repetition(trip.departure),
       )}
       subtitle={t('lines.ends', {

@@ -1,12 +1,12 @@
 import type { DayView, Departure, IsoDate } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { about } from '@/core/departure-words';
 import { links } from '@/core/links';
 import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, themedStyles } from '@/core/theme';
 import { useClockFace, type ClockFace } from '@/core/time';
 import { Inline, Tap, Text } from '@/core/widgets';
-import { about } from './departure-words';
 
 interface End {
   label: string;

@@ -2,6 +2,7 @@ import type { Departure, Instant, IsoDate } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { about } from '@/core/departure-words';
 import { links } from '@/core/links';
 import { sideText } from '@/core/place-words';
 import { spoken } from '@/core/strings';
@@ -14,7 +15,7 @@ import {
 } from '@/core/theme';
 import { minutesBetween, useClockFace, waitText } from '@/core/time';
 import { Chevron, Inline, GroupLabel, Tag, Tap, Text } from '@/core/widgets';
-import { about, marksOf, spokenDeparture } from './departure-words';
+import { marksOf, spokenDeparture } from './schedule-words';
 
 /** Further off than this, the clock time says more than a countdown. */
 const COUNTDOWN_MINUTES = 180;

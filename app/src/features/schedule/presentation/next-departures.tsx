@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useClockFace, useNow } from '@/core/time';
 import { CoverageNotes, OutdatedBanner, Text, ZoneNote } from '@/core/widgets';
 import { DepartureRow } from './departure-row';
-import { emptyText } from './departure-words';
+import { emptyText } from './schedule-words';
 
 const SHOWN = 4;
 

@@ -19,7 +19,7 @@ import {
 import { useClockFace, weekdayText } from '@/core/time';
 import { Inline, Tap, Text } from '@/core/widgets';
 import type { PosterHour } from '../domain/poster-hours';
-import { spokenDeparture } from './departure-words';
+import { spokenDeparture } from './schedule-words';
 
 /** One hour of the poster: its minutes, each of which opens its trip. */
 export function PosterRow({
@@ -33,6 +33,7 @@ export function PosterRow({
 }): ReactNode {
   const styles = useStyles();
   const face = useClockFace();
+  const width = (face.is24Hour ? 52 : 68) * useTextScale();
   const current = from >= hour.start && from < hour.start + HOUR;
   const note = dotted(
     hour.date !== date && weekdayText(hour.date, 'short'),
@@ -43,7 +44,7 @@ export function PosterRow({
       testID={current ? 'current-hour' : 'poster-hour'}
       style={[styles.row, current && styles.current]}
     >
-      <View style={[styles.hour, { width: 60 * useTextScale() }]}>
+      <View style={[styles.hour, { width }]}>
         <Text variant="heading" tabular>
           {face.hour(hour.hour)}
         </Text>

@@ -16,7 +16,7 @@ import {
   OutdatedBanner,
   ZoneNote,
 } from '@/core/widgets';
-import { emptyText } from './departure-words';
+import { emptyText } from './schedule-words';
 
 interface ScheduleNotesProps {
   board: Board;

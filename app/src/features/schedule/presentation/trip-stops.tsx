@@ -6,13 +6,13 @@ import {
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
+import { about, requestText } from '@/core/departure-words';
 import { links } from '@/core/links';
 import { platformText } from '@/core/place-words';
 import { dotted, spoken, t } from '@/core/strings';
 import { TIME_FILLS, timeStep, useColors } from '@/core/theme';
 import { durationText, minutesBetween, useClockFace } from '@/core/time';
 import { DottedStop, List, Text } from '@/core/widgets';
-import { about } from './departure-words';
 
 /** A vehicle's stops and times, opened at the rider's. */
 export function TripStops({
@@ -39,10 +39,8 @@ function restriction(
   first: boolean,
   last: boolean,
 ): string | false {
-  const request = [pickup, dropOff].find(
-    (way) => way === 'phone' || way === 'driver',
-  );
-  if (request) return t(`common.pickup.${request}`);
+  const request = requestText(pickup) || requestText(dropOff);
+  if (request) return request;
   if (first || last) return false;
   if (pickup !== 'none')
     return dropOff === 'none' && t('schedule.trip.pickupOnly');

@@ -3,7 +3,13 @@ import type {
   IsoDate,
   StopSchedule,
 } from '@offline-transit/timetable';
-import { destinationText } from '@/core/place-words';
+import {
+  about,
+  endMark,
+  headwayText,
+  requestMark,
+  spokenGroup,
+} from '@/core/departure-words';
 import { spoken, t } from '@/core/strings';
 import {
   dayText,
@@ -12,41 +18,21 @@ import {
   weekdayText,
   type ClockFace,
 } from '@/core/time';
-import { lineName, type TagProps } from '@/core/widgets';
-
-export function about(approximate: boolean, time: string): string {
-  return approximate ? t('time.about', { time }) : time;
-}
+import type { TagProps } from '@/core/widgets';
 
 /** All that a rider should know of a departure beyond its time. */
 export function marksOf(departure: Departure, date: IsoDate): TagProps[] {
-  const { first, last, pickup, headway, serviceDate, group } = departure;
-  const end = { headsign: group.headsign };
-  const marks: (TagProps | false)[] = [
-    first && {
-      kind: 'good',
-      text: departure.firstOfLine
-        ? t('schedule.firstOfDay')
-        : t('schedule.firstTo', end),
-    },
-    last && {
-      kind: 'danger',
-      text: departure.lastOfLine
-        ? t('schedule.lastOfDay')
-        : t('schedule.lastTo', end),
-    },
+  const { headway, serviceDate } = departure;
+  const every = headwayText(headway);
+  return [
+    endMark('first', departure),
+    endMark('last', departure),
     serviceDate !== date && {
       text: t('schedule.serviceOf', { weekday: weekdayText(serviceDate) }),
     },
-    headway > 0 && {
-      text: t('time.every', { count: Math.max(1, Math.round(headway / 60)) }),
-    },
-    (pickup === 'phone' || pickup === 'driver') && {
-      kind: 'warning',
-      text: t(`common.pickup.${pickup}`),
-    },
-  ];
-  return marks.filter((mark) => mark !== false);
+    !!every && { text: every },
+    requestMark(departure),
+  ].filter((mark) => mark !== false);
 }
 
 /** "Line 1 to Mosson, 14:32, in 4 minutes, Last of the day". */
@@ -58,7 +44,7 @@ export function spokenDeparture(
 ): string {
   const { group, approximate, at } = departure;
   return spoken(
-    `${lineName(group.line)} ${t('common.to', { headsign: destinationText(group) })}`,
+    spokenGroup(group),
     about(approximate, face.spokenFrom(date, at)),
     wait !== undefined && waitText(wait, spokenDuration),
     ...marksOf(departure, date).map((mark) => mark.text),

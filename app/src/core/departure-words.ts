@@ -1,0 +1,48 @@
+import { MINUTE, type Departure, type Group } from '@offline-transit/timetable';
+import { destinationText } from '@/core/place-words';
+import { t } from '@/core/strings';
+import { lineName, type TagProps } from '@/core/widgets';
+
+/** "Line 1 to Mosson". */
+export function spokenGroup(group: Group): string {
+  const to = t('common.to', { headsign: destinationText(group) });
+  return `${lineName(group.line)} ${to}`;
+}
+
+export function about(approximate: boolean, time: string): string {
+  return approximate ? t('time.about', { time }) : time;
+}
+
+/** "about every 10 min", where the feed gives only a frequency. */
+export function headwayText(seconds: number): string | false {
+  const count = Math.max(1, Math.round(seconds / MINUTE));
+  return seconds > 0 && t('time.every', { count });
+}
+
+/** "Phone ahead", where a vehicle stops only on request. */
+export function requestText(boarding: Departure['pickup']): string | false {
+  return (
+    (boarding === 'phone' || boarding === 'driver') &&
+    t(`common.pickup.${boarding}`)
+  );
+}
+
+export function requestMark({ pickup }: Departure): TagProps | false {
+  const text = requestText(pickup);
+  return !!text && { kind: 'warning', text };
+}
+
+/** A short working is only the first or last to its own destination. */
+export function endMark(
+  end: 'first' | 'last',
+  departure: Departure,
+): TagProps | false {
+  return (
+    departure[end] && {
+      kind: end === 'first' ? 'good' : 'danger',
+      text: departure[`${end}OfLine`]
+        ? t(`schedule.${end}OfDay`)
+        : t(`schedule.${end}To`, { headsign: departure.group.headsign }),
+    }
+  );
+}
