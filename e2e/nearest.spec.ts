@@ -17,6 +17,7 @@ test('7. location denied: the message shows, and no list', async ({
   await expect(message).toBeVisible();
   await expect(nearest(page)).toBeDisabled();
   await expect(rows(page)).toHaveCount(0);
+  await expect(page.getByTestId('station-row')).toHaveCount(0);
   await expectAccessible(page);
 
   await context.setGeolocation({ latitude: 40.792, longitude: -124.1 });
@@ -60,6 +61,29 @@ test.describe('on a walk', () => {
   test.use({
     permissions: ['geolocation'],
     geolocation: { latitude: 40.7937, longitude: -124.1013 },
+  });
+
+  test('Walk and Drive open directions to the station', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.install('/stations');
+    await nearest(page).click();
+    // Answered here, so that nothing leaves the machine.
+    await context.route(/^https:/, (route) => route.fulfill({ body: '' }));
+    for (const [name, travel] of [
+      ['Walk to Central', 'walking'],
+      ['Drive to Central', 'driving'],
+    ]) {
+      const opened = context.waitForEvent('page');
+      await page.getByRole('button', { name, exact: true }).click();
+      await expect(await opened).toHaveURL(
+        new RegExp(
+          `^https://www.google.com/maps/dir/\\?api=1&destination=40\\.7\\d+%2C-124\\.\\d+&travelmode=${travel}$`,
+        ),
+      );
+    }
   });
 
   test('the list follows, and no request carries the position', async ({

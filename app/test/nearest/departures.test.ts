@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { placed, type FeedSpec } from '../../../server/test/support/feed';
 import { renderApp } from '../support/render-app';
 import { resetPhone } from './fake-location';
 import { moveTo, press, rows } from './rider';
@@ -12,9 +13,9 @@ const trips = [
   'A 12:04 > B > C 12:24',
 ];
 
-async function standAtA(time: string) {
+async function standAtA(time: string, feed: FeedSpec = { trips }) {
   const now = `2026-10-14T${time}:00-07:00`;
-  await renderApp('/stations', { metro: { feeds: [{ trips }] }, now });
+  await renderApp('/stations', { metro: { feeds: [feed] }, now });
   await press('Nearest');
   await moveTo({ latitude: 34, longitude: -118 });
 }
@@ -22,15 +23,44 @@ async function standAtA(time: string) {
 test('only a line’s last departure is the last of the day', async () => {
   await standAtA('10:50');
   expect(rows()).toHaveLength(3);
-  screen.getByLabelText(/to B, 11:00[^,]*, Last to B$/);
-  screen.getByLabelText(/to C, 12:04[^,]*, Last of the day$/);
-  screen.getByLabelText(/to C, about 12:14/);
+  screen.getByLabelText('Line R to B, 11:00, in 10 minutes, Last to B');
+  screen.getByLabelText('Line R to C, 12:04, Last of the day');
+  screen.getByLabelText(/^Line R to C, about 12:14/);
+  expect(rows()[0]).toHaveTextContent(/B10 min11:00 · Last to BRC12:04/);
 });
 
 test('marks a departure that the walk would miss', async () => {
   await standAtA('12:02');
-  screen.getByLabelText(/12:04[^,]*, Last of the day$/);
-  screen.getByLabelText(/12:14[^,]*, Leaves before you arrive/);
+  screen.getByLabelText(/12:04, in 2 minutes, Last of the day$/);
+  screen.getByLabelText(/12:14, in 12 minutes, Leaves before you arrive/);
+});
+
+test('follows a missed departure with the first that can be caught', async () => {
+  await standAtA('12:00', {
+    trips: ['02', '05', '40', '50'].map((m) => `B 12:${m} > C 13:00`),
+    stops: { B: placed(1000), C: placed(5000) },
+  });
+  screen.getByLabelText(
+    'Line R to C, 12:02, in 2 minutes, Leaves before you arrive, then 12:40, in 40 minutes',
+  );
+  expect(rows()[0]).toHaveTextContent(/RC2,40 min/);
+});
+
+test('says so when even the last cannot be caught', async () => {
+  await standAtA('12:00', {
+    trips: ['01', '03', '05'].map((m) => `B 12:${m} > C 13:00`),
+    stops: { B: placed(1000), C: placed(5000) },
+  });
+  screen.getByLabelText(
+    /then 12:05, in 5 minutes, Leaves before you arrive, Last of the day$/,
+  );
+});
+
+test('counts the destinations that a row leaves out', async () => {
+  await standAtA('12:00', {
+    trips: [...'BCDEFG'].map((stop) => `A 12:30 > ${stop} 13:00`),
+  });
+  expect(rows()[0]).toHaveTextContent(/\+2 destinations/);
 });
 
 test('says when service resumes', async () => {

@@ -27,6 +27,7 @@ test('a refusal disables the button, and can be asked again', async () => {
   screen.getByText(NEEDED);
   expect(button()).toBeDisabled();
   expect(phone.positionWatches.size).toBe(0);
+  expect(screen.queryByTestId('station-row')).toBeNull();
 
   phone.answer = { status: 'granted', granted: true };
   await press('Ask again');
@@ -138,8 +139,8 @@ test('points with an arrow once the compass answers', async () => {
 test('marks what leaves before the walk ends', async () => {
   await tapNearest();
   await moveTo();
-  within(rows()[4]!).getAllByText('Leaves before you arrive');
-  expect(within(rows()[4]!).getAllByText(/^Then /)).not.toHaveLength(0);
+  within(rows()[4]!).getByLabelText(/Leaves before you arrive, then /);
+  expect(rows()[4]).toHaveTextContent(/Leaves before you arrive/);
 });
 
 test('says when the date is not covered', async () => {

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { links } from '@/core/links';
 import { MapLayout } from '@/core/map';
 import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
+import { WIDE_WINDOW, useCramped, useTextScale } from '@/core/theme';
 import { Button, Inline, SearchCard } from '@/core/widgets';
 import {
   AccessBanner,
@@ -24,6 +25,12 @@ export function StationsScreen(): ReactNode {
   const [nearestOn, setNearestOn] = useState(false);
   const wanted = nearestOn && text === '';
   const nearest = useNearest(mode, wanted);
+  const textScale = useTextScale();
+  const narrow = useWindowDimensions().width < WIDE_WINDOW;
+  const mapInList = useCramped() && narrow;
+  const map = (
+    <NearestMap mode={mode} nearest={nearest} interactive={!mapInList} />
+  );
   const findNearest = (): void => {
     Keyboard.dismiss();
     setText('');
@@ -32,8 +39,8 @@ export function StationsScreen(): ReactNode {
   };
   return (
     <MapLayout
-      mapShare={nearest.shown ? MAP_SHARE : 0}
-      map={<NearestMap mode={mode} nearest={nearest} />}
+      mapShare={nearest.shown && !mapInList ? MAP_SHARE : 0}
+      map={map}
       header={
         <>
           <TabHeader />
@@ -42,11 +49,11 @@ export function StationsScreen(): ReactNode {
               label={t('nearest.search')}
               value={text}
               onChange={setText}
-              style={styles.search}
+              style={{ flexGrow: 100, flexBasis: 160 * textScale }}
             />
             <Button
               kind="primary"
-              icon={LocateFixed}
+              icon={mapInList ? undefined : LocateFixed}
               label={t('nearest.button')}
               disabled={nearest.refused}
               onPress={findNearest}
@@ -63,8 +70,12 @@ export function StationsScreen(): ReactNode {
         </>
       }
     >
-      {nearest.shown ? (
-        <NearestPanel nearest={nearest} onClose={() => setNearestOn(false)} />
+      {nearest.shown || (wanted && nearest.refused) ? (
+        <NearestPanel
+          nearest={nearest}
+          map={mapInList && map}
+          onClose={() => setNearestOn(false)}
+        />
       ) : (
         <StationList
           mode={mode}
@@ -77,6 +88,5 @@ export function StationsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 100, flexBasis: 160 },
   nearest: { flexGrow: 1, minHeight: 54 },
 });

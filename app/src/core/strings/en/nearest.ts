@@ -8,7 +8,9 @@ export const nearest = {
   walkTime: '{{duration}} walk',
   lies: 'to the {{way}}',
   tooSoon: 'Leaves before you arrive',
-  then: 'Then {{time}}',
+  then: 'then {{time}}',
+  more_one: '+{{count}} destination',
+  more_other: '+{{count}} destinations',
   resumes: 'Service resumes {{when}}',
   noDepartures: 'No further departures are scheduled here.',
   access: {

@@ -12,9 +12,11 @@ import type { Nearest } from './use-nearest';
 export function NearestMap({
   mode,
   nearest: { fix, answer, shown },
+  interactive,
 }: {
   mode: Mode;
   nearest: Nearest;
+  interactive: boolean;
 }): ReactNode {
   const stations = valueOf(answer)?.stations ?? [];
   const open = (id: string): void => router.push(links.station(id, mode));
@@ -35,6 +37,7 @@ export function NearestMap({
       mode={mode}
       frame={frame.length > 0 ? frame : undefined}
       pins={pins}
+      interactive={interactive}
       rider={shown && fix ? fix : undefined}
       onStationPress={(station) => open(station.id)}
     />

@@ -1,9 +1,9 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { space } from '@/core/theme';
+import { radius, space } from '@/core/theme';
 import { valueOf } from '@/core/use-answer';
 import {
   Button,
@@ -22,9 +22,12 @@ import type { Nearest } from './use-nearest';
 
 export function NearestPanel({
   nearest,
+  map,
   onClose,
 }: {
   nearest: Nearest;
+  /** A map that scrolls with the list, where there is no room behind it. */
+  map?: ReactNode;
   onClose(): void;
 }): ReactNode {
   useCompass(nearest.watching);
@@ -38,6 +41,7 @@ export function NearestPanel({
       onTouchCancel={release}
       onScrollEndDrag={release}
     >
+      {nearest.shown && map && <View style={styles.map}>{map}</View>}
       <Inline style={styles.head}>
         <Text variant="heading" role="heading" aria-level={1}>
           {t('nearest.title')}
@@ -49,7 +53,7 @@ export function NearestPanel({
           onPress={onClose}
         />
       </Inline>
-      <Stations nearest={nearest} />
+      {nearest.shown && <Stations nearest={nearest} />}
     </ScrollView>
   );
 }
@@ -110,5 +114,6 @@ function Stations({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.m, paddingBottom: space.m, gap: space.s },
+  map: { height: 170, borderRadius: radius.card, overflow: 'hidden' },
   head: { justifyContent: 'space-between', marginBottom: -space.s },
 });

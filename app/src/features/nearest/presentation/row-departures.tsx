@@ -1,43 +1,25 @@
 import {
   stopSchedule,
   type Board,
-  type Departure,
   type StopSchedule,
 } from '@offline-transit/timetable';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { destinationText } from '@/core/place-words';
-import { spoken, t } from '@/core/strings';
-import { space, timeStep, useColors } from '@/core/theme';
-import {
-  minutesBetween,
-  useClockFace,
-  useNow,
-  type ClockFace,
-} from '@/core/time';
-import {
-  CoverageNotes,
-  Inline,
-  LineChip,
-  Tag,
-  Text,
-  lineName,
-  type TagProps,
-} from '@/core/widgets';
-import { nextByGroup, type NextDeparture } from '../domain/next-departures';
+import { about } from '@/core/departure-words';
+import { t } from '@/core/strings';
+import { useClockFace, useNow, type ClockFace } from '@/core/time';
+import { CoverageNotes, Inline, Text } from '@/core/widgets';
+import { nextByGroup } from '../domain/next-departures';
+import { GroupTimes, TooSoonSign } from './group-times';
 
-const hedged = ({ approximate }: Departure, time: string): string =>
-  approximate ? t('time.about', { time }) : time;
-
-function lastText({ last, lastOfLine, group }: Departure): string | false {
-  if (lastOfLine) return t('schedule.lastOfDay');
-  return last && t('schedule.lastTo', { headsign: group.headsign });
-}
+/** Enough for both directions of two lines. */
+const GROUPS_SHOWN = 4;
 
 function silenceText(face: ClockFace, { empty, date }: StopSchedule): string {
   if (empty?.reason === 'not-covered') return t('schedule.notCovered');
   if (empty?.next) {
-    const when = hedged(empty.next, face.dayAndTime(date, empty.next.at));
+    const { approximate, at } = empty.next;
+    const when = about(approximate, face.dayAndTime(date, at));
     return t('nearest.resumes', { when });
   }
   return empty?.reason === 'arrivals-only'
@@ -56,15 +38,34 @@ export function RowDepartures({
   const face = useClockFace();
   const now = useNow();
   const schedule = useMemo(() => stopSchedule(board, now), [board, now]);
+  const groups = nextByGroup(schedule, walkMin);
+  const shown = groups.slice(0, GROUPS_SHOWN);
+  const more = groups.length - shown.length;
+  const anyTooSoon = shown.some(([next]) => next!.tooSoon);
   return (
     <View style={styles.list}>
-      {nextByGroup(schedule, walkMin).map((next) => (
-        <DepartureLine
-          key={next.departure.group.order}
+      {shown.map((times) => (
+        <GroupTimes
+          key={times[0]!.departure.group.order}
           schedule={schedule}
-          {...next}
+          times={times}
         />
       ))}
+      {(more > 0 || anyTooSoon) && (
+        <Inline gap={0} style={styles.foot}>
+          <Text variant="caption" tone="secondary">
+            {more > 0 ? t('nearest.more', { count: more }) : ''}
+          </Text>
+          {anyTooSoon && (
+            <View aria-hidden style={styles.key}>
+              <TooSoonSign />
+              <Text variant="caption" tone="secondary">
+                {t('nearest.tooSoon')}
+              </Text>
+            </View>
+          )}
+        </Inline>
+      )}
       {schedule.empty && (
         <Text variant="secondary" tone="secondary">
           {silenceText(face, schedule)}
@@ -75,74 +76,8 @@ export function RowDepartures({
   );
 }
 
-function DepartureLine({
-  schedule: { date, from },
-  departure,
-  tooSoon,
-  catchable,
-}: NextDeparture & { schedule: StopSchedule }): ReactNode {
-  const face = useClockFace();
-  const { timeScale } = useColors();
-  const { group, at, pickup } = departure;
-  const timeOf = (each: Departure): string =>
-    hedged(each, face.timeFrom(date, each.at));
-  const last = lastText(departure);
-  const marks = [
-    tooSoon && { kind: 'warning', text: t('nearest.tooSoon') },
-    last && { kind: 'danger', text: last },
-    (pickup === 'phone' || pickup === 'driver') && {
-      kind: 'warning',
-      text: t(`common.pickup.${pickup}`),
-    },
-    catchable && {
-      kind: catchable.last ? 'danger' : 'plain',
-      text: spoken(
-        t('nearest.then', { time: timeOf(catchable) }),
-        lastText(catchable),
-      ),
-    },
-  ].filter((mark): mark is Required<TagProps> => !!mark);
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={spoken(
-        lineName(group.line),
-        t('common.to', { headsign: destinationText(group) }),
-        hedged(departure, face.spokenFrom(date, at)),
-        ...marks.map((mark) => mark.text),
-      )}
-      style={styles.departure}
-    >
-      <View style={styles.line}>
-        <LineChip line={group.line} small />
-        <Text variant="secondary" style={styles.destination}>
-          {destinationText(group)}
-        </Text>
-        <Text
-          variant="label"
-          tabular
-          style={{
-            color: timeScale[timeStep('wait', minutesBetween(from, at))],
-          }}
-        >
-          {timeOf(departure)}
-        </Text>
-      </View>
-      {marks.length > 0 && (
-        <Inline gap={space.xs}>
-          {marks.map((mark) => (
-            <Tag key={mark.text} {...mark} />
-          ))}
-        </Inline>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { gap: 6 },
-  departure: { gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  destination: { flex: 1 },
+  foot: { justifyContent: 'space-between' },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
 });

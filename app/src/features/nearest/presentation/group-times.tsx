@@ -1,0 +1,139 @@
+import type { StopSchedule } from '@offline-transit/timetable';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  about,
+  endMark,
+  requestMark,
+  spokenGroup,
+} from '@/core/departure-words';
+import { destinationText } from '@/core/place-words';
+import { dotted, spoken, t } from '@/core/strings';
+import { space, timeStep, useColors, useTextScale } from '@/core/theme';
+import {
+  durationText,
+  minutesBetween,
+  spokenDuration,
+  useClockFace,
+  waitText,
+} from '@/core/time';
+import { Inline, LineChip, Tag, Text, type TagProps } from '@/core/widgets';
+import type { Leaving } from '../domain/next-departures';
+
+/** From here on, the clock time is shorter and plainer than the wait. */
+const COUNTDOWN_MINUTES = 60;
+
+/** Two waits in a row share their unit: "3, 11 min". */
+function countdownText(wait: number, nextWait = Infinity): string {
+  if (wait === 0) return waitText(wait);
+  return nextWait < COUNTDOWN_MINUTES ? String(wait) : durationText(wait);
+}
+
+export function TooSoonSign(): ReactNode {
+  return <TimerOff size={14 * useTextScale()} color={useColors().secondary} />;
+}
+
+/** One line and destination, with the waits for its next departures. */
+export function GroupTimes({
+  schedule: { date, from },
+  times,
+}: {
+  schedule: StopSchedule;
+  times: Leaving[];
+}): ReactNode {
+  const face = useClockFace();
+  const colors = useColors();
+  const { group } = times[0]!.departure;
+  const waits = times.map(({ departure }) =>
+    minutesBetween(from, departure.at),
+  );
+  const shown = times.map(({ departure, tooSoon }, index) => {
+    const { at, approximate } = departure;
+    const [wait = 0, nextWait] = waits.slice(index);
+    const counted = wait < COUNTDOWN_MINUTES;
+    const clock = face.timeFrom(date, at);
+    const marks = [endMark('last', departure), requestMark(departure)].filter(
+      (mark) => mark !== false,
+    );
+    return {
+      tooSoon,
+      text: [
+        approximate ? '~' : '',
+        counted ? countdownText(wait, nextWait) : clock,
+        nextWait === undefined ? '' : ',',
+      ].join(''),
+      color: tooSoon
+        ? colors.secondary
+        : colors.timeScale[timeStep('wait', wait)],
+      marks: marks.map((mark): TagProps => ({
+        ...mark,
+        text: dotted(about(approximate, clock), mark.text),
+      })),
+      sentence: spoken(
+        about(approximate, face.spokenFrom(date, at)),
+        counted && waitText(wait, spokenDuration),
+        tooSoon && t('nearest.tooSoon'),
+        ...marks.map((mark) => mark.text),
+      ),
+    };
+  });
+  const marks = shown.flatMap((each) => each.marks);
+  const [next, then] = shown;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spoken(
+        spokenGroup(group),
+        next!.sentence,
+        then && t('nearest.then', { time: then.sentence }),
+      )}
+      style={styles.group}
+    >
+      <Inline gap={space.xs} style={styles.line}>
+        <View style={[styles.name, { flexBasis: 140 * useTextScale() }]}>
+          <LineChip line={group.line} small />
+          <Text variant="secondary" style={styles.destination}>
+            {destinationText(group)}
+          </Text>
+        </View>
+        <Inline gap={space.xs} style={styles.line}>
+          {shown.map(({ tooSoon, text, color }, index) => (
+            <View key={index} style={styles.time}>
+              {tooSoon && <TooSoonSign />}
+              <Text
+                variant={tooSoon ? 'secondary' : 'label'}
+                tabular
+                style={{ color }}
+              >
+                {text}
+              </Text>
+            </View>
+          ))}
+        </Inline>
+      </Inline>
+      {marks.length > 0 && (
+        <Inline gap={space.xs}>
+          {marks.map((mark) => (
+            <Tag key={mark.text} {...mark} />
+          ))}
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 2 },
+  line: { justifyContent: 'flex-end', maxWidth: '100%' },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  destination: { flex: 1 },
+  time: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});
