@@ -107,6 +107,10 @@ test.describe('the sample metro, offline', () => {
     await expect(page.getByTestId('current-hour')).toBeInViewport();
     await expect(page.getByTestId('current-hour')).toContainText(/^12/);
     await expectAccessible(page);
+
+    await page.getByLabel('Time', { exact: true }).fill('23:10');
+    await expect(page.getByTestId('current-hour')).toContainText(/^23/);
+    await expect(page.getByTestId('current-hour')).toBeInViewport();
   });
 
   test('Station Info lists where to board', async ({ app, page }) => {

@@ -5,6 +5,7 @@ export {
   REVISED_SAMPLE,
   SAMPLE,
 } from '../../app/test/support/metro';
+export type { App } from './app';
 export { expectAccessible } from './axe';
 export { test } from './fixtures';
 export { realMetro, sharedPath } from './real-feeds';

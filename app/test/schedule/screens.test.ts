@@ -57,3 +57,14 @@ test('Station Info leads to the schedule', async () => {
   await screen.findByTestId('day-ends');
   expect(app.getPathname()).toBe('/schedule/central');
 });
+
+test('a crowded station opens on its next departures, in time order', async () => {
+  const trips = [...'BCDEFGHIJKLMN'].map(
+    (stop, index) => `A 12:${40 - index} > ${stop} 13:00`,
+  );
+  await renderApp('/schedule/A', { metro: { feeds: [{ trips }] } });
+  await screen.findByText('Next departures');
+  const [first, second] = screen.getAllByTestId('departure');
+  expect(first).toHaveAccessibleName(/^Line R to N, 12:28/);
+  expect(second).toHaveAccessibleName(/^Line R to M, 12:29/);
+});

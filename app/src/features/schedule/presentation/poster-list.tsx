@@ -4,17 +4,24 @@ import {
   type StopSchedule,
 } from '@offline-transit/timetable';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, View } from 'react-native';
 import { destinationText } from '@/core/place-words';
 import { t } from '@/core/strings';
-import { TOUCH_TARGET, space, useColors, useCramped } from '@/core/theme';
-import { useClockFace } from '@/core/time';
+import {
+  TOUCH_TARGET,
+  space,
+  themedStyles,
+  useColors,
+  useCramped,
+} from '@/core/theme';
+import { useClockFace, useNow } from '@/core/time';
 import { LineChip, Row, Sheet, Tap, Text, useListFoot } from '@/core/widgets';
 import { posterHours } from '../domain/poster-hours';
 import { GroupHeading } from './group-heading';
@@ -29,8 +36,10 @@ export function PosterList({
   head: ReactElement;
 }): ReactNode {
   const { zone } = useClockFace();
+  const styles = useStyles();
   const colors = useColors();
   const cramped = useCramped();
+  const now = useNow();
   const foot = useListFoot();
   const scroller = useRef<ScrollView>(null);
   const { date, from } = schedule;
@@ -44,36 +53,50 @@ export function PosterList({
   const shown = groups.find(({ group }) => group === wanted) ?? groups[0]!;
   const hours = posterHours(zone, date, shown);
   const opening = hours.find(({ start }) => start + HOUR > from);
-  const openAtHour = ({ nativeEvent }: LayoutChangeEvent): void =>
-    scroller.current?.scrollTo({
-      y: Math.max(0, nativeEvent.layout.y - TOUCH_TARGET),
-      animated: false,
-    });
+  const [openingY, setOpeningY] = useState(0);
+  const [chooserHeight, setChooserHeight] = useState(0);
+  // Where the head scrolls away, the chooser stays over the hours.
+  const y = openingY - (cramped ? chooserHeight : TOUCH_TARGET);
+  // A picked time opens the poster afresh; the passing of time does not.
+  const poster = [shown.group.order, date, from === now || from].join();
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
+  }, [y, poster]);
 
-  const top = (
-    <>
-      {head}
+  const chooser = (
+    <View
+      onLayout={({ nativeEvent }) =>
+        setChooserHeight(nativeEvent.layout.height)
+      }
+    >
       <Tap onPress={() => setChoosing(true)} style={styles.chooser}>
         <View style={styles.fill}>
           <GroupHeading schedule={shown} date={date} />
         </View>
         <ChevronDown size={22} color={colors.text} />
       </Tap>
-    </>
+    </View>
   );
   return (
     <>
-      {!cramped && top}
+      {!cramped && head}
+      {!cramped && chooser}
       <ScrollView
         ref={scroller}
-        key={`${shown.group.order} ${date}`}
+        key={poster}
+        stickyHeaderIndices={[1]}
         contentContainerStyle={foot}
       >
-        {cramped && top}
+        <View>{cramped && head}</View>
+        <View>{cramped && chooser}</View>
         {hours.map((hour) => (
           <View
             key={hour.start}
-            onLayout={hour === opening ? openAtHour : undefined}
+            onLayout={
+              hour === opening
+                ? ({ nativeEvent }) => setOpeningY(nativeEvent.layout.y)
+                : undefined
+            }
             style={styles.gutter}
           >
             <PosterRow hour={hour} date={date} from={from} />
@@ -114,13 +137,14 @@ export function PosterList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   chooser: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.m,
+    backgroundColor: colors.ground,
   },
   fill: { flex: 1 },
   gutter: { marginHorizontal: space.m },
   key: { padding: space.m },
-});
+}));

@@ -10,7 +10,17 @@ import { View } from 'react-native';
 import { codeText, sideText } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
 import { useColors } from '@/core/theme';
-import { GroupLabel, RoundIcon, Row, Section, Text } from '@/core/widgets';
+import {
+  GroupLabel,
+  LineChips,
+  RoundIcon,
+  Row,
+  Section,
+  Text,
+} from '@/core/widgets';
+
+/** Past this, the lines alone say more than a screenful of destinations. */
+const MOST_DESTINATIONS = 8;
 
 /** Boarding points at one position, as when several feeds list one pole. */
 export interface Spot {
@@ -80,9 +90,16 @@ export function BoardingPoints({
               trailing={<View />}
               onPress={() => onPick(chosen ? undefined : spot)}
             >
-              {groups.map((group) => (
-                <GroupLabel key={group.order} group={group} />
-              ))}
+              {groups.length > MOST_DESTINATIONS ? (
+                <LineChips
+                  lines={[...new Set(groups.map(({ line }) => line))]}
+                  most={Infinity}
+                />
+              ) : (
+                groups.map((group) => (
+                  <GroupLabel key={group.order} group={group} />
+                ))
+              )}
             </Row>
           );
         })}
