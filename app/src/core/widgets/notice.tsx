@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { radius, space, themedStyles, useColors } from '@/core/theme';
@@ -18,6 +19,8 @@ const ABOVE_TAB_BAR = 64;
 
 /** Tells the rider the outcome of what they just did. */
 export function showNotice(text: string, action?: Action): void {
+  // iOS ignores the bar's live region.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   useNotice.setState(({ notice }) => ({
     notice: { id: (notice?.id ?? 0) + 1, text, action },
   }));

@@ -12,14 +12,12 @@ import {
   useColors,
 } from '@/core/theme';
 import { IconButton } from './button';
-import { WorkBar } from './work-bar';
 
 export interface SearchCardProps {
   /** Shown while it is empty, and spoken. */
   label: string;
   value: string;
   onChange(text: string): void;
-  busy?: boolean;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,7 +26,6 @@ export function SearchCard({
   label,
   value,
   onChange,
-  busy,
   autoFocus,
   style,
 }: SearchCardProps): ReactNode {
@@ -63,7 +60,6 @@ export function SearchCard({
           onPress={() => onChange('')}
         />
       )}
-      {busy && <WorkBar style={styles.work} />}
     </View>
   );
 }
@@ -80,7 +76,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.hairline,
     backgroundColor: colors.ground,
-    overflow: 'hidden',
   },
   focused: { borderColor: colors.green },
   input: {
@@ -94,5 +89,4 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  work: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

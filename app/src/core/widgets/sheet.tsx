@@ -33,7 +33,10 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.backdrop, { paddingTop: top + space.m }]}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.backdrop, { paddingTop: top + space.m }]}
+      >
         <Pressable
           accessible={false}
           focusable={false}

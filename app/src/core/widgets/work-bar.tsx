@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { t } from '@/core/strings';
 import { useColors } from '@/core/theme';
@@ -7,14 +7,10 @@ import { useColors } from '@/core/theme';
 const HEIGHT = 3;
 
 /** A thin shimmering bar, for work of unknown length. */
-export function WorkBar({
-  style,
-}: {
-  style?: StyleProp<ViewStyle>;
-}): ReactNode {
+export function WorkBar(): ReactNode {
   const colors = useColors();
   return (
-    <View style={[{ height: HEIGHT }, style]}>
+    <View style={{ height: HEIGHT }}>
       <ProgressBar
         indeterminate
         aria-label={t('common.loading')}
