@@ -1,4 +1,5 @@
 import type { BoardingCode } from '@offline-transit/timetable';
+import type { Cell } from './cell';
 import { GroupedRows } from './grouped-rows';
 import { LIMITS, overLimit } from './limits';
 import type { GtfsStop, Stops } from './stops';
@@ -75,10 +76,11 @@ export async function readStopTimes(
         throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
       }
 
-      let arrival = row.arrival_time.text() ? row.arrival_time.time() : BLANK;
-      const departure = row.departure_time.text()
-        ? row.departure_time.time()
-        : arrival;
+      const arrives = row.arrival_time.text();
+      const departs = row.departure_time.text();
+      let arrival = arrives ? row.arrival_time.time() : BLANK;
+      const departure =
+        departs && departs !== arrives ? row.departure_time.time() : arrival;
       if (arrival === BLANK) arrival = departure;
       if (arrival === BLANK && row.start_pickup_drop_off_window.text()) {
         return notes.add('onDemand', `trip ${trip.id}`);
@@ -87,7 +89,7 @@ export async function readStopTimes(
         row.stop_id.text(),
         row.pickup_type.code(3) as BoardingCode,
         row.drop_off_type.code(3) as BoardingCode,
-        row.stop_headsign.name(),
+        row.stop_headsign,
       );
       if (visit.index >= LIMITS.distinctCalls) {
         throw row.stop_id.error(
@@ -121,12 +123,19 @@ export async function readStopTimes(
     });
 }
 
+interface Headsign {
+  id: number;
+  text: string;
+}
+
 class Visits {
   readonly all: Visit[] = [];
   private readonly byStop = new Map<
     string,
-    { stop: GtfsStop | undefined; kinds: Map<string | number, Visit> }
+    { stop: GtfsStop | undefined; kinds: Map<number, Visit> }
   >();
+  /** By the text as written and as tidied, since millions of rows repeat a few. */
+  private readonly headsigns = new Map<string, Headsign>();
 
   constructor(private readonly stops: Stops) {}
 
@@ -134,7 +143,7 @@ class Visits {
     stopId: string,
     pickup: BoardingCode,
     dropOff: BoardingCode,
-    headsign: string,
+    headsignCell: Cell,
   ): Visit {
     let atStop = this.byStop.get(stopId);
     if (!atStop) {
@@ -142,8 +151,8 @@ class Visits {
       this.byStop.set(stopId, atStop);
     }
     const { stop, kinds } = atStop;
-    const flags = pickup * 4 + dropOff;
-    const kind = headsign ? `${flags} ${headsign}` : flags;
+    const { id, text: headsign } = this.headsignIn(headsignCell);
+    const kind = (id * 4 + pickup) * 4 + dropOff;
     let visit = kinds.get(kind);
     if (!visit) {
       const index = this.all.length;
@@ -152,5 +161,17 @@ class Visits {
       this.all.push(visit);
     }
     return visit;
+  }
+
+  private headsignIn(cell: Cell): Headsign {
+    const { headsigns } = this;
+    const written = cell.text();
+    let headsign = headsigns.get(written);
+    if (!headsign) {
+      const text = cell.name();
+      headsign = headsigns.get(text) ?? { id: headsigns.size, text };
+      headsigns.set(written, headsign).set(text, headsign);
+    }
+    return headsign;
   }
 }

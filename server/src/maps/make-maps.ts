@@ -8,6 +8,7 @@ import { readSource, sourceLabel } from '../config/source';
 import { openScheduleFile } from '../sqlite/open-schedule';
 import { mapImageOf } from './map-image';
 import type { MapImage, MapImages } from './map-image';
+import { encodePng } from './png';
 import { needsSystemFonts } from './svg';
 import { systemMapSvg } from './system-map';
 
@@ -51,5 +52,5 @@ async function drawImage(
     font: { fontFiles: FONT_FILES, loadSystemFonts: needsSystemFonts(svg) },
     logLevel: 'off',
   });
-  return mapImageOf(image.asPng(), `The ${mode} map`);
+  return mapImageOf(await encodePng(image.pixels, image), `The ${mode} map`);
 }

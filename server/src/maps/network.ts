@@ -15,6 +15,7 @@ import type {
   Viewport,
 } from '@offline-transit/timetable';
 
+import { getOrAdd } from '../compile/collections';
 import { LabelLayout } from './label-layout';
 import type { Label } from './label-layout';
 import { INK, PAPER, chip, element, fitted, text } from './svg';
@@ -81,9 +82,9 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
       gap: radius + size / 3,
     }) ?? [];
   const hubNames = named.slice(0, HUBS).flatMap(nameOf);
-  const chips = lineEnds(strokes, project, size).flatMap(
-    (end) => layout.place(end) ?? [],
-  );
+  const chips = lineEnds(strokes, project, size)
+    .slice(0, MOST_NAMES)
+    .flatMap((end) => layout.place(end) ?? []);
   const names = [...hubNames, ...named.slice(HUBS).flatMap(nameOf)];
 
   const rounded = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
@@ -139,18 +140,17 @@ function lineEnds(
   project: ReturnType<typeof projector>,
   size: number,
 ): LabelRequest<Line>[] {
-  const ends: LabelRequest<Line>[] = [];
+  const byLine = new Map<Line, LabelRequest<Line>[]>();
   for (const { line, points } of strokes) {
+    const ends = getOrAdd(byLine, line, () => []);
     for (const at of [points[0]!, points.at(-1)!].map(project)) {
       const labelled = ends.some(
-        (end) =>
-          end.item === line &&
-          Math.hypot(end.at.x - at.x, end.at.y - at.y) < 6 * size,
+        (end) => Math.hypot(end.at.x - at.x, end.at.y - at.y) < 6 * size,
       );
       if (labelled) continue;
       const label = fitted(line.label, size, LONGEST_LABEL_EMS * size);
       ends.push({ item: line, text: `${label} `, at, gap: size * 0.7 });
     }
   }
-  return ends;
+  return [...byLine.values()].flat();
 }

@@ -59,11 +59,21 @@ export async function systemMapSvg(
     SUBTITLES[mode] +
     (sample ? ' (fictional sample)' : '') +
     (isCut ? '. Some lines run beyond this map.' : '');
+  const paper = (y: number, depth: number): string =>
+    element('rect', { y, width, height: depth, fill: PAPER });
   return element(
     'svg',
     { xmlns: 'http://www.w3.org/2000/svg', width, height: height + trim },
     [
-      element('rect', { width, height: height + trim, fill: PAPER }),
+      paper(0, height + trim),
+      element(
+        'g',
+        { transform: `translate(0 ${TITLE_HEIGHT})` },
+        drawNetwork({ mode, strokes, stations }, view),
+      ),
+      // Covering what runs off the map is several times as fast as clipping it.
+      paper(0, TITLE_HEIGHT),
+      paper(TITLE_HEIGHT + height, trim - TITLE_HEIGHT),
       text(fitted(name, 56, width - 2 * MARGIN), {
         x: MARGIN,
         y: MARGIN + 20,
@@ -77,17 +87,6 @@ export async function systemMapSvg(
         size: 30,
         fill: SECONDARY_INK,
       }),
-      element(
-        'svg',
-        // Clipping doubles the time to draw, so it is done only where needed.
-        {
-          y: TITLE_HEIGHT,
-          width,
-          height,
-          overflow: isCut ? 'hidden' : 'visible',
-        },
-        drawNetwork({ mode, strokes, stations }, view),
-      ),
       element(
         'g',
         { transform: `translate(${MARGIN} ${TITLE_HEIGHT + height})` },

@@ -1,7 +1,9 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { renderAsync } from '@resvg/resvg-js';
 import { withoutOutliers } from '../../src/maps/framing';
 import { makeMaps } from '../../src/maps/make-maps';
+import { encodePng, sizeOfPng } from '../../src/maps/png';
 import { systemMapSvg } from '../../src/maps/system-map';
 import { openScheduleFile } from '../../src/sqlite/open-schedule';
 import { BUS_ONLY, TRAM_AND_BUS } from '../publish/published';
@@ -84,4 +86,17 @@ test('a far-off town does not shrink the city, and a suburb stays', () => {
   const city = Array.from({ length: 300 }, (_, i) => point(i * 30));
   expect(withoutOutliers([...city, point(150_000)])).toEqual(city);
   expect(withoutOutliers([...city, point(13_000)])).toHaveLength(301);
+});
+
+test('a PNG holds the pixels that it was given', async () => {
+  const size = { width: 3, height: 300 };
+  const pixels = Buffer.alloc(3 * 300 * 4, 255).map((full, at) =>
+    at % 4 === 3 ? full : at % 251,
+  );
+  const png = await encodePng(Buffer.from(pixels), size);
+  const image = `<image width="3" height="300" image-rendering="optimizeSpeed" href="data:image/png;base64,${png.toString('base64')}"/>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="3" height="300">${image}</svg>`;
+  const decoded = await renderAsync(svg, { font: { loadSystemFonts: false } });
+  expect([...decoded.pixels]).toEqual([...pixels]);
+  expect(sizeOfPng(png, 'It')).toEqual(size);
 });
