@@ -113,3 +113,25 @@ test('with notifications blocked, the alarm is not set', async ({
   await expect(page.getByRole('alert')).toContainText('The alarm is not set');
   await expect(page.getByTestId('alarm-banner')).toHaveCount(0);
 });
+
+test('an alarm whose page was closed does not claim to have fired', async ({
+  page,
+  app,
+}) => {
+  await fakeNotifications(page, 'granted');
+  await app.install(LATER);
+  await openAlarmSetup(page);
+  await button(page, 'Confirm alarm').click();
+  const banner = page.getByTestId('alarm-banner');
+  await expect(button(page, 'Set arrival alarm')).toBeVisible();
+  const arrival = /at (\d\d:\d\d)/.exec(await banner.innerText())![1];
+
+  // Any page but the app's.
+  await page.goto('/icon.svg');
+  await page.clock.setSystemTime(
+    Date.parse(`2026-10-14T${arrival}:00-07:00`) - 3 * 60_000,
+  );
+  await page.goto('/lines');
+  await expect(banner).toContainText('This alarm could not ring');
+  expect(await page.evaluate(() => shownNotifications)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import type { IsoDate, Mode } from '@offline-transit/timetable';
+import type { IsoDate, Leg, Mode } from '@offline-transit/timetable';
 import type { Href } from 'expo-router';
 
 export interface ScheduleLink {
@@ -28,6 +28,16 @@ export const links = {
   trip: (trip: { tripId: string; serviceDate: IsoDate }): Href =>
     link('/trip/[id]', { id: trip.tripId, date: trip.serviceDate }),
   route: (from: string, to: string): Href => link('/route', { from, to }),
+  /** Alarm Setup, for the end of a leg. */
+  alarm: ({ trip, from, to, departure, arrival }: Leg): Href =>
+    link('/alarm', {
+      line: trip.line.id,
+      from: from.point.station.id,
+      to: to.point.station.id,
+      departure: String(departure),
+      arrival: String(arrival),
+    }),
   settings: '/settings',
-  advisories: '/settings/advisories',
+  /** With a line's id, that line's come first. */
+  advisories: (line?: string): Href => link('/settings/advisories', { line }),
 } as const;

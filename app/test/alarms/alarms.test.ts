@@ -135,14 +135,52 @@ test('a sync flags only the rides that changed', async () => {
   backend.metro = REVISED_SAMPLE;
   await syncSchedule();
   const { timetable } = openSchedule()!;
-  const flagged = await Promise.all(
-    rides.map(async (ride) => !!(await rideChange(timetable, ride))),
+  const changes = await Promise.all(
+    rides.map((ride) => rideChange(timetable, ride)),
   );
-  expect(flagged).toEqual(rides.map(({ line }) => line.id === 'blue'));
-  expect(new Set(flagged).size).toBe(2);
+  const delays = changes.map((change, index) =>
+    change?.kind === 'moved'
+      ? change.leg.arrival - rides[index]!.arrivalAt
+      : change,
+  );
+  expect(delays).toEqual(
+    rides.map(({ line }) => (line.id === 'blue' ? 180 : undefined)),
+  );
+  expect(new Set(delays).size).toBe(2);
 
-  const kept = rides[flagged.indexOf(false)]!;
-  expect(
-    await rideChange(timetable, { ...kept, arrivalAt: kept.arrivalAt - 60 }),
-  ).toEqual({ kind: 'moved', arrivalAt: kept.arrivalAt });
+  const kept = rides[delays.indexOf(undefined)]!;
+  for (const end of ['departureAt', 'arrivalAt'] as const) {
+    expect(
+      await rideChange(timetable, { ...kept, [end]: kept[end] + 60 }),
+    ).toMatchObject({
+      kind: 'moved',
+      leg: { departure: kept.departureAt, arrival: kept.arrivalAt },
+    });
+  }
+});
+
+describe('replacing an alarm', () => {
+  const first = () => useAlarmStore.getState().alarms[0]!;
+  const replace = async () =>
+    setAlarm({ ...(await nextRide()), leadMin: 2, message }, first());
+
+  test('needs no room of its own', async () => {
+    for (let count = 0; count < 10; count++) await set();
+    const { id } = first();
+    expect((await replace()).isOk()).toBe(true);
+    expect(centre.pending.size).toBe(10);
+    expect(centre.pending.has(id)).toBe(false);
+  });
+
+  test.each(['createTriggerNotification', 'cancelNotification'] as const)(
+    'leaves the old one standing if %s fails',
+    async (call) => {
+      await set();
+      const old = first();
+      jest.spyOn(notifee, call).mockRejectedValueOnce(new Error('refused'));
+      expect((await replace()).isErr()).toBe(true);
+      expect(useAlarmStore.getState().alarms).toEqual([old]);
+      expect([...centre.pending.keys()]).toEqual([old.id]);
+    },
+  );
 });

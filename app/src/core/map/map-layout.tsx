@@ -14,7 +14,7 @@ const COLUMN_WIDTH = 400;
 const CRAMPED_SHARE = 0.65;
 
 export interface MapLayoutProps {
-  header: ReactNode;
+  header?: ReactNode;
   map: ReactNode;
   children: ReactNode;
   /** Of the height below the header. On phones, 0 hides the map. */
@@ -42,7 +42,7 @@ export function MapLayout({
       ]}
     >
       <View style={wide ? styles.column : styles.fill}>
-        <View style={styles.header}>{header}</View>
+        {header && <View style={styles.header}>{header}</View>}
         {stacked && (
           <View style={{ flex: share }}>
             <CoveredFoot value={radius.panel}>{map}</CoveredFoot>

@@ -1,4 +1,3 @@
 export { JourneyLegs } from './presentation/journey-legs';
 export { JourneyMap } from './presentation/journey-map';
 export { JourneyResults } from './presentation/journey-results';
-export { spanText } from './presentation/journey-words';

@@ -1,7 +1,11 @@
+import { findLine } from '@offline-transit/timetable';
+import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTimetable } from '@/core/database';
 import { failureMessage } from '@/core/failures';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
@@ -20,6 +24,7 @@ import {
 import {
   AdvisoryCard,
   lastUpdatedText,
+  lineFirst,
   refreshAdvisories,
   useAdvisories,
 } from '@/features/advisories';
@@ -27,10 +32,13 @@ import {
 export function AdvisoriesScreen(): ReactNode {
   const { list, busy, failure } = useAdvisories();
   const face = useClockFace();
+  const { line = '' } = useLocalSearchParams<{ line?: string }>();
+  const wanted = findLine(useTimetable(), line);
+  const refresh = (): void => void refreshAdvisories();
   return (
     <Screen>
       <List
-        data={list?.advisories ?? []}
+        data={lineFirst(list?.advisories ?? [], wanted)}
         renderItem={({ item }) => (
           <View style={styles.item}>
             <AdvisoryCard advisory={item} />
@@ -45,12 +53,12 @@ export function AdvisoriesScreen(): ReactNode {
                 <IconButton
                   icon={RefreshCw}
                   label={t('advisories.refresh')}
-                  onPress={() => void refreshAdvisories()}
+                  onPress={refresh}
                 />
               }
             />
             {busy && <WorkBar />}
-            {failure && (
+            {list && failure && (
               <Banner
                 kind="warning"
                 title={t('advisories.notUpdated')}
@@ -61,12 +69,21 @@ export function AdvisoriesScreen(): ReactNode {
           </ScreenHead>
         }
         ListEmptyComponent={
-          list && (
+          list ? (
             <EmptyState
               icon={CircleCheck}
               title={t('advisories.none')}
               text={t('advisories.noneHelp')}
             />
+          ) : (
+            failure && (
+              <EmptyState
+                icon={CloudOff}
+                title={t('advisories.notLoaded')}
+                text={failureMessage(failure)}
+                actions={[{ label: t('common.retry'), onPress: refresh }]}
+              />
+            )
           )
         }
       />

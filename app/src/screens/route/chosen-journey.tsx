@@ -1,9 +1,11 @@
-import type { IsoDate, Journey, Mode } from '@offline-transit/timetable';
+import type { Journey, Mode } from '@offline-transit/timetable';
 import { router, useFocusEffect } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useCallback, type ReactNode } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
+import { links } from '@/core/links';
 import { MapLayout } from '@/core/map';
+import { spanText } from '@/core/span-words';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
@@ -13,13 +15,11 @@ import {
   useClockFace,
 } from '@/core/time';
 import { Button, OutdatedBanner, TitleCard, ZoneNote } from '@/core/widgets';
-import { JourneyLegs, JourneyMap, spanText } from '@/features/journeys';
-import { alarmLink } from '../alarm-setup/alarm-link';
+import { JourneyLegs, JourneyMap } from '@/features/journeys';
 
 interface ChosenJourneyProps {
   journey: Journey;
   mode: Mode;
-  date: IsoDate;
   star: ReactNode;
   onBack(): void;
 }
@@ -28,11 +28,12 @@ interface ChosenJourneyProps {
 export function ChosenJourney({
   journey,
   mode,
-  date,
   star,
   onBack,
 }: ChosenJourneyProps): ReactNode {
   const face = useClockFace();
+  const { legs, departure, arrival } = journey;
+  const { date } = face.zone.wallTime(departure);
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return undefined;
@@ -44,26 +45,23 @@ export function ChosenJourney({
     }, [onBack]),
   );
   return (
-    <MapLayout
-      header={
+    <MapLayout map={<JourneyMap journey={journey} mode={mode} />}>
+      <ScrollView contentContainerStyle={styles.content}>
         <TitleCard
-          title={spanText(face, date, journey)}
+          title={spanText(face, journey)}
           subtitle={dotted(
             dayText(date),
-            durationText(minutesBetween(journey.departure, journey.arrival)),
+            durationText(minutesBetween(departure, arrival)),
+            face.repetition(departure),
           )}
           onBack={onBack}
           action={star}
         />
-      }
-      map={<JourneyMap journey={journey} mode={mode} />}
-    >
-      <ScrollView contentContainerStyle={styles.content}>
         <Button
           kind="primary"
           icon={AlarmClock}
           label={t('journeys.setAlarm')}
-          onPress={() => router.push(alarmLink(journey.legs.at(-1)!))}
+          onPress={() => router.push(links.alarm(legs.at(-1)!))}
         />
         <OutdatedBanner />
         <ZoneNote />

@@ -1,8 +1,8 @@
-import { findStation, type Journey } from '@offline-transit/timetable';
+import { findStation } from '@offline-transit/timetable';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Route from 'lucide-react-native/icons/route';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimetable } from '@/core/database';
 import { useMode } from '@/core/mode';
@@ -25,21 +25,15 @@ import { JourneyResults } from '@/features/journeys';
 import { TabHeader } from '../parts/tab-header';
 import { ChosenJourney } from './chosen-journey';
 import { EndField } from './end-field';
+import { useChoice } from './use-choice';
 
 export function RouteScreen(): ReactNode {
   const timetable = useTimetable();
   const mode = useMode();
   const moment = useMoment();
-  const {
-    from: fromId,
-    to: toId,
-    date,
-    time,
-  } = useLocalSearchParams<{
+  const { from: fromId, to: toId } = useLocalSearchParams<{
     from?: string;
     to?: string;
-    date?: string;
-    time?: string;
   }>();
   const ends = useAnswer(
     useCallback(
@@ -53,28 +47,20 @@ export function RouteScreen(): ReactNode {
   const { from, to } = valueOf(ends) ?? {};
   const settled = ends.status === 'ready' && !ends.stale;
 
-  // The clock is no part of this, so a chosen journey stays once it has left.
-  const search = JSON.stringify([fromId, toId, mode, date, time]);
-  const [chosen, setChosen] = useState<{
-    journey: Journey;
-    search: string;
-    timetable: typeof timetable;
-  }>();
-  if (chosen && (chosen.search !== search || chosen.timetable !== timetable)) {
-    setChosen(undefined);
-  }
+  const { search, journey, choose } = useChoice(mode);
 
-  const star = from && to && from.id !== to.id && (
+  // A route that the mode does not serve would be saved as "No longer served".
+  const served = from?.modes.includes(mode) && to?.modes.includes(mode);
+  const star = served && from && to && from.id !== to.id && (
     <FavoriteStar target={{ kind: 'route', from, to, mode }} />
   );
-  if (chosen) {
+  if (journey) {
     return (
       <ChosenJourney
-        journey={chosen.journey}
+        journey={journey}
         mode={mode}
-        date={moment.date}
         star={star}
-        onBack={() => setChosen(undefined)}
+        onBack={() => choose(undefined)}
       />
     );
   }
@@ -120,7 +106,7 @@ export function RouteScreen(): ReactNode {
             to={to}
             mode={mode}
             moment={moment}
-            onChoose={(journey) => setChosen({ journey, search, timetable })}
+            onChoose={choose}
           />
         ) : (
           <EmptyState

@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
           <Row
             leading={<RoundIcon icon={Megaphone} />}
             title={t('advisories.title')}
-            onPress={() => router.push(links.advisories)}
+            onPress={() => router.push(links.advisories())}
           />
           {!!website && WEB_ADDRESS.test(website) && (
             <Row

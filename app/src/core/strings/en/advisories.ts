@@ -2,6 +2,7 @@ export const advisories = {
   title: 'Advisories',
   lastUpdated: 'Last updated {{time}}',
   notUpdated: 'Advisories could not be updated',
+  notLoaded: 'Advisories could not be loaded',
   refresh: 'Refresh',
   none: 'No advisories',
   noneHelp: 'No disruptions were reported at the last update.',

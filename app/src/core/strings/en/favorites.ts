@@ -3,6 +3,7 @@ export const favorites = {
   inFavorites: 'Saved in Favorites',
   saved: 'Saved to Favorites',
   alreadySaved: 'Already saved',
+  alreadySavedFor: 'Already saved. It opens in {{mode}}.',
   remove: 'Remove',
   removed: 'Removed from Favorites',
   undo: 'Undo',

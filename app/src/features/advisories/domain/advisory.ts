@@ -25,3 +25,13 @@ export function phaseOf(
 export function affects({ routeIds }: Advisory, line: Line): boolean {
   return line.routeIds.some((id) => routeIds.includes(id));
 }
+
+/** The line's own advisories, then the rest, each in the order given. */
+export function lineFirst(
+  advisories: readonly Advisory[],
+  line: Line | undefined,
+): Advisory[] {
+  const rank = (each: Advisory): number =>
+    Number(!!line && affects(each, line));
+  return [...advisories].sort((a, b) => rank(b) - rank(a));
+}

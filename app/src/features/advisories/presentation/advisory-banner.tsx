@@ -24,7 +24,7 @@ export function AdvisoryBanner({ line }: { line: Line }): ReactNode {
       text={current[0].title}
       action={{
         label: t('advisories.view'),
-        onPress: () => router.push(links.advisories),
+        onPress: () => router.push(links.advisories(line.id)),
       }}
     />
   );

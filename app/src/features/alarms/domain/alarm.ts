@@ -28,8 +28,13 @@ export interface Alarm extends AlarmRide {
   id: string;
   leadMin: number;
   state: 'scheduled' | 'fired' | 'cancelled';
+  /** Its time came while the device could not ring. */
+  missed?: boolean;
   message: { title: string; body: string };
 }
+
+/** An alarm as the rider asks for it. */
+export type WantedAlarm = Omit<Alarm, 'id' | 'state' | 'missed'>;
 
 /** What keeps the device from ringing. */
 export type Obstacle =

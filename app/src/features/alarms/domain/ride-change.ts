@@ -1,15 +1,18 @@
 import {
+  MINUTE,
   findLeg,
   rematchLine,
   rematchStation,
   startOfMinute,
-  type Instant,
+  type Leg,
   type Timetable,
 } from '@offline-transit/timetable';
 import type { AlarmRide } from './alarm';
 
-export type RideChange =
-  { kind: 'moved'; arrivalAt: Instant } | { kind: 'gone' };
+/** Trip ids do not outlive a change of times, so the closest trip stands in. */
+const FURTHEST_MOVE = 30 * MINUTE;
+
+export type RideChange = { kind: 'moved'; leg: Leg } | { kind: 'gone' };
 
 /** How the schedule differs from the one that an alarm was set by, if at all. */
 export async function rideChange(
@@ -26,9 +29,11 @@ export async function rideChange(
     to,
     leavingAt: ride.departureAt,
     arrival: ride.arrivalAt,
+    within: FURTHEST_MOVE,
   });
   if (!leg) return { kind: 'gone' };
-  return startOfMinute(leg.arrival) === startOfMinute(ride.arrivalAt)
-    ? undefined
-    : { kind: 'moved', arrivalAt: leg.arrival };
+  const same =
+    startOfMinute(leg.departure) === startOfMinute(ride.departureAt) &&
+    startOfMinute(leg.arrival) === startOfMinute(ride.arrivalAt);
+  return same ? undefined : { kind: 'moved', leg };
 }

@@ -1,51 +1,47 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import { useCallback, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTimetable } from '@/core/database';
 import { t } from '@/core/strings';
-import { space, themedStyles } from '@/core/theme';
-import { minutesBetween, useClockFace, useNow, waitText } from '@/core/time';
-import { useAnswer, valueOf } from '@/core/use-answer';
-import { Banner, Button, Sheet, showNotice } from '@/core/widgets';
-import { ringsAt, type Alarm } from '../domain/alarm';
-import { rideChange, type RideChange } from '../domain/ride-change';
-import { cancelAlarm, useAlarmStore } from './alarm-store';
-import { refusalText } from './refusal-words';
+import { space, themedStyles, useCramped } from '@/core/theme';
+import { Banner, showNotice, type Action } from '@/core/widgets';
+import { AlarmSheet } from './alarm-sheet';
+import { useAlarmStatuses, type AlarmStatus } from './alarm-status';
+import { cancelAlarm } from './alarm-store';
 
-/** The countdown above every screen. A fired alarm stays until its arrival. */
+/** The most urgent alarm, above every screen. */
 export function AlarmBanner(): ReactNode {
+  const statuses = useAlarmStatuses();
+  return statuses.length > 0 && <Bar statuses={statuses} />;
+}
+
+// Every screen loses its height, so whatever is long waits in the sheet.
+function Bar({ statuses }: { statuses: AlarmStatus[] }): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const timetable = useTimetable();
-  const now = useNow();
-  const alarms = useAlarmStore((state) => state.alarms);
+  const cramped = useCramped();
   const [listed, setListed] = useState(false);
-  const changes = valueOf(
-    useAnswer(
-      useCallback(async () => {
-        const found = new Map<string, RideChange | undefined>();
-        for (const alarm of alarms) {
-          if (alarm.state === 'scheduled')
-            found.set(alarm.id, await rideChange(timetable, alarm));
-        }
-        return found;
-      }, [timetable, alarms]),
-    ),
-  );
-  const shown = alarms.filter(
-    ({ state, arrivalAt }) =>
-      state === 'scheduled' || (state === 'fired' && arrivalAt > now),
-  );
-  const first = shown.find(({ id }) => changes?.get(id)) ?? shown[0];
-  if (!first) {
-    if (listed) setListed(false);
-    return null;
-  }
+  const { alarm, kind, title, text, help } = statuses[0]!;
+  const count = statuses.length;
 
-  const status = (alarm: Alarm): ReactNode => (
-    <AlarmStatus key={alarm.id} alarm={alarm} change={changes?.get(alarm.id)} />
-  );
+  const action = (): (Action & { 'aria-label'?: string }) | undefined => {
+    const onPress = (): void => setListed(true);
+    if (help || (cramped && count === 1))
+      return { label: t('alarms.review'), onPress };
+    if (count > 1) {
+      const label = t('alarms.count', { count });
+      return { label, 'aria-label': t('alarms.all', { count }), onPress };
+    }
+    if (alarm.state === 'fired') return undefined;
+    return {
+      label: t('common.cancel'),
+      'aria-label': t('alarms.cancel'),
+      async onPress() {
+        const done = await cancelAlarm(alarm);
+        showNotice(t(done ? 'alarms.cancelled' : 'alarms.cancelFailed'));
+      },
+    };
+  };
   return (
     <View
       testID="alarm-banner"
@@ -62,106 +58,20 @@ export function AlarmBanner(): ReactNode {
         },
       ]}
     >
-      {status(first)}
-      {shown.length > 1 && (
-        <Button
-          small
-          kind="link"
-          label={t('alarms.all', { count: shown.length })}
-          onPress={() => setListed(true)}
-        />
-      )}
+      <Banner
+        kind={kind}
+        icon={help ? undefined : AlarmClock}
+        title={title}
+        text={cramped ? undefined : text}
+        action={action()}
+      />
       {listed && (
-        <Sheet title={t('alarms.list')} onClose={() => setListed(false)}>
-          <ScrollView contentContainerStyle={styles.list}>
-            {shown.map(status)}
-          </ScrollView>
-        </Sheet>
+        <AlarmSheet statuses={statuses} onClose={() => setListed(false)} />
       )}
     </View>
   );
 }
 
-function AlarmStatus({
-  alarm,
-  change,
-}: {
-  alarm: Alarm;
-  change?: RideChange;
-}): ReactNode {
-  const face = useClockFace();
-  const now = useNow();
-  const silencedBy = useAlarmStore((state) => state.silencedBy);
-  const today = face.zone.wallTime(now).date;
-  const arrives = t('alarms.arrives', {
-    station: alarm.to.name,
-    time: face.timeFrom(today, alarm.arrivalAt),
-  });
-  if (alarm.state === 'fired') {
-    return (
-      <Banner
-        kind="warning"
-        icon={AlarmClock}
-        title={t('alarms.fired')}
-        text={arrives}
-      />
-    );
-  }
-
-  const cancel = {
-    label: t('alarms.cancel'),
-    onPress: async () =>
-      showNotice(
-        t(
-          (await cancelAlarm(alarm))
-            ? 'alarms.cancelled'
-            : 'alarms.cancelFailed',
-        ),
-      ),
-  };
-  if (silencedBy) {
-    return (
-      <Banner
-        kind="failure"
-        title={t('alarms.silenced')}
-        text={`${arrives}. ${refusalText(silencedBy)}`}
-        action={cancel}
-      />
-    );
-  }
-  if (change) {
-    const help =
-      change.kind === 'moved'
-        ? t('alarms.movedHelp', {
-            time: face.timeFrom(today, change.arrivalAt),
-          })
-        : t('alarms.goneHelp');
-    const was = t('alarms.wasDue', {
-      station: alarm.to.name,
-      time: face.timeFrom(today, alarm.arrivalAt),
-    });
-    return (
-      <Banner
-        kind="warning"
-        title={t(`alarms.${change.kind}`)}
-        text={`${was} ${help}`}
-        action={cancel}
-      />
-    );
-  }
-  const wait = waitText(minutesBetween(now, ringsAt(alarm)));
-  return (
-    <Banner
-      kind="good"
-      icon={AlarmClock}
-      title={t('alarms.countdown', { wait })}
-      text={arrives}
-      action={cancel}
-    />
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   bar: { zIndex: 1, paddingBottom: space.xs, backgroundColor: colors.ground },
-  list: { gap: space.s },
 }));

@@ -16,9 +16,10 @@ import {
   Text,
   lineName,
 } from '@/core/widgets';
-import { LEAD_MINUTES, rideOf, ringsAt, type Refusal } from '../domain/alarm';
+import { LEAD_MINUTES, ringsAt, type Refusal } from '../domain/alarm';
 import { alarmScheduler } from '../domain/alarm-scheduler';
 import { setAlarm } from './alarm-store';
+import { arrivalText, wantedAlarm } from './alarm-words';
 import { refusalText, settingsAction } from './refusal-words';
 
 /** Chooses how long before the leg's arrival to ring, and sets the alarm. */
@@ -34,12 +35,7 @@ export function AlarmForm({
   const [leadMin, setLeadMin] = useState<number>(LEAD_MINUTES.usual);
   const [refusal, setRefusal] = useState<Refusal>();
   const [busy, setBusy] = useState(false);
-  const wanted = { ...rideOf(leg), leadMin };
-  const [station, line, duration] = [
-    wanted.to.name,
-    lineName(leg.trip.line),
-    durationText(leadMin),
-  ];
+  const wanted = wantedAlarm(face, leg, leadMin);
 
   const step = (minutes: number): void => {
     setRefusal(undefined);
@@ -47,16 +43,7 @@ export function AlarmForm({
   };
   const confirm = async (): Promise<void> => {
     setBusy(true);
-    const result = await setAlarm({
-      ...wanted,
-      message: {
-        title: t('alarms.notification.title', { station, duration }),
-        body: t('alarms.notification.body', {
-          line,
-          time: face.time(leg.arrival),
-        }),
-      },
-    });
+    const result = await setAlarm(wanted);
     if (result.isOk()) return onSet();
     setRefusal(result.error);
     setBusy(false);
@@ -66,11 +53,8 @@ export function AlarmForm({
     <>
       <Row
         leading={<LineIcon line={leg.trip.line} />}
-        title={t('alarms.arrives', {
-          station,
-          time: face.timeFrom(today, leg.arrival),
-        })}
-        subtitle={line}
+        title={arrivalText(face, today, wanted)}
+        subtitle={lineName(leg.trip.line)}
       />
       <Card style={styles.stepper}>
         <IconButton
@@ -81,11 +65,11 @@ export function AlarmForm({
         />
         <View aria-live="polite" style={styles.lead}>
           <Text variant="heading" tabular style={styles.centered}>
-            {t('alarms.lead', { duration })}
+            {t('alarms.lead', { duration: durationText(leadMin) })}
           </Text>
           <Text variant="secondary" tone="secondary" style={styles.centered}>
             {t('alarms.ringsAt', {
-              time: face.timeFrom(today, ringsAt(wanted)),
+              time: face.time(ringsAt(wanted)),
             })}
           </Text>
         </View>

@@ -13,6 +13,7 @@ import {
   type Alarm,
   type Obstacle,
   type Refusal,
+  type WantedAlarm,
 } from '../domain/alarm';
 import { alarmScheduler } from '../domain/alarm-scheduler';
 
@@ -24,7 +25,9 @@ export const useAlarmStore = create<{
   alarms: Alarm[];
   /** Why the active ones cannot ring just now. */
   silencedBy?: Obstacle | 'failed';
-}>(() => ({ alarms: [] }));
+  /** The ids of those handed to the device since the app was opened. */
+  armed: ReadonlySet<string>;
+}>(() => ({ alarms: [], armed: new Set() }));
 
 /** Changes the rows in one transaction, and shows them once they are saved. */
 async function change<T>(
@@ -41,22 +44,32 @@ async function change<T>(
   });
 }
 
-function arm(alarm: Alarm): Promise<void> {
-  return alarmScheduler
-    .get()
-    .schedule({ id: alarm.id, at: ringsAt(alarm), ...alarm.message });
+async function arm({ id, message, ...timing }: Alarm): Promise<void> {
+  await alarmScheduler.get().schedule({ id, at: ringsAt(timing), ...message });
+  useAlarmStore.setState(({ armed }) => ({ armed: new Set(armed).add(id) }));
 }
 
-/** Succeeds only once the device holds the notification and the row is saved. */
+async function disarm(sql: UserSql, alarm: Alarm): Promise<void> {
+  await writeAlarm(sql, { ...alarm, state: 'cancelled' });
+  await alarmScheduler.get().cancel(alarm.id);
+}
+
+/**
+ * Succeeds only once the device holds the notification and the row is saved.
+ * `replaced` is cancelled then, and stands otherwise.
+ */
 export async function setAlarm(
-  wanted: Omit<Alarm, 'id' | 'state'>,
+  wanted: WantedAlarm,
+  replaced?: Alarm,
 ): Promise<Result<void, Refusal>> {
   const scheduler = alarmScheduler.get();
-  const early = brokenRule(
-    wanted,
-    useAlarmStore.getState().alarms,
-    currentInstant(),
-  );
+  const check = (alarms: Alarm[]): Refusal | undefined =>
+    brokenRule(
+      wanted,
+      alarms.filter(({ id }) => id !== replaced?.id),
+      currentInstant(),
+    );
+  const early = check(useAlarmStore.getState().alarms);
   if (early) return err(early);
 
   const obstacle = await onDevice(async () => {
@@ -66,30 +79,25 @@ export async function setAlarm(
   if (obstacle) return err(obstacle);
 
   const alarm: Alarm = { ...wanted, id: randomUUID(), state: 'scheduled' };
-  const saved = await change(async (sql, others) => {
+  const saved = await change(async (sql, alarms) => {
     // Time has passed while the rider answered the system's question.
-    const broken = brokenRule(alarm, others, currentInstant());
+    const broken = check(alarms);
     if (broken) return broken;
     await writeAlarm(sql, alarm);
     await arm(alarm);
+    if (replaced) await disarm(sql, replaced);
     return undefined;
   });
-  if (saved.isOk() && saved.value) return err(saved.value);
-  if (saved.isOk()) {
-    // Permission may be new, and earlier alarms waiting for it.
-    await settleAlarms();
-    return ok();
-  }
-  await onDevice(() => scheduler.cancel(alarm.id));
-  return err('failed');
+  if (saved.isErr()) await onDevice(() => scheduler.cancel(alarm.id));
+  // Permission may be new, and earlier alarms waiting for it.
+  await settleAlarms();
+  const refusal = saved.unwrapOr('failed' as const);
+  return refusal ? err(refusal) : ok();
 }
 
 /** False where the alarm still stands. */
 export async function cancelAlarm(alarm: Alarm): Promise<boolean> {
-  const saved = await change(async (sql) => {
-    await writeAlarm(sql, { ...alarm, state: 'cancelled' });
-    await alarmScheduler.get().cancel(alarm.id);
-  });
+  const saved = await change((sql) => disarm(sql, alarm));
   if (saved.isErr()) await settleAlarms();
   return saved.isOk();
 }
@@ -100,20 +108,27 @@ export async function cancelAlarm(alarm: Alarm): Promise<boolean> {
  */
 export async function settleAlarms(): Promise<void> {
   await change(async (sql, alarms) => {
-    const now = currentInstant();
-    const active = alarms.filter((alarm) => isActive(alarm, now));
-    for (const alarm of alarms) {
-      if (alarm.arrivalAt + KEPT_FOR < now) await deleteAlarm(sql, alarm.id);
-      else if (alarm.state === 'scheduled' && !active.includes(alarm)) {
-        await writeAlarm(sql, { ...alarm, state: 'fired' });
-      }
-    }
+    const scheduler = alarmScheduler.get();
+    const waiting = alarms.filter(({ state }) => state === 'scheduled');
     const silencedBy = await onDevice(async () => {
-      if (active.length === 0) return undefined;
-      const obstacle = await alarmScheduler.get().obstacle();
+      if (waiting.length === 0) return undefined;
+      const obstacle = await scheduler.obstacle();
+      const active = waiting.filter((each) => isActive(each, currentInstant()));
       if (!obstacle) await Promise.all(active.map(arm));
       return obstacle;
     }).unwrapOr('failed' as const);
     useAlarmStore.setState({ silencedBy });
+
+    const now = currentInstant();
+    const { armed } = useAlarmStore.getState();
+    const blocked = !!silencedBy && silencedBy !== 'failed';
+    for (const alarm of waiting.filter((each) => !isActive(each, now))) {
+      const missed =
+        blocked || (scheduler.needsOpenPage && !armed.has(alarm.id));
+      await writeAlarm(sql, { ...alarm, state: 'fired', missed });
+    }
+    for (const { id, arrivalAt } of alarms) {
+      if (arrivalAt + KEPT_FOR < now) await deleteAlarm(sql, id);
+    }
   });
 }

@@ -11,7 +11,7 @@ export function refusalText(refusal: Refusal): string {
 }
 
 /** Opens the settings that would lift the refusal, where there are any. */
-export function settingsAction(refusal: Refusal): Action | undefined {
+export function settingsAction(refusal?: Refusal): Action | undefined {
   if (refusal !== 'notificationsOff' && refusal !== 'exactAlarmsOff')
     return undefined;
   return {

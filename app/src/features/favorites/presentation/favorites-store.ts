@@ -52,6 +52,13 @@ async function change<T>(
   );
 }
 
+/** The same stops are saved once, so a star in the other mode says which opens. */
+function duplicateText(target: FavoriteTarget, { ref }: Favorite): string {
+  return 'mode' in ref && 'mode' in target && ref.mode !== target.mode
+    ? t('favorites.alreadySavedFor', { mode: t(`common.mode.${ref.mode}`) })
+    : t('favorites.alreadySaved');
+}
+
 export function addFavorite(
   timetable: Timetable,
   target: FavoriteTarget,
@@ -73,7 +80,7 @@ export function addFavorite(
     },
     (duplicate) => {
       if (!duplicate) return showNotice(t('favorites.saved'));
-      showNotice(t('favorites.alreadySaved'), {
+      showNotice(duplicateText(target, duplicate), {
         label: t('favorites.remove'),
         onPress: () => void removeFavorite(duplicate),
       });

@@ -1,17 +1,19 @@
 import type {
-  Instant,
+  BoardingPoint,
   IsoDate,
   Journey,
-  TripCall,
+  Leg,
 } from '@offline-transit/timetable';
-import { Fragment, type ReactNode } from 'react';
-import { platformText } from '@/core/place-words';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { platformText, sideText } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
-import { durationText, minutesBetween, useClockFace } from '@/core/time';
+import { space } from '@/core/theme';
+import { durationText, useClockFace } from '@/core/time';
 import { Banner, Card, Inline, LineChip, Text } from '@/core/widgets';
-import { cautions, changeText } from './journey-words';
+import { cautions, changeMinutes, changeText } from './journey-words';
 
-/** Where and when to get on and off each vehicle. */
+/** Where and when to get on and off each vehicle. Other days are named. */
 export function JourneyLegs({
   journey,
   date,
@@ -19,45 +21,79 @@ export function JourneyLegs({
   journey: Journey;
   date: IsoDate;
 }): ReactNode {
-  const face = useClockFace();
+  const [first, second] = journey.legs;
   const notes = cautions(journey);
-  const call = (at: Instant, { point }: TripCall): ReactNode => (
-    <Text tabular>
-      {dotted(face.timeFrom(date, at), point.station.name, platformText(point))}
-    </Text>
-  );
+  const duration = durationText(changeMinutes(journey));
   return (
     <>
       {notes.length > 0 && <Banner kind="warning" text={dotted(...notes)} />}
-      {journey.legs.map((leg, index) => {
-        const before = journey.legs[index - 1];
-        return (
-          <Fragment key={leg.trip.id}>
-            {before && (
-              <Text variant="secondary" tone="secondary">
-                {dotted(
-                  changeText(journey),
-                  t('journeys.changeTime', {
-                    duration: durationText(
-                      minutesBetween(before.arrival, leg.departure),
-                    ),
-                  }),
-                )}
-              </Text>
-            )}
-            <Card>
-              <Inline>
-                <LineChip line={leg.trip.line} />
-                <Text variant="label">
-                  {t('common.to', { headsign: leg.from.headsign })}
-                </Text>
-              </Inline>
-              {call(leg.departure, leg.from)}
-              {call(leg.arrival, leg.to)}
-            </Card>
-          </Fragment>
-        );
-      })}
+      {first && <LegCard leg={first} date={date} />}
+      {second && (
+        <>
+          <Text variant="secondary" tone="secondary" style={styles.change}>
+            {dotted(changeText(journey), duration)}
+          </Text>
+          <LegCard leg={second} date={date} />
+        </>
+      )}
     </>
   );
 }
+
+function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
+  const face = useClockFace();
+  const { trip, from, to, departure, arrival } = leg;
+  return (
+    <Card testID="leg">
+      <Inline>
+        <LineChip line={trip.line} />
+        <Text variant="label" style={styles.beside}>
+          {t('common.to', { headsign: from.headsign })}
+        </Text>
+      </Inline>
+      <Call
+        time={face.timeFrom(date, departure)}
+        point={from.point}
+        side={sideText(from.point)}
+      />
+      <Call
+        time={face.timeFrom(date, arrival)}
+        point={to.point}
+        side={platformText(to.point)}
+      />
+    </Card>
+  );
+}
+
+function Call({
+  time,
+  point,
+  side,
+}: {
+  time: string;
+  point: BoardingPoint;
+  side: string | null;
+}): ReactNode {
+  return (
+    <Inline style={styles.call}>
+      <Text variant="heading" tabular>
+        {time}
+      </Text>
+      <View style={styles.beside}>
+        <Text>{point.station.name}</Text>
+        {!!side && (
+          <Text variant="caption" tone="secondary">
+            {side}
+          </Text>
+        )}
+      </View>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { paddingHorizontal: space.m },
+  call: { alignItems: 'flex-start', rowGap: 0 },
+  // Large text moves it under what it stands beside.
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+});

@@ -8,7 +8,7 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTimetable } from '@/core/database';
-import { modeAt, setMode } from '@/core/mode';
+import { setMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import type { Moment } from '@/core/time';
 import { useAnswer } from '@/core/use-answer';
@@ -18,13 +18,17 @@ import {
   NotCovered,
   ReadFailed,
   WorkBar,
+  type Action,
 } from '@/core/widgets';
 import { JourneyRow } from './journey-row';
 
-interface JourneyResultsProps {
+interface Ends {
   from: Station;
   to: Station;
   mode: Mode;
+}
+
+interface JourneyResultsProps extends Ends {
   moment: Moment;
   onChoose(journey: Journey): void;
 }
@@ -36,21 +40,27 @@ export function JourneyResults(props: JourneyResultsProps): ReactNode {
     return <EmptyState icon={RouteOff} title={t('journeys.same')} />;
   const unserved = [from, to].find(({ modes }) => !modes.includes(mode));
   if (!unserved) return <Search {...props} />;
-  const other = modeAt(unserved, mode);
+  const switching = otherMode(props);
   return (
     <EmptyState
       icon={RouteOff}
-      title={t('journeys.notServed', {
-        station: unserved.name,
-        mode: t(`common.mode.${mode}`).toLowerCase(),
-      })}
-      actions={[
-        {
-          label: t('journeys.switchMode', { mode: t(`common.mode.${other}`) }),
-          onPress: () => setMode(other),
-        },
-      ]}
+      title={t(`journeys.notServed.${mode}`, { station: unserved.name })}
+      text={switching ? undefined : t('journeys.oneMode')}
+      actions={[switching]}
     />
+  );
+}
+
+/** Switches to the other mode, where that serves both stations. */
+function otherMode({ from, to, mode }: Ends): Action | undefined {
+  const other = from.modes.find(
+    (each) => each !== mode && to.modes.includes(each),
+  );
+  return (
+    other && {
+      label: t('journeys.switchMode', { mode: t(`common.mode.${other}`) }),
+      onPress: () => setMode(other),
+    }
   );
 }
 
@@ -84,6 +94,7 @@ function Search({
           icon={RouteOff}
           title={t('journeys.none')}
           text={t('journeys.noneHelp')}
+          actions={[otherMode({ from, to, mode })]}
         />
       )}
       <View>

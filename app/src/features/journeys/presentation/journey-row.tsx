@@ -1,5 +1,6 @@
 import type { IsoDate, Journey } from '@offline-transit/timetable';
 import type { ReactNode } from 'react';
+import { spanText } from '@/core/span-words';
 import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
@@ -9,7 +10,7 @@ import {
   useClockFace,
 } from '@/core/time';
 import { Inline, LineChip, Row, Tag, lineName } from '@/core/widgets';
-import { cautions, changeText, spanText } from './journey-words';
+import { cautions, changeText } from './journey-words';
 
 export function JourneyRow({
   journey,
@@ -36,7 +37,7 @@ export function JourneyRow({
         changeText(journey),
         ...cautions(journey),
       )}
-      title={spanText(face, date, journey)}
+      title={spanText(face, journey, date)}
       subtitle={dotted(
         durationText(minutes),
         changeText(journey),

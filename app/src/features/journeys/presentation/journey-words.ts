@@ -1,38 +1,35 @@
-import type { IsoDate, Journey } from '@offline-transit/timetable';
+import type { Journey } from '@offline-transit/timetable';
+import { requestText } from '@/core/departure-words';
 import { t } from '@/core/strings';
-import type { ClockFace } from '@/core/time';
+import { durationText, minutesBetween } from '@/core/time';
 
-/** "23:50 – 00:20 (Sun)". */
-export function spanText(
-  face: ClockFace,
-  date: IsoDate,
-  { departure, arrival }: Journey,
-): string {
-  return t('journeys.span', {
-    departure: face.timeFrom(date, departure),
-    arrival: face.timeFrom(date, arrival),
-  });
-}
+/** The last vehicle of the night can connect with the first of the morning. */
+const LONG_WAIT_MINUTES = 45;
 
 /** "Direct", or where to change. */
-export function changeText({ legs: [first, second] }: Journey): string {
-  if (!first || !second) return t('journeys.direct');
-  const [off, on] = [first.to.point.station, second.from.point.station];
-  return off.id === on.id
-    ? t('journeys.change', { station: off.name })
-    : t('journeys.changeWalking', { station: off.name, next: on.name });
+export function changeText({ legs: [, second] }: Journey): string {
+  return second
+    ? t('journeys.change', { station: second.from.point.station.name })
+    : t('journeys.direct');
+}
+
+/** The minutes between the two vehicles; 0 on a direct journey. */
+export function changeMinutes({ legs: [first, second] }: Journey): number {
+  return first && second ? minutesBetween(first.arrival, second.departure) : 0;
 }
 
 /** What the rider should know before relying on the journey. */
-export function cautions({ legs }: Journey): string[] {
-  const approximate = legs.some(
-    ({ from, to }) => from.approximate || to.approximate,
-  );
-  const requests = legs
-    .flatMap(({ from, to }) => [from.pickup, to.dropOff])
-    .filter((boarding) => boarding === 'phone' || boarding === 'driver');
-  return [
-    ...(approximate ? [t('journeys.approximate')] : []),
-    ...[...new Set(requests)].map((request) => t(`common.pickup.${request}`)),
+export function cautions(journey: Journey): string[] {
+  const { legs } = journey;
+  const wait = changeMinutes(journey);
+  const notes = [
+    wait >= LONG_WAIT_MINUTES &&
+      t('journeys.longWait', { duration: durationText(wait) }),
+    legs.some(({ from, to }) => from.approximate || to.approximate) &&
+      t('journeys.approximate'),
+    ...legs
+      .flatMap(({ from, to }) => [from.pickup, to.dropOff])
+      .map(requestText),
   ];
+  return [...new Set(notes)].filter((note) => note !== false);
 }

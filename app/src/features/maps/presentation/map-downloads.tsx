@@ -1,5 +1,6 @@
 import { MODES, type Mode } from '@offline-transit/timetable';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { dotted, t } from '@/core/strings';
 import { sizeText } from '@/core/strings/size-text';
 import { Button, Card, Inline, Section, Text } from '@/core/widgets';
@@ -20,6 +21,7 @@ function summary({ saved, published, outdated }: MapState): string {
       outdated && t('maps.outdated'),
     );
   }
+  if (saved === undefined) return t('common.loading');
   if (published === null) return t('maps.unpublished');
   return dotted(
     t('maps.notDownloaded'),
@@ -42,18 +44,22 @@ function MapDownload({ mode }: { mode: Mode }): ReactNode {
   );
   return (
     <Card>
-      <Text variant="heading">{name}</Text>
-      <Text variant="secondary" tone="secondary">
-        {summary(state)}
-      </Text>
+      <Inline>
+        <View style={styles.words}>
+          <Text variant="heading">{name}</Text>
+          <Text variant="secondary" tone="secondary">
+            {summary(state)}
+          </Text>
+        </View>
+        {!busy && (
+          <Inline style={styles.buttons}>
+            {saved === null && published !== null && button('download')}
+            {outdated && button('update')}
+            {saved && button('delete')}
+          </Inline>
+        )}
+      </Inline>
       <DownloadStatus mode={mode} state={state} />
-      {!busy && (
-        <Inline>
-          {saved === null && published !== null && button('download')}
-          {outdated && button('update')}
-          {saved && button('delete')}
-        </Inline>
-      )}
     </Card>
   );
 }
@@ -69,3 +75,8 @@ export function MapDownloads(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  buttons: { maxWidth: '100%' },
+});

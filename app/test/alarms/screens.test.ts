@@ -1,0 +1,168 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
+import { deviceAlarms } from '@/features/alarms';
+import { centre } from '../support/fakes/notifee';
+import {
+  advance,
+  renderApp,
+  reopenApp,
+  setAppState,
+} from '../support/render-app';
+import { button, syncTo, tap } from '../support/rider';
+
+const running = (...trips: string[]) => ({ feeds: [{ trips }] });
+const metro = running('A 13:00 > B 13:20', 'A 15:00 > B 15:20');
+const ROUTE = '/route?from=A&to=B';
+
+const clock = (time: string) => Date.parse(`2026-10-14T${time}:00-07:00`);
+const banner = () => screen.findByTestId('alarm-banner');
+const ringTimes = () =>
+  [...centre.pending.values()].map(({ trigger }) => trigger.timestamp);
+
+async function confirmAlarm() {
+  await tap('Set arrival alarm');
+  await tap('Confirm alarm');
+}
+
+async function withAlarm(url = ROUTE, adapters = {}) {
+  await renderApp(url, { metro, adapters });
+  await tap(/^Leaves.* 13:00/);
+  await confirmAlarm();
+  await banner();
+}
+
+const setFontScale = (fontScale: number) =>
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+
+beforeEach(() => setFontScale(1));
+
+test('an alarm counts down with the chosen lead, fires, and goes at the arrival', async () => {
+  await renderApp(ROUTE, { metro });
+  await tap(/^Leaves 13:00/);
+  await tap('Set arrival alarm');
+  await tap('One minute more');
+  expect(screen.getByText('Rings at 13:14')).toBeTruthy();
+  await tap('Confirm alarm');
+  expect(await banner()).toHaveTextContent(/Alarm in 1 h 14 min.*B at 13:20/);
+  expect(ringTimes()).toEqual([clock('13:14')]);
+
+  jest.setSystemTime(clock('13:13'));
+  await setAppState('active');
+  await advance(60_000);
+  await screen.findByText('Alarm fired');
+  await advance(6 * 60_000);
+  expect(screen.queryByTestId('alarm-banner')).toBeNull();
+});
+
+test('an alarm weeks away names its date', async () => {
+  await withAlarm(`${ROUTE}&date=2026-10-28&time=12:00`);
+  expect(await banner()).toHaveTextContent(
+    /Alarm on Wed 28 Oct.*at 13:20 on Wed 28 Oct/,
+  );
+});
+
+test.each([
+  [false, 'Alarm fired'],
+  [true, 'This alarm could not ring'],
+])(
+  'closed at its time, where needsOpenPage is %s: "%s"',
+  async (needsOpenPage, title) => {
+    await withAlarm(ROUTE, {
+      alarmScheduler: { ...deviceAlarms, needsOpenPage },
+    });
+    jest.setSystemTime(clock('13:16'));
+    await reopenApp('/lines');
+    await screen.findByText(title);
+  },
+);
+
+test('with notifications withdrawn it offers the settings, and never claims to have fired', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await withAlarm();
+  centre.allowed = false;
+  await setAppState('active');
+  await screen.findByText('This alarm cannot ring');
+  await tap('Review');
+  await tap('Open settings');
+  expect(
+    Platform.OS === 'android' ? centre.settingsOpened : openSettings.mock.calls,
+  ).toHaveLength(1);
+  await tap('Close');
+
+  jest.setSystemTime(clock('13:16'));
+  await setAppState('active');
+  await screen.findByText('This alarm could not ring');
+});
+
+test('a moved trip shows both times, and two taps move its alarm', async () => {
+  await withAlarm();
+  await syncTo(running('A 13:03 > B 13:24', 'A 15:00 > B 15:20'));
+  await screen.findByText('Was 13:00 – 13:20 Now 13:03 – 13:24');
+  expect(ringTimes()).toEqual([clock('13:15')]);
+
+  await tap('Review');
+  await tap('Update alarm');
+  await tap('Close');
+  expect(await banner()).toHaveTextContent(/Alarm in 1 h 19 min.*B at 13:24/);
+  expect([...centre.pending.values()]).toMatchObject([
+    {
+      trigger: { timestamp: clock('13:19') },
+      notification: { body: 'Line R is scheduled to arrive at 13:24.' },
+    },
+  ]);
+});
+
+test('a trip moved too early to ring for keeps its alarm, and says so', async () => {
+  await withAlarm();
+  jest.setSystemTime(clock('13:10'));
+  await syncTo(running('A 12:50 > B 13:12', 'A 15:00 > B 15:20'));
+  await tap('Review');
+  await tap('Update alarm');
+  await screen.findByText('At the new time it would have rung already.');
+  expect(ringTimes()).toEqual([clock('13:15')]);
+});
+
+test('a trip with nothing close is gone, and its alarm can be cancelled', async () => {
+  await withAlarm();
+  await syncTo(running('A 15:00 > B 15:20'));
+  await screen.findByText('Your trip is no longer scheduled');
+  await tap('Review');
+  expect(screen.queryByText('Update alarm')).toBeNull();
+  await tap('Cancel alarm');
+  expect(screen.queryByTestId('alarm-banner')).toBeNull();
+  expect(ringTimes()).toEqual([]);
+});
+
+test('the eleventh alarm is refused until one is cancelled from the list', async () => {
+  await withAlarm();
+  for (let count = 2; count <= 11; count++) await confirmAlarm();
+  await screen.findByText('You have 10 active alarms. Cancel one first.');
+  await tap('Show all 10 alarms');
+  const cards = screen.getAllByTestId('alarm');
+  expect(cards).toHaveLength(10);
+  fireEvent.press(within(cards[3]!).getByText('Cancel alarm'));
+  await advance();
+  await tap('Close');
+  await button('Show all 9 alarms');
+  await tap('Confirm alarm');
+  await button('Show all 10 alarms');
+});
+
+test('with large text the banner keeps to its title, and the rest is a tap away', async () => {
+  setFontScale(2);
+  await withAlarm();
+  expect(await banner()).not.toHaveTextContent(/Arrives/);
+  await tap('Review');
+  expect(screen.getByTestId('alarm')).toHaveTextContent(
+    /Arrives at B at 13:20/,
+  );
+});
+
+test.each([
+  '/alarm',
+  `/alarm?line=R&from=A&to=B&departure=${clock('13:01') / 1000}&arrival=1`,
+  '/alarm?line=R&from=A&to=B&departure=1e99&arrival=x',
+])('%s names no trip, and sets nothing', async (url) => {
+  await renderApp(url, { metro });
+  await screen.findByText('This trip is not in the schedule');
+});
