@@ -116,6 +116,7 @@ test('with notifications blocked, the alarm is not set', async ({
 
 test('an alarm whose page was closed does not claim to have fired', async ({
   page,
+  context,
   app,
 }) => {
   await fakeNotifications(page, 'granted');
@@ -126,12 +127,13 @@ test('an alarm whose page was closed does not claim to have fired', async ({
   await expect(button(page, 'Set arrival alarm')).toBeVisible();
   const arrival = /at (\d\d:\d\d)/.exec(await banner.innerText())![1];
 
-  // Any page but the app's.
-  await page.goto('/icon.svg');
-  await page.clock.setSystemTime(
+  await page.close();
+  await context.clock.setSystemTime(
     Date.parse(`2026-10-14T${arrival}:00-07:00`) - 3 * 60_000,
   );
-  await page.goto('/lines');
-  await expect(banner).toContainText('This alarm could not ring');
-  expect(await page.evaluate(() => shownNotifications)).toEqual([]);
+  const reopened = await context.newPage();
+  await fakeNotifications(reopened, 'granted');
+  await reopened.goto('/lines');
+  await expect(reopened.getByText('This alarm could not ring')).toBeVisible();
+  expect(await reopened.evaluate(() => shownNotifications)).toEqual([]);
 });
