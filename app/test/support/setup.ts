@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { format } from 'node:util';
 import { backend, replaceBackend } from './fakes/backend';
 import { replaceDevice } from './fakes/device';
 import { closeConnections } from './fakes/expo-sqlite';
@@ -17,14 +18,16 @@ jest.mock('expo-file-system', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('./fakes/async-storage'),
 );
-jest.mock('expo-network', () => ({
-  useNetworkState: () => {
-    const { online } = jest.requireActual('./fakes/backend').backend;
-    return { isConnected: online, isInternetReachable: online };
-  },
-}));
+jest.mock('expo-network', () => jest.requireActual('./fakes/expo-network'));
 
 globalThis.fetch = (url, init) => backend.fetch(String(url), init);
+
+// A logged error fails its test, unless that test mocks `console.error` itself.
+const errors: string[] = [];
+beforeEach(() => {
+  console.error = (...parts) => void errors.push(format(...parts));
+});
+afterEach(() => expect(errors.splice(0)).toEqual([]));
 
 // Each test has a new phone, a new backend and the same time of day.
 beforeEach(() => {

@@ -3,10 +3,17 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
+import { Platform } from 'react-native';
 import { device } from './device';
 
 const open = new Set<Connection>();
 const cached = new Map<string, Connection>();
+
+/** iOS binds every number as a real, and Android whole ones as integers. */
+const asBound = (param: unknown) =>
+  Platform.OS === 'android' && Number.isInteger(param)
+    ? BigInt(param as number)
+    : param;
 
 class Connection {
   private database;
@@ -18,8 +25,9 @@ class Connection {
     open.add(this);
   }
 
-  private prepare(query: string, params: unknown[]) {
+  private prepare(query: string, given: unknown[]) {
     device.call('query');
+    const params = given.map(asBound);
     const statement = this.database.prepare(query);
     // better-sqlite3 takes numbered parameters by name.
     return /\?\d/.test(query)
