@@ -1,7 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { useNetworkState } from 'expo-network';
+import { router } from 'expo-router';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
+import MapView, { Marker, Polyline } from 'react-native-maps';
+import { ZoomableImage } from '@/core/map';
 import { advance, renderApp } from '../support/render-app';
 
 jest.mock('expo-constants', () => {
@@ -15,15 +18,8 @@ jest.mock('expo-constants', () => {
     },
   };
 });
-jest.mock('expo-network', () => ({
-  ...jest.requireActual('expo-network'),
-  useNetworkState: jest.fn(),
-}));
 
 async function openStops({ online = true, hasMapsKey = true }) {
-  jest
-    .mocked(useNetworkState)
-    .mockReturnValue({ isConnected: online, isInternetReachable: online });
   Constants.expoConfig!.extra = { hasMapsKey };
   const app = await renderApp('/map', { online });
   fireEvent.press(screen.getByText(/^(Street|Stop) map$/));
@@ -53,4 +49,71 @@ test('only Android needs a key for its streets', async () => {
   expect(
     screen.getByTestId(Platform.OS === 'android' ? 'drawn-map' : 'street-map'),
   ).toBeTruthy();
+});
+
+test('no map is drawn until the system says whether it is online', async () => {
+  Constants.expoConfig!.extra = { hasMapsKey: true };
+  await renderApp('/map');
+  fireEvent.press(screen.getByText(/^(Street|Stop) map$/));
+  expect(screen.queryByTestId(/^(drawn|street)-map$/)).toBeNull();
+  await advance();
+  await advance();
+  expect(screen.getByTestId('street-map')).toBeTruthy();
+});
+
+test('what comes on the street map goes after all that stays', async () => {
+  const layers = () =>
+    screen.UNSAFE_root.findAll(
+      ({ type }) => type === Marker || type === Polyline,
+    );
+  await openStops({});
+  const map = screen.getByLabelText('Map of lines and stations');
+  fireEvent(map, 'mapReady');
+  const [latitude, longitude] = [40.79, -124.1];
+  async function show(delta: number) {
+    const region = {
+      latitude,
+      longitude,
+      latitudeDelta: delta,
+      longitudeDelta: delta,
+    };
+    fireEvent(
+      screen.UNSAFE_getByType(MapView),
+      'regionChangeComplete',
+      region,
+      {},
+    );
+    await advance();
+    return layers();
+  }
+  const close = await show(0.004);
+  const far = await show(0.1);
+  const stayed = close.filter((layer) => far.includes(layer));
+  expect(stayed.length).toBeGreaterThan(0);
+  expect(far.length).toBeGreaterThan(stayed.length);
+  expect(stayed.map((layer) => far.indexOf(layer))).toEqual([...stayed.keys()]);
+});
+
+test('Android’s street map is made afresh after its screen was away', async () => {
+  await openStops({});
+  const streets = () => screen.UNSAFE_queryAllByType(MapView);
+  act(() => router.navigate('/lines'));
+  expect(streets()).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  act(() => router.navigate('/map'));
+  await advance();
+  expect(streets()).toHaveLength(1);
+});
+
+test.each([
+  [4096, 'none'],
+  [6000, 'scale'],
+])('a picture of %d pixels a side is resized by %s', (side, method) => {
+  const picture = {
+    uri: 'file:///map.png',
+    label: 'Map',
+    width: side,
+    height: side,
+  };
+  render(createElement(ZoomableImage, picture));
+  expect(screen.getByTestId('zoomable-image').props.resizeMethod).toBe(method);
 });

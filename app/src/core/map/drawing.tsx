@@ -7,10 +7,11 @@ import {
   type Viewport,
 } from '@offline-transit/timetable';
 import { useMemo, type ReactNode } from 'react';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
-import { fonts, useColors } from '@/core/theme';
-import type { MapProps } from './map-props';
-import { LABEL_SIZE, type Mark } from './marks';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useColors } from '@/core/theme';
+import type { DrawnMapProps } from './map-props';
+import { Disc, Label, Stem } from './mark-shapes';
+import { RIDER_RADIUS, type Mark } from './marks';
 
 /** Drawn beyond each edge, so that a drag does not uncover bare ground. */
 export const OVERSCAN = 140;
@@ -54,65 +55,8 @@ function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
   ));
 }
 
-function Disc({ mark: { x, y, radius, pin } }: { mark: Mark }): ReactNode {
-  const colors = useColors();
-  return (
-    <>
-      <Circle
-        cx={x}
-        cy={y}
-        r={radius}
-        fill={pin ? (pin.fill ?? colors.fill) : colors.ground}
-        stroke={pin?.text ? colors.ground : colors.text}
-        strokeWidth={pin ? 2 : 1.5}
-      />
-      {!!pin?.text && (
-        <Text
-          x={x}
-          y={y + 4.5}
-          textAnchor="middle"
-          fontSize={13}
-          fontFamily={fonts.semibold}
-          fill={colors.onFill}
-        >
-          {pin.text}
-        </Text>
-      )}
-    </>
-  );
-}
-
-function Label({ label }: { label: PlacedLabel<Mark> }): ReactNode {
-  const colors = useColors();
-  const { item, x, y, width, text } = label;
-  // The box errs on the wide side, so the text hugs the edge nearest its mark.
-  const side = x > item.x ? 0 : x + width < item.x ? 2 : 1;
-  const common = {
-    x: x + (side * width) / 2,
-    y: y + LABEL_SIZE,
-    textAnchor: (['start', 'middle', 'end'] as const)[side],
-    fontSize: LABEL_SIZE,
-    fontFamily: item.pin ? fonts.semibold : fonts.regular,
-  };
-  return (
-    <>
-      <Text
-        {...common}
-        stroke={colors.land}
-        strokeWidth={3}
-        strokeLinejoin="round"
-      >
-        {text}
-      </Text>
-      <Text {...common} fill={colors.text}>
-        {text}
-      </Text>
-    </>
-  );
-}
-
 export interface DrawingProps extends Pick<
-  MapProps,
+  DrawnMapProps,
   'mode' | 'routes' | 'rider'
 > {
   view: Viewport;
@@ -162,6 +106,9 @@ export function Drawing({
             opacity={0.14}
           />
         )}
+        {marks.map((mark) => (
+          <Stem key={mark.key} mark={mark} />
+        ))}
         {[...marks].reverse().map((mark) => (
           <Disc key={mark.key} mark={mark} />
         ))}
@@ -172,7 +119,7 @@ export function Drawing({
           <Circle
             cx={here.x}
             cy={here.y}
-            r={7}
+            r={RIDER_RADIUS}
             fill={colors.link}
             stroke={colors.ground}
             strokeWidth={3}

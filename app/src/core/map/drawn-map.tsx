@@ -1,13 +1,13 @@
 import { boundsOf, type Viewport } from '@offline-transit/timetable';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { themedStyles } from '@/core/theme';
-import { useInsets } from './covered-foot';
+import { CoveredFoot } from './covered-foot';
 import { Drawing, OVERSCAN } from './drawing';
+import { Land } from './land';
 import { BUTTONS } from './map-buttons';
-import type { MapProps } from './map-props';
-import { labelsOf, markAt, marksOf } from './marks';
+import type { DrawnMapProps } from './map-props';
+import { boxAround, labelsOf, markAt, marksOf, riderDiscs } from './marks';
 import { PanZoom } from './pan-zoom';
 import { AT_REST, type Pose } from './pose';
 import { ScaleBar } from './scale-bar';
@@ -20,17 +20,15 @@ const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };
 const SCALE_HEIGHT = 28;
 
 /** The network drawn from the schedule alone, so it needs no connection. */
-export function DrawnMap(props: MapProps): ReactNode {
+export function DrawnMap(props: DrawnMapProps): ReactNode {
   const { mode, frame, interactive = true, style } = props;
-  const insets = useInsets(props.insets);
-  const { top, bottom } = insets;
-  const styles = useStyles();
+  const bottom = use(CoveredFoot);
   const [size, onLayout] = useSize();
   const [moved, setMoved] = useState<{ from: Viewport; pose: Pose }>();
   const points = useFrame(mode, frame);
   const origin = moved
     ? { ...moved.from, ...size }
-    : fitted(points, size, insets, interactive);
+    : fitted(points, size, bottom, interactive);
   const pose = moved?.pose ?? AT_REST;
   const view = origin && posed(origin, pose);
   const { strokes, stations } = useNetwork(
@@ -43,23 +41,22 @@ export function DrawnMap(props: MapProps): ReactNode {
       }),
     MOST_STATIONS,
   );
-  if (!origin || !view)
-    return <View onLayout={onLayout} style={[styles.land, style]} />;
+  if (!origin || !view) return <Land onLayout={onLayout} style={style} />;
 
   const marks = marksOf(view, stations, props);
   const foot = size.height - bottom;
+  const buttons = {
+    ...BUTTONS,
+    x: size.width - BUTTONS.width,
+    y: foot - BUTTONS.height,
+  };
   const labels = labelsOf(
     marks,
-    { x: 0, y: top, width: size.width, height: foot - top - SCALE_HEIGHT },
-    interactive
-      ? [
-          {
-            ...BUTTONS,
-            x: size.width - BUTTONS.width,
-            y: foot - BUTTONS.height,
-          },
-        ]
-      : [],
+    { x: 0, y: 0, width: size.width, height: foot - SCALE_HEIGHT },
+    [
+      ...riderDiscs(view, props).map(boxAround),
+      ...(interactive ? [buttons] : []),
+    ],
   );
   const drawing = (
     <Drawing
@@ -78,7 +75,7 @@ export function DrawnMap(props: MapProps): ReactNode {
   ];
 
   return (
-    <View testID="drawn-map" onLayout={onLayout} style={[styles.land, style]}>
+    <Land testID="drawn-map" onLayout={onLayout} style={style}>
       <View style={StyleSheet.absoluteFill}>
         {interactive ? (
           <PanZoom
@@ -113,11 +110,8 @@ export function DrawnMap(props: MapProps): ReactNode {
         )}
       </View>
       <ScaleBar metresPerPixel={view.metresPerPixel} bottom={bottom} />
-    </View>
+    </Land>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  land: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.land },
-  fill: { flex: 1 },
-}));
+const styles = StyleSheet.create({ fill: { flex: 1 } });

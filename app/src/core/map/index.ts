@@ -1,5 +1,4 @@
 export { DrawnMap } from './drawn-map';
 export { MapLayout } from './map-layout';
-export type { MapPin, MapProps } from './map-props';
 export { TransitMap, useStreets } from './transit-map';
 export { ZoomableImage } from './zoomable-image';

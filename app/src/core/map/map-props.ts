@@ -17,10 +17,11 @@ export interface MapProps {
   pins?: readonly MapPin[];
   /** Drawn bold, over a dimmed network. */
   routes?: readonly Stroke[];
-  rider?: Point & { accuracyM: number | null };
-  /** What overlays cover. */
-  insets?: { top?: number; bottom?: number };
   interactive?: boolean;
   onStationPress?(station: Station): void;
   style?: StyleProp<ViewStyle>;
+}
+
+export interface DrawnMapProps extends MapProps {
+  rider?: Point & { accuracyM: number | null };
 }

@@ -8,39 +8,69 @@ import {
   type Viewport,
 } from '@offline-transit/timetable';
 import { TOUCH_TARGET } from '@/core/theme';
-import type { MapPin, MapProps } from './map-props';
+import type { DrawnMapProps, MapPin } from './map-props';
+import { NUMBERED_RADIUS, apart, spread, type Disc } from './spread';
 
 export const LABEL_SIZE = 12;
+export const RIDER_RADIUS = 7;
 const MOST_STATION_LABELS = 60;
 const STATION_RADIUS = 4;
 const STATION_SPACING = 14;
 
-export interface Mark extends Pixel {
+export interface Mark extends Disc {
   key: string;
-  radius: number;
+  /** Where it belongs, if it had to make room. */
+  spot?: Pixel;
   label?: string;
   /** Absent for a station of the network. */
   pin?: MapPin;
   onPress?(): void;
 }
 
-const apart = (a: Pixel, b: Pixel): number => Math.hypot(a.x - b.x, a.y - b.y);
+/** The rider's dot, if there is one, for pins and names to keep clear of. */
+export const riderDiscs = (view: Viewport, { rider }: DrawnMapProps): Disc[] =>
+  rider ? [{ ...projector(view)(rider), radius: RIDER_RADIUS }] : [];
+
+export const boxAround = ({ x, y, radius }: Disc): Box => ({
+  x: x - radius,
+  y: y - radius,
+  width: 2 * radius,
+  height: 2 * radius,
+});
+
+/** The pins. Numbered ones make room for each other and for the rider. */
+export function pinMarks(
+  view: Viewport,
+  props: DrawnMapProps,
+): (Mark & { pin: MapPin })[] {
+  const { pins = [], routes = [] } = props;
+  const project = projector(view);
+  const numbered = pins.filter((pin) => pin.text);
+  const places = spread(numbered.map(project), riderDiscs(view, props));
+  return pins.map((pin) => {
+    const spot = project(pin);
+    const at = places[numbered.indexOf(pin)] ?? spot;
+    return {
+      ...at,
+      key: `pin ${pin.key}`,
+      spot: apart(at, spot) > 0 ? spot : undefined,
+      radius: pin.text ? NUMBERED_RADIUS : routes.length > 0 ? 5 : 8,
+      label: pin.label,
+      pin,
+      onPress: pin.onPress,
+    };
+  });
+}
 
 /** Every pin, then those stations that have room, the most important first. */
 export function marksOf(
   view: Viewport,
   stations: readonly Station[],
-  { pins = [], routes = [], onStationPress }: MapProps,
+  props: DrawnMapProps,
 ): Mark[] {
+  const { routes = [], onStationPress } = props;
   const project = projector(view);
-  const marks: Mark[] = pins.map((pin) => ({
-    ...project(pin),
-    key: `pin ${pin.key}`,
-    radius: pin.text ? 12 : routes.length > 0 ? 5 : 8,
-    label: pin.label,
-    pin,
-    onPress: pin.onPress,
-  }));
+  const marks: Mark[] = pinMarks(view, props);
   if (routes.length > 0) return marks;
   for (const station of stations) {
     const at = project(station);
@@ -69,15 +99,9 @@ export function labelsOf(
     names.add(mark.label);
     return { item: mark, text: mark.label, at: mark, gap: mark.radius + 4 };
   });
-  const discs = marks.map(({ x, y, radius }) => ({
-    x: x - radius,
-    y: y - radius,
-    width: 2 * radius,
-    height: 2 * radius,
-  }));
   return placeLabels(requests, LABEL_SIZE, frame, [
     ...covered,
-    ...discs,
+    ...marks.map(boxAround),
   ]).filter(({ item }, index) => item.pin || index < MOST_STATION_LABELS);
 }
 

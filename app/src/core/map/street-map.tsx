@@ -1,37 +1,19 @@
-import {
-  boundsOf,
-  lineColors,
-  type Bounds,
-  type Point,
-} from '@offline-transit/timetable';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import MapView, {
-  Circle,
-  Marker,
-  Polyline,
-  type LatLng,
-  type Region,
-} from 'react-native-maps';
+import { boundsOf, type Bounds } from '@offline-transit/timetable';
+import { useIsFocused } from 'expo-router';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { type Region } from 'react-native-maps';
 import { t } from '@/core/strings';
-import { themedStyles, useColors } from '@/core/theme';
-import { Text } from '@/core/widgets';
-import { useInsets } from './covered-foot';
+import { CoveredFoot } from './covered-foot';
+import { Land } from './land';
 import { MapButtons } from './map-buttons';
 import type { MapProps } from './map-props';
-import { thinned } from './thinned';
+import { StreetLayers } from './street-layers';
 import { useFrame, useNetwork } from './use-network';
 import { useSize } from './use-size';
 import { fitted } from './views';
 
 const MOST_STATIONS = 1500;
-const MOST_STROKES = 400;
-const MIDDLE = { x: 0.5, y: 0.5 };
-
-const latLng = ({ lat, lon }: Point): LatLng => ({
-  latitude: lat,
-  longitude: lon,
-});
 
 const regionOf = ({ south, west, north, east }: Bounds): Region => ({
   latitude: (south + north) / 2,
@@ -48,38 +30,20 @@ const edgesOf = (region: Region): Bounds => ({
 });
 
 /** The phone's own map, with stops and lines from the schedule. */
-export function StreetMap({
-  mode,
-  frame,
-  pins = [],
-  routes = [],
-  rider,
-  insets: givenInsets,
-  interactive = true,
-  onStationPress,
-  style,
-}: MapProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
-  const insets = useInsets(givenInsets);
+export function StreetMap(props: MapProps): ReactNode {
+  const { mode, frame, interactive = true, style } = props;
+  const bottom = use(CoveredFoot);
+  // Android's map misses every change that is made while its screen is away.
+  const mounted = useIsFocused() || Platform.OS !== 'android';
   const map = useRef<MapView>(null);
   const [size, onLayout] = useSize();
   const [ready, setReady] = useState(false);
   const [moved, setMoved] = useState(false);
   const [seen, setSeen] = useState<Region>();
-  const view = fitted(useFrame(mode, frame), size, insets, interactive);
+  const view = fitted(useFrame(mode, frame), size, bottom, interactive);
   const home = view && regionOf(boundsOf(view));
   const region = seen ?? home;
-  const { strokes, stations } = useNetwork(
-    mode,
-    region && edgesOf(region),
-    MOST_STATIONS,
-  );
-  const degreesPerPixel = (region?.longitudeDelta ?? 360) / size.width;
-  const shown = useMemo(
-    () => thinned(stations, degreesPerPixel),
-    [stations, degreesPerPixel],
-  );
+  const network = useNetwork(mode, region && edgesOf(region), MOST_STATIONS);
 
   // As text, an equal region does not move the map again.
   const target = ready && !moved && home ? JSON.stringify(home) : null;
@@ -87,8 +51,11 @@ export function StreetMap({
     if (target) map.current?.animateToRegion(JSON.parse(target) as Region);
   }, [target]);
 
+  if (!view || !home || !region || !mounted) {
+    return <Land onLayout={onLayout} style={style} />;
+  }
+
   const zoom = (factor: number): void => {
-    if (!region) return;
     setMoved(true);
     map.current?.animateToRegion({
       ...region,
@@ -96,92 +63,39 @@ export function StreetMap({
       longitudeDelta: Math.min(180, region.longitudeDelta / factor),
     });
   };
-  const routed = routes.length > 0;
+  const metresPerPixel =
+    (view.metresPerPixel * region.longitudeDelta) / home.longitudeDelta;
 
   return (
-    <View testID="street-map" onLayout={onLayout} style={[styles.land, style]}>
-      {home && (
-        <MapView
-          ref={map}
-          accessibilityLabel={t('common.map.label')}
-          style={StyleSheet.absoluteFill}
-          initialRegion={home}
-          scrollEnabled={interactive}
-          zoomEnabled={interactive}
-          rotateEnabled={false}
-          pitchEnabled={false}
-          toolbarEnabled={false}
-          moveOnMarkerPress={false}
-          onMapReady={() => setReady(true)}
-          onPanDrag={() => setMoved(interactive)}
-          onRegionChangeComplete={(next, { isGesture }) => {
-            setSeen(next);
-            if (isGesture) setMoved(true);
-          }}
-        >
-          {(routed ? routes : strokes.slice(-MOST_STROKES)).map(
-            ({ line, points }, index) => (
-              <Polyline
-                key={`${line.id} ${index}`}
-                coordinates={points.map(latLng)}
-                strokeColor={lineColors(line).fill}
-                strokeWidth={routed ? 6 : 3}
-              />
-            ),
-          )}
-          {!routed &&
-            shown.map((station) => (
-              <Marker
-                key={station.id}
-                coordinate={latLng(station)}
-                anchor={MIDDLE}
-                accessibilityLabel={station.name}
-                onPress={() => onStationPress?.(station)}
-              >
-                <View style={styles.station} />
-              </Marker>
-            ))}
-          {pins.map((pin) => (
-            <Marker
-              key={pin.key}
-              coordinate={latLng(pin)}
-              anchor={MIDDLE}
-              title={pin.label}
-              zIndex={1}
-              onPress={() => pin.onPress?.()}
-            >
-              <View
-                style={[
-                  styles.pin,
-                  { backgroundColor: pin.fill ?? colors.fill },
-                ]}
-              >
-                {!!pin.text && (
-                  <Text variant="tag" tone="onFill" style={styles.pinText}>
-                    {pin.text}
-                  </Text>
-                )}
-              </View>
-            </Marker>
-          ))}
-          {rider && !!rider.accuracyM && (
-            <Circle
-              center={latLng(rider)}
-              radius={rider.accuracyM}
-              fillColor={`${colors.link}24`}
-              strokeColor="transparent"
-            />
-          )}
-          {rider && (
-            <Marker coordinate={latLng(rider)} anchor={MIDDLE} zIndex={2}>
-              <View style={[styles.pin, { backgroundColor: colors.link }]} />
-            </Marker>
-          )}
-        </MapView>
-      )}
-      {interactive && home && (
+    <Land testID="street-map" onLayout={onLayout} style={style}>
+      <MapView
+        ref={map}
+        accessibilityLabel={t('common.map.label')}
+        style={StyleSheet.absoluteFill}
+        initialRegion={moved ? region : home}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setReady(true)}
+        onPanDrag={() => setMoved(interactive)}
+        onRegionChangeComplete={(next, { isGesture }) => {
+          setSeen(next);
+          if (isGesture) setMoved(true);
+        }}
+      >
+        <StreetLayers
+          {...props}
+          network={network}
+          view={{ ...view, metresPerPixel }}
+          degreesPerPixel={region.longitudeDelta / size.width}
+        />
+      </MapView>
+      {interactive && (
         <MapButtons
-          bottom={insets.bottom}
+          bottom={bottom}
           onZoom={zoom}
           onRecenter={() => {
             setMoved(false);
@@ -189,25 +103,6 @@ export function StreetMap({
           }}
         />
       )}
-    </View>
+    </Land>
   );
 }
-
-const useStyles = themedStyles((colors) => {
-  const disc = {
-    minWidth: 16,
-    minHeight: 16,
-    borderRadius: 14,
-    borderWidth: 2,
-  };
-  return {
-    land: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.land },
-    station: {
-      ...disc,
-      borderColor: colors.text,
-      backgroundColor: colors.ground,
-    },
-    pin: { ...disc, borderColor: colors.ground },
-    pinText: { minWidth: 22, paddingVertical: 2, textAlign: 'center' },
-  };
-});

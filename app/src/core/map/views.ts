@@ -25,22 +25,22 @@ export function posed(view: Viewport, { x, y, scale }: Pose): Viewport {
   };
 }
 
-/** The view that holds the points clear of the insets and buttons, if any. */
+/** The view that holds the points clear of a covered foot and any buttons. */
 export function fitted(
   points: readonly Point[],
   size: Size,
-  { top, bottom }: { top: number; bottom: number },
+  bottom: number,
   hasButtons: boolean,
 ): Viewport | undefined {
   if (points.length === 0) return undefined;
-  const padding = Math.min(PADDING, (size.height - top - bottom) / 7);
+  const padding = Math.min(PADDING, (size.height - bottom) / 7);
   const foot = bottom + (hasButtons ? BUTTONS.height + PIN_ROOM - padding : 0);
-  const clear = { width: size.width, height: size.height - top - foot };
+  const clear = { width: size.width, height: size.height - foot };
   const view = viewportAround(
     points,
     clear,
     padding,
     CLOSEST_FIT_METRES_PER_PIXEL,
   );
-  return posed({ ...view, ...size }, { x: 0, y: (top - foot) / 2, scale: 1 });
+  return posed({ ...view, ...size }, { x: 0, y: -foot / 2, scale: 1 });
 }

@@ -3,6 +3,9 @@ import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { PanZoom } from './pan-zoom';
 import { useSize, type Size } from './use-size';
 
+/** Android crashes on drawing a bitmap of over 100 MB, at 4 bytes a pixel. */
+const MOST_PIXELS = 25e6;
+
 export interface ZoomableImageProps extends Size {
   uri: string;
   label: string;
@@ -24,13 +27,15 @@ export function ZoomableImage({
     maxScale: Math.max(4, (1.5 * PixelRatio.get()) / fit),
     reach: { x: (width * fit) / 2, y: (height * fit) / 2 },
   };
+  // Unless told `none`, Android shrinks a stored picture to about 2,048 pixels.
+  const drawable = pixels.width * pixels.height <= MOST_PIXELS;
   return (
     <View onLayout={onLayout} style={styles.frame}>
       <PanZoom label={label} size={size} limits={limits}>
         <Image
           testID="zoomable-image"
           source={{ uri }}
-          resizeMethod="scale"
+          resizeMethod={drawable ? 'none' : 'scale'}
           style={{
             position: 'absolute',
             left: (size.width - width) / 2,

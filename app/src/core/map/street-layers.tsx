@@ -1,0 +1,131 @@
+import {
+  lineColors,
+  pointAt,
+  type Point,
+  type Viewport,
+} from '@offline-transit/timetable';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Marker, Polyline, type LatLng } from 'react-native-maps';
+import { themedStyles, useColors } from '@/core/theme';
+import { Text } from '@/core/widgets';
+import type { MapPin, MapProps } from './map-props';
+import { pinMarks } from './marks';
+import { NUMBERED_RADIUS } from './spread';
+import { thinned } from './thinned';
+import { useAppended } from './use-appended';
+import type { Network } from './use-network';
+
+const MOST_STROKES = 400;
+const MIDDLE = { x: 0.5, y: 0.5 };
+
+const latLng = ({ lat, lon }: Point): LatLng => ({
+  latitude: lat,
+  longitude: lon,
+});
+
+function PinMarker({ pin, at }: { pin: MapPin; at: Point }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Marker
+      coordinate={latLng(at)}
+      anchor={MIDDLE}
+      title={pin.label}
+      zIndex={1}
+      onPress={() => pin.onPress?.()}
+    >
+      <View
+        style={[
+          styles.pin,
+          !!pin.text && styles.numbered,
+          { backgroundColor: pin.fill ?? colors.fill },
+        ]}
+      >
+        {!!pin.text && (
+          <Text variant="tag" tone="onFill" allowFontScaling={false}>
+            {pin.text}
+          </Text>
+        )}
+      </View>
+    </Marker>
+  );
+}
+
+export interface StreetLayersProps extends MapProps {
+  network: Network;
+  /** Its scale is the map's; its centre need only be near. */
+  view: Viewport;
+  degreesPerPixel: number;
+}
+
+/** The lines, stations and pins that lie on the street map. */
+export function StreetLayers(props: StreetLayersProps): ReactNode {
+  const { network, view, degreesPerPixel, routes = [], onStationPress } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const routed = routes.length > 0;
+  const stations = useMemo(
+    () => (routed ? [] : thinned(network.stations, degreesPerPixel)),
+    [routed, network.stations, degreesPerPixel],
+  );
+  const strokes = routed ? routes : network.strokes.slice(-MOST_STROKES);
+  const pins = pinMarks(view, props);
+
+  return useAppended([
+    ...strokes.map(({ line, points }, index) => (
+      <Polyline
+        key={`line ${line.id} ${index}`}
+        coordinates={points.map(latLng)}
+        strokeColor={lineColors(line).fill}
+        strokeWidth={routed ? 6 : 3}
+      />
+    )),
+    ...stations.map((station) => (
+      <Marker
+        key={`station ${station.id}`}
+        coordinate={latLng(station)}
+        anchor={MIDDLE}
+        accessibilityLabel={station.name}
+        onPress={() => onStationPress?.(station)}
+      >
+        <View style={styles.station} />
+      </Marker>
+    )),
+    ...pins
+      .filter(({ spot }) => spot)
+      .map((mark) => (
+        <Polyline
+          key={`stem of ${mark.key}`}
+          coordinates={[mark.pin, pointAt(view, mark)].map(latLng)}
+          strokeColor={colors.text}
+          strokeWidth={1.5}
+        />
+      )),
+    ...pins.map((mark) => (
+      <PinMarker
+        key={mark.key}
+        pin={mark.pin}
+        at={mark.spot ? pointAt(view, mark) : mark.pin}
+      />
+    )),
+  ]);
+}
+
+const useStyles = themedStyles((colors) => {
+  const disc = { width: 16, height: 16, borderRadius: 14, borderWidth: 2 };
+  return {
+    station: {
+      ...disc,
+      borderColor: colors.text,
+      backgroundColor: colors.ground,
+    },
+    pin: { ...disc, borderColor: colors.ground },
+    numbered: {
+      width: 2 * NUMBERED_RADIUS + 2,
+      height: 2 * NUMBERED_RADIUS + 2,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  };
+});
