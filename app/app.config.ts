@@ -69,7 +69,9 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-status-bar',
     'expo-web-browser',
-    'expo-localization',
+    // The words are English, so a right-to-left phone must not mirror them.
+    ['expo-localization', { supportsRTL: false }],
+    './plugins/notification-icon',
     [
       'expo-splash-screen',
       {

@@ -77,6 +77,13 @@ function checkAndroid(project) {
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
   assert(read(project, 'app/build.gradle').includes(RELEASE.APP_ID), 'No id');
 
+  const res = join(project, 'app/src/main/res');
+  assert(
+    fs.existsSync(join(res, 'drawable-xxxhdpi/notification_icon.png')),
+    'No notification icon',
+  );
+  assert.match(read(res, 'values/strings.xml'), /supportsRTL"[^>]*>false</);
+
   const [repos] = captures(
     read(project, 'gradle.properties'),
     /^android\.extraMavenRepos=(.*)$/gm,
@@ -101,7 +108,7 @@ function checkIos(project) {
 }
 
 function checkNativeProjects(scratch) {
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
     fs.cpSync(join(APP, name), join(scratch, name), { recursive: true });
   }
   expo(['prebuild', '--no-install'], { cwd: scratch, env: RELEASE });

@@ -32,6 +32,8 @@ const files = {
   'assets/icon.png': png(tile(0) + mark(0.95), 1024),
   // Android may crop an adaptive icon to the middle 61 percent.
   'assets/adaptive-icon.png': png(mark(0.62), 1024),
+  // Android keeps only its outline, and shows it 24 points wide.
+  'assets/notification-icon.png': png(mark(1.3), 96),
   'assets/splash.png': png(rounded, 512),
   'public/icon.svg': svg(rounded),
   'public/icon-192.png': png(tile(0) + mark(0.95), 192),

@@ -11,6 +11,15 @@ import type { AlarmScheduler } from '../domain/alarm-scheduler';
 
 const CHANNEL = 'arrivals';
 
+/** Put there by `plugins/notification-icon.js`. The default is a blank tile. */
+const SMALL_ICON = 'notification_icon';
+
+/** On Android, Notifee reads a title and a body as HTML. */
+const asText = (words: string): string =>
+  Platform.OS === 'android'
+    ? words.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : words;
+
 export const deviceAlarms: AlarmScheduler = {
   needsOpenPage: false,
 
@@ -50,9 +59,13 @@ export const deviceAlarms: AlarmScheduler = {
     await notifee.createTriggerNotification(
       {
         id,
-        title,
-        body,
-        android: { channelId: CHANNEL, pressAction: { id: 'default' } },
+        title: asText(title),
+        body: asText(body),
+        android: {
+          channelId: CHANNEL,
+          smallIcon: SMALL_ICON,
+          pressAction: { id: 'default' },
+        },
         ios: { sound: 'default' },
       },
       {
