@@ -116,6 +116,7 @@ export function FavoriteRow({
         />
         <Pressable
           testID="drag-handle"
+          accessible={false}
           aria-hidden
           tabIndex={-1}
           onPressIn={onDrag}
