@@ -1,13 +1,13 @@
 import type { ResultAsync } from 'neverthrow';
 import * as z from 'zod/mini';
 import { fetchJson } from '@/core/backend';
+import { ANNOUNCED_FILE } from '@/core/download/announced-file';
 import type { Failure } from '@/core/failures';
 
 const count = z.int().check(z.positive());
 
 const picture = z.object({
-  sizeBytes: count,
-  sha256: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+  ...ANNOUNCED_FILE,
   width: count,
   height: count,
 });

@@ -2,6 +2,7 @@ import { FORMAT_VERSION, type DbMeta } from '@offline-transit/timetable';
 import { err, ok, type Result } from 'neverthrow';
 import * as z from 'zod/mini';
 import type { RemoteFile } from '@/core/download';
+import { ANNOUNCED_FILE } from '@/core/download/announced-file';
 import type { Failure } from '@/core/failures';
 
 const isoDate = z.string().check(z.regex(/^\d{4}-\d\d-\d\d$/));
@@ -14,8 +15,7 @@ const dbMeta = z.object({
   publishedAt: isoDate,
   validFrom: isoDate,
   validUntil: isoDate,
-  sizeBytes: z.int().check(z.positive()),
-  sha256: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+  ...ANNOUNCED_FILE,
 });
 
 /** All that the metadata of every format is sure to have. */
