@@ -57,13 +57,15 @@ async function addServiceWorker(folder) {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
-/** The backend sends a file's `.br` twin to browsers that accept it. */
+/** The backend sends a file's compressed twin to browsers that accept it. */
 function compress(folder) {
   const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
   for (const file of filesUnder(folder)) {
     if (!/\.(js|wasm|ttf)$/.test(file)) continue;
-    const bytes = zlib.brotliCompressSync(fs.readFileSync(file), { params });
-    fs.writeFileSync(`${file}.br`, bytes);
+    const bytes = fs.readFileSync(file);
+    fs.writeFileSync(`${file}.br`, zlib.brotliCompressSync(bytes, { params }));
+    // Browsers take Brotli only over HTTPS or from localhost.
+    fs.writeFileSync(`${file}.gz`, zlib.gzipSync(bytes));
   }
 }
 

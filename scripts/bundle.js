@@ -2,22 +2,12 @@
 const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const { join } = require('node:path');
-const zlib = require('node:zlib');
 
 const { dependencies } = require('../package.json');
 
 const ROOT = join(__dirname, '..');
 const CLI = join(ROOT, 'dist/cli.js');
 const WEB = join(ROOT, 'dist/web');
-
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
-const COMPRESSORS = {
-  gz: (bytes) => zlib.gzipSync(bytes, { level: 9 }),
-  br: (bytes) =>
-    zlib.brotliCompressSync(bytes, {
-      params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 },
-    }),
-};
 
 /** Others may be reading the file, so it appears whole. */
 function replaceFile(path, bytes, mode) {
@@ -42,7 +32,6 @@ async function bundleCli() {
   return CLI;
 }
 
-/** Exports the web app, with compressed twins for the server to pick from. */
 function bundleWeb() {
   const { status } = spawnSync(
     process.execPath,
@@ -50,16 +39,6 @@ function bundleWeb() {
     { stdio: ['ignore', process.stderr, process.stderr] },
   );
   if (status !== 0) throw new Error('The web app could not be built.');
-
-  for (const name of fs.readdirSync(WEB, { recursive: true })) {
-    if (!COMPRESSIBLE.test(name)) continue;
-    const file = join(WEB, name);
-    for (const [extension, compress] of Object.entries(COMPRESSORS)) {
-      const twin = `${file}.${extension}`;
-      if (!fs.existsSync(twin))
-        replaceFile(twin, compress(fs.readFileSync(file)));
-    }
-  }
 }
 
 module.exports = { bundleCli, bundleWeb };

@@ -29,6 +29,7 @@ export * from './map/features';
 export * from './map/labels';
 export * from './map/leg-path';
 export * from './map/plane';
+export { distanceToSegment } from './map/segment';
 export type { BoardingPoint } from './network/boarding-point';
 export type { Line } from './network/line';
 export * from './network/line-colors';

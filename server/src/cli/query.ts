@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { clockText } from '@offline-transit/timetable';
 import type { Coverage, Instant, Timetable } from '@offline-transit/timetable';
 
+import { noScheduleIn } from '../publish/no-schedule';
 import { openScheduleFile } from '../sqlite/open-schedule';
 import { log } from './output';
 import type { OutputOptions } from './output';
@@ -15,9 +16,7 @@ export interface QueryOptions extends OutputOptions {
 /** The timetable in a folder made by `build`, open until the process ends. */
 export async function openData(dir: string): Promise<Timetable> {
   const file = join(dir, 'db/latest.sqlite');
-  if (!existsSync(file)) {
-    throw new Error(`${dir} holds no schedule. Make one with "build --out".`);
-  }
+  if (!existsSync(file)) throw noScheduleIn(dir);
   try {
     return (await openScheduleFile(file)).timetable;
   } catch (error) {

@@ -2,7 +2,7 @@ import { isIsoDate, parseClock } from '@offline-transit/timetable';
 import type { IsoDate } from '@offline-transit/timetable';
 import { InvalidArgumentError } from 'commander';
 
-import { parseDegrees } from '../places/degrees';
+import { parseDegrees } from '../decimal';
 
 function refuse(expected: string): never {
   throw new InvalidArgumentError(`Expected ${expected}.`);

@@ -17,8 +17,6 @@ import { Services } from './services';
 import { stationRows } from './station-rows';
 import { joinStations } from './stations';
 
-export type { BuildReport, CompileOptions, Compiled } from './contract';
-
 const VERSION_HASH_LENGTH = 8;
 
 /**
@@ -34,13 +32,13 @@ export async function compileSchedule(
 
   options.onProgress?.('Joining lines and stations');
   const lines = joinLines(feeds, options.modes ?? {});
-  const places = joinStations(feeds);
-  const patterns = joinPatterns(feeds, lines, places);
-  const geometry = drawPatterns(feeds, patterns, places.stationOf);
+  const stations = joinStations(feeds);
+  const patterns = joinPatterns(feeds, lines, stations);
+  const geometry = drawPatterns(feeds, patterns, stations.stationOf);
 
   options.onProgress?.('Writing the database');
-  const stops = stationRows(places.stations, patterns, lines.lines, geometry);
-  const trips = patternRows(patterns, { ...places, ...stops, ...geometry });
+  const stops = stationRows(stations.stations, patterns, lines.lines, geometry);
+  const trips = patternRows(patterns, { ...stations, ...stops, ...geometry });
   const header = headerOf(options, feeds, lines, trips);
   const bytes = databaseOf({
     header: [{ json: JSON.stringify(header) }],

@@ -7,8 +7,8 @@ import type { Frequency, Listing } from '../gtfs/trips';
 import { addTo, getOrAdd } from './collections';
 import { Courses } from './courses';
 import type { Call, Course, Timing } from './courses';
-import { coverageOf } from './coverage';
-import type { Coverage } from './coverage';
+import { coveredDatesOf } from './covered-dates';
+import type { CoveredDates } from './covered-dates';
 import { sortedBy } from './order';
 import type { Services } from './services';
 
@@ -29,7 +29,7 @@ export interface TripGroup extends Listing {
 /** A feed without its stop times, which take nearly all of its memory. */
 export interface FeedTrips extends Omit<GtfsFeed, 'trips' | 'stopTimes'> {
   groups: TripGroup[];
-  coverage: Coverage;
+  coverage: CoveredDates;
 }
 
 /** @throws FeedError where a trip is unreadable, or none ever runs. */
@@ -67,7 +67,7 @@ export function groupTrips(feed: GtfsFeed, services: Services): FeedTrips {
     }
   }
 
-  const coverage = coverageOf(tripCounts, services);
+  const coverage = coveredDatesOf(tripCounts, services);
   if (!coverage) {
     const causes = notes.sentences().map((sentence) => `\n${sentence}`);
     throw new FeedError(

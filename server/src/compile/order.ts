@@ -1,10 +1,5 @@
 import { foldWords } from '@offline-transit/timetable';
 
-/** By code unit, so that no order depends on the machine's locale. */
-export function compareText(a: string, b: string): number {
-  return a < b ? -1 : a > b ? 1 : 0;
-}
-
 /** Sorts without case or accents, and with 2 before 10. */
 export function naturalKey(name: string): string {
   return foldWords(name)
@@ -14,7 +9,10 @@ export function naturalKey(name: string): string {
 
 type Key = string | number;
 
-/** A copy in ascending order of keys, which are computed once for each item. */
+/**
+ * A copy in ascending order of keys, which are computed once for each item.
+ * Text compares by code unit, so no order depends on the machine's locale.
+ */
 export function sortedBy<T>(
   items: Iterable<T>,
   keysOf: (item: T) => Key[],

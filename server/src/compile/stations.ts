@@ -3,9 +3,9 @@ import type { Point } from '@offline-transit/timetable';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import type { FeedTrips } from './feed-trips';
 import { naturalKey, sortedBy } from './order';
-import { sharedName } from './place-names';
-import { findPlaces, positionOf } from './places';
-import type { Site } from './places';
+import { sharedName } from './station-names';
+import { joinSites, middleOf } from './sites';
+import type { Site } from './sites';
 
 export interface Station extends Point {
   publicId: string;
@@ -23,7 +23,7 @@ export interface Stations {
 
 export function joinStations(feeds: FeedTrips[]): Stations {
   const stations = sortedBy(
-    findPlaces(feeds).map((sites) => stationAt(feeds, sites)),
+    joinSites(feeds).map((sites) => stationAt(feeds, sites)),
     ({ name, publicId }) => [naturalKey(name), name, publicId],
   );
   const stationOf = new Map(
@@ -47,7 +47,7 @@ function stationAt(feeds: FeedTrips[], sites: Site[]): Station {
     sites.flatMap(({ feed, stops }) => stops.map((stop) => ({ feed, stop }))),
     ({ feed, stop }) => [idOf(feed, stop)],
   );
-  const { lat, lon } = positionOf(
+  const { lat, lon } = middleOf(
     parents.length === 1 ? parents[0]!.parent : null,
     stops.map(({ stop }) => stop),
   );

@@ -1,4 +1,10 @@
-import { RADIANS, pointAt, projector } from '@offline-transit/timetable';
+import {
+  RADIANS,
+  distanceToSegment,
+  metresFrom,
+  pointAt,
+  projector,
+} from '@offline-transit/timetable';
 import type { Pixel, Point, Viewport } from '@offline-transit/timetable';
 import simplify from 'simplify-js';
 
@@ -20,7 +26,7 @@ export class Track {
 
   /** Simplified to within five metres of the points. */
   static through(points: Point[]): Track {
-    const view = { center: points[0]!, metresPerPixel: 1, width: 0, height: 0 };
+    const view = metresFrom(points[0]!);
     const path = points.map(projector(view));
     return new Track(view, simplify(path, TOLERANCE_M, true));
   }
@@ -66,7 +72,11 @@ export class Track {
     let nearest = -1;
     let least = reach;
     for (let segment = from; segment < path.length - 1; segment++) {
-      const metres = toSegment(place, path[segment]!, path[segment + 1]!);
+      const metres = distanceToSegment(
+        place,
+        path[segment]!,
+        path[segment + 1]!,
+      );
       if (metres <= least) [nearest, least] = [segment, metres];
       else if (nearest >= 0) break;
     }
@@ -76,15 +86,4 @@ export class Track {
 
 function between(a: Pixel, b: Pixel): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
-}
-
-function toSegment(place: Pixel, a: Pixel, b: Pixel): number {
-  const dx = b.x - a.x;
-  const dy = b.y - a.y;
-  const along =
-    ((place.x - a.x) * dx + (place.y - a.y) * dy) / (dx * dx + dy * dy);
-  const share = Math.max(0, Math.min(1, along || 0));
-  return Math.sqrt(
-    (a.x + share * dx - place.x) ** 2 + (a.y + share * dy - place.y) ** 2,
-  );
 }

@@ -5,8 +5,8 @@ import { readTable } from './table';
 import type { Reading } from './table';
 
 /** Publishers write years such as 0001 and 9999 for "always". */
-export const EARLIEST_DAY = dayOf('1970-01-01');
-export const LATEST_DAY = dayOf('2099-12-31');
+const EARLIEST_DAY = dayOf('1970-01-01');
+const LATEST_DAY = dayOf('2099-12-31');
 
 const WEEKDAYS = [
   'monday',

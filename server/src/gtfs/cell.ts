@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, dayOf, isIsoDate } from '@offline-transit/timetable';
 import type { Day } from '@offline-transit/timetable';
+import { parseDecimal } from '../decimal';
 import { FeedError } from './feed-error';
 import type { FeedPlace } from './feed-error';
 import { LIMITS, overLimit } from './limits';
@@ -7,7 +8,6 @@ import type { Notes } from './notes';
 
 const TIME = /^\d{1,3}:[0-5]\d(:[0-5]\d)?$/;
 const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:\.0)?$/;
-const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const BAD_SPACING = /[\0- \x7f-\xa0]{2,}|[\0-\x1f\x7f-\xa0]/g;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 const SHOWN_CHARACTERS = 40;
@@ -50,8 +50,7 @@ export class Cell {
 
   /** NaN where it is blank or no number. */
   optionalNumber(): number {
-    const text = this.text();
-    return text && DECIMAL.test(text) ? Number(text) : NaN;
+    return parseDecimal(this.text());
   }
 
   /** NaN unless it is a whole number from 0 to `most`. */

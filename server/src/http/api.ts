@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Advisory } from '../alerts/advisories';
 import { mapsMeta } from '../maps/map-image';
-import { parseDegrees } from '../places/degrees';
+import { parseDegrees } from '../decimal';
 import type { NearbyPlace } from '../places/nearby';
 import type { Release } from '../publish/release';
 import { sendAsset } from './send-asset';

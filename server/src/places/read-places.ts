@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { PlacesSource } from '../config/config';
 import { readJsonFile } from '../config/json-file';
 import { sourceLabel } from '../config/source';
-import { parseDegrees } from './degrees';
+import { parseDecimal } from '../decimal';
 import type { Place } from './nearby';
 
 const Text = z
@@ -18,9 +18,7 @@ const Collection = z.object({
 });
 
 /** Converters from spreadsheets write these as text. */
-const Coordinate = Text.transform((text) => parseDegrees(text, Infinity)).pipe(
-  z.number(),
-);
+const Coordinate = Text.transform(parseDecimal).pipe(z.number());
 
 const NamedPoint = z.object({
   geometry: z.object({

@@ -16,7 +16,7 @@ import {
 import { dirname, join } from 'node:path';
 
 /** In the order that they move: each `meta` after the files it describes. */
-export const PUBLISHED_PATHS = [
+const PUBLISHED_PATHS = [
   'maps/rail.png',
   'maps/bus.png',
   'maps/meta',

@@ -10,6 +10,7 @@ import { assetOf, jsonBytes } from './asset';
 import type { Asset } from './asset';
 import { REMOVED, commitFiles, readPublished } from './journal';
 import type { PublishedPath } from './journal';
+import { noScheduleIn } from './no-schedule';
 
 export interface Schedule extends Asset {
   meta: DbMeta;
@@ -40,9 +41,7 @@ export function scheduleOf(bytes: Buffer, meta: DbMeta): Schedule {
 export function readSchedule(dir: string): Schedule {
   const meta = readPublished(dir, 'db/meta');
   const bytes = readPublished(dir, 'db/latest.sqlite');
-  if (!meta || !bytes) {
-    throw new Error(`${dir} holds no schedule. Make one with "build --out".`);
-  }
+  if (!meta || !bytes) throw noScheduleIn(dir);
   try {
     return scheduleOf(bytes, JSON.parse(meta.toString()) as DbMeta);
   } catch (error) {

@@ -12,6 +12,13 @@ const WALK_M_PER_MINUTE = 80;
 /** Keeps each coordinate in four bytes, to about 3 mm. */
 const SPHERE_RADIUS = 2 ** 31 - 1;
 
+/** The same angle, from -180 to 180. */
+export function wrapDegrees(degrees: number): number {
+  return Math.abs(degrees) <= 180
+    ? degrees
+    : degrees - 360 * Math.round(degrees / 360);
+}
+
 /** Haversine distance. */
 export function metresBetween(a: Point, b: Point): number {
   const lat = Math.sin(((b.lat - a.lat) * RADIANS) / 2);

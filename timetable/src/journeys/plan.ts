@@ -13,7 +13,7 @@ import { directRides } from './direct';
 import { loadWays } from './ways';
 import type { Ride, Way } from './ways';
 
-export const MAX_JOURNEYS = 5;
+const MAX_JOURNEYS = 5;
 
 /** Most searches end in the first span; every vehicle leaves within the last. */
 const SPANS = [2 * HOUR, 6 * HOUR, DAY];

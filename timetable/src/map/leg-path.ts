@@ -3,20 +3,9 @@ import type { ShapeRow } from '../format/rows';
 import type { Point } from '../geo/distance';
 import type { Leg } from '../journeys/plan';
 import type { Timetable } from '../timetable';
-import { projector } from './plane';
+import { metresFrom, projector } from './plane';
 import type { Pixel } from './plane';
-
-function offsetFrom(stop: Pixel, a: Pixel, b: Pixel): [number, number] {
-  const [dx, dy] = [b.x - a.x, b.y - a.y];
-  const along =
-    ((stop.x - a.x) * dx + (stop.y - a.y) * dy) / (dx * dx + dy * dy);
-  const share = Math.max(0, Math.min(1, along || 0));
-  const metres = Math.hypot(
-    a.x + share * dx - stop.x,
-    a.y + share * dy - stop.y,
-  );
-  return [metres, share];
-}
+import { distanceToSegment, shareAlong } from './segment';
 
 /**
  * The segment of the path that each stop lies on. All are matched at once and
@@ -31,7 +20,11 @@ function matchSegments(path: Pixel[], stops: Pixel[]): number[] {
     costs = previous.map((cost, segment) => {
       if (cost < previous[best]!) best = segment;
       origins.push(best);
-      const [metres] = offsetFrom(stop, path[segment]!, path[segment + 1]!);
+      const metres = distanceToSegment(
+        stop,
+        path[segment]!,
+        path[segment + 1]!,
+      );
       return previous[best]! + metres;
     });
     return origins;
@@ -55,14 +48,13 @@ export async function legPath(
   const points = unpackPath(shape!);
   if (points.length < 2) return calls.map((call) => call.point);
 
-  const center = points[0]!;
-  const project = projector({ center, metresPerPixel: 1, width: 0, height: 0 });
+  const project = projector(metresFrom(points[0]!));
   const path = points.map(project);
   const stops = trip.calls.map((call) => project(call.point));
   const segments = matchSegments(path, stops);
   const onPath = (stop: number): Point => {
     const at = segments[stop]!;
-    const [, share] = offsetFrom(stops[stop]!, path[at]!, path[at + 1]!);
+    const share = shareAlong(stops[stop]!, path[at]!, path[at + 1]!);
     const [a, b] = [points[at]!, points[at + 1]!];
     return {
       lat: a.lat + share * (b.lat - a.lat),

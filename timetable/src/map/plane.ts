@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS } from '../geo/distance';
+import { METRES_PER_DEGREE, RADIANS, wrapDegrees } from '../geo/distance';
 import type { Point } from '../geo/distance';
 
 /** Pixels from the top left of a picture. */
@@ -23,8 +23,9 @@ export interface Bounds {
   east: number;
 }
 
-function wrapped(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
+/** A view whose pixels are metres east and south of `center`. */
+export function metresFrom(center: Point): Viewport {
+  return { center, metresPerPixel: 1, width: 0, height: 0 };
 }
 
 function pixelsPerDegree({ center, metresPerPixel }: Viewport): Pixel {
@@ -36,7 +37,7 @@ function pixelsPerDegree({ center, metresPerPixel }: Viewport): Pixel {
 export function projector(view: Viewport): (point: Point) => Pixel {
   const scale = pixelsPerDegree(view);
   return ({ lat, lon }) => ({
-    x: view.width / 2 + wrapped(lon - view.center.lon) * scale.x,
+    x: view.width / 2 + wrapDegrees(lon - view.center.lon) * scale.x,
     y: view.height / 2 - (lat - view.center.lat) * scale.y,
   });
 }
@@ -71,7 +72,7 @@ export function viewportAround(
   padding: number,
   leastMetresPerPixel = 1,
 ): Viewport {
-  const origin = { center: points[0]!, metresPerPixel: 1, width: 0, height: 0 };
+  const origin = metresFrom(points[0]!);
   const span = (view: Viewport): [Pixel, Pixel] => {
     const least = { x: Infinity, y: Infinity };
     const most = { x: -Infinity, y: -Infinity };

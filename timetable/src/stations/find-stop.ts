@@ -1,4 +1,4 @@
-import { DERIVED_STATION } from '../format/ids';
+import { DERIVED_STATION, qualifiedId } from '../format/ids';
 import { pointsOf } from '../network/boarding-point';
 import type { BoardingPoint } from '../network/boarding-point';
 import { selectStations } from '../network/station';
@@ -45,8 +45,8 @@ async function stationHolding(
   id: string,
 ): Promise<Station | undefined> {
   const { feeds } = timetable.header;
-  for (const [index, feed] of feeds.entries()) {
-    const prefix = feeds.length > 1 ? `${feed.id}:` : '';
+  for (const index of feeds.keys()) {
+    const prefix = qualifiedId(feeds, index, '');
     if (!id.startsWith(prefix)) continue;
     const sourceId = id.slice(prefix.length);
     const [station] = await selectStations(

@@ -17,7 +17,7 @@ import { stationsByRow } from '../network/station';
 import type { Timetable } from '../timetable';
 import type { Stop } from './find-stop';
 
-export const NEAREST_COUNT = 5;
+const NEAREST_COUNT = 5;
 
 /** SQLite ranks to within millimetres; a few more let haversine settle ties. */
 const SPARE_CANDIDATES = 3;
@@ -36,7 +36,7 @@ export interface NearbyStation extends Stop {
   bearing: number;
 }
 
-export function measureStop(from: Point, stop: Stop): NearbyStation {
+function measureStop(from: Point, stop: Stop): NearbyStation {
   const point = closestTo(from, stop.points)!;
   const metres = metresBetween(from, point);
   return {

@@ -1,16 +1,16 @@
 import {
-  EARTH_RADIUS_M,
-  RADIANS,
+  METRES_PER_DEGREE,
   closestTo,
   metresBetween,
+  wrapDegrees,
 } from '@offline-transit/timetable';
 import type { Point } from '@offline-transit/timetable';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import { getOrAdd, groupBy, pairsOf } from './collections';
 import type { FeedTrips } from './feed-trips';
 import { sortedBy } from './order';
-import { namesMatch, spellingsOf } from './place-names';
-import type { Spelling } from './place-names';
+import { namesMatch, spellingsOf } from './station-names';
+import type { Spelling } from './station-names';
 
 const WIDEST_M = 300;
 const CLOSE_M = 150;
@@ -30,7 +30,7 @@ export interface Site extends Point {
 }
 
 /** Groups sites into places as riders mean them, the nearest pairs first. */
-export function findPlaces(feeds: FeedTrips[]): Site[][] {
+export function joinSites(feeds: FeedTrips[]): Site[][] {
   const sites = feeds.flatMap(sitesOf);
   const placeOf = new Map(sites.map((site) => [site, [site]]));
   for (const [a, b] of namesakes(sites)) {
@@ -59,7 +59,7 @@ function sitesOf({ groups, transfers }: FeedTrips, feed: number): Site[] {
   return [...groupBy(used, (stop) => stop.parent ?? stop).values()].map(
     (stops) => {
       const { parent, name } = stops[0]!;
-      const { lat, lon } = positionOf(parent, stops);
+      const { lat, lon } = middleOf(parent, stops);
       return {
         feed,
         parent,
@@ -75,7 +75,7 @@ function sitesOf({ groups, transfers }: FeedTrips, feed: number): Site[] {
 }
 
 /** The parent's own position, unless it lies far from all of the stops. */
-export function positionOf(
+export function middleOf(
   parent: ParentStation | null,
   stops: GtfsStop[],
 ): Point {
@@ -93,13 +93,6 @@ export function positionOf(
   };
 }
 
-/** The same angle, from -180 to 180. */
-export function wrapDegrees(degrees: number): number {
-  return Math.abs(degrees) <= 180
-    ? degrees
-    : degrees - 360 * Math.round(degrees / 360);
-}
-
 /** Pairs of sites that might be one place, the nearest first. */
 function namesakes(sites: Site[]): [Site, Site, number][] {
   const byKey = new Map<string, Site[]>();
@@ -110,7 +103,7 @@ function namesakes(sites: Site[]): [Site, Site, number][] {
   }
   // A parent's position may itself lie that far from its stops.
   const reach = 3 * WIDEST_M;
-  const reachDegrees = reach / EARTH_RADIUS_M / RADIANS;
+  const reachDegrees = reach / METRES_PER_DEGREE;
   const pairs: [Site, Site, number][] = [];
   for (const named of byKey.values()) {
     named.forEach((a, index) => {

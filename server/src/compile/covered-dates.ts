@@ -7,7 +7,7 @@ import type { Services } from './services';
 
 const NEIGHBOURS = [-7, -1, 1, 7];
 
-export interface Coverage extends Pick<
+export interface CoveredDates extends Pick<
   Feed,
   'firstDay' | 'lastDay' | 'thinDays'
 > {
@@ -16,10 +16,10 @@ export interface Coverage extends Pick<
 }
 
 /** The dates that a feed covers; undefined if no trip runs on any. */
-export function coverageOf(
+export function coveredDatesOf(
   tripCounts: Map<Calendar, number>,
   services: Services,
-): Coverage | undefined {
+): CoveredDates | undefined {
   let firstDay = Infinity;
   let lastDay = -Infinity;
   const byService = new Map<Service, number>();
