@@ -32,7 +32,7 @@ export * from './map/plane';
 export { distanceToSegment } from './map/segment';
 export type { BoardingPoint } from './network/boarding-point';
 export type { Line } from './network/line';
-export * from './network/line-colors';
+export { contrast, lineColors } from './network/line-colors';
 export type { Boarding } from './network/pattern-trips';
 export { linesOf } from './network/station';
 export type { Station } from './network/station';

@@ -1,6 +1,6 @@
 import type { Header } from './format/header';
 import { FORMAT_VERSION } from './format/schema';
-import { toLine } from './network/line';
+import { linesIn } from './network/line';
 import type { Line } from './network/line';
 import { Zone } from './time/zone';
 
@@ -44,6 +44,6 @@ export async function openTimetable(sql: Sql): Promise<Timetable> {
     sql,
     header,
     zone: new Zone(header.timezone, header.offsets),
-    lines: header.lines.map((line, index) => toLine(header, line, index)),
+    lines: linesIn(header),
   };
 }

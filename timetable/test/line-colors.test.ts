@@ -1,6 +1,13 @@
 import * as fc from 'fast-check';
 import { contrast, lineColors } from '../src';
-import type { Line } from '../src';
+import type { Header } from '../src';
+import { linesIn } from '../src/network/line';
+
+function linesOf(records: object[]) {
+  const usual = { shortName: '', mode: 'bus', type: 3, agency: 0 };
+  const lines = records.map((record) => ({ ...usual, ...record }));
+  return linesIn({ lines, agencies: [{}] } as Header);
+}
 
 test('contrast runs from 1 to 21, in either order', () => {
   expect(contrast('#777777', '#777777')).toBe(1);
@@ -14,13 +21,26 @@ test('a line keeps its own colour, and its label is always readable', () => {
   );
   fc.assert(
     fc.property(
-      fc.record({ label: fc.string(), color, textColor: color }),
-      (line) => {
-        const { fill, text } = lineColors(line as Line);
-        if (line.color) expect(fill).toBe(line.color);
+      fc.record({ longName: fc.string(), color, textColor: color }),
+      (record) => {
+        const { fill, text } = lineColors(linesOf([record])[0]!);
+        if (record.color) expect(fill).toBe(record.color);
         expect(contrast(fill, text)).toBeGreaterThanOrEqual(4.5);
       },
     ),
     { seed: 8, numRuns: 1000 },
+  );
+});
+
+test('up to ten lines without a colour all differ, whatever their order', () => {
+  const colorsOf = (names: string[]) =>
+    linesOf(names.map((longName) => ({ longName }))).map(({ color }) => color);
+  fc.assert(
+    fc.property(fc.uniqueArray(fc.string(), { maxLength: 30 }), (names) => {
+      const colors = colorsOf(names);
+      expect(new Set(colors).size).toBe(Math.min(10, names.length));
+      expect(colorsOf([...names].reverse()).reverse()).toEqual(colors);
+    }),
+    { seed: 9, numRuns: 300 },
   );
 });

@@ -1,4 +1,5 @@
-import type { Line } from './line';
+import type { LineRecord } from '../format/header';
+import { MODES } from '../format/modes';
 
 /** For lines that have no colour: far apart, and all readable under white. */
 const FALLBACKS = [
@@ -30,17 +31,48 @@ export function contrast(a: string, b: string): number {
   return Math.max(ratio, 1 / ratio);
 }
 
-function fallbackFor(label: string): string {
+function hashOf(text: string): number {
   let hash = 0;
-  for (let i = 0; i < label.length; i++) {
-    hash = (hash * 31 + label.charCodeAt(i)) % 1_000_003;
+  for (let i = 0; i < text.length; i++) {
+    hash = (hash * 31 + text.charCodeAt(i)) % 1_000_003;
   }
-  return FALLBACKS[hash % FALLBACKS.length]!;
+  return hash;
 }
 
-/** The line's own colour or a stable fallback, and readable text for it. */
-export function lineColors(line: Line): { fill: string; text: string } {
-  const fill = line.color ?? fallbackFor(line.label);
+/**
+ * A colour for each line that has none. It follows from the line's name, so a
+ * sync seldom changes it, but a mode repeats none until it has used them all.
+ */
+export function fallbackColors(
+  lines: readonly LineRecord[],
+): Map<LineRecord, string> {
+  const colors = new Map<LineRecord, string>();
+  const keyOf = ({ shortName, longName, agency }: LineRecord): string =>
+    `${shortName}\n${longName}\n${agency}`;
+  for (const mode of MODES) {
+    const plain = lines
+      .filter((line) => line.mode === mode && !line.color)
+      .sort(
+        (a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)),
+      );
+    const taken = new Set<number>();
+    for (const line of plain) {
+      if (taken.size === FALLBACKS.length) taken.clear();
+      let at = hashOf(line.shortName || line.longName) % FALLBACKS.length;
+      while (taken.has(at)) at = (at + 1) % FALLBACKS.length;
+      taken.add(at);
+      colors.set(line, FALLBACKS[at]!);
+    }
+  }
+  return colors;
+}
+
+/** The line's colour, and readable text for it. */
+export function lineColors(line: { color: string; textColor: string | null }): {
+  fill: string;
+  text: string;
+} {
+  const fill = line.color;
   const wanted = line.textColor ?? '#FFFFFF';
   const text = [wanted, '#FFFFFF'].find(
     (color) => contrast(color, fill) >= MINIMUM_TEXT_CONTRAST,

@@ -1,22 +1,27 @@
 import type { Agency, Header, LineRecord } from '../format/header';
 import { vehicleOf } from '../format/modes';
 import type { Vehicle } from '../format/modes';
+import { fallbackColors } from './line-colors';
 
 export interface Line extends Omit<LineRecord, 'agency'> {
   /** Its place in this file alone. Never store it. */
   row: number;
   /** The short name, else the long one. */
   label: string;
+  /** The feed's own, else a fallback. */
+  color: string;
   vehicle: Vehicle;
   agency: Agency;
 }
 
-export function toLine(header: Header, record: LineRecord, row: number): Line {
-  return {
+export function linesIn({ lines, agencies }: Header): Line[] {
+  const fallbacks = fallbackColors(lines);
+  return lines.map((record, row) => ({
     ...record,
     row,
     label: record.shortName || record.longName,
+    color: record.color ?? fallbacks.get(record)!,
     vehicle: vehicleOf(record.type),
-    agency: header.agencies[record.agency]!,
-  };
+    agency: agencies[record.agency]!,
+  }));
 }
