@@ -1,5 +1,5 @@
 import type { BoardingPoint, Group } from '@offline-transit/timetable';
-import { t } from '@/core/strings';
+import { dotted, t } from '@/core/strings';
 
 const COMPASS = {
   short: t('common.compass.short').split(','),
@@ -24,8 +24,8 @@ export function withVia(name: string, via: string | null): string {
   return via ? t('common.via', { name, via }) : name;
 }
 
-export function destinationText({ headsign, via }: Group): string {
-  return withVia(headsign, via);
+export function destinationText({ headsign, via, aside }: Group): string {
+  return dotted(withVia(headsign, via), aside);
 }
 
 export function platformText({ platform }: BoardingPoint): string | null {

@@ -4,7 +4,7 @@ import {
   loadBoard,
   stopSchedule,
 } from '@offline-transit/timetable';
-import type { EmptyReason, IsoDate } from '@offline-transit/timetable';
+import type { EmptyReason, Group, IsoDate } from '@offline-transit/timetable';
 
 import { log, printJson, printTable } from './output';
 import { logCoverage, noSuchStop, openData, wallText } from './query';
@@ -65,11 +65,15 @@ export async function departures(options: DeparturesOptions): Promise<void> {
     listed.map(({ at, group, point, first, last, approximate }) => ({
       Time: wallText(timetable, at),
       Line: group.line.label,
-      To: group.headsign + (group.via ? ` via ${group.via}` : ''),
+      To: destinationOf(group),
       Stop: point.id,
       Notes: [first && 'first', last && 'last', approximate && 'approximate']
         .filter(Boolean)
         .join(', '),
     })),
   );
+}
+
+function destinationOf({ headsign, via, aside }: Group): string {
+  return headsign + (via ? ` via ${via}` : '') + (aside ? ` (${aside})` : '');
 }

@@ -4,8 +4,8 @@ import { WEDNESDAY, riderOf } from './rider';
 async function groupsAt(stop: string, spec: FeedSpec, from = WEDNESDAY) {
   const { groups } = await (await riderOf(spec)).schedule(stop, from);
   return groups.map(
-    ({ group: { line, headsign, via } }) =>
-      `${line.label}: ${headsign}${via ? ` via ${via}` : ''}`,
+    ({ group: { line, headsign, via, aside } }) =>
+      `${line.label}: ${headsign}${via ? ` via ${via}` : ''}${aside ? ` (${aside})` : ''}`,
   );
 }
 
@@ -84,6 +84,30 @@ test('groups that share their next stop are told apart where they part', async (
     'A 08:05 > B 08:15 > D 08:25 > C 08:35 > A 08:45',
   ].map((calls, direction_id) => ({ calls, direction_id }));
   expect(await groupsAt('A', { trips })).toEqual(['R: A via C', 'R: A via D']);
+});
+
+describe('two lines of one label that go the same way', () => {
+  const trips = [
+    { calls: 'A 08:00 > B 08:10', route_id: '1' },
+    { calls: 'A 09:00 > B 09:10', route_id: '2' },
+  ];
+  const routes = (column: string) => ({
+    1: { route_short_name: 'R', [column]: 'East' },
+    2: { route_short_name: 'R', [column]: 'West' },
+  });
+  const agencies = ['East', 'West'].map((name) => ({
+    agency_id: name,
+    agency_name: name,
+    agency_timezone: 'America/Los_Angeles',
+  }));
+
+  test.each([
+    ['agency_id', { 'agency.txt': agencies }],
+    ['route_long_name', {}],
+  ])('are told apart by %s', async (column, files) => {
+    const spec = { trips, routes: routes(column), files };
+    expect(await groupsAt('A', spec)).toEqual(['R: B (East)', 'R: B (West)']);
+  });
 });
 
 test('two directions that go the same way from here are one group, with one last', async () => {

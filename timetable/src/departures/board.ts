@@ -65,7 +65,8 @@ export async function loadBoard(
     const key = `${row.line} ${direction} ${headsign}`;
     let group = groups.get(key);
     if (!group) {
-      group = { order: groups.size, line, direction, headsign, via: null };
+      const order = groups.size;
+      group = { order, line, direction, headsign, via: null, aside: null };
       groups.set(key, group);
     }
     calls.push({

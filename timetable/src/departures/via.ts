@@ -14,6 +14,8 @@ export interface Group {
   headsign: string;
   /** A station on the way, where another group would read the same. */
   via: string | null;
+  /** The agency or long name, where another line would still read the same. */
+  aside: string | null;
 }
 
 export interface GroupCall {
@@ -85,10 +87,25 @@ function joinSameWays(same: GroupCall[], onward: Onward): Map<Group, string[]> {
   return ways;
 }
 
-/**
- * Gives `via` to groups that would read the same: the next station or, where
- * they share that too, the first at which they part.
- */
+/** The next station or, where others share that, the first at which they part. */
+function viaOf(way: string[], ways: Iterable<string[]>): string | null {
+  const others = [...ways].filter((other) => other.join() !== way.join());
+  if (others.length === 0) return null;
+  const parting = way.find((name, at) =>
+    others.every((other) => other[at] !== name),
+  );
+  return parting ?? way[0] ?? null;
+}
+
+/** Two agencies may run one line together, each under its own route. */
+function asideOf({ line, via }: Group, groups: Iterable<Group>): string | null {
+  const twins = [...groups].filter((g) => g.via === via && g.line !== line);
+  if (twins.length === 0) return null;
+  const sharesAgency = twins.some((twin) => twin.line.agency === line.agency);
+  return sharesAgency ? line.longName || null : line.agency.name;
+}
+
+/** Gives `via` or `aside` to groups that would read the same. */
 export async function tellApart(
   timetable: Timetable,
   calls: readonly GroupCall[],
@@ -98,13 +115,7 @@ export async function tellApart(
   const onward = await loadOnward(timetable, sets.flat());
   for (const same of sets) {
     const ways = joinSameWays(same, onward);
-    if (ways.size === 1) continue;
-    for (const [group, way] of ways) {
-      const others = [...ways.values()].filter((other) => other !== way);
-      group.via =
-        way.find((name, at) => others.every((other) => other[at] !== name)) ??
-        way[0] ??
-        null;
-    }
+    for (const [group, way] of ways) group.via = viaOf(way, ways.values());
+    for (const group of ways.keys()) group.aside = asideOf(group, ways.keys());
   }
 }
