@@ -1,5 +1,5 @@
 import { qualifiedId } from '@offline-transit/timetable';
-import type { Header, LineRecord } from '@offline-transit/timetable';
+import type { Agency, Header, LineRecord } from '@offline-transit/timetable';
 
 import type { AlertSource } from '../config/config';
 import type { AlertBatch, Selector } from './alert';
@@ -13,15 +13,24 @@ export function lineMatcher(
     lines.flatMap((line) => line.routeIds.map((id) => [id, line] as const)),
   );
 
+  /** Agencies of one name are joined across feeds, under one feed's id. */
+  function agenciesWith(feed: number, agencyId: string): Agency[] {
+    const inFeed = (index: number): Agency[] =>
+      agencies.filter(({ id }) => id === qualifiedId(feeds, index, agencyId));
+    const own = inFeed(feed);
+    return own.length > 0 ? own : [...feeds.keys()].flatMap(inFeed);
+  }
+
   function select(feed: number, selector: Selector): LineRecord[] {
     const { routeId, agencyId, routeType } = selector;
     const qualified = (id: string): string => qualifiedId(feeds, feed, id);
     // A route id is enough: publishers' agency ids often differ from the schedule's.
     if (routeId) return [byRoute.get(qualified(routeId)) ?? []].flat();
+    const named = agencyId ? agenciesWith(feed, agencyId) : [];
     return lines.filter(
       (line) =>
         line.routeIds.some((id) => id.startsWith(qualified(''))) &&
-        (!agencyId || agencies[line.agency]?.id === qualified(agencyId)) &&
+        (!agencyId || named.includes(agencies[line.agency]!)) &&
         (routeType === undefined || line.type === routeType),
     );
   }
@@ -36,12 +45,12 @@ export function lineMatcher(
       .map(({ feed }) => feed);
   }
 
-  const named = batch.alerts.flatMap((alert) => alert.selectors);
+  const selected = batch.alerts.flatMap((alert) => alert.selectors);
   const ranked = feeds
     .map(({ id }, feed) => ({
       id,
       feed,
-      known: named.filter((one) => select(feed, one).length > 0).length,
+      known: selected.filter((one) => select(feed, one).length > 0).length,
     }))
     .filter(({ id }) => !batch.feed || id === batch.feed)
     .sort((a, b) => b.known - a.known);

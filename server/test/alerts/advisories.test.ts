@@ -3,7 +3,12 @@ import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 import { AlertPoller } from '../../src/alerts/alert-poller';
 import { decodeAlerts } from '../../src/alerts/decode-alerts';
 import { backend, getJson, publisher } from '../http/loopback';
-import { TRAM_AND_BUS, instant, publishFeeds } from '../publish/published';
+import {
+  BUS_ONLY,
+  TRAM_AND_BUS,
+  instant,
+  publishFeeds,
+} from '../publish/published';
 import { scratchFolder } from '../support/scratch';
 import { describeShared, sharedPath } from '../support/shared-data';
 
@@ -120,6 +125,12 @@ describe('affected lines', () => {
     await expect(linesOf([], undefined, 'typo')).rejects.toThrow(
       'there is no feed "typo"',
     );
+  });
+
+  test('follow an agency into each of its feeds', async () => {
+    const specs = ['north', 'south'].map((id) => ({ ...BUS_ONLY, id }));
+    const selections = [[{ agencyId: 'AG' }]];
+    expect(await linesOf(selections, specs, 'south')).toEqual([['south:R']]);
   });
 
   test('stay in one feed where several use a route id', async () => {
