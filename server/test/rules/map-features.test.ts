@@ -54,3 +54,15 @@ test("a mode's outermost stations frame its network", async () => {
     new Set([179.98, 179.99]),
   );
 });
+
+test('the stations with the most lines come first, among a hundred lines', async () => {
+  const starts = { 0: 'Two', 99: 'Two', 1: 'Three', 2: 'Three', 3: 'Three' };
+  const { timetable: large } = await openFeeds({
+    trips: Array.from({ length: 100 }, (_, i) => ({
+      calls: `${starts[i] ?? 'Most'} 08:00 > All 08:10`,
+      route_id: `${i}`,
+    })),
+  });
+  const stations = await stationsWithin(large, 'bus');
+  expect(stations.map(({ name }) => name).join()).toBe('All,Most,Three,Two');
+});

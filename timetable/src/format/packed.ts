@@ -75,6 +75,11 @@ export class Column {
   }
 }
 
+/** SQL for the number of values in a packed column. */
+export function packedLengthSql(column: string): string {
+  return `(length(${column}) - ${PREFIX}) / (unicode(${column}) - ${ZERO})`;
+}
+
 export function unpack(text: Packed): number[] {
   const column = new Column(text);
   const values: number[] = [];

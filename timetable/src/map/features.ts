@@ -1,5 +1,6 @@
 import { MODE_BITS } from '../format/modes';
 import type { Mode } from '../format/modes';
+import { packedLengthSql } from '../format/packed';
 import { unpackPath } from '../format/paths';
 import type { ShapeRow } from '../format/rows';
 import type { Point } from '../geo/distance';
@@ -64,7 +65,8 @@ export function stationsWithin(
   const { sql, params } = overlap(['lat', 'lon', 'lat', 'lon'], bounds);
   return selectStations(
     timetable,
-    `WHERE modes & ? AND ${sql} ORDER BY length(lines) DESC, id LIMIT ?`,
+    `WHERE modes & ? AND ${sql}
+     ORDER BY ${packedLengthSql('lines')} DESC, id LIMIT ?`,
     [MODE_BITS[mode], ...params, limit],
   );
 }
