@@ -1,7 +1,7 @@
 import type { Mode, Station } from '@offline-transit/timetable';
-import { useLocalSearchParams } from 'expo-router';
 import { useTimetable } from '@/core/database';
 import { settingsStore } from '@/core/settings';
+import { useLinkParams } from '@/core/use-link-params';
 
 const useModeStore = settingsStore<{ mode: Mode | null }>('mode', {
   mode: null,
@@ -22,7 +22,7 @@ export function setMode(mode: Mode): void {
 
 /** The mode that the screen's link names, else the rider's. */
 export function useLinkedMode(): Mode {
-  const { mode } = useLocalSearchParams<{ mode?: string }>();
+  const { mode } = useLinkParams();
   const chosen = useMode();
   return mode === 'rail' || mode === 'bus' ? mode : chosen;
 }

@@ -5,8 +5,9 @@ import {
   type Instant,
   type IsoDate,
 } from '@offline-transit/timetable';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTimetable } from '@/core/database';
+import { useLinkParams } from '@/core/use-link-params';
 import { useNow } from './use-now';
 
 /** The date and time that a screen shows, both the agency's. */
@@ -31,7 +32,7 @@ export interface Moment {
 export function useMoment(): Moment {
   const { zone } = useTimetable();
   const now = useNow();
-  const params = useLocalSearchParams<{ date?: string; time?: string }>();
+  const params = useLinkParams();
   const present = zone.wallTime(now);
   const date =
     params.date && isIsoDate(params.date) ? params.date : present.date;

@@ -1,5 +1,4 @@
 import { findLine } from '@offline-transit/timetable';
-import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -10,6 +9,7 @@ import { failureMessage } from '@/core/failures';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { useClockFace } from '@/core/time';
+import { useLinkParams } from '@/core/use-link-params';
 import {
   Banner,
   EmptyState,
@@ -32,7 +32,7 @@ import {
 export function AdvisoriesScreen(): ReactNode {
   const { list, busy, failure } = useAdvisories();
   const face = useClockFace();
-  const { line = '' } = useLocalSearchParams<{ line?: string }>();
+  const { line = '' } = useLinkParams();
   const wanted = findLine(useTimetable(), line);
   const refresh = (): void => void refreshAdvisories();
   return (

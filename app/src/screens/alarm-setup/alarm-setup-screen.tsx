@@ -4,12 +4,12 @@ import {
   findStation,
   type Leg,
 } from '@offline-transit/timetable';
-import { useLocalSearchParams } from 'expo-router';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import { useCallback, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { t } from '@/core/strings';
 import { useAnswer, valueOf } from '@/core/use-answer';
+import { useLinkParams } from '@/core/use-link-params';
 import {
   OutdatedBanner,
   ScrollScreen,
@@ -31,7 +31,7 @@ export function AlarmSetupScreen(): ReactNode {
     to: toId = '',
     departure = '',
     arrival = '',
-  } = useLocalSearchParams<Record<string, string>>();
+  } = useLinkParams();
   const answer = useAnswer(
     useCallback(async (): Promise<Leg | undefined> => {
       if (!INSTANT.test(departure) || !INSTANT.test(arrival)) return undefined;

@@ -4,7 +4,7 @@ import {
   loadLinePlan,
   type LinePlan,
 } from '@offline-transit/timetable';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
@@ -13,6 +13,7 @@ import { withVia } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
 import { useMoment } from '@/core/time';
 import { useAnswer, valueOf } from '@/core/use-answer';
+import { useLinkParams } from '@/core/use-link-params';
 import {
   CoverageNotes,
   List,
@@ -42,7 +43,7 @@ const MISSING_LINE = {
 
 export function LineDetailScreen(): ReactNode {
   const timetable = useTimetable();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id = '' } = useLinkParams();
   const answer = useAnswer(
     useCallback(async () => {
       const line = findLine(timetable, id);

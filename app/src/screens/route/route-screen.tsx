@@ -1,5 +1,5 @@
 import { findStation } from '@offline-transit/timetable';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Route from 'lucide-react-native/icons/route';
 import { useCallback, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { useMoment } from '@/core/time';
 import { useAnswer, valueOf } from '@/core/use-answer';
+import { useLinkParams } from '@/core/use-link-params';
 import {
   EmptyState,
   IconButton,
@@ -31,10 +32,7 @@ export function RouteScreen(): ReactNode {
   const timetable = useTimetable();
   const mode = useMode();
   const moment = useMoment();
-  const { from: fromId, to: toId } = useLocalSearchParams<{
-    from?: string;
-    to?: string;
-  }>();
+  const { from: fromId, to: toId } = useLinkParams();
   const ends = useAnswer(
     useCallback(
       async () => ({

@@ -1,7 +1,8 @@
 import type { Journey, Mode, Timetable } from '@offline-transit/timetable';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTimetable } from '@/core/database';
+import { useLinkParams } from '@/core/use-link-params';
 
 interface Choice {
   /** Changes with anything that the rider asks for, but not with the clock. */
@@ -16,7 +17,7 @@ interface Choice {
  */
 export function useChoice(mode: Mode): Choice {
   const timetable = useTimetable();
-  const { from, to, date, time, view } = useLocalSearchParams();
+  const { from, to, date, time, view } = useLinkParams();
   const search = JSON.stringify([from, to, mode, date, time]);
   const [chosen, setChosen] = useState<{
     journey: Journey;

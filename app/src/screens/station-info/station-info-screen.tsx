@@ -1,5 +1,5 @@
 import type { Board, Mode } from '@offline-transit/timetable';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { codeText } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
 import { valueOf } from '@/core/use-answer';
+import { useLinkParams } from '@/core/use-link-params';
 import {
   Button,
   Inline,
@@ -36,7 +37,7 @@ const MOST_LINES_ON_TOP = 12;
 const MUTED_PIN = '#D0D0D6';
 
 export function StationInfoScreen(): ReactNode {
-  const answer = useBoard(useLocalSearchParams<{ id: string }>().id);
+  const answer = useBoard(useLinkParams().id ?? '');
   const found = valueOf(answer);
   if (found) return <StationInfo {...found} />;
   return (

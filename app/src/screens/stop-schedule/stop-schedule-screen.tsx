@@ -4,7 +4,7 @@ import {
   type Board,
   type Mode,
 } from '@offline-transit/timetable';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { codeText } from '@/core/place-words';
@@ -12,6 +12,7 @@ import { dotted, t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
 import { useMoment } from '@/core/time';
 import { valueOf } from '@/core/use-answer';
+import { useLinkParams } from '@/core/use-link-params';
 import {
   MomentPicker,
   Screen,
@@ -36,7 +37,7 @@ const VIEWS = [
 ];
 
 export function StopScheduleScreen(): ReactNode {
-  const answer = useBoard(useLocalSearchParams<{ id: string }>().id);
+  const answer = useBoard(useLinkParams().id ?? '');
   const found = valueOf(answer);
   if (found) return <StopSchedule {...found} />;
   return (
@@ -59,7 +60,7 @@ function StopSchedule({
   const moment = useMoment();
   const cramped = useCramped();
   const [view, setView] = useState('next');
-  const { line: lineId = '' } = useLocalSearchParams<{ line?: string }>();
+  const { line: lineId = '' } = useLinkParams();
   const line = board.lines.find(({ routeIds }) => routeIds.includes(lineId));
   const filtered = useMemo(
     () => (line ? onlyLine(board, line) : board),

@@ -1,5 +1,4 @@
 import { findTrip, isIsoDate } from '@offline-transit/timetable';
-import { useLocalSearchParams } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { useCallback, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
@@ -8,6 +7,7 @@ import { dotted, t } from '@/core/strings';
 import { useCramped } from '@/core/theme';
 import { dayText } from '@/core/time';
 import { useAnswer, valueOf } from '@/core/use-answer';
+import { useLinkParams } from '@/core/use-link-params';
 import {
   Inline,
   LineChip,
@@ -30,10 +30,7 @@ const MISSING_TRIP = {
 export function TripScreen(): ReactNode {
   const timetable = useTimetable();
   const cramped = useCramped();
-  const { id, date = '' } = useLocalSearchParams<{
-    id: string;
-    date?: string;
-  }>();
+  const { id = '', date = '' } = useLinkParams();
   const answer = useAnswer(
     useCallback(
       async () => (isIsoDate(date) ? findTrip(timetable, id, date) : undefined),
