@@ -7,7 +7,6 @@ export const time = {
   am: 'AM',
   pm: 'PM',
   today: 'Today',
-  tomorrow: 'Tomorrow',
   now: 'Now',
   backToNow: 'Back to now',
   backToToday: 'Back to today',

@@ -12,7 +12,7 @@ const SHOWN_ALONE = 10;
 const SHOWN_PER_TAP = 12;
 
 /** Stands for the mixed list where taps on "Later" are counted by group. */
-export const SOONEST = -1;
+const SOONEST = -1;
 
 export type ScheduleItem =
   | { kind: 'section'; title: 'soonest' | 'byLine' }
