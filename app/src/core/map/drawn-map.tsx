@@ -10,14 +10,13 @@ import type { DrawnMapProps } from './map-props';
 import { boxAround, labelsOf, markAt, marksOf, riderDiscs } from './marks';
 import { PanZoom } from './pan-zoom';
 import { AT_REST, type Pose } from './pose';
-import { ScaleBar } from './scale-bar';
+import { SCALE_HEIGHT, ScaleBar } from './scale-bar';
 import { useFrame, useNetwork } from './use-network';
 import { useSize } from './use-size';
 import { fitted, posed } from './views';
 
 const MOST_STATIONS = 300;
 const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };
-const SCALE_HEIGHT = 28;
 
 /** The network drawn from the schedule alone, so it needs no connection. */
 export function DrawnMap(props: DrawnMapProps): ReactNode {

@@ -6,6 +6,24 @@ import { radius, space, themedStyles, useColors } from '@/core/theme';
 import { Text } from '@/core/widgets';
 
 const LONGEST_BAR = 72;
+const LINE_HEIGHT = 18;
+
+/** The strip at the map's foot that the scale bar takes. */
+export const SCALE_HEIGHT = LINE_HEIGHT + space.s;
+
+/** Like the map's own names it does not grow, or it would cover the pins. */
+function Legend({ children }: { children: string }): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      tone="secondary"
+      allowFontScaling={false}
+      style={{ fontSize: 13, lineHeight: LINE_HEIGHT }}
+    >
+      {children}
+    </Text>
+  );
+}
 
 /** North, and a round distance. */
 export function ScaleBar({
@@ -23,15 +41,13 @@ export function ScaleBar({
   return (
     <View aria-hidden style={[styles.key, { bottom: bottom + space.s }]}>
       <Navigation2 size={12} color={colors.secondary} fill={colors.secondary} />
-      <Text variant="caption" tone="secondary">
-        {t('common.map.north')}
-      </Text>
+      <Legend>{t('common.map.north')}</Legend>
       <View style={[styles.bar, { width: metres / metresPerPixel }]} />
-      <Text variant="caption" tone="secondary">
+      <Legend>
         {metres < 1000
           ? t('common.metres', { count: metres })
           : t('common.kilometres', { value: metres / 1000 })}
-      </Text>
+      </Legend>
     </View>
   );
 }

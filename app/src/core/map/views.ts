@@ -6,10 +6,11 @@ import {
 } from '@offline-transit/timetable';
 import { BUTTONS } from './map-buttons';
 import type { Pose } from './pose';
+import { SCALE_HEIGHT } from './scale-bar';
+import { NUMBERED_RADIUS } from './spread';
 import type { Size } from './use-size';
 
 const PADDING = 44;
-const PIN_ROOM = 12;
 const CLOSEST_FIT_METRES_PER_PIXEL = 1.5;
 
 /** What a view shows once its picture has taken the pose. */
@@ -25,7 +26,7 @@ export function posed(view: Viewport, { x, y, scale }: Pose): Viewport {
   };
 }
 
-/** The view that holds the points clear of a covered foot and any buttons. */
+/** The view that holds the points clear of all that lies over its foot. */
 export function fitted(
   points: readonly Point[],
   size: Size,
@@ -34,7 +35,9 @@ export function fitted(
 ): Viewport | undefined {
   if (points.length === 0) return undefined;
   const padding = Math.min(PADDING, (size.height - bottom) / 7);
-  const foot = bottom + (hasButtons ? BUTTONS.height + PIN_ROOM - padding : 0);
+  // The scale bar is lower, so leave room too for a pin that is pushed down.
+  const overlay = hasButtons ? BUTTONS.height : SCALE_HEIGHT + NUMBERED_RADIUS;
+  const foot = bottom + Math.max(0, overlay + NUMBERED_RADIUS - padding);
   const clear = { width: size.width, height: size.height - foot };
   const view = viewportAround(
     points,
