@@ -69,7 +69,9 @@ test('what comes on the street map goes after all that stays', async () => {
   await openStops({});
   const map = screen.getByLabelText('Map of lines and stations');
   fireEvent(map, 'mapReady');
-  const [latitude, longitude] = [40.79, -124.1];
+  await advance();
+  // The least busy station, which every other would be listed before.
+  const { latitude, longitude } = layers().at(-1)!.props.coordinate;
   async function show(delta: number) {
     const region = {
       latitude,
