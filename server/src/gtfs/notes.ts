@@ -1,9 +1,11 @@
 const SENTENCES = {
+  unreadTable: 'Optional files whose header names no known column were ignored',
   repeatedRow: 'Repeated rows were read once',
   unknownAgency: 'Routes name an unknown agency',
   badColor: 'Bad colours were ignored',
   namelessRoute: 'Routes without a name go by their id',
   namelessStop: 'Stops without a name go by their parent, code or id',
+  unplacedStop: "Stops without a readable position take their parent's",
   badParent: 'Bad parent stations were ignored',
   badOption: 'Bad values in optional columns were ignored',
   backwardCalendar: 'Calendar rows that end before they start were ignored',

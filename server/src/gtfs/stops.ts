@@ -85,6 +85,7 @@ export async function readStops(reading: Reading): Promise<Stops> {
     if (!parent && (platform ?? own).parentId) {
       notes.add('badParent', `stop ${id}`);
     }
+    if (!own.position) notes.add('unplacedStop', `stop ${id}`);
     if (!own.name) notes.add('namelessStop', id);
     return {
       id,

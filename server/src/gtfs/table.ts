@@ -61,8 +61,12 @@ export async function readTable<Column extends string>(
   }
 
   function bind(names: string[]): Record<Column, Cell> {
+    const columns = [...required, ...optional];
+    if (!columns.some((name) => names.includes(name))) {
+      notes.add('unreadTable', file);
+    }
     return Object.fromEntries(
-      [...required, ...optional].map((name) => [name, cellFor(names, name)]),
+      columns.map((name) => [name, cellFor(names, name)]),
     ) as Record<Column, Cell>;
   }
 

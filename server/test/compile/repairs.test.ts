@@ -96,6 +96,21 @@ test('only an unknown route or service drops a trip', async () => {
   ]);
 });
 
+test('a borrowed position and an unreadable optional file are reported', async () => {
+  const feed = await built({
+    trips: ['A 08:00 > B 08:10'],
+    stops: {
+      A: { parent_station: 'P', stop_lat: 'n/a' },
+      P: { location_type: 1 },
+    },
+    files: { 'transfers.txt': 'from_stop_id;to_stop_id\nA;B\n' },
+  });
+  expect(feed.notes.split('\n')).toEqual([
+    'f1: Optional files whose header names no known column were ignored (1, such as transfers.txt).',
+    "f1: Stops without a readable position take their parent's (1, such as stop A).",
+  ]);
+});
+
 test('a trip listed under two services runs on both', async () => {
   const calls = 'A 08:00 > B 08:10';
   const feed = await built({
