@@ -127,6 +127,7 @@ test('a trip with nothing close is gone, and its alarm can be cancelled', async 
   await syncTo(running('A 15:00 > B 15:20'));
   await screen.findByText('Your trip is no longer scheduled');
   await tap('Review');
+  expect(screen.getByText('Wed 14 Oct · Line R from A to B')).toBeTruthy();
   expect(screen.queryByText('Update alarm')).toBeNull();
   await tap('Cancel alarm');
   expect(screen.queryByTestId('alarm-banner')).toBeNull();

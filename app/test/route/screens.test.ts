@@ -38,7 +38,7 @@ test('the pickers lead to a journey with a change, and to its legs', async () =>
   );
   const [first, second] = await legs();
   expect(first).toHaveTextContent(/^Tto B12:10A.*12:20B$/);
-  expect(second).toHaveTextContent(/^Uto C12:25B.*12:40C$/);
+  expect(second).toHaveTextContent(/^Uto C12:25B.*12:40CAsk the driver$/);
   expect(screen.getByText('Change at B · 5 min')).toBeTruthy();
   expect(screen.getByTestId('drawn-map')).toBeTruthy();
 

@@ -18,7 +18,9 @@ test('Official website opens in the app, or says that it could not', async () =>
   open.mockRejectedValue(new Error('No browser'));
   await renderApp('/settings');
   await tap('Official website');
-  expect(open).toHaveBeenCalledWith('https://example.org/');
+  expect(open).toHaveBeenCalledWith('https://example.org/', {
+    windowFeatures: { noopener: true },
+  });
   await screen.findByText('The website could not be opened.');
 });
 

@@ -5,7 +5,6 @@ import { useCallback, type ReactNode } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
 import { links } from '@/core/links';
 import { MapLayout } from '@/core/map';
-import { spanText } from '@/core/span-words';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
@@ -48,7 +47,10 @@ export function ChosenJourney({
     <MapLayout map={<JourneyMap journey={journey} mode={mode} />}>
       <ScrollView contentContainerStyle={styles.content}>
         <TitleCard
-          title={spanText(face, journey)}
+          title={t('journeys.span', {
+            departure: face.time(departure),
+            arrival: face.time(arrival),
+          })}
           subtitle={dotted(
             dayText(date),
             durationText(minutesBetween(departure, arrival)),

@@ -23,7 +23,10 @@ import { SyncSection } from '@/features/sync';
 const WEB_ADDRESS = /^https?:\/\//i;
 
 function openWebsite(url: string): void {
-  openBrowserAsync(url).catch(() => showNotice(t('settings.websiteFailed')));
+  // In a browser, the site could otherwise steer the app's own tab.
+  openBrowserAsync(url, { windowFeatures: { noopener: true } }).catch(() =>
+    showNotice(t('settings.websiteFailed')),
+  );
 }
 
 export function SettingsScreen(): ReactNode {

@@ -1,13 +1,13 @@
 import type { Leg } from '@offline-transit/timetable';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { dotted, t } from '@/core/strings';
+import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { dayText, useClockFace } from '@/core/time';
+import { useClockFace } from '@/core/time';
 import { Banner, Button, Card, Inline, Sheet, Text } from '@/core/widgets';
 import type { AlarmStatus } from './alarm-status';
 import { cancelAlarm, setAlarm } from './alarm-store';
-import { wantedAlarm } from './alarm-words';
+import { rideText, wantedAlarm } from './alarm-words';
 import { refusalText, settingsAction } from './refusal-words';
 
 const TONES = { good: 'green', warning: 'warning', failure: 'danger' } as const;
@@ -62,15 +62,7 @@ function AlarmCard(status: AlarmStatus): ReactNode {
       </Text>
       <Text tabular>{text}</Text>
       <Text variant="secondary" tone="secondary">
-        {dotted(
-          dayText(face.zone.wallTime(alarm.departureAt).date),
-
-          t('alarms.ride', {
-            line: alarm.line.label,
-            from: alarm.from.name,
-            to: alarm.to.name,
-          }),
-        )}
+        {rideText(face, alarm)}
       </Text>
       {!!help && <Text variant="secondary">{help}</Text>}
       {failure && <Banner kind="failure" {...failure} />}

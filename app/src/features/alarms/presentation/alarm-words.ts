@@ -1,5 +1,5 @@
 import type { Instant, IsoDate, Leg } from '@offline-transit/timetable';
-import { t } from '@/core/strings';
+import { dotted, t } from '@/core/strings';
 import { dayText, durationText, type ClockFace } from '@/core/time';
 import { lineName } from '@/core/widgets';
 import { rideOf, type AlarmRide, type WantedAlarm } from '../domain/alarm';
@@ -44,4 +44,17 @@ export function arrivalText(
     station: to.name,
     time: day ? t('alarms.timeOn', { time, day }) : time,
   });
+}
+
+/** "Thu 15 Oct · Line B from Central to Airport". */
+export function rideText(face: ClockFace, ride: AlarmRide): string {
+  const { label, longName } = ride.line;
+  return dotted(
+    dayText(face.zone.wallTime(ride.departureAt).date),
+    t('alarms.ride', {
+      line: label === longName ? label : t('common.line', { label }),
+      from: ride.from.name,
+      to: ride.to.name,
+    }),
+  );
 }

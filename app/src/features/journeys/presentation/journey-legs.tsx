@@ -6,6 +6,7 @@ import type {
 } from '@offline-transit/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { requestText } from '@/core/departure-words';
 import { platformText, sideText } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
@@ -54,12 +55,12 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
       <Call
         time={face.timeFrom(date, departure)}
         point={from.point}
-        side={sideText(from.point)}
+        note={dotted(sideText(from.point), requestText(from.pickup))}
       />
       <Call
         time={face.timeFrom(date, arrival)}
         point={to.point}
-        side={platformText(to.point)}
+        note={dotted(platformText(to.point), requestText(to.dropOff))}
       />
     </Card>
   );
@@ -68,32 +69,32 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
 function Call({
   time,
   point,
-  side,
+  note,
 }: {
   time: string;
   point: BoardingPoint;
-  side: string | null;
+  note: string;
 }): ReactNode {
   return (
-    <Inline style={styles.call}>
+    <View style={styles.call}>
       <Text variant="heading" tabular>
         {time}
       </Text>
       <View style={styles.beside}>
         <Text>{point.station.name}</Text>
-        {!!side && (
+        {!!note && (
           <Text variant="caption" tone="secondary">
-            {side}
+            {note}
           </Text>
         )}
       </View>
-    </Inline>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   change: { paddingHorizontal: space.m },
-  call: { alignItems: 'flex-start', rowGap: 0 },
+  call: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   // Large text moves it under what it stands beside.
-  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });
