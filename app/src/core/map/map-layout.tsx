@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   WIDE_WINDOW,
   radius,
@@ -8,6 +7,7 @@ import {
   themedStyles,
   useCramped,
 } from '@/core/theme';
+import { Ground } from '@/core/widgets';
 import { CoveredFoot } from './covered-foot';
 
 const COLUMN_WIDTH = 400;
@@ -29,18 +29,11 @@ export function MapLayout({
   mapShare = 0.4,
 }: MapLayoutProps): ReactNode {
   const styles = useStyles();
-  const { top, left, right } = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const share = mapShare * (useCramped() ? CRAMPED_SHARE : 1);
   const stacked = !wide && share > 0;
   return (
-    <View
-      role="main"
-      style={[
-        styles.ground,
-        { paddingTop: top, paddingLeft: left, paddingRight: right },
-      ]}
-    >
+    <Ground style={styles.ground}>
       <View style={wide ? styles.column : styles.fill}>
         {header && <View style={styles.header}>{header}</View>}
         {stacked && (
@@ -55,12 +48,12 @@ export function MapLayout({
         </View>
       </View>
       {wide && <View style={styles.fill}>{map}</View>}
-    </View>
+    </Ground>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  ground: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
+  ground: { flexDirection: 'row' },
   fill: { flex: 1 },
   column: { width: COLUMN_WIDTH },
   header: { padding: space.m, paddingBottom: space.s, gap: space.s },

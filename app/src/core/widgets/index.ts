@@ -5,6 +5,8 @@ export { EmptyState, ReadFailed } from './empty-state';
 export type { Icon } from './icon';
 export {
   Card,
+  Column,
+  Ground,
   Inline,
   Screen,
   ScreenHead,

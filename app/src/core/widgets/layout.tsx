@@ -6,21 +6,25 @@ import { Text } from './text';
 
 const COLUMN_WIDTH = 720;
 
-/** A screen's ground: one column, clear of the status bar and the notch. */
-export function Screen({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
+/** A screen's ground, clear of the status bar and the notch. */
+export function Ground({ style, ...props }: ViewProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
-    <View
-      style={[
-        styles.ground,
-        { paddingTop: top, paddingLeft: left, paddingRight: right },
-      ]}
-    >
-      <View role="main" style={styles.column}>
-        {children}
-      </View>
-    </View>
+    <View role="main" {...props} style={[useStyles().ground, insets, style]} />
+  );
+}
+
+/** Keeps its content to a readable width in a wide window. */
+export function Column({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[useStyles().column, style]} />;
+}
+
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Ground>
+      <Column style={useStyles().fill}>{children}</Column>
+    </Ground>
   );
 }
 
@@ -80,8 +84,9 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ground: { flex: 1, backgroundColor: colors.ground, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  ground: { flex: 1, backgroundColor: colors.ground },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  fill: { flex: 1 },
   content: { padding: space.m, gap: space.m },
   head: { padding: space.m, paddingBottom: space.s, gap: space.s },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
