@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, RADIANS } from '@offline-transit/timetable';
+import { METRES_PER_DEGREE, RADIANS } from '@offline-transit/timetable';
 import type { Point } from '@offline-transit/timetable';
 
 /** Kilometres east and north of Central. */
@@ -105,7 +105,7 @@ export function isRailStation(site: Site): boolean {
 }
 
 const CENTRAL: Point = { lat: 40.79, lon: -124.1 };
-const KM_PER_DEGREE = (EARTH_RADIUS_M * RADIANS) / 1000;
+const KM_PER_DEGREE = METRES_PER_DEGREE / 1000;
 
 export function pointAt({ x, y }: Spot): Point {
   const shrink = Math.cos(CENTRAL.lat * RADIANS);
