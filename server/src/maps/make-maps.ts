@@ -6,13 +6,17 @@ import { renderAsync } from '@resvg/resvg-js';
 import type { Config } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
 import { openScheduleFile } from '../sqlite/open-schedule';
+import { bandsOf } from './bands';
 import { mapImageOf } from './map-image';
 import type { MapImage, MapImages } from './map-image';
 import { encodePng } from './png';
 import { needsSystemFonts } from './svg';
-import { systemMapSvg } from './system-map';
+import { systemMap } from './system-map';
 
 const OWN_IMAGE_LIMITS = { megabytes: 50, seconds: 120 };
+
+/** Drawn side by side, one on each of Node's four threads for such work. */
+const BANDS = 4;
 
 const FONT_FILES = ['400Regular', '600SemiBold'].map((weight) =>
   require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`),
@@ -46,11 +50,17 @@ async function drawImage(
   timetable: Timetable,
   mode: Mode,
 ): Promise<MapImage | null> {
-  const svg = await systemMapSvg(timetable, mode);
-  if (!svg) return null;
+  const map = await systemMap(timetable, mode);
+  if (!map) return null;
+  const svgs = bandsOf(map.height, BANDS).map(map.svgOf);
+  const bands = await Promise.all(svgs.map(pixelsOf));
+  return mapImageOf(await encodePng(bands, map), `The ${mode} map`);
+}
+
+async function pixelsOf(svg: string): Promise<Buffer> {
   const image = await renderAsync(svg, {
     font: { fontFiles: FONT_FILES, loadSystemFonts: needsSystemFonts(svg) },
     logLevel: 'off',
   });
-  return mapImageOf(await encodePng(image.pixels, image), `The ${mode} map`);
+  return image.pixels;
 }

@@ -6,6 +6,7 @@ import {
   svgPath,
 } from '@offline-transit/timetable';
 import type {
+  Box,
   LabelRequest,
   Line,
   Mode,
@@ -16,6 +17,8 @@ import type {
 } from '@offline-transit/timetable';
 
 import { getOrAdd } from '../compile/collections';
+import { markupIn, pieceAt } from './bands';
+import type { Band, Piece } from './bands';
 import { LabelLayout } from './label-layout';
 import type { Label } from './label-layout';
 import { INK, PAPER, chip, element, fitted, text } from './svg';
@@ -43,14 +46,21 @@ const LONGEST_NAME_EMS = 21;
 const LONGEST_LABEL_EMS = 7;
 const FAINTEST_CONTRAST = 1.4;
 
-/** The lines, stations and names of one mode, drawn from the origin. */
-export function drawNetwork(network: Network, view: Viewport): string[] {
+/** Lays out one mode from the origin, and then gives any band's markup. */
+export function drawNetwork(
+  network: Network,
+  view: Viewport,
+): (band: Band) => string[] {
   const { mode, strokes, stations } = network;
   const { size, weight } = SCALES.find(({ upTo }) => stations.length <= upTo)!;
   const project = projector(view);
 
   const paths = strokes.map(({ line, points }) =>
-    element('path', { d: svgPath(points, project), stroke: inkOf(line) }),
+    pieceAt(
+      points.map((point) => project(point).y),
+      weight,
+      element('path', { d: svgPath(points, project), stroke: inkOf(line) }),
+    ),
   );
   const markers = stations.map((station) => {
     const [line, other] = linesOf(station, mode);
@@ -62,7 +72,11 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
     };
   });
   const circles = markers.map(({ at, radius, color }) =>
-    element('circle', { cx: at.x, cy: at.y, r: radius, stroke: color }),
+    pieceAt(
+      [at.y],
+      2 * weight,
+      element('circle', { cx: at.x, cy: at.y, r: radius, stroke: color }),
+    ),
   );
 
   const frame = { x: 0, y: 0, width: view.width, height: view.height };
@@ -87,16 +101,21 @@ export function drawNetwork(network: Network, view: Viewport): string[] {
     .flatMap((end) => layout.place(end) ?? []);
   const names = [...hubNames, ...named.slice(HUBS).flatMap(nameOf)];
 
+  const boxed = ({ y, height }: Box, markup: string): Piece =>
+    pieceAt([y, y + height], size, markup);
+  const nameTexts = names.map((name) => boxed(name, drawName(name, size)));
+  const endChips = chips.map((box) =>
+    boxed(box, chip(box.item, box.text.trim(), box)),
+  );
+
   const rounded = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
-  return [
-    element('g', { fill: 'none', 'stroke-width': weight, ...rounded }, paths),
-    element('g', { fill: PAPER, 'stroke-width': weight * 0.4 }, circles),
-    element(
-      'g',
-      { fill: INK, ...rounded },
-      names.map((name) => drawName(name, size)),
-    ),
-    ...chips.map((box) => chip(box.item, box.text.trim(), box)),
+  const track = { fill: 'none', 'stroke-width': weight, ...rounded };
+  const marker = { fill: PAPER, 'stroke-width': weight * 0.4 };
+  return (band) => [
+    element('g', track, markupIn(band, paths)),
+    element('g', marker, markupIn(band, circles)),
+    element('g', { fill: INK, ...rounded }, markupIn(band, nameTexts)),
+    ...markupIn(band, endChips),
   ];
 }
 

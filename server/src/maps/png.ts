@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { crc32, createDeflate } from 'node:zlib';
 
@@ -6,8 +5,8 @@ const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 /** Eight bits each of red, green, blue and alpha, without interlacing. */
 const RGBA_FORMAT = Buffer.of(8, 6, 0, 0, 0);
 const BYTES_PER_PIXEL = 4;
-const UNFILTERED = Buffer.of(0);
-const ROWS_PER_BAND = 128;
+const ROWS_PER_BATCH = 128;
+const OUTPUT_BYTES = 256 * 1024;
 /** Flat colours gain little from zlib's slower levels. */
 const LEVEL = 3;
 
@@ -17,12 +16,11 @@ export interface Size {
 }
 
 /**
- * Opaque pixels as a PNG. resvg's own encoder holds up the thread, and takes
- * about three times as long.
+ * Bands of opaque RGBA rows as one PNG. resvg's own encoder takes only a whole
+ * picture, and about three times as long.
  */
-export async function encodePng(rgba: Buffer, size: Size): Promise<Buffer> {
-  const bands = Readable.from(bandsOf(rgba, size), { objectMode: false });
-  const data = await buffer(bands.pipe(createDeflate({ level: LEVEL })));
+export async function encodePng(bands: Buffer[], size: Size): Promise<Buffer> {
+  const data = await deflatedRows(bands, size.width * BYTES_PER_PIXEL);
   return Buffer.concat([
     SIGNATURE,
     chunk('IHDR', word(size.width), word(size.height), RGBA_FORMAT),
@@ -47,15 +45,24 @@ export function sizeOfPng(bytes: Buffer, label: string): Size {
   };
 }
 
-function* bandsOf(rgba: Buffer, { width, height }: Size): Generator<Buffer> {
-  const stride = width * BYTES_PER_PIXEL;
-  for (let top = 0; top < height; top += ROWS_PER_BAND) {
-    const parts = [];
-    for (let row = top; row < Math.min(height, top + ROWS_PER_BAND); row++) {
-      parts.push(UNFILTERED, rgba.subarray(row * stride, (row + 1) * stride));
+async function deflatedRows(bands: Buffer[], stride: number): Promise<Buffer> {
+  const deflate = createDeflate({ level: LEVEL, chunkSize: OUTPUT_BYTES });
+  const output = buffer(deflate);
+  // Each row follows a zero, which says that it is not filtered.
+  const batch = Buffer.alloc(ROWS_PER_BATCH * (1 + stride));
+  for (const band of bands) {
+    for (let from = 0; from < band.length;) {
+      let filled = 0;
+      for (; filled < batch.length && from < band.length; from += stride) {
+        filled += 1 + band.copy(batch, filled + 1, from, from + stride);
+      }
+      await new Promise((done) =>
+        deflate.write(batch.subarray(0, filled), done),
+      );
     }
-    yield Buffer.concat(parts);
   }
+  deflate.end();
+  return output;
 }
 
 function chunk(type: string, ...parts: Buffer[]): Buffer {

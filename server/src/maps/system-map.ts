@@ -10,12 +10,14 @@ import type {
   Point,
   Station,
   Timetable,
-  Viewport,
 } from '@offline-transit/timetable';
 
+import { markupIn } from './bands';
+import type { Band, Piece } from './bands';
 import { withoutOutliers } from './framing';
 import { drawLegend } from './legend';
 import { drawNetwork } from './network';
+import type { Size } from './png';
 import { INK, PAPER, SECONDARY_INK, element, fitted, text } from './svg';
 
 /** The largest texture that every phone can show. */
@@ -31,11 +33,16 @@ const SUBTITLES: Record<Mode, string> = {
   bus: 'Bus network',
 };
 
-/** A mode's system map as SVG, or undefined if the mode has no lines. */
-export async function systemMapSvg(
+export interface SystemMap extends Size {
+  /** Without what lies outside the band, so that bands can be drawn apart. */
+  svgOf(band: Band): string;
+}
+
+/** Undefined if the mode has no lines. */
+export async function systemMap(
   timetable: Timetable,
   mode: Mode,
-): Promise<string | undefined> {
+): Promise<SystemMap | undefined> {
   const stations = await Promise.all(
     (await stationsWithin(timetable, mode)).map((station) =>
       onItsMode(timetable, station, mode),
@@ -53,46 +60,64 @@ export async function systemMapSvg(
   const height = Math.min(wanted, LONGEST_SIDE - trim);
   const view = viewportAround(framed, { width, height }, PADDING);
 
+  const network = drawNetwork({ mode, strokes, stations }, view);
   const isCut = framed.length < stations.length;
-  const { name, sample } = timetable.header;
+  const foot = TITLE_HEIGHT + height;
+  // Covering what runs off the map is several times as fast as clipping it.
+  const covering = (top: number, bottom: number, markup: string): Piece => ({
+    top,
+    bottom,
+    markup: paper(width, { top, bottom }) + markup,
+  });
+  const margins = [
+    covering(0, TITLE_HEIGHT, title(timetable, mode, width, isCut)),
+    covering(foot, height + trim, moved(MARGIN, foot, legend.markup)),
+  ];
+  return {
+    width,
+    height: height + trim,
+    svgOf(band) {
+      const { top, bottom } = band;
+      const inMap = { top: top - TITLE_HEIGHT, bottom: bottom - TITLE_HEIGHT };
+      const xmlns = 'http://www.w3.org/2000/svg';
+      return element('svg', { xmlns, width, height: bottom - top }, [
+        moved(0, -top, [
+          paper(width, band),
+          moved(0, TITLE_HEIGHT, network(inMap)),
+          ...markupIn(band, margins),
+        ]),
+      ]);
+    },
+  };
+}
+
+function paper(width: number, { top, bottom }: Band): string {
+  return element('rect', { y: top, width, height: bottom - top, fill: PAPER });
+}
+
+function moved(x: number, y: number, markup: string[]): string {
+  return element('g', { transform: `translate(${x} ${y})` }, markup);
+}
+
+function title(
+  { header: { name, sample } }: Timetable,
+  mode: Mode,
+  width: number,
+  isCut: boolean,
+): string {
   const subtitle =
     SUBTITLES[mode] +
     (sample ? ' (fictional sample)' : '') +
     (isCut ? '. Some lines run beyond this map.' : '');
-  const paper = (y: number, depth: number): string =>
-    element('rect', { y, width, height: depth, fill: PAPER });
-  return element(
-    'svg',
-    { xmlns: 'http://www.w3.org/2000/svg', width, height: height + trim },
-    [
-      paper(0, height + trim),
-      element(
-        'g',
-        { transform: `translate(0 ${TITLE_HEIGHT})` },
-        drawNetwork({ mode, strokes, stations }, view),
-      ),
-      // Covering what runs off the map is several times as fast as clipping it.
-      paper(0, TITLE_HEIGHT),
-      paper(TITLE_HEIGHT + height, trim - TITLE_HEIGHT),
-      text(fitted(name, 56, width - 2 * MARGIN), {
-        x: MARGIN,
-        y: MARGIN + 20,
-        size: 56,
-        fill: INK,
-        'font-weight': 600,
-      }),
-      text(subtitle, {
-        x: MARGIN,
-        y: MARGIN + 80,
-        size: 30,
-        fill: SECONDARY_INK,
-      }),
-      element(
-        'g',
-        { transform: `translate(${MARGIN} ${TITLE_HEIGHT + height})` },
-        legend.markup,
-      ),
-    ],
+  return (
+    text(fitted(name, 56, width - 2 * MARGIN), {
+      x: MARGIN,
+      y: MARGIN + 20,
+      size: 56,
+      fill: INK,
+      'font-weight': 600,
+    }) +
+    text(subtitle, { x: MARGIN, y: MARGIN + 80, size: 30, fill: SECONDARY_INK })
   );
 }
 
@@ -110,10 +135,7 @@ async function onItsMode(
 }
 
 /** A picture in the network's own proportions, at most `side` each way. */
-function sizeFor(
-  points: readonly Point[],
-  side: number,
-): Pick<Viewport, 'width' | 'height'> {
+function sizeFor(points: readonly Point[], side: number): Size {
   const square = viewportAround(points, { width: side, height: side }, PADDING);
   const pixels = points.map(projector(square));
   const extent = (axis: 'x' | 'y'): number => {

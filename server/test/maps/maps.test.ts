@@ -4,16 +4,21 @@ import { renderAsync } from '@resvg/resvg-js';
 import { withoutOutliers } from '../../src/maps/framing';
 import { makeMaps } from '../../src/maps/make-maps';
 import { encodePng, sizeOfPng } from '../../src/maps/png';
-import { systemMapSvg } from '../../src/maps/system-map';
+import { systemMap } from '../../src/maps/system-map';
 import { openScheduleFile } from '../../src/sqlite/open-schedule';
 import { BUS_ONLY, TRAM_AND_BUS } from '../publish/published';
 import { compileFeeds } from '../support/compile';
 import { placed, point } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
 
-async function svgOf(file: string, mode) {
+async function mapOf(file: string, mode) {
   const { timetable, close } = await openScheduleFile(file);
-  return systemMapSvg(timetable, mode).finally(close);
+  return (await systemMap(timetable, mode).finally(close))!;
+}
+
+async function svgOf(file: string, mode) {
+  const map = await mapOf(file, mode);
+  return map.svgOf({ top: 0, bottom: map.height });
 }
 
 test("a map shows its own mode's lines and stations", async () => {
@@ -74,6 +79,18 @@ test("the operator's image is used as it is, if it is whole", async () => {
   await expect(makeMaps(file, { rail })).rejects.toThrow('rail.png is cut off');
 });
 
+test('a band holds the names that reach into it, and no others', async () => {
+  const { file } = await compileFeeds(BUS_ONLY);
+  const map = await mapOf(file, 'bus');
+  const whole = await svgOf(file, 'bus');
+  const baseline = 170 + Number(/<text y="([\d.]+)"[^>]*>A</.exec(whole)![1]);
+  const cut = Math.round(baseline) - 5;
+  expect(map.svgOf({ top: 0, bottom: cut })).toContain('>A<');
+  const below = map.svgOf({ top: cut, bottom: map.height });
+  expect(below).toContain('>A<');
+  expect(below).not.toContain('>B<');
+});
+
 test('a white line can be seen', async () => {
   const { file } = await compileFeeds({
     ...BUS_ONLY,
@@ -93,7 +110,12 @@ test('a PNG holds the pixels that it was given', async () => {
   const pixels = Buffer.alloc(3 * 300 * 4, 255).map((full, at) =>
     at % 4 === 3 ? full : at % 251,
   );
-  const png = await encodePng(Buffer.from(pixels), size);
+  const png = await encodePng(
+    [pixels.subarray(0, 12 * 170), pixels.subarray(12 * 170)].map((band) =>
+      Buffer.from(band),
+    ),
+    size,
+  );
   const image = `<image width="3" height="300" image-rendering="optimizeSpeed" href="data:image/png;base64,${png.toString('base64')}"/>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="3" height="300">${image}</svg>`;
   const decoded = await renderAsync(svg, { font: { loadSystemFonts: false } });

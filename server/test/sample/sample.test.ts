@@ -7,7 +7,7 @@ import {
   stationsWithin,
   weekdayOf,
 } from '@offline-transit/timetable';
-import { systemMapSvg } from '../../src/maps/system-map';
+import { systemMap } from '../../src/maps/system-map';
 import { sampleCalendar } from '../../src/sample/calendar';
 import { publishSample } from '../../src/sample/publish-sample';
 import { openScheduleFile } from '../../src/sqlite/open-schedule';
@@ -102,7 +102,8 @@ test('is served with advisories on its lines, and places', async () => {
 test.each(['rail', 'bus'])(
   'has every station named on its %s map',
   async (mode) => {
-    const svg = await systemMapSvg(schedule.timetable, mode);
+    const map = (await systemMap(schedule.timetable, mode))!;
+    const svg = map.svgOf({ top: 0, bottom: map.height });
     const stations = await stationsWithin(schedule.timetable, mode);
     const names = stations.map(({ name }) => name.replace('&', '&#38;'));
     expect(names.filter((name) => !svg!.includes(`>${name}<`))).toEqual([]);
