@@ -17,6 +17,8 @@ const INPUTS = [
   'scripts/build-web.js',
 ];
 
+const FONT_LICENCE = require.resolve('@expo-google-fonts/inter/LICENSE_FONT');
+
 /** Names the inputs of the build that it lies in. */
 const STAMP = '.build-stamp';
 
@@ -85,6 +87,8 @@ async function buildWeb(outDir) {
     fs.rmSync(join(staging, 'metadata.json'));
     await addServiceWorker(staging);
     compress(staging);
+    // The typeface may be passed on only with its licence.
+    fs.cpSync(FONT_LICENCE, join(staging, 'inter-licence.txt'));
     fs.rmSync(outDir, { recursive: true, force: true });
     fs.mkdirSync(outDir, { recursive: true });
     fs.writeFileSync(stampFile, 'unfinished');
