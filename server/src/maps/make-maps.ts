@@ -54,7 +54,7 @@ async function drawImage(
   if (!map) return null;
   const svgs = bandsOf(map.height, BANDS).map(map.svgOf);
   const bands = await Promise.all(svgs.map(pixelsOf));
-  return mapImageOf(await encodePng(bands, map), `The ${mode} map`);
+  return mapImageOf(encodePng(bands, map), `The ${mode} map`);
 }
 
 async function pixelsOf(svg: string): Promise<Buffer> {

@@ -110,7 +110,7 @@ test('a PNG holds the pixels that it was given', async () => {
   const pixels = Buffer.alloc(3 * 300 * 4, 255).map((full, at) =>
     at % 4 === 3 ? full : at % 251,
   );
-  const png = await encodePng(
+  const png = encodePng(
     [pixels.subarray(0, 12 * 170), pixels.subarray(12 * 170)].map((band) =>
       Buffer.from(band),
     ),
