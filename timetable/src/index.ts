@@ -30,6 +30,7 @@ export * from './map/labels';
 export * from './map/leg-path';
 export * from './map/plane';
 export { distanceToSegment } from './map/segment';
+export * from './map/svg-path';
 export type { BoardingPoint } from './network/boarding-point';
 export type { Line } from './network/line';
 export { contrast, lineColors } from './network/line-colors';

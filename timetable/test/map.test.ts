@@ -48,6 +48,23 @@ test('a path leaves out steps too small to see, but never its end', () => {
   );
 });
 
+test('a path cuts no corner through the box that is shown', () => {
+  const around = [
+    [5, 5],
+    [-20.5, 5],
+    [-30, 0],
+    [-20, -20],
+    [-10, -30],
+    [30, -20],
+    [40, -20],
+    [5, 9],
+  ].map(([lon = 0, lat = 0]) => ({ lat, lon }));
+  const shown = { x: 0, y: 0, width: 10, height: 10 };
+  expect(svgPath(around, ({ lat, lon }) => ({ x: lon, y: lat }), shown)).toBe(
+    'M5.0 5.0L-20.5 5.0L-10.0 -30.0L40.0 -20.0L5.0 9.0',
+  );
+});
+
 test('labels stay in the frame, clear of each other and of obstacles', () => {
   const frame = { x: 0, y: 0, ...size };
   const obstacle = { x: 0, y: 0, width: 100, height: 40 };

@@ -92,21 +92,3 @@ export function viewportAround(
   );
   return { center, metresPerPixel, width, height };
 }
-
-/** An SVG path through the points, without steps too small to see. */
-export function svgPath(
-  points: readonly Point[],
-  project: (point: Point) => Pixel,
-): string {
-  const steps: string[] = [];
-  let last: Pixel | undefined;
-  points.forEach((point, index) => {
-    const pixel = project(point);
-    const tiny =
-      last && Math.abs(pixel.x - last.x) + Math.abs(pixel.y - last.y) < 1.5;
-    if (tiny && index < points.length - 1) return;
-    steps.push(`${pixel.x.toFixed(1)} ${pixel.y.toFixed(1)}`);
-    last = pixel;
-  });
-  return `M${steps.join('L')}`;
-}

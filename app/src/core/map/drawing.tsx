@@ -34,14 +34,24 @@ function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
       width: across,
       height,
     });
+    const edge = OVERSCAN + width;
+    const shown = {
+      x: -edge,
+      y: -edge,
+      width: across + 2 * edge,
+      height: height + 2 * edge,
+    };
     const byColor = new Map<string, string>();
     for (const { line, points } of strokes) {
       if (points.length < 2) continue;
       const fill = color ?? lineColors(line).fill;
-      byColor.set(fill, (byColor.get(fill) ?? '') + svgPath(points, project));
+      byColor.set(
+        fill,
+        (byColor.get(fill) ?? '') + svgPath(points, project, shown),
+      );
     }
     return [...byColor];
-  }, [strokes, color, lat, lon, metresPerPixel, across, height]);
+  }, [strokes, color, lat, lon, metresPerPixel, across, height, width]);
   return paths.map(([stroke, d]) => (
     <Path
       key={stroke}
