@@ -71,16 +71,18 @@ export function stationsWithin(
   );
 }
 
-/** A mode's outermost stations, which frame its network. */
+/** Two opposite corners of the box around a mode's stations, if it has any. */
 export async function networkCorners(
   timetable: Timetable,
   mode: Mode,
 ): Promise<Point[]> {
-  const bit = MODE_BITS[mode];
-  const edges = ['min(lat)', 'max(lat)', 'min(lon)', 'max(lon)'].map(
-    (edge) => `SELECT lat, lon, ${edge} FROM station WHERE modes & ${bit}`,
+  const boxes = await timetable.sql.all<Bounds>(
+    `SELECT min(lat) AS south, min(lon) AS west, max(lat) AS north, max(lon) AS east
+     FROM station WHERE modes & ? HAVING count(*) > 0`,
+    [MODE_BITS[mode]],
   );
-  return timetable.sql.all<Point>(
-    `SELECT lat, lon FROM (${edges.join(' UNION ALL ')}) WHERE lat IS NOT NULL`,
-  );
+  return boxes.flatMap(({ south, west, north, east }) => [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ]);
 }

@@ -19,7 +19,7 @@ export interface Network {
 
 const NOTHING: Network = { strokes: [], stations: [] };
 
-/** The points to fit: `frame`, or without one the mode's outermost stations. */
+/** The points to fit: `frame`, or without one the mode's whole network. */
 export function useFrame(
   mode: Mode,
   frame: readonly Point[] = [],
@@ -48,10 +48,11 @@ export function useNetwork(
     useCallback(async () => {
       const within = JSON.parse(area) as Bounds | null;
       if (!within) return NOTHING;
-      return {
-        strokes: await strokesWithin(timetable, mode, within),
-        stations: await stationsWithin(timetable, mode, within, limit),
-      };
+      const [strokes, stations] = await Promise.all([
+        strokesWithin(timetable, mode, within),
+        stationsWithin(timetable, mode, within, limit),
+      ]);
+      return { strokes, stations };
     }, [timetable, mode, area, limit]),
   );
   return valueOf(answer) ?? NOTHING;
