@@ -6,6 +6,7 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {
   useEffect,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -51,7 +52,10 @@ export function PosterList({
     (a, b) => a.group.order - b.group.order,
   );
   const shown = groups.find(({ group }) => group === wanted) ?? groups[0]!;
-  const hours = posterHours(zone, date, shown);
+  const hours = useMemo(
+    () => posterHours(zone, date, shown),
+    [zone, date, shown],
+  );
   const opening = hours.find(({ start }) => start + HOUR > from);
   const [openingY, setOpeningY] = useState(0);
   const [chooserHeight, setChooserHeight] = useState(0);

@@ -5,7 +5,7 @@ import {
   type IsoDate,
 } from '@offline-transit/timetable';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { links } from '@/core/links';
 import { dotted } from '@/core/strings';
@@ -22,7 +22,7 @@ import type { PosterHour } from '../domain/poster-hours';
 import { spokenDeparture } from './schedule-words';
 
 /** One hour of the poster: its minutes, each of which opens its trip. */
-export function PosterRow({
+export const PosterRow = memo(function PosterRow({
   hour,
   date,
   from,
@@ -86,7 +86,7 @@ export function PosterRow({
       </Inline>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   row: {
