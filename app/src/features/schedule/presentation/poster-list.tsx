@@ -3,7 +3,6 @@ import {
   type Group,
   type StopSchedule,
 } from '@offline-transit/timetable';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {
   useEffect,
   useMemo,
@@ -12,20 +11,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
-import { destinationText } from '@/core/place-words';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import {
-  TOUCH_TARGET,
-  space,
-  themedStyles,
-  useColors,
-  useCramped,
-} from '@/core/theme';
+import { TOUCH_TARGET, space, useCramped } from '@/core/theme';
 import { useClockFace, useNow } from '@/core/time';
-import { LineChip, Row, Sheet, Tap, Text, useListFoot } from '@/core/widgets';
+import { Text, useListFoot } from '@/core/widgets';
 import { posterHours } from '../domain/poster-hours';
-import { GroupHeading } from './group-heading';
+import { GroupChooser } from './group-chooser';
 import { PosterRow } from './poster-row';
 
 /** One group's whole day, like the poster at the stop, opened at the hour. */
@@ -37,8 +29,6 @@ export function PosterList({
   head: ReactElement;
 }): ReactNode {
   const { zone } = useClockFace();
-  const styles = useStyles();
-  const colors = useColors();
   const cramped = useCramped();
   const now = useNow();
   const foot = useListFoot();
@@ -47,9 +37,9 @@ export function PosterList({
   const [wanted, setWanted] = useState<Group | undefined>(
     schedule.groups[0]?.group,
   );
-  const [choosing, setChoosing] = useState(false);
-  const groups = [...schedule.groups].sort(
-    (a, b) => a.group.order - b.group.order,
+  const groups = useMemo(
+    () => [...schedule.groups].sort((a, b) => a.group.order - b.group.order),
+    [schedule],
   );
   const shown = groups.find(({ group }) => group === wanted) ?? groups[0]!;
   const hours = useMemo(
@@ -73,12 +63,12 @@ export function PosterList({
         setChooserHeight(nativeEvent.layout.height)
       }
     >
-      <Tap onPress={() => setChoosing(true)} style={styles.chooser}>
-        <View style={styles.fill}>
-          <GroupHeading schedule={shown} date={date} />
-        </View>
-        <ChevronDown size={22} color={colors.text} />
-      </Tap>
+      <GroupChooser
+        groups={groups}
+        shown={shown}
+        date={date}
+        onChoose={setWanted}
+      />
     </View>
   );
   return (
@@ -117,38 +107,11 @@ export function PosterList({
             .join(' ')}
         </Text>
       </ScrollView>
-      {choosing && (
-        <Sheet
-          title={t('schedule.wholeDay')}
-          onClose={() => setChoosing(false)}
-        >
-          <ScrollView>
-            {groups.map(({ group }) => (
-              <Row
-                key={group.order}
-                leading={<LineChip line={group.line} />}
-                title={destinationText(group)}
-                onPress={() => {
-                  setWanted(group);
-                  setChoosing(false);
-                }}
-              />
-            ))}
-          </ScrollView>
-        </Sheet>
-      )}
     </>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  chooser: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.m,
-    backgroundColor: colors.ground,
-  },
-  fill: { flex: 1 },
+const styles = StyleSheet.create({
   gutter: { marginHorizontal: space.m },
   key: { padding: space.m },
-}));
+});
