@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import type { Failure } from '@/core/failures';
 import { settingsStore } from '@/core/settings';
+import { useOnResume } from '@/core/use-on-resume';
 import { fetchAdvisories } from '../data/fetch-advisories';
 import type { AdvisoryList } from '../domain/advisory';
 
@@ -30,12 +29,6 @@ export async function refreshAdvisories(): Promise<void> {
 
 /** The last fetched list, which is refreshed on mounting and on resume. */
 export function useAdvisories(): Refresh & { list: AdvisoryList | null } {
-  useEffect(() => {
-    void refreshAdvisories();
-    const resumes = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshAdvisories();
-    });
-    return () => resumes.remove();
-  }, []);
+  useOnResume(refreshAdvisories);
   return { ...useRefresh(), ...useCache() };
 }

@@ -1,6 +1,6 @@
 import { DAY } from '@offline-transit/timetable';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useOnResume } from '@/core/use-on-resume';
 import { ringsAt } from '../domain/alarm';
 import { settleAlarms, useAlarmStore } from './alarm-store';
 
@@ -10,13 +10,7 @@ export function useAlarmUpkeep(): void {
     alarms.find((alarm) => alarm.state === 'scheduled'),
   );
 
-  useEffect(() => {
-    void settleAlarms();
-    const resumes = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void settleAlarms();
-    });
-    return () => resumes.remove();
-  }, []);
+  useOnResume(settleAlarms);
 
   useEffect(() => {
     if (!next) return undefined;

@@ -1,10 +1,9 @@
 import { FORMAT_VERSION, type DbMeta } from '@offline-transit/timetable';
 import type { Result } from 'neverthrow';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useScheduleStore } from '@/core/database';
 import type { Failure } from '@/core/failures';
 import { settingsStore } from '@/core/settings';
+import { useOnResume } from '@/core/use-on-resume';
 import { fetchPublishedMeta } from '../data/published-meta';
 import { isCheckDue } from '../domain/check-due';
 
@@ -66,18 +65,13 @@ export function useUpdateAvailable(): boolean {
   return useAppTooOld() || newer !== null;
 }
 
+function checkIfDue(): void {
+  if (isCheckDue(usePublished.getState().checkedAt, Date.now())) {
+    void askBackend();
+  }
+}
+
 /** Asks quietly on mounting and on every resume, at most hourly. */
 export function useUpdateChecks(): void {
-  useEffect(() => {
-    const checkIfDue = (): void => {
-      if (isCheckDue(usePublished.getState().checkedAt, Date.now())) {
-        void askBackend();
-      }
-    };
-    checkIfDue();
-    const resumes = AppState.addEventListener('change', (state) => {
-      if (state === 'active') checkIfDue();
-    });
-    return () => resumes.remove();
-  }, []);
+  useOnResume(checkIfDue);
 }
