@@ -20,8 +20,7 @@ const SMALLER = 0.76;
 export interface TitleCardProps {
   title: string;
   subtitle?: ReactNode;
-  /** What the round button does; null leaves it out. */
-  onBack?: (() => void) | null;
+  onBack?(): void;
   /** A round button at the end, such as the star. */
   action?: ReactNode;
 }
@@ -59,13 +58,11 @@ export function TitleCard({
   );
   return (
     <Card style={[styles.card, stacked && styles.wrapped]}>
-      {onBack && (
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.back')}
-          onPress={onBack}
-        />
-      )}
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        onPress={onBack}
+      />
       {!stacked && words}
       {action}
       {stacked && words}
