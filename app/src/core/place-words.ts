@@ -1,4 +1,4 @@
-import type { BoardingPoint, Group } from '@offline-transit/timetable';
+import type { BoardingPoint, Group, Line } from '@offline-transit/timetable';
 import { dotted, t } from '@/core/strings';
 
 const COMPASS = {
@@ -26,6 +26,14 @@ export function withVia(name: string, via: string | null): string {
 
 export function destinationText({ headsign, via, aside }: Group): string {
   return dotted(withVia(headsign, via), aside);
+}
+
+/** A line's long name, unless its label has said it already. */
+export function longNameText({
+  label,
+  longName,
+}: Pick<Line, 'label' | 'longName'>): string | null {
+  return longName === label ? null : longName;
 }
 
 export function platformText({ platform }: BoardingPoint): string | null {

@@ -1,3 +1,4 @@
+import { longNameText } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
 import type { Favorite, FavoriteTarget } from '@/features/favorites';
 
@@ -11,8 +12,7 @@ export function favoriteName(subject: Subject): string {
       to: subject.to.name,
     });
   }
-  const { label, longName } = subject.line;
-  return dotted(label, longName !== label && longName);
+  return dotted(subject.line.label, longNameText(subject.line));
 }
 
 export function favoriteKind(subject: Subject): string {

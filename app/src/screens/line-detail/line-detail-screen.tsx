@@ -9,7 +9,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
-import { withVia } from '@/core/place-words';
+import { longNameText, withVia } from '@/core/place-words';
 import { dotted, t } from '@/core/strings';
 import { useMoment } from '@/core/time';
 import { useAnswer, valueOf } from '@/core/use-answer';
@@ -80,10 +80,7 @@ function LineDetail({ plan }: { plan: LinePlan }): ReactNode {
           <ScreenHead>
             <TitleCard
               title={lineName(line)}
-              subtitle={dotted(
-                line.longName !== line.label && line.longName,
-                line.agency.name,
-              )}
+              subtitle={dotted(longNameText(line), line.agency.name)}
               action={<FavoriteStar target={{ kind: 'line', line }} />}
             />
             <AdvisoryBanner line={line} />

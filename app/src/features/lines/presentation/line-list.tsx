@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
+import { longNameText } from '@/core/place-words';
 import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { EmptyState, LineIcon, List, Row, lineName } from '@/core/widgets';
@@ -28,7 +29,7 @@ export function LineList({
       data={lines}
       keyExtractor={(line) => line.id}
       renderItem={({ item: line }) => {
-        const longName = line.longName !== line.label && line.longName;
+        const longName = longNameText(line);
         const agency = severalAgencies && line.agency.name;
         return (
           <Row
