@@ -5,8 +5,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PaperTheme,
   PaperProvider,
   configureFonts,
   type MD3Theme,
@@ -15,10 +14,11 @@ import { fonts } from './metrics';
 import { DARK, type Palette } from './palette';
 import { useColors } from './use-theme';
 
+// Importing MD3LightTheme or MD3DarkTheme would bundle the whole of Paper.
 function paperTheme(colors: Palette): MD3Theme {
-  const base = colors === DARK ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...PaperTheme,
+    dark: colors === DARK,
     fonts: configureFonts({
       config: {
         fontFamily: fonts.regular,
@@ -27,7 +27,7 @@ function paperTheme(colors: Palette): MD3Theme {
       },
     }),
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: colors.green,
       background: colors.ground,
       surface: colors.ground,
