@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import {
   DefaultTheme as PaperTheme,
   PaperProvider,
@@ -11,8 +12,8 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import { fonts } from './metrics';
-import { DARK, type Palette } from './palette';
-import { useColors } from './use-theme';
+import { DARK, LIGHT, type Palette } from './palette';
+import { Colors } from './use-theme';
 
 // Importing MD3LightTheme or MD3DarkTheme would bundle the whole of Paper.
 function paperTheme(colors: Palette): MD3Theme {
@@ -42,7 +43,7 @@ function paperTheme(colors: Palette): MD3Theme {
 
 /** Gives Paper and the navigator the app's look, once Inter has loaded. */
 export function AppTheme({ children }: { children: ReactNode }): ReactNode {
-  const colors = useColors();
+  const colors = useColorScheme() === 'dark' ? DARK : LIGHT;
   const [loaded, error] = useFonts({
     'Inter-Regular': Inter_400Regular,
     'Inter-SemiBold': Inter_600SemiBold,
@@ -65,7 +66,7 @@ export function AppTheme({ children }: { children: ReactNode }): ReactNode {
     <PaperProvider theme={themes.paper}>
       <ThemeProvider value={themes.navigation}>
         <StatusBar style="auto" />
-        {children}
+        <Colors value={colors}>{children}</Colors>
       </ThemeProvider>
     </PaperProvider>
   );

@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DARK, LIGHT, type Palette } from './palette';
 import { useTextScale } from './text-scale';
 
+/** Spares each word on a screen its own listener for the system's theme. */
+export const Colors = createContext(LIGHT);
+
 export function useColors(): Palette {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return use(Colors);
 }
 
 /** Makes a hook for styles that use the palette, built once for each theme. */

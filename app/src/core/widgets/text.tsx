@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
-import { typeScale, useColors } from '@/core/theme';
+import { themedStyles, typeScale } from '@/core/theme';
 
-export type Tone =
-  'text' | 'secondary' | 'green' | 'link' | 'warning' | 'danger' | 'onFill';
+export type Tone = keyof ReturnType<typeof useTones>;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -21,16 +20,33 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const color = useColors()[tone];
+  const tones = useTones();
   return (
     <PaperText
       {...props}
       style={[
-        typeScale[variant],
-        { color, flexShrink: 1 },
-        tabular && { fontVariant: ['tabular-nums'] },
+        styles.text,
+        styles[variant],
+        tones[tone],
+        tabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+const useTones = themedStyles((colors) => ({
+  text: { color: colors.text },
+  secondary: { color: colors.secondary },
+  green: { color: colors.green },
+  link: { color: colors.link },
+  warning: { color: colors.warning },
+  danger: { color: colors.danger },
+  onFill: { color: colors.onFill },
+}));
