@@ -29,7 +29,12 @@ export function StationsScreen(): ReactNode {
   const narrow = useWindowDimensions().width < WIDE_WINDOW;
   const mapInList = useCramped() && narrow;
   const map = (
-    <NearestMap mode={mode} nearest={nearest} interactive={!mapInList} />
+    <NearestMap
+      mode={mode}
+      nearest={nearest}
+      interactive={!mapInList}
+      standing={!narrow}
+    />
   );
   const findNearest = (): void => {
     Keyboard.dismiss();

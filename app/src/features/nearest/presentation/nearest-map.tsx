@@ -2,7 +2,7 @@ import type { Mode } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { links } from '@/core/links';
-import { DrawnMap } from '@/core/map';
+import { DrawnMap, Land } from '@/core/map';
 import { TIME_FILLS, timeStep } from '@/core/theme';
 import { valueOf } from '@/core/use-answer';
 import { FAR_AWAY_M } from '../domain/location';
@@ -11,14 +11,20 @@ import type { Nearest } from './use-nearest';
 /** The rider and the nearest stations, numbered as in the list. */
 export function NearestMap({
   mode,
-  nearest: { fix, answer, shown },
+  nearest: { fix, answer, shown, timedOut },
   interactive,
+  standing,
 }: {
   mode: Mode;
   nearest: Nearest;
   interactive: boolean;
+  /** Whether the map also shows before the rider asks. */
+  standing: boolean;
 }): ReactNode {
-  const stations = valueOf(answer)?.stations ?? [];
+  const found = valueOf(answer);
+  // To draw the whole network meanwhile would hold up the answer.
+  if (!found && !timedOut && !standing) return <Land />;
+  const stations = found?.stations ?? [];
   const open = (id: string): void => router.push(links.station(id, mode));
   const pins = stations.map(({ station, point, walkMin }, index) => ({
     key: station.id,
