@@ -44,7 +44,7 @@ describe.each([
 test('a path leaves out steps too small to see, but never its end', () => {
   const points = [0, 0.5, 10, 10.5].map((lon) => ({ lat: 0, lon }));
   expect(svgPath(points, ({ lat, lon }) => ({ x: lon, y: lat }))).toBe(
-    'M0.0 0.0L10.0 0.0L10.5 0.0',
+    'M0 0 10 0 10.5 0',
   );
 });
 
@@ -61,7 +61,7 @@ test('a path cuts no corner through the box that is shown', () => {
   ].map(([lon = 0, lat = 0]) => ({ lat, lon }));
   const shown = { x: 0, y: 0, width: 10, height: 10 };
   expect(svgPath(around, ({ lat, lon }) => ({ x: lon, y: lat }), shown)).toBe(
-    'M5.0 5.0L-20.5 5.0L-10.0 -30.0L40.0 -20.0L5.0 9.0',
+    'M5 5 -20.5 5 -10 -30 40 -20 5 9',
   );
 });
 

@@ -1,6 +1,5 @@
 import {
   contrast,
-  lineColors,
   linesOf,
   projector,
   svgPath,
@@ -120,10 +119,9 @@ export function drawNetwork(
 }
 
 /** The line's colour, darkened where it would vanish into the paper. */
-function inkOf(line: Line): string {
-  const { fill } = lineColors(line);
-  if (contrast(fill, PAPER) >= FAINTEST_CONTRAST) return fill;
-  return fill.replace(/\w\w/g, (channel) =>
+function inkOf({ color }: Line): string {
+  if (contrast(color, PAPER) >= FAINTEST_CONTRAST) return color;
+  return color.replace(/\w\w/g, (channel) =>
     Math.round(parseInt(channel, 16) * 0.8)
       .toString(16)
       .padStart(2, '0'),

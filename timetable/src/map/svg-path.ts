@@ -2,13 +2,11 @@ import type { Point } from '../geo/distance';
 import type { Box } from './labels';
 import type { Pixel } from './plane';
 
-const SMALLEST_STEP = 1.5;
+/** The width of the thinnest line, which hides any smaller step. */
+const SMALLEST_STEP = 2.5;
 
-/** As `toFixed(1)`, which would take most of a large map's drawing time. */
-function tenthsText(value: number): string {
-  const tenths = Math.round(Math.abs(value) * 10);
-  return `${value < 0 ? '-' : ''}${Math.floor(tenths / 10)}.${tenths % 10}`;
-}
+/** Long fractions would take most of a large map's time to write out. */
+const rounded = (value: number): number => Math.round(value * 2) / 2;
 
 /** A bit for each side of the box that the pixel lies beyond. */
 function sidesBeyond({ x, y }: Pixel, box: Box): number {
@@ -25,7 +23,7 @@ export function svgPath(
   shown?: Box,
 ): string {
   const pixels = points.map(project);
-  const steps: string[] = [];
+  const steps: number[] = [];
   let last: Pixel | undefined;
   pixels.forEach((pixel, index) => {
     const next = pixels[index + 1];
@@ -40,8 +38,8 @@ export function svgPath(
           sidesBeyond(next, shown);
       if (unseen) return;
     }
-    steps.push(`${tenthsText(pixel.x)} ${tenthsText(pixel.y)}`);
+    steps.push(rounded(pixel.x), rounded(pixel.y));
     last = pixel;
   });
-  return `M${steps.join('L')}`;
+  return `M${steps.join(' ')}`;
 }

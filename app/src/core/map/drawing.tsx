@@ -1,5 +1,4 @@
 import {
-  lineColors,
   projector,
   svgPath,
   type PlacedLabel,
@@ -44,7 +43,7 @@ function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
     const byColor = new Map<string, string>();
     for (const { line, points } of strokes) {
       if (points.length < 2) continue;
-      const fill = color ?? lineColors(line).fill;
+      const fill = color ?? line.color;
       byColor.set(
         fill,
         (byColor.get(fill) ?? '') + svgPath(points, project, shown),

@@ -1,9 +1,4 @@
-import {
-  lineColors,
-  pointAt,
-  type Point,
-  type Viewport,
-} from '@offline-transit/timetable';
+import { pointAt, type Point, type Viewport } from '@offline-transit/timetable';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Marker, Polyline, type LatLng } from 'react-native-maps';
@@ -77,7 +72,7 @@ export function StreetLayers(props: StreetLayersProps): ReactNode {
       <Polyline
         key={`line ${line.id} ${index}`}
         coordinates={points.map(latLng)}
-        strokeColor={lineColors(line).fill}
+        strokeColor={line.color}
         strokeWidth={routed ? 6 : 3}
       />
     )),

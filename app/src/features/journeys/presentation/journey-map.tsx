@@ -1,9 +1,4 @@
-import {
-  legPath,
-  lineColors,
-  type Journey,
-  type Mode,
-} from '@offline-transit/timetable';
+import { legPath, type Journey, type Mode } from '@offline-transit/timetable';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { TransitMap } from '@/core/map';
@@ -39,7 +34,7 @@ export function JourneyMap({
           key: `${legIndex} ${index}`,
           lat: call.point.lat,
           lon: call.point.lon,
-          fill: lineColors(trip.line).fill,
+          fill: trip.line.color,
           label:
             call === to || (call === from && legIndex === 0)
               ? call.point.station.name
