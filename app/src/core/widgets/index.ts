@@ -36,7 +36,7 @@ export { Segments } from './segments';
 export { Sheet } from './sheet';
 export { Tag, type TagProps } from './tag';
 export { Tap } from './tap';
-export { Text } from './text';
+export { Text, type Tone } from './text';
 export { TitleCard, goBack } from './title-card';
 export { WorkBar } from './work-bar';
 export { List } from './list';

@@ -43,3 +43,19 @@ export function posterHours(
   }
   return hours;
 }
+
+const DEPARTURES_IN_VIEW = 60;
+
+/** About the hours that a phone shows of a poster opened at `opening`. */
+export function firstScreenful(
+  hours: readonly PosterHour[],
+  opening: PosterHour | undefined,
+): PosterHour[] {
+  const first = opening ? hours.indexOf(opening) : 0;
+  let end = first;
+  for (let count = 0; count < DEPARTURES_IN_VIEW && hours[end]; end++) {
+    count += hours[end]!.departures.length;
+  }
+  // The foot of the hour before shows too.
+  return hours.slice(Math.max(0, first - 1), end);
+}

@@ -4,6 +4,7 @@ import {
   type StopSchedule,
 } from '@offline-transit/timetable';
 import {
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -16,7 +17,7 @@ import { t } from '@/core/strings';
 import { TOUCH_TARGET, space, useCramped } from '@/core/theme';
 import { useClockFace, useNow } from '@/core/time';
 import { Text, useListFoot } from '@/core/widgets';
-import { posterHours } from '../domain/poster-hours';
+import { firstScreenful, posterHours } from '../domain/poster-hours';
 import { GroupChooser } from './group-chooser';
 import { PosterRow } from './poster-row';
 
@@ -56,6 +57,9 @@ export function PosterList({
   useEffect(() => {
     scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
   }, [y, poster]);
+  // The hours in view are drawn first, and the rest a moment later.
+  const whole = useDeferredValue(poster, '') === poster;
+  const drawn = whole ? hours : firstScreenful(hours, opening);
 
   const chooser = (
     <View
@@ -93,7 +97,12 @@ export function PosterList({
             }
             style={styles.gutter}
           >
-            <PosterRow hour={hour} date={date} from={from} />
+            <PosterRow
+              hour={hour}
+              date={date}
+              from={from}
+              draft={!drawn.includes(hour)}
+            />
           </View>
         ))}
         <Text variant="caption" tone="secondary" style={styles.key}>

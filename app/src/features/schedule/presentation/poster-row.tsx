@@ -1,6 +1,8 @@
 import {
   HOUR,
+  MINUTE,
   twoDigits,
+  type Departure,
   type Instant,
   type IsoDate,
 } from '@offline-transit/timetable';
@@ -17,19 +19,36 @@ import {
   useTextScale,
 } from '@/core/theme';
 import { useClockFace, weekdayText } from '@/core/time';
-import { Inline, Tap, Text } from '@/core/widgets';
+import { Inline, Tap, Text, type Tone } from '@/core/widgets';
 import type { PosterHour } from '../domain/poster-hours';
 import { spokenDeparture } from './schedule-words';
+
+function minuteText(
+  { at, approximate, pickup }: Departure,
+  { start }: PosterHour,
+): string {
+  const minute = twoDigits(Math.floor((at - start) / MINUTE));
+  return `${approximate ? '~' : ''}${minute}${pickup === 'regular' ? '' : '*'}`;
+}
+
+function toneOf({ at, first, last }: Departure, from: Instant): Tone {
+  if (last) return 'danger';
+  if (first) return 'green';
+  return at < from ? 'secondary' : 'text';
+}
 
 /** One hour of the poster: its minutes, each of which opens its trip. */
 export const PosterRow = memo(function PosterRow({
   hour,
   date,
   from,
+  draft,
 }: {
   hour: PosterHour;
   date: IsoDate;
   from: Instant;
+  /** Only holds the room of its minutes, which is far quicker to draw. */
+  draft: boolean;
 }): ReactNode {
   const styles = useStyles();
   const face = useClockFace();
@@ -56,30 +75,27 @@ export const PosterRow = memo(function PosterRow({
       </View>
       <Inline gap={0} style={styles.minutes}>
         {hour.departures.map((departure) => {
-          const { at, first, last, approximate, pickup } = departure;
-          const minute = twoDigits(Math.floor((at - hour.start) / 60));
+          const key = departure.serviceDate + departure.tripId;
+          const minute = (
+            <Text
+              key={key}
+              tabular
+              variant={departure.first || departure.last ? 'heading' : 'body'}
+              tone={toneOf(departure, from)}
+              style={draft && [styles.minute, styles.draft]}
+            >
+              {minuteText(departure, hour)}
+            </Text>
+          );
+          if (draft) return minute;
           return (
             <Tap
-              key={departure.serviceDate + departure.tripId}
+              key={key}
               aria-label={spokenDeparture(face, departure, date)}
               onPress={() => router.push(links.trip(departure))}
               style={styles.minute}
             >
-              <Text
-                tabular
-                variant={first || last ? 'heading' : 'body'}
-                tone={
-                  last
-                    ? 'danger'
-                    : first
-                      ? 'green'
-                      : at < from
-                        ? 'secondary'
-                        : 'text'
-                }
-              >
-                {`${approximate ? '~' : ''}${minute}${pickup === 'regular' ? '' : '*'}`}
-              </Text>
+              {minute}
             </Tap>
           );
         })}
@@ -102,6 +118,7 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'flex-start',
   },
   minutes: { flex: 1 },
+  draft: { opacity: 0 },
   minute: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
