@@ -10,7 +10,7 @@ import type { Station } from '../network/station';
 import type { Timetable } from '../timetable';
 import type { Bounds } from './plane';
 
-const WORLD: Bounds = { south: -90, west: -180, north: 90, east: 180 };
+export const WORLD: Bounds = { south: -90, west: -180, north: 90, east: 180 };
 
 /** One stretch of a line on the map. */
 export interface Stroke {

@@ -1,4 +1,9 @@
-import { boundsOf, type Viewport } from '@offline-transit/timetable';
+import {
+  WORLD,
+  boundsOf,
+  type Bounds,
+  type Viewport,
+} from '@offline-transit/timetable';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
@@ -18,6 +23,13 @@ import { fitted, posed } from './views';
 const MOST_STATIONS = 300;
 const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };
 
+const drawnBounds = (view: Viewport): Bounds =>
+  boundsOf({
+    ...view,
+    width: view.width + 2 * OVERSCAN,
+    height: view.height + 2 * OVERSCAN,
+  });
+
 /** The network drawn from the schedule alone, so it needs no connection. */
 export function DrawnMap(props: DrawnMapProps): ReactNode {
   const { mode, frame, interactive = true, style } = props;
@@ -32,12 +44,8 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
   const view = origin && posed(origin, pose);
   const { strokes, stations } = useNetwork(
     mode,
-    view &&
-      boundsOf({
-        ...view,
-        width: size.width + 2 * OVERSCAN,
-        height: size.height + 2 * OVERSCAN,
-      }),
+    // The whole network can be read while its view is still being fitted.
+    moved || frame?.length ? view && drawnBounds(view) : WORLD,
     MOST_STATIONS,
   );
   if (!origin || !view) return <Land onLayout={onLayout} style={style} />;
