@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
-import type { ParseResult } from 'papaparse';
+import type { ParseStepResult } from 'papaparse';
 import { LIMITS, overLimit } from './limits';
 
 export const LINE_FEED = 10;
@@ -25,7 +25,6 @@ export async function readCsv(
   onRow: (row: CsvRow) => void,
   fail: Fail,
 ): Promise<void> {
-  const parser = new Papa.Parser({ delimiter: ',', fastMode: false });
   const tooLong = (): string =>
     overLimit(LIMITS.rowLength, 'characters in a row');
   let line = 1;
@@ -34,15 +33,20 @@ export async function readCsv(
 
   function parse(lines: Buffer): void {
     const valid = isUtf8(lines);
-    let text = openRow + lines.toString();
-    if (line === 1) text = text.replace(/^\uFEFF/, '');
+    let text = (openRow + lines.toString()).replace(/^\uFEFF+/, '');
     if (text.includes('\r')) text = text.replace(/\r\n?/g, '\n');
     const quoted = text.includes('"');
     if (quoted) text = text.replace(PADDED_QUOTE, '$1"');
 
-    const parsed: ParseResult<string[]> = parser.parse(text, 0, true);
-    const looseRows = new Set(parsed.errors.map((error) => error.row));
-    parsed.data.forEach((cells, index) => {
+    let read = 0;
+    function step({
+      data: cells,
+      errors,
+      meta,
+    }: ParseStepResult<string[]>): void {
+      // The text ends on a line break, so its last row is empty or unfinished.
+      if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
+        return;
       const garbled = valid ? -1 : cells.findIndex(isGarbled);
       if (garbled >= 0) {
         fail('the text is not UTF-8; save the file as UTF-8', line, garbled);
@@ -50,10 +54,12 @@ export async function readCsv(
       if (text.length > LIMITS.rowLength && length(cells) > LIMITS.rowLength) {
         fail(tooLong(), line);
       }
-      onRow({ cells, line, looseQuote: quoted && looseRows.has(index) });
+      onRow({ cells, line, looseQuote: errors.length > 0 });
       line += 1 + (quoted ? innerBreaks(cells) : 0);
-    });
-    openRow = text.slice(parsed.meta.cursor);
+      read = meta.cursor;
+    }
+    Papa.parse(text, { delimiter: ',', newline: '\n', fastMode: false, step });
+    openRow = text.slice(read);
     if (openRow.length > LIMITS.rowLength) {
       fail(`a quote is not closed, or the row is ${tooLong()}`, line);
     }
