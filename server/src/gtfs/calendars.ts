@@ -93,5 +93,11 @@ export async function readCalendars(
       'calendar.txt and calendar_dates.txt are both missing or empty',
     );
   }
+  // A mistyped id would otherwise leave a holiday's trips running in silence.
+  for (const [id, { ranges, added, removed }] of calendars) {
+    if (ranges.length + added.size === 0 && removed.size > 0) {
+      reading.notes.add('strayRemoval', `service ${id}`, removed.size);
+    }
+  }
   return calendars;
 }

@@ -9,6 +9,7 @@ const SENTENCES = {
   badParent: 'Bad parent stations were ignored',
   badOption: 'Bad values in optional columns were ignored',
   backwardCalendar: 'Calendar rows that end before they start were ignored',
+  strayRemoval: 'Dates removed from a service that has none changed nothing',
   unknownRoute: 'Trips of an unknown route were dropped',
   unknownService: 'Trips of an unknown service were dropped',
   severalServices: 'Trips listed under several services run on each',

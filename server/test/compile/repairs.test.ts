@@ -96,6 +96,22 @@ test('only an unknown route or service drops a trip', async () => {
   ]);
 });
 
+test('a date removed under a mistyped service id is reported', async () => {
+  const feed = await built({
+    trips: [{ calls: 'A 08:00 > B 08:10', service_id: '07' }],
+    files: {
+      'calendar_dates.txt': [
+        { service_id: '7', date: 20260601, exception_type: 2 },
+        { service_id: '07', date: 20260602, exception_type: 2 },
+      ],
+    },
+  });
+  expect(await feed.leaving('A')).toEqual(['01T08:00']);
+  expect(feed.notes).toBe(
+    'f1: Dates removed from a service that has none changed nothing (1, such as service 7).',
+  );
+});
+
 test('a borrowed position and an unreadable optional file are reported', async () => {
   const feed = await built({
     trips: ['A 08:00 > B 08:10'],
