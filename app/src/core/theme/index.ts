@@ -1,5 +1,5 @@
 export { AppTheme } from './app-theme';
 export * from './metrics';
-export { TIME_FILLS, timeStep, type Palette } from './palette';
+export { TIME_FILLS, timeStep } from './palette';
 export { useTextScale } from './text-scale';
 export { themedStyles, useColors, useCramped } from './use-theme';

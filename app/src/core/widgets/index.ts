@@ -2,7 +2,6 @@ export { Banner, type Action } from './banner';
 export { Button, IconButton } from './button';
 export { DottedStop } from './dotted-stop';
 export { EmptyState, ReadFailed } from './empty-state';
-export type { Icon } from './icon';
 export {
   Card,
   Column,
@@ -14,13 +13,7 @@ export {
   Section,
   useListFoot,
 } from './layout';
-export {
-  LineChip,
-  LineChips,
-  LineIcon,
-  VEHICLE_ICONS,
-  lineName,
-} from './line-chip';
+export { LineChip, LineChips, LineIcon, lineName } from './line-chip';
 export { MODE_ICONS, ModeSwitch } from './mode-switch';
 export { NoticeHost, showNotice } from './notice';
 export { MomentPicker } from './pickers/moment-picker';
