@@ -41,6 +41,13 @@ test('names the metro and its size, and Download leads to Lines', async ({
   await download(page).click();
   await expect(page).toHaveURL('/lines');
   await expect(redLine(page)).toBeVisible();
+  await expect(page.getByRole('tab', { includeHidden: true })).toHaveCount(5);
+  await redLine(page).click();
+  await expect(page).toHaveURL('/line/red');
+  await page.goBack();
+  await expect(page).toHaveURL('/lines');
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
 });
 
 test('a cut download goes on after a reload', async ({ page, network }) => {

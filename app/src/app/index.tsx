@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
-
-export default function Home(): ReactNode {
-  return <Redirect href="/lines" />;
-}
+export { HomeScreen as default } from '@/screens/tabs/home-screen';

@@ -31,3 +31,13 @@ test('a link opens its own stop, also where the id holds URL syntax', async () =
   }
   expect(titles).toEqual(IDS.map((id) => [id, stops[id]!.stop_name]));
 });
+
+test('a plain launch opens Lines, with nothing behind it for Back', async () => {
+  const app = await renderApp('/');
+  await screen.findByRole('button', { name: /Red Line/ });
+  expect(app.getPathname()).toBe('/lines');
+  expect(router.canGoBack()).toBe(false);
+  expect(
+    screen.getAllByText(/Red Line/, { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
