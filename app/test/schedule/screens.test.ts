@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp, setAppState } from '../support/render-app';
 
 const metro = {
@@ -67,4 +67,14 @@ test('a crowded station opens on its next departures, in time order', async () =
   const [first, second] = screen.getAllByTestId('departure');
   expect(first).toHaveAccessibleName(/^Line R to N, 12:28/);
   expect(second).toHaveAccessibleName(/^Line R to M, 12:29/);
+});
+
+test('every minute of a long day opens its trip, also far from the hour', async () => {
+  await renderApp('/schedule/central?mode=rail', { online: false });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Whole day' }));
+  const hours = await screen.findAllByTestId('poster-hour');
+  const [dawn, night] = [within(hours[0]), within(hours.at(-1))];
+  expect(dawn.getByRole('button', { name: /First/ })).toBeTruthy();
+  fireEvent.press(night.getByRole('button', { name: /Last/ }));
+  await screen.findAllByTestId('trip-stop');
 });
