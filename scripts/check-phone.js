@@ -63,6 +63,10 @@ function checkBundles(scratch) {
       bundle.includes(RELEASE.EXPO_PUBLIC_BACKEND_URL),
       `The ${platform} bundle lacks the backend's address`,
     );
+    const fonts = fileMetadata[platform].assets.filter(
+      ({ ext }) => ext === 'ttf',
+    );
+    assert.equal(fonts.length, 2, `On ${platform}, only Inter's two may ship`);
     console.log(`  ${platform}: ${(bundle.length / 1e6).toFixed(1)} MB`);
   }
 }
