@@ -32,8 +32,8 @@ export const links = {
   alarm: ({ trip, from, to, departure, arrival }: Leg): Href =>
     link('/alarm', {
       line: trip.line.id,
-      from: from.point.station.id,
-      to: to.point.station.id,
+      from: from.stop.station.id,
+      to: to.stop.station.id,
       departure: String(departure),
       arrival: String(arrival),
     }),

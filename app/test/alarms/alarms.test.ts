@@ -1,7 +1,7 @@
 import { findStation, planJourneys } from '@offline-transit/timetable';
 import { Linking, Platform } from 'react-native';
-import { rideOf } from '@/features/alarms/domain/alarm';
-import { rideChange } from '@/features/alarms/domain/ride-change';
+import { alarmLegOf } from '@/features/alarms/domain/alarm';
+import { legChange } from '@/features/alarms/domain/leg-change';
 import {
   cancelAlarm,
   setAlarm,
@@ -27,7 +27,7 @@ async function nextRide(toId = 'airport') {
     mode: 'rail',
     leavingAt: Date.now() / 1000 + 3600,
   });
-  return rideOf(journeys[0]!.legs.at(-1)!);
+  return alarmLegOf(journeys[0]!.legs.at(-1)!);
 }
 
 const set = async (changes = {}) => {
@@ -136,7 +136,7 @@ test('a sync flags only the rides that changed', async () => {
   await syncSchedule();
   const { timetable } = openSchedule()!;
   const changes = await Promise.all(
-    rides.map((ride) => rideChange(timetable, ride)),
+    rides.map((ride) => legChange(timetable, ride)),
   );
   const delays = changes.map((change, index) =>
     change?.kind === 'moved'
@@ -151,7 +151,7 @@ test('a sync flags only the rides that changed', async () => {
   const kept = rides[delays.indexOf(undefined)]!;
   for (const end of ['departureAt', 'arrivalAt'] as const) {
     expect(
-      await rideChange(timetable, { ...kept, [end]: kept[end] + 60 }),
+      await legChange(timetable, { ...kept, [end]: kept[end] + 60 }),
     ).toMatchObject({
       kind: 'moved',
       leg: { departure: kept.departureAt, arrival: kept.arrivalAt },

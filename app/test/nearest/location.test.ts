@@ -132,7 +132,7 @@ test('points with an arrow once the compass answers', async () => {
       hear({ trueHeading: 90, accuracy: 3 }),
     ),
   );
-  const { transform } = screen.getAllByTestId('way-arrow')[0]!.props.style;
+  const { transform } = screen.getAllByTestId('bearing-arrow')[0]!.props.style;
   expect(Math.abs(parseInt(transform[0].rotate) - 90)).toBeLessThan(15);
 });
 

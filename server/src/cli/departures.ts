@@ -1,10 +1,14 @@
 import {
   dayOf,
-  findStop,
-  loadBoard,
+  findStops,
+  loadStopCalls,
   stopSchedule,
 } from '@offline-transit/timetable';
-import type { EmptyReason, Group, IsoDate } from '@offline-transit/timetable';
+import type {
+  EmptyReason,
+  HeadsignGroup,
+  IsoDate,
+} from '@offline-transit/timetable';
 
 import { log, printJson, printTable } from './output';
 import { logCoverage, noSuchStop, openData, wallText } from './query';
@@ -27,12 +31,12 @@ export async function departures(options: DeparturesOptions): Promise<void> {
   const { date, time } = options;
   const timetable = await openData(options.data);
   const { zone } = timetable;
-  const stop =
-    (await findStop(timetable, options.stop)) ??
+  const stationStops =
+    (await findStops(timetable, options.stop)) ??
     noSuchStop(timetable, options.stop);
-  const board = await loadBoard(timetable, stop);
+  const stopCalls = await loadStopCalls(timetable, stationStops);
   const schedule = stopSchedule(
-    board,
+    stopCalls,
     zone.instantOf({ date, minutes: time ?? 0 }),
   );
   const listed = time === undefined ? schedule.serviceDay : schedule.departures;
@@ -42,7 +46,7 @@ export async function departures(options: DeparturesOptions): Promise<void> {
     // The day before may leave departures after midnight, which hide the reason.
     const { empty } = schedule.empty
       ? schedule
-      : stopSchedule(board, zone.midnight(dayOf(date) + 1) - 1);
+      : stopSchedule(stopCalls, zone.midnight(dayOf(date) + 1) - 1);
     const next = empty?.next && ` Next: ${wallText(timetable, empty.next.at)}.`;
     log(REASONS[empty?.reason ?? 'no-service'] + (next ?? ''));
   }
@@ -52,7 +56,7 @@ export async function departures(options: DeparturesOptions): Promise<void> {
       listed.map((each) => ({
         at: zone.isoText(each.at),
         serviceDate: each.serviceDate,
-        stopId: each.point.id,
+        stopId: each.stop.id,
         line: each.group.line.label,
         headsign: each.group.headsign,
         first: each.first,
@@ -62,11 +66,11 @@ export async function departures(options: DeparturesOptions): Promise<void> {
     );
   }
   printTable(
-    listed.map(({ at, group, point, first, last, approximate }) => ({
+    listed.map(({ at, group, stop, first, last, approximate }) => ({
       Time: wallText(timetable, at),
       Line: group.line.label,
       To: destinationOf(group),
-      Stop: point.id,
+      StationStops: stop.id,
       Notes: [first && 'first', last && 'last', approximate && 'approximate']
         .filter(Boolean)
         .join(', '),
@@ -74,6 +78,6 @@ export async function departures(options: DeparturesOptions): Promise<void> {
   );
 }
 
-function destinationOf({ headsign, via, aside }: Group): string {
+function destinationOf({ headsign, via, aside }: HeadsignGroup): string {
   return headsign + (via ? ` via ${via}` : '') + (aside ? ` (${aside})` : '');
 }

@@ -17,14 +17,14 @@ export async function nearest(options: NearestOptions): Promise<void> {
 
   if (options.json) {
     return printJson(
-      nearby.map(({ station, point, points, distanceM, walkMin }) => ({
+      nearby.map(({ station, stop, stops, distanceM, walkMin }) => ({
         id: station.id,
         name: station.name,
-        lat: point.lat,
-        lon: point.lon,
+        lat: stop.lat,
+        lon: stop.lon,
         distanceM,
         walkMin,
-        stopIds: points.map(({ id }) => id),
+        stopIds: stops.map(({ id }) => id),
       })),
     );
   }

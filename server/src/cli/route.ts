@@ -44,8 +44,8 @@ export async function route(options: RouteOptions): Promise<void> {
       journeys.map(({ legs }) => ({
         legs: legs.map((leg) => ({
           line: leg.trip.line.label,
-          fromStopId: leg.from.point.id,
-          toStopId: leg.to.point.id,
+          fromStopId: leg.from.stop.id,
+          toStopId: leg.to.stop.id,
           departure: zone.isoText(leg.departure),
           arrival: zone.isoText(leg.arrival),
         })),
@@ -58,9 +58,9 @@ export async function route(options: RouteOptions): Promise<void> {
         Trip: i === 0 ? String(number + 1) : '',
         Line: leg.trip.line.label,
         Leaves: wallText(timetable, leg.departure),
-        From: leg.from.point.station.name,
+        From: leg.from.stop.station.name,
         Arrives: wallText(timetable, leg.arrival),
-        To: leg.to.point.station.name,
+        To: leg.to.stop.station.name,
       })),
     ),
   );

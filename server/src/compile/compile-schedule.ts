@@ -4,9 +4,9 @@ import { dirname } from 'node:path';
 import type { DbMeta, Header } from '@offline-transit/timetable';
 import { FeedError } from '../gtfs/feed-error';
 import { readFeed } from '../gtfs/read-feed';
-import type { CompileOptions, Compiled } from './contract';
+import type { CompileOptions, Compiled } from './compile-options';
 import { databaseOf } from './database';
-import { groupTrips } from './feed-trips';
+import { feedTripsOf } from './feed-trips';
 import type { FeedTrips } from './feed-trips';
 import { drawPatterns } from './geometry';
 import { headerOf } from './header';
@@ -78,7 +78,7 @@ async function readFeeds(options: CompileOptions): Promise<FeedTrips[]> {
       throw new FeedError({ feed: id }, 'another feed has the same id');
     }
     options.onProgress?.(`Reading ${id}`);
-    feeds.push(groupTrips(await readFeed(id, path), services));
+    feeds.push(feedTripsOf(await readFeed(id, path), services));
   }
   return feeds;
 }

@@ -12,7 +12,7 @@ const CLEAR_AGREEMENT = 3;
 type Direction = 0 | 1;
 
 /** Trips of one line that pass the same stations. */
-export interface Way {
+export interface StationSequence {
   /** The same station is the same object. */
   stations: Point[];
   /** The feed's `direction_id`. */
@@ -21,7 +21,7 @@ export interface Way {
 }
 
 interface Reference {
-  way: Way;
+  sequence: StationSequence;
   direction: Direction;
   positions: Map<Point, number>;
 }
@@ -31,73 +31,86 @@ interface Reference {
  * tells two apart, unless the stops plainly contradict one; the rest follow
  * from the order of shared stations.
  */
-export function directionsOf<T extends Way>(ways: T[]): Map<T, Direction> {
-  const busiest = sortedBy(ways, (way) => [-way.trips * way.stations.length]);
+export function directionsOf<T extends StationSequence>(
+  sequences: T[],
+): Map<T, Direction> {
+  const busiest = sortedBy(sequences, (sequence) => [
+    -sequence.trips * sequence.stations.length,
+  ]);
   const mains = ([0, 1] as const).flatMap((direction) => {
     const main = busiest.find(({ given }) => given === direction);
     return main ? referenceTo(main, direction) : [];
   });
   const directions = new Map<T, Direction>();
   const references: Reference[] = [];
-  const ordered = sortedBy(ways, (way) => [
-    +(way.given === null),
-    -new Set(way.stations).size,
+  const ordered = sortedBy(sequences, (sequence) => [
+    +(sequence.given === null),
+    -new Set(sequence.stations).size,
   ]);
-  for (const way of ordered) {
+  for (const sequence of ordered) {
     const direction =
-      (mains.length === 2 ? checked(way, mains) : null) ??
-      (references[0] ? infer(way, references) : (way.given ?? 0));
-    directions.set(way, direction);
+      (mains.length === 2 ? checked(sequence, mains) : null) ??
+      (references[0] ? infer(sequence, references) : (sequence.given ?? 0));
+    directions.set(sequence, direction);
     if (references.length < MOST_REFERENCES) {
-      references.push(referenceTo(way, direction));
+      references.push(referenceTo(sequence, direction));
     }
   }
   return directions;
 }
 
-function referenceTo(way: Way, direction: Direction): Reference {
-  const positions = way.stations.map((s, i): [Point, number] => [s, i]);
-  return { way, direction, positions: new Map(positions.reverse()) };
+function referenceTo(
+  sequence: StationSequence,
+  direction: Direction,
+): Reference {
+  const positions = sequence.stations.map((s, i): [Point, number] => [s, i]);
+  return { sequence, direction, positions: new Map(positions.reverse()) };
 }
 
 /** Some publishers give every depot run or short working the same id. */
-function checked(way: Way, mains: Reference[]): Direction | null {
-  if (way.given === null) return null;
-  const [own, other] = [mains[way.given]!, mains[1 - way.given]!];
+function checked(
+  sequence: StationSequence,
+  mains: Reference[],
+): Direction | null {
+  if (sequence.given === null) return null;
+  const [own, other] = [mains[sequence.given]!, mains[1 - sequence.given]!];
   const contradicted =
-    ![way, own.way, other.way].some(isLoop) &&
-    agreement(way, own) <= -CLEAR_AGREEMENT &&
-    agreement(way, other) >= CLEAR_AGREEMENT;
-  return contradicted ? other.direction : way.given;
+    ![sequence, own.sequence, other.sequence].some(isLoop) &&
+    agreement(sequence, own) <= -CLEAR_AGREEMENT &&
+    agreement(sequence, other) >= CLEAR_AGREEMENT;
+  return contradicted ? other.direction : sequence.given;
 }
 
-function infer(way: Way, references: Reference[]): Direction {
+function infer(sequence: StationSequence, references: Reference[]): Direction {
   let best = references[0]!;
   let score = 0;
   for (const reference of references) {
-    const own = agreement(way, reference);
+    const own = agreement(sequence, reference);
     if (Math.abs(own) > Math.abs(score)) [best, score] = [reference, own];
   }
-  const same = (score || alignment(way, best.way)) >= 0;
+  const same = (score || alignment(sequence, best.sequence)) >= 0;
   return same ? best.direction : best.direction === 0 ? 1 : 0;
 }
 
 /** Steps between shared stations taken in the same order, less the others. */
-function agreement({ stations }: Way, { positions }: Reference): number {
+function agreement(
+  { stations }: StationSequence,
+  { positions }: Reference,
+): number {
   const shared = stations.flatMap((station) => positions.get(station) ?? []);
   return pairsOf(shared).reduce((sum, [a, b]) => sum + Math.sign(b - a), 0);
 }
 
 /** Negative where two ways head for opposite sides of the map. */
-function alignment(a: Way, b: Way): number {
+function alignment(a: StationSequence, b: StationSequence): number {
   if (isLoop(a) || isLoop(b)) return 0;
   return Math.cos((bearingOf(a) - bearingOf(b)) * RADIANS);
 }
 
-function isLoop({ stations }: Way): boolean {
+function isLoop({ stations }: StationSequence): boolean {
   return stations[0] === stations.at(-1);
 }
 
-function bearingOf({ stations }: Way): number {
+function bearingOf({ stations }: StationSequence): number {
   return bearingBetween(stations[0]!, stations.at(-1)!);
 }

@@ -3,10 +3,10 @@ import type { Calendar } from '../gtfs/calendars';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import type { Frequency, Listing } from '../gtfs/trips';
+import type { Frequency, GtfsTripRow } from '../gtfs/trips';
 import { addTo, getOrAdd } from './collections';
-import { Courses } from './courses';
-import type { Call, Course, Timing } from './courses';
+import { Deduplicator } from './deduplicator';
+import type { Call, TripStopTimes, Timing } from './deduplicator';
 import { coveredDatesOf } from './covered-dates';
 import type { CoveredDates } from './covered-dates';
 import { sortedBy } from './order';
@@ -21,43 +21,43 @@ export interface Trip {
 }
 
 /** Trips that differ only in their times and days. */
-export interface TripGroup extends Listing {
+export interface RoutePattern extends GtfsTripRow {
   calls: Call[];
   trips: Trip[];
 }
 
 /** A feed without its stop times, which take nearly all of its memory. */
 export interface FeedTrips extends Omit<GtfsFeed, 'trips' | 'stopTimes'> {
-  groups: TripGroup[];
+  routePatterns: RoutePattern[];
   coverage: CoveredDates;
 }
 
 /** @throws FeedError where a trip is unreadable, or none ever runs. */
-export function groupTrips(feed: GtfsFeed, services: Services): FeedTrips {
+export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
   const { id, info, shapes, transfers, notes } = feed;
-  const courses = new Courses(feed);
-  const groups = new Map<Call[], Map<string, TripGroup>>();
+  const deduplicator = new Deduplicator(feed);
+  const groups = new Map<Call[], Map<string, RoutePattern>>();
   const tripCounts = new Map<Calendar, number>();
   let total = 0;
 
   // In order of id, so that the order of rows leaves no trace.
   for (const trip of sortedBy(feed.trips, (each) => [each.id])) {
-    const course = trip.listings.size > 0 && courses.of(trip);
-    if (!course) continue;
-    const { calls, timing } = course;
-    const starts = startsOf(course, trip.frequencies);
+    const stopTimes = trip.tripRows.size > 0 && deduplicator.of(trip);
+    if (!stopTimes) continue;
+    const { calls, timing } = stopTimes;
+    const starts = startsOf(stopTimes, trip.frequencies);
     if (starts.length === 0) continue;
-    total += starts.length * trip.listings.size;
+    total += starts.length * trip.tripRows.size;
     if (total > LIMITS.trips) {
       const place = { feed: id, file: 'trips.txt' };
       throw new FeedError(place, overLimit(LIMITS.trips, 'trips'));
     }
-    const listings = sortedBy(trip.listings, ([, each]) => [keyOf(each)]);
-    for (const [calendar, listing] of listings) {
+    const tripRows = sortedBy(trip.tripRows, ([, each]) => [keyOf(each)]);
+    for (const [calendar, tripRow] of tripRows) {
       const { trips } = getOrAdd(
-        getOrAdd(groups, calls, () => new Map<string, TripGroup>()),
-        keyOf(listing),
-        (): TripGroup => ({ ...listing, calls, trips: [] }),
+        getOrAdd(groups, calls, () => new Map<string, RoutePattern>()),
+        keyOf(tripRow),
+        (): RoutePattern => ({ ...tripRow, calls, trips: [] }),
       );
       const service = services.of(calendar);
       for (const [start, headway] of starts) {
@@ -82,23 +82,23 @@ export function groupTrips(feed: GtfsFeed, services: Services): FeedTrips {
     shapes,
     transfers,
     notes,
-    groups: [...groups.values()].flatMap((kinds) => [...kinds.values()]),
+    routePatterns: [...groups.values()].flatMap((kinds) => [...kinds.values()]),
     coverage,
   };
 }
 
-function keyOf({ route, headsign, direction, shapeId }: Listing): string {
+function keyOf({ route, headsign, direction, shapeId }: GtfsTripRow): string {
   return JSON.stringify([route.id, headsign, direction, shapeId]);
 }
 
 function startsOf(
-  course: Course,
+  stopTimes: TripStopTimes,
   frequencies: Frequency[] | null,
 ): [start: number, headway: number][] {
-  if (!frequencies) return [[course.start, 0]];
+  if (!frequencies) return [[stopTimes.start, 0]];
   return frequencies.flatMap(({ start, headway, count, exact }) =>
     Array.from({ length: count }, (_, index): [number, number] => [
-      start + index * headway + course.lead,
+      start + index * headway + stopTimes.lead,
       exact ? 0 : headway,
     ]),
   );

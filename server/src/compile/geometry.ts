@@ -10,7 +10,7 @@ import { getOrAdd, groupBy, pairsOf } from './collections';
 import type { FeedTrips } from './feed-trips';
 import { sortedBy } from './order';
 import type { Pattern } from './patterns';
-import { Track } from './track';
+import { FlatShape } from './flat-shape';
 
 /** Headings agree where all lie within this many degrees of their mean. */
 const HEADING_SPREAD = 50;
@@ -28,35 +28,35 @@ export function drawPatterns(
   patterns: Pattern[],
   stationOf: Map<GtfsStop, number>,
 ): Geometry {
-  const finders = feeds.map(trackFinder);
+  const finders = feeds.map(shapeFinder);
   const shapes = new Map<string, ShapeRow>();
   const shapeOf = new Map<Pattern, number>();
-  const tracked = new Set<Pattern>();
+  const shaped = new Set<Pattern>();
   const headings = new Map<GtfsStop, number[]>();
 
   for (const pattern of patterns) {
     const stops = pattern.calls.map(({ stop }) => stop);
-    const track = finders[pattern.feed]!(pattern.shapeIds, stops);
-    if (track) tracked.add(pattern);
-    const path = packPath((track ?? Track.through(stops)).points());
+    const flat = finders[pattern.feed]!(pattern.shapeIds, stops);
+    if (flat) shaped.add(pattern);
+    const path = packPath((flat ?? FlatShape.through(stops)).points());
     const shape = getOrAdd(shapes, JSON.stringify(path), () => ({
       id: shapes.size,
       ...path,
     }));
     shapeOf.set(pattern, shape.id);
 
-    const onTrack = track?.headings(stops);
+    const onShape = flat?.headings(stops);
     pairsOf(pattern.calls).forEach(([{ stop, pickup }, next], index) => {
       if (pickup === 1 || metresBetween(stop, next.stop) === 0) return;
       getOrAdd(headings, stop, () => []).push(
-        onTrack?.[index] ?? bearingBetween(stop, next.stop),
+        onShape?.[index] ?? bearingBetween(stop, next.stop),
       );
     });
   }
 
   const strokes = [...groupBy(patterns, ({ line }) => line)].flatMap(
     ([line, own]) => {
-      const best = sortedBy(own, (p) => [+!tracked.has(p), -p.calls.length]);
+      const best = sortedBy(own, (p) => [+!shaped.has(p), -p.calls.length]);
       const drawn = covering(best, stationOf).map((p) => shapeOf.get(p)!);
       return [...new Set(drawn)].map((shape) => ({ line, shape }));
     },
@@ -70,22 +70,22 @@ export function drawPatterns(
 }
 
 /** Finds the first of the named shapes that passes the stops. */
-function trackFinder({
+function shapeFinder({
   shapes,
   notes,
-}: FeedTrips): (ids: string[], stops: GtfsStop[]) => Track | undefined {
-  const tracks = new Map<string, Track | null>();
+}: FeedTrips): (ids: string[], stops: GtfsStop[]) => FlatShape | undefined {
+  const flats = new Map<string, FlatShape | null>();
   const strays = new Set<string>();
   return (ids, stops) => {
     for (const id of ids) {
-      const track = getOrAdd(tracks, id, () => {
+      const flat = getOrAdd(flats, id, () => {
         const points = shapes(id);
         if (!points) notes.add('missingShape', id);
-        return points ? Track.through(points) : null;
+        return points ? FlatShape.through(points) : null;
       });
-      const fitted = track?.along(stops);
+      const fitted = flat?.along(stops);
       if (fitted) return fitted;
-      if (track && !strays.has(id)) notes.add('strayShape', id);
+      if (flat && !strays.has(id)) notes.add('strayShape', id);
       strays.add(id);
     }
     return undefined;

@@ -1,7 +1,7 @@
 import { FORMAT_VERSION, dateOf } from '@offline-transit/timetable';
 import type { Feed, Header } from '@offline-transit/timetable';
 import { clocksOf } from './clocks';
-import type { CompileOptions } from './contract';
+import type { CompileOptions } from './compile-options';
 import type { FeedTrips } from './feed-trips';
 import type { Lines } from './lines';
 import type { PatternRows } from './pattern-rows';
@@ -38,9 +38,9 @@ export function headerOf(
   };
 }
 
-function feedRecord({ id, info, groups, coverage }: FeedTrips): Feed {
+function feedRecord({ id, info, routePatterns, coverage }: FeedTrips): Feed {
   const { firstDay, lastDay, thinDays } = coverage;
-  const names = new Set(groups.map(({ route }) => route.agency.name));
+  const names = new Set(routePatterns.map(({ route }) => route.agency.name));
   const name = listed([...names].sort());
   const publisher = info.publisher || name;
   return { id, name, publisher, firstDay, lastDay, thinDays };

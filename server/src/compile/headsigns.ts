@@ -1,7 +1,7 @@
 import { foldWords } from '@offline-transit/timetable';
 import type { GtfsStop } from '../gtfs/stops';
 import { commonest, getOrAdd, pairsOf } from './collections';
-import type { FeedTrips, TripGroup } from './feed-trips';
+import type { FeedTrips, RoutePattern } from './feed-trips';
 
 const ONLY_A_DIRECTION = new RegExp(
   `^(${[
@@ -23,7 +23,7 @@ export interface Headsigns {
 /** Settles what one feed's vehicles show, given their last station's name. */
 export function headsignReader(
   feed: FeedTrips,
-): (group: TripGroup, lastStation: string) => Headsigns {
+): (routePattern: RoutePattern, lastStation: string) => Headsigns {
   const folded = new Map<string, string>();
   const fold = (text: string): string =>
     getOrAdd(folded, text, () => foldWords(text).join(''));
@@ -50,7 +50,7 @@ export function headsignReader(
 }
 
 function namesNextStops(
-  { groups, notes }: FeedTrips,
+  { routePatterns, notes }: FeedTrips,
   fold: (text: string) => string,
 ): boolean {
   const names = ({ name, parent }: GtfsStop, headsign: string): boolean =>
@@ -58,7 +58,7 @@ function namesNextStops(
   let given = 0;
   let matching = 0;
   let example = '';
-  for (const { calls, trips } of groups) {
+  for (const { calls, trips } of routePatterns) {
     for (const [{ headsign }, next] of pairsOf(calls)) {
       if (!headsign) continue;
       given += trips.length;

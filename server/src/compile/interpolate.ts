@@ -4,11 +4,11 @@ import type { StopTime } from '../gtfs/stop-times';
 import { pairsOf } from './collections';
 
 /** Gives each blank call a time between those around it, by distance. */
-export function interpolate(calls: StopTime[]): void {
+export function interpolate(stopTimes: StopTime[]): void {
   let from = 0;
-  calls.forEach((call, to) => {
-    if (call.departure === BLANK) return;
-    if (to - from > 1) fillSpan(calls.slice(from, to + 1));
+  stopTimes.forEach((stopTime, to) => {
+    if (stopTime.departure === BLANK) return;
+    if (to - from > 1) fillSpan(stopTimes.slice(from, to + 1));
     from = to;
   });
 }
@@ -21,10 +21,10 @@ function fillSpan(span: StopTime[]): void {
     alongShape(hops) ?? inStraightLines(span) ?? hops.map(() => 1);
   const total = sum(lengths);
   let covered = 0;
-  span.slice(1, -1).forEach((call, index) => {
+  span.slice(1, -1).forEach((stopTime, index) => {
     covered += lengths[index]!;
     const time = start + Math.round((duration * covered) / total);
-    call.arrival = call.departure = time;
+    stopTime.arrival = stopTime.departure = time;
   });
 }
 
@@ -37,10 +37,10 @@ function alongShape(hops: [StopTime, StopTime][]): number[] | undefined {
 
 /** An unknown stop within the span takes no time. At an end it has no place. */
 function inStraightLines(span: StopTime[]): number[] | undefined {
-  let last = span[0]!.visit.stop;
-  if (!span.at(-1)!.visit.stop) return undefined;
+  let last = span[0]!.call.stop;
+  if (!span.at(-1)!.call.stop) return undefined;
   return usable(
-    span.slice(1).map(({ visit: { stop = last } }) => {
+    span.slice(1).map(({ call: { stop = last } }) => {
       const metres = last && stop ? metresBetween(last, stop) : NaN;
       last = stop;
       return metres;

@@ -27,8 +27,8 @@ export function joinLines(
   modes: Record<string, Mode>,
 ): Lines {
   const overrides = new Map(Object.entries(modes));
-  const members = feeds.flatMap(({ groups }, feed) =>
-    [...new Set(groups.map(({ route }) => route))].map((route) => ({
+  const members = feeds.flatMap(({ routePatterns }, feed) =>
+    [...new Set(routePatterns.map(({ route }) => route))].map((route) => ({
       route,
       id: qualifiedId(feeds, feed, route.id),
       agencyId: qualifiedId(feeds, feed, route.agency.id),

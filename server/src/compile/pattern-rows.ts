@@ -7,7 +7,7 @@ import type {
 } from '@offline-transit/timetable';
 import type { GtfsStop } from '../gtfs/stops';
 import { getOrAdd, indexesOf } from './collections';
-import type { Timing } from './courses';
+import type { Timing } from './deduplicator';
 import type { Trip } from './feed-trips';
 import { sortedBy } from './order';
 import type { Pattern } from './patterns';

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { qualifiedId } from '@offline-transit/timetable';
 import { getOrAdd, groupBy } from './collections';
-import type { Call } from './courses';
+import type { Call } from './deduplicator';
 import { directionsOf } from './directions';
-import type { FeedTrips, Trip, TripGroup } from './feed-trips';
+import type { FeedTrips, Trip, RoutePattern } from './feed-trips';
 import { headsignReader } from './headsigns';
 import type { Headsigns } from './headsigns';
 import type { Lines } from './lines';
@@ -31,33 +31,37 @@ export function joinPatterns(
   { lines, lineOf }: Lines,
   { stations, stationOf }: Stations,
 ): Pattern[] {
-  const ways = feeds.flatMap((feed, index) => {
+  const sequences = feeds.flatMap((feed, index) => {
     const headsignsOf = headsignReader(feed);
-    return feed.groups.map((group) => {
-      const passed = group.calls.map((c) => stations[stationOf.get(c.stop)!]!);
+    return feed.routePatterns.map((routePattern) => {
+      const passed = routePattern.calls.map(
+        (c) => stations[stationOf.get(c.stop)!]!,
+      );
       return {
         feed: index,
-        group,
-        line: lineOf.get(group.route)!,
+        routePattern,
+        line: lineOf.get(routePattern.route)!,
         stations: passed,
-        given: group.direction,
-        trips: group.trips.length,
-        headsigns: headsignsOf(group, passed.at(-1)!.name),
+        given: routePattern.direction,
+        trips: routePattern.trips.length,
+        headsigns: headsignsOf(routePattern, passed.at(-1)!.name),
       };
     });
   });
 
   const joined = new Map<
     string,
-    Omit<Pattern, 'key' | 'shapeIds' | 'trips'> & { groups: TripGroup[] }
+    Omit<Pattern, 'key' | 'shapeIds' | 'trips'> & {
+      routePatterns: RoutePattern[];
+    }
   >();
-  for (const own of groupBy(ways, ({ line }) => line).values()) {
-    for (const [way, direction] of directionsOf(own)) {
-      const { feed, line, headsigns, group } = way;
-      const { calls } = group;
-      if (direction !== (way.given ?? direction)) {
-        const example = `route ${group.route.id}`;
-        feeds[feed]!.notes.add('wrongDirection', example, way.trips);
+  for (const own of groupBy(sequences, ({ line }) => line).values()) {
+    for (const [sequence, direction] of directionsOf(own)) {
+      const { feed, line, headsigns, routePattern } = sequence;
+      const { calls } = routePattern;
+      if (direction !== (sequence.given ?? direction)) {
+        const example = `route ${routePattern.route.id}`;
+        feeds[feed]!.notes.add('wrongDirection', example, sequence.trips);
       }
       const hash = hashOf([
         qualifiedId(feeds, feed, ''),
@@ -67,19 +71,22 @@ export function joinPatterns(
         calls.map((c) => [c.stop.id, c.pickup, c.dropOff, c.approximate]),
       ]);
       getOrAdd(joined, hash, () => {
-        return { feed, line, direction, calls, headsigns, groups: [] };
-      }).groups.push(group);
+        return { feed, line, direction, calls, headsigns, routePatterns: [] };
+      }).routePatterns.push(routePattern);
     }
   }
 
   const keys = new Set<string>();
-  const patterns = Array.from(joined, ([hash, { groups, ...pattern }]) => {
-    const short = hash.slice(0, KEY_LENGTH);
-    const key = keys.has(short) ? hash : short;
-    keys.add(key);
-    const trips = groups.flatMap((group) => group.trips);
-    return { ...pattern, key, trips, shapeIds: shapeIdsOf(groups) };
-  });
+  const patterns = Array.from(
+    joined,
+    ([hash, { routePatterns, ...pattern }]) => {
+      const short = hash.slice(0, KEY_LENGTH);
+      const key = keys.has(short) ? hash : short;
+      keys.add(key);
+      const trips = routePatterns.flatMap((routePattern) => routePattern.trips);
+      return { ...pattern, key, trips, shapeIds: shapeIdsOf(routePatterns) };
+    },
+  );
   return sortedBy(patterns, (p) => [
     p.line,
     p.direction,
@@ -92,8 +99,10 @@ function hashOf(content: unknown): string {
   return createHash('sha256').update(JSON.stringify(content)).digest('hex');
 }
 
-function shapeIdsOf(groups: TripGroup[]): string[] {
-  const named = groups.filter(({ shapeId }) => shapeId);
-  const ranked = sortedBy(named, (group) => [-group.trips.length]);
+function shapeIdsOf(routePatterns: RoutePattern[]): string[] {
+  const named = routePatterns.filter(({ shapeId }) => shapeId);
+  const ranked = sortedBy(named, (routePattern) => [
+    -routePattern.trips.length,
+  ]);
   return [...new Set(ranked.map(({ shapeId }) => shapeId))];
 }

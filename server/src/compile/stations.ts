@@ -4,8 +4,8 @@ import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import type { FeedTrips } from './feed-trips';
 import { naturalKey, sortedBy } from './order';
 import { sharedName } from './station-names';
-import { joinSites, middleOf } from './sites';
-import type { Site } from './sites';
+import { joinClusters, middleOf } from './stop-clusters';
+import type { StopCluster } from './stop-clusters';
 
 export interface Station extends Point {
   publicId: string;
@@ -23,7 +23,7 @@ export interface Stations {
 
 export function joinStations(feeds: FeedTrips[]): Stations {
   const stations = sortedBy(
-    joinSites(feeds).map((sites) => stationAt(feeds, sites)),
+    joinClusters(feeds).map((clusters) => stationAt(feeds, clusters)),
     ({ name, publicId }) => [naturalKey(name), name, publicId],
   );
   const stationOf = new Map(
@@ -32,11 +32,11 @@ export function joinStations(feeds: FeedTrips[]): Stations {
   return { stations, stationOf };
 }
 
-function stationAt(feeds: FeedTrips[], sites: Site[]): Station {
+function stationAt(feeds: FeedTrips[], clusters: StopCluster[]): Station {
   const idOf = (feed: number, { id }: { id: string }): string =>
     qualifiedId(feeds, feed, id);
   const withParent = sortedBy(
-    sites.filter(({ parent }) => parent),
+    clusters.filter(({ parent }) => parent),
     ({ feed, parent }) => [idOf(feed, parent!)],
   );
   const parents = withParent.map(({ feed, parent }) => ({
@@ -44,21 +44,23 @@ function stationAt(feeds: FeedTrips[], sites: Site[]): Station {
     parent: parent!,
   }));
   const stops = sortedBy(
-    sites.flatMap(({ feed, stops }) => stops.map((stop) => ({ feed, stop }))),
+    clusters.flatMap(({ feed, stops }) =>
+      stops.map((stop) => ({ feed, stop })),
+    ),
     ({ feed, stop }) => [idOf(feed, stop)],
   );
   const { lat, lon } = middleOf(
     parents.length === 1 ? parents[0]!.parent : null,
     stops.map(({ stop }) => stop),
   );
-  const namers = parents.length > 0 ? withParent : sites;
+  const namers = parents.length > 0 ? withParent : clusters;
   return {
     publicId: stationId(
       parents.map(({ feed, parent }) => idOf(feed, parent)),
       stops.map(({ feed, stop }) => idOf(feed, stop)),
     ),
     name: sharedName(
-      sites.map(({ spellings }) => spellings),
+      clusters.map(({ spellings }) => spellings),
       namers.map(({ spellings }) => spellings),
     ),
     lat,

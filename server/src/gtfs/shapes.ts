@@ -17,8 +17,8 @@ export async function readShapes(
   trips: Iterable<GtfsTrip>,
 ): Promise<Shapes> {
   const groups = new Map<string, number>();
-  for (const { listings } of trips) {
-    for (const { shapeId } of listings.values()) {
+  for (const { tripRows } of trips) {
+    for (const { shapeId } of tripRows.values()) {
       if (!groups.has(shapeId)) groups.set(shapeId, groups.size);
     }
   }

@@ -1,4 +1,4 @@
-import type { BoardingCode } from '@offline-transit/timetable';
+import type { PickDropCode } from '@offline-transit/timetable';
 import type { Cell } from './cell';
 import { GroupedRows } from './grouped-rows';
 import { LIMITS, overLimit } from './limits';
@@ -11,19 +11,19 @@ import type { GtfsTrip } from './trips';
 export const BLANK = -1;
 
 /** All of a call but its times. Equal visits are one object. */
-export interface Visit {
+export interface GtfsCall {
   /** Its position among the feed's visits. */
   index: number;
   /** Undefined where stops.txt lacks the stop. */
   stop: GtfsStop | undefined;
   stopId: string;
-  pickup: BoardingCode;
-  dropOff: BoardingCode;
+  pickup: PickDropCode;
+  dropOff: PickDropCode;
   headsign: string;
 }
 
 export interface StopTime {
-  visit: Visit;
+  call: GtfsCall;
   sequence: number;
   arrival: number;
   departure: number;
@@ -49,7 +49,7 @@ export async function readStopTimes(
   const { notes } = reading;
   const rows = new GroupedRows(trips.size, FIELDS);
   const callCounts = new Int32Array(trips.size);
-  const visits = new Visits(stops);
+  const calls = new GtfsCalls(stops);
   let trip: GtfsTrip | undefined;
   await readTable(
     reading,
@@ -71,7 +71,7 @@ export async function readStopTimes(
       if (tripId !== trip?.id) trip = trips.get(tripId);
       const sequence = row.stop_sequence.integer();
       if (!trip) return notes.add('unknownTrip', row.trip_id.shown());
-      if (trip.listings.size === 0) return;
+      if (trip.tripRows.size === 0) return;
       if (++callCounts[trip.index]! > LIMITS.callsOfTrip) {
         throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
       }
@@ -85,13 +85,13 @@ export async function readStopTimes(
       if (arrival === BLANK && row.start_pickup_drop_off_window.text()) {
         return notes.add('onDemand', `trip ${trip.id}`);
       }
-      const visit = visits.intern(
+      const call = calls.intern(
         row.stop_id.text(),
-        row.pickup_type.code(3) as BoardingCode,
-        row.drop_off_type.code(3) as BoardingCode,
+        row.pickup_type.code(3) as PickDropCode,
+        row.drop_off_type.code(3) as PickDropCode,
         row.stop_headsign,
       );
-      if (visit.index >= LIMITS.distinctCalls) {
+      if (call.index >= LIMITS.distinctCalls) {
         throw row.stop_id.error(
           overLimit(LIMITS.distinctCalls, 'distinct calls'),
         );
@@ -99,7 +99,7 @@ export async function readStopTimes(
       const distance = row.shape_dist_traveled.optionalNumber();
       float[0] = distance >= 0 ? distance : BLANK;
       rows.add(trip.index, [
-        visit.index,
+        call.index,
         sequence,
         arrival,
         departure,
@@ -113,7 +113,7 @@ export async function readStopTimes(
     rows.read(index, (values, at) => {
       floatBits[0] = values[at + 4]!;
       return {
-        visit: visits.all[values[at]!]!,
+        call: calls.all[values[at]!]!,
         sequence: values[at + 1]!,
         arrival: values[at + 2]!,
         departure: values[at + 3]!,
@@ -128,11 +128,11 @@ interface Headsign {
   text: string;
 }
 
-class Visits {
-  readonly all: Visit[] = [];
+class GtfsCalls {
+  readonly all: GtfsCall[] = [];
   private readonly byStop = new Map<
     string,
-    { stop: GtfsStop | undefined; kinds: Map<number, Visit> }
+    { stop: GtfsStop | undefined; kinds: Map<number, GtfsCall> }
   >();
   /** By the text as written and as tidied, since millions of rows repeat a few. */
   private readonly headsigns = new Map<string, Headsign>();
@@ -141,10 +141,10 @@ class Visits {
 
   intern(
     stopId: string,
-    pickup: BoardingCode,
-    dropOff: BoardingCode,
+    pickup: PickDropCode,
+    dropOff: PickDropCode,
     headsignCell: Cell,
-  ): Visit {
+  ): GtfsCall {
     let atStop = this.byStop.get(stopId);
     if (!atStop) {
       atStop = { stop: this.stops.calledAt(stopId), kinds: new Map() };
@@ -153,14 +153,14 @@ class Visits {
     const { stop, kinds } = atStop;
     const { id, text: headsign } = this.headsignIn(headsignCell);
     const kind = (id * 4 + pickup) * 4 + dropOff;
-    let visit = kinds.get(kind);
-    if (!visit) {
+    let call = kinds.get(kind);
+    if (!call) {
       const index = this.all.length;
-      visit = { index, stop, stopId, pickup, dropOff, headsign };
-      kinds.set(kind, visit);
-      this.all.push(visit);
+      call = { index, stop, stopId, pickup, dropOff, headsign };
+      kinds.set(kind, call);
+      this.all.push(call);
     }
-    return visit;
+    return call;
   }
 
   private headsignIn(cell: Cell): Headsign {

@@ -7,7 +7,7 @@ import { readTable } from './table';
 import type { Reading } from './table';
 
 /** One row of trips.txt. */
-export interface Listing {
+export interface GtfsTripRow {
   route: GtfsRoute;
   headsign: string;
   direction: 0 | 1 | null;
@@ -26,7 +26,7 @@ export interface GtfsTrip {
   /** Its position among the feed's trips. */
   index: number;
   /** By service. Empty where the trip is dropped. */
-  listings: Map<Calendar, Listing>;
+  tripRows: Map<Calendar, GtfsTripRow>;
   /** Null for a trip that runs once, at its own times. */
   frequencies: Frequency[] | null;
 }
@@ -52,7 +52,7 @@ export async function readTrips(
       const trip: GtfsTrip = trips.get(id) ?? {
         id,
         index: trips.size,
-        listings: new Map(),
+        tripRows: new Map(),
         frequencies: null,
       };
       trips.set(id, trip);
@@ -61,17 +61,17 @@ export async function readTrips(
       if (!route) return notes.add('unknownRoute', row.route_id.shown());
       if (!calendar) return notes.add('unknownService', row.service_id.shown());
 
-      const listing: Listing = {
+      const tripRow: GtfsTripRow = {
         route,
         headsign: row.trip_headsign.name(),
-        direction: row.direction_id.optionalCode(1) as Listing['direction'],
+        direction: row.direction_id.optionalCode(1) as GtfsTripRow['direction'],
         shapeId: row.shape_id.text(),
       };
-      const earlier = trip.listings.get(calendar);
+      const earlier = trip.tripRows.get(calendar);
       if (!earlier) {
-        if (trip.listings.size === 1) notes.add('severalServices', id);
-        trip.listings.set(calendar, listing);
-      } else if (isDeepStrictEqual(earlier, listing)) {
+        if (trip.tripRows.size === 1) notes.add('severalServices', id);
+        trip.tripRows.set(calendar, tripRow);
+      } else if (isDeepStrictEqual(earlier, tripRow)) {
         notes.add('repeatedRow', id);
       } else {
         throw row.trip_id.error(
@@ -112,7 +112,7 @@ async function readFrequencies(
       if (!headway) row.headway_secs.refuse('whole seconds, from 1 to a week');
 
       const count = Math.ceil((end - start) / headway);
-      expanded += count * trip.listings.size;
+      expanded += count * trip.tripRows.size;
       if (expanded > LIMITS.trips) {
         const limit = overLimit(LIMITS.trips, 'trips');
         throw row.headway_secs.error(`frequencies expand to ${limit}`);

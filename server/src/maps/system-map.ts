@@ -128,8 +128,8 @@ async function onItsMode(
   mode: Mode,
 ): Promise<Station> {
   if (station.modes.length === 1) return station;
-  const { points } = await wholeStation(timetable, station);
-  const own = points.filter((point) => point.modes.includes(mode));
+  const { stops } = await wholeStation(timetable, station);
+  const own = stops.filter((stop) => stop.modes.includes(mode));
   const { center } = viewportAround(own, { width: 1, height: 1 }, 0);
   return { ...station, ...center };
 }

@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import type { CompileOptions } from '../compile/contract';
+import type { CompileOptions } from '../compile/compile-options';
 import type { FeedSource } from '../config/config';
 import { isUrl, readSource, sourceLabel } from '../config/source';
 

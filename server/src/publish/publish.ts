@@ -5,7 +5,7 @@ import { FORMAT_VERSION, dateOf } from '@offline-transit/timetable';
 import type { DbMeta, Instant } from '@offline-transit/timetable';
 
 import { compileSchedule } from '../compile/compile-schedule';
-import type { BuildReport } from '../compile/contract';
+import type { BuildReport } from '../compile/compile-options';
 import type { Config, FeedSource } from '../config/config';
 import { makeMaps } from '../maps/make-maps';
 import { gatherFeeds } from './feed-sources';

@@ -1,14 +1,14 @@
 import {
   dayOf,
-  findStop,
+  findStops,
   findTrip,
   groupsLeaving,
-  loadBoard,
+  loadStopCalls,
   parseClock,
   serviceDayDepartures,
   stopSchedule,
 } from '@offline-transit/timetable';
-import type { Board, Departure, Mode } from '@offline-transit/timetable';
+import type { StopCalls, Departure, Mode } from '@offline-transit/timetable';
 import type { Random } from '../support/random';
 import { lineKey, pickDate, pickTime } from './pair';
 import type { Pair } from './pair';
@@ -20,7 +20,7 @@ type Listed = ReturnType<typeof fromProduct>;
 
 const fromProduct = (each: Departure) => ({
   at: each.at,
-  stopId: each.point.id,
+  stopId: each.stop.id,
   line: lineKey(each.group.line),
   headsign: each.group.headsign,
   direction: String(each.group.direction),
@@ -35,8 +35,8 @@ const fromProduct = (each: Departure) => ({
 const sighting = (row: Pick<Listed, 'at' | 'stopId' | 'line' | 'headsign'>) =>
   `${row.at} ${row.stopId} ${row.line} ${row.headsign}`;
 const identity = (row: Listed) => `${sighting(row)} ${row.direction}`;
-const wayOf = (row: Listed) => `${row.line} ${row.direction}`;
-const groupOf = (row: Listed) => `${wayOf(row)} ${row.headsign}`;
+const directionOf = (row: Listed) => `${row.line} ${row.direction}`;
+const groupOf = (row: Listed) => `${directionOf(row)} ${row.headsign}`;
 const text = (row: Listed) =>
   `${identity(row)} ${row.label} ${row.serviceDate} approximate=${row.approximate} first=${row.first} last=${row.last} lastOfLine=${row.lastOfLine}`;
 
@@ -63,8 +63,9 @@ function expectedDay(plain: PlainDeparture[], actual: Listed[]) {
       row.last = row.at === group.at(-1)!.at;
     }
   }
-  for (const way of groupBy(rows, wayOf).values()) {
-    for (const row of way) row.lastOfLine = row.at === way.at(-1)!.at;
+  for (const directionId of groupBy(rows, directionOf).values()) {
+    for (const row of directionId)
+      row.lastOfLine = row.at === directionId.at(-1)!.at;
   }
   return rows;
 }
@@ -100,27 +101,27 @@ export async function expectSameDepartures(pair: Pair, question: Question) {
   // Where clocks skip a date's last hour, a time in it is on the next date.
   const from = momentOf(plain.timezone, question.date, time);
   const date = wallClock(plain.timezone, from).slice(0, 10);
-  const board = await loadBoard(
+  const stopCalls = await loadStopCalls(
     timetable,
-    (await findStop(timetable, id))!,
+    (await findStops(timetable, id))!,
     mode,
   );
   const stopIds = plain.visits.has(id)
     ? [id]
-    : pair.stops
+    : pair.stations
         .find(({ station }) => station.id === id)!
-        .points.map((point) => point.id);
+        .stops.map((stop) => stop.id);
 
   const faults = [
     ...groupBy(
-      groupsLeaving(board, board.stop.points),
+      groupsLeaving(stopCalls, stopCalls.stops),
       ({ line, headsign, via }) => `${lineKey(line)} ${headsign} via ${via}`,
     ),
   ]
     .filter(([, groups]) => groups.length > 1)
     .map(([reading]) => `two groups read ${reading}`);
   const expected = plain.serviceDatesAround(date).flatMap((serviceDate) => {
-    const day = serviceDayDepartures(board, dayOf(serviceDate));
+    const day = serviceDayDepartures(stopCalls, dayOf(serviceDate));
     const actual = day.map(fromProduct);
     const calls = plain
       .serviceDay(stopIds, serviceDate)
@@ -134,23 +135,31 @@ export async function expectSameDepartures(pair: Pair, question: Question) {
     date: question.date,
     minutes: parseClock(time)!,
   });
-  const listed = stopSchedule(board, moment).departures;
+  const listed = stopSchedule(stopCalls, moment).departures;
   const wanted = expected.filter(plain.listedFrom(date, from));
   faults.push(...differences(listed.map(fromProduct), wanted));
   expect({ question, faults: faults.slice(0, 4) }).toEqual({
     question,
     faults: [],
   });
-  if (listed[0]) await expectSameTrip(pair, board, listed[0]);
+  if (listed[0]) await expectSameTrip(pair, stopCalls, listed[0]);
   return listed.length;
 }
 
 /** The trip behind a departure is one that the feed has, call for call. */
-async function expectSameTrip({ plain }: Pair, board: Board, each: Departure) {
-  const trip = await findTrip(board.timetable, each.tripId, each.serviceDate);
+async function expectSameTrip(
+  { plain }: Pair,
+  stopCalls: StopCalls,
+  each: Departure,
+) {
+  const trip = await findTrip(
+    stopCalls.timetable,
+    each.tripId,
+    each.serviceDate,
+  );
   const start = serviceDayStart(plain.timezone, each.serviceDate);
   const candidates = plain
-    .serviceDay([each.point.id], each.serviceDate)
+    .serviceDay([each.stop.id], each.serviceDate)
     .filter(({ at }) => at === each.at)
     .map(({ trip, shift }) =>
       trip.calls
@@ -163,8 +172,8 @@ async function expectSameTrip({ plain }: Pair, board: Board, each: Departure) {
     );
   expect(candidates).toContain(
     trip!.calls
-      .map(({ point, arrival, departure }, i, all) => [
-        point.id,
+      .map(({ stop, arrival, departure }, i, all) => [
+        stop.id,
         i > 0 ? arrival : 0,
         i < all.length - 1 ? departure : 0,
       ])
@@ -176,9 +185,9 @@ async function expectSameTrip({ plain }: Pair, board: Board, each: Departure) {
 /** A boarding point or, where all of it was read, its station in one mode. */
 export function pickQuestion(pair: Pair, random: Random): Question {
   const stopId = random.pick([...pair.known]);
-  const { station, points } = pair.stopOf.get(stopId)!;
+  const { station, stops } = pair.stationOf.get(stopId)!;
   const whole =
-    random.below(2) === 0 && points.every(({ id }) => pair.known.has(id));
+    random.below(2) === 0 && stops.every(({ id }) => pair.known.has(id));
   return {
     id: whole ? station.id : stopId,
     mode: whole ? random.pick(station.modes) : undefined,

@@ -7,7 +7,7 @@ import { expectEveryBranch, expectSameLineEnds } from './lines';
 import { expectSameNearest } from './nearest';
 import { openPair, pickTime } from './pair';
 import { shiftDate, wallClock } from './plain/clock';
-import { expectSamePoints, expectSoundStations } from './stations';
+import { expectSameStops, expectSoundStations } from './stations';
 
 test.each(
   CLOCK_CHANGES.map(([zone, date], seed) => [zone, date, seed] as const),
@@ -35,7 +35,7 @@ test.each(
           const shown = pair.timetable.zone.isoText(at).slice(0, 16);
           expect(shown.replace('T', ' ')).toBe(wallClock(timezone, at));
         }
-        expectSamePoints(pair);
+        expectSameStops(pair);
         expectSoundStations(pair);
         await expectSameNearest(pair, random, 10);
         await expectEveryBranch(pair);

@@ -9,8 +9,8 @@ import type { PlainLeg } from './plain/journeys';
 const sameLeg = (leg: Leg) => (plain: PlainLeg) =>
   plain.departure === leg.departure &&
   plain.arrival === leg.arrival &&
-  plain.from.id === leg.from.point.id &&
-  plain.to.id === leg.to.point.id &&
+  plain.from.id === leg.from.stop.id &&
+  plain.to.id === leg.to.stop.id &&
   plain.trip.line.key === lineKey(leg.trip.line);
 
 /** Plans between two stations of one mode; gives the journeys that agreed. */
@@ -19,14 +19,14 @@ export async function expectSameJourneys(
   random: Random,
   when?: { date: string; time: string },
 ) {
-  const { timetable, plain, stopOf } = pair;
+  const { timetable, plain, stationOf } = pair;
   const origin = random.pick(plain.trips);
   const { mode } = origin.line;
   const target = random.pick(plain.trips.filter((t) => t.line.mode === mode));
   const [fromId, toId] = [origin, target].map(
     ({ calls }) => random.pick(calls).stop.id,
   );
-  const [from, to] = [fromId, toId].map((id) => stopOf.get(id)!.station);
+  const [from, to] = [fromId, toId].map((id) => stationOf.get(id)!.station);
   if (from === to) return [];
   const { date, time } = when ?? {
     date: pickDate(pair, fromId, random),
@@ -36,7 +36,7 @@ export async function expectSameJourneys(
   const question = { from: from.id, to: to.id, mode, date, time };
   const { five, exists } = bruteForceJourneys(plain, {
     ...question,
-    stationOf: (id) => stopOf.get(id)!.station.id,
+    stationIdOf: (id) => stationOf.get(id)!.station.id,
   });
   const { journeys } = await planJourneys(timetable, {
     from,
@@ -50,7 +50,7 @@ export async function expectSameJourneys(
       departure,
       arrival,
       legs: legs.length,
-      ends: [legs[0].from, legs.at(-1)!.to].map((c) => c.point.station.id),
+      ends: [legs[0].from, legs.at(-1)!.to].map((c) => c.stop.station.id),
       possible: exists(legs.map(sameLeg)),
     })),
   }).toEqual({

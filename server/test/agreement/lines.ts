@@ -1,4 +1,4 @@
-import { lineDay, loadLinePlan, unpack } from '@offline-transit/timetable';
+import { lineDay, loadLinePatterns, unpack } from '@offline-transit/timetable';
 import type { Random } from '../support/random';
 import { lineKey, pickDate } from './pair';
 import type { Pair } from './pair';
@@ -14,15 +14,17 @@ function inOrder(wanted: number[], list: number[]) {
 }
 
 /** Every trip's stations appear, in its order, on a direction of its line. */
-export async function expectEveryBranch({ timetable, plain, stopOf }: Pair) {
+export async function expectEveryBranch({ timetable, plain, stationOf }: Pair) {
   const trips = groupBy(plain.trips, (trip) => trip.line.key);
   const keys = timetable.lines.map(lineKey);
   expect(keys).toEqual([...new Set(keys)]);
   expect(keys).toEqual(expect.arrayContaining([...trips.keys()]));
 
   for (const line of timetable.lines) {
-    const { directions } = await loadLinePlan(timetable, line);
-    const lists = directions.map((way) => way.stations.map(({ row }) => row));
+    const { directions } = await loadLinePatterns(timetable, line);
+    const lists = directions.map((direction) =>
+      direction.stations.map(({ row }) => row),
+    );
     // The file's own patterns cover the trips that were not read plainly.
     const stored = await timetable.sql.all<{ stations: string }>(
       'SELECT stations FROM pattern WHERE line = ?',
@@ -31,7 +33,7 @@ export async function expectEveryBranch({ timetable, plain, stopOf }: Pair) {
     const sequences = [
       ...stored.map(({ stations }) => unpack(stations)),
       ...(trips.get(lineKey(line)) ?? []).map(({ calls }) =>
-        calls.map(({ stop }) => stopOf.get(stop.id)!.station.row),
+        calls.map(({ stop }) => stationOf.get(stop.id)!.station.row),
       ),
     ];
     const unlisted = sequences.filter(
@@ -59,9 +61,9 @@ export async function expectSameLineEnds(pair: Pair, random: Random) {
           : [];
       })
       .map((second) => serviceDayStart(plain.timezone, date) + second);
-    const plan = await loadLinePlan(timetable, line);
-    const ends = plan.directions
-      .map((direction) => lineDay(plan, direction, date))
+    const linePatterns = await loadLinePatterns(timetable, line);
+    const ends = linePatterns.directions
+      .map((direction) => lineDay(linePatterns, direction, date))
       .flatMap(({ first, last }) => (first && last ? [first, last] : []))
       .map((trip) => trip.departure);
     const span = (times: number[]) => [Math.min(...times), Math.max(...times)];

@@ -7,8 +7,8 @@ import type { Place } from './plain/geo';
 /** From the platform itself to the far side of the Earth. */
 const SPREADS = [0, 0.001, 0.01, 0.01, 0.1, 3, 180];
 
-function pickPosition({ stops }: Pair, random: Random): Place {
-  const { lat, lon } = random.pick(random.pick(stops).points);
+function pickPosition({ stations }: Pair, random: Random): Place {
+  const { lat, lon } = random.pick(random.pick(stations).stops);
   const spread = random.pick(SPREADS);
   const stray = () => (random.fraction() * 2 - 1) * spread;
   return {
@@ -23,18 +23,18 @@ export async function expectSameNearest(
   positions: number,
 ) {
   for (const mode of MODES) {
-    const stations = pair.stops
-      .map(({ station, points }) => ({
+    const stations = pair.stations
+      .map(({ station, stops }) => ({
         id: station.id,
-        points: points.filter((point) => point.modes.includes(mode)),
+        stops: stops.filter((stop) => stop.modes.includes(mode)),
       }))
-      .filter(({ points }) => points.length > 0);
+      .filter(({ stops }) => stops.length > 0);
     const rounds = stations.length > 0 ? positions : 1;
     for (let round = 0; round < rounds; round++) {
       const from = pickPosition(pair, random);
-      const measured = stations.map(({ points }) =>
-        points.reduce((least, point) => {
-          const metres = haversine(from, point);
+      const measured = stations.map(({ stops }) =>
+        stops.reduce((least, stop) => {
+          const metres = haversine(from, stop);
           return metres < least ? metres : least;
         }, 1e9),
       );
@@ -43,9 +43,9 @@ export async function expectSameNearest(
       expect({
         from,
         distinct: new Set(found.map(({ station }) => station.id)).size,
-        rows: found.map(({ station, point, distanceM, walkMin }) => [
+        rows: found.map(({ station, stop, distanceM, walkMin }) => [
           measured[stations.findIndex(({ id }) => id === station.id)],
-          haversine(from, point),
+          haversine(from, stop),
           distanceM,
           walkMin,
         ]),

@@ -1,5 +1,9 @@
-import { MODES, searchStops, wholeStation } from '@offline-transit/timetable';
-import type { Line, Stop } from '@offline-transit/timetable';
+import {
+  MODES,
+  stationsMatching,
+  wholeStation,
+} from '@offline-transit/timetable';
+import type { Line, StationStops } from '@offline-transit/timetable';
 import type { FeedInput } from '../support/compile';
 import { openFeeds } from '../support/open';
 import type { Random } from '../support/random';
@@ -16,16 +20,18 @@ export async function openPair(
   sample?: (path: string) => Set<string>,
 ) {
   const { timetable, feeds } = await openFeeds(input);
-  const stations = new Map<string, Stop>();
+  const byId = new Map<string, StationStops>();
   for (const mode of MODES) {
     const search = { mode, text: '', limit: 1e9 };
-    for (const station of await searchStops(timetable, search)) {
-      stations.set(station.id, await wholeStation(timetable, station));
+    for (const station of await stationsMatching(timetable, search)) {
+      byId.set(station.id, await wholeStation(timetable, station));
     }
   }
-  const stops = [...stations.values()];
-  const stopOf = new Map(
-    stops.flatMap((stop) => stop.points.map((point) => [point.id, stop])),
+  const stations = [...byId.values()];
+  const stationOf = new Map(
+    stations.flatMap((stationStops) =>
+      stationStops.stops.map((stop) => [stop.id, stationStops]),
+    ),
   );
   const sources = feeds.map(({ id, path }) => ({
     path,
@@ -34,7 +40,7 @@ export async function openPair(
   }));
   const plain = new PlainSchedule(
     sources,
-    (id) => stopOf.get(id)!.station.name,
+    (id) => stationOf.get(id)!.station.name,
   );
   /** The stops of which every call was read plainly. */
   const known = new Set(
@@ -46,7 +52,7 @@ export async function openPair(
           .filter((id) => plain.visits.has(id))
       : plain.visits.keys(),
   );
-  return { timetable, plain, stops, stopOf, known };
+  return { timetable, plain, stations, stationOf, known };
 }
 
 export type Pair = Awaited<ReturnType<typeof openPair>>;

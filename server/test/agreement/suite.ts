@@ -9,7 +9,7 @@ import { openPair } from './pair';
 import type { Pair } from './pair';
 import {
   expectFindable,
-  expectSamePoints,
+  expectSameStops,
   expectSoundStations,
 } from './stations';
 
@@ -50,7 +50,7 @@ export function agreementTests(
   });
 
   check('every stop keeps its name, place, modes and lines', () =>
-    expectSamePoints(pair),
+    expectSameStops(pair),
   );
 
   check('stations hold what belongs together, and nothing far off', () =>
@@ -72,7 +72,7 @@ export function agreementTests(
   if (sample) return;
 
   check('lines have the right first and last trips', async () => {
-    expect(pair.stopOf.size).toBe(pair.known.size);
+    expect(pair.stationOf.size).toBe(pair.known.size);
     await expectSameLineEnds(pair, seededRandom(4));
   });
 

@@ -1,7 +1,7 @@
 import {
   dayOf,
-  findStop,
-  loadBoard,
+  findStops,
+  loadStopCalls,
   serviceDayDepartures,
 } from '@offline-transit/timetable';
 import { onlyOn, placed } from '../support/feed';
@@ -16,8 +16,11 @@ async function built(spec: FeedSpec) {
     rows: (sql: string) => timetable.sql.all(sql, []),
     /** Clock times, with `~` before approximate ones. */
     async leaving(stop: string, date = '2026-06-01') {
-      const board = await loadBoard(timetable, await findStop(timetable, stop));
-      return serviceDayDepartures(board, dayOf(date)).map(
+      const stopCalls = await loadStopCalls(
+        timetable,
+        await findStops(timetable, stop),
+      );
+      return serviceDayDepartures(stopCalls, dayOf(date)).map(
         ({ at, approximate }) =>
           (approximate ? '~' : '') + timetable.zone.isoText(at).slice(8, 16),
       );

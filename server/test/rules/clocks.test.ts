@@ -96,7 +96,7 @@ test('seconds round down, and the current minute still shows', async () => {
     trips: ['A 07:59:59 > B 08:10', 'A 08:00:10 > B 08:10'],
   });
   const now = rider.instant(`${WEDNESDAY} 08:00`) + 59;
-  const { departures } = stopSchedule(await rider.board('A'), now);
+  const { departures } = stopSchedule(await rider.stopCalls('A'), now);
   expect(
     departures.map(({ at }) => rider.timetable.zone.wallTime(at).minutes),
   ).toEqual([8 * 60]);
@@ -105,7 +105,7 @@ test('seconds round down, and the current minute still shows', async () => {
 test("the date of a moment is the agency's, wherever the device is", async () => {
   const rider = await riderOf({ trips: ['A 20:00 > B 20:10'] });
   const taipeiMorning = Date.parse('2027-01-07T09:00+08:00') / 1000;
-  const schedule = stopSchedule(await rider.board('A'), taipeiMorning);
+  const schedule = stopSchedule(await rider.stopCalls('A'), taipeiMorning);
   expect(schedule.date).toBe('2027-01-06');
   expect(schedule.departures.map(rider.moment)).toEqual(['2027-01-06 20:00']);
   expect(rider.timetable.zone.name).toBe('America/Los_Angeles');

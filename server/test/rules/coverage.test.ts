@@ -147,10 +147,10 @@ test("a holiday differs from that weekday's usual, and its neighbours do not", a
     services: { U: onlyOn() },
     files: exceptions('S,20270106,2', 'U,20270106,1'),
   });
-  const board = await rider.board('A');
-  expect(unusualDay(board, WEDNESDAY)).toEqual({
+  const stopCalls = await rider.stopCalls('A');
+  expect(unusualDay(stopCalls, WEDNESDAY)).toEqual({
     departures: 1,
     usualDepartures: 2,
   });
-  expect(unusualDay(board, '2027-01-13')).toBeUndefined();
+  expect(unusualDay(stopCalls, '2027-01-13')).toBeUndefined();
 });

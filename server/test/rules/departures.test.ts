@@ -160,8 +160,8 @@ describe("a departure's trip", () => {
     expect(trip).toMatchObject({ boardingIndex: 3, serviceDate: '2027-01-05' });
     expect(
       trip.calls.map(
-        ({ point, arrival, departure }) =>
-          `${point.id} ${rider.clock(arrival)} ${rider.clock(departure)}`,
+        ({ stop, arrival, departure }) =>
+          `${stop.id} ${rider.clock(arrival)} ${rider.clock(departure)}`,
       ),
     ).toEqual([
       'A 23:50 23:50',

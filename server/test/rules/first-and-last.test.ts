@@ -51,11 +51,13 @@ test("a stop's first and last follow the mode and line filters", async () => {
     ],
     routes: { tram: { route_type: 0 } },
   });
-  const buses = await rider.board('A', 'bus');
+  const buses = await rider.stopCalls('A', 'bus');
   const lineOne = onlyLine(buses, findLine(rider.timetable, '1')!);
   const noon = rider.instant(`${WEDNESDAY} 12:00`);
   expect(
-    [buses, lineOne].map((board) => ends(rider, stopSchedule(board, noon))),
+    [buses, lineOne].map((stopCalls) =>
+      ends(rider, stopSchedule(stopCalls, noon)),
+    ),
   ).toEqual([
     ['2027-01-06 06:00', '2027-01-06 22:00'],
     ['2027-01-06 06:00', '2027-01-06 21:00'],

@@ -3,7 +3,7 @@ import {
   findLine,
   lineDay,
   linesOf,
-  loadLinePlan,
+  loadLinePatterns,
 } from '@offline-transit/timetable';
 import { onlyOn } from '../support/feed';
 import type { FeedSpec, Row } from '../support/feed';
@@ -149,12 +149,15 @@ describe('the list of lines', () => {
 describe("a line's detail", () => {
   async function detailOf(spec: FeedSpec) {
     const rider = await riderOf(spec);
-    const plan = await loadLinePlan(rider.timetable, rider.timetable.lines[0]);
-    const ways = plan.directions.map(
+    const linePatterns = await loadLinePatterns(
+      rider.timetable,
+      rider.timetable.lines[0],
+    );
+    const ways = linePatterns.directions.map(
       ({ destinations, via, stations }) =>
         `to ${destinations.join(' or ')}${via ? ` via ${via}` : ''}: ${stations.map(({ name }) => name).join('')}`,
     );
-    return { rider, plan, ways };
+    return { rider, linePatterns, ways };
   }
 
   test('names directions by destination, without direction ids too', async () => {
@@ -165,7 +168,7 @@ describe("a line's detail", () => {
   });
 
   test('shows every stop of every branch, each branch in one piece', async () => {
-    const { plan, ways } = await detailOf({
+    const { linePatterns, ways } = await detailOf({
       trips: [
         'A 08:00 > B 08:10 > C 08:20 > D 08:30',
         'A 09:00 > B 09:10 > C 09:20 > D 09:30',
@@ -173,7 +176,11 @@ describe("a line's detail", () => {
       ],
     });
     expect(ways).toEqual(['to D or Y: ABCDXY']);
-    const { stops } = lineDay(plan, plan.directions[0], WEDNESDAY);
+    const { stops } = lineDay(
+      linePatterns,
+      linePatterns.directions[0],
+      WEDNESDAY,
+    );
     expect(stops[3].leadsToNext).toBe(false);
     expect(stops[4].branchesFrom?.name).toBe('B');
   });
@@ -217,7 +224,7 @@ describe("a line's detail", () => {
   });
 
   test("gives a date's first and last trip, with where each starts and ends", async () => {
-    const { rider, plan } = await detailOf({
+    const { rider, linePatterns } = await detailOf({
       trips: [
         'B 05:00 > C 05:10',
         'A 12:00 > B 12:10 > C 12:20',
@@ -226,7 +233,11 @@ describe("a line's detail", () => {
       ],
       services: { U: onlyOn('saturday') },
     });
-    const { first, last } = lineDay(plan, plan.directions[0], WEDNESDAY);
+    const { first, last } = lineDay(
+      linePatterns,
+      linePatterns.directions[0],
+      WEDNESDAY,
+    );
     expect(
       [first!, last!].map(
         ({ from, to, departure, arrival }) =>
@@ -237,9 +248,11 @@ describe("a line's detail", () => {
 
   test('counts once a trip that overlapping services repeat', async () => {
     const calls = 'A 08:00 > B 08:10';
-    const { plan } = await detailOf({
+    const { linePatterns } = await detailOf({
       trips: [calls, { calls, service_id: 'U' }],
     });
-    expect(lineDay(plan, plan.directions[0], WEDNESDAY).tripCount).toBe(1);
+    expect(
+      lineDay(linePatterns, linePatterns.directions[0], WEDNESDAY).tripCount,
+    ).toBe(1);
   });
 });

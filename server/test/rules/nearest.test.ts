@@ -65,14 +65,14 @@ describe('a station with several boarding points', () => {
   test("shows once, measured to the mode's nearest point", async () => {
     const { found, rows } = await nearest(interchange);
     expect(rows).toEqual(['P 100', 'Z 2000']);
-    expect(found[0].point.id).toBe('near');
+    expect(found[0].stop.id).toBe('near');
     expect((await nearest(interchange, ORIGIN, 'rail')).rows[0]).toBe('P 30');
   });
 
   test('is walked to by the entrance nearest the rider, or else its point', async () => {
     const { timetable, found } = await nearest(interchange);
     const target = async (index: number, north: number) =>
-      (await walkingTarget(timetable, found[index].point, point(north))).lat;
+      (await walkingTarget(timetable, found[index].stop, point(north))).lat;
     expect(await target(0, 0)).toBeCloseTo(point(-10).lat, 6);
     expect(await target(0, 500)).toBeCloseTo(point(260).lat, 6);
     expect(await target(1, 0)).toBeCloseTo(point(2000).lat, 6);

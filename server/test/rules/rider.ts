@@ -1,10 +1,10 @@
 import {
   findStation,
-  findStop,
-  loadBoard,
+  findStops,
+  loadStopCalls,
   parseClock,
   planJourneys,
-  searchStops,
+  stationsMatching,
   stopSchedule,
 } from '@offline-transit/timetable';
 import type { Departure, Mode } from '@offline-transit/timetable';
@@ -31,12 +31,12 @@ export async function riderOf(
   const moment = (departure?: Pick<Departure, 'at'>) =>
     departure && zone.isoText(departure.at).slice(0, 16).replace('T', ' ');
   const station = async (id: string) => (await findStation(timetable, id))!;
-  const board = async (id: string, mode?: Mode) =>
-    loadBoard(timetable, (await findStop(timetable, id))!, mode);
+  const stopCalls = async (id: string, mode?: Mode) =>
+    loadStopCalls(timetable, (await findStops(timetable, id))!, mode);
   const schedule = async (id: string, from = WEDNESDAY, mode?: Mode) =>
-    stopSchedule(await board(id, mode), instant(from));
+    stopSchedule(await stopCalls(id, mode), instant(from));
   const search = (text: string, mode: Mode = 'bus') =>
-    searchStops(timetable, { mode, text, limit: 1000 });
+    stationsMatching(timetable, { mode, text, limit: 1000 });
   const plan = async (from: string, to: string, at: string, mode: Mode) =>
     planJourneys(timetable, {
       from: await station(from),
@@ -51,7 +51,7 @@ export async function riderOf(
     clock,
     moment,
     station,
-    board,
+    stopCalls,
     schedule,
     plan,
     /** What Stop Schedule lists, as `HH:MM`. */
@@ -71,7 +71,7 @@ export async function riderOf(
         legs
           .map(
             (leg) =>
-              `${leg.from.point.id} ${clock(leg.departure)} > ${leg.to.point.id} ${clock(leg.arrival)}`,
+              `${leg.from.stop.id} ${clock(leg.departure)} > ${leg.to.stop.id} ${clock(leg.arrival)}`,
           )
           .join(', '),
       ),

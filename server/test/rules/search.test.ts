@@ -1,4 +1,4 @@
-import { searchStops } from '@offline-transit/timetable';
+import { stationsMatching } from '@offline-transit/timetable';
 import { riderOf } from './rider';
 import type { Rider } from './rider';
 
@@ -68,7 +68,7 @@ test.each(['', 's'])(
     const pages = [];
     for (let offset = 0; offset < STOPS.length; offset += 2) {
       const search = { mode: 'bus', text, limit: 2, offset } as const;
-      pages.push(...(await searchStops(rider.timetable, search)));
+      pages.push(...(await stationsMatching(rider.timetable, search)));
     }
     expect(pages.length).toBeGreaterThan(2);
     expect(pages.map(({ name }) => name)).toEqual(await rider.names(text));

@@ -1,4 +1,4 @@
-import { findStop } from '@offline-transit/timetable';
+import { findStops } from '@offline-transit/timetable';
 import { placed } from '../support/feed';
 import type { FeedSpec, Row } from '../support/feed';
 import { riderOf } from './rider';
@@ -139,12 +139,12 @@ test('each boarding point keeps its own name, code, heading and position', async
     },
     trips: ['a 08:00 > N 08:10', 'b 08:00 > S 08:10'],
   });
-  const { points } = (await findStop(timetable, (await station('a')).id))!;
-  expect(points).toMatchObject([
+  const { stops } = (await findStops(timetable, (await station('a')).id))!;
+  expect(stops).toMatchObject([
     { id: 'a', name: 'Main & 1st (NB)', code: '101', heading: 0 },
     { id: 'b', name: '1st & Main', code: '102', heading: 180 },
   ]);
-  expect(points[1].lat).toBeCloseTo(+placed(25).stop_lat, 6);
+  expect(stops[1].lat).toBeCloseTo(+placed(25).stop_lat, 6);
 });
 
 describe('across feeds', () => {

@@ -1,8 +1,8 @@
 import {
   addDays,
   dayOf,
-  findStop,
-  loadBoard,
+  findStops,
+  loadStopCalls,
   serviceDayDepartures,
   stationsWithin,
   weekdayOf,
@@ -28,8 +28,11 @@ afterAll(() => schedule.close());
 
 async function departuresAt(id: string, date = today) {
   const { timetable } = schedule;
-  const board = await loadBoard(timetable, (await findStop(timetable, id))!);
-  return serviceDayDepartures(board, dayOf(date));
+  const stopCalls = await loadStopCalls(
+    timetable,
+    (await findStops(timetable, id))!,
+  );
+  return serviceDayDepartures(stopCalls, dayOf(date));
 }
 
 test('is a clean feed of two agencies, marked as a sample', () => {

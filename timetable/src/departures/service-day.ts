@@ -1,20 +1,20 @@
-import type { BoardingPoint } from '../network/boarding-point';
-import type { Boarding } from '../network/pattern-trips';
+import type { Stop } from '../network/stop';
+import type { PickDrop } from '../network/pattern-trips';
 import { tripId } from '../network/trip';
 import { dateOf } from '../time/dates';
 import type { Day, Instant, IsoDate } from '../time/dates';
-import { canBoard } from './board';
-import type { Board } from './board';
-import type { Group } from './via';
+import { canBoard } from './stop-calls';
+import type { StopCalls } from './stop-calls';
+import type { HeadsignGroup } from './via';
 
 export interface Departure {
   at: Instant;
   serviceDate: IsoDate;
   /** With `serviceDate`, what `findTrip` takes. */
   tripId: string;
-  group: Group;
-  point: BoardingPoint;
-  pickup: Boarding;
+  group: HeadsignGroup;
+  stop: Stop;
+  pickup: PickDrop;
   /** The feed gave no time here, or only a frequency. */
   approximate: boolean;
   /** Seconds between vehicles where only a frequency is given, else 0. */
@@ -30,38 +30,43 @@ export interface Departure {
 /** In time order, without what another service repeats. */
 export function inTimeOrder(departures: Departure[]): Departure[] {
   const compare = (a: Departure, b: Departure): number =>
-    a.at - b.at || a.group.order - b.group.order || a.point.row - b.point.row;
+    a.at - b.at || a.group.order - b.group.order || a.stop.row - b.stop.row;
   return departures
     .sort(compare)
     .filter((each, i, all) => i === 0 || compare(all[i - 1]!, each) !== 0);
 }
 
 function markEnds(departures: readonly Departure[]): void {
-  const firsts = new Map<Group | number, Instant>();
-  const lasts = new Map<Group | number, Instant>();
-  const wayOf = ({ line, direction }: Group): number =>
+  const firsts = new Map<HeadsignGroup | number, Instant>();
+  const lasts = new Map<HeadsignGroup | number, Instant>();
+  const directionOf = ({ line, direction }: HeadsignGroup): number =>
     line.row * 2 + direction;
   for (const { at, group } of departures) {
-    const way = wayOf(group);
+    const directionId = directionOf(group);
     if (!firsts.has(group)) firsts.set(group, at);
-    if (!firsts.has(way)) firsts.set(way, at);
-    lasts.set(group, at).set(way, at);
+    if (!firsts.has(directionId)) firsts.set(directionId, at);
+    lasts.set(group, at).set(directionId, at);
   }
   for (const departure of departures) {
     const { at, group } = departure;
     departure.first = firsts.get(group) === at;
     departure.last = lasts.get(group) === at;
-    departure.firstOfLine = departure.first && firsts.get(wayOf(group)) === at;
-    departure.lastOfLine = departure.last && lasts.get(wayOf(group)) === at;
+    departure.firstOfLine =
+      departure.first && firsts.get(directionOf(group)) === at;
+    departure.lastOfLine =
+      departure.last && lasts.get(directionOf(group)) === at;
   }
 }
 
 /** All that a rider can board at a stop on one service day, in time order. */
-export function serviceDayDepartures(board: Board, day: Day): Departure[] {
-  const dayStart = board.timetable.zone.serviceDayStart(day);
+export function serviceDayDepartures(
+  stopCalls: StopCalls,
+  day: Day,
+): Departure[] {
+  const dayStart = stopCalls.timetable.zone.serviceDayStart(day);
   const serviceDate = dateOf(day);
   const found: Departure[] = [];
-  for (const call of board.calls) {
+  for (const call of stopCalls.calls) {
     if (!canBoard(call)) continue;
     for (const trip of call.trips.runningOn(day)) {
       const second = call.trips.departure(trip, call.times);
@@ -71,7 +76,7 @@ export function serviceDayDepartures(board: Board, day: Day): Departure[] {
         serviceDate,
         tripId: tripId(call.patternKey, call.position, second),
         group: call.group,
-        point: call.point,
+        stop: call.stop,
         pickup: call.pickup,
         approximate: call.approximate || headway > 0,
         headway,

@@ -2,11 +2,11 @@ import { coverageOf, daysRunningOver, feedsAt } from '../time/coverage';
 import type { Coverage } from '../time/coverage';
 import { dayOf, startOfMinute } from '../time/dates';
 import type { Day, Instant, IsoDate } from '../time/dates';
-import { canBoard } from './board';
-import type { Board } from './board';
+import { canBoard } from './stop-calls';
+import type { StopCalls } from './stop-calls';
 import { inTimeOrder, serviceDayDepartures } from './service-day';
 import type { Departure } from './service-day';
-import type { Group } from './via';
+import type { HeadsignGroup } from './via';
 
 /** How far ahead to look for the next departure of a seasonal line. */
 const NEXT_DEPARTURE_DAYS = 370;
@@ -22,7 +22,7 @@ export interface DayView {
 }
 
 export interface GroupSchedule extends DayView {
-  group: Group;
+  group: HeadsignGroup;
 }
 
 export type EmptyReason =
@@ -39,21 +39,24 @@ export interface StopSchedule extends DayView {
 }
 
 /** What leaves a stop from a moment on. The current minute still counts. */
-export function stopSchedule(board: Board, moment: Instant): StopSchedule {
-  const { zone, header } = board.timetable;
+export function stopSchedule(
+  stopCalls: StopCalls,
+  moment: Instant,
+): StopSchedule {
+  const { zone, header } = stopCalls.timetable;
   const from = startOfMinute(moment);
   const { date } = zone.wallTime(from);
   const day = dayOf(date);
   const dateEnd = zone.midnight(day + 1);
 
-  const serviceDay = serviceDayDepartures(board, day);
+  const serviceDay = serviceDayDepartures(stopCalls, day);
   const listed: Departure[] = [];
   const overnightLasts: Departure[] = [];
   for (let other = day - daysRunningOver(header); other <= day + 1; other++) {
     const start = zone.serviceDayStart(other);
     const reaches = start < dateEnd && start + header.latestSecond >= from;
     if (other === day || !reaches) continue;
-    for (const departure of serviceDayDepartures(board, other)) {
+    for (const departure of serviceDayDepartures(stopCalls, other)) {
       if (departure.at < from || departure.at >= dateEnd) continue;
       listed.push(departure);
       if (other < day && departure.last) overnightLasts.push(departure);
@@ -65,7 +68,7 @@ export function stopSchedule(board: Board, moment: Instant): StopSchedule {
     listed.concat(serviceDay.filter(({ at }) => at >= from)),
   );
   const overnight = inTimeOrder(overnightLasts);
-  const feeds = board.calls.map((call) => call.feed);
+  const feeds = stopCalls.calls.map((call) => call.feed);
   const coverage = coverageOf(feedsAt(header, feeds), date);
   return {
     date,
@@ -79,9 +82,9 @@ export function stopSchedule(board: Board, moment: Instant): StopSchedule {
       departures.length > 0
         ? undefined
         : {
-            reason: emptyReason(board, day, serviceDay, coverage),
+            reason: emptyReason(stopCalls, day, serviceDay, coverage),
             next: coverage.covered
-              ? nextDeparture(board, from, dayOf(coverage.until))
+              ? nextDeparture(stopCalls, from, dayOf(coverage.until))
               : undefined,
           },
   };
@@ -92,7 +95,7 @@ function groupSchedules(
   serviceDay: readonly Departure[],
   overnightLasts: readonly Departure[],
 ): GroupSchedule[] {
-  const schedules = new Map<Group, GroupSchedule>();
+  const schedules = new Map<HeadsignGroup, GroupSchedule>();
   const scheduleOf = ({ group }: Departure): GroupSchedule => {
     let schedule = schedules.get(group);
     if (!schedule) {
@@ -113,31 +116,35 @@ function groupSchedules(
 }
 
 function emptyReason(
-  board: Board,
+  stopCalls: StopCalls,
   day: Day,
   serviceDay: readonly Departure[],
   coverage: Coverage,
 ): EmptyReason {
   if (!coverage.covered) return 'not-covered';
   if (serviceDay.length > 0) return 'no-more';
-  const arrives = board.calls.some((call) => call.trips.servicesOn(day).length);
-  return arrives || !board.calls.some(canBoard)
+  const arrives = stopCalls.calls.some(
+    (call) => call.trips.servicesOn(day).length,
+  );
+  return arrives || !stopCalls.calls.some(canBoard)
     ? 'arrivals-only'
     : 'no-service';
 }
 
 function nextDeparture(
-  board: Board,
+  stopCalls: StopCalls,
   from: Instant,
   lastCovered: Day,
 ): Departure | undefined {
-  const { zone, header } = board.timetable;
+  const { zone, header } = stopCalls.timetable;
   const today = dayOf(zone.wallTime(from).date);
   const lastDay = Math.min(lastCovered, today + NEXT_DEPARTURE_DAYS);
   let next: Departure | undefined;
   for (let day = today - daysRunningOver(header); day <= lastDay; day++) {
     if (next && zone.serviceDayStart(day) > next.at) break;
-    const first = serviceDayDepartures(board, day).find(({ at }) => at >= from);
+    const first = serviceDayDepartures(stopCalls, day).find(
+      ({ at }) => at >= from,
+    );
     if (first && (!next || first.at < next.at)) next = first;
   }
   return next;

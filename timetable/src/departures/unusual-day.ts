@@ -1,8 +1,8 @@
 import { feedsAt, servesFully } from '../time/coverage';
 import { dayOf } from '../time/dates';
 import type { Day, IsoDate } from '../time/dates';
-import { canBoard } from './board';
-import type { Board } from './board';
+import { canBoard } from './stop-calls';
+import type { StopCalls } from './stop-calls';
 
 /** Seasons change the timetable, so "usual" is judged on the weeks around. */
 const WEEKS_EACH_WAY = 4;
@@ -18,17 +18,17 @@ interface DayPrint {
   key: string;
 }
 
-function dayPrint(board: Board, day: Day): DayPrint {
+function dayPrint(stopCalls: StopCalls, day: Day): DayPrint {
   const seen = new Set<number>();
   let sum = 0;
-  for (const call of board.calls) {
+  for (const call of stopCalls.calls) {
     if (!canBoard(call)) continue;
-    const place = call.group.order * board.stop.points.length;
-    const slot = place + board.stop.points.indexOf(call.point);
+    const place = call.group.order * stopCalls.stops.length;
+    const slot = place + stopCalls.stops.indexOf(call.stop);
     for (const trip of call.trips.runningOn(day)) {
       const second = call.trips.departure(trip, call.times);
       const { size } = seen;
-      seen.add(slot * (board.timetable.header.latestSecond + 1) + second);
+      seen.add(slot * (stopCalls.timetable.header.latestSecond + 1) + second);
       // Riders see minutes, so a change of seconds is no change.
       if (seen.size > size) sum += Math.floor(second / 60) ** 2;
     }
@@ -41,21 +41,21 @@ function dayPrint(board: Board, day: Day): DayPrint {
  * neighbours have. Undefined where it does not, or nothing is usual.
  */
 export function unusualDay(
-  board: Board,
+  stopCalls: StopCalls,
   date: IsoDate,
 ): UnusualDay | undefined {
   const day = dayOf(date);
   const feeds = feedsAt(
-    board.timetable.header,
-    board.calls.map((call) => call.feed),
+    stopCalls.timetable.header,
+    stopCalls.calls.map((call) => call.feed),
   );
   // Most weeks run the same services, and so need no second look.
   const prints = new Map<string, DayPrint>();
   const printOf = (each: Day): DayPrint => {
-    const key = board.calls
+    const key = stopCalls.calls
       .map((call) => call.trips.servicesOn(each))
       .join(';');
-    if (!prints.has(key)) prints.set(key, dayPrint(board, each));
+    if (!prints.has(key)) prints.set(key, dayPrint(stopCalls, each));
     return prints.get(key)!;
   };
   const others: DayPrint[] = [];

@@ -6,7 +6,7 @@ import { stationsByRow } from '../network/station';
 import type { Timetable } from '../timetable';
 
 /** A line, a direction and a headsign at one stop. */
-export interface Group {
+export interface HeadsignGroup {
   /** Unique on its board, and ascending with the order of the lines. */
   order: number;
   line: Line;
@@ -19,7 +19,7 @@ export interface Group {
 }
 
 export interface GroupCall {
-  group: Group;
+  group: HeadsignGroup;
   pattern: number;
   position: number;
   trips: PatternTrips;
@@ -71,8 +71,11 @@ async function loadOnward(
  * Moves calls into their line's busier group where they never part from it,
  * as on a line that doubles back. Gives each remaining group's way.
  */
-function joinSameWays(same: GroupCall[], onward: Onward): Map<Group, string[]> {
-  const ways = new Map<Group, string[]>();
+function joinSameWays(
+  same: GroupCall[],
+  onward: Onward,
+): Map<HeadsignGroup, string[]> {
+  const ways = new Map<HeadsignGroup, string[]>();
   for (const call of same) {
     const own = onward.get(call)!;
     const [twin] =
@@ -98,7 +101,10 @@ function viaOf(way: string[], ways: Iterable<string[]>): string | null {
 }
 
 /** Two agencies may run one line together, each under its own route. */
-function asideOf({ line, via }: Group, groups: Iterable<Group>): string | null {
+function asideOf(
+  { line, via }: HeadsignGroup,
+  groups: Iterable<HeadsignGroup>,
+): string | null {
   const twins = [...groups].filter((g) => g.via === via && g.line !== line);
   if (twins.length === 0) return null;
   const sharesAgency = twins.some((twin) => twin.line.agency === line.agency);

@@ -4,7 +4,7 @@ import type { Packed } from './packed';
 export type WheelchairCode = 0 | 1 | 2;
 
 /** GTFS `pickup_type`: regular, none, phone ahead, ask the driver. */
-export type BoardingCode = 0 | 1 | 2 | 3;
+export type PickDropCode = 0 | 1 | 2 | 3;
 
 /** A place as a rider means it. Ids follow the natural order of the names. */
 export interface StationRow {
@@ -97,9 +97,9 @@ export interface CallRow {
   stop: number;
   pattern: number;
   /** 1 at a trip's last call, unless the feed lacks the trip's last stop. */
-  pickup: BoardingCode;
+  pickup: PickDropCode;
   /** Always 1 at a pattern's first call. */
-  dropOff: BoardingCode;
+  dropOff: PickDropCode;
   /** 1 where the feed left the time blank. */
   approximate: 0 | 1;
   /** Null where it is the pattern's headsign. */

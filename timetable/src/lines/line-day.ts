@@ -4,7 +4,11 @@ import { coverageOf } from '../time/coverage';
 import type { Coverage } from '../time/coverage';
 import { dayOf } from '../time/dates';
 import type { Instant, IsoDate } from '../time/dates';
-import type { LineDirection, LinePlan, PlanPattern } from './line-plan';
+import type {
+  LineDirection,
+  LinePatterns,
+  DirectionPattern,
+} from './line-patterns';
 
 export interface TripSummary {
   tripId: string;
@@ -38,12 +42,12 @@ export interface LineDay {
 
 /** One direction of a line on one service day. */
 export function lineDay(
-  plan: LinePlan,
+  linePatterns: LinePatterns,
   direction: LineDirection,
   date: IsoDate,
 ): LineDay {
   const day = dayOf(date);
-  const dayStart = plan.timetable.zone.serviceDayStart(day);
+  const dayStart = linePatterns.timetable.zone.serviceDayStart(day);
   const calling = direction.stations.map(() => 0);
   const trips: TripSummary[] = [];
   for (const pattern of direction.patterns) {
@@ -66,7 +70,7 @@ export function lineDay(
   }
   trips.sort((a, b) => a.departure - b.departure || a.arrival - b.arrival);
   return {
-    coverage: coverageOf(plan.feeds, date),
+    coverage: coverageOf(linePatterns.feeds, date),
     tripCount: trips.length,
     first: trips[0],
     last: trips.at(-1),
@@ -98,7 +102,7 @@ function linkStops({
 
 /** For each stop, those one step on or back, the busiest pattern's first. */
 function neighbours(
-  patterns: readonly PlanPattern[],
+  patterns: readonly DirectionPattern[],
   step: 1 | -1,
 ): Map<number, number[]> {
   const links = new Map<number, number[]>();

@@ -46,11 +46,11 @@ export async function legPath(
     [trip.shapeRow],
   );
   const points = unpackPath(shape!);
-  if (points.length < 2) return calls.map((call) => call.point);
+  if (points.length < 2) return calls.map((call) => call.stop);
 
   const project = projector(metresFrom(points[0]!));
   const path = points.map(project);
-  const stops = trip.calls.map((call) => project(call.point));
+  const stops = trip.calls.map((call) => project(call.stop));
   const segments = matchSegments(path, stops);
   const onPath = (stop: number): Point => {
     const at = segments[stop]!;

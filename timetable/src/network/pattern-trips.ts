@@ -1,6 +1,6 @@
 import type { Service } from '../format/header';
 import { Column } from '../format/packed';
-import type { BoardingCode, CallRow, PatternRow } from '../format/rows';
+import type { PickDropCode, CallRow, PatternRow } from '../format/rows';
 import { runsOn } from '../time/calendar';
 import type { Day } from '../time/dates';
 
@@ -95,8 +95,8 @@ export function callTimes(
 const BOARDING = ['regular', 'none', 'phone', 'driver'] as const;
 
 /** How a rider gets on or off at a call. */
-export type Boarding = (typeof BOARDING)[number];
+export type PickDrop = (typeof BOARDING)[number];
 
-export function boardingOf(code: BoardingCode): Boarding {
+export function pickDropOf(code: PickDropCode): PickDrop {
   return BOARDING[code];
 }

@@ -2,20 +2,20 @@ import type { CallRow, PatternRow } from '../format/rows';
 import { dayOf } from '../time/dates';
 import type { Instant, IsoDate } from '../time/dates';
 import type { Timetable } from '../timetable';
-import { POINT_COLUMNS, toBoardingPoint } from './boarding-point';
-import type { BoardingPoint, PointRow } from './boarding-point';
+import { POINT_COLUMNS, toStop } from './stop';
+import type { Stop, PointRow } from './stop';
 import type { Line } from './line';
-import { PatternTrips, boardingOf, callTimes } from './pattern-trips';
-import type { Boarding } from './pattern-trips';
+import { PatternTrips, pickDropOf, callTimes } from './pattern-trips';
+import type { PickDrop } from './pattern-trips';
 import { stationsByRow } from './station';
 
 export interface TripCall {
-  point: BoardingPoint;
+  stop: Stop;
   arrival: Instant;
   departure: Instant;
   headsign: string;
-  pickup: Boarding;
-  dropOff: Boarding;
+  pickup: PickDrop;
+  dropOff: PickDrop;
   approximate: boolean;
 }
 
@@ -99,12 +99,12 @@ export async function findTrip(
     headway,
     shapeRow: pattern.shape,
     calls: rows.map((row, index) => ({
-      point: toBoardingPoint(timetable, row, stations.get(row.station)!),
+      stop: toStop(timetable, row, stations.get(row.station)!),
       arrival: dayStart + trips.arrival(trip, times[index]!),
       departure: dayStart + trips.departure(trip, times[index]!),
       headsign: row.headsign ?? pattern.headsign,
-      pickup: boardingOf(row.pickup),
-      dropOff: boardingOf(row.dropOff),
+      pickup: pickDropOf(row.pickup),
+      dropOff: pickDropOf(row.dropOff),
       approximate: row.approximate === 1 || headway > 0,
     })),
   };

@@ -11,11 +11,11 @@ import {
   walkMinutes,
 } from '../geo/distance';
 import type { Point } from '../geo/distance';
-import { POINT_COLUMNS, toBoardingPoint } from '../network/boarding-point';
-import type { BoardingPoint, PointRow } from '../network/boarding-point';
+import { POINT_COLUMNS, toStop } from '../network/stop';
+import type { Stop, PointRow } from '../network/stop';
 import { stationsByRow } from '../network/station';
 import type { Timetable } from '../timetable';
-import type { Stop } from './find-stop';
+import type { StationStops } from './find-stops';
 
 const NEAREST_COUNT = 5;
 
@@ -26,9 +26,9 @@ const SPARE_CANDIDATES = 3;
 const USUAL_REACH_M = 1500;
 
 /** A station with its boarding points of one mode, as seen from a position. */
-export interface NearbyStation extends Stop {
+export interface NearbyStation extends StationStops {
   /** The boarding point that was measured. */
-  point: BoardingPoint;
+  stop: Stop;
   /** Whole metres, in a straight line. */
   distanceM: number;
   walkMin: number;
@@ -36,16 +36,16 @@ export interface NearbyStation extends Stop {
   bearing: number;
 }
 
-function measureStop(from: Point, stop: Stop): NearbyStation {
-  const point = closestTo(from, stop.points)!;
-  const metres = metresBetween(from, point);
+function measureStop(from: Point, stationStops: StationStops): NearbyStation {
+  const stop = closestTo(from, stationStops.stops)!;
+  const metres = metresBetween(from, stop);
   return {
-    station: stop.station,
-    points: stop.points,
-    point,
+    station: stationStops.station,
+    stops: stationStops.stops,
+    stop,
     distanceM: Math.round(metres),
     walkMin: walkMinutes(metres),
-    bearing: bearingBetween(from, point),
+    bearing: bearingBetween(from, stop),
   };
 }
 
@@ -94,12 +94,12 @@ async function nearestInBand(
     .map((station) =>
       measureStop(from, {
         station,
-        points: rows
+        stops: rows
           .filter((row) => row.station === station.row)
-          .map((row) => toBoardingPoint(timetable, row, station)),
+          .map((row) => toStop(timetable, row, station)),
       }),
     )
-    .sort((a, b) => metresBetween(from, a.point) - metresBetween(from, b.point))
+    .sort((a, b) => metresBetween(from, a.stop) - metresBetween(from, b.stop))
     .slice(0, count);
 }
 
@@ -109,14 +109,14 @@ async function nearestInBand(
  */
 export async function walkingTarget(
   timetable: Timetable,
-  point: BoardingPoint,
-  from: Point = point,
+  stop: Stop,
+  from: Point = stop,
 ): Promise<Point> {
   const entrances = await timetable.sql.all<EntranceRow>(
     `SELECT entrance.* FROM stop JOIN entrance USING (parentId, feed)
      WHERE stop.id = ?`,
-    [point.row],
+    [stop.row],
   );
-  const { lat, lon } = closestTo(from, entrances) ?? point;
+  const { lat, lon } = closestTo(from, entrances) ?? stop;
   return { lat, lon };
 }

@@ -5,7 +5,7 @@ import type { Point } from '../geo/distance';
 import type { Station } from '../network/station';
 import { foldWords } from '../text/fold';
 import type { Timetable } from '../timetable';
-import { findStation } from './find-stop';
+import { findStation } from './find-stops';
 import { nearestStations } from './nearest';
 
 /** A stop may move round a corner between schedules, but not across town. */
@@ -46,7 +46,7 @@ export async function rematchStation(
   // Renumbering can hand the id to a neighbour, so name and code go first.
   const near = (await nearestStations(timetable, ref, mode, CANDIDATES))
     .filter(({ distanceM }) => distanceM <= SAME_PLACE_M)
-    .map(({ station, points }) => ({ station, labels: [station, ...points] }));
+    .map(({ station, stops }) => ({ station, labels: [station, ...stops] }));
   const byName = near.find(({ labels }) =>
     labels.some((each) => nameKey(each.name) === name),
   );

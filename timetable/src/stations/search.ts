@@ -71,7 +71,7 @@ function rankedMatches(text: string): Condition[] {
  * Matches the start of any word, in any order, and codes with or without
  * leading zeros. An exact code comes first, then names that start so.
  */
-export function searchStops(
+export function stationsMatching(
   timetable: Timetable,
   { mode, text, limit, offset = 0 }: StationSearch,
 ): Promise<Station[]> {

@@ -66,7 +66,7 @@ function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
 
 export interface DrawingProps extends Pick<
   DrawnMapProps,
-  'mode' | 'routes' | 'rider'
+  'mode' | 'legPaths' | 'rider'
 > {
   view: Viewport;
   strokes: readonly Stroke[];
@@ -78,7 +78,7 @@ export function Drawing({
   view,
   mode,
   strokes,
-  routes = [],
+  legPaths = [],
   marks,
   labels,
   rider,
@@ -92,7 +92,7 @@ export function Drawing({
       style={{ position: 'absolute', left: -OVERSCAN, top: -OVERSCAN }}
     >
       <G transform={`translate(${OVERSCAN} ${OVERSCAN})`}>
-        <G opacity={routes.length > 0 ? 0.22 : 1}>
+        <G opacity={legPaths.length > 0 ? 0.22 : 1}>
           <Strokes
             view={view}
             strokes={strokes}
@@ -101,11 +101,11 @@ export function Drawing({
         </G>
         <Strokes
           view={view}
-          strokes={routes}
+          strokes={legPaths}
           width={10}
           color={colors.ground}
         />
-        <Strokes view={view} strokes={routes} width={6} />
+        <Strokes view={view} strokes={legPaths} width={6} />
         {here && !!rider.accuracyM && (
           <Circle
             cx={here.x}

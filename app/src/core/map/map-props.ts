@@ -16,7 +16,7 @@ export interface MapProps {
   frame?: readonly Point[];
   pins?: readonly MapPin[];
   /** Drawn bold, over a dimmed network. */
-  routes?: readonly Stroke[];
+  legPaths?: readonly Stroke[];
   interactive?: boolean;
   onStationPress?(station: Station): void;
   style?: StyleProp<ViewStyle>;

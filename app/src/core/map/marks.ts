@@ -43,7 +43,7 @@ export function pinMarks(
   view: Viewport,
   props: DrawnMapProps,
 ): (Mark & { pin: MapPin })[] {
-  const { pins = [], routes = [] } = props;
+  const { pins = [], legPaths = [] } = props;
   const project = projector(view);
   const numbered = pins.filter((pin) => pin.text);
   const places = spread(numbered.map(project), riderDiscs(view, props));
@@ -54,7 +54,7 @@ export function pinMarks(
       ...at,
       key: `pin ${pin.key}`,
       spot: apart(at, spot) > 0 ? spot : undefined,
-      radius: pin.text ? NUMBERED_RADIUS : routes.length > 0 ? 5 : 8,
+      radius: pin.text ? NUMBERED_RADIUS : legPaths.length > 0 ? 5 : 8,
       label: pin.label,
       pin,
       onPress: pin.onPress,
@@ -68,10 +68,10 @@ export function marksOf(
   stations: readonly Station[],
   props: DrawnMapProps,
 ): Mark[] {
-  const { routes = [], onStationPress } = props;
+  const { legPaths = [], onStationPress } = props;
   const project = projector(view);
   const marks: Mark[] = pinMarks(view, props);
-  if (routes.length > 0) return marks;
+  if (legPaths.length > 0) return marks;
   for (const station of stations) {
     const at = project(station);
     if (marks.some((mark) => apart(mark, at) < mark.radius + STATION_SPACING))

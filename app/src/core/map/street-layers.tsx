@@ -56,15 +56,21 @@ export interface StreetLayersProps extends MapProps {
 
 /** The lines, stations and pins that lie on the street map. */
 export function StreetLayers(props: StreetLayersProps): ReactNode {
-  const { network, view, degreesPerPixel, routes = [], onStationPress } = props;
+  const {
+    network,
+    view,
+    degreesPerPixel,
+    legPaths = [],
+    onStationPress,
+  } = props;
   const styles = useStyles();
   const colors = useColors();
-  const routed = routes.length > 0;
+  const routed = legPaths.length > 0;
   const stations = useMemo(
     () => (routed ? [] : thinned(network.stations, degreesPerPixel)),
     [routed, network.stations, degreesPerPixel],
   );
-  const strokes = routed ? routes : network.strokes.slice(-MOST_STROKES);
+  const strokes = routed ? legPaths : network.strokes.slice(-MOST_STROKES);
   const pins = pinMarks(view, props);
 
   return useAppended([

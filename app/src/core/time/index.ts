@@ -1,4 +1,4 @@
-export { useClockFace, type ClockFace } from './use-clock-face';
+export { useTimeFormatter, type TimeFormatter } from './use-time-formatter';
 export { useMoment, type Moment } from './use-moment';
 export { currentInstant, useNow } from './use-now';
 export * from './words';

@@ -1,13 +1,13 @@
-import type { Group } from '@offline-transit/timetable';
+import type { HeadsignGroup } from '@offline-transit/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { destinationText } from '@/core/place-words';
+import { destinationText } from '@/core/wording/places';
 import { Inline } from './layout';
 import { LineChip } from './line-chip';
 import { Text } from './text';
 
 /** A line's chip and where it goes. */
-export function GroupLabel({ group }: { group: Group }): ReactNode {
+export function GroupLabel({ group }: { group: HeadsignGroup }): ReactNode {
   return (
     <Inline gap={6}>
       <LineChip line={group.line} small />

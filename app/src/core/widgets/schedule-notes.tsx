@@ -14,7 +14,7 @@ import { t } from '@/core/strings';
 import {
   dateText,
   dayText,
-  useClockFace,
+  useTimeFormatter,
   useNow,
   weekdayText,
 } from '@/core/time';
@@ -43,15 +43,15 @@ export function OutdatedBanner(): ReactNode {
 
 /** Names the agency's zone where the device's clock differs from it. */
 export function ZoneNote(): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const now = useNow();
-  const { name } = face.zone;
+  const { name } = format.zone;
   const deviceOffset = -60 * new Date(now * 1000).getTimezoneOffset();
-  if (deviceOffset === face.zone.offsetAt(now)) return null;
+  if (deviceOffset === format.zone.offsetAt(now)) return null;
   return (
     <Banner
       icon={Globe}
-      text={t('time.zoneNote', { zone: name, clock: face.time(now) })}
+      text={t('time.zoneNote', { zone: name, clock: format.time(now) })}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useTimetable } from '@/core/database';
 import { failureMessage } from '@/core/failures';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { useClockFace } from '@/core/time';
+import { useTimeFormatter } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   Banner,
@@ -31,7 +31,7 @@ import {
 
 export function AdvisoriesScreen(): ReactNode {
   const { list, busy, failure } = useAdvisories();
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const { line = '' } = useLinkParams();
   const wanted = findLine(useTimetable(), line);
   const refresh = (): void => void refreshAdvisories();
@@ -48,7 +48,7 @@ export function AdvisoriesScreen(): ReactNode {
           <ScreenHead>
             <TitleCard
               title={t('advisories.title')}
-              subtitle={list && lastUpdatedText(face, list.updatedAt)}
+              subtitle={list && lastUpdatedText(format, list.updatedAt)}
               action={
                 <IconButton
                   icon={RefreshCw}

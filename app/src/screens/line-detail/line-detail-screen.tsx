@@ -1,15 +1,15 @@
 import {
   findLine,
   lineDay,
-  loadLinePlan,
-  type LinePlan,
+  loadLinePatterns,
+  type LinePatterns,
 } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
-import { longNameText, withVia } from '@/core/place-words';
+import { longNameText, withVia } from '@/core/wording/places';
 import { dotted, t } from '@/core/strings';
 import { useMoment } from '@/core/time';
 import { useAnswer, valueOf } from '@/core/use-answer';
@@ -47,11 +47,11 @@ export function LineDetailScreen(): ReactNode {
   const answer = useAnswer(
     useCallback(async () => {
       const line = findLine(timetable, id);
-      return line && loadLinePlan(timetable, line);
+      return line && loadLinePatterns(timetable, line);
     }, [timetable, id]),
   );
-  const plan = valueOf(answer);
-  if (plan) return <LineDetail plan={plan} />;
+  const linePatterns = valueOf(answer);
+  if (linePatterns) return <LineDetail linePatterns={linePatterns} />;
   return (
     <Unanswered
       title={t('common.tabs.lines')}
@@ -61,14 +61,18 @@ export function LineDetailScreen(): ReactNode {
   );
 }
 
-function LineDetail({ plan }: { plan: LinePlan }): ReactNode {
-  const { line, directions } = plan;
+function LineDetail({
+  linePatterns,
+}: {
+  linePatterns: LinePatterns;
+}): ReactNode {
+  const { line, directions } = linePatterns;
   const moment = useMoment();
-  const [way, setWay] = useState(0);
-  const direction = directions[way] ?? directions[0]!;
+  const [directionIndex, setDirectionIndex] = useState(0);
+  const direction = directions[directionIndex] ?? directions[0]!;
   const day = useMemo(
-    () => lineDay(plan, direction, moment.date),
-    [plan, direction, moment.date],
+    () => lineDay(linePatterns, direction, moment.date),
+    [linePatterns, direction, moment.date],
   );
   // Another day's schedule opens at its start, not at the present time.
   const when = moment.isNow ? {} : { date: moment.date, time: '00:00' };
@@ -95,7 +99,7 @@ function LineDetail({ plan }: { plan: LinePlan }): ReactNode {
                 }),
               }))}
               value={directions.indexOf(direction)}
-              onChange={setWay}
+              onChange={setDirectionIndex}
             />
             <MomentPicker moment={moment} dateOnly />
             <CoverageNotes coverage={day.coverage} />

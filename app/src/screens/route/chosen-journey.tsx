@@ -11,7 +11,7 @@ import {
   dayText,
   durationText,
   minutesBetween,
-  useClockFace,
+  useTimeFormatter,
 } from '@/core/time';
 import { Button, OutdatedBanner, TitleCard, ZoneNote } from '@/core/widgets';
 import { JourneyLegs, JourneyMap } from '@/features/journeys';
@@ -30,9 +30,9 @@ export function ChosenJourney({
   star,
   onBack,
 }: ChosenJourneyProps): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const { legs, departure, arrival } = journey;
-  const { date } = face.zone.wallTime(departure);
+  const { date } = format.zone.wallTime(departure);
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return undefined;
@@ -48,13 +48,13 @@ export function ChosenJourney({
       <ScrollView contentContainerStyle={styles.content}>
         <TitleCard
           title={t('journeys.span', {
-            departure: face.time(departure),
-            arrival: face.time(arrival),
+            departure: format.time(departure),
+            arrival: format.time(arrival),
           })}
           subtitle={dotted(
             dayText(date),
             durationText(minutesBetween(departure, arrival)),
-            face.repetition(departure),
+            format.repetition(departure),
           )}
           onBack={onBack}
           action={star}

@@ -1,11 +1,11 @@
-import type { Board, Mode } from '@offline-transit/timetable';
+import type { StopCalls, Mode } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { links } from '@/core/links';
 import { TransitMap } from '@/core/map';
-import { codeText } from '@/core/place-words';
+import { codeText } from '@/core/wording/places';
 import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
 import { valueOf } from '@/core/use-answer';
@@ -24,11 +24,11 @@ import {
 import { FavoriteStar } from '@/features/favorites';
 import { Directions } from '@/features/nearest';
 import { NearbyPlaces } from '@/features/places';
-import { NextDepartures, useBoard } from '@/features/schedule';
+import { NextDepartures, useStopCalls } from '@/features/schedule';
 import {
-  BoardingPoints,
+  StopPositions,
   MISSING_STOP,
-  boardingSpots,
+  stopPositions,
 } from '@/features/stations';
 
 /** More would push Schedule and the directions off the screen. */
@@ -37,7 +37,7 @@ const MOST_LINES_ON_TOP = 12;
 const MUTED_PIN = '#D0D0D6';
 
 export function StationInfoScreen(): ReactNode {
-  const answer = useBoard(useLinkParams().id ?? '');
+  const answer = useStopCalls(useLinkParams().id ?? '');
   const found = valueOf(answer);
   if (found) return <StationInfo {...found} />;
   return (
@@ -49,28 +49,37 @@ export function StationInfoScreen(): ReactNode {
   );
 }
 
-function StationInfo({ board, mode }: { board: Board; mode: Mode }): ReactNode {
-  const { station } = board.stop;
+function StationInfo({
+  stopCalls,
+  mode,
+}: {
+  stopCalls: StopCalls;
+  mode: Mode;
+}): ReactNode {
+  const { station } = stopCalls;
   const colors = useColors();
-  const spots = useMemo(() => boardingSpots(board), [board]);
-  const points = useMemo(() => spots.flatMap((spot) => spot.points), [spots]);
-  const [choice, setPicked] = useState<(typeof spots)[number]>();
+  const positions = useMemo(() => stopPositions(stopCalls), [stopCalls]);
+  const stops = useMemo(
+    () => positions.flatMap((position) => position.stops),
+    [positions],
+  );
+  const [choice, setPicked] = useState<(typeof positions)[number]>();
   // A sync replaces the spots, and with them the choice.
-  const picked = spots.find((spot) => spot === choice);
-  const pins = spots.map((spot) => ({
-    key: String(spot.number),
-    lat: spot.points[0]!.lat,
-    lon: spot.points[0]!.lon,
-    text: spots.length > 1 ? String(spot.number) : undefined,
-    fill: !picked || spot === picked ? colors.fill : MUTED_PIN,
+  const picked = positions.find((position) => position === choice);
+  const pins = positions.map((position) => ({
+    key: String(position.number),
+    lat: position.stops[0]!.lat,
+    lon: position.stops[0]!.lon,
+    text: positions.length > 1 ? String(position.number) : undefined,
+    fill: !picked || position === picked ? colors.fill : MUTED_PIN,
   }));
   const access =
     station.wheelchair !== null &&
     t(station.wheelchair ? 'common.wheelchair' : 'common.noWheelchair');
-  const fewLines = board.lines.length <= MOST_LINES_ON_TOP;
+  const fewLines = stopCalls.lines.length <= MOST_LINES_ON_TOP;
   const lines = (
     <Inline gap={0} role="group" aria-label={t('stations.lines')}>
-      {board.lines.map((line) => (
+      {stopCalls.lines.map((line) => (
         <Tap
           key={line.id}
           aria-label={lineName(line)}
@@ -98,21 +107,21 @@ function StationInfo({ board, mode }: { board: Board; mode: Mode }): ReactNode {
       />
       <TransitMap
         mode={mode}
-        frame={points}
+        frame={stops}
         pins={pins}
         interactive={false}
         style={styles.map}
       />
-      <Directions points={picked?.points ?? points} />
+      <Directions stops={picked?.stops ?? stops} />
       {!fewLines && <Section title={t('stations.lines')}>{lines}</Section>}
-      <BoardingPoints
-        board={board}
-        spots={spots}
+      <StopPositions
+        stopCalls={stopCalls}
+        positions={positions}
         picked={picked}
         onPick={setPicked}
       />
       <Section title={t('stations.next')}>
-        <NextDepartures board={board} />
+        <NextDepartures stopCalls={stopCalls} />
       </Section>
       <NearbyPlaces at={station} />
     </ScrollScreen>

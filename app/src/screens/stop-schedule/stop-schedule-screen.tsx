@@ -1,13 +1,13 @@
 import {
   onlyLine,
   stopSchedule,
-  type Board,
+  type StopCalls,
   type Mode,
 } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { codeText } from '@/core/place-words';
+import { codeText } from '@/core/wording/places';
 import { dotted, t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
 import { useMoment } from '@/core/time';
@@ -27,7 +27,7 @@ import {
   LineFilter,
   ScheduleList,
   ScheduleNotes,
-  useBoard,
+  useStopCalls,
 } from '@/features/schedule';
 import { MISSING_STOP } from '@/features/stations';
 
@@ -37,7 +37,7 @@ const VIEWS = [
 ];
 
 export function StopScheduleScreen(): ReactNode {
-  const answer = useBoard(useLinkParams().id ?? '');
+  const answer = useStopCalls(useLinkParams().id ?? '');
   const found = valueOf(answer);
   if (found) return <StopSchedule {...found} />;
   return (
@@ -50,21 +50,23 @@ export function StopScheduleScreen(): ReactNode {
 }
 
 function StopSchedule({
-  board,
+  stopCalls,
   mode,
 }: {
-  board: Board;
+  stopCalls: StopCalls;
   mode: Mode;
 }): ReactNode {
-  const { station } = board.stop;
+  const { station } = stopCalls;
   const moment = useMoment();
   const cramped = useCramped();
   const [view, setView] = useState('next');
   const { line: lineId = '' } = useLinkParams();
-  const line = board.lines.find(({ routeIds }) => routeIds.includes(lineId));
+  const line = stopCalls.lines.find(({ routeIds }) =>
+    routeIds.includes(lineId),
+  );
   const filtered = useMemo(
-    () => (line ? onlyLine(board, line) : board),
-    [board, line],
+    () => (line ? onlyLine(stopCalls, line) : stopCalls),
+    [stopCalls, line],
   );
   const schedule = useMemo(
     () => stopSchedule(filtered, moment.at),
@@ -99,12 +101,12 @@ function StopSchedule({
                 onChange={setView}
               />
               <LineFilter
-                lines={board.lines}
+                lines={stopCalls.lines}
                 chosen={line}
                 onChoose={(next) => router.setParams({ line: next?.id })}
               />
               <ScheduleNotes
-                board={filtered}
+                stopCalls={filtered}
                 schedule={schedule}
                 moment={moment}
               />

@@ -2,7 +2,7 @@ import { findTrip, isIsoDate } from '@offline-transit/timetable';
 import Route from 'lucide-react-native/icons/route';
 import { useCallback, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
-import { headwayText } from '@/core/departure-words';
+import { headwayText } from '@/core/wording/departures';
 import { dotted, t } from '@/core/strings';
 import { useCramped } from '@/core/theme';
 import { dayText } from '@/core/time';

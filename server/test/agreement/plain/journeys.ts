@@ -18,7 +18,7 @@ export interface PlainLeg {
 export interface PlainSearch {
   from: string;
   to: string;
-  stationOf: (stopId: string) => string;
+  stationIdOf: (stopId: string) => string;
   mode: string;
   date: string;
   time: string;
@@ -39,13 +39,13 @@ function canChange(first: PlainLeg, second: PlainLeg) {
 
 /** Every ride from the origin or to the destination that leaves within 24 h. */
 function everyLeg(schedule: PlainSchedule, search: PlainSearch) {
-  const { from, to, stationOf, mode, date, time } = search;
+  const { from, to, stationIdOf, mode, date, time } = search;
   const start = momentOf(schedule.timezone, date, time);
   const dates = [...schedule.serviceDatesAround(date), shiftDate(date, 2)];
   const legs: PlainLeg[] = [];
   for (const trip of schedule.trips) {
     if (trip.line.mode !== mode) continue;
-    const stations = trip.calls.map((call) => stationOf(call.stop.id));
+    const stations = trip.calls.map((call) => stationIdOf(call.stop.id));
     if (!stations.includes(from) && !stations.includes(to)) continue;
     const rides: [PlainCall, PlainCall][] = [];
     trip.calls.forEach((on, i) =>
@@ -78,12 +78,12 @@ export function bruteForceJourneys(
   schedule: PlainSchedule,
   search: PlainSearch,
 ) {
-  const { from, to, stationOf } = search;
+  const { from, to, stationIdOf } = search;
   const legs = everyLeg(schedule, search);
-  const leaving = legs.filter((leg) => stationOf(leg.from.id) === from);
+  const leaving = legs.filter((leg) => stationIdOf(leg.from.id) === from);
   const reaching = groupBy(
-    legs.filter((leg) => stationOf(leg.to.id) === to),
-    (leg) => stationOf(leg.from.id),
+    legs.filter((leg) => stationIdOf(leg.to.id) === to),
+    (leg) => stationIdOf(leg.from.id),
   );
   const byArrival = (a: PlainLeg[], b: PlainLeg[]) =>
     arrivalOf(a) - arrivalOf(b) ||
@@ -103,7 +103,7 @@ export function bruteForceJourneys(
     list.sort((a, b) => a.arrival - b.arrival);
   }
   const changes = leaving.flatMap((first) => {
-    const station = stationOf(first.to.id);
+    const station = stationIdOf(first.to.id);
     if (station === from || station === to) return [];
     const second = reaching.get(station)?.find((leg) => canChange(first, leg));
     return second ? [[first, second]] : [];

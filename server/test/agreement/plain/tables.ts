@@ -59,9 +59,9 @@ export function readStopTimesThrough(feed: string, stopIds: Set<string>) {
     const pattern = new RegExp(`^(?:[^,]*,){${columns.indexOf(name)}}([^,]*)`);
     return (line: string) => pattern.exec(line)?.[1] ?? '';
   };
-  const [stopOf, tripOf] = [cell('stop_id'), cell('trip_id')];
+  const [stationOf, tripOf] = [cell('stop_id'), cell('trip_id')];
   const tripIds = new Set(
-    lines.filter((line) => stopIds.has(stopOf(line))).map(tripOf),
+    lines.filter((line) => stopIds.has(stationOf(line))).map(tripOf),
   );
   const kept = lines.filter((line) => tripIds.has(tripOf(line)));
   return parseRows([header, ...kept].join('\n'));

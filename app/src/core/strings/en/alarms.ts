@@ -44,7 +44,7 @@ export const alarms = {
     'This is the line’s closest trip in the new schedule. The alarm keeps the old time until you update it.',
   goneHelp:
     'The alarm keeps the old time. Cancel it, and choose another trip in Route.',
-  ride: '{{line}} from {{from}} to {{to}}',
+  leg: '{{line}} from {{from}} to {{to}}',
   review: 'Review',
   update: 'Update alarm',
   tooLate: 'At the new time it would have rung already.',

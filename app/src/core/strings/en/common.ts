@@ -40,7 +40,7 @@ export const common = {
     long: 'north,north-east,east,south-east,south,south-west,west,north-west',
   },
   platform: 'Platform {{name}}',
-  heading: 'Heading {{way}}',
+  heading: 'Heading {{compass}}',
   stopCode: 'Stop {{code}}',
   wheelchair: 'Wheelchair access',
   noWheelchair: 'No wheelchair access',

@@ -6,7 +6,7 @@ export const nearest = {
   none: 'The schedule has no {{mode}} stations',
   noneHelp: 'Switch between Rail and Bus above.',
   walkTime: '{{duration}} walk',
-  lies: 'to the {{way}}',
+  lies: 'to the {{compass}}',
   tooSoon: 'Leaves before you arrive',
   then: 'then {{time}}',
   more_one: '+{{count}} destination',

@@ -13,7 +13,7 @@ import {
   themedStyles,
   useColors,
 } from '@/core/theme';
-import { dayText, useClockFace, type Moment } from '@/core/time';
+import { dayText, useTimeFormatter, type Moment } from '@/core/time';
 import { IconButton } from '../button';
 import { Inline } from '../layout';
 import { Text } from '../text';
@@ -35,9 +35,9 @@ export function MomentPicker({
 }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const date = dateLabel(moment);
-  const time = moment.isNow ? t('time.now') : face.timeOfDay(moment.minutes);
+  const time = moment.isNow ? t('time.now') : format.timeOfDay(moment.minutes);
   const step = (days: number): void =>
     moment.setDate(addDays(moment.date, days));
   return (

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { spoken, t } from '@/core/strings';
 import { useColors } from '@/core/theme';
-import { useClockFace } from '@/core/time';
+import { useTimeFormatter } from '@/core/time';
 import { Button } from '../button';
 import { Sheet } from '../sheet';
 import { Tap } from '../tap';
@@ -35,7 +35,7 @@ export function PickerField({
   style,
   children,
 }: PickerFieldProps): ReactNode {
-  const { is24Hour } = useClockFace();
+  const { is24Hour } = useTimeFormatter();
   const colors = useColors();
   // Held from opening, so that the minute's tick cannot turn the wheels.
   const [draft, setDraft] = useState<Date>();

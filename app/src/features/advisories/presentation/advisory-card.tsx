@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { t } from '@/core/strings';
-import { useClockFace, useNow } from '@/core/time';
+import { useTimeFormatter, useNow } from '@/core/time';
 import { Card, Inline, LineChips, Tag, Text } from '@/core/widgets';
 import { affects, phaseOf, type Advisory } from '../domain/advisory';
 import { periodText } from './advisory-words';
 
 export function AdvisoryCard({ advisory }: { advisory: Advisory }): ReactNode {
   const lines = useTimetable().lines.filter((line) => affects(advisory, line));
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const phase = phaseOf(advisory, useNow());
   return (
     <Card testID="advisory">
@@ -24,7 +24,7 @@ export function AdvisoryCard({ advisory }: { advisory: Advisory }): ReactNode {
           />
         )}
         <Text variant="caption" tone="secondary">
-          {periodText(face, advisory)}
+          {periodText(format, advisory)}
         </Text>
       </Inline>
       {advisory.body !== '' && <Text variant="secondary">{advisory.body}</Text>}

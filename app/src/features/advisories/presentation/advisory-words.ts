@@ -1,19 +1,19 @@
 import type { Instant } from '@offline-transit/timetable';
 import { t } from '@/core/strings';
-import { dateText, type ClockFace } from '@/core/time';
+import { dateText, type TimeFormatter } from '@/core/time';
 import type { Advisory } from '../domain/advisory';
 
-function momentText(face: ClockFace, at: Instant): string {
-  return `${dateText(face.zone.wallTime(at).date)}, ${face.time(at)}`;
+function momentText(format: TimeFormatter, at: Instant): string {
+  return `${dateText(format.zone.wallTime(at).date)}, ${format.time(at)}`;
 }
 
-export function lastUpdatedText(face: ClockFace, at: Instant): string {
-  return t('advisories.lastUpdated', { time: momentText(face, at) });
+export function lastUpdatedText(format: TimeFormatter, at: Instant): string {
+  return t('advisories.lastUpdated', { time: momentText(format, at) });
 }
 
-export function periodText(face: ClockFace, advisory: Advisory): string {
+export function periodText(format: TimeFormatter, advisory: Advisory): string {
   const [from, until] = [advisory.activeFrom, advisory.activeTo].map(
-    (at) => at !== null && momentText(face, at),
+    (at) => at !== null && momentText(format, at),
   );
   if (from && until) return t('advisories.between', { from, until });
   if (from) return t('advisories.from', { from });

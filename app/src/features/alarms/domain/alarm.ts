@@ -13,7 +13,7 @@ export const LEAD_MINUTES = { least: 1, most: 30, usual: 5 } as const;
 export const MAX_ACTIVE_ALARMS = 10;
 
 /** The ride that an alarm is for, in terms that outlive a sync. */
-export interface AlarmRide {
+export interface AlarmLeg {
   tripId: string;
   serviceDate: IsoDate;
   line: LineRef;
@@ -23,7 +23,7 @@ export interface AlarmRide {
   arrivalAt: Instant;
 }
 
-export interface Alarm extends AlarmRide {
+export interface Alarm extends AlarmLeg {
   /** Its notification's id too. */
   id: string;
   leadMin: number;
@@ -45,13 +45,13 @@ export type Refusal = Obstacle | 'lead' | 'past' | 'tooMany' | 'failed';
 
 type Timing = Pick<Alarm, 'arrivalAt' | 'leadMin'>;
 
-export function rideOf(leg: Leg): AlarmRide {
+export function alarmLegOf(leg: Leg): AlarmLeg {
   return {
     tripId: leg.trip.id,
     serviceDate: leg.trip.serviceDate,
     line: lineRef(leg.trip.line),
-    from: stationRef(leg.from.point.station),
-    to: stationRef(leg.to.point.station),
+    from: stationRef(leg.from.stop.station),
+    to: stationRef(leg.to.stop.station),
     departureAt: leg.departure,
     arrivalAt: leg.arrival,
   };

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { durationText, useClockFace, useNow } from '@/core/time';
+import { durationText, useTimeFormatter, useNow } from '@/core/time';
 import {
   Banner,
   Button,
@@ -30,12 +30,12 @@ export function AlarmForm({
   leg: Leg;
   onSet(): void;
 }): ReactNode {
-  const face = useClockFace();
-  const today = face.zone.wallTime(useNow()).date;
+  const format = useTimeFormatter();
+  const today = format.zone.wallTime(useNow()).date;
   const [leadMin, setLeadMin] = useState<number>(LEAD_MINUTES.usual);
   const [refusal, setRefusal] = useState<Refusal>();
   const [busy, setBusy] = useState(false);
-  const wanted = wantedAlarm(face, leg, leadMin);
+  const wanted = wantedAlarm(format, leg, leadMin);
 
   const step = (minutes: number): void => {
     setRefusal(undefined);
@@ -53,7 +53,7 @@ export function AlarmForm({
     <>
       <Row
         leading={<LineIcon line={leg.trip.line} />}
-        title={arrivalText(face, today, wanted)}
+        title={arrivalText(format, today, wanted)}
         subtitle={lineName(leg.trip.line)}
       />
       <Card style={styles.stepper}>
@@ -69,7 +69,7 @@ export function AlarmForm({
           </Text>
           <Text variant="secondary" tone="secondary" style={styles.centered}>
             {t('alarms.ringsAt', {
-              time: face.time(ringsAt(wanted)),
+              time: format.time(ringsAt(wanted)),
             })}
           </Text>
         </View>

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { useClockFace } from '@/core/time';
+import { useTimeFormatter } from '@/core/time';
 import { Banner, Button, Card, Inline, Sheet, Text } from '@/core/widgets';
 import type { AlarmStatus } from './alarm-status';
 import { cancelAlarm, setAlarm } from './alarm-store';
-import { rideText, wantedAlarm } from './alarm-words';
+import { legText, wantedAlarm } from './alarm-words';
 import { refusalText, settingsAction } from './refusal-words';
 
 const TONES = { good: 'green', warning: 'warning', failure: 'danger' } as const;
@@ -33,7 +33,7 @@ export function AlarmSheet({
 
 function AlarmCard(status: AlarmStatus): ReactNode {
   const { alarm, change, kind, title, text, help } = status;
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const [busy, setBusy] = useState(false);
   // A notice would lie under the sheet, so failures are shown here.
   const [failure, setFailure] = useState<{ title?: string; text: string }>();
@@ -41,7 +41,10 @@ function AlarmCard(status: AlarmStatus): ReactNode {
 
   const update = async (leg: Leg): Promise<void> => {
     setBusy(true);
-    const result = await setAlarm(wantedAlarm(face, leg, alarm.leadMin), alarm);
+    const result = await setAlarm(
+      wantedAlarm(format, leg, alarm.leadMin),
+      alarm,
+    );
     if (result.isOk()) return;
     const { error } = result;
     setFailure({
@@ -62,7 +65,7 @@ function AlarmCard(status: AlarmStatus): ReactNode {
       </Text>
       <Text tabular>{text}</Text>
       <Text variant="secondary" tone="secondary">
-        {rideText(face, alarm)}
+        {legText(format, alarm)}
       </Text>
       {!!help && <Text variant="secondary">{help}</Text>}
       {failure && <Banner kind="failure" {...failure} />}

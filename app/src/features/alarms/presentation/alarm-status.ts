@@ -1,19 +1,19 @@
 import { DAY, type Instant } from '@offline-transit/timetable';
 import { useCallback } from 'react';
 import { useTimetable } from '@/core/database';
-import { spanText } from '@/core/span-words';
+import { spanText } from '@/core/wording/spans';
 import { t } from '@/core/strings';
 import {
   currentInstant,
   minutesBetween,
-  useClockFace,
+  useTimeFormatter,
   useNow,
   waitText,
-  type ClockFace,
+  type TimeFormatter,
 } from '@/core/time';
 import { useAnswer, valueOf } from '@/core/use-answer';
 import { ringsAt, type Alarm, type Refusal } from '../domain/alarm';
-import { rideChange, type RideChange } from '../domain/ride-change';
+import { legChange, type LegChange } from '../domain/leg-change';
 import { useAlarmStore } from './alarm-store';
 import { arrivalText, otherDay } from './alarm-words';
 import { refusalText } from './refusal-words';
@@ -21,7 +21,7 @@ import { refusalText } from './refusal-words';
 /** An alarm as the rider is told of it. */
 export interface AlarmStatus {
   alarm: Alarm;
-  change?: RideChange;
+  change?: LegChange;
   silencedBy?: Refusal;
   kind: 'good' | 'warning' | 'failure';
   title: string;
@@ -33,15 +33,15 @@ export interface AlarmStatus {
 type Facts = Pick<AlarmStatus, 'alarm' | 'change' | 'silencedBy'>;
 
 function wordsFor(
-  face: ClockFace,
+  format: TimeFormatter,
   now: Instant,
   { alarm, change, silencedBy }: Facts,
 ): Omit<AlarmStatus, keyof Facts> {
-  const today = face.zone.wallTime(now).date;
+  const today = format.zone.wallTime(now).date;
   if (change) {
     const old = { departure: alarm.departureAt, arrival: alarm.arrivalAt };
-    const { date } = face.zone.wallTime(old.departure);
-    const was = spanText(face, old);
+    const { date } = format.zone.wallTime(old.departure);
+    const was = spanText(format, old);
     return {
       kind: 'warning',
       title: t(`alarms.${change.kind}`),
@@ -49,13 +49,13 @@ function wordsFor(
         change.kind === 'moved'
           ? t('alarms.wasAndNow', {
               was,
-              now: spanText(face, change.leg, date),
+              now: spanText(format, change.leg, date),
             })
           : t('alarms.was', { was }),
       help: t(`alarms.${change.kind}Help`),
     };
   }
-  const text = arrivalText(face, today, alarm);
+  const text = arrivalText(format, today, alarm);
   if (alarm.state === 'fired') {
     const title = t(alarm.missed ? 'alarms.missed' : 'alarms.fired');
     return { kind: 'warning', title, text };
@@ -65,7 +65,7 @@ function wordsFor(
     return { kind: 'failure', title: t('alarms.silenced'), text, help };
   }
   const at = ringsAt(alarm);
-  const day = at - now >= DAY && otherDay(face, today, at);
+  const day = at - now >= DAY && otherDay(format, today, at);
   const title = day
     ? t('alarms.onDay', { day })
     : t('alarms.countdown', { wait: waitText(minutesBetween(now, at)) });
@@ -84,17 +84,17 @@ const urgency = ({ alarm, change }: Facts): number =>
  */
 export function useAlarmStatuses(): AlarmStatus[] {
   const timetable = useTimetable();
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const now = useNow();
   const alarms = useAlarmStore((state) => state.alarms);
   const silencedBy = useAlarmStore((state) => state.silencedBy);
   const changes = valueOf(
     useAnswer(
       useCallback(async () => {
-        const found = new Map<string, RideChange | undefined>();
+        const found = new Map<string, LegChange | undefined>();
         for (const alarm of alarms) {
           if (isShown(alarm, currentInstant()))
-            found.set(alarm.id, await rideChange(timetable, alarm));
+            found.set(alarm.id, await legChange(timetable, alarm));
         }
         return found;
       }, [timetable, alarms]),
@@ -104,5 +104,5 @@ export function useAlarmStatuses(): AlarmStatus[] {
     .filter((alarm) => isShown(alarm, now))
     .map((alarm) => ({ alarm, change: changes?.get(alarm.id), silencedBy }))
     .sort((a, b) => urgency(b) - urgency(a))
-    .map((facts) => ({ ...facts, ...wordsFor(face, now, facts) }));
+    .map((facts) => ({ ...facts, ...wordsFor(format, now, facts) }));
 }

@@ -1,16 +1,11 @@
-import type {
-  BoardingPoint,
-  IsoDate,
-  Journey,
-  Leg,
-} from '@offline-transit/timetable';
+import type { Stop, IsoDate, Journey, Leg } from '@offline-transit/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { requestText } from '@/core/departure-words';
-import { platformText, sideText } from '@/core/place-words';
+import { requestText } from '@/core/wording/departures';
+import { platformText, sideText } from '@/core/wording/places';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { durationText, useClockFace } from '@/core/time';
+import { durationText, useTimeFormatter } from '@/core/time';
 import { Banner, Card, Inline, LineChip, Text } from '@/core/widgets';
 import { cautions, changeMinutes, changeText } from './journey-words';
 
@@ -42,7 +37,7 @@ export function JourneyLegs({
 }
 
 function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const { trip, from, to, departure, arrival } = leg;
   return (
     <Card testID="leg">
@@ -53,14 +48,14 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
         </Text>
       </Inline>
       <Call
-        time={face.timeFrom(date, departure)}
-        point={from.point}
-        note={dotted(sideText(from.point), requestText(from.pickup))}
+        time={format.timeFrom(date, departure)}
+        stop={from.stop}
+        note={dotted(sideText(from.stop), requestText(from.pickup))}
       />
       <Call
-        time={face.timeFrom(date, arrival)}
-        point={to.point}
-        note={dotted(platformText(to.point), requestText(to.dropOff))}
+        time={format.timeFrom(date, arrival)}
+        stop={to.stop}
+        note={dotted(platformText(to.stop), requestText(to.dropOff))}
       />
     </Card>
   );
@@ -68,11 +63,11 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
 
 function Call({
   time,
-  point,
+  stop,
   note,
 }: {
   time: string;
-  point: BoardingPoint;
+  stop: Stop;
   note: string;
 }): ReactNode {
   return (
@@ -81,7 +76,7 @@ function Call({
         {time}
       </Text>
       <View style={styles.beside}>
-        <Text>{point.station.name}</Text>
+        <Text>{stop.station.name}</Text>
         {!!note && (
           <Text variant="caption" tone="secondary">
             {note}

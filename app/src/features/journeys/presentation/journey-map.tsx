@@ -13,7 +13,7 @@ export function JourneyMap({
   mode: Mode;
 }): ReactNode {
   const timetable = useTimetable();
-  const routes = valueOf(
+  const legPaths = valueOf(
     useAnswer(
       useCallback(
         () =>
@@ -32,20 +32,22 @@ export function JourneyMap({
       legs.flatMap(({ trip, calls, from, to }, legIndex) =>
         calls.map((call, index) => ({
           key: `${legIndex} ${index}`,
-          lat: call.point.lat,
-          lon: call.point.lon,
+          lat: call.stop.lat,
+          lon: call.stop.lon,
           fill: trip.line.color,
           label:
             call === to || (call === from && legIndex === 0)
-              ? call.point.station.name
+              ? call.stop.station.name
               : undefined,
         })),
       ),
     [legs],
   );
   const frame = useMemo(
-    () => [...pins, ...(routes ?? []).flatMap(({ points }) => points)],
-    [pins, routes],
+    () => [...pins, ...(legPaths ?? []).flatMap(({ points }) => points)],
+    [pins, legPaths],
   );
-  return <TransitMap mode={mode} frame={frame} pins={pins} routes={routes} />;
+  return (
+    <TransitMap mode={mode} frame={frame} pins={pins} legPaths={legPaths} />
+  );
 }

@@ -1,13 +1,13 @@
 import type { IsoDate, Journey } from '@offline-transit/timetable';
 import type { ReactNode } from 'react';
-import { spanText } from '@/core/span-words';
+import { spanText } from '@/core/wording/spans';
 import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
   durationText,
   minutesBetween,
   spokenDuration,
-  useClockFace,
+  useTimeFormatter,
 } from '@/core/time';
 import { Inline, LineChip, Row, Tag, lineName } from '@/core/widgets';
 import { cautions, changeText } from './journey-words';
@@ -21,7 +21,7 @@ export function JourneyRow({
   date: IsoDate;
   onPress(): void;
 }): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const { legs, departure, arrival } = journey;
   const minutes = minutesBetween(departure, arrival);
   return (
@@ -29,19 +29,19 @@ export function JourneyRow({
       testID="journey-row"
       aria-label={spoken(
         t('journeys.spokenSpan', {
-          departure: face.spokenFrom(date, departure),
-          arrival: face.spokenFrom(date, arrival),
+          departure: format.spokenFrom(date, departure),
+          arrival: format.spokenFrom(date, arrival),
         }),
         spokenDuration(minutes),
         ...legs.map(({ trip }) => lineName(trip.line)),
         changeText(journey),
         ...cautions(journey),
       )}
-      title={spanText(face, journey, date)}
+      title={spanText(format, journey, date)}
       subtitle={dotted(
         durationText(minutes),
         changeText(journey),
-        face.repetition(departure),
+        format.repetition(departure),
       )}
       onPress={onPress}
     >

@@ -1,5 +1,5 @@
 import type { Journey } from '@offline-transit/timetable';
-import { requestText } from '@/core/departure-words';
+import { requestText } from '@/core/wording/departures';
 import { t } from '@/core/strings';
 import { durationText, minutesBetween } from '@/core/time';
 
@@ -9,7 +9,7 @@ const LONG_WAIT_MINUTES = 45;
 /** "Direct", or where to change. */
 export function changeText({ legs: [, second] }: Journey): string {
   return second
-    ? t('journeys.change', { station: second.from.point.station.name })
+    ? t('journeys.change', { station: second.from.stop.station.name })
     : t('journeys.direct');
 }
 

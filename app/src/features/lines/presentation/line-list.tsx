@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
-import { longNameText } from '@/core/place-words';
+import { longNameText } from '@/core/wording/places';
 import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { EmptyState, LineIcon, List, Row, lineName } from '@/core/widgets';

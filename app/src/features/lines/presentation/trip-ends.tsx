@@ -1,10 +1,10 @@
 import type { IsoDate, LineDay, TripSummary } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { about } from '@/core/departure-words';
+import { about } from '@/core/wording/departures';
 import { links } from '@/core/links';
 import { dotted, t } from '@/core/strings';
-import { dayText, useClockFace } from '@/core/time';
+import { dayText, useTimeFormatter } from '@/core/time';
 import { Banner, Row } from '@/core/widgets';
 
 /** A direction's first and last trip, with where each starts and ends. */
@@ -35,19 +35,19 @@ function TripEnd({
   label: string;
   trip: TripSummary;
 }): ReactNode {
-  const face = useClockFace();
-  const time = face.timeFrom(trip.serviceDate, trip.departure);
+  const format = useTimeFormatter();
+  const time = format.timeFrom(trip.serviceDate, trip.departure);
   return (
     <Row
       title={dotted(
         label,
         about(trip.approximate, time),
-        face.repetition(trip.departure),
+        format.repetition(trip.departure),
       )}
       subtitle={t('lines.ends', {
         from: trip.from.name,
         to: trip.to.name,
-        time: face.timeFrom(trip.serviceDate, trip.arrival),
+        time: format.timeFrom(trip.serviceDate, trip.arrival),
       })}
       onPress={() => router.push(links.trip(trip))}
       style={{ paddingTop: 2 }}

@@ -4,7 +4,7 @@ import {
   type StopSchedule,
 } from '@offline-transit/timetable';
 
-export interface Leaving {
+export interface NextDeparture {
   departure: Departure;
   /** It leaves before the walk would end. */
   tooSoon: boolean;
@@ -17,7 +17,7 @@ export interface Leaving {
 export function nextByGroup(
   { groups, from }: StopSchedule,
   walkMin: number,
-): Leaving[][] {
+): NextDeparture[][] {
   // `from` is the start of this minute, so the walk ends a little after this.
   const arrival = from + walkMin * MINUTE;
   return groups

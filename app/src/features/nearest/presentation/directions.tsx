@@ -1,4 +1,4 @@
-import { closestTo, type BoardingPoint } from '@offline-transit/timetable';
+import { closestTo, type Stop } from '@offline-transit/timetable';
 import Car from 'lucide-react-native/icons/car';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactNode } from 'react';
@@ -11,17 +11,13 @@ import { MapAppSheet } from './map-app-sheet';
 import { useLastFix } from './use-location';
 
 /** Directions to the point nearest to the rider's last fix, else the first. */
-export function Directions({
-  points,
-}: {
-  points: readonly BoardingPoint[];
-}): ReactNode {
+export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
   const timetable = useTimetable();
   const fix = useLastFix((state) => state.fix);
   const app = useMapApp((state) => state.app);
   const [choosing, setChoosing] = useState(false);
-  const point = fix ? closestTo(fix, points) : points[0];
-  if (!point) return null;
+  const stop = fix ? closestTo(fix, stops) : stops[0];
+  if (!stop) return null;
   return (
     <View>
       <Inline>
@@ -30,15 +26,15 @@ export function Directions({
           kind="primary"
           icon={Footprints}
           label={t('nearest.go.walking')}
-          onPress={() => void startDirections(timetable, point, 'walking')}
-          style={styles.way}
+          onPress={() => void startDirections(timetable, stop, 'walking')}
+          style={styles.travel}
         />
         <Button
           small
           icon={Car}
           label={t('nearest.go.driving')}
-          onPress={() => void startDirections(timetable, point, 'driving')}
-          style={styles.way}
+          onPress={() => void startDirections(timetable, stop, 'driving')}
+          style={styles.travel}
         />
       </Inline>
       <Inline gap={0} style={styles.options}>
@@ -52,13 +48,13 @@ export function Directions({
           small
           kind="link"
           label={t('nearest.go.copy')}
-          onPress={() => void copyCoordinates(point)}
+          onPress={() => void copyCoordinates(stop)}
         />
       </Inline>
       {choosing && (
         <MapAppSheet
           title={t('nearest.go.mapApp')}
-          point={point}
+          point={stop}
           onClose={() => setChoosing(false)}
         />
       )}
@@ -67,6 +63,6 @@ export function Directions({
 }
 
 const styles = StyleSheet.create({
-  way: { flexGrow: 1, paddingHorizontal: 10 },
+  travel: { flexGrow: 1, paddingHorizontal: 10 },
   options: { justifyContent: 'space-between' },
 });

@@ -7,19 +7,19 @@ import {
   endMark,
   requestMark,
   spokenGroup,
-} from '@/core/departure-words';
-import { destinationText } from '@/core/place-words';
+} from '@/core/wording/departures';
+import { destinationText } from '@/core/wording/places';
 import { dotted, spoken, t } from '@/core/strings';
 import { space, timeStep, useColors, useTextScale } from '@/core/theme';
 import {
   durationText,
   minutesBetween,
   spokenDuration,
-  useClockFace,
+  useTimeFormatter,
   waitText,
 } from '@/core/time';
 import { Inline, LineChip, Tag, Text, type TagProps } from '@/core/widgets';
-import type { Leaving } from '../domain/next-departures';
+import type { NextDeparture } from '../domain/next-departures';
 
 /** From here on, the clock time is shorter and plainer than the wait. */
 const COUNTDOWN_MINUTES = 60;
@@ -40,9 +40,9 @@ export function GroupTimes({
   times,
 }: {
   schedule: StopSchedule;
-  times: Leaving[];
+  times: NextDeparture[];
 }): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const colors = useColors();
   const { group } = times[0]!.departure;
   const waits = times.map(({ departure }) =>
@@ -52,7 +52,7 @@ export function GroupTimes({
     const { at, approximate } = departure;
     const [wait = 0, nextWait] = waits.slice(index);
     const counted = wait < COUNTDOWN_MINUTES;
-    const clock = face.timeFrom(date, at);
+    const clock = format.timeFrom(date, at);
     const marks = [endMark('last', departure), requestMark(departure)].filter(
       (mark) => mark !== false,
     );
@@ -71,7 +71,7 @@ export function GroupTimes({
         text: dotted(about(approximate, clock), mark.text),
       })),
       sentence: spoken(
-        about(approximate, face.spokenFrom(date, at)),
+        about(approximate, format.spokenFrom(date, at)),
         counted && waitText(wait, spokenDuration),
         tooSoon && t('nearest.tooSoon'),
         ...marks.map((mark) => mark.text),

@@ -1,6 +1,6 @@
 import {
   walkingTarget,
-  type BoardingPoint,
+  type Stop,
   type Point,
   type Timetable,
 } from '@offline-transit/timetable';
@@ -36,14 +36,14 @@ export async function copyCoordinates(point: Point): Promise<void> {
 /** Starts directions in the rider's map app, or says that none opened. */
 export async function startDirections(
   timetable: Timetable,
-  point: BoardingPoint,
+  stop: Stop,
   travel: Travel,
 ): Promise<void> {
   const from = useLastFix.getState().fix ?? undefined;
   const target =
     travel === 'walking'
-      ? await walkingTarget(timetable, point, from).catch(() => point)
-      : point;
+      ? await walkingTarget(timetable, stop, from).catch(() => stop)
+      : stop;
   const { app } = useMapApp.getState();
   if (await openFirst(directionLinks(app, target, travel))) return;
   showNotice(t('nearest.go.notOpened'), {

@@ -26,10 +26,10 @@ export function NearestMap({
   if (!found && !timedOut && !standing) return <Land />;
   const stations = found?.stations ?? [];
   const open = (id: string): void => router.push(links.station(id, mode));
-  const pins = stations.map(({ station, point, walkMin }, index) => ({
+  const pins = stations.map(({ station, stop, walkMin }, index) => ({
     key: station.id,
-    lat: point.lat,
-    lon: point.lon,
+    lat: stop.lat,
+    lon: stop.lon,
     text: String(index + 1),
     label: station.name,
     fill: TIME_FILLS[timeStep('walk', walkMin)],

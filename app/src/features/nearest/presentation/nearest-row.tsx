@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
-import { compassText, distanceText } from '@/core/place-words';
+import { compassText, distanceText } from '@/core/wording/places';
 import { dotted, spoken, t } from '@/core/strings';
 import {
   TIME_FILLS,
@@ -23,18 +23,18 @@ import { startDirections } from './hand-off';
 import { MapAppSheet } from './map-app-sheet';
 import { RowDepartures } from './row-departures';
 import { useHeading } from './use-heading';
-import type { Found } from './use-nearest';
+import type { NearestStations } from './use-nearest';
 
 const BADGE = 32;
 
 export function NearestRow({
   rank,
   mode,
-  nearby: { station, point, board, distanceM, walkMin, bearing },
+  nearby: { station, stop, stopCalls, distanceM, walkMin, bearing },
 }: {
   rank: number;
   mode: Mode;
-  nearby: Found['stations'][number];
+  nearby: NearestStations['stations'][number];
 }): ReactNode {
   const styles = useStyles();
   const timetable = useTimetable();
@@ -49,7 +49,7 @@ export function NearestRow({
           name,
           distanceText(distanceM),
           t('nearest.walkTime', { duration: spokenDuration(walkMin) }),
-          t('nearest.lies', { way: compassText(bearing) }),
+          t('nearest.lies', { compass: compassText(bearing) }),
         )}
         onPress={open}
         style={styles.head}
@@ -68,13 +68,13 @@ export function NearestRow({
             )}
           </Text>
         </View>
-        <Way bearing={bearing} />
+        <Bearing bearing={bearing} />
         <Chevron />
       </Tap>
       <View style={styles.body}>
         {/* Screen readers read each departure, and open it by the head. */}
         <Pressable accessible={false} tabIndex={-1} onPress={open}>
-          <RowDepartures board={board} walkMin={walkMin} />
+          <RowDepartures stopCalls={stopCalls} walkMin={walkMin} />
         </Pressable>
         <Inline>
           <Button
@@ -83,16 +83,16 @@ export function NearestRow({
             icon={Footprints}
             label={t('nearest.go.walk')}
             aria-label={t('nearest.go.walkTo', { name })}
-            onPress={() => void startDirections(timetable, point, 'walking')}
-            style={styles.way}
+            onPress={() => void startDirections(timetable, stop, 'walking')}
+            style={styles.travel}
           />
           <Button
             small
             icon={Car}
             label={t('nearest.go.drive')}
             aria-label={t('nearest.go.driveTo', { name })}
-            onPress={() => void startDirections(timetable, point, 'driving')}
-            style={styles.way}
+            onPress={() => void startDirections(timetable, stop, 'driving')}
+            style={styles.travel}
           />
           <IconButton
             icon={Ellipsis}
@@ -105,7 +105,7 @@ export function NearestRow({
       {choosing && (
         <MapAppSheet
           title={name}
-          point={point}
+          point={stop}
           onClose={() => setChoosing(false)}
         />
       )}
@@ -114,7 +114,7 @@ export function NearestRow({
 }
 
 /** An arrow that follows the compass, or a compass point without one. */
-function Way({ bearing }: { bearing: number }): ReactNode {
+function Bearing({ bearing }: { bearing: number }): ReactNode {
   const heading = useHeading((state) => state.degrees);
   const colors = useColors();
   if (heading === null) {
@@ -126,7 +126,7 @@ function Way({ bearing }: { bearing: number }): ReactNode {
   }
   return (
     <View
-      testID="way-arrow"
+      testID="bearing-arrow"
       style={{ transform: [{ rotate: `${Math.round(bearing - heading)}deg` }] }}
     >
       <ArrowUp size={22} color={colors.text} />
@@ -151,5 +151,5 @@ const useStyles = themedStyles((colors) => ({
   },
   grow: { flex: 1 },
   body: { paddingLeft: BADGE + 12, gap: space.s },
-  way: { flexGrow: 1 },
+  travel: { flexGrow: 1 },
 }));

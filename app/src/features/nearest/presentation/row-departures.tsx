@@ -1,13 +1,13 @@
 import {
   stopSchedule,
-  type Board,
+  type StopCalls,
   type StopSchedule,
 } from '@offline-transit/timetable';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { about } from '@/core/departure-words';
+import { about } from '@/core/wording/departures';
 import { t } from '@/core/strings';
-import { useClockFace, useNow, type ClockFace } from '@/core/time';
+import { useTimeFormatter, useNow, type TimeFormatter } from '@/core/time';
 import { CoverageNotes, Inline, Text } from '@/core/widgets';
 import { nextByGroup } from '../domain/next-departures';
 import { GroupTimes, TooSoonSign } from './group-times';
@@ -15,11 +15,14 @@ import { GroupTimes, TooSoonSign } from './group-times';
 /** Enough for both directions of two lines. */
 const GROUPS_SHOWN = 4;
 
-function silenceText(face: ClockFace, { empty, date }: StopSchedule): string {
+function silenceText(
+  format: TimeFormatter,
+  { empty, date }: StopSchedule,
+): string {
   if (empty?.reason === 'not-covered') return t('schedule.notCovered');
   if (empty?.next) {
     const { approximate, at } = empty.next;
-    const when = about(approximate, face.dayAndTime(date, at));
+    const when = about(approximate, format.dayAndTime(date, at));
     return t('nearest.resumes', { when });
   }
   return empty?.reason === 'arrivals-only'
@@ -29,15 +32,18 @@ function silenceText(face: ClockFace, { empty, date }: StopSchedule): string {
 
 /** What leaves a station next, for a rider who is `walkMin` away. */
 export function RowDepartures({
-  board,
+  stopCalls,
   walkMin,
 }: {
-  board: Board;
+  stopCalls: StopCalls;
   walkMin: number;
 }): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const now = useNow();
-  const schedule = useMemo(() => stopSchedule(board, now), [board, now]);
+  const schedule = useMemo(
+    () => stopSchedule(stopCalls, now),
+    [stopCalls, now],
+  );
   const groups = nextByGroup(schedule, walkMin);
   const shown = groups.slice(0, GROUPS_SHOWN);
   const more = groups.length - shown.length;
@@ -68,7 +74,7 @@ export function RowDepartures({
       )}
       {schedule.empty && (
         <Text variant="secondary" tone="secondary">
-          {silenceText(face, schedule)}
+          {silenceText(format, schedule)}
         </Text>
       )}
       <CoverageNotes coverage={schedule.coverage} />

@@ -1,7 +1,7 @@
 import {
-  loadBoard,
+  loadStopCalls,
   nearestStations,
-  type Board,
+  type StopCalls,
   type Mode,
   type NearbyStation,
 } from '@offline-transit/timetable';
@@ -11,9 +11,9 @@ import { useAnswer, type Answer } from '@/core/use-answer';
 import { isAllowed, isRefused, type Fix } from '../domain/location';
 import { useLocation, type RiderLocation } from './use-location';
 
-export interface Found {
+export interface NearestStations {
   mode: Mode;
-  stations: (NearbyStation & { board: Board })[];
+  stations: (NearbyStation & { stopCalls: StopCalls })[];
 }
 
 export interface Nearest extends RiderLocation {
@@ -21,7 +21,7 @@ export interface Nearest extends RiderLocation {
   /** Whether the nearest stations take the place of the full list. */
   shown: boolean;
   /** Its value is undefined until there is a fix. */
-  answer: Answer<Found | undefined>;
+  answer: Answer<NearestStations | undefined>;
   /** Keeps the list still, while a finger is on it. */
   hold(held: boolean): void;
 }
@@ -39,9 +39,9 @@ export function useNearest(mode: Mode, wanted: boolean): Nearest {
       if (!wanted || lat === undefined || lon === undefined) return undefined;
       const near = await nearestStations(timetable, { lat, lon }, mode);
       const stations = await Promise.all(
-        near.map(async (stop) => ({
-          ...stop,
-          board: await loadBoard(timetable, stop, mode),
+        near.map(async (stationStops) => ({
+          ...stationStops,
+          stopCalls: await loadStopCalls(timetable, stationStops, mode),
         })),
       );
       return { mode, stations };

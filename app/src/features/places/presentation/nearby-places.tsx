@@ -2,7 +2,7 @@ import type { Point } from '@offline-transit/timetable';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { distanceText } from '@/core/place-words';
+import { distanceText } from '@/core/wording/places';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { useAnswer } from '@/core/use-answer';

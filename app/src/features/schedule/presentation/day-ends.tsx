@@ -1,11 +1,11 @@
 import type { DayView, Departure, IsoDate } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { about } from '@/core/departure-words';
+import { about } from '@/core/wording/departures';
 import { links } from '@/core/links';
 import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, themedStyles } from '@/core/theme';
-import { useClockFace, type ClockFace } from '@/core/time';
+import { useTimeFormatter, type TimeFormatter } from '@/core/time';
 import { Inline, Tap, Text } from '@/core/widgets';
 
 interface End {
@@ -15,7 +15,11 @@ interface End {
 }
 
 /** The running night's last, if it is still to come; then the day's ends. */
-export function endsOf(face: ClockFace, view: DayView, date: IsoDate): End[] {
+export function endsOf(
+  format: TimeFormatter,
+  view: DayView,
+  date: IsoDate,
+): End[] {
   const ends = [
     [t('schedule.lastTonight'), view.overnightLast],
     [t('schedule.first'), view.serviceDay[0]],
@@ -25,12 +29,12 @@ export function endsOf(face: ClockFace, view: DayView, date: IsoDate): End[] {
     if (!departure) return [];
     const clock = about(
       departure.approximate,
-      face.timeFrom(date, departure.at),
+      format.timeFrom(date, departure.at),
     );
     return {
       label,
       departure,
-      time: dotted(clock, face.repetition(departure.at)),
+      time: dotted(clock, format.repetition(departure.at)),
     };
   });
 }
@@ -43,7 +47,7 @@ export function DayEnds({
   date: IsoDate;
 }): ReactNode {
   const styles = useStyles();
-  const ends = endsOf(useClockFace(), view, date);
+  const ends = endsOf(useTimeFormatter(), view, date);
   if (ends.length === 0) return null;
   return (
     <Inline gap={6} testID="day-ends">

@@ -2,9 +2,9 @@ import type { Departure, Instant, IsoDate } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { about } from '@/core/departure-words';
+import { about } from '@/core/wording/departures';
 import { links } from '@/core/links';
-import { sideText } from '@/core/place-words';
+import { sideText } from '@/core/wording/places';
 import { spoken } from '@/core/strings';
 import {
   TOUCH_TARGET,
@@ -13,7 +13,7 @@ import {
   timeStep,
   useColors,
 } from '@/core/theme';
-import { minutesBetween, useClockFace, waitText } from '@/core/time';
+import { minutesBetween, useTimeFormatter, waitText } from '@/core/time';
 import { Chevron, Inline, GroupLabel, Tag, Tap, Text } from '@/core/widgets';
 import { marksOf, spokenDeparture } from './schedule-words';
 
@@ -39,17 +39,17 @@ export function DepartureRow({
 }: DepartureRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const { at, group } = departure;
   const minutes = minutesBetween(now, at);
   const wait =
     minutes >= 0 && minutes <= COUNTDOWN_MINUTES ? minutes : undefined;
-  const side = showSide && sideText(departure.point);
-  const repetition = face.repetition(at);
+  const side = showSide && sideText(departure.stop);
+  const repetition = format.repetition(at);
   return (
     <Tap
       testID="departure"
-      aria-label={spoken(spokenDeparture(face, departure, date, wait), side)}
+      aria-label={spoken(spokenDeparture(format, departure, date, wait), side)}
       onPress={() => router.push(links.trip(departure))}
       style={styles.row}
     >
@@ -57,7 +57,7 @@ export function DepartureRow({
         {named && <GroupLabel group={group} />}
         <Inline style={styles.facts}>
           <Text variant="heading" tabular>
-            {about(departure.approximate, face.timeFrom(date, at))}
+            {about(departure.approximate, format.timeFrom(date, at))}
           </Text>
           {wait !== undefined && (
             <Text style={{ color: colors.timeScale[timeStep('wait', wait)] }}>

@@ -1,8 +1,12 @@
-import type { Group, GroupSchedule, IsoDate } from '@offline-transit/timetable';
+import type {
+  HeadsignGroup,
+  GroupSchedule,
+  IsoDate,
+} from '@offline-transit/timetable';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { destinationText } from '@/core/place-words';
+import { destinationText } from '@/core/wording/places';
 import { t } from '@/core/strings';
 import { space, themedStyles, useColors } from '@/core/theme';
 import { LineChip, Row, Sheet, Tap } from '@/core/widgets';
@@ -12,7 +16,7 @@ interface GroupChooserProps {
   groups: readonly GroupSchedule[];
   shown: GroupSchedule;
   date: IsoDate;
-  onChoose(group: Group): void;
+  onChoose(group: HeadsignGroup): void;
 }
 
 /** The poster's heading, which opens the stop's other lines and destinations. */

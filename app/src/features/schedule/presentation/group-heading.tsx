@@ -1,19 +1,17 @@
 import type { GroupSchedule, IsoDate } from '@offline-transit/timetable';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { destinationText, sideText } from '@/core/place-words';
+import { destinationText, sideText } from '@/core/wording/places';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { useClockFace } from '@/core/time';
+import { useTimeFormatter } from '@/core/time';
 import { Inline, LineChip, Text } from '@/core/widgets';
 import { endsOf } from './day-ends';
 
 /** The platforms or sides of the street that a group leaves from. */
 export function sidesOf({ departures, serviceDay }: GroupSchedule): string[] {
-  const points = new Set(
-    [...departures, ...serviceDay].map(({ point }) => point),
-  );
-  return [...new Set([...points].flatMap((point) => sideText(point) ?? []))];
+  const stops = new Set([...departures, ...serviceDay].map(({ stop }) => stop));
+  return [...new Set([...stops].flatMap((stop) => sideText(stop) ?? []))];
 }
 
 export function GroupHeading({
@@ -24,7 +22,7 @@ export function GroupHeading({
   date: IsoDate;
 }): ReactNode {
   const { group, departures } = schedule;
-  const ends = endsOf(useClockFace(), schedule, date);
+  const ends = endsOf(useTimeFormatter(), schedule, date);
   const sides = sidesOf(schedule);
   return (
     <View testID="group" style={styles.heading}>

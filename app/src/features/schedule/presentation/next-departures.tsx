@@ -1,7 +1,7 @@
-import { stopSchedule, type Board } from '@offline-transit/timetable';
+import { stopSchedule, type StopCalls } from '@offline-transit/timetable';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useClockFace, useNow } from '@/core/time';
+import { useTimeFormatter, useNow } from '@/core/time';
 import { CoverageNotes, OutdatedBanner, Text, ZoneNote } from '@/core/widgets';
 import { DepartureRow } from './departure-row';
 import { emptyText } from './schedule-words';
@@ -9,17 +9,24 @@ import { emptyText } from './schedule-words';
 const SHOWN = 4;
 
 /** The next few departures from a stop, or why there are none. */
-export function NextDepartures({ board }: { board: Board }): ReactNode {
+export function NextDepartures({
+  stopCalls,
+}: {
+  stopCalls: StopCalls;
+}): ReactNode {
   const now = useNow();
-  const face = useClockFace();
-  const schedule = useMemo(() => stopSchedule(board, now), [board, now]);
+  const format = useTimeFormatter();
+  const schedule = useMemo(
+    () => stopSchedule(stopCalls, now),
+    [stopCalls, now],
+  );
   return (
     <>
       <OutdatedBanner />
       <ZoneNote />
       <CoverageNotes coverage={schedule.coverage} />
       {schedule.empty && (
-        <Text>{emptyText(face, schedule, schedule.date)}</Text>
+        <Text>{emptyText(format, schedule, schedule.date)}</Text>
       )}
       <View>
         {schedule.departures.slice(0, SHOWN).map((departure) => (

@@ -1,6 +1,6 @@
 import {
   HOUR,
-  type Group,
+  type HeadsignGroup,
   type StopSchedule,
 } from '@offline-transit/timetable';
 import {
@@ -15,7 +15,7 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { TOUCH_TARGET, space, useCramped } from '@/core/theme';
-import { useClockFace, useNow } from '@/core/time';
+import { useTimeFormatter, useNow } from '@/core/time';
 import { Text, useListFoot } from '@/core/widgets';
 import { firstScreenful, posterHours } from '../domain/poster-hours';
 import { GroupChooser } from './group-chooser';
@@ -29,13 +29,13 @@ export function PosterList({
   schedule: StopSchedule;
   head: ReactElement;
 }): ReactNode {
-  const { zone } = useClockFace();
+  const { zone } = useTimeFormatter();
   const cramped = useCramped();
   const now = useNow();
   const foot = useListFoot();
   const scroller = useRef<ScrollView>(null);
   const { date, from } = schedule;
-  const [wanted, setWanted] = useState<Group | undefined>(
+  const [wanted, setWanted] = useState<HeadsignGroup | undefined>(
     schedule.groups[0]?.group,
   );
   const groups = useMemo(

@@ -18,7 +18,7 @@ import {
   themedStyles,
   useTextScale,
 } from '@/core/theme';
-import { useClockFace, weekdayText } from '@/core/time';
+import { useTimeFormatter, weekdayText } from '@/core/time';
 import { Inline, Tap, Text, type Tone } from '@/core/widgets';
 import type { PosterHour } from '../domain/poster-hours';
 import { spokenDeparture } from './schedule-words';
@@ -51,12 +51,12 @@ export const PosterRow = memo(function PosterRow({
   draft: boolean;
 }): ReactNode {
   const styles = useStyles();
-  const face = useClockFace();
-  const width = (face.is24Hour ? 52 : 68) * useTextScale();
+  const format = useTimeFormatter();
+  const width = (format.is24Hour ? 52 : 68) * useTextScale();
   const current = from >= hour.start && from < hour.start + HOUR;
   const note = dotted(
     hour.date !== date && weekdayText(hour.date, 'short'),
-    face.repetition(hour.departures[0]!.at),
+    format.repetition(hour.departures[0]!.at),
   );
   return (
     <View
@@ -65,7 +65,7 @@ export const PosterRow = memo(function PosterRow({
     >
       <View style={[styles.hour, { width }]}>
         <Text variant="heading" tabular>
-          {face.hour(hour.hour)}
+          {format.hour(hour.hour)}
         </Text>
         {!!note && (
           <Text variant="caption" tone="secondary">
@@ -91,7 +91,7 @@ export const PosterRow = memo(function PosterRow({
           return (
             <Tap
               key={key}
-              aria-label={spokenDeparture(face, departure, date)}
+              aria-label={spokenDeparture(format, departure, date)}
               onPress={() => router.push(links.trip(departure))}
               style={styles.minute}
             >

@@ -1,14 +1,14 @@
 import {
   clockText,
   unusualDay,
-  type Board,
+  type StopCalls,
   type StopSchedule,
 } from '@offline-transit/timetable';
 import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, type ReactNode } from 'react';
 import { t } from '@/core/strings';
-import { useClockFace, weekdayText, type Moment } from '@/core/time';
+import { useTimeFormatter, weekdayText, type Moment } from '@/core/time';
 import {
   Banner,
   CoverageNotes,
@@ -19,24 +19,24 @@ import {
 import { emptyText } from './schedule-words';
 
 interface ScheduleNotesProps {
-  board: Board;
+  stopCalls: StopCalls;
   schedule: StopSchedule;
   moment: Moment;
 }
 
 /** All that qualifies a day's times, or says why there are none. */
 export function ScheduleNotes({
-  board,
+  stopCalls,
   schedule,
   moment,
 }: ScheduleNotesProps): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const { coverage, date, empty } = schedule;
   const unusual = useMemo(
-    () => coverage.covered && unusualDay(board, date),
-    [board, date, coverage.covered],
+    () => coverage.covered && unusualDay(stopCalls, date),
+    [stopCalls, date, coverage.covered],
   );
-  const next = empty?.next && face.zone.wallTime(empty.next.at);
+  const next = empty?.next && format.zone.wallTime(empty.next.at);
   return (
     <>
       <OutdatedBanner />
@@ -61,7 +61,7 @@ export function ScheduleNotes({
       {coverage.covered && empty && (
         <Banner
           icon={Moon}
-          title={emptyText(face, schedule, moment.today)}
+          title={emptyText(format, schedule, moment.today)}
           action={
             next && {
               label: t('schedule.showNext'),

@@ -9,14 +9,14 @@ import {
   headwayText,
   requestMark,
   spokenGroup,
-} from '@/core/departure-words';
+} from '@/core/wording/departures';
 import { spoken, t } from '@/core/strings';
 import {
   dayText,
   spokenDuration,
   waitText,
   weekdayText,
-  type ClockFace,
+  type TimeFormatter,
 } from '@/core/time';
 import type { TagProps } from '@/core/widgets';
 
@@ -37,7 +37,7 @@ export function marksOf(departure: Departure, date: IsoDate): TagProps[] {
 
 /** "Line 1 to Mosson, 14:32, in 4 minutes, Last of the day". */
 export function spokenDeparture(
-  face: ClockFace,
+  format: TimeFormatter,
   departure: Departure,
   date: IsoDate,
   wait?: number,
@@ -45,7 +45,7 @@ export function spokenDeparture(
   const { group, approximate, at } = departure;
   return spoken(
     spokenGroup(group),
-    about(approximate, face.spokenFrom(date, at)),
+    about(approximate, format.spokenFrom(date, at)),
     wait !== undefined && waitText(wait, spokenDuration),
     ...marksOf(departure, date).map((mark) => mark.text),
   );
@@ -53,7 +53,7 @@ export function spokenDeparture(
 
 /** Why a schedule lists nothing, and when the next departure is. */
 export function emptyText(
-  face: ClockFace,
+  format: TimeFormatter,
   { empty, date }: StopSchedule,
   today: IsoDate,
 ): string {
@@ -67,7 +67,7 @@ export function emptyText(
   if (!empty.next) return reason;
   const when = about(
     empty.next.approximate,
-    face.dayAndTime(date, empty.next.at),
+    format.dayAndTime(date, empty.next.at),
   );
   return `${reason} ${t('schedule.nextIs', { when })}`;
 }

@@ -6,12 +6,12 @@ import {
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
-import { about, requestText } from '@/core/departure-words';
+import { about, requestText } from '@/core/wording/departures';
 import { links } from '@/core/links';
-import { platformText } from '@/core/place-words';
+import { platformText } from '@/core/wording/places';
 import { dotted, spoken, t } from '@/core/strings';
 import { TIME_FILLS, timeStep, useColors } from '@/core/theme';
-import { durationText, minutesBetween, useClockFace } from '@/core/time';
+import { durationText, minutesBetween, useTimeFormatter } from '@/core/time';
 import { DottedStop, List, Text } from '@/core/widgets';
 
 /** A vehicle's stops and times, opened at the rider's. */
@@ -50,23 +50,23 @@ function restriction(
 }
 
 function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
-  const face = useClockFace();
+  const format = useTimeFormatter();
   const colors = useColors();
   const { calls, boardingIndex, line } = trip;
   const timeAt = (at: number): number =>
     at === calls.length - 1 ? calls[at]!.arrival : calls[at]!.departure;
   const call = calls[index]!;
   const last = index === calls.length - 1;
-  const { date } = face.zone.wallTime(timeAt(boardingIndex));
+  const { date } = format.zone.wallTime(timeAt(boardingIndex));
   const at = timeAt(index);
-  const wall = face.zone.wallTime(at);
+  const wall = format.zone.wallTime(at);
   const facts = [
-    about(call.approximate, face.timeFrom(date, at)),
-    face.repetition(at),
+    about(call.approximate, format.timeFrom(date, at)),
+    format.repetition(at),
     minutesBetween(call.arrival, at) > 1 &&
-      t('schedule.trip.arrives', { time: face.time(call.arrival) }),
+      t('schedule.trip.arrives', { time: format.time(call.arrival) }),
     index === boardingIndex && t('schedule.trip.yourStop'),
-    platformText(call.point),
+    platformText(call.stop),
     restriction(call, index === 0, last),
   ];
   const ridden = minutesBetween(timeAt(boardingIndex), at);
@@ -81,7 +81,7 @@ function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
   return (
     <DottedStop
       testID="trip-stop"
-      aria-label={spoken(call.point.station.name, ...facts)}
+      aria-label={spoken(call.stop.station.name, ...facts)}
       marker={{ icon: MapPin, ...marker }}
       joined={!last}
       between={
@@ -92,7 +92,7 @@ function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
       highlighted={index === boardingIndex}
       onPress={() =>
         router.push(
-          links.schedule(call.point.station.id, {
+          links.schedule(call.stop.station.id, {
             mode: line.mode,
             date: wall.date,
             time: clockText(wall.minutes),
@@ -100,7 +100,7 @@ function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
         )
       }
     >
-      <Text variant="heading">{call.point.station.name}</Text>
+      <Text variant="heading">{call.stop.station.name}</Text>
       <Text variant="secondary" tabular>
         {dotted(...facts)}
       </Text>

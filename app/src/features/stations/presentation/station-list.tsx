@@ -1,6 +1,6 @@
 import {
   linesOf,
-  searchStops,
+  stationsMatching,
   type Mode,
   type Station,
 } from '@offline-transit/timetable';
@@ -9,7 +9,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { setMode } from '@/core/mode';
-import { codeText } from '@/core/place-words';
+import { codeText } from '@/core/wording/places';
 import { spoken, t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
 import { useAnswer } from '@/core/use-answer';
@@ -50,7 +50,7 @@ export function StationList({
       async () => ({
         mode,
         text,
-        stations: await searchStops(timetable, { mode, text, limit }),
+        stations: await stationsMatching(timetable, { mode, text, limit }),
       }),
       [timetable, mode, text, limit],
     ),

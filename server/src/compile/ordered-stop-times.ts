@@ -12,7 +12,7 @@ const SLIP = 5 * MINUTE;
 
 interface Verdicts {
   note(kind: NoteKind): void;
-  refuse(call: StopTime, column: string, reason: string): never;
+  refuse(stopTime: StopTime, column: string, reason: string): never;
 }
 
 /**
@@ -21,7 +21,7 @@ interface Verdicts {
  *
  * @throws FeedError where the order or a time would be a guess.
  */
-export function orderedCalls(feed: GtfsFeed, trip: GtfsTrip): StopTime[] {
+export function orderedStopTimes(feed: GtfsFeed, trip: GtfsTrip): StopTime[] {
   const verdicts: Verdicts = {
     note: (kind) => feed.notes.add(kind, `trip ${trip.id}`),
     refuse({ line }, column, reason) {
@@ -29,38 +29,44 @@ export function orderedCalls(feed: GtfsFeed, trip: GtfsTrip): StopTime[] {
       throw new FeedError(place, `trip ${trip.id} ${reason}`);
     },
   };
-  const calls = inSequence(feed.stopTimes(trip), verdicts);
-  if (calls.length < 2) return calls;
-  for (const end of [calls[0]!, calls.at(-1)!]) {
+  const stopTimes = inSequence(feed.stopTimes(trip), verdicts);
+  if (stopTimes.length < 2) return stopTimes;
+  for (const end of [stopTimes[0]!, stopTimes.at(-1)!]) {
     if (end.departure !== BLANK) continue;
     verdicts.refuse(end, 'departure_time', 'needs a time at each end');
   }
-  const timed = calls.filter((call) => call.departure !== BLANK);
+  const timed = stopTimes.filter((stopTime) => stopTime.departure !== BLANK);
   if (stepBack(timed, 0) >= 0) mendTimes(timed, verdicts);
-  return calls;
+  return stopTimes;
 }
 
-function inSequence(calls: StopTime[], verdicts: Verdicts): StopTime[] {
-  if (calls.every((c, i) => i === 0 || c.sequence > calls[i - 1]!.sequence)) {
-    return calls;
+function inSequence(stopTimes: StopTime[], verdicts: Verdicts): StopTime[] {
+  if (
+    stopTimes.every(
+      (c, i) => i === 0 || c.sequence > stopTimes[i - 1]!.sequence,
+    )
+  ) {
+    return stopTimes;
   }
-  calls.sort((a, b) => a.sequence - b.sequence || a.departure - b.departure);
-  return calls.filter((call, index) => {
-    const before = calls[index - 1];
-    if (before?.sequence !== call.sequence) return true;
-    const sameTime = before.departure === call.departure;
+  stopTimes.sort(
+    (a, b) => a.sequence - b.sequence || a.departure - b.departure,
+  );
+  return stopTimes.filter((stopTime, index) => {
+    const before = stopTimes[index - 1];
+    if (before?.sequence !== stopTime.sequence) return true;
+    const sameTime = before.departure === stopTime.departure;
     if (
       sameTime &&
-      before.arrival === call.arrival &&
-      before.visit === call.visit
+      before.arrival === stopTime.arrival &&
+      before.call === stopTime.call
     ) {
       verdicts.note('repeatedRow');
       return false;
     }
-    const sameStop = before.visit.stopId === call.visit.stopId;
+    const sameStop = before.call.stopId === stopTime.call.stopId;
     if (sameTime || sameStop || before.departure === BLANK) {
       const reason = `has this stop_sequence on line ${before.line} too`;
-      verdicts.refuse(call, 'stop_sequence', reason);
+      verdicts.refuse(stopTime, 'stop_sequence', reason);
     }
     verdicts.note('sharedSequence');
     return true;
@@ -95,7 +101,10 @@ function mendTimes(timed: StopTime[], verdicts: Verdicts): void {
   // A time can be given up only where it alone explains the disorder.
   const strays = timed
     .slice(Math.max(0, wrong - 1), wrong + 1)
-    .filter((call) => stepBack(acrossMidnight(without(timed, call)), SLIP) < 0);
+    .filter(
+      (stopTime) =>
+        stepBack(acrossMidnight(without(timed, stopTime)), SLIP) < 0,
+    );
   // Some publishers write 00:00:00 for a time that they do not know.
   const zero = strays.find(({ departure }) => departure === 0);
   const [stray, rival] = zero ? [zero] : strays;
@@ -112,8 +121,8 @@ function mendTimes(timed: StopTime[], verdicts: Verdicts): void {
   mendTimes(without(timed, stray), verdicts);
 }
 
-function without(calls: StopTime[], left: StopTime): StopTime[] {
-  return calls.filter((call) => call !== left);
+function without(stopTimes: StopTime[], left: StopTime): StopTime[] {
+  return stopTimes.filter((stopTime) => stopTime !== left);
 }
 
 /** Copies in which 23:58, 00:03 reads 23:58, 24:03. */
@@ -121,9 +130,9 @@ function acrossMidnight(timed: StopTime[]): StopTime[] {
   let previous = 0;
   const next = (time: number): number =>
     (previous = restartsAtMidnight(previous, time) ? time + DAY : time);
-  return timed.map((call) => ({
-    ...call,
-    arrival: next(call.arrival),
-    departure: next(call.departure),
+  return timed.map((stopTime) => ({
+    ...stopTime,
+    arrival: next(stopTime.arrival),
+    departure: next(stopTime.departure),
   }));
 }

@@ -18,17 +18,17 @@ const NEAR_M = 250;
 const NEAR_SHARE = 0.75;
 
 /** A path laid flat, in metres east and south of its first point. */
-export class Track {
+export class FlatShape {
   private constructor(
     private readonly view: Viewport,
     private readonly path: Pixel[],
   ) {}
 
   /** Simplified to within five metres of the points. */
-  static through(points: Point[]): Track {
+  static through(points: Point[]): FlatShape {
     const view = metresFrom(points[0]!);
     const path = points.map(projector(view));
-    return new Track(view, simplify(path, TOLERANCE_M, true));
+    return new FlatShape(view, simplify(path, TOLERANCE_M, true));
   }
 
   /** Longitudes run on past ±180, so that no step leaps around the world. */
@@ -37,7 +37,7 @@ export class Track {
   }
 
   /** This track, turned round if need be; undefined if it misses the stops. */
-  along(stops: Point[]): Track | undefined {
+  along(stops: Point[]): FlatShape | undefined {
     const places = stops.map(projector(this.view));
     let misses = 0;
     for (const place of places) {
@@ -49,7 +49,7 @@ export class Track {
     const forwards = between(first, start) + between(last, end);
     const backwards = between(first, end) + between(last, start);
     return backwards * 2 + NEAR_M < forwards
-      ? new Track(this.view, this.path.toReversed())
+      ? new FlatShape(this.view, this.path.toReversed())
       : this;
   }
 

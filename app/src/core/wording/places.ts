@@ -1,4 +1,4 @@
-import type { BoardingPoint, Group, Line } from '@offline-transit/timetable';
+import type { Stop, HeadsignGroup, Line } from '@offline-transit/timetable';
 import { dotted, t } from '@/core/strings';
 
 const COMPASS = {
@@ -24,7 +24,11 @@ export function withVia(name: string, via: string | null): string {
   return via ? t('common.via', { name, via }) : name;
 }
 
-export function destinationText({ headsign, via, aside }: Group): string {
+export function destinationText({
+  headsign,
+  via,
+  aside,
+}: HeadsignGroup): string {
   return dotted(withVia(headsign, via), aside);
 }
 
@@ -36,17 +40,17 @@ export function longNameText({
   return longName === label ? null : longName;
 }
 
-export function platformText({ platform }: BoardingPoint): string | null {
+export function platformText({ platform }: Stop): string | null {
   return platform && t('common.platform', { name: platform });
 }
 
 /** Where to stand: the platform, else the way that vehicles leave. */
-export function sideText(point: BoardingPoint): string | null {
+export function sideText(stop: Stop): string | null {
   return (
-    platformText(point) ??
-    (point.heading === null
+    platformText(stop) ??
+    (stop.heading === null
       ? null
-      : t('common.heading', { way: compassText(point.heading) }))
+      : t('common.heading', { compass: compassText(stop.heading) }))
   );
 }
 

@@ -7,7 +7,7 @@ import { modesOf, wheelchairOf } from './station';
 import type { Station } from './station';
 
 /** A platform or a pole: one of the feed's stops. */
-export interface BoardingPoint extends Point {
+export interface Stop extends Point {
   /** Its place in this file alone. Never store it. */
   row: number;
   id: string;
@@ -29,11 +29,11 @@ export const POINT_COLUMNS = `stop.id, stop.station, stop.modes, stop.feed,
   stop.sourceId, stop.parentId, stop.name, stop.code, stop.platform,
   stop.heading, stop.lat, stop.lon, stop.wheelchair`;
 
-export function toBoardingPoint(
+export function toStop(
   { header: { feeds } }: Timetable,
   row: PointRow,
   station: Station,
-): BoardingPoint {
+): Stop {
   return {
     row: row.id,
     id: qualifiedId(feeds, row.feed, row.sourceId),
@@ -52,13 +52,13 @@ export function toBoardingPoint(
 }
 
 /** Every boarding point of a station, in every mode. */
-export async function pointsOf(
+export async function stopsOf(
   timetable: Timetable,
   station: Station,
-): Promise<BoardingPoint[]> {
+): Promise<Stop[]> {
   const rows = await timetable.sql.all<PointRow>(
     `SELECT ${POINT_COLUMNS} FROM stop WHERE station = ?`,
     [station.row],
   );
-  return rows.map((row) => toBoardingPoint(timetable, row, station));
+  return rows.map((row) => toStop(timetable, row, station));
 }

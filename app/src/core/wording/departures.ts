@@ -1,10 +1,14 @@
-import { MINUTE, type Departure, type Group } from '@offline-transit/timetable';
-import { destinationText } from '@/core/place-words';
+import {
+  MINUTE,
+  type Departure,
+  type HeadsignGroup,
+} from '@offline-transit/timetable';
+import { destinationText } from '@/core/wording/places';
 import { t } from '@/core/strings';
 import { lineName, type TagProps } from '@/core/widgets';
 
 /** "Line 1 to Mosson". */
-export function spokenGroup(group: Group): string {
+export function spokenGroup(group: HeadsignGroup): string {
   const to = t('common.to', { headsign: destinationText(group) });
   return `${lineName(group.line)} ${to}`;
 }
@@ -20,10 +24,10 @@ export function headwayText(seconds: number): string | false {
 }
 
 /** "Phone ahead", where a vehicle stops only on request. */
-export function requestText(boarding: Departure['pickup']): string | false {
+export function requestText(pickDrop: Departure['pickup']): string | false {
   return (
-    (boarding === 'phone' || boarding === 'driver') &&
-    t(`common.pickup.${boarding}`)
+    (pickDrop === 'phone' || pickDrop === 'driver') &&
+    t(`common.pickup.${pickDrop}`)
   );
 }
 

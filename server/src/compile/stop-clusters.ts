@@ -19,7 +19,7 @@ const CLOSE_M = 150;
 const MOST_NEIGHBOURS = 100;
 
 /** A parent station with its stops, or a stop on its own. */
-export interface Site extends Point {
+export interface StopCluster extends Point {
   feed: number;
   parent: ParentStation | null;
   stops: GtfsStop[];
@@ -30,25 +30,30 @@ export interface Site extends Point {
 }
 
 /** Groups sites into places as riders mean them, the nearest pairs first. */
-export function joinSites(feeds: FeedTrips[]): Site[][] {
-  const sites = feeds.flatMap(sitesOf);
-  const placeOf = new Map(sites.map((site) => [site, [site]]));
-  for (const [a, b] of namesakes(sites)) {
-    const [kept, joined] = [placeOf.get(a)!, placeOf.get(b)!];
+export function joinClusters(feeds: FeedTrips[]): StopCluster[][] {
+  const clusters = feeds.flatMap(clustersOf);
+  const stationOf = new Map(clusters.map((cluster) => [cluster, [cluster]]));
+  for (const [a, b] of namesakes(clusters)) {
+    const [kept, joined] = [stationOf.get(a)!, stationOf.get(b)!];
     if (kept === joined || !canJoin(kept, joined)) continue;
-    for (const site of joined) {
-      kept.push(site);
-      placeOf.set(site, kept);
+    for (const cluster of joined) {
+      kept.push(cluster);
+      stationOf.set(cluster, kept);
     }
   }
-  return [...new Set(placeOf.values())];
+  return [...new Set(stationOf.values())];
 }
 
-function sitesOf({ groups, transfers }: FeedTrips, feed: number): Site[] {
+function clustersOf(
+  { routePatterns, transfers }: FeedTrips,
+  feed: number,
+): StopCluster[] {
   const adjacent = new Map<GtfsStop, Set<GtfsStop>>();
   const around = (stop: GtfsStop): Set<GtfsStop> =>
     getOrAdd(adjacent, stop, () => new Set());
-  for (const calls of new Set(groups.map((group) => group.calls))) {
+  for (const calls of new Set(
+    routePatterns.map((routePattern) => routePattern.calls),
+  )) {
     around(calls[0]!.stop);
     for (const [from, to] of pairsOf(calls)) {
       around(from.stop).add(to.stop);
@@ -94,17 +99,19 @@ export function middleOf(
 }
 
 /** Pairs of sites that might be one place, the nearest first. */
-function namesakes(sites: Site[]): [Site, Site, number][] {
-  const byKey = new Map<string, Site[]>();
-  for (const site of sortedBy(sites, ({ lat, lon }) => [lat, lon])) {
-    for (const { key } of site.spellings) {
-      getOrAdd(byKey, key, () => []).push(site);
+function namesakes(
+  clusters: StopCluster[],
+): [StopCluster, StopCluster, number][] {
+  const byKey = new Map<string, StopCluster[]>();
+  for (const cluster of sortedBy(clusters, ({ lat, lon }) => [lat, lon])) {
+    for (const { key } of cluster.spellings) {
+      getOrAdd(byKey, key, () => []).push(cluster);
     }
   }
   // A parent's position may itself lie that far from its stops.
   const reach = 3 * WIDEST_M;
   const reachDegrees = reach / METRES_PER_DEGREE;
-  const pairs: [Site, Site, number][] = [];
+  const pairs: [StopCluster, StopCluster, number][] = [];
   for (const named of byKey.values()) {
     named.forEach((a, index) => {
       for (const b of named.slice(index + 1, index + 1 + MOST_NEIGHBOURS)) {
@@ -117,7 +124,7 @@ function namesakes(sites: Site[]): [Site, Site, number][] {
   return pairs.sort((a, b) => a[2] - b[2]);
 }
 
-function canJoin(these: Site[], those: Site[]): boolean {
+function canJoin(these: StopCluster[], those: StopCluster[]): boolean {
   const all = [...these, ...those];
   return (
     all.length <= MOST_NEIGHBOURS &&
@@ -125,7 +132,7 @@ function canJoin(these: Site[], those: Site[]): boolean {
   );
 }
 
-function canShare(a: Site, b: Site, all: Site[]): boolean {
+function canShare(a: StopCluster, b: StopCluster, all: StopCluster[]): boolean {
   if (!namesMatch(a.spellings, b.spellings)) return false;
   const apart = a.parent && b.parent && metresBetween(a, b) > CLOSE_M;
   if (apart && !byTransfers(a, b, all)) return false;
@@ -136,11 +143,16 @@ function canShare(a: Site, b: Site, all: Site[]): boolean {
 }
 
 /** True where transfers lead from one to the other within `all`. */
-function byTransfers(from: Site, to: Site, all: Site[]): boolean {
+function byTransfers(
+  from: StopCluster,
+  to: StopCluster,
+  all: StopCluster[],
+): boolean {
   const reached = new Set([from]);
   for (const { transfers } of reached) {
-    for (const site of all) {
-      if (site.parent && transfers?.has(site.parent)) reached.add(site);
+    for (const cluster of all) {
+      if (cluster.parent && transfers?.has(cluster.parent))
+        reached.add(cluster);
     }
   }
   return reached.has(to);

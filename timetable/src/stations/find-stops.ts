@@ -1,21 +1,21 @@
 import { DERIVED_STATION, qualifiedId } from '../format/ids';
-import { pointsOf } from '../network/boarding-point';
-import type { BoardingPoint } from '../network/boarding-point';
+import { stopsOf } from '../network/stop';
+import type { Stop } from '../network/stop';
 import { selectStations } from '../network/station';
 import type { Station } from '../network/station';
 import type { Timetable } from '../timetable';
 
 /** A station, or just one of its boarding points. */
-export interface Stop {
+export interface StationStops {
   station: Station;
-  points: BoardingPoint[];
+  stops: Stop[];
 }
 
 export async function wholeStation(
   timetable: Timetable,
   station: Station,
-): Promise<Stop> {
-  return { station, points: await pointsOf(timetable, station) };
+): Promise<StationStops> {
+  return { station, stops: await stopsOf(timetable, station) };
 }
 
 /** The station that a station's, a parent's or a boarding point's id is in. */
@@ -29,15 +29,15 @@ export async function findStation(
 }
 
 /** A boarding point's id gives that point, and a station's all of its points. */
-export async function findStop(
+export async function findStops(
   timetable: Timetable,
   id: string,
-): Promise<Stop | undefined> {
+): Promise<StationStops | undefined> {
   const station = await findStation(timetable, id);
   if (!station) return undefined;
-  const points = await pointsOf(timetable, station);
-  const asked = points.filter((point) => point.id === id);
-  return { station, points: asked.length > 0 ? asked : points };
+  const stops = await stopsOf(timetable, station);
+  const asked = stops.filter((stop) => stop.id === id);
+  return { station, stops: asked.length > 0 ? asked : stops };
 }
 
 async function stationHolding(

@@ -1,22 +1,22 @@
 import type { IsoDate, Leg } from '@offline-transit/timetable';
 import { spoken, t } from '@/core/strings';
-import { dayText, type ClockFace } from '@/core/time';
+import { dayText, type TimeFormatter } from '@/core/time';
 
 /**
  * "23:50 – 00:20 (Sun)". One that does not leave on `date` starts with its own:
  * "Sun 25 Jan, 05:03 – 05:48".
  */
 export function spanText(
-  face: ClockFace,
+  format: TimeFormatter,
   { departure, arrival }: Pick<Leg, 'departure' | 'arrival'>,
   date?: IsoDate,
 ): string {
-  const own = face.zone.wallTime(departure).date;
+  const own = format.zone.wallTime(departure).date;
   return spoken(
     date && date !== own && dayText(own),
     t('journeys.span', {
-      departure: face.time(departure),
-      arrival: face.timeFrom(own, arrival),
+      departure: format.time(departure),
+      arrival: format.timeFrom(own, arrival),
     }),
   );
 }

@@ -1,7 +1,7 @@
 import {
-  findStop,
-  loadBoard,
-  type Board,
+  findStops,
+  loadStopCalls,
+  type StopCalls,
   type Mode,
 } from '@offline-transit/timetable';
 import { useCallback } from 'react';
@@ -10,20 +10,23 @@ import { modeAt, useLinkedMode } from '@/core/mode';
 import { useAnswer, type Answer } from '@/core/use-answer';
 
 /** A stop's board in the screen's mode; undefined where the id is unknown. */
-export function useBoard(
+export function useStopCalls(
   id: string,
-): Answer<{ board: Board; mode: Mode } | undefined> {
+): Answer<{ stopCalls: StopCalls; mode: Mode } | undefined> {
   const timetable = useTimetable();
   const wanted = useLinkedMode();
   return useAnswer(
     useCallback(async () => {
-      const stop = await findStop(timetable, id);
-      if (!stop) return undefined;
+      const stationStops = await findStops(timetable, id);
+      if (!stationStops) return undefined;
       const mode = modeAt(
-        { modes: stop.points.flatMap((point) => point.modes) },
+        { modes: stationStops.stops.flatMap((stop) => stop.modes) },
         wanted,
       );
-      return { board: await loadBoard(timetable, stop, mode), mode };
+      return {
+        stopCalls: await loadStopCalls(timetable, stationStops, mode),
+        mode,
+      };
     }, [timetable, id, wanted]),
   );
 }

@@ -13,7 +13,7 @@ import { spoken, t } from '@/core/strings';
 import { dayText, weekdayText } from './words';
 
 /** Words instants in the agency's zone, on the device's 12 or 24 hour clock. */
-export interface ClockFace {
+export interface TimeFormatter {
   zone: Zone;
   is24Hour: boolean;
   /** For minutes after midnight: "14:32" or "2:32 PM". */
@@ -40,11 +40,11 @@ function deviceUses24Hours(): boolean {
   );
 }
 
-function clockFace(zone: Zone, is24Hour: boolean): ClockFace {
+function timeFormatter(zone: Zone, is24Hour: boolean): TimeFormatter {
   const [am, pm] = [t('time.am'), t('time.pm')];
   const twelve = (hour: number, rest: string): string =>
     `${hour % 12 || 12}${rest}\u00a0${hour < 12 ? am : pm}`;
-  const face: ClockFace = {
+  const format: TimeFormatter = {
     zone,
     is24Hour,
     timeOfDay: (minutes) =>
@@ -52,28 +52,28 @@ function clockFace(zone: Zone, is24Hour: boolean): ClockFace {
         ? clockText(minutes)
         : twelve(Math.floor(minutes / 60), `:${twoDigits(minutes % 60)}`),
     hour: (hour) => (is24Hour ? twoDigits(hour) : twelve(hour, '')),
-    time: (at) => face.timeOfDay(zone.wallTime(at).minutes),
+    time: (at) => format.timeOfDay(zone.wallTime(at).minutes),
     timeFrom(date, at) {
       const own = zone.wallTime(at).date;
       const day = own === date ? '' : ` (${weekdayText(own, 'short')})`;
-      return face.time(at) + day;
+      return format.time(at) + day;
     },
     spokenFrom(date, at) {
       const sameDay = zone.wallTime(at).date === date;
-      const time = sameDay ? face.time(at) : face.dayAndTime(date, at);
-      return spoken(time, face.repetition(at));
+      const time = sameDay ? format.time(at) : format.dayAndTime(date, at);
+      return spoken(time, format.repetition(at));
     },
     dayAndTime(date, at) {
       const own = zone.wallTime(at).date;
       const near = Math.abs(dayOf(own) - dayOf(date)) < 7;
-      return `${near ? weekdayText(own) : dayText(own, 'long')} ${face.time(at)}`;
+      return `${near ? weekdayText(own) : dayText(own, 'long')} ${format.time(at)}`;
     },
     repetition(at) {
       const which = zone.repetition(at);
       return which && t(`time.repetition.${which}`);
     },
   };
-  return face;
+  return format;
 }
 
 // Rows by the dozen ask at once, and each answer is a call into native code.
@@ -86,8 +86,8 @@ function uses24Hours(): boolean {
   return cached.is24Hour;
 }
 
-export function useClockFace(): ClockFace {
+export function useTimeFormatter(): TimeFormatter {
   const { zone } = useTimetable();
   const is24Hour = uses24Hours();
-  return useMemo(() => clockFace(zone, is24Hour), [zone, is24Hour]);
+  return useMemo(() => timeFormatter(zone, is24Hour), [zone, is24Hour]);
 }

@@ -1,13 +1,13 @@
 import {
   groupsLeaving,
-  type Board,
-  type BoardingPoint,
+  type StopCalls,
+  type Stop,
 } from '@offline-transit/timetable';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { codeText, sideText } from '@/core/place-words';
+import { codeText, sideText } from '@/core/wording/places';
 import { dotted, t } from '@/core/strings';
 import { useColors } from '@/core/theme';
 import {
@@ -23,55 +23,55 @@ import {
 const MOST_DESTINATIONS = 8;
 
 /** Boarding points at one position, as when several feeds list one pole. */
-export interface Spot {
+export interface StopPosition {
   number: number;
-  points: BoardingPoint[];
+  stops: Stop[];
 }
 
-export function boardingSpots(board: Board): Spot[] {
-  const byPosition = new Map<string, BoardingPoint[]>();
-  for (const point of new Set(board.calls.map((call) => call.point))) {
-    const key = `${point.lat} ${point.lon} ${point.platform}`;
-    byPosition.set(key, [...(byPosition.get(key) ?? []), point]);
+export function stopPositions(stopCalls: StopCalls): StopPosition[] {
+  const byPosition = new Map<string, Stop[]>();
+  for (const stop of new Set(stopCalls.calls.map((call) => call.stop))) {
+    const key = `${stop.lat} ${stop.lon} ${stop.platform}`;
+    byPosition.set(key, [...(byPosition.get(key) ?? []), stop]);
   }
-  return [...byPosition.values()].map((points, index) => ({
+  return [...byPosition.values()].map((stops, index) => ({
     number: index + 1,
-    points,
+    stops,
   }));
 }
 
-interface BoardingPointsProps {
-  board: Board;
-  spots: readonly Spot[];
-  picked: Spot | undefined;
-  onPick(spot: Spot | undefined): void;
+interface StopPositionsProps {
+  stopCalls: StopCalls;
+  positions: readonly StopPosition[];
+  picked: StopPosition | undefined;
+  onPick(position: StopPosition | undefined): void;
 }
 
 /** Each place to stand, with where its lines go. */
-export function BoardingPoints({
-  board,
-  spots,
+export function StopPositions({
+  stopCalls,
+  positions,
   picked,
   onPick,
-}: BoardingPointsProps): ReactNode {
+}: StopPositionsProps): ReactNode {
   const colors = useColors();
-  if (spots.length < 2) return null;
+  if (positions.length < 2) return null;
   return (
     <Section title={t('stations.points')}>
       <Text variant="caption" tone="secondary">
         {t('stations.pointsHelp')}
       </Text>
       <View role="radiogroup" aria-label={t('stations.points')}>
-        {spots.map((spot) => {
-          const point = spot.points[0]!;
-          const groups = groupsLeaving(board, spot.points);
-          const chosen = spot === picked;
+        {positions.map((position) => {
+          const stop = position.stops[0]!;
+          const groups = groupsLeaving(stopCalls, position.stops);
+          const chosen = position === picked;
           const side =
-            spot.points.every((each) => sideText(each) === sideText(point)) &&
-            sideText(point);
+            position.stops.every((each) => sideText(each) === sideText(stop)) &&
+            sideText(stop);
           return (
             <Row
-              key={spot.number}
+              key={position.number}
               role="radio"
               aria-checked={chosen}
               leading={
@@ -81,14 +81,14 @@ export function BoardingPoints({
                   {...(chosen && { fill: colors.fill, color: colors.onFill })}
                 />
               }
-              title={`${spot.number}. ${side || point.name}`}
+              title={`${position.number}. ${side || stop.name}`}
               subtitle={dotted(
-                side && point.name !== point.station.name && point.name,
-                codeText(point),
+                side && stop.name !== stop.station.name && stop.name,
+                codeText(stop),
                 groups.length === 0 && t('stations.arrivalsOnly'),
               )}
               trailing={<View />}
-              onPress={() => onPick(chosen ? undefined : spot)}
+              onPress={() => onPick(chosen ? undefined : position)}
             >
               {groups.length > MOST_DESTINATIONS ? (
                 <LineChips

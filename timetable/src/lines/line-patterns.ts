@@ -17,7 +17,7 @@ import { mergeSequences } from './merge-sequences';
 /** A terminus that fewer trips reach does not name the direction. */
 const DESTINATION_SHARE = 0.15;
 
-export interface PlanPattern {
+export interface DirectionPattern {
   key: string;
   trips: PatternTrips;
   /** The indexes into its direction's `stations` that it calls at. */
@@ -35,11 +35,11 @@ export interface LineDirection {
   /** Every stop of every branch, in order. */
   stations: Station[];
   /** The busiest first. */
-  patterns: PlanPattern[];
+  patterns: DirectionPattern[];
 }
 
 /** A line's stops and trips, on any date. */
-export interface LinePlan {
+export interface LinePatterns {
   timetable: Timetable;
   line: Line;
   feeds: Feed[];
@@ -54,10 +54,10 @@ type PlanRow = TripsRow &
     boardingApproximate: number | null;
   };
 
-export async function loadLinePlan(
+export async function loadLinePatterns(
   timetable: Timetable,
   line: Line,
-): Promise<LinePlan> {
+): Promise<LinePatterns> {
   const rows = await timetable.sql.all<PlanRow>(
     `SELECT key, feed, direction, stations, ${TRIPS_COLUMNS},
        ending.departures, ending.dwells,
@@ -129,8 +129,8 @@ function planDirection(
 }
 
 /** The ends that many trips reach, without those on the way to another. */
-function mainEnds(patterns: readonly PlanPattern[]): number[] {
-  const endOf = ({ path }: PlanPattern): number => path.at(-1)!;
+function mainEnds(patterns: readonly DirectionPattern[]): number[] {
+  const endOf = ({ path }: DirectionPattern): number => path.at(-1)!;
   const trips = new Map<number, number>();
   let total = 0;
   for (const pattern of patterns) {
@@ -156,18 +156,19 @@ function mainEnds(patterns: readonly PlanPattern[]): number[] {
 }
 
 function addVias(directions: readonly LineDirection[]): void {
-  const ways = directions.map(({ patterns, stations }) =>
+  const sequences = directions.map(({ patterns, stations }) =>
     patterns[0]!.path.map((index) => stations[index]!),
   );
   const names = directions.map(({ destinations }) => destinations.join());
   const alike = names.length === 2 && names[0] === names[1];
   directions.forEach((direction, index) => {
-    const way = ways[index]!;
-    const other = ways[1 - index] ?? [];
+    const sequence = sequences[index]!;
+    const other = sequences[1 - index] ?? [];
     if (alike) {
-      direction.via = way.find((each, at) => each !== other[at])?.name ?? null;
-    } else if (way[0] === way.at(-1)) {
-      direction.via = way[way.length >> 1]!.name;
+      direction.via =
+        sequence.find((each, at) => each !== other[at])?.name ?? null;
+    } else if (sequence[0] === sequence.at(-1)) {
+      direction.via = sequence[sequence.length >> 1]!.name;
     }
   });
 }

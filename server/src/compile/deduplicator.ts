@@ -1,4 +1,4 @@
-import type { BoardingCode } from '@offline-transit/timetable';
+import type { PickDropCode } from '@offline-transit/timetable';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
@@ -8,14 +8,14 @@ import type { GtfsStop } from '../gtfs/stops';
 import type { GtfsTrip } from '../gtfs/trips';
 import { getOrAdd, keyOfNumbers } from './collections';
 import { interpolate } from './interpolate';
-import { orderedCalls } from './trip-times';
+import { orderedStopTimes } from './ordered-stop-times';
 
 const NOT_ALLOWED = 1;
 
 export interface Call {
   stop: GtfsStop;
-  pickup: BoardingCode;
-  dropOff: BoardingCode;
+  pickup: PickDropCode;
+  dropOff: PickDropCode;
   approximate: boolean;
   headsign: string;
 }
@@ -24,7 +24,7 @@ export interface Call {
 export type Timing = Int32Array;
 
 /** A trip's calls and times. Equal calls, and equal timings, are one array. */
-export interface Course {
+export interface TripStopTimes {
   calls: Call[];
   timing: Timing;
   start: number;
@@ -33,7 +33,7 @@ export interface Course {
 }
 
 /** Reduces a feed's trips to the few courses that they share. */
-export class Courses {
+export class Deduplicator {
   private readonly callLists = new Map<string, Call[]>();
   private readonly timings = new Map<string, Timing>();
   private readonly scratch = new Int32Array(2 * LIMITS.callsOfTrip);
@@ -46,12 +46,12 @@ export class Courses {
    *
    * @throws FeedError where its times cannot be read without guessing.
    */
-  of(trip: GtfsTrip): Course | undefined {
+  of(trip: GtfsTrip): TripStopTimes | undefined {
     const { notes } = this.feed;
-    const all = orderedCalls(this.feed, trip);
-    const known = all.filter(({ visit }) => {
-      if (!visit.stop) notes.add('unknownStop', JSON.stringify(visit.stopId));
-      return visit.stop;
+    const all = orderedStopTimes(this.feed, trip);
+    const known = all.filter(({ call }) => {
+      if (!call.stop) notes.add('unknownStop', JSON.stringify(call.stopId));
+      return call.stop;
     });
     const last = all.at(-1);
     if (known.length === 0 || known[0] === last) {
@@ -59,7 +59,9 @@ export class Courses {
       return undefined;
     }
     const calls = this.callsOf(known, last!);
-    const blanks = known.filter((call) => call.departure === BLANK).length;
+    const blanks = known.filter(
+      (stopTime) => stopTime.departure === BLANK,
+    ).length;
     if (blanks > 0) {
       notes.add('blankTime', `trip ${trip.id}`, blanks);
       interpolate(all);
@@ -72,9 +74,9 @@ export class Courses {
   /** Riders still board at the last known stop if the trip goes on from it. */
   private callsOf(known: StopTime[], last: StopTime): Call[] {
     const { scratch } = this;
-    known.forEach((call, index) => {
-      const flags = +(call.departure === BLANK) + 2 * +(call === last);
-      scratch[index] = call.visit.index * 4 + flags;
+    known.forEach((stopTime, index) => {
+      const flags = +(stopTime.departure === BLANK) + 2 * +(stopTime === last);
+      scratch[index] = stopTime.call.index * 4 + flags;
     });
     const key = keyOfNumbers(scratch.subarray(0, known.length));
     return getOrAdd(this.callLists, key, () => {
@@ -85,12 +87,12 @@ export class Courses {
           overLimit(LIMITS.distinctCalls, 'distinct calls'),
         );
       }
-      return known.map((call, index) => ({
-        stop: call.visit.stop!,
-        pickup: call === last ? NOT_ALLOWED : call.visit.pickup,
-        dropOff: index === 0 ? NOT_ALLOWED : call.visit.dropOff,
-        approximate: call.departure === BLANK,
-        headsign: call === last ? '' : call.visit.headsign,
+      return known.map((stopTime, index) => ({
+        stop: stopTime.call.stop!,
+        pickup: stopTime === last ? NOT_ALLOWED : stopTime.call.pickup,
+        dropOff: index === 0 ? NOT_ALLOWED : stopTime.call.dropOff,
+        approximate: stopTime.departure === BLANK,
+        headsign: stopTime === last ? '' : stopTime.call.headsign,
       }));
     });
   }

@@ -7,33 +7,33 @@ import {
   type Leg,
   type Timetable,
 } from '@offline-transit/timetable';
-import type { AlarmRide } from './alarm';
+import type { AlarmLeg } from './alarm';
 
 /** Trip ids do not outlive a change of times, so the closest trip stands in. */
 const FURTHEST_MOVE = 30 * MINUTE;
 
-export type RideChange = { kind: 'moved'; leg: Leg } | { kind: 'gone' };
+export type LegChange = { kind: 'moved'; leg: Leg } | { kind: 'gone' };
 
 /** How the schedule differs from the one that an alarm was set by, if at all. */
-export async function rideChange(
+export async function legChange(
   timetable: Timetable,
-  ride: AlarmRide,
-): Promise<RideChange | undefined> {
-  const line = rematchLine(timetable, ride.line);
-  const from = await rematchStation(timetable, ride.from, ride.line.mode);
-  const to = await rematchStation(timetable, ride.to, ride.line.mode);
+  saved: AlarmLeg,
+): Promise<LegChange | undefined> {
+  const line = rematchLine(timetable, saved.line);
+  const from = await rematchStation(timetable, saved.from, saved.line.mode);
+  const to = await rematchStation(timetable, saved.to, saved.line.mode);
   if (!line || !from || !to) return { kind: 'gone' };
   const leg = await findLeg(timetable, {
     line,
     from,
     to,
-    leavingAt: ride.departureAt,
-    arrival: ride.arrivalAt,
+    leavingAt: saved.departureAt,
+    arrival: saved.arrivalAt,
     within: FURTHEST_MOVE,
   });
   if (!leg) return { kind: 'gone' };
   const same =
-    startOfMinute(leg.departure) === startOfMinute(ride.departureAt) &&
-    startOfMinute(leg.arrival) === startOfMinute(ride.arrivalAt);
+    startOfMinute(leg.departure) === startOfMinute(saved.departureAt) &&
+    startOfMinute(leg.arrival) === startOfMinute(saved.arrivalAt);
   return same ? undefined : { kind: 'moved', leg };
 }

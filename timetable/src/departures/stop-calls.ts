@@ -1,24 +1,24 @@
 import type { Mode } from '../format/modes';
 import type { CallRow, PatternRow } from '../format/rows';
-import type { BoardingPoint } from '../network/boarding-point';
+import type { Stop } from '../network/stop';
 import type { Line } from '../network/line';
 import {
   PatternTrips,
   TRIPS_COLUMNS,
-  boardingOf,
+  pickDropOf,
   callTimes,
 } from '../network/pattern-trips';
-import type { Boarding, CallTimes, TripsRow } from '../network/pattern-trips';
-import type { Stop } from '../stations/find-stop';
+import type { PickDrop, CallTimes, TripsRow } from '../network/pattern-trips';
+import type { StationStops } from '../stations/find-stops';
 import type { Timetable } from '../timetable';
 import { tellApart } from './via';
-import type { Group, GroupCall } from './via';
+import type { HeadsignGroup, GroupCall } from './via';
 
-export interface BoardCall extends GroupCall {
+export interface StopCall extends GroupCall {
   patternKey: string;
   feed: number;
-  point: BoardingPoint;
-  pickup: Boarding;
+  stop: Stop;
+  pickup: PickDrop;
   approximate: boolean;
   times: CallTimes;
 }
@@ -27,10 +27,9 @@ export interface BoardCall extends GroupCall {
  * All that calls at a stop, on any date. It is read once, and then answers
  * every date and time without waiting on SQLite.
  */
-export interface Board {
+export interface StopCalls extends StationStops {
   timetable: Timetable;
-  stop: Stop;
-  calls: BoardCall[];
+  calls: StopCall[];
   lines: Line[];
 }
 
@@ -41,11 +40,11 @@ type BoardRow = TripsRow &
   };
 
 /** @param mode Leaves out the other mode's lines. */
-export async function loadBoard(
+export async function loadStopCalls(
   timetable: Timetable,
-  stop: Stop,
+  stationStops: StationStops,
   mode?: Mode,
-): Promise<Board> {
+): Promise<StopCalls> {
   const rows = await timetable.sql.all<BoardRow>(
     `SELECT call.stop, call.pattern, call.id - firstCall AS position, pickup,
        approximate, departures, key, feed, line, direction,
@@ -53,11 +52,11 @@ export async function loadBoard(
      FROM call JOIN pattern ON pattern.id = call.pattern
      WHERE call.stop IN (SELECT value FROM json_each(?))
      ORDER BY line, direction, call.id`,
-    [JSON.stringify(stop.points.map((point) => point.row))],
+    [JSON.stringify(stationStops.stops.map((stop) => stop.row))],
   );
 
-  const groups = new Map<string, Group>();
-  const calls: BoardCall[] = [];
+  const groups = new Map<string, HeadsignGroup>();
+  const calls: StopCall[] = [];
   for (const row of rows) {
     const line = timetable.lines[row.line]!;
     if (mode && line.mode !== mode) continue;
@@ -75,8 +74,8 @@ export async function loadBoard(
       patternKey: row.key,
       position: row.position,
       feed: row.feed,
-      point: stop.points.find((point) => point.row === row.stop)!,
-      pickup: boardingOf(row.pickup),
+      stop: stationStops.stops.find((stop) => stop.row === row.stop)!,
+      pickup: pickDropOf(row.pickup),
       approximate: row.approximate === 1,
       trips: new PatternTrips(timetable.header.services, row),
       times: callTimes(row),
@@ -84,27 +83,27 @@ export async function loadBoard(
   }
   await tellApart(timetable, calls.filter(canBoard));
   const lines = [...new Set(calls.map((call) => call.group.line))];
-  return { timetable, stop, calls, lines };
+  return { ...stationStops, timetable, calls, lines };
 }
 
-export function canBoard(call: BoardCall): boolean {
+export function canBoard(call: StopCall): boolean {
   return call.pickup !== 'none';
 }
 
 /** The same board with one line alone. */
-export function onlyLine(board: Board, line: Line): Board {
-  const calls = board.calls.filter((call) => call.group.line === line);
-  return { ...board, calls, lines: [line] };
+export function onlyLine(stopCalls: StopCalls, line: Line): StopCalls {
+  const calls = stopCalls.calls.filter((call) => call.group.line === line);
+  return { ...stopCalls, calls, lines: [line] };
 }
 
 /** Where the vehicles from some boarding points go, busiest first by line. */
 export function groupsLeaving(
-  board: Board,
-  points: readonly BoardingPoint[],
-): Group[] {
-  const trips = new Map<Group, number>();
-  for (const call of board.calls) {
-    if (!canBoard(call) || !points.includes(call.point)) continue;
+  stopCalls: StopCalls,
+  stops: readonly Stop[],
+): HeadsignGroup[] {
+  const trips = new Map<HeadsignGroup, number>();
+  for (const call of stopCalls.calls) {
+    if (!canBoard(call) || !stops.includes(call.stop)) continue;
     trips.set(call.group, (trips.get(call.group) ?? 0) + call.trips.count);
   }
   return [...trips.keys()].sort(
