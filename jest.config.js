@@ -8,6 +8,8 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   'kdbush',
   'lucide-react-native',
+  'quickselect',
+  'rbush',
   'standard-navigation',
   'supercluster',
 ];
@@ -59,7 +61,11 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/timetable', '<rootDir>/server'],
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.ts$': '<rootDir>/scripts/jest-esbuild.js' },
+      transform: {
+        '\\.ts$': '<rootDir>/scripts/jest-esbuild.js',
+        '/node_modules/.*\\.js$': '<rootDir>/scripts/jest-esbuild.js',
+      },
+      transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
     },
     phone('ios'),
     phone('android'),

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { runsOn } from '../src/format/service';
 import {
   addDays,
   clockText,
@@ -6,9 +7,8 @@ import {
   dayOf,
   isIsoDate,
   parseClock,
-  runsOn,
   weekdayOf,
-} from '../src';
+} from '../src/time/dates';
 
 test('days, dates and weekdays agree with the built-in calendar', () => {
   fc.assert(

@@ -4,7 +4,7 @@ import {
   metresBetween,
   spherePoint,
   walkMinutes,
-} from '../src';
+} from '../src/geo/distance';
 
 const DEGREE_M = 111_194.93;
 const origin = { lat: 0, lon: 0 };

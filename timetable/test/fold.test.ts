@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { foldCode, foldWords } from '../src';
+import { foldWords } from '../src/format/fold';
+import { foldCode } from '../src/format/search-keys';
 
 test.each([
   ['Comédie', ['comedie']],

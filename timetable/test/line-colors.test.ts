@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { contrast, lineColors } from '../src';
-import type { Header } from '../src';
+import { contrast, lineColors } from '../src/drawing/line-colors';
+import type { Header } from '../src/format/header';
 import { linesIn } from '../src/network/line';
 
 function linesOf(records: object[]) {

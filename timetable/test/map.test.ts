@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
+import { placeLabels } from '../src/drawing/labels';
 import {
   boundsOf,
-  metresBetween,
-  placeLabels,
   pointAt,
   projector,
-  svgPath,
   viewportAround,
-} from '../src';
+} from '../src/drawing/plane';
+import { svgPath } from '../src/drawing/svg-path';
+import { metresBetween } from '../src/geo/distance';
 
 const size = { width: 400, height: 300 };
 

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { Column, pack, packPath, unpack, unpackPath } from '../src';
+import { Column, pack, unpack } from '../src/format/packed';
+import { packPath, unpackPath } from '../src/format/paths';
 
 const seeded = { seed: 1, numRuns: 500 };
 

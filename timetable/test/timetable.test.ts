@@ -1,5 +1,7 @@
-import { FORMAT_VERSION, UnknownFormatError, openTimetable } from '../src';
-import type { Sql } from '../src';
+import { FORMAT_VERSION } from '../src/format/schema';
+import type { Sql } from '../src/tables/sql';
+import { openTimetable } from '../src/tables/timetable';
+import { UnknownFormatError } from '../src/tables/upgrade';
 
 const holding = (...rows: object[]) => ({ all: async () => rows }) as Sql;
 

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { Zone, dayOf } from '../src';
+import { dayOf } from '../src/time/dates';
+import { Zone } from '../src/time/zone';
 
 const utc = (text: string) => Date.parse(`${text}Z`) / 1000;
 const hours = (count: number) => count * 3600;

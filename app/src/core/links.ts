@@ -1,4 +1,5 @@
-import type { IsoDate, Leg, Mode } from '@offline-transit/timetable';
+import type { Leg, Mode } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import type { Href } from 'expo-router';
 
 export interface ScheduleLink {

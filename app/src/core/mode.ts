@@ -1,4 +1,4 @@
-import type { Mode, Station } from '@offline-transit/timetable';
+import type { Mode, Station } from '@offline-transit/timetable/queries';
 import { useTimetable } from '@/core/database';
 import { settingsStore } from '@/core/settings';
 import { useLinkParams } from '@/core/use-link-params';

@@ -1,4 +1,4 @@
-import { findStation, planJourneys } from '@offline-transit/timetable';
+import { findStation, planJourneys } from '@offline-transit/timetable/queries';
 import { Linking, Platform } from 'react-native';
 import { alarmLegOf } from '@/features/alarms/domain/alarm';
 import { legChange } from '@/features/alarms/domain/leg-change';

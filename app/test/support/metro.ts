@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdtempSync, readFileSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
-import type { DbMeta } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { FeedSpec } from '../../../server/test/support/feed';
 
 /** What a backend publishes: the sample, small feeds, or saved ones. */

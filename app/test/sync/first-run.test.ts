@@ -1,9 +1,9 @@
 import { rmSync } from 'node:fs';
-import { FORMAT_VERSION } from '@offline-transit/timetable';
+import { FORMAT_VERSION } from '@offline-transit/timetable/format';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, json } from '../support/fakes/backend';
 import { device } from '../support/fakes/device';
-import { downloadedFiles, downloadPath } from '../support/phone';
+import { downloadPath, downloadedFiles } from '../support/phone';
 import { advance, renderApp, reopenApp } from '../support/render-app';
 import { FILE, HALF } from './old-and-new';
 

@@ -1,17 +1,17 @@
-import { FORMAT_VERSION } from '@offline-transit/timetable';
+import { FORMAT_VERSION } from '@offline-transit/timetable/format';
 import { backend, json, silence, type Asked } from '../support/fakes/backend';
 import { metaOf, type Metro } from '../support/metro';
 import { downloadedFiles, relaunch } from '../support/phone';
 import {
+  FILE,
+  HALF,
+  NEW,
+  OLD,
   aboutToSync,
   cutHalfWay,
   expectInUse,
   expectOnly,
-  FILE,
-  HALF,
   nameOf,
-  NEW,
-  OLD,
   rangesAsked,
   sync,
 } from './old-and-new';

@@ -1,4 +1,4 @@
-import { FORMAT_VERSION } from '@offline-transit/timetable';
+import { FORMAT_VERSION } from '@offline-transit/timetable/format';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, json, silence } from '../support/fakes/backend';
 import { device } from '../support/fakes/device';

@@ -1,18 +1,8 @@
-import type { Header, Instant } from '@offline-transit/timetable';
-
+import type { AdvisoryJson } from '@offline-transit/timetable/contract';
+import type { Header } from '@offline-transit/timetable/format';
+import type { Instant } from '@offline-transit/timetable/time';
 import type { AlertBatch, Period } from './alert';
 import { lineMatcher } from './line-matcher';
-
-export interface Advisory {
-  id: string;
-  title: string;
-  body: string;
-  /** The ids of our lines. */
-  routeIds: string[];
-  activeFrom: string | null;
-  activeTo: string | null;
-  fetchedAt: string;
-}
 
 const ALWAYS: Period = { start: null, end: null };
 
@@ -21,13 +11,13 @@ export function advisoriesAt(
   batches: readonly AlertBatch[],
   header: Header,
   now: Instant,
-): Advisory[] {
+): AdvisoryJson[] {
   const listed = batches.flatMap((batch) => {
     const linesOf = lineMatcher(header, batch);
     return batch.alerts.flatMap(({ id, title, body, selectors, periods }) => {
       const period = periods.length > 0 ? currentOrNext(periods, now) : ALWAYS;
       if (!period) return [];
-      const advisory: Advisory = {
+      const advisory: AdvisoryJson = {
         id,
         title,
         body,
@@ -61,7 +51,7 @@ function currentOrNext(periods: Period[], now: Instant): Period | undefined {
   return { start: first.start, end };
 }
 
-function withUniqueIds(advisories: Advisory[]): Advisory[] {
+function withUniqueIds(advisories: AdvisoryJson[]): AdvisoryJson[] {
   const uses = new Map<string, number>();
   return advisories.map((advisory) => {
     const use = (uses.get(advisory.id) ?? 0) + 1;

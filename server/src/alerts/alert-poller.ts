@@ -1,7 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-
-import type { Instant } from '@offline-transit/timetable';
-
+import type { Instant } from '@offline-transit/timetable/time';
 import type { AlertSource } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
 import type { Alert, AlertBatch } from './alert';

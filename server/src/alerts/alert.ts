@@ -1,4 +1,4 @@
-import type { Instant } from '@offline-transit/timetable';
+import type { Instant } from '@offline-transit/timetable/time';
 
 /** What an alert is about, in its feed's own ids. Every field must match. */
 export interface Selector {

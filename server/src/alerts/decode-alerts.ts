@@ -1,7 +1,6 @@
-import type { Instant } from '@offline-transit/timetable';
+import type { Instant } from '@offline-transit/timetable/time';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 import { compile } from 'html-to-text';
-
 import type { Alert, Selector } from './alert';
 
 /** Publishers mean "no end" by the largest number that they can write. */

@@ -1,6 +1,9 @@
-import { qualifiedId } from '@offline-transit/timetable';
-import type { Agency, Header, LineRecord } from '@offline-transit/timetable';
-
+import {
+  qualifiedId,
+  type Agency,
+  type Header,
+  type LineRecord,
+} from '@offline-transit/timetable/format';
 import type { AlertSource } from '../config/config';
 import type { AlertBatch, Selector } from './alert';
 

@@ -1,8 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
-
 import type { Config } from '../config/config';
-import { publish } from '../publish/publish';
-import type { Outcome } from '../publish/publish';
+import { publish, type Outcome } from '../publish/publish';
 import { publishSample } from '../sample/publish-sample';
 
 /** Without `feeds`, the sample metro. */

@@ -1,9 +1,7 @@
 import type { Outcome } from '../publish/publish';
 import { buildWithinMemory } from './memory-cap';
-import { print, printJson } from './output';
-import type { OutputOptions } from './output';
-import { readSettings } from './settings';
-import type { SettingsOptions } from './settings';
+import { print, printJson, type OutputOptions } from './output';
+import { readSettings, type SettingsOptions } from './settings';
 
 interface BuildOptions extends SettingsOptions, OutputOptions {
   out?: string;

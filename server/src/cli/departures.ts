@@ -1,18 +1,19 @@
 import {
-  dayOf,
   findStops,
   loadStopCalls,
   stopSchedule,
-} from '@offline-transit/timetable';
-import type {
-  EmptyReason,
-  HeadsignGroup,
-  IsoDate,
-} from '@offline-transit/timetable';
-
+  type EmptyReason,
+  type HeadsignGroup,
+} from '@offline-transit/timetable/queries';
+import { dayOf, type IsoDate } from '@offline-transit/timetable/time';
 import { log, printJson, printTable } from './output';
-import { logCoverage, noSuchStop, openData, wallText } from './query';
-import type { QueryOptions } from './query';
+import {
+  logCoverage,
+  noSuchStop,
+  openData,
+  wallText,
+  type QueryOptions,
+} from './query';
 
 interface DeparturesOptions extends QueryOptions {
   stop: string;
@@ -70,7 +71,7 @@ export async function departures(options: DeparturesOptions): Promise<void> {
       Time: wallText(timetable, at),
       Line: group.line.label,
       To: destinationOf(group),
-      StationStops: stop.id,
+      Stop: stop.id,
       Notes: [first && 'first', last && 'last', approximate && 'approximate']
         .filter(Boolean)
         .join(', '),

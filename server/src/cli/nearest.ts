@@ -1,9 +1,7 @@
-import { nearestStations } from '@offline-transit/timetable';
-import type { Mode, Point } from '@offline-transit/timetable';
-
+import type { Point } from '@offline-transit/timetable/geo';
+import { nearestStations, type Mode } from '@offline-transit/timetable/queries';
 import { log, printJson, printTable } from './output';
-import { openData } from './query';
-import type { QueryOptions } from './query';
+import { openData, type QueryOptions } from './query';
 
 interface NearestOptions extends QueryOptions, Point {
   mode: Mode;

@@ -1,6 +1,5 @@
-import { MODES } from '@offline-transit/timetable';
+import { MODES } from '@offline-transit/timetable/queries';
 import { Command, Option } from 'commander';
-
 import { description, version } from '../../../package.json';
 import * as values from './values';
 

@@ -1,13 +1,10 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-
-import { clockText } from '@offline-transit/timetable';
-import type { Coverage, Instant, Timetable } from '@offline-transit/timetable';
-
+import type { Coverage, Timetable } from '@offline-transit/timetable/queries';
+import { clockText, type Instant } from '@offline-transit/timetable/time';
 import { noScheduleIn } from '../publish/no-schedule';
 import { openScheduleFile } from '../sqlite/open-schedule';
-import { log } from './output';
-import type { OutputOptions } from './output';
+import { log, type OutputOptions } from './output';
 
 export interface QueryOptions extends OutputOptions {
   data: string;

@@ -1,9 +1,18 @@
-import { findStation, planJourneys } from '@offline-transit/timetable';
-import type { IsoDate, Mode, Station } from '@offline-transit/timetable';
-
+import {
+  findStation,
+  planJourneys,
+  type Mode,
+  type Station,
+} from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import { log, printJson, printTable } from './output';
-import { logCoverage, noSuchStop, openData, wallText } from './query';
-import type { QueryOptions } from './query';
+import {
+  logCoverage,
+  noSuchStop,
+  openData,
+  wallText,
+  type QueryOptions,
+} from './query';
 
 interface RouteOptions extends QueryOptions {
   from: string;

@@ -2,13 +2,10 @@ import { spawn } from 'node:child_process';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import { startServer } from '../http/start-server';
 import { rebuildDaily } from '../publish/daily';
-import { log, print, printJson } from './output';
-import type { OutputOptions } from './output';
-import { readSettings } from './settings';
-import type { SettingsOptions } from './settings';
+import { log, print, printJson, type OutputOptions } from './output';
+import { readSettings, type SettingsOptions } from './settings';
 
 interface ServeOptions extends SettingsOptions, OutputOptions {
   data?: string;

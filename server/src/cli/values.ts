@@ -1,7 +1,9 @@
-import { isIsoDate, parseClock } from '@offline-transit/timetable';
-import type { IsoDate } from '@offline-transit/timetable';
+import {
+  isIsoDate,
+  parseClock,
+  type IsoDate,
+} from '@offline-transit/timetable/time';
 import { InvalidArgumentError } from 'commander';
-
 import { parseDegrees } from '../decimal';
 
 function refuse(expected: string): never {

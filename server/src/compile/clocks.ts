@@ -1,11 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY, HOUR, MINUTE, dayOf } from '@offline-transit/timetable';
-import type {
-  Day,
-  Header,
-  Instant,
-  ZoneOffset,
-} from '@offline-transit/timetable';
+import type { Header } from '@offline-transit/timetable/format';
+import {
+  DAY,
+  HOUR,
+  MINUTE,
+  dayOf,
+  type Day,
+  type Instant,
+  type ZoneOffset,
+} from '@offline-transit/timetable/time';
 import { FeedError } from '../gtfs/feed-error';
 import { getOrAdd } from './collections';
 import type { FeedTrips } from './feed-trips';

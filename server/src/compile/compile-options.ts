@@ -1,4 +1,5 @@
-import type { DbMeta, Mode } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import type { Mode } from '@offline-transit/timetable/format';
 
 export interface CompileOptions {
   /** Each path is a zip or a folder. */

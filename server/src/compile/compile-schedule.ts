@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import type { DbMeta, Header } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import type { Header } from '@offline-transit/timetable/format';
 import { FeedError } from '../gtfs/feed-error';
 import { readFeed } from '../gtfs/read-feed';
 import type { CompileOptions, Compiled } from './compile-options';
 import { databaseOf } from './database';
-import { feedTripsOf } from './feed-trips';
-import type { FeedTrips } from './feed-trips';
+import { feedTripsOf, type FeedTrips } from './feed-trips';
 import { drawPatterns } from './geometry';
 import { headerOf } from './header';
 import { joinLines } from './lines';

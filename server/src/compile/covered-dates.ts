@@ -1,9 +1,8 @@
-import { weekdayOf } from '@offline-transit/timetable';
-import type { Day, Feed, Service } from '@offline-transit/timetable';
+import type { Feed, Service } from '@offline-transit/timetable/format';
+import { weekdayOf, type Day } from '@offline-transit/timetable/time';
 import type { Calendar } from '../gtfs/calendars';
 import { addTo } from './collections';
-import { nextOn, weeklyStarts } from './services';
-import type { Services } from './services';
+import { nextOn, weeklyStarts, type Services } from './services';
 
 const NEIGHBOURS = [-7, -1, 1, 7];
 

@@ -1,15 +1,23 @@
-import { FORMAT_VERSION, INDEXES, TABLES } from '@offline-transit/timetable';
+import {
+  FORMAT_VERSION,
+  INDEXES,
+  TABLES,
+} from '@offline-transit/timetable/format';
 import Database from 'better-sqlite3';
 
 const PAGE_SIZE = 4096;
 
 /** The bytes of a schedule file that holds these rows, by table. */
-export function databaseOf(tables: Record<string, object[]>): Buffer {
+export function databaseOf(
+  tables: Record<keyof typeof TABLES, object[]>,
+): Buffer {
   const db = new Database(':memory:');
   try {
     db.pragma(`page_size = ${PAGE_SIZE}`);
     db.pragma(`user_version = ${FORMAT_VERSION}`);
-    db.exec(TABLES);
+    for (const [table, columns] of Object.entries(TABLES)) {
+      db.exec(`CREATE TABLE ${table} (${columns})`);
+    }
     db.transaction(() => {
       for (const [table, rows] of Object.entries(tables)) {
         insert(db, table, rows);

@@ -1,9 +1,8 @@
-import type { PickDropCode } from '@offline-transit/timetable';
+import type { PickDropCode } from '@offline-transit/timetable/format';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import { BLANK } from '../gtfs/stop-times';
-import type { StopTime } from '../gtfs/stop-times';
+import { BLANK, type StopTime } from '../gtfs/stop-times';
 import type { GtfsStop } from '../gtfs/stops';
 import type { GtfsTrip } from '../gtfs/trips';
 import { getOrAdd, keyOfNumbers } from './collections';

@@ -1,5 +1,8 @@
-import { RADIANS, bearingBetween } from '@offline-transit/timetable';
-import type { Point } from '@offline-transit/timetable';
+import {
+  RADIANS,
+  bearingBetween,
+  type Point,
+} from '@offline-transit/timetable/geo';
 import { pairsOf } from './collections';
 import { sortedBy } from './order';
 

@@ -1,14 +1,17 @@
-import type { Service } from '@offline-transit/timetable';
+import type { Service } from '@offline-transit/timetable/format';
 import type { Calendar } from '../gtfs/calendars';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
 import type { Frequency, GtfsTripRow } from '../gtfs/trips';
 import { addTo, getOrAdd } from './collections';
-import { Deduplicator } from './deduplicator';
-import type { Call, TripStopTimes, Timing } from './deduplicator';
-import { coveredDatesOf } from './covered-dates';
-import type { CoveredDates } from './covered-dates';
+import {
+  Deduplicator,
+  type Call,
+  type Timing,
+  type TripStopTimes,
+} from './deduplicator';
+import { coveredDatesOf, type CoveredDates } from './covered-dates';
 import { sortedBy } from './order';
 import type { Services } from './services';
 

@@ -1,11 +1,12 @@
 import {
-  RADIANS,
   distanceToSegment,
   metresFrom,
   pointAt,
   projector,
-} from '@offline-transit/timetable';
-import type { Pixel, Point, Viewport } from '@offline-transit/timetable';
+  type Pixel,
+  type Viewport,
+} from '@offline-transit/timetable/drawing';
+import { RADIANS, type Point } from '@offline-transit/timetable/geo';
 import simplify from 'simplify-js';
 
 const TOLERANCE_M = 5;

@@ -1,10 +1,13 @@
 import {
+  packPath,
+  type ShapeRow,
+  type StrokeRow,
+} from '@offline-transit/timetable/format';
+import {
   RADIANS,
   bearingBetween,
   metresBetween,
-  packPath,
-} from '@offline-transit/timetable';
-import type { ShapeRow, StrokeRow } from '@offline-transit/timetable';
+} from '@offline-transit/timetable/geo';
 import type { GtfsStop } from '../gtfs/stops';
 import { getOrAdd, groupBy, pairsOf } from './collections';
 import type { FeedTrips } from './feed-trips';

@@ -1,5 +1,9 @@
-import { FORMAT_VERSION, dateOf } from '@offline-transit/timetable';
-import type { Feed, Header } from '@offline-transit/timetable';
+import {
+  FORMAT_VERSION,
+  type Feed,
+  type Header,
+} from '@offline-transit/timetable/format';
+import { dateOf } from '@offline-transit/timetable/time';
 import { clocksOf } from './clocks';
 import type { CompileOptions } from './compile-options';
 import type { FeedTrips } from './feed-trips';

@@ -1,4 +1,4 @@
-import { foldWords } from '@offline-transit/timetable';
+import { foldWords } from '@offline-transit/timetable/format';
 import type { GtfsStop } from '../gtfs/stops';
 import { commonest, getOrAdd, pairsOf } from './collections';
 import type { FeedTrips, RoutePattern } from './feed-trips';

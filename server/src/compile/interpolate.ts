@@ -1,6 +1,5 @@
-import { metresBetween } from '@offline-transit/timetable';
-import { BLANK } from '../gtfs/stop-times';
-import type { StopTime } from '../gtfs/stop-times';
+import { metresBetween } from '@offline-transit/timetable/geo';
+import { BLANK, type StopTime } from '../gtfs/stop-times';
 import { pairsOf } from './collections';
 
 /** Gives each blank call a time between those around it, by distance. */

@@ -1,5 +1,10 @@
-import { modeOf, qualifiedId } from '@offline-transit/timetable';
-import type { Agency, LineRecord, Mode } from '@offline-transit/timetable';
+import {
+  modeOf,
+  qualifiedId,
+  type Agency,
+  type LineRecord,
+  type Mode,
+} from '@offline-transit/timetable/format';
 import type { GtfsRoute } from '../gtfs/routes';
 import { groupBy } from './collections';
 import type { FeedTrips } from './feed-trips';

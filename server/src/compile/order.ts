@@ -1,4 +1,4 @@
-import { foldWords } from '@offline-transit/timetable';
+import { foldWords } from '@offline-transit/timetable/format';
 
 /** Sorts without case or accents, and with 2 before 10. */
 export function naturalKey(name: string): string {

@@ -1,11 +1,9 @@
-import { DAY, MINUTE } from '@offline-transit/timetable';
+import { DAY, MINUTE } from '@offline-transit/timetable/time';
 import { FeedError } from '../gtfs/feed-error';
 import type { NoteKind } from '../gtfs/notes';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import { BLANK } from '../gtfs/stop-times';
-import type { StopTime } from '../gtfs/stop-times';
-import { restartsAtMidnight } from '../gtfs/trips';
-import type { GtfsTrip } from '../gtfs/trips';
+import { BLANK, type StopTime } from '../gtfs/stop-times';
+import { restartsAtMidnight, type GtfsTrip } from '../gtfs/trips';
 
 /** A step back in time that rounding in the publisher's tools can explain. */
 const SLIP = 5 * MINUTE;

@@ -1,10 +1,10 @@
-import { pack } from '@offline-transit/timetable';
-import type {
-  CallRow,
-  Packed,
-  PatternRow,
-  Service,
-} from '@offline-transit/timetable';
+import {
+  pack,
+  type CallRow,
+  type Packed,
+  type PatternRow,
+  type Service,
+} from '@offline-transit/timetable/format';
 import type { GtfsStop } from '../gtfs/stops';
 import { getOrAdd, indexesOf } from './collections';
 import type { Timing } from './deduplicator';

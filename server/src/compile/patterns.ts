@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
-import { qualifiedId } from '@offline-transit/timetable';
+import { qualifiedId } from '@offline-transit/timetable/format';
 import { getOrAdd, groupBy } from './collections';
 import type { Call } from './deduplicator';
 import { directionsOf } from './directions';
-import type { FeedTrips, Trip, RoutePattern } from './feed-trips';
-import { headsignReader } from './headsigns';
-import type { Headsigns } from './headsigns';
+import type { FeedTrips, RoutePattern, Trip } from './feed-trips';
+import { headsignReader, type Headsigns } from './headsigns';
 import type { Lines } from './lines';
 import { sortedBy } from './order';
 import type { Stations } from './stations';

@@ -1,5 +1,5 @@
-import { runsOn, weekdayOf } from '@offline-transit/timetable';
-import type { Day, Service } from '@offline-transit/timetable';
+import { runsOn, type Service } from '@offline-transit/timetable/format';
+import { weekdayOf, type Day } from '@offline-transit/timetable/time';
 import type { Calendar, DateRange } from '../gtfs/calendars';
 import { getOrAdd } from './collections';
 

@@ -1,4 +1,4 @@
-import { foldWords } from '@offline-transit/timetable';
+import { foldWords } from '@offline-transit/timetable/format';
 import { commonest } from './collections';
 
 /** A way to write a place's name, and what it shares with all matching ones. */

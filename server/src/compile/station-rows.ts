@@ -3,14 +3,12 @@ import {
   pack,
   searchCodes,
   searchTerms,
-  spherePoint,
-} from '@offline-transit/timetable';
-import type {
-  EntranceRow,
-  LineRecord,
-  StationRow,
-  StopRow,
-} from '@offline-transit/timetable';
+  type EntranceRow,
+  type LineRecord,
+  type StationRow,
+  type StopRow,
+} from '@offline-transit/timetable/format';
+import { spherePoint } from '@offline-transit/timetable/geo';
 import type { GtfsStop } from '../gtfs/stops';
 import { getOrAdd, indexesOf } from './collections';
 import type { Geometry } from './geometry';

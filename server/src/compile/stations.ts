@@ -1,11 +1,10 @@
-import { qualifiedId, stationId } from '@offline-transit/timetable';
-import type { Point } from '@offline-transit/timetable';
+import { qualifiedId, stationId } from '@offline-transit/timetable/format';
+import type { Point } from '@offline-transit/timetable/geo';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import type { FeedTrips } from './feed-trips';
 import { naturalKey, sortedBy } from './order';
 import { sharedName } from './station-names';
-import { joinClusters, middleOf } from './stop-clusters';
-import type { StopCluster } from './stop-clusters';
+import { joinClusters, middleOf, type StopCluster } from './stop-clusters';
 
 export interface Station extends Point {
   publicId: string;

@@ -3,14 +3,13 @@ import {
   closestTo,
   metresBetween,
   wrapDegrees,
-} from '@offline-transit/timetable';
-import type { Point } from '@offline-transit/timetable';
+  type Point,
+} from '@offline-transit/timetable/geo';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import { getOrAdd, groupBy, pairsOf } from './collections';
 import type { FeedTrips } from './feed-trips';
 import { sortedBy } from './order';
-import { namesMatch, spellingsOf } from './station-names';
-import type { Spelling } from './station-names';
+import { namesMatch, spellingsOf, type Spelling } from './station-names';
 
 const WIDEST_M = 300;
 const CLOSE_M = 150;

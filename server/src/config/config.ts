@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable';
+import type { Mode } from '@offline-transit/timetable/format';
 
 export interface FeedSource {
   /** Defaults to the source's base name. */

@@ -1,8 +1,6 @@
 import { dirname, resolve } from 'node:path';
-
-import { MODES } from '@offline-transit/timetable';
+import { MODES } from '@offline-transit/timetable/format';
 import { z } from 'zod';
-
 import type { Config } from './config';
 import { readJsonFile } from './json-file';
 import { isUrl } from './source';

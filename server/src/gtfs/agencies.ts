@@ -1,6 +1,5 @@
-import type { Day } from '@offline-transit/timetable';
-import { keepOnce, readTable } from './table';
-import type { Reading } from './table';
+import type { Day } from '@offline-transit/timetable/time';
+import { keepOnce, readTable, type Reading } from './table';
 
 export interface GtfsAgency {
   id: string;

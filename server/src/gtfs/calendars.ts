@@ -1,8 +1,6 @@
-import { dayOf } from '@offline-transit/timetable';
-import type { Day } from '@offline-transit/timetable';
+import { dayOf, type Day } from '@offline-transit/timetable/time';
 import { FeedError } from './feed-error';
-import { readTable } from './table';
-import type { Reading } from './table';
+import { readTable, type Reading } from './table';
 
 /** Publishers write years such as 0001 and 9999 for "always". */
 const EARLIEST_DAY = dayOf('1970-01-01');

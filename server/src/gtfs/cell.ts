@@ -1,8 +1,12 @@
-import { HOUR, MINUTE, dayOf, isIsoDate } from '@offline-transit/timetable';
-import type { Day } from '@offline-transit/timetable';
+import {
+  HOUR,
+  MINUTE,
+  dayOf,
+  isIsoDate,
+  type Day,
+} from '@offline-transit/timetable/time';
 import { parseDecimal } from '../decimal';
-import { FeedError } from './feed-error';
-import type { FeedPlace } from './feed-error';
+import { FeedError, type FeedPlace } from './feed-error';
 import { LIMITS, overLimit } from './limits';
 import type { Notes } from './notes';
 

@@ -1,7 +1,6 @@
 import { LINE_FEED } from './csv';
 import { FeedError } from './feed-error';
-import { LINE_LIMITS, overLimit } from './limits';
-import type { TableName } from './limits';
+import { LINE_LIMITS, overLimit, type TableName } from './limits';
 import type { Source } from './source';
 
 /** Tables of shorter lines are small, and are refused as they are parsed. */

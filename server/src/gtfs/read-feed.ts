@@ -1,19 +1,19 @@
-import { readAgencies, readFeedInfo } from './agencies';
-import type { FeedInfo, GtfsAgency } from './agencies';
+import {
+  readAgencies,
+  readFeedInfo,
+  type FeedInfo,
+  type GtfsAgency,
+} from './agencies';
 import { readCalendars } from './calendars';
 import { refuseLongTables } from './long-tables';
 import { Notes } from './notes';
 import { readRoutes } from './routes';
-import { readShapes } from './shapes';
-import type { Shapes } from './shapes';
+import { readShapes, type Shapes } from './shapes';
 import { openSource } from './source';
-import { readStopTimes } from './stop-times';
-import type { StopTimes } from './stop-times';
+import { readStopTimes, type StopTimes } from './stop-times';
 import { readStops } from './stops';
-import { readTransfers } from './transfers';
-import type { Transfers } from './transfers';
-import { readTrips } from './trips';
-import type { GtfsTrip } from './trips';
+import { readTransfers, type Transfers } from './transfers';
+import { readTrips, type GtfsTrip } from './trips';
 
 /** Routes, services and stops are reached through the trips that use them. */
 export interface GtfsFeed {

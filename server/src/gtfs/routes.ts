@@ -1,7 +1,6 @@
 import type { GtfsAgency } from './agencies';
 import type { Cell } from './cell';
-import { keepOnce, readTable } from './table';
-import type { Reading } from './table';
+import { keepOnce, readTable, type Reading } from './table';
 
 export interface GtfsRoute {
   id: string;

@@ -1,8 +1,7 @@
-import type { Point } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable/geo';
 import { GroupedRows } from './grouped-rows';
 import { positionOf } from './stops';
-import { readTable } from './table';
-import type { Reading } from './table';
+import { readTable, type Reading } from './table';
 import type { GtfsTrip } from './trips';
 
 const UNITS_PER_DEGREE = 1e7;

@@ -2,11 +2,9 @@ import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import { crc32 } from 'node:zlib';
-import { openPromise } from 'yauzl';
-import type { Entry, ZipFile } from 'yauzl';
+import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import { FeedError } from './feed-error';
-import { LIMITS, LINE_LIMITS, overLimit } from './limits';
-import type { TableName } from './limits';
+import { LIMITS, LINE_LIMITS, overLimit, type TableName } from './limits';
 
 interface StoredFile {
   /** Inside the zip or folder, with forward slashes. */

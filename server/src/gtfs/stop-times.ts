@@ -1,10 +1,9 @@
-import type { PickDropCode } from '@offline-transit/timetable';
+import type { PickDropCode } from '@offline-transit/timetable/format';
 import type { Cell } from './cell';
 import { GroupedRows } from './grouped-rows';
 import { LIMITS, overLimit } from './limits';
 import type { GtfsStop, Stops } from './stops';
-import { readTable } from './table';
-import type { Reading } from './table';
+import { readTable, type Reading } from './table';
 import type { GtfsTrip } from './trips';
 
 /** Stands for a blank time or distance. */

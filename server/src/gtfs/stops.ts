@@ -1,8 +1,8 @@
-import type { Point, WheelchairCode } from '@offline-transit/timetable';
+import type { WheelchairCode } from '@offline-transit/timetable/format';
+import type { Point } from '@offline-transit/timetable/geo';
 import type { Cell } from './cell';
 import { FeedError } from './feed-error';
-import { keepOnce, readTable } from './table';
-import type { Reading } from './table';
+import { keepOnce, readTable, type Reading } from './table';
 
 const STOP = 0;
 const STATION = 1;

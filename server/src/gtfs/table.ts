@@ -1,11 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { Cell } from './cell';
-import type { Cursor } from './cell';
-import { innerBreaks, readCsv } from './csv';
-import type { CsvRow } from './csv';
+import { Cell, type Cursor } from './cell';
+import { innerBreaks, readCsv, type CsvRow } from './csv';
 import { FeedError } from './feed-error';
-import { LINE_LIMITS, overLimit } from './limits';
-import type { TableName } from './limits';
+import { LINE_LIMITS, overLimit, type TableName } from './limits';
 import type { Notes } from './notes';
 import type { Source } from './source';
 

@@ -1,6 +1,5 @@
 import type { ParentStation, Stops } from './stops';
-import { readTable } from './table';
-import type { Reading } from './table';
+import { readTable, type Reading } from './table';
 
 /** Higher types forbid a change, or keep the rider on board. */
 const LAST_WALKING_TYPE = 2;

@@ -1,10 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY } from '@offline-transit/timetable';
+import { DAY } from '@offline-transit/timetable/time';
 import type { Calendar } from './calendars';
 import { LIMITS, overLimit } from './limits';
 import type { GtfsRoute } from './routes';
-import { readTable } from './table';
-import type { Reading } from './table';
+import { readTable, type Reading } from './table';
 
 /** One row of trips.txt. */
 export interface GtfsTripRow {

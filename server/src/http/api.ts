@@ -1,18 +1,19 @@
-import { MODES } from '@offline-transit/timetable';
-import type { Point } from '@offline-transit/timetable';
+import type {
+  AdvisoryJson,
+  NearbyPlace,
+} from '@offline-transit/timetable/contract';
+import { MODES } from '@offline-transit/timetable/format';
+import type { Point } from '@offline-transit/timetable/geo';
 import type { FastifyInstance } from 'fastify';
-
-import type { Advisory } from '../alerts/advisories';
 import { mapsMeta } from '../maps/map-image';
 import { parseDegrees } from '../decimal';
-import type { NearbyPlace } from '../places/nearby';
 import type { Release } from '../publish/release';
 import { sendAsset } from './send-asset';
 
 export interface ApiSources {
   release(): Release;
   /** Undefined while alerts are configured but have never been read. */
-  advisories(): Promise<Advisory[] | undefined>;
+  advisories(): Promise<AdvisoryJson[] | undefined>;
   placesNear(point: Point): NearbyPlace[];
 }
 

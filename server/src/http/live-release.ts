@@ -1,6 +1,5 @@
 import { publishedStamp } from '../publish/journal';
-import { readRelease } from '../publish/release';
-import type { Release } from '../publish/release';
+import { readRelease, type Release } from '../publish/release';
 
 /**
  * A reader of the folder's newest whole release. While the folder is damaged

@@ -1,8 +1,6 @@
 import type { AddressInfo } from 'node:net';
-
-import type { Instant } from '@offline-transit/timetable';
+import type { Instant } from '@offline-transit/timetable/time';
 import Fastify from 'fastify';
-
 import { advisoriesAt } from '../alerts/advisories';
 import { AlertPoller } from '../alerts/alert-poller';
 import { checkAlertFeeds } from '../alerts/line-matcher';

@@ -1,5 +1,4 @@
-import { metresBetween } from '@offline-transit/timetable';
-import type { Point } from '@offline-transit/timetable';
+import { metresBetween, type Point } from '@offline-transit/timetable/geo';
 
 const MOST_STATIONS = 0.95;
 /** How much farther out than most a station has to be for it to be cut. */

@@ -1,5 +1,5 @@
-import { textWidth, type Line } from '@offline-transit/timetable';
-
+import { textWidth } from '@offline-transit/timetable/drawing';
+import type { Line } from '@offline-transit/timetable/queries';
 import { INK, chip, fitted, text } from './svg';
 
 const SIZE = 18;

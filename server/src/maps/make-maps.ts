@@ -1,14 +1,11 @@
 import { buffer } from 'node:stream/consumers';
-
-import type { Mode, Timetable } from '@offline-transit/timetable';
+import type { Mode, Timetable } from '@offline-transit/timetable/queries';
 import { renderAsync } from '@resvg/resvg-js';
-
 import type { Config } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
 import { openScheduleFile } from '../sqlite/open-schedule';
 import { bandsOf } from './bands';
-import { mapImageOf } from './map-image';
-import type { MapImage, MapImages } from './map-image';
+import { mapImageOf, type MapImage, type MapImages } from './map-image';
 import { encodePng } from './png';
 import { needsSystemFonts } from './svg';
 import { systemMap } from './system-map';

@@ -1,9 +1,6 @@
-import type { Mode } from '@offline-transit/timetable';
-
-import { assetOf } from '../publish/asset';
-import type { Asset } from '../publish/asset';
-import { sizeOfPng } from './png';
-import type { Size } from './png';
+import type { Mode } from '@offline-transit/timetable/queries';
+import { assetOf, type Asset } from '../publish/asset';
+import { sizeOfPng, type Size } from './png';
 
 interface MapMeta extends Size {
   sizeBytes: number;

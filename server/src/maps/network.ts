@@ -1,25 +1,22 @@
 import {
+  boxAround,
   contrast,
-  linesOf,
   projector,
   svgPath,
-} from '@offline-transit/timetable';
-import type {
-  Box,
-  LabelRequest,
-  Line,
-  Mode,
-  Pixel,
-  Station,
-  Stroke,
-  Viewport,
-} from '@offline-transit/timetable';
-
-import { getOrAdd } from '../compile/collections';
-import { markupIn, pieceAt } from './bands';
-import type { Band, Piece } from './bands';
-import { LabelLayout } from './label-layout';
-import type { Label } from './label-layout';
+  type Box,
+  type LabelRequest,
+  type Pixel,
+  type Viewport,
+} from '@offline-transit/timetable/drawing';
+import {
+  linesOf,
+  type Line,
+  type Mode,
+  type Station,
+  type Stroke,
+} from '@offline-transit/timetable/queries';
+import { markupIn, pieceAt, type Band, type Piece } from './bands';
+import { labelPlacer, type Label } from './label-layout';
 import { INK, PAPER, chip, element, fitted, text } from './svg';
 
 export interface Network {
@@ -79,25 +76,29 @@ export function drawNetwork(
   );
 
   const frame = { x: 0, y: 0, width: view.width, height: view.height };
-  const layout = new LabelLayout(frame, size);
+
   const named = markers.slice(0, MOST_NAMES);
-  for (const { points } of strokes) layout.addTrack(points.map(project));
-  for (const { at, radius } of named) layout.addMarker(at, radius);
+  const place = labelPlacer(
+    frame,
+    size,
+    named.map(({ at, radius }) => boxAround(at, radius)),
+    strokes.map(({ points }) => points.map(project)),
+  );
   const nameOf = ({
     station,
     at,
     radius,
   }: (typeof named)[number]): Label<Pixel> | [] =>
-    layout.place({
+    place({
       item: at,
       text: fitted(station.name, size, LONGEST_NAME_EMS * size),
       at,
       gap: radius + size / 3,
-    }) ?? [];
+    });
   const hubNames = named.slice(0, HUBS).flatMap(nameOf);
   const chips = lineEnds(strokes, project, size)
     .slice(0, MOST_NAMES)
-    .flatMap((end) => layout.place(end) ?? []);
+    .flatMap(place);
   const names = [...hubNames, ...named.slice(HUBS).flatMap(nameOf)];
 
   const boxed = ({ y, height }: Box, markup: string): Piece =>
@@ -157,17 +158,18 @@ function lineEnds(
   project: ReturnType<typeof projector>,
   size: number,
 ): LabelRequest<Line>[] {
-  const byLine = new Map<Line, LabelRequest<Line>[]>();
+  const ends: LabelRequest<Line>[] = [];
   for (const { line, points } of strokes) {
-    const ends = getOrAdd(byLine, line, () => []);
     for (const at of [points[0]!, points.at(-1)!].map(project)) {
       const labelled = ends.some(
-        (end) => Math.hypot(end.at.x - at.x, end.at.y - at.y) < 6 * size,
+        (end) =>
+          end.item === line &&
+          Math.hypot(end.at.x - at.x, end.at.y - at.y) < 6 * size,
       );
       if (labelled) continue;
       const label = fitted(line.label, size, LONGEST_LABEL_EMS * size);
       ends.push({ item: line, text: `${label} `, at, gap: size * 0.7 });
     }
   }
-  return [...byLine.values()].flat();
+  return ends;
 }

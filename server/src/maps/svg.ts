@@ -1,5 +1,9 @@
-import { lineColors, textWidth } from '@offline-transit/timetable';
-import type { Box, Line } from '@offline-transit/timetable';
+import {
+  lineColors,
+  textWidth,
+  type Box,
+} from '@offline-transit/timetable/drawing';
+import type { Line } from '@offline-transit/timetable/queries';
 
 export const INK = '#1C1C1E';
 export const SECONDARY_INK = '#66666B';

@@ -1,19 +1,14 @@
+import { projector, viewportAround } from '@offline-transit/timetable/drawing';
+import type { Point } from '@offline-transit/timetable/geo';
 import {
-  projector,
   stationsWithin,
+  stopsOf,
   strokesWithin,
-  viewportAround,
-  wholeStation,
-} from '@offline-transit/timetable';
-import type {
-  Mode,
-  Point,
-  Station,
-  Timetable,
-} from '@offline-transit/timetable';
-
-import { markupIn } from './bands';
-import type { Band, Piece } from './bands';
+  type Mode,
+  type Station,
+  type Timetable,
+} from '@offline-transit/timetable/queries';
+import { markupIn, type Band, type Piece } from './bands';
 import { withoutOutliers } from './framing';
 import { drawLegend } from './legend';
 import { drawNetwork } from './network';
@@ -128,7 +123,7 @@ async function onItsMode(
   mode: Mode,
 ): Promise<Station> {
   if (station.modes.length === 1) return station;
-  const { stops } = await wholeStation(timetable, station);
+  const stops = await stopsOf(timetable, station);
   const own = stops.filter((stop) => stop.modes.includes(mode));
   const { center } = viewportAround(own, { width: 1, height: 1 }, 0);
   return { ...station, ...center };

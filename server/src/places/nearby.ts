@@ -1,18 +1,7 @@
-import { metresBetween } from '@offline-transit/timetable';
-import type { Point } from '@offline-transit/timetable';
+import type { NearbyPlace } from '@offline-transit/timetable/contract';
+import { metresBetween, type Point } from '@offline-transit/timetable/geo';
 
-export interface Place extends Point {
-  name: string;
-  category: string;
-  /** Out of 5. */
-  rating: number | null;
-  /** What the data's licence asks to be shown with it. */
-  credit?: string;
-}
-
-export interface NearbyPlace extends Omit<Place, keyof Point> {
-  distanceM: number;
-}
+export type Place = Omit<NearbyPlace, 'distanceM'> & Point;
 
 /** Ten minutes on foot. */
 const RADIUS_M = 800;

@@ -1,6 +1,5 @@
-import { HOUR, MINUTE, Zone, dayOf } from '@offline-transit/timetable';
-import type { Header } from '@offline-transit/timetable';
-
+import type { Header } from '@offline-transit/timetable/format';
+import { HOUR, MINUTE, Zone, dayOf } from '@offline-transit/timetable/time';
 import { dateAt } from './succession';
 
 interface DailyOptions {

@@ -1,17 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-
-import { FORMAT_VERSION, dateOf } from '@offline-transit/timetable';
-import type { DbMeta, Instant } from '@offline-transit/timetable';
-
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import { FORMAT_VERSION } from '@offline-transit/timetable/format';
+import { dateOf, type Instant } from '@offline-transit/timetable/time';
 import { compileSchedule } from '../compile/compile-schedule';
 import type { BuildReport } from '../compile/compile-options';
 import type { Config, FeedSource } from '../config/config';
 import { makeMaps } from '../maps/make-maps';
 import { gatherFeeds } from './feed-sources';
 import { finishCommit } from './journal';
-import { commitRelease, readSchedule, scheduleOf } from './release';
-import type { Schedule } from './release';
+import {
+  commitRelease,
+  readSchedule,
+  scheduleOf,
+  type Schedule,
+} from './release';
 import { withScratch } from './scratch';
 import { dateAt, feedLosingToday } from './succession';
 

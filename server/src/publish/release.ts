@@ -1,15 +1,21 @@
 import { join } from 'node:path';
-
-import { MODES } from '@offline-transit/timetable';
-import type { DbMeta, Header, Mode } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import type { Header } from '@offline-transit/timetable/format';
+import { MODES, type Mode } from '@offline-transit/timetable/queries';
 import Database from 'better-sqlite3';
-
-import { mapImageOf, mapsMeta } from '../maps/map-image';
-import type { MapImage, MapImages } from '../maps/map-image';
-import { assetOf, jsonBytes } from './asset';
-import type { Asset } from './asset';
-import { REMOVED, commitFiles, readPublished } from './journal';
-import type { PublishedPath } from './journal';
+import {
+  mapImageOf,
+  mapsMeta,
+  type MapImage,
+  type MapImages,
+} from '../maps/map-image';
+import { assetOf, jsonBytes, type Asset } from './asset';
+import {
+  REMOVED,
+  commitFiles,
+  readPublished,
+  type PublishedPath,
+} from './journal';
 import { noScheduleIn } from './no-schedule';
 
 export interface Schedule extends Asset {

@@ -1,7 +1,6 @@
 import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-
-import { DAY } from '@offline-transit/timetable';
+import { DAY } from '@offline-transit/timetable/time';
 
 const PREFIX = '.offline-transit-build-';
 const OWN_PREFIX = `${PREFIX}${process.pid}-`;

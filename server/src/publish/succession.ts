@@ -1,11 +1,11 @@
-import { Zone, dayOf } from '@offline-transit/timetable';
-import type {
-  Day,
-  Feed,
-  Header,
-  Instant,
-  IsoDate,
-} from '@offline-transit/timetable';
+import type { Feed, Header } from '@offline-transit/timetable/format';
+import {
+  Zone,
+  dayOf,
+  type Day,
+  type Instant,
+  type IsoDate,
+} from '@offline-transit/timetable/time';
 
 /** The date on the agency's calendar. */
 export function dateAt(header: Header, now: Instant): IsoDate {

@@ -1,6 +1,4 @@
-import { DAY, HOUR } from '@offline-transit/timetable';
-import type { Instant } from '@offline-transit/timetable';
-
+import { DAY, HOUR, type Instant } from '@offline-transit/timetable/time';
 import type { AlertBatch } from '../alerts/alert';
 
 /** Fictional alerts: two in force and one to come, laid around now. */

@@ -1,5 +1,9 @@
-import { addDays, dayOf, weekdayOf } from '@offline-transit/timetable';
-import type { IsoDate } from '@offline-transit/timetable';
+import {
+  addDays,
+  dayOf,
+  weekdayOf,
+  type IsoDate,
+} from '@offline-transit/timetable/time';
 
 export const SAMPLE_ZONE = 'America/Los_Angeles';
 

@@ -1,5 +1,4 @@
-import { SITES } from './sites';
-import type { Spot } from './sites';
+import { SITES, type Spot } from './sites';
 
 const STEPS_PER_LEG = 12;
 

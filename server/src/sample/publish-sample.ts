@@ -1,18 +1,19 @@
 import { join } from 'node:path';
-
-import { DAY, HOUR, dayOf } from '@offline-transit/timetable';
-import type { IsoDate } from '@offline-transit/timetable';
-
-import { publish } from '../publish/publish';
-import type { Outcome, PublishOptions } from '../publish/publish';
+import {
+  DAY,
+  HOUR,
+  dayOf,
+  type IsoDate,
+} from '@offline-transit/timetable/time';
+import { publish, type Outcome, type PublishOptions } from '../publish/publish';
 import { withScratch } from '../publish/scratch';
 import { SAMPLE_ZONE } from './calendar';
 import {
   SAMPLE_NAME,
   SAMPLE_WEBSITE,
   writeSampleFeed,
+  type SampleOptions,
 } from './write-sample-feed';
-import type { SampleOptions } from './write-sample-feed';
 
 /** Midday or so in the sample's zone. */
 const MIDDAY_UTC = 20 * HOUR;

@@ -1,5 +1,8 @@
-import { METRES_PER_DEGREE, RADIANS } from '@offline-transit/timetable';
-import type { Point } from '@offline-transit/timetable';
+import {
+  METRES_PER_DEGREE,
+  RADIANS,
+  type Point,
+} from '@offline-transit/timetable/geo';
 
 /** Kilometres east and north of Central. */
 export interface Spot {

@@ -1,8 +1,12 @@
 import { headingAt } from './curve';
-import { TRAM } from './lines';
-import type { SampleLine } from './lines';
-import { isRailStation, pointAt } from './sites';
-import type { Site, SiteId, Spot } from './sites';
+import { TRAM, type SampleLine } from './lines';
+import {
+  isRailStation,
+  pointAt,
+  type Site,
+  type SiteId,
+  type Spot,
+} from './sites';
 import type { Row } from './tables';
 
 const WITH_STAIRS_ONLY: SiteId[] = ['oldtown', 'ropewalk', 'summit'];

@@ -1,10 +1,7 @@
-import { clockText } from '@offline-transit/timetable';
-
+import { clockText } from '@offline-transit/timetable/time';
 import { curveThrough, kmBetween } from './curve';
-import { TRAM } from './lines';
-import type { SampleLine } from './lines';
-import { SITES, pointAt } from './sites';
-import type { Site } from './sites';
+import { TRAM, type SampleLine } from './lines';
+import { SITES, pointAt, type Site } from './sites';
 import { StopLayout } from './stops';
 import type { Row } from './tables';
 

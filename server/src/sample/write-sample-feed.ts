@@ -1,13 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-
-import type { IsoDate } from '@offline-transit/timetable';
-
+import type { IsoDate } from '@offline-transit/timetable/time';
 import { SAMPLE_ZONE, sampleCalendar } from './calendar';
-import { LINES, TRAM } from './lines';
-import type { SampleLine } from './lines';
-import { toCsv } from './tables';
-import type { Row } from './tables';
+import { LINES, TRAM, type SampleLine } from './lines';
+import { toCsv, type Row } from './tables';
 import { TripTables } from './trips';
 
 export const SAMPLE_NAME = 'Alder Bay Transit';

@@ -1,5 +1,9 @@
-import { openTimetable } from '@offline-transit/timetable';
-import type { Sql, SqlValue, Timetable } from '@offline-transit/timetable';
+import {
+  openTimetable,
+  type Sql,
+  type SqlValue,
+  type Timetable,
+} from '@offline-transit/timetable/queries';
 import Database from 'better-sqlite3';
 
 export interface OpenSchedule {
@@ -18,12 +22,18 @@ function sqlOver(database: Database.Database): Sql {
       }
       return statement.all(params) as Row[];
     },
+    exec: async (script) => void database.exec(script),
   };
 }
 
-/** @throws Where the file is missing, damaged or of another format. */
-export async function openScheduleFile(path: string): Promise<OpenSchedule> {
-  const database = new Database(path, { readonly: true, fileMustExist: true });
+/**
+ * @param file Its path, or its bytes.
+ * @throws Where it is missing, damaged or of a later format.
+ */
+export async function openScheduleFile(
+  file: string | Buffer,
+): Promise<OpenSchedule> {
+  const database = new Database(file, { readonly: true, fileMustExist: true });
   try {
     const timetable = await openTimetable(sqlOver(database));
     return { timetable, close: () => void database.close() };

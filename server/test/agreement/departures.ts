@@ -1,17 +1,17 @@
 import {
-  dayOf,
   findStops,
   findTrip,
   groupsLeaving,
   loadStopCalls,
-  parseClock,
   serviceDayDepartures,
   stopSchedule,
-} from '@offline-transit/timetable';
-import type { StopCalls, Departure, Mode } from '@offline-transit/timetable';
+  type Departure,
+  type Mode,
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
+import { dayOf, parseClock } from '@offline-transit/timetable/time';
 import type { Random } from '../support/random';
-import { lineKey, pickDate, pickTime } from './pair';
-import type { Pair } from './pair';
+import { lineKey, pickDate, pickTime, type Pair } from './pair';
 import { momentOf, serviceDayStart, wallClock } from './plain/clock';
 import type { PlainDeparture } from './plain/schedule';
 import { groupBy } from './plain/tables';
@@ -171,7 +171,7 @@ async function expectSameTrip(
         .join(' '),
     );
   expect(candidates).toContain(
-    trip!.calls
+    trip!.stopTimes
       .map(({ stop, arrival, departure }, i, all) => [
         stop.id,
         i > 0 ? arrival : 0,
@@ -179,7 +179,7 @@ async function expectSameTrip(
       ])
       .join(' '),
   );
-  expect(trip!.calls[trip!.boardingIndex].departure).toBe(each.at);
+  expect(trip!.stopTimes[trip!.boardingIndex].departure).toBe(each.at);
 }
 
 /** A boarding point or, where all of it was read, its station in one mode. */

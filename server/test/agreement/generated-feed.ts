@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
-import { onlyOn } from '../support/feed';
-import type { FeedSpec, Row, TripSpec } from '../support/feed';
+import {
+  onlyOn,
+  type FeedSpec,
+  type Row,
+  type TripSpec,
+} from '../support/feed';
 import { shiftDate } from './plain/clock';
 
 /** Zones, each with a date on which its clocks change, where they do. */

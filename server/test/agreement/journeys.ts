@@ -1,10 +1,13 @@
-import { parseClock, planJourneys } from '@offline-transit/timetable';
-import type { Leg } from '@offline-transit/timetable';
+import { planJourneys, type Leg } from '@offline-transit/timetable/queries';
+import { parseClock } from '@offline-transit/timetable/time';
 import type { Random } from '../support/random';
-import { lineKey, pickDate, pickTime } from './pair';
-import type { Pair } from './pair';
-import { arrivalOf, bruteForceJourneys, departureOf } from './plain/journeys';
-import type { PlainLeg } from './plain/journeys';
+import { lineKey, pickDate, pickTime, type Pair } from './pair';
+import {
+  arrivalOf,
+  bruteForceJourneys,
+  departureOf,
+  type PlainLeg,
+} from './plain/journeys';
 
 const sameLeg = (leg: Leg) => (plain: PlainLeg) =>
   plain.departure === leg.departure &&

@@ -1,7 +1,7 @@
-import { lineDay, loadLinePatterns, unpack } from '@offline-transit/timetable';
+import { unpack } from '@offline-transit/timetable/format';
+import { lineDay, loadLinePatterns } from '@offline-transit/timetable/queries';
 import type { Random } from '../support/random';
-import { lineKey, pickDate } from './pair';
-import type { Pair } from './pair';
+import { lineKey, pickDate, type Pair } from './pair';
 import { serviceDayStart } from './plain/clock';
 import { runsOn } from './plain/feed';
 import { groupBy } from './plain/tables';

@@ -1,8 +1,7 @@
-import { MODES, nearestStations } from '@offline-transit/timetable';
+import { MODES, nearestStations } from '@offline-transit/timetable/queries';
 import type { Random } from '../support/random';
 import type { Pair } from './pair';
-import { haversine } from './plain/geo';
-import type { Place } from './plain/geo';
+import { haversine, type Place } from './plain/geo';
 
 /** From the platform itself to the far side of the Earth. */
 const SPREADS = [0, 0.001, 0.01, 0.01, 0.1, 3, 180];

@@ -1,9 +1,10 @@
 import {
   MODES,
   stationsMatching,
-  wholeStation,
-} from '@offline-transit/timetable';
-import type { Line, StationStops } from '@offline-transit/timetable';
+  stopsOf,
+  type Line,
+  type StationStops,
+} from '@offline-transit/timetable/queries';
 import type { FeedInput } from '../support/compile';
 import { openFeeds } from '../support/open';
 import type { Random } from '../support/random';
@@ -24,7 +25,10 @@ export async function openPair(
   for (const mode of MODES) {
     const search = { mode, text: '', limit: 1e9 };
     for (const station of await stationsMatching(timetable, search)) {
-      byId.set(station.id, await wholeStation(timetable, station));
+      byId.set(station.id, {
+        station,
+        stops: await stopsOf(timetable, station),
+      });
     }
   }
   const stations = [...byId.values()];

@@ -1,7 +1,6 @@
-import { stationsMatching } from '@offline-transit/timetable';
+import { stationsMatching } from '@offline-transit/timetable/queries';
 import type { Random } from '../support/random';
-import { lineKey } from './pair';
-import type { Pair } from './pair';
+import { lineKey, type Pair } from './pair';
 import { haversine } from './plain/geo';
 import { groupBy } from './plain/tables';
 

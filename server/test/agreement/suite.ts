@@ -5,8 +5,7 @@ import { expectSameDepartures, pickQuestion } from './departures';
 import { expectSameJourneys } from './journeys';
 import { expectEveryBranch, expectSameLineEnds } from './lines';
 import { expectSameNearest } from './nearest';
-import { openPair } from './pair';
-import type { Pair } from './pair';
+import { openPair, type Pair } from './pair';
 import {
   expectFindable,
   expectSameStops,

@@ -1,11 +1,10 @@
 import {
-  dayOf,
   findStops,
   loadStopCalls,
   serviceDayDepartures,
-} from '@offline-transit/timetable';
-import { onlyOn, placed } from '../support/feed';
-import type { FeedSpec } from '../support/feed';
+} from '@offline-transit/timetable/queries';
+import { dayOf } from '@offline-transit/timetable/time';
+import { onlyOn, placed, type FeedSpec } from '../support/feed';
 import { openFeeds } from '../support/open';
 
 async function built(spec: FeedSpec) {

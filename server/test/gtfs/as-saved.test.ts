@@ -1,6 +1,11 @@
 import { compileFeeds } from '../support/compile';
-import { feedFiles, placed, writeFolder, writeZip } from '../support/feed';
-import type { FeedFiles } from '../support/feed';
+import {
+  feedFiles,
+  placed,
+  writeFolder,
+  writeZip,
+  type FeedFiles,
+} from '../support/feed';
 
 const clean = feedFiles({
   trips: [

@@ -1,9 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { RequestListener } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { startServer } from '../../src/http/start-server';
-import type { ServerOptions } from '../../src/http/start-server';
+import { startServer, type ServerOptions } from '../../src/http/start-server';
 
 const closers: (() => unknown)[] = [];
 

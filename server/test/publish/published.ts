@@ -1,10 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFileSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { publish } from '../../src/publish/publish';
-import type { PublishOptions } from '../../src/publish/publish';
-import { writeFeed } from '../support/feed';
-import type { FeedSpec } from '../support/feed';
+import { publish, type PublishOptions } from '../../src/publish/publish';
+import { writeFeed, type FeedSpec } from '../support/feed';
 
 export const TRAM_AND_BUS: FeedSpec = {
   trips: [{ calls: 'A 08:00 > B 08:10', route_id: 'T' }, 'B 08:15 > C 08:30'],

@@ -1,4 +1,4 @@
-import { stopSchedule } from '@offline-transit/timetable';
+import { stopSchedule } from '@offline-transit/timetable/queries';
 import { onlyOn } from '../support/feed';
 import { WEDNESDAY, between, exceptions, riderOf } from './rider';
 

@@ -1,4 +1,4 @@
-import { coverageOf, unusualDay } from '@offline-transit/timetable';
+import { coverageOf, unusualDay } from '@offline-transit/timetable/queries';
 import { onlyOn, placed } from '../support/feed';
 import { WEDNESDAY, between, exceptions, riderOf } from './rider';
 

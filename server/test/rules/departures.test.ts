@@ -1,6 +1,5 @@
-import { findTrip } from '@offline-transit/timetable';
-import { placed } from '../support/feed';
-import type { FeedSpec } from '../support/feed';
+import { findTrip } from '@offline-transit/timetable/queries';
+import { placed, type FeedSpec } from '../support/feed';
 import { WEDNESDAY, exceptions, riderOf } from './rider';
 
 describe('what counts as a departure', () => {
@@ -159,7 +158,7 @@ describe("a departure's trip", () => {
     const trip = (await findTrip(rider.timetable, tripId, serviceDate))!;
     expect(trip).toMatchObject({ boardingIndex: 3, serviceDate: '2027-01-05' });
     expect(
-      trip.calls.map(
+      trip.stopTimes.map(
         ({ stop, arrival, departure }) =>
           `${stop.id} ${rider.clock(arrival)} ${rider.clock(departure)}`,
       ),
@@ -182,7 +181,7 @@ describe("a departure's trip", () => {
     const [{ tripId, serviceDate, at }] = (await before.schedule('C'))
       .departures;
     const trip = await findTrip(after.timetable, tripId, serviceDate);
-    expect(trip?.calls[2].departure).toBe(at);
+    expect(trip?.stopTimes[2].departure).toBe(at);
   });
 
   test('is not found on a date that it does not run, nor by a mangled link', async () => {

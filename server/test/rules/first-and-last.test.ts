@@ -1,8 +1,11 @@
-import { findLine, onlyLine, stopSchedule } from '@offline-transit/timetable';
-import type { DayView } from '@offline-transit/timetable';
+import {
+  findLine,
+  onlyLine,
+  stopSchedule,
+  type DayView,
+} from '@offline-transit/timetable/queries';
 import { onlyOn } from '../support/feed';
-import { WEDNESDAY, riderOf } from './rider';
-import type { Rider } from './rider';
+import { WEDNESDAY, riderOf, type Rider } from './rider';
 
 const ends = (rider: Rider, { serviceDay }: DayView) =>
   [serviceDay[0], serviceDay.at(-1)].map(rider.moment);

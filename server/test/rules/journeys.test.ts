@@ -1,6 +1,5 @@
-import { findLeg, legPath } from '@offline-transit/timetable';
-import { placed, point } from '../support/feed';
-import type { FeedSpec } from '../support/feed';
+import { findLeg, legPath } from '@offline-transit/timetable/queries';
+import { placed, point, type FeedSpec } from '../support/feed';
 import { WEDNESDAY, between, riderOf } from './rider';
 
 /** From A to Z on a single service day, each trip on a line of its own. */

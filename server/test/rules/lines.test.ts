@@ -4,9 +4,8 @@ import {
   lineDay,
   linesOf,
   loadLinePatterns,
-} from '@offline-transit/timetable';
-import { onlyOn } from '../support/feed';
-import type { FeedSpec, Row } from '../support/feed';
+} from '@offline-transit/timetable/queries';
+import { onlyOn, type FeedSpec, type Row } from '../support/feed';
 import { WEDNESDAY, riderOf } from './rider';
 
 /** A feed with one trip on each of these routes. */

@@ -2,8 +2,8 @@ import {
   networkCorners,
   stationsWithin,
   strokesWithin,
-} from '@offline-transit/timetable';
-import type { Timetable } from '@offline-transit/timetable';
+  type Timetable,
+} from '@offline-transit/timetable/queries';
 import { openFeeds } from '../support/open';
 
 let timetable: Timetable;

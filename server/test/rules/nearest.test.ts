@@ -1,7 +1,9 @@
-import { nearestStations, walkingTarget } from '@offline-transit/timetable';
-import type { Mode } from '@offline-transit/timetable';
-import { ORIGIN, placed, point } from '../support/feed';
-import type { FeedSpec } from '../support/feed';
+import {
+  nearestStations,
+  walkingTarget,
+  type Mode,
+} from '@offline-transit/timetable/queries';
+import { ORIGIN, placed, point, type FeedSpec } from '../support/feed';
 import { openFeeds } from '../support/open';
 
 async function nearest(spec: FeedSpec, from = ORIGIN, mode: Mode = 'bus') {

@@ -1,7 +1,9 @@
-import { filterLines, nearestStations } from '@offline-transit/timetable';
+import {
+  filterLines,
+  nearestStations,
+} from '@offline-transit/timetable/queries';
 import { describeShared, sharedFeeds } from '../support/shared-data';
-import { riderOf } from './rider';
-import type { Rider } from './rider';
+import { riderOf, type Rider } from './rider';
 
 describeShared('Montpellier', () => {
   const COMEDIE = 'S5426';

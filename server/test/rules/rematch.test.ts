@@ -3,9 +3,8 @@ import {
   rematchLine,
   rematchStation,
   stationRef,
-} from '@offline-transit/timetable';
-import { placed } from '../support/feed';
-import type { Row } from '../support/feed';
+} from '@offline-transit/timetable/queries';
+import { placed, type Row } from '../support/feed';
 import { riderOf } from './rider';
 
 describe('a saved station, after a sync', () => {

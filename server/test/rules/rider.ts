@@ -2,12 +2,13 @@ import {
   findStation,
   findStops,
   loadStopCalls,
-  parseClock,
   planJourneys,
   stationsMatching,
   stopSchedule,
-} from '@offline-transit/timetable';
-import type { Departure, Mode } from '@offline-transit/timetable';
+  type Departure,
+  type Mode,
+} from '@offline-transit/timetable/queries';
+import { parseClock } from '@offline-transit/timetable/time';
 import type { CompileOptions, FeedInput } from '../support/compile';
 import { openFeeds } from '../support/open';
 

@@ -1,6 +1,5 @@
-import { stationsMatching } from '@offline-transit/timetable';
-import { riderOf } from './rider';
-import type { Rider } from './rider';
+import { stationsMatching } from '@offline-transit/timetable/queries';
+import { riderOf, type Rider } from './rider';
 
 const STOPS = [
   ['Gare Saint-Roch'],

@@ -1,6 +1,5 @@
-import { findStops } from '@offline-transit/timetable';
-import { placed } from '../support/feed';
-import type { FeedSpec, Row } from '../support/feed';
+import { findStops } from '@offline-transit/timetable/queries';
+import { placed, type FeedSpec, type Row } from '../support/feed';
 import { riderOf } from './rider';
 
 const named = (stop_name: string, north: number, more: Row = {}) => ({

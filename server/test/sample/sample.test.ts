@@ -1,17 +1,17 @@
 import {
-  addDays,
-  dayOf,
   findStops,
   loadStopCalls,
   serviceDayDepartures,
   stationsWithin,
-  weekdayOf,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
+import { addDays, dayOf, weekdayOf } from '@offline-transit/timetable/time';
 import { systemMap } from '../../src/maps/system-map';
 import { sampleCalendar } from '../../src/sample/calendar';
 import { publishSample } from '../../src/sample/publish-sample';
-import { openScheduleFile } from '../../src/sqlite/open-schedule';
-import type { OpenSchedule } from '../../src/sqlite/open-schedule';
+import {
+  openScheduleFile,
+  type OpenSchedule,
+} from '../../src/sqlite/open-schedule';
 import { backend, getJson } from '../http/loopback';
 import { scratchFolder } from '../support/scratch';
 

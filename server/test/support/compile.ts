@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 import { compileSchedule } from '../../src/compile/compile-schedule';
-import { writeFeed } from './feed';
-import type { FeedSpec } from './feed';
+import { writeFeed, type FeedSpec } from './feed';
 import { scratchFolder } from './scratch';
 
 /** A feed to write, or one that is saved already. */

@@ -1,6 +1,5 @@
 import { openScheduleFile } from '../../src/sqlite/open-schedule';
-import { compileFeeds } from './compile';
-import type { CompileOptions, FeedInput } from './compile';
+import { compileFeeds, type CompileOptions, type FeedInput } from './compile';
 
 const closers: (() => void)[] = [];
 

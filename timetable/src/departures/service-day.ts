@@ -1,9 +1,12 @@
-import type { Stop } from '../network/stop';
-import type { PickDrop } from '../network/pattern-trips';
-import { tripId } from '../network/trip';
-import { dateOf } from '../time/dates';
+import {
+  canBoard,
+  directionKey,
+  isApproximate,
+  tripIdAt,
+  type PickDrop,
+} from '../network/pattern';
+import type { Stop } from '../network/station';
 import type { Day, Instant, IsoDate } from '../time/dates';
-import { canBoard } from './stop-calls';
 import type { StopCalls } from './stop-calls';
 import type { HeadsignGroup } from './via';
 
@@ -39,22 +42,21 @@ export function inTimeOrder(departures: Departure[]): Departure[] {
 function markEnds(departures: readonly Departure[]): void {
   const firsts = new Map<HeadsignGroup | number, Instant>();
   const lasts = new Map<HeadsignGroup | number, Instant>();
-  const directionOf = ({ line, direction }: HeadsignGroup): number =>
-    line.row * 2 + direction;
+
   for (const { at, group } of departures) {
-    const directionId = directionOf(group);
+    const direction = directionKey(group);
     if (!firsts.has(group)) firsts.set(group, at);
-    if (!firsts.has(directionId)) firsts.set(directionId, at);
-    lasts.set(group, at).set(directionId, at);
+    if (!firsts.has(direction)) firsts.set(direction, at);
+    lasts.set(group, at).set(direction, at);
   }
   for (const departure of departures) {
     const { at, group } = departure;
     departure.first = firsts.get(group) === at;
     departure.last = lasts.get(group) === at;
     departure.firstOfLine =
-      departure.first && firsts.get(directionOf(group)) === at;
+      departure.first && firsts.get(directionKey(group)) === at;
     departure.lastOfLine =
-      departure.last && lasts.get(directionOf(group)) === at;
+      departure.last && lasts.get(directionKey(group)) === at;
   }
 }
 
@@ -63,23 +65,20 @@ export function serviceDayDepartures(
   stopCalls: StopCalls,
   day: Day,
 ): Departure[] {
-  const dayStart = stopCalls.timetable.zone.serviceDayStart(day);
-  const serviceDate = dateOf(day);
+  const serviceDay = stopCalls.timetable.zone.serviceDay(day);
   const found: Departure[] = [];
   for (const call of stopCalls.calls) {
     if (!canBoard(call)) continue;
-    for (const trip of call.trips.runningOn(day)) {
-      const second = call.trips.departure(trip, call.times);
-      const headway = call.trips.headway(trip);
+    for (const trip of call.pattern.trips.runningOn(serviceDay)) {
       found.push({
-        at: dayStart + second,
-        serviceDate,
-        tripId: tripId(call.patternKey, call.position, second),
+        at: trip.departure(call),
+        serviceDate: serviceDay.date,
+        tripId: tripIdAt(trip, call),
         group: call.group,
         stop: call.stop,
         pickup: call.pickup,
-        approximate: call.approximate || headway > 0,
-        headway,
+        approximate: isApproximate(trip, call),
+        headway: trip.headway,
         first: false,
         last: false,
         firstOfLine: false,

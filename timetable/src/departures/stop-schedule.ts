@@ -1,11 +1,19 @@
-import { coverageOf, daysRunningOver, feedsAt } from '../time/coverage';
-import type { Coverage } from '../time/coverage';
-import { dayOf, startOfMinute } from '../time/dates';
-import type { Day, Instant, IsoDate } from '../time/dates';
-import { canBoard } from './stop-calls';
-import type { StopCalls } from './stop-calls';
-import { inTimeOrder, serviceDayDepartures } from './service-day';
-import type { Departure } from './service-day';
+import { coverageOf, type Coverage } from '../calendar/coverage';
+import { serviceDaysTouching } from '../calendar/service-days';
+import { canBoard } from '../network/pattern';
+import {
+  dayOf,
+  startOfMinute,
+  type Day,
+  type Instant,
+  type IsoDate,
+} from '../time/dates';
+import { feedsOf, type StopCalls } from './stop-calls';
+import {
+  inTimeOrder,
+  serviceDayDepartures,
+  type Departure,
+} from './service-day';
 import type { HeadsignGroup } from './via';
 
 /** How far ahead to look for the next departure of a seasonal line. */
@@ -43,7 +51,8 @@ export function stopSchedule(
   stopCalls: StopCalls,
   moment: Instant,
 ): StopSchedule {
-  const { zone, header } = stopCalls.timetable;
+  const { timetable } = stopCalls;
+  const { zone } = timetable;
   const from = startOfMinute(moment);
   const { date } = zone.wallTime(from);
   const day = dayOf(date);
@@ -52,10 +61,8 @@ export function stopSchedule(
   const serviceDay = serviceDayDepartures(stopCalls, day);
   const listed: Departure[] = [];
   const overnightLasts: Departure[] = [];
-  for (let other = day - daysRunningOver(header); other <= day + 1; other++) {
-    const start = zone.serviceDayStart(other);
-    const reaches = start < dateEnd && start + header.latestSecond >= from;
-    if (other === day || !reaches) continue;
+  for (const { day: other } of serviceDaysTouching(timetable, from, dateEnd)) {
+    if (other === day) continue;
     for (const departure of serviceDayDepartures(stopCalls, other)) {
       if (departure.at < from || departure.at >= dateEnd) continue;
       listed.push(departure);
@@ -68,8 +75,7 @@ export function stopSchedule(
     listed.concat(serviceDay.filter(({ at }) => at >= from)),
   );
   const overnight = inTimeOrder(overnightLasts);
-  const feeds = stopCalls.calls.map((call) => call.feed);
-  const coverage = coverageOf(feedsAt(header, feeds), date);
+  const coverage = coverageOf(feedsOf(stopCalls), date);
   return {
     date,
     from,
@@ -124,7 +130,7 @@ function emptyReason(
   if (!coverage.covered) return 'not-covered';
   if (serviceDay.length > 0) return 'no-more';
   const arrives = stopCalls.calls.some(
-    (call) => call.trips.servicesOn(day).length,
+    (call) => call.pattern.trips.servicesOn(day).length,
   );
   return arrives || !stopCalls.calls.some(canBoard)
     ? 'arrivals-only'
@@ -136,12 +142,14 @@ function nextDeparture(
   from: Instant,
   lastCovered: Day,
 ): Departure | undefined {
-  const { zone, header } = stopCalls.timetable;
+  const { timetable } = stopCalls;
+  const { zone } = timetable;
   const today = dayOf(zone.wallTime(from).date);
   const lastDay = Math.min(lastCovered, today + NEXT_DEPARTURE_DAYS);
+  const until = zone.serviceDayStart(lastDay);
   let next: Departure | undefined;
-  for (let day = today - daysRunningOver(header); day <= lastDay; day++) {
-    if (next && zone.serviceDayStart(day) > next.at) break;
+  for (const { day, start } of serviceDaysTouching(timetable, from, until)) {
+    if (next && start > next.at) break;
     const first = serviceDayDepartures(stopCalls, day).find(
       ({ at }) => at >= from,
     );

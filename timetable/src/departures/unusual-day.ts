@@ -1,8 +1,7 @@
-import { feedsAt, servesFully } from '../time/coverage';
-import { dayOf } from '../time/dates';
-import type { Day, IsoDate } from '../time/dates';
-import { canBoard } from './stop-calls';
-import type { StopCalls } from './stop-calls';
+import { servesFully } from '../calendar/coverage';
+import { canBoard } from '../network/pattern';
+import { dayOf, type Day, type IsoDate } from '../time/dates';
+import { feedsOf, type StopCalls } from './stop-calls';
 
 /** Seasons change the timetable, so "usual" is judged on the weeks around. */
 const WEEKS_EACH_WAY = 4;
@@ -19,16 +18,18 @@ interface DayPrint {
 }
 
 function dayPrint(stopCalls: StopCalls, day: Day): DayPrint {
+  const { zone, header } = stopCalls.timetable;
+  const serviceDay = zone.serviceDay(day);
   const seen = new Set<number>();
   let sum = 0;
   for (const call of stopCalls.calls) {
     if (!canBoard(call)) continue;
     const place = call.group.order * stopCalls.stops.length;
     const slot = place + stopCalls.stops.indexOf(call.stop);
-    for (const trip of call.trips.runningOn(day)) {
-      const second = call.trips.departure(trip, call.times);
+    for (const trip of call.pattern.trips.runningOn(serviceDay)) {
+      const second = trip.departure(call) - serviceDay.start;
       const { size } = seen;
-      seen.add(slot * (stopCalls.timetable.header.latestSecond + 1) + second);
+      seen.add(slot * (header.latestSecond + 1) + second);
       // Riders see minutes, so a change of seconds is no change.
       if (seen.size > size) sum += Math.floor(second / 60) ** 2;
     }
@@ -45,15 +46,12 @@ export function unusualDay(
   date: IsoDate,
 ): UnusualDay | undefined {
   const day = dayOf(date);
-  const feeds = feedsAt(
-    stopCalls.timetable.header,
-    stopCalls.calls.map((call) => call.feed),
-  );
+  const feeds = feedsOf(stopCalls);
   // Most weeks run the same services, and so need no second look.
   const prints = new Map<string, DayPrint>();
   const printOf = (each: Day): DayPrint => {
     const key = stopCalls.calls
-      .map((call) => call.trips.servicesOn(each))
+      .map((call) => call.pattern.trips.servicesOn(each))
       .join(';');
     if (!prints.has(key)) prints.set(key, dayPrint(stopCalls, each));
     return prints.get(key)!;

@@ -1,13 +1,12 @@
 import { unpack } from '../format/packed';
-import type { PatternRow } from '../format/rows';
 import type { Line } from '../network/line';
-import type { PatternTrips } from '../network/pattern-trips';
-import { stationsByRow } from '../network/station';
-import type { Timetable } from '../timetable';
+import type { Call } from '../network/pattern';
+import { stationsByRow } from '../tables/stations';
+import type { Timetable } from '../tables/timetable';
 
 /** A line, a direction and a headsign at one stop. */
 export interface HeadsignGroup {
-  /** Unique on its board, and ascending with the order of the lines. */
+  /** Unique at its stop, and ascending with the order of the lines. */
   order: number;
   line: Line;
   direction: 0 | 1;
@@ -18,11 +17,8 @@ export interface HeadsignGroup {
   aside: string | null;
 }
 
-export interface GroupCall {
+export interface GroupCall extends Call {
   group: HeadsignGroup;
-  pattern: number;
-  position: number;
-  trips: PatternTrips;
 }
 
 /** The names of the stations that each call goes on to. */
@@ -38,26 +34,22 @@ function lookalikes(calls: readonly GroupCall[]): GroupCall[][] {
   }
   return [...byReading.values()]
     .filter((same) => same.some((call) => call.group !== same[0]!.group))
-    .map((same) => same.sort((a, b) => b.trips.count - a.trips.count));
+    .map((same) =>
+      same.sort((a, b) => b.pattern.trips.count - a.pattern.trips.count),
+    );
 }
 
 async function loadOnward(
   timetable: Timetable,
   calls: readonly GroupCall[],
 ): Promise<Onward> {
-  const rows = await timetable.sql.all<Pick<PatternRow, 'id' | 'stations'>>(
-    `SELECT id, stations FROM pattern
-     WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(calls.map((call) => call.pattern))],
+  const rows = calls.map(({ pattern, position }) =>
+    unpack(pattern.stations).slice(position),
   );
-  const patterns = new Map(rows.map((row) => [row.id, unpack(row.stations)]));
-  const ways = calls.map(({ pattern, position }) =>
-    patterns.get(pattern)!.slice(position),
-  );
-  const stations = await stationsByRow(timetable, new Set(ways.flat()));
+  const stations = await stationsByRow(timetable, rows.flat());
   return new Map(
-    ways.map((way, index) => {
-      const names = way.map((row) => stations.get(row)!.name);
+    rows.map((own, index) => {
+      const names = own.map((row) => stations.get(row)!.name);
       const leaving = names.findIndex((name) => name !== names[0]);
       return [
         calls[index]!,
@@ -69,35 +61,35 @@ async function loadOnward(
 
 /**
  * Moves calls into their line's busier group where they never part from it,
- * as on a line that doubles back. Gives each remaining group's way.
+ * as on a line that doubles back. Gives each remaining group's stations.
  */
-function joinSameWays(
+function joinAlike(
   same: GroupCall[],
   onward: Onward,
 ): Map<HeadsignGroup, string[]> {
-  const ways = new Map<HeadsignGroup, string[]>();
+  const byGroup = new Map<HeadsignGroup, string[]>();
   for (const call of same) {
     const own = onward.get(call)!;
     const [twin] =
-      [...ways].find(
-        ([{ line }, way]) =>
+      [...byGroup].find(
+        ([{ line }, names]) =>
           line === call.group.line &&
-          way.every((name, at) => name === (own[at] ?? name)),
+          names.every((name, at) => name === (own[at] ?? name)),
       ) ?? [];
     if (twin) call.group = twin;
-    else if (!ways.has(call.group)) ways.set(call.group, own);
+    else if (!byGroup.has(call.group)) byGroup.set(call.group, own);
   }
-  return ways;
+  return byGroup;
 }
 
 /** The next station or, where others share that, the first at which they part. */
-function viaOf(way: string[], ways: Iterable<string[]>): string | null {
-  const others = [...ways].filter((other) => other.join() !== way.join());
+function viaOf(names: string[], all: Iterable<string[]>): string | null {
+  const others = [...all].filter((other) => other.join() !== names.join());
   if (others.length === 0) return null;
-  const parting = way.find((name, at) =>
+  const parting = names.find((name, at) =>
     others.every((other) => other[at] !== name),
   );
-  return parting ?? way[0] ?? null;
+  return parting ?? names[0] ?? null;
 }
 
 /** Two agencies may run one line together, each under its own route. */
@@ -120,8 +112,10 @@ export async function tellApart(
   if (sets.length === 0) return;
   const onward = await loadOnward(timetable, sets.flat());
   for (const same of sets) {
-    const ways = joinSameWays(same, onward);
-    for (const [group, way] of ways) group.via = viaOf(way, ways.values());
-    for (const group of ways.keys()) group.aside = asideOf(group, ways.keys());
+    const byGroup = joinAlike(same, onward);
+    for (const [group, names] of byGroup)
+      group.via = viaOf(names, byGroup.values());
+    for (const group of byGroup.keys())
+      group.aside = asideOf(group, byGroup.keys());
   }
 }

@@ -71,17 +71,3 @@ export interface Service {
   added: Day[];
   removed: Day[];
 }
-
-/** What `GET /db/meta` says of the published file. */
-export interface DbMeta {
-  format: number;
-  /** Changes exactly when the file's bytes do. */
-  version: string;
-  name: string;
-  sample: boolean;
-  publishedAt: IsoDate;
-  validFrom: IsoDate;
-  validUntil: IsoDate;
-  sizeBytes: number;
-  sha256: string;
-}

@@ -21,13 +21,13 @@ export interface StationRow {
   code: string | null;
   lat: number;
   lon: number;
-  /** 1 or 2 only where every boarding point agrees. */
+  /** 1 or 2 only where every stop agrees. */
   wheelchair: WheelchairCode;
   /** Indexes into the header's lines, ascending. */
   lines: Packed;
 }
 
-/** A boarding point that at least one trip calls at. */
+/** A stop that at least one trip calls at. */
 export interface StopRow {
   id: number;
   station: number;

@@ -1,49 +1,58 @@
-/** Raised whenever a reader of the previous format would misread the file. */
+import type { Header } from './header';
+
+/** Raised only when a reader of the previous format would misread the file. */
 export const FORMAT_VERSION = 1;
 
+/** Every release reads the formats from this one up to its own. */
+export const FIRST_FORMAT = 1;
+
+/** What a header from before a key was added holds in its place. */
+export const HEADER_DEFAULTS: Partial<Header> = {};
+
 /**
- * The schedule file. `rows.ts` explains each column. Packed columns are text
- * because expo-sqlite's web build returns wrong bytes for BLOBs.
+ * Each table's columns, which `rows.ts` explains. In a file from before they
+ * were added, a table reads as empty and a column as its DEFAULT. Packed
+ * columns are text because expo-sqlite's web build returns wrong BLOBs.
  */
-export const TABLES = `
-CREATE TABLE header (json TEXT NOT NULL);
-CREATE TABLE station (
+export const TABLES = {
+  header: 'json TEXT NOT NULL',
+  station: `
   id INTEGER PRIMARY KEY, publicId TEXT NOT NULL, modes INTEGER NOT NULL,
   terms TEXT NOT NULL, codes TEXT NOT NULL, name TEXT NOT NULL, code TEXT,
   lat REAL NOT NULL, lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
   lines TEXT NOT NULL
-);
-CREATE TABLE stop (
+`,
+  stop: `
   id INTEGER PRIMARY KEY, station INTEGER NOT NULL, modes INTEGER NOT NULL,
   x INTEGER NOT NULL, y INTEGER NOT NULL, z INTEGER NOT NULL,
   feed INTEGER NOT NULL, sourceId TEXT NOT NULL, parentId TEXT, name TEXT,
   code TEXT, platform TEXT, heading INTEGER, lat REAL NOT NULL,
   lon REAL NOT NULL, wheelchair INTEGER NOT NULL
-);
-CREATE TABLE entrance (
+`,
+  entrance: `
   feed INTEGER NOT NULL, parentId TEXT NOT NULL, lat REAL NOT NULL,
   lon REAL NOT NULL
-);
-CREATE TABLE pattern (
+`,
+  pattern: `
   id INTEGER PRIMARY KEY, key TEXT NOT NULL, feed INTEGER NOT NULL,
   line INTEGER NOT NULL, direction INTEGER NOT NULL, headsign TEXT NOT NULL,
   shape INTEGER NOT NULL, firstCall INTEGER NOT NULL, lastCall INTEGER NOT NULL,
   stations TEXT NOT NULL, services TEXT NOT NULL, serviceEnds TEXT NOT NULL,
   starts TEXT NOT NULL, timings TEXT NOT NULL, headways TEXT
-);
-CREATE TABLE call (
+`,
+  call: `
   id INTEGER PRIMARY KEY, stop INTEGER NOT NULL, pattern INTEGER NOT NULL,
   pickup INTEGER NOT NULL, dropOff INTEGER NOT NULL,
   approximate INTEGER NOT NULL, headsign TEXT, departures TEXT NOT NULL,
   dwells TEXT
-);
-CREATE TABLE shape (
+`,
+  shape: `
   id INTEGER PRIMARY KEY, south REAL NOT NULL, west REAL NOT NULL,
   north REAL NOT NULL, east REAL NOT NULL, lats TEXT NOT NULL,
   lons TEXT NOT NULL
-);
-CREATE TABLE stroke (line INTEGER NOT NULL, shape INTEGER NOT NULL);
-`;
+`,
+  stroke: 'line INTEGER NOT NULL, shape INTEGER NOT NULL',
+};
 
 /** Created after the rows are in, which packs their pages full. */
 export const INDEXES = `

@@ -1,4 +1,4 @@
-import { foldTokens, foldWords } from '../text/fold';
+import { foldTokens, foldWords } from './fold';
 
 /**
  * What search reads: each word after a space. The first name's words lead, in

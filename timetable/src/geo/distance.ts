@@ -3,6 +3,16 @@ export interface Point {
   lon: number;
 }
 
+/** Around the 180th meridian `west` or `east` may lie beyond ±180. */
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+export const WORLD: Bounds = { south: -90, west: -180, north: 90, east: 180 };
+
 export const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;

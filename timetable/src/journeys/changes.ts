@@ -1,9 +1,12 @@
+import { TripTimes } from '../network/trip-times';
+import type { Timetable } from '../tables/timetable';
 import type { Instant } from '../time/dates';
-import type { Timetable } from '../timetable';
-import { changeSeconds, loadInterchanges } from './interchanges';
-import type { Interchange } from './interchanges';
-import { arrives, leaves } from './ways';
-import type { Ride, Run, Way } from './ways';
+import {
+  changeSeconds,
+  loadInterchanges,
+  type Interchange,
+} from './interchanges';
+import type { Ride, Way } from './ways';
 
 export interface ChangeSearch {
   leaving: readonly Way[];
@@ -23,7 +26,7 @@ interface Connection {
 
 function withRuns(
   ways: readonly Way[],
-  keep: (way: Way, run: Run) => boolean,
+  keep: (way: Way, run: TripTimes) => boolean,
 ): Way[] {
   return ways
     .map((way) => ({ ...way, runs: way.runs.filter((run) => keep(way, run)) }))
@@ -35,9 +38,9 @@ function ridesToDestination(call: Interchange, until: Instant): Ride[] {
   const end = way.calls.find((each) => each.position > position)!;
   const rides: Ride[] = [];
   for (const run of way.runs) {
-    const departure = leaves(way, run, call);
+    const departure = run.departure(call);
     if (departure > until) continue;
-    const arrival = arrives(way, run, end);
+    const arrival = run.arrival(end);
     const alight = end.position;
     rides.push({ way, run, board: position, alight, departure, arrival });
   }
@@ -50,13 +53,13 @@ function connectionFinder(
   until: Instant,
 ): (off: Interchange) => Connection[] {
   const byStop = new Map<number, Connection[]>();
-  return ({ stop, platform }) => {
-    let connections = byStop.get(stop);
+  return ({ stop }) => {
+    let connections = byStop.get(stop.row);
     if (!connections) {
       connections = on
-        .filter((call) => call.platform.station === platform.station)
+        .filter((call) => call.stop.station === stop.station)
         .flatMap((call) => {
-          const change = changeSeconds(platform, call.platform);
+          const change = changeSeconds(stop, call.stop);
           return ridesToDestination(call, until).map((ride) => ({
             ride,
             latestArrival: ride.departure - change,
@@ -67,17 +70,17 @@ function connectionFinder(
             a.ride.arrival - b.ride.arrival ||
             b.latestArrival - a.latestArrival,
         );
-      byStop.set(stop, connections);
+      byStop.set(stop.row, connections);
     }
     return connections;
   };
 }
 
-function sameVehicle(way: Way, run: Run, other: Ride): boolean {
+function sameVehicle(way: Way, run: TripTimes, other: Ride): boolean {
   return (
-    other.way.pattern === way.pattern &&
-    other.run.trip === run.trip &&
-    other.run.day === run.day
+    other.way.pattern.row === way.pattern.row &&
+    other.run.index === run.index &&
+    other.run.serviceDay.day === run.serviceDay.day
   );
 }
 
@@ -91,13 +94,11 @@ export async function ridesWithAChange(
 ): Promise<[Ride, Ride][]> {
   const inSpan = (at: Instant): boolean => at >= from && at <= until;
   const leaving = withRuns(search.leaving, (way, run) =>
-    way.calls.some((call) => inSpan(leaves(way, run, call))),
+    way.calls.some((call) => inSpan(run.departure(call))),
   );
   const reaching = withRuns(
     search.reaching,
-    (way, run) =>
-      arrives(way, run, way.calls.at(-1)!) >= from &&
-      run.dayStart + way.trips.start(run.trip) <= until,
+    (way, run) => run.arrival(way.calls.at(-1)!) >= from && run.start <= until,
   );
   const { off, on } = await loadInterchanges(
     timetable,
@@ -112,12 +113,12 @@ export async function ridesWithAChange(
     const exits = off.filter((call) => call.way === way);
     for (const run of way.runs) {
       for (const call of way.calls) {
-        const departure = leaves(way, run, call);
+        const departure = run.departure(call);
         if (!inSpan(departure)) continue;
         let best: { pair: [Ride, Ride]; spare: number } | undefined;
         for (const exit of exits) {
           if (exit.position <= call.position) continue;
-          const arrival = arrives(way, run, exit);
+          const arrival = run.arrival(exit);
           const next = connectionsFrom(exit).find(
             ({ ride, latestArrival }) =>
               latestArrival >= arrival && !sameVehicle(way, run, ride),

@@ -1,5 +1,4 @@
 import type { Instant } from '../time/dates';
-import { arrives, leaves } from './ways';
 import type { Ride, Way } from './ways';
 
 /**
@@ -12,15 +11,15 @@ export function directRides(
   from: Instant,
   until: Instant,
 ): Ride[] {
-  const exits = new Map(reaching.map((way) => [way.pattern, way.calls]));
+  const exits = new Map(reaching.map((way) => [way.pattern.row, way.calls]));
   const rides: Ride[] = [];
   for (const way of leaving) {
-    const ends = exits.get(way.pattern);
+    const ends = exits.get(way.pattern.row);
     if (!ends) continue;
     for (const run of way.runs) {
       let best: Ride | undefined;
       for (const call of way.calls) {
-        const departure = leaves(way, run, call);
+        const departure = run.departure(call);
         if (departure < from || departure > until) continue;
         const end = ends.find(({ position }) => position > call.position);
         if (!end || (best && end.position > best.alight)) break;
@@ -30,7 +29,7 @@ export function directRides(
           board: call.position,
           alight: end.position,
           departure,
-          arrival: arrives(way, run, end),
+          arrival: run.arrival(end),
         };
       }
       if (best) rides.push(best);

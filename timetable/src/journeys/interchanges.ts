@@ -1,35 +1,29 @@
-import type { CallRow, StopRow } from '../format/rows';
 import { metresBetween, walkMinutes } from '../geo/distance';
-import { callTimes } from '../network/pattern-trips';
+import type { Call, Pattern } from '../network/pattern';
+import type { Stop } from '../network/station';
+import { callsAt } from '../tables/patterns';
+import { stopsByRow } from '../tables/stops';
+import type { Timetable } from '../tables/timetable';
 import { MINUTE } from '../time/dates';
-import type { Timetable } from '../timetable';
-import type { Way, WayCall } from './ways';
+import type { Way } from './ways';
 
 const MINIMUM_CHANGE_MINUTES = 2;
 
-type Platform = Pick<StopRow, 'station' | 'feed' | 'parentId' | 'lat' | 'lon'>;
-
 /** A call at a station where a rider could change. */
-export interface Interchange extends WayCall {
+export interface Interchange extends Call {
   way: Way;
-  stop: number;
-  platform: Platform;
+  stop: Stop;
 }
 
-export function changeSeconds(from: Platform, to: Platform): number {
-  const sameParent =
-    from.parentId !== null &&
-    from.parentId === to.parentId &&
-    from.feed === to.feed;
+export function changeSeconds(from: Stop, to: Stop): number {
+  const sameParent = from.parentId !== null && from.parentId === to.parentId;
   const walk = sameParent ? 0 : walkMinutes(metresBetween(from, to));
   return Math.max(MINIMUM_CHANGE_MINUTES, walk) * MINUTE;
 }
 
-type InterchangeRow = Platform &
-  Pick<CallRow, 'id' | 'stop' | 'pickup' | 'dropOff' | 'departures' | 'dwells'>;
-
 interface Candidate {
   way: Way;
+  pattern: Pattern;
   position: number;
   station: number;
 }
@@ -40,7 +34,12 @@ function candidates(
 ): Candidate[] {
   return ways.flatMap((way) =>
     way.stations
-      .map((station, position) => ({ way, position, station }))
+      .map((station, position) => ({
+        way,
+        pattern: way.pattern,
+        position,
+        station,
+      }))
       .filter(({ position }) => usable(way, position)),
   );
 }
@@ -69,27 +68,22 @@ export async function loadInterchanges(
   const on = sharedWith(before, after);
   if (off.length === 0) return { off: [], on: [] };
 
-  const idOf = ({ way, position }: Candidate): number =>
-    way.firstCall + position;
-  const rows = await timetable.sql.all<InterchangeRow>(
-    `SELECT call.id, call.stop, pickup, dropOff, departures, dwells, station,
-       feed, parentId, lat, lon
-     FROM call JOIN stop ON stop.id = call.stop
-     WHERE call.id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify([...off, ...on].map(idOf))],
+  const calls = await callsAt(timetable, [...off, ...on]);
+  const stops = await stopsByRow(
+    timetable,
+    calls.map((call) => call.stopRow),
   );
-  const byId = new Map(rows.map((row) => [row.id, row]));
+  const rowOf = (at: Pick<Call, 'pattern' | 'position'>): number =>
+    at.pattern.firstCall + at.position;
+  const byRow = new Map(calls.map((call) => [rowOf(call), call]));
   const allowed = (
     list: Candidate[],
     end: 'pickup' | 'dropOff',
   ): Interchange[] =>
     list.flatMap((candidate) => {
-      const row = byId.get(idOf(candidate))!;
-      const { way, position } = candidate;
-      const times = callTimes(row);
-      return row[end] === 1
-        ? []
-        : { way, position, times, stop: row.stop, platform: row };
+      const call = byRow.get(rowOf(candidate))!;
+      const stop = stops.get(call.stopRow)!;
+      return call[end] === 'none' ? [] : { ...call, way: candidate.way, stop };
     });
   return { off: allowed(off, 'dropOff'), on: allowed(on, 'pickup') };
 }

@@ -1,17 +1,14 @@
 import type { Mode } from '../format/modes';
 import type { Line } from '../network/line';
 import type { Station } from '../network/station';
-import { findTrip, tripId } from '../network/trip';
-import type { Trip, TripCall } from '../network/trip';
-import { coverageOf, feedsAt } from '../time/coverage';
-import type { Coverage } from '../time/coverage';
-import { DAY, HOUR, dateOf, startOfMinute } from '../time/dates';
-import type { Instant } from '../time/dates';
-import type { Timetable } from '../timetable';
+import { callsOf } from '../tables/patterns';
+import type { Timetable } from '../tables/timetable';
+import { tripOf, type StopTime, type Trip } from '../trips/trip';
+import { coverageOf, feedsAt, type Coverage } from '../calendar/coverage';
+import { DAY, HOUR, startOfMinute, type Instant } from '../time/dates';
 import { ridesWithAChange } from './changes';
 import { directRides } from './direct';
-import { loadWays } from './ways';
-import type { Ride, Way } from './ways';
+import { loadWays, type Ride, type Way } from './ways';
 
 const MAX_JOURNEYS = 5;
 
@@ -29,9 +26,9 @@ export interface JourneySearch {
 export interface Leg {
   trip: Trip;
   /** From where the rider gets on to where they get off. */
-  calls: TripCall[];
-  from: TripCall;
-  to: TripCall;
+  stopTimes: StopTime[];
+  from: StopTime;
+  to: StopTime;
   departure: Instant;
   arrival: Instant;
 }
@@ -70,7 +67,7 @@ function worthListing(direct: Ride[], changes: Option[]): Option[] {
     latestDeparture = Math.max(latestDeparture, departure);
     if (option.length > 1) return !beaten;
     // Overlapping services can repeat a trip.
-    const key = `${option[0]!.way.line.row} ${departure} ${arrivalOf(option)}`;
+    const key = `${option[0]!.way.pattern.line.row} ${departure} ${arrivalOf(option)}`;
     return !seen.has(key) && seen.add(key);
   });
 }
@@ -83,11 +80,11 @@ function topWithADirect(options: Option[]): Option[] {
 
 async function toLeg(timetable: Timetable, ride: Ride): Promise<Leg> {
   const { way, run, board, alight, departure, arrival } = ride;
-  const id = tripId(way.key, board, departure - run.dayStart);
-  const trip = (await findTrip(timetable, id, dateOf(run.day), run.trip))!;
-  const calls = trip.calls.slice(board, alight + 1);
-  const [from, to] = [calls[0]!, calls.at(-1)!];
-  return { trip, calls, from, to, departure, arrival };
+  const calls = await callsOf(timetable, way.pattern);
+  const trip = await tripOf(timetable, run, calls, board);
+  const stopTimes = trip.stopTimes.slice(board, alight + 1);
+  const [from, to] = [stopTimes[0]!, stopTimes.at(-1)!];
+  return { trip, stopTimes, from, to, departure, arrival };
 }
 
 async function loadEnds(
@@ -110,7 +107,7 @@ export async function planJourneys(
   search: JourneySearch,
 ): Promise<JourneyPlan> {
   const { leaving, reaching, from, direct } = await loadEnds(timetable, search);
-  const feeds = [...leaving, ...reaching].map((way) => way.feed);
+  const feeds = [...leaving, ...reaching].map((way) => way.pattern.feed);
   const coverage = coverageOf(
     feedsAt(timetable.header, feeds),
     timetable.zone.wallTime(from).date,
@@ -165,7 +162,7 @@ export async function findLeg(
   const shift = ({ departure }: Ride): number =>
     Math.abs(startOfMinute(departure) - minute);
   const [ride] = direct
-    .filter((each) => each.way.line === line && shift(each) <= within)
+    .filter((each) => each.way.pattern.line === line && shift(each) <= within)
     .sort(
       (a, b) =>
         shift(a) - shift(b) ||

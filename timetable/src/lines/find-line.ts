@@ -1,8 +1,8 @@
 import type { Mode } from '../format/modes';
 import { searchTerms } from '../format/search-keys';
 import type { Line } from '../network/line';
-import { foldWords } from '../text/fold';
-import type { Timetable } from '../timetable';
+import { foldWords } from '../format/fold';
+import type { Timetable } from '../tables/timetable';
 
 /** The line that a line's or a route's id belongs to. */
 export function findLine(timetable: Timetable, id: string): Line | undefined {

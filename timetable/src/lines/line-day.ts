@@ -1,13 +1,11 @@
+import { isApproximate, tripIdAt } from '../network/pattern';
 import type { Station } from '../network/station';
-import { tripId } from '../network/trip';
-import { coverageOf } from '../time/coverage';
-import type { Coverage } from '../time/coverage';
-import { dayOf } from '../time/dates';
-import type { Instant, IsoDate } from '../time/dates';
+import { coverageOf, type Coverage } from '../calendar/coverage';
+import { dayOf, type Instant, type IsoDate } from '../time/dates';
 import type {
+  DirectionPattern,
   LineDirection,
   LinePatterns,
-  DirectionPattern,
 } from './line-patterns';
 
 export interface TripSummary {
@@ -46,25 +44,23 @@ export function lineDay(
   direction: LineDirection,
   date: IsoDate,
 ): LineDay {
-  const day = dayOf(date);
-  const dayStart = linePatterns.timetable.zone.serviceDayStart(day);
+  const serviceDay = linePatterns.timetable.zone.serviceDay(dayOf(date));
   const calling = direction.stations.map(() => 0);
   const trips: TripSummary[] = [];
   for (const pattern of direction.patterns) {
     const { boarding, path } = pattern;
     if (!boarding) continue;
-    const running = pattern.trips.runningOn(day);
+    const running = pattern.trips.runningOn(serviceDay);
     for (const index of path) calling[index]! += running.length;
     for (const trip of running) {
-      const second = pattern.trips.departure(trip, boarding.times);
       trips.push({
-        tripId: tripId(pattern.key, boarding.position, second),
+        tripId: tripIdAt(trip, boarding),
         serviceDate: date,
         from: direction.stations[path[boarding.position]!]!,
         to: direction.stations[path.at(-1)!]!,
-        departure: dayStart + second,
-        arrival: dayStart + pattern.trips.arrival(trip, pattern.end),
-        approximate: boarding.approximate || pattern.trips.headway(trip) > 0,
+        departure: trip.departure(boarding),
+        arrival: trip.arrival(pattern.end),
+        approximate: isApproximate(trip, boarding),
       });
     }
   }

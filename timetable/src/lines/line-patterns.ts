@@ -1,30 +1,25 @@
 import type { Feed } from '../format/header';
 import { unpack } from '../format/packed';
-import type { CallRow, PatternRow } from '../format/rows';
 import type { Line } from '../network/line';
-import {
-  PatternTrips,
-  TRIPS_COLUMNS,
-  callTimes,
-} from '../network/pattern-trips';
-import type { CallTimes, TripsRow } from '../network/pattern-trips';
-import { stationsByRow } from '../network/station';
+import { canBoard, type Call } from '../network/pattern';
 import type { Station } from '../network/station';
-import { feedsAt } from '../time/coverage';
-import type { Timetable } from '../timetable';
+import { feedsAt } from '../calendar/coverage';
+import { PatternTrips } from '../network/trip-times';
+import { endCallsOf } from '../tables/patterns';
+import { stationsByRow } from '../tables/stations';
+import type { Timetable } from '../tables/timetable';
 import { mergeSequences } from './merge-sequences';
 
 /** A terminus that fewer trips reach does not name the direction. */
 const DESTINATION_SHARE = 0.15;
 
 export interface DirectionPattern {
-  key: string;
   trips: PatternTrips;
   /** The indexes into its direction's `stations` that it calls at. */
   path: number[];
   /** The first call at which riders can board, if any. */
-  boarding: { position: number; times: CallTimes; approximate: boolean } | null;
-  end: CallTimes;
+  boarding: Call | undefined;
+  end: Call;
 }
 
 export interface LineDirection {
@@ -46,41 +41,24 @@ export interface LinePatterns {
   directions: LineDirection[];
 }
 
-type PlanRow = TripsRow &
-  Pick<PatternRow, 'key' | 'feed' | 'direction' | 'stations'> &
-  Pick<CallRow, 'departures' | 'dwells'> & {
-    boardingPosition: number | null;
-    boardingTimes: string | null;
-    boardingApproximate: number | null;
-  };
-
 export async function loadLinePatterns(
   timetable: Timetable,
   line: Line,
 ): Promise<LinePatterns> {
-  const rows = await timetable.sql.all<PlanRow>(
-    `SELECT key, feed, direction, stations, ${TRIPS_COLUMNS},
-       ending.departures, ending.dwells,
-       boarding.id - firstCall AS boardingPosition,
-       boarding.departures AS boardingTimes,
-       boarding.approximate AS boardingApproximate
-     FROM pattern JOIN call AS ending ON ending.id = lastCall
-     LEFT JOIN call AS boarding ON boarding.id = (
-       SELECT min(id) FROM call
-       WHERE id BETWEEN firstCall AND lastCall AND pickup <> 1)
-     WHERE line = ? ORDER BY pattern.id`,
-    [line.row],
-  );
+  const calls = await endCallsOf(timetable, line);
+  const patterns = [...new Set(calls.map((call) => call.pattern))];
   const stations = await stationsByRow(
     timetable,
-    new Set(rows.flatMap((row) => unpack(row.stations))),
+    patterns.flatMap((pattern) => unpack(pattern.stations)),
   );
   const directions = [0, 1]
-    .map((direction) => rows.filter((row) => row.direction === direction))
+    .map((direction) =>
+      calls.filter((call) => call.pattern.direction === direction),
+    )
     .filter((own) => own.length > 0)
-    .map((own) => planDirection(timetable, own, stations));
+    .map((own) => lineDirection(own, stations));
   addVias(directions);
-  const feeds = rows.map((row) => row.feed);
+  const feeds = patterns.map((pattern) => pattern.feed);
   return {
     timetable,
     line,
@@ -89,34 +67,27 @@ export async function loadLinePatterns(
   };
 }
 
-function planDirection(
-  timetable: Timetable,
-  rows: readonly PlanRow[],
+function lineDirection(
+  calls: readonly Call[],
   stations: Map<number, Station>,
 ): LineDirection {
-  const ranked = rows
-    .map((row) => ({
-      row,
-      trips: new PatternTrips(timetable.header.services, row),
-    }))
-    .sort((a, b) => b.trips.count - a.trips.count);
+  const ends = new Map(calls.map((call) => [call.pattern, call]));
+  const boardings = new Map(
+    calls
+      .filter(canBoard)
+      .reverse()
+      .map((call) => [call.pattern, call]),
+  );
+  const ranked = [...ends.keys()].sort((a, b) => b.trips.count - a.trips.count);
   const { slots, paths } = mergeSequences(
-    ranked.map(({ row }) => unpack(row.stations)),
+    ranked.map((pattern) => unpack(pattern.stations)),
   );
   const indexes = new Map(slots.map((slot, index) => [slot, index]));
-  const patterns = ranked.map(({ row, trips }, rank) => ({
-    key: row.key,
-    trips,
+  const patterns = ranked.map((pattern, rank) => ({
+    trips: pattern.trips,
     path: paths[rank]!.map((slot) => indexes.get(slot)!),
-    boarding:
-      row.boardingPosition === null || row.boardingTimes === null
-        ? null
-        : {
-            position: row.boardingPosition,
-            times: callTimes({ departures: row.boardingTimes }),
-            approximate: row.boardingApproximate === 1,
-          },
-    end: callTimes(row),
+    boarding: boardings.get(pattern),
+    end: ends.get(pattern)!,
   }));
   const ordered = slots.map((slot) => stations.get(slot.station)!);
   const names = mainEnds(patterns).map((index) => ordered[index]!.name);

@@ -1,7 +1,6 @@
 import type { Agency, Header, LineRecord } from '../format/header';
-import { vehicleOf } from '../format/modes';
-import type { Vehicle } from '../format/modes';
-import { fallbackColors } from './line-colors';
+import { vehicleOf, type Vehicle } from '../format/modes';
+import { fallbackColors } from '../drawing/line-colors';
 
 export interface Line extends Omit<LineRecord, 'agency'> {
   /** Its place in this file alone. Never store it. */

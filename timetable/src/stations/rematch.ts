@@ -1,10 +1,9 @@
 import type { Mode } from '../format/modes';
 import { foldCode } from '../format/search-keys';
-import { metresBetween } from '../geo/distance';
-import type { Point } from '../geo/distance';
+import { metresBetween, type Point } from '../geo/distance';
 import type { Station } from '../network/station';
-import { foldWords } from '../text/fold';
-import type { Timetable } from '../timetable';
+import { foldWords } from '../format/fold';
+import type { Timetable } from '../tables/timetable';
 import { findStation } from './find-stops';
 import { nearestStations } from './nearest';
 

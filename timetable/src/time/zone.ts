@@ -1,5 +1,14 @@
-import { DAY, HOUR, MINUTE, clockText, dateOf, dayOf } from './dates';
-import type { Day, Instant, IsoDate } from './dates';
+import {
+  DAY,
+  HOUR,
+  MINUTE,
+  clockText,
+  dateOf,
+  dayOf,
+  type Day,
+  type Instant,
+  type IsoDate,
+} from './dates';
 
 /** From this instant on, clocks are this many seconds ahead of UTC. */
 export type ZoneOffset = [from: Instant, seconds: number];
@@ -9,6 +18,13 @@ export interface WallTime {
   date: IsoDate;
   /** Whole minutes after midnight. */
   minutes: number;
+}
+
+/** A date of the timetable, whose times count from `start`. */
+export interface ServiceDay {
+  day: Day;
+  date: IsoDate;
+  start: Instant;
 }
 
 /**
@@ -50,6 +66,10 @@ export class Zone {
   /** What a service day's times count from: noon minus twelve hours. */
   serviceDayStart(day: Day): Instant {
     return this.firstShowing(day * DAY + 12 * HOUR) - 12 * HOUR;
+  }
+
+  serviceDay(day: Day): ServiceDay {
+    return { day, date: dateOf(day), start: this.serviceDayStart(day) };
   }
 
   /** Where clocks go back and show this time twice: which of the two it is. */

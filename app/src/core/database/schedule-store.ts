@@ -1,4 +1,5 @@
-import type { DbMeta, Timetable } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import type { Timetable } from '@offline-transit/timetable/queries';
 import { create } from 'zustand';
 
 export interface OpenSchedule {

@@ -2,9 +2,9 @@ import {
   projector,
   svgPath,
   type PlacedLabel,
-  type Stroke,
   type Viewport,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/drawing';
+import type { Stroke } from '@offline-transit/timetable/queries';
 import { useMemo, type ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '@/core/theme';

@@ -1,9 +1,9 @@
 import {
-  WORLD,
   boundsOf,
-  type Bounds,
+  boxAround,
   type Viewport,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/drawing';
+import { WORLD, type Bounds } from '@offline-transit/timetable/geo';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
@@ -12,7 +12,7 @@ import { Drawing, OVERSCAN } from './drawing';
 import { Land } from './land';
 import { BUTTONS } from './map-buttons';
 import type { DrawnMapProps } from './map-props';
-import { boxAround, labelsOf, markAt, marksOf, riderDiscs } from './marks';
+import { labelsOf, markAt, marksOf, riderDiscs } from './marks';
 import { PanZoom } from './pan-zoom';
 import { AT_REST, type Pose } from './pose';
 import { SCALE_HEIGHT, ScaleBar } from './scale-bar';
@@ -61,7 +61,7 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
     marks,
     { x: 0, y: 0, width: size.width, height: foot - SCALE_HEIGHT },
     [
-      ...riderDiscs(view, props).map(boxAround),
+      ...riderDiscs(view, props).map((disc) => boxAround(disc, disc.radius)),
       ...(interactive ? [buttons] : []),
     ],
   );

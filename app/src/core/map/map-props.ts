@@ -1,4 +1,5 @@
-import type { Mode, Point, Station, Stroke } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable/geo';
+import type { Mode, Station, Stroke } from '@offline-transit/timetable/queries';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type MapPin = Point & {

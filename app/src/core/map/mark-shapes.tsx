@@ -1,4 +1,4 @@
-import type { PlacedLabel } from '@offline-transit/timetable';
+import type { PlacedLabel } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
 import { Circle, Path, Text } from 'react-native-svg';
 import { fonts, useColors } from '@/core/theme';

@@ -1,12 +1,13 @@
 import {
+  boxAround,
   placeLabels,
   projector,
   type Box,
   type Pixel,
   type PlacedLabel,
-  type Station,
   type Viewport,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/drawing';
+import type { Station } from '@offline-transit/timetable/queries';
 import { TOUCH_TARGET } from '@/core/theme';
 import type { DrawnMapProps, MapPin } from './map-props';
 import { NUMBERED_RADIUS, apart, spread, type Disc } from './spread';
@@ -30,13 +31,6 @@ export interface Mark extends Disc {
 /** The rider's dot, if there is one, for pins and names to keep clear of. */
 export const riderDiscs = (view: Viewport, { rider }: DrawnMapProps): Disc[] =>
   rider ? [{ ...projector(view)(rider), radius: RIDER_RADIUS }] : [];
-
-export const boxAround = ({ x, y, radius }: Disc): Box => ({
-  x: x - radius,
-  y: y - radius,
-  width: 2 * radius,
-  height: 2 * radius,
-});
 
 /** The pins. Numbered ones make room for each other and for the rider. */
 export function pinMarks(
@@ -101,7 +95,7 @@ export function labelsOf(
   });
   return placeLabels(requests, LABEL_SIZE, frame, [
     ...covered,
-    ...marks.map(boxAround),
+    ...marks.map((mark) => boxAround(mark, mark.radius)),
   ]).filter(({ item }, index) => item.pin || index < MOST_STATION_LABELS);
 }
 

@@ -1,4 +1,4 @@
-import type { Pixel } from '@offline-transit/timetable';
+import type { Pixel } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

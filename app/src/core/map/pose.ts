@@ -1,4 +1,4 @@
-import type { Pixel } from '@offline-transit/timetable';
+import type { Pixel } from '@offline-transit/timetable/drawing';
 
 /** A picture scaled about its middle, then shifted by `x` and `y`. */
 export interface Pose extends Pixel {

@@ -1,4 +1,4 @@
-import type { Pixel } from '@offline-transit/timetable';
+import type { Pixel } from '@offline-transit/timetable/drawing';
 
 export const NUMBERED_RADIUS = 12;
 

@@ -1,4 +1,5 @@
-import { pointAt, type Point, type Viewport } from '@offline-transit/timetable';
+import { pointAt, type Viewport } from '@offline-transit/timetable/drawing';
+import type { Point } from '@offline-transit/timetable/geo';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Marker, Polyline, type LatLng } from 'react-native-maps';

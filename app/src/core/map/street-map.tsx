@@ -1,4 +1,5 @@
-import { boundsOf, type Bounds } from '@offline-transit/timetable';
+import { boundsOf } from '@offline-transit/timetable/drawing';
+import type { Bounds } from '@offline-transit/timetable/geo';
 import { useIsFocused } from 'expo-router';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';

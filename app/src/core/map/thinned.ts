@@ -1,4 +1,4 @@
-import type { Station } from '@offline-transit/timetable';
+import type { Station } from '@offline-transit/timetable/queries';
 import Supercluster from 'supercluster';
 
 const TILE_PIXELS = 256;

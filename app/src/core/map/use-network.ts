@@ -1,13 +1,12 @@
+import type { Bounds, Point } from '@offline-transit/timetable/geo';
 import {
   networkCorners,
   stationsWithin,
   strokesWithin,
-  type Bounds,
   type Mode,
-  type Point,
   type Station,
   type Stroke,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import { useCallback } from 'react';
 import { useTimetable } from '@/core/database';
 import { useAnswer, valueOf } from '@/core/use-answer';

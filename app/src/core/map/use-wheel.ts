@@ -1,4 +1,4 @@
-import type { Pixel } from '@offline-transit/timetable';
+import type { Pixel } from '@offline-transit/timetable/drawing';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
 

@@ -1,9 +1,9 @@
 import {
   pointAt,
   viewportAround,
-  type Point,
   type Viewport,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/drawing';
+import type { Point } from '@offline-transit/timetable/geo';
 import { BUTTONS } from './map-buttons';
 import type { Pose } from './pose';
 import { SCALE_HEIGHT } from './scale-bar';

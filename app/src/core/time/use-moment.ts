@@ -4,7 +4,7 @@ import {
   parseClock,
   type Instant,
   type IsoDate,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import { useTimetable } from '@/core/database';
 import { useLinkParams } from '@/core/use-link-params';

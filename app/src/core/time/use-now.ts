@@ -1,4 +1,4 @@
-import { startOfMinute, type Instant } from '@offline-transit/timetable';
+import { startOfMinute, type Instant } from '@offline-transit/timetable/time';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 

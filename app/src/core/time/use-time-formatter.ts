@@ -5,7 +5,7 @@ import {
   type Instant,
   type IsoDate,
   type Zone,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/time';
 import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTimetable } from '@/core/database';

@@ -5,7 +5,7 @@ import {
   weekdayOf,
   type Instant,
   type IsoDate,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/time';
 import { t } from '@/core/strings';
 
 // Dates are worded from integers: Hermes's Intl cannot be trusted with zones.

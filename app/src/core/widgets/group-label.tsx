@@ -1,4 +1,4 @@
-import type { HeadsignGroup } from '@offline-transit/timetable';
+import type { HeadsignGroup } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { destinationText } from '@/core/wording/places';

@@ -1,8 +1,6 @@
-import {
-  lineColors,
-  type Line,
-  type Vehicle,
-} from '@offline-transit/timetable';
+import { lineColors } from '@offline-transit/timetable/drawing';
+import type { Vehicle } from '@offline-transit/timetable/format';
+import type { Line } from '@offline-transit/timetable/queries';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';

@@ -1,4 +1,4 @@
-import { MODES, type Mode } from '@offline-transit/timetable';
+import { MODES, type Mode } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { setMode, useMode } from '@/core/mode';

@@ -1,9 +1,6 @@
-import {
-  dateOf,
-  type Coverage,
-  type Feed,
-  type IsoDate,
-} from '@offline-transit/timetable';
+import type { Feed } from '@offline-transit/timetable/format';
+import type { Coverage } from '@offline-transit/timetable/queries';
+import { dateOf, type IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Globe from 'lucide-react-native/icons/globe';
@@ -14,8 +11,8 @@ import { t } from '@/core/strings';
 import {
   dateText,
   dayText,
-  useTimeFormatter,
   useNow,
+  useTimeFormatter,
   weekdayText,
 } from '@/core/time';
 import { Banner, type Action } from './banner';

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@offline-transit/timetable';
+import { MAX_SEARCH_LENGTH } from '@offline-transit/timetable/queries';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';

@@ -1,8 +1,8 @@
-import {
-  MINUTE,
-  type Departure,
-  type HeadsignGroup,
-} from '@offline-transit/timetable';
+import type {
+  Departure,
+  HeadsignGroup,
+} from '@offline-transit/timetable/queries';
+import { MINUTE } from '@offline-transit/timetable/time';
 import { destinationText } from '@/core/wording/places';
 import { t } from '@/core/strings';
 import { lineName, type TagProps } from '@/core/widgets';

@@ -1,4 +1,8 @@
-import type { Stop, HeadsignGroup, Line } from '@offline-transit/timetable';
+import type {
+  HeadsignGroup,
+  Line,
+  Stop,
+} from '@offline-transit/timetable/queries';
 import { dotted, t } from '@/core/strings';
 
 const COMPASS = {

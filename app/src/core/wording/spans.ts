@@ -1,4 +1,5 @@
-import type { IsoDate, Leg } from '@offline-transit/timetable';
+import type { Leg } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import { spoken, t } from '@/core/strings';
 import { dayText, type TimeFormatter } from '@/core/time';
 

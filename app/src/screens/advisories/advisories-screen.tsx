@@ -1,4 +1,4 @@
-import { findLine } from '@offline-transit/timetable';
+import { findLine } from '@offline-transit/timetable/queries';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';

@@ -3,7 +3,7 @@ import {
   findLine,
   findStation,
   type Leg,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import { useCallback, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';

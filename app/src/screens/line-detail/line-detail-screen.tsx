@@ -3,7 +3,7 @@ import {
   lineDay,
   loadLinePatterns,
   type LinePatterns,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { Journey, Mode } from '@offline-transit/timetable';
+import type { Journey, Mode } from '@offline-transit/timetable/queries';
 import { router, useFocusEffect } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useCallback, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { Mode, Station } from '@offline-transit/timetable';
+import type { Mode, Station } from '@offline-transit/timetable/queries';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { spoken, t } from '@/core/strings';

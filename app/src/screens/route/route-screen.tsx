@@ -1,4 +1,4 @@
-import { findStation } from '@offline-transit/timetable';
+import { findStation } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Route from 'lucide-react-native/icons/route';

@@ -1,4 +1,8 @@
-import type { Journey, Mode, Timetable } from '@offline-transit/timetable';
+import type {
+  Journey,
+  Mode,
+  Timetable,
+} from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTimetable } from '@/core/database';

@@ -1,4 +1,4 @@
-import type { StopCalls, Mode } from '@offline-transit/timetable';
+import type { Mode, StopCalls } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -26,8 +26,8 @@ import { Directions } from '@/features/nearest';
 import { NearbyPlaces } from '@/features/places';
 import { NextDepartures, useStopCalls } from '@/features/schedule';
 import {
-  StopPositions,
   MISSING_STOP,
+  StopPositions,
   stopPositions,
 } from '@/features/stations';
 

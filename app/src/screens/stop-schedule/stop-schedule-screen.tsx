@@ -1,9 +1,9 @@
 import {
   onlyLine,
   stopSchedule,
-  type StopCalls,
   type Mode,
-} from '@offline-transit/timetable';
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,5 @@
-import { findTrip, isIsoDate } from '@offline-transit/timetable';
+import { findTrip } from '@offline-transit/timetable/queries';
+import { isIsoDate } from '@offline-transit/timetable/time';
 import Route from 'lucide-react-native/icons/route';
 import { useCallback, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
@@ -47,7 +48,7 @@ export function TripScreen(): ReactNode {
       />
     );
 
-  const boarding = trip.calls[trip.boardingIndex]!;
+  const boarding = trip.stopTimes[trip.boardingIndex]!;
   const head = (
     <ScreenHead>
       <TitleCard

@@ -1,11 +1,8 @@
-import { readCalendar } from './calendar';
-import type { Calendar } from './calendar';
+import { readCalendar, type Calendar } from './calendar';
 import { secondsOf } from './clock';
 import { haversine } from './geo';
-import { readLines } from './lines';
-import type { PlainLine } from './lines';
-import { groupBy, readRows, readStopTimesThrough } from './tables';
-import type { Row } from './tables';
+import { readLines, type PlainLine } from './lines';
+import { groupBy, readRows, readStopTimesThrough, type Row } from './tables';
 
 export interface PlainStop {
   id: string;

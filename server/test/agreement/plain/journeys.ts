@@ -1,6 +1,5 @@
 import { momentOf, serviceDayStart, shiftDate } from './clock';
-import { runsOn } from './feed';
-import type { PlainCall, PlainStop, PlainTrip } from './feed';
+import { runsOn, type PlainCall, type PlainStop, type PlainTrip } from './feed';
 import { haversine } from './geo';
 import type { PlainSchedule } from './schedule';
 import { groupBy } from './tables';

@@ -1,6 +1,11 @@
 import { momentOf, serviceDayStart, shiftDate } from './clock';
-import { readFeed, runsOn } from './feed';
-import type { FeedSource, PlainCall, PlainTrip } from './feed';
+import {
+  readFeed,
+  runsOn,
+  type FeedSource,
+  type PlainCall,
+  type PlainTrip,
+} from './feed';
 import { groupBy } from './tables';
 
 export interface PlainDeparture {

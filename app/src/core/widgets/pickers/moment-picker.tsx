@@ -1,4 +1,4 @@
-import { addDays } from '@offline-transit/timetable';
+import { addDays } from '@offline-transit/timetable/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,4 +1,4 @@
-import type { WallTime } from '@offline-transit/timetable';
+import type { WallTime } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { WallTime } from '@offline-transit/timetable';
+import type { WallTime } from '@offline-transit/timetable/time';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';

@@ -1,4 +1,8 @@
-import { clockText, isIsoDate, parseClock } from '@offline-transit/timetable';
+import {
+  clockText,
+  isIsoDate,
+  parseClock,
+} from '@offline-transit/timetable/time';
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/core/theme';

@@ -1,4 +1,5 @@
-import type { Instant, Line } from '@offline-transit/timetable';
+import type { Line } from '@offline-transit/timetable/queries';
+import type { Instant } from '@offline-transit/timetable/time';
 
 export interface Advisory {
   id: string;

@@ -1,4 +1,4 @@
-import type { Instant } from '@offline-transit/timetable';
+import type { Instant } from '@offline-transit/timetable/time';
 import { t } from '@/core/strings';
 import { dateText, type TimeFormatter } from '@/core/time';
 import type { Advisory } from '../domain/advisory';

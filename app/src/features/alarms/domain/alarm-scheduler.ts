@@ -1,4 +1,4 @@
-import type { Instant } from '@offline-transit/timetable';
+import type { Instant } from '@offline-transit/timetable/time';
 import { adapterSlot } from '@/core/adapter-slot';
 import type { Obstacle } from './alarm';
 

@@ -1,13 +1,15 @@
 import {
-  MINUTE,
   lineRef,
   stationRef,
-  type Instant,
-  type IsoDate,
   type Leg,
   type LineRef,
   type StationRef,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
+import {
+  MINUTE,
+  type Instant,
+  type IsoDate,
+} from '@offline-transit/timetable/time';
 
 export const LEAD_MINUTES = { least: 1, most: 30, usual: 5 } as const;
 export const MAX_ACTIVE_ALARMS = 10;

@@ -1,12 +1,11 @@
 import {
-  MINUTE,
   findLeg,
   rematchLine,
   rematchStation,
-  startOfMinute,
   type Leg,
   type Timetable,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
+import { MINUTE, startOfMinute } from '@offline-transit/timetable/time';
 import type { AlarmLeg } from './alarm';
 
 /** Trip ids do not outlive a change of times, so the closest trip stands in. */

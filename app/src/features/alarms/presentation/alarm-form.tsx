@@ -1,11 +1,11 @@
-import type { Leg } from '@offline-transit/timetable';
+import type { Leg } from '@offline-transit/timetable/queries';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { durationText, useTimeFormatter, useNow } from '@/core/time';
+import { durationText, useNow, useTimeFormatter } from '@/core/time';
 import {
   Banner,
   Button,

@@ -1,4 +1,4 @@
-import type { Leg } from '@offline-transit/timetable';
+import type { Leg } from '@offline-transit/timetable/queries';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { t } from '@/core/strings';

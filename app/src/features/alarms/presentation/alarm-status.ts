@@ -1,4 +1,4 @@
-import { DAY, type Instant } from '@offline-transit/timetable';
+import { DAY, type Instant } from '@offline-transit/timetable/time';
 import { useCallback } from 'react';
 import { useTimetable } from '@/core/database';
 import { spanText } from '@/core/wording/spans';
@@ -6,8 +6,8 @@ import { t } from '@/core/strings';
 import {
   currentInstant,
   minutesBetween,
-  useTimeFormatter,
   useNow,
+  useTimeFormatter,
   waitText,
   type TimeFormatter,
 } from '@/core/time';

@@ -1,4 +1,4 @@
-import { DAY } from '@offline-transit/timetable';
+import { DAY } from '@offline-transit/timetable/time';
 import { randomUUID } from 'expo-crypto';
 import { err, ok, type Result } from 'neverthrow';
 import { create } from 'zustand';

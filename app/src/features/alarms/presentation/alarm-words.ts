@@ -1,4 +1,5 @@
-import type { Instant, IsoDate, Leg } from '@offline-transit/timetable';
+import type { Leg } from '@offline-transit/timetable/queries';
+import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import { dotted, t } from '@/core/strings';
 import { dayText, durationText, type TimeFormatter } from '@/core/time';
 import { lineName } from '@/core/widgets';

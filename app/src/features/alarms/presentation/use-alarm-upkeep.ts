@@ -1,4 +1,4 @@
-import { DAY } from '@offline-transit/timetable';
+import { DAY } from '@offline-transit/timetable/time';
 import { useEffect } from 'react';
 import { useOnResume } from '@/core/use-on-resume';
 import { ringsAt } from '../domain/alarm';

@@ -9,7 +9,7 @@ import {
   type Station,
   type StationRef,
   type Timetable,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 
 type Subject<S, L> =
   | { kind: 'station'; station: S; mode: Mode }

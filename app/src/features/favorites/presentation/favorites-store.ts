@@ -1,4 +1,4 @@
-import type { Timetable } from '@offline-transit/timetable';
+import type { Timetable } from '@offline-transit/timetable/queries';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { withUserDatabase, type UserSql } from '@/core/database';

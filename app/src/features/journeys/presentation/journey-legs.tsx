@@ -1,4 +1,5 @@
-import type { Stop, IsoDate, Journey, Leg } from '@offline-transit/timetable';
+import type { Journey, Leg, Stop } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { requestText } from '@/core/wording/departures';

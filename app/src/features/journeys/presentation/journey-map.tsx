@@ -1,4 +1,8 @@
-import { legPath, type Journey, type Mode } from '@offline-transit/timetable';
+import {
+  legPath,
+  type Journey,
+  type Mode,
+} from '@offline-transit/timetable/queries';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { TransitMap } from '@/core/map';
@@ -29,15 +33,15 @@ export function JourneyMap({
   );
   const pins = useMemo(
     () =>
-      legs.flatMap(({ trip, calls, from, to }, legIndex) =>
-        calls.map((call, index) => ({
+      legs.flatMap(({ trip, stopTimes, from, to }, legIndex) =>
+        stopTimes.map((stopTime, index) => ({
           key: `${legIndex} ${index}`,
-          lat: call.stop.lat,
-          lon: call.stop.lon,
+          lat: stopTime.stop.lat,
+          lon: stopTime.stop.lon,
           fill: trip.line.color,
           label:
-            call === to || (call === from && legIndex === 0)
-              ? call.stop.station.name
+            stopTime === to || (stopTime === from && legIndex === 0)
+              ? stopTime.stop.station.name
               : undefined,
         })),
       ),

@@ -3,7 +3,7 @@ import {
   type Journey,
   type Mode,
   type Station,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';

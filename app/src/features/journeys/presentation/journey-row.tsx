@@ -1,4 +1,5 @@
-import type { IsoDate, Journey } from '@offline-transit/timetable';
+import type { Journey } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { spanText } from '@/core/wording/spans';
 import { dotted, spoken, t } from '@/core/strings';

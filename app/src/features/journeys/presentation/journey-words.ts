@@ -1,4 +1,4 @@
-import type { Journey } from '@offline-transit/timetable';
+import type { Journey } from '@offline-transit/timetable/queries';
 import { requestText } from '@/core/wording/departures';
 import { t } from '@/core/strings';
 import { durationText, minutesBetween } from '@/core/time';

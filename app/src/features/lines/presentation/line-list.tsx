@@ -1,4 +1,4 @@
-import { filterLines, type Mode } from '@offline-transit/timetable';
+import { filterLines, type Mode } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';

@@ -1,9 +1,9 @@
+import { lineColors } from '@offline-transit/timetable/drawing';
 import {
-  lineColors,
   linesOf,
   type Line,
   type LineStop,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { dotted, spoken, t } from '@/core/strings';

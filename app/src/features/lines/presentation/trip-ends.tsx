@@ -1,4 +1,5 @@
-import type { IsoDate, LineDay, TripSummary } from '@offline-transit/timetable';
+import type { LineDay, TripSummary } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { about } from '@/core/wording/departures';

@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable';
+import type { Mode } from '@offline-transit/timetable/queries';
 import type { ResultAsync } from 'neverthrow';
 import { downloadFile, removeStored } from '@/core/download';
 import type { Failure } from '@/core/failures';

@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable';
+import type { Mode } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { DownloadProgress } from '@/core/download';

@@ -1,4 +1,4 @@
-import { MODES, type Mode } from '@offline-transit/timetable';
+import { MODES, type Mode } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted, t } from '@/core/strings';

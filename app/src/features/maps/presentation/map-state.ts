@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable';
+import type { Mode } from '@offline-transit/timetable/queries';
 import { okAsync, type ResultAsync } from 'neverthrow';
 import { useCallback, useEffect } from 'react';
 import { create } from 'zustand';

@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable';
+import type { Mode } from '@offline-transit/timetable/queries';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { metresBetween, type Point } from '@offline-transit/timetable';
+import { metresBetween, type Point } from '@offline-transit/timetable/geo';
 
 export interface Fix extends Point {
   accuracyM: number | null;

@@ -1,4 +1,4 @@
-import type { Point } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable/geo';
 
 export type Travel = 'walking' | 'driving';
 export type MapApp = 'apple' | 'google' | 'navigation' | 'any';

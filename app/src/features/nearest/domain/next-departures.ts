@@ -1,8 +1,8 @@
-import {
-  MINUTE,
-  type Departure,
-  type StopSchedule,
-} from '@offline-transit/timetable';
+import type {
+  Departure,
+  StopSchedule,
+} from '@offline-transit/timetable/queries';
+import { MINUTE } from '@offline-transit/timetable/time';
 
 export interface NextDeparture {
   departure: Departure;

@@ -1,4 +1,5 @@
-import { closestTo, type Stop } from '@offline-transit/timetable';
+import { closestTo } from '@offline-transit/timetable/geo';
+import type { Stop } from '@offline-transit/timetable/queries';
 import Car from 'lucide-react-native/icons/car';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { StopSchedule } from '@offline-transit/timetable';
+import type { StopSchedule } from '@offline-transit/timetable/queries';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,9 +1,9 @@
+import type { Point } from '@offline-transit/timetable/geo';
 import {
   walkingTarget,
   type Stop,
-  type Point,
   type Timetable,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 import { settingsStore } from '@/core/settings';

@@ -1,4 +1,4 @@
-import type { Point } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable/geo';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { t } from '@/core/strings';

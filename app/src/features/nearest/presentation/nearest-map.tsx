@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable';
+import type { Mode } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { links } from '@/core/links';

@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable';
+import type { Mode } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Car from 'lucide-react-native/icons/car';

@@ -2,12 +2,12 @@ import {
   stopSchedule,
   type StopCalls,
   type StopSchedule,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { about } from '@/core/wording/departures';
 import { t } from '@/core/strings';
-import { useTimeFormatter, useNow, type TimeFormatter } from '@/core/time';
+import { useNow, useTimeFormatter, type TimeFormatter } from '@/core/time';
 import { CoverageNotes, Inline, Text } from '@/core/widgets';
 import { nextByGroup } from '../domain/next-departures';
 import { GroupTimes, TooSoonSign } from './group-times';

@@ -1,10 +1,10 @@
 import {
   loadStopCalls,
   nearestStations,
-  type StopCalls,
   type Mode,
   type NearbyStation,
-} from '@offline-transit/timetable';
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
 import { useCallback, useState } from 'react';
 import { useTimetable } from '@/core/database';
 import { useAnswer, type Answer } from '@/core/use-answer';

@@ -1,4 +1,4 @@
-import type { Point } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable/geo';
 import type { ResultAsync } from 'neverthrow';
 import { adapterSlot } from '@/core/adapter-slot';
 import type { Failure } from '@/core/failures';

@@ -1,4 +1,4 @@
-import type { Point } from '@offline-transit/timetable';
+import type { Point } from '@offline-transit/timetable/geo';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,11 +1,13 @@
+import type {
+  Departure,
+  GroupSchedule,
+} from '@offline-transit/timetable/queries';
 import {
   MINUTE,
-  type Departure,
-  type GroupSchedule,
   type Instant,
   type IsoDate,
   type Zone,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/time';
 
 export interface PosterHour {
   /** When the hour begins; the hour that clocks repeat is two of these. */

@@ -2,7 +2,7 @@ import type {
   Departure,
   GroupSchedule,
   StopSchedule,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 
 /** Past this many groups, a station opens on its next departures. */
 const MANY_GROUPS = 12;

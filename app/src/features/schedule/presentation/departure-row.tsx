@@ -1,4 +1,5 @@
-import type { Departure, Instant, IsoDate } from '@offline-transit/timetable';
+import type { Departure } from '@offline-transit/timetable/queries';
+import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,7 @@ import {
   useColors,
 } from '@/core/theme';
 import { minutesBetween, useTimeFormatter, waitText } from '@/core/time';
-import { Chevron, Inline, GroupLabel, Tag, Tap, Text } from '@/core/widgets';
+import { Chevron, GroupLabel, Inline, Tag, Tap, Text } from '@/core/widgets';
 import { marksOf, spokenDeparture } from './schedule-words';
 
 /** Further off than this, the clock time says more than a countdown. */

@@ -1,8 +1,8 @@
 import type {
-  HeadsignGroup,
   GroupSchedule,
-  IsoDate,
-} from '@offline-transit/timetable';
+  HeadsignGroup,
+} from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';

@@ -1,4 +1,5 @@
-import type { GroupSchedule, IsoDate } from '@offline-transit/timetable';
+import type { GroupSchedule } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { destinationText, sideText } from '@/core/wording/places';

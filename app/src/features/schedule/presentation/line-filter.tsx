@@ -1,4 +1,4 @@
-import type { Line } from '@offline-transit/timetable';
+import type { Line } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { t } from '@/core/strings';

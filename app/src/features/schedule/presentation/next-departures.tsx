@@ -1,7 +1,10 @@
-import { stopSchedule, type StopCalls } from '@offline-transit/timetable';
+import {
+  stopSchedule,
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTimeFormatter, useNow } from '@/core/time';
+import { useNow, useTimeFormatter } from '@/core/time';
 import { CoverageNotes, OutdatedBanner, Text, ZoneNote } from '@/core/widgets';
 import { DepartureRow } from './departure-row';
 import { emptyText } from './schedule-words';

@@ -1,8 +1,8 @@
-import {
-  HOUR,
-  type HeadsignGroup,
-  type StopSchedule,
-} from '@offline-transit/timetable';
+import type {
+  HeadsignGroup,
+  StopSchedule,
+} from '@offline-transit/timetable/queries';
+import { HOUR } from '@offline-transit/timetable/time';
 import {
   useDeferredValue,
   useEffect,
@@ -15,7 +15,7 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { TOUCH_TARGET, space, useCramped } from '@/core/theme';
-import { useTimeFormatter, useNow } from '@/core/time';
+import { useNow, useTimeFormatter } from '@/core/time';
 import { Text, useListFoot } from '@/core/widgets';
 import { firstScreenful, posterHours } from '../domain/poster-hours';
 import { GroupChooser } from './group-chooser';

@@ -1,11 +1,11 @@
+import type { Departure } from '@offline-transit/timetable/queries';
 import {
   HOUR,
   MINUTE,
   twoDigits,
-  type Departure,
   type Instant,
   type IsoDate,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { StopSchedule } from '@offline-transit/timetable';
+import type { StopSchedule } from '@offline-transit/timetable/queries';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';

@@ -1,9 +1,9 @@
 import {
-  clockText,
   unusualDay,
   type StopCalls,
   type StopSchedule,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
+import { clockText } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, type ReactNode } from 'react';

@@ -1,8 +1,8 @@
 import type {
   Departure,
-  IsoDate,
   StopSchedule,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import {
   about,
   endMark,

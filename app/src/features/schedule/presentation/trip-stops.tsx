@@ -1,8 +1,5 @@
-import {
-  clockText,
-  type Trip,
-  type TripCall,
-} from '@offline-transit/timetable';
+import type { StopTime, Trip } from '@offline-transit/timetable/queries';
+import { clockText } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
@@ -24,7 +21,7 @@ export function TripStops({
 }): ReactNode {
   return (
     <List
-      data={trip.calls}
+      data={trip.stopTimes}
       initialScrollIndex={
         trip.boardingIndex > 1 ? trip.boardingIndex - 1 : undefined
       }
@@ -35,7 +32,7 @@ export function TripStops({
 }
 
 function restriction(
-  { pickup, dropOff }: TripCall,
+  { pickup, dropOff }: StopTime,
   first: boolean,
   last: boolean,
 ): string | false {
@@ -52,22 +49,24 @@ function restriction(
 function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
   const format = useTimeFormatter();
   const colors = useColors();
-  const { calls, boardingIndex, line } = trip;
+  const { stopTimes, boardingIndex, line } = trip;
   const timeAt = (at: number): number =>
-    at === calls.length - 1 ? calls[at]!.arrival : calls[at]!.departure;
-  const call = calls[index]!;
-  const last = index === calls.length - 1;
+    at === stopTimes.length - 1
+      ? stopTimes[at]!.arrival
+      : stopTimes[at]!.departure;
+  const stopTime = stopTimes[index]!;
+  const last = index === stopTimes.length - 1;
   const { date } = format.zone.wallTime(timeAt(boardingIndex));
   const at = timeAt(index);
   const wall = format.zone.wallTime(at);
   const facts = [
-    about(call.approximate, format.timeFrom(date, at)),
+    about(stopTime.approximate, format.timeFrom(date, at)),
     format.repetition(at),
-    minutesBetween(call.arrival, at) > 1 &&
-      t('schedule.trip.arrives', { time: format.time(call.arrival) }),
+    minutesBetween(stopTime.arrival, at) > 1 &&
+      t('schedule.trip.arrives', { time: format.time(stopTime.arrival) }),
     index === boardingIndex && t('schedule.trip.yourStop'),
-    platformText(call.stop),
-    restriction(call, index === 0, last),
+    platformText(stopTime.stop),
+    restriction(stopTime, index === 0, last),
   ];
   const ridden = minutesBetween(timeAt(boardingIndex), at);
   const marker =
@@ -81,7 +80,7 @@ function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
   return (
     <DottedStop
       testID="trip-stop"
-      aria-label={spoken(call.stop.station.name, ...facts)}
+      aria-label={spoken(stopTime.stop.station.name, ...facts)}
       marker={{ icon: MapPin, ...marker }}
       joined={!last}
       between={
@@ -92,7 +91,7 @@ function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
       highlighted={index === boardingIndex}
       onPress={() =>
         router.push(
-          links.schedule(call.stop.station.id, {
+          links.schedule(stopTime.stop.station.id, {
             mode: line.mode,
             date: wall.date,
             time: clockText(wall.minutes),
@@ -100,7 +99,7 @@ function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
         )
       }
     >
-      <Text variant="heading">{call.stop.station.name}</Text>
+      <Text variant="heading">{stopTime.stop.station.name}</Text>
       <Text variant="secondary" tabular>
         {dotted(...facts)}
       </Text>

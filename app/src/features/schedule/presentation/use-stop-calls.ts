@@ -1,9 +1,9 @@
 import {
   findStops,
   loadStopCalls,
-  type StopCalls,
   type Mode,
-} from '@offline-transit/timetable';
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
 import { useCallback } from 'react';
 import { useTimetable } from '@/core/database';
 import { modeAt, useLinkedMode } from '@/core/mode';

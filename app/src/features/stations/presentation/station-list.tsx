@@ -3,7 +3,7 @@ import {
   stationsMatching,
   type Mode,
   type Station,
-} from '@offline-transit/timetable';
+} from '@offline-transit/timetable/queries';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState, type ReactNode } from 'react';

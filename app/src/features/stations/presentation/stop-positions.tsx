@@ -1,8 +1,8 @@
 import {
   groupsLeaving,
-  type StopCalls,
   type Stop,
-} from '@offline-transit/timetable';
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { DbMeta } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Result, type ResultAsync } from 'neverthrow';
 import { onDevice, type Failure } from '@/core/failures';

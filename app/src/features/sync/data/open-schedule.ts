@@ -1,5 +1,6 @@
-import { openTimetable, type DbMeta } from '@offline-transit/timetable';
-import { okAsync, ResultAsync } from 'neverthrow';
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import { openTimetable } from '@offline-transit/timetable/queries';
+import { ResultAsync, okAsync } from 'neverthrow';
 import type { OpenSchedule } from '@/core/database';
 import { sqlite } from '@/core/database/sqlite';
 import { readVerified, storedName } from '@/core/download';
@@ -20,9 +21,9 @@ async function connect(
   const database = await sqlite.get().openDownload(name, bytes);
   const close = (): Promise<void> => database.closeAsync().catch(() => {});
   try {
-    await database.execAsync('PRAGMA query_only = ON');
     const timetable = await openTimetable({
       all: (query, params = []) => database.getAllAsync(query, [...params]),
+      exec: (script) => database.execAsync(script),
     });
     return { meta, timetable, close };
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { DbMeta } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { ResultAsync } from 'neverthrow';
 import { fetchJson } from '@/core/backend';
 import type { Failure } from '@/core/failures';

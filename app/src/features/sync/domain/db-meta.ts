@@ -1,4 +1,5 @@
-import { FORMAT_VERSION, type DbMeta } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import { FORMAT_VERSION } from '@offline-transit/timetable/format';
 import { err, ok, type Result } from 'neverthrow';
 import * as z from 'zod/mini';
 import type { RemoteFile } from '@/core/download';

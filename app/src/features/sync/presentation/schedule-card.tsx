@@ -1,4 +1,4 @@
-import type { DbMeta } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/core/strings';

@@ -1,4 +1,4 @@
-import type { DbMeta } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
 import { err, ok, type Result } from 'neverthrow';
 import { create } from 'zustand';
 import { useScheduleStore } from '@/core/database';

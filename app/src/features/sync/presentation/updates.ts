@@ -1,4 +1,5 @@
-import { FORMAT_VERSION, type DbMeta } from '@offline-transit/timetable';
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import { FORMAT_VERSION } from '@offline-transit/timetable/format';
 import type { Result } from 'neverthrow';
 import { useScheduleStore } from '@/core/database';
 import type { Failure } from '@/core/failures';

@@ -1,6 +1,5 @@
 import type { Feed, Header } from '../format/header';
-import { DAY, dateOf, dayOf } from './dates';
-import type { Day, IsoDate } from './dates';
+import { dateOf, dayOf, type Day, type IsoDate } from '../time/dates';
 
 /** What some feeds have published for a date. */
 export interface Coverage {
@@ -63,10 +62,4 @@ export function feedsAt(header: Header, indexes: readonly number[]): Feed[] {
   return indexes.length === 0
     ? header.feeds
     : header.feeds.filter((_, index) => indexes.includes(index));
-}
-
-/** How many service days back a trip can have begun and still be running. */
-export function daysRunningOver(header: Header): number {
-  // The margin covers a service day that clocks make start late.
-  return Math.floor((header.latestSecond + DAY / 8) / DAY);
 }

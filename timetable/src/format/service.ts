@@ -1,6 +1,5 @@
-import type { Service } from '../format/header';
-import { weekdayOf } from './dates';
-import type { Day } from './dates';
+import type { Service } from './header';
+import { weekdayOf, type Day } from '../time/dates';
 
 export function runsOn(service: Service, day: Day): boolean {
   if (service.removed.includes(day)) return false;

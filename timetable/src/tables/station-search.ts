@@ -1,10 +1,9 @@
-import { MODE_BITS } from '../format/modes';
-import type { Mode } from '../format/modes';
+import { MODE_BITS, type Mode } from '../format/modes';
 import { foldCode } from '../format/search-keys';
-import { selectStations } from '../network/station';
 import type { Station } from '../network/station';
-import { foldTokens } from '../text/fold';
-import type { Timetable } from '../timetable';
+import { foldTokens } from '../format/fold';
+import { selectStations } from './stations';
+import type { Timetable } from './timetable';
 
 /** Longer than any station's name, and far below SQLite's limits. */
 export const MAX_SEARCH_LENGTH = 200;

@@ -1,5 +1,10 @@
-import { METRES_PER_DEGREE, RADIANS, wrapDegrees } from '../geo/distance';
-import type { Point } from '../geo/distance';
+import {
+  METRES_PER_DEGREE,
+  RADIANS,
+  wrapDegrees,
+  type Bounds,
+  type Point,
+} from '../geo/distance';
 
 /** Pixels from the top left of a picture. */
 export interface Pixel {
@@ -13,14 +18,6 @@ export interface Viewport {
   metresPerPixel: number;
   width: number;
   height: number;
-}
-
-/** Around the 180th meridian `west` or `east` may lie beyond ±180. */
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
 }
 
 /** A view whose pixels are metres east and south of `center`. */

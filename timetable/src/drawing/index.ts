@@ -1,0 +1,6 @@
+// What the app and the system maps share of drawing a map.
+export * from './labels';
+export { contrast, lineColors } from './line-colors';
+export * from './plane';
+export { distanceToSegment } from './shape-matching';
+export { svgPath } from './svg-path';

@@ -1,0 +1,96 @@
+import RBush, { type BBox } from 'rbush';
+import type { Pixel } from './plane';
+
+export interface Box extends Pixel {
+  width: number;
+  height: number;
+}
+
+export interface LabelRequest<T> {
+  item: T;
+  text: string;
+  at: Pixel;
+  /** Pixels to keep between `at` and the text. */
+  gap: number;
+}
+
+/** `x` and `y` are the top left of the text's box. */
+export interface PlacedLabel<T> extends Box {
+  item: T;
+  text: string;
+}
+
+/** Nothing measures text here, so this errs on the wide side. */
+export function textWidth(text: string, fontSize: number): number {
+  let ems = 0;
+  for (const letter of text) {
+    const capital = letter !== letter.toLowerCase();
+    ems += letter >= '\u2e80' ? 1.02 : capital ? 0.72 : 0.56;
+  }
+  return ems * fontSize;
+}
+
+function extentOf({ x, y, width, height }: Box): BBox {
+  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+}
+
+/** A square that reaches so far from a pixel. */
+export function boxAround({ x, y }: Pixel, reach: number): Box {
+  return { x: x - reach, y: y - reach, width: 2 * reach, height: 2 * reach };
+}
+
+/** Boxes for labels to keep clear of. */
+export class Obstacles {
+  private readonly tree = new RBush<BBox>();
+
+  constructor(boxes: readonly Box[]) {
+    this.tree.load(boxes.map(extentOf));
+  }
+
+  add(box: Box): void {
+    this.tree.insert(extentOf(box));
+  }
+
+  hit(box: Box): boolean {
+    return this.tree.collides(extentOf(box));
+  }
+}
+
+/** Where a label fits in the frame: beside, below or above its point. */
+export function labelBoxes(
+  { text, at, gap }: LabelRequest<unknown>,
+  fontSize: number,
+  frame: Box,
+): Box[] {
+  const [width, height] = [textWidth(text, fontSize), fontSize * 1.3];
+  return [
+    { x: at.x + gap, y: at.y - height / 2, width, height },
+    { x: at.x - gap - width, y: at.y - height / 2, width, height },
+    { x: at.x - width / 2, y: at.y + gap, width, height },
+    { x: at.x - width / 2, y: at.y - gap - height, width, height },
+  ].filter(
+    ({ x, y }) =>
+      x >= frame.x &&
+      y >= frame.y &&
+      x + width <= frame.x + frame.width &&
+      y + height <= frame.y + frame.height,
+  );
+}
+
+/** The earlier ones first, less any that would cover another or an obstacle. */
+export function placeLabels<T>(
+  requests: readonly LabelRequest<T>[],
+  fontSize: number,
+  frame: Box,
+  obstacles: readonly Box[] = [],
+): PlacedLabel<T>[] {
+  const taken = new Obstacles(obstacles);
+  return requests.flatMap((request) => {
+    const box = labelBoxes(request, fontSize, frame).find(
+      (each) => !taken.hit(each),
+    );
+    if (!box) return [];
+    taken.add(box);
+    return { ...box, item: request.item, text: request.text };
+  });
+}

@@ -1,0 +1,11 @@
+// What the compiler needs to write a schedule file.
+export { foldWords } from './fold';
+export * from './header';
+export { qualifiedId, stationId } from './ids';
+export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';
+export { pack, unpack, type Packed } from './packed';
+export { packPath } from './paths';
+export * from './rows';
+export { FORMAT_VERSION, INDEXES, TABLES } from './schema';
+export { searchCodes, searchTerms } from './search-keys';
+export { runsOn } from './service';

@@ -1,0 +1,13 @@
+// Distances and bearings.
+export {
+  METRES_PER_DEGREE,
+  RADIANS,
+  WORLD,
+  bearingBetween,
+  closestTo,
+  metresBetween,
+  spherePoint,
+  wrapDegrees,
+  type Bounds,
+  type Point,
+} from './distance';

@@ -1,0 +1,58 @@
+import type { Packed } from '../format/packed';
+import type { Line } from './line';
+import { PatternTrips, TripTimes, type CallTimes } from './trip-times';
+
+/** The trips of one line that make the same calls; see `PatternRow`. */
+export interface Pattern {
+  /** Its place in this file alone. Never store it. */
+  row: number;
+  key: string;
+  feed: number;
+  line: Line;
+  direction: 0 | 1;
+  shapeRow: number;
+  /** The row of each call's station. */
+  stations: Packed;
+  headsign: string;
+  firstCall: number;
+  trips: PatternTrips;
+}
+
+/** One number for a line and a direction, in the order that riders see. */
+export function directionKey(of: Pick<Pattern, 'line' | 'direction'>): number {
+  return of.line.row * 2 + of.direction;
+}
+
+/** How a rider gets on or off, by GTFS `pickup_type` or `drop_off_type`. */
+export const PICK_DROP = ['regular', 'none', 'phone', 'driver'] as const;
+export type PickDrop = (typeof PICK_DROP)[number];
+
+/** One position of a pattern. */
+export interface Call extends CallTimes {
+  pattern: Pattern;
+  position: number;
+  stopRow: number;
+  pickup: PickDrop;
+  dropOff: PickDrop;
+  /** The feed gave no time here. */
+  approximate: boolean;
+  headsign: string;
+}
+
+export function canBoard(call: Call): boolean {
+  return call.pickup !== 'none';
+}
+
+/** Where the feed gave no time for the call, or only a frequency for the trip. */
+export function isApproximate(trip: TripTimes, call: Call): boolean {
+  return call.approximate || trip.headway > 0;
+}
+
+/**
+ * A trip's id says which pattern leaves which of its calls when. It holds no
+ * row number, so a link outlives a sync that leaves the trip as it was.
+ */
+export function tripIdAt(trip: TripTimes, call: Call): string {
+  const second = trip.departure(call) - trip.serviceDay.start;
+  return `${call.pattern.key}-${call.position}-${second}`;
+}

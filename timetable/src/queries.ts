@@ -1,0 +1,30 @@
+// Opening a schedule, and every question that it answers.
+export { coverageOf, servesFully, type Coverage } from './calendar/coverage';
+export { serviceDayDepartures, type Departure } from './departures/service-day';
+export {
+  groupsLeaving,
+  loadStopCalls,
+  onlyLine,
+  type StopCalls,
+} from './departures/stop-calls';
+export * from './departures/stop-schedule';
+export { unusualDay } from './departures/unusual-day';
+export type { HeadsignGroup } from './departures/via';
+export { MODES, type Mode } from './format/modes';
+export { findLeg, planJourneys, type Journey, type Leg } from './journeys/plan';
+export * from './lines/find-line';
+export * from './lines/line-day';
+export { loadLinePatterns, type LinePatterns } from './lines/line-patterns';
+export type { Line } from './network/line';
+export * from './network/station';
+export { findStation, findStops } from './stations/find-stops';
+export * from './stations/nearest';
+export * from './stations/rematch';
+export { strokesWithin, type Stroke } from './tables/shapes';
+export type { Sql, SqlValue } from './tables/sql';
+export { MAX_SEARCH_LENGTH, stationsMatching } from './tables/station-search';
+export { networkCorners, stationsWithin } from './tables/stations';
+export { stopsOf } from './tables/stops';
+export { openTimetable, type Timetable } from './tables/timetable';
+export { legPath } from './trips/leg-path';
+export { findTrip, type StopTime, type Trip } from './trips/trip';

@@ -1,0 +1,94 @@
+import { MODES, MODE_BITS, type Mode } from '../format/modes';
+import { packedLengthSql, unpack } from '../format/packed';
+import type { StationRow, WheelchairCode } from '../format/rows';
+import { WORLD, type Bounds, type Point } from '../geo/distance';
+import type { Station } from '../network/station';
+import { IN_LIST, overlap, type SqlValue } from './sql';
+import type { Timetable } from './timetable';
+
+export const modesOf = (bits: number): Mode[] =>
+  MODES.filter((mode) => bits & MODE_BITS[mode]);
+
+export const wheelchairOf = (code: WheelchairCode): boolean | null =>
+  code === 0 ? null : code === 1;
+
+/** @param clauses What follows `FROM station`. */
+export async function selectStations(
+  { sql, lines }: Timetable,
+  clauses: string,
+  params: readonly SqlValue[],
+): Promise<Station[]> {
+  const rows = await sql.all<Omit<StationRow, 'terms' | 'codes'>>(
+    `SELECT id, publicId, modes, name, code, lat, lon, wheelchair, lines
+     FROM station ${clauses}`,
+    params,
+  );
+  return rows.map((row) => ({
+    row: row.id,
+    id: row.publicId,
+    name: row.name,
+    code: row.code,
+    lat: row.lat,
+    lon: row.lon,
+    modes: modesOf(row.modes),
+    lines: unpack(row.lines).map((line) => lines[line]!),
+    wheelchair: wheelchairOf(row.wheelchair),
+  }));
+}
+
+export async function stationsByRow(
+  timetable: Timetable,
+  rows: readonly number[],
+): Promise<Map<number, Station>> {
+  const stations = await selectStations(timetable, `WHERE id ${IN_LIST}`, [
+    JSON.stringify([...new Set(rows)]),
+  ]);
+  return new Map(stations.map((station) => [station.row, station]));
+}
+
+/** The station of a stop or a parent station, by a feed's own id. */
+export async function stationHolding(
+  timetable: Timetable,
+  feed: number,
+  sourceId: string,
+): Promise<Station | undefined> {
+  const [station] = await selectStations(
+    timetable,
+    `WHERE id = (SELECT station FROM stop
+       WHERE feed = ? AND (sourceId = ? OR parentId = ?))`,
+    [feed, sourceId, sourceId],
+  );
+  return station;
+}
+
+/** A mode's stations in the bounds; those with the most lines come first. */
+export function stationsWithin(
+  timetable: Timetable,
+  mode: Mode,
+  bounds = WORLD,
+  limit = -1,
+): Promise<Station[]> {
+  const { sql, params } = overlap(['lat', 'lon', 'lat', 'lon'], bounds);
+  return selectStations(
+    timetable,
+    `WHERE modes & ? AND ${sql}
+     ORDER BY ${packedLengthSql('lines')} DESC, id LIMIT ?`,
+    [MODE_BITS[mode], ...params, limit],
+  );
+}
+
+/** Two opposite corners of the box around a mode's stations, if it has any. */
+export async function networkCorners(
+  timetable: Timetable,
+  mode: Mode,
+): Promise<Point[]> {
+  const boxes = await timetable.sql.all<Bounds>(
+    `SELECT min(lat) AS south, min(lon) AS west, max(lat) AS north, max(lon) AS east
+     FROM station WHERE modes & ? HAVING count(*) > 0`,
+    [MODE_BITS[mode]],
+  );
+  return boxes.flatMap(({ south, west, north, east }) => [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ]);
+}

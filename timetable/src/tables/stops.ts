@@ -1,0 +1,100 @@
+import { qualifiedId } from '../format/ids';
+import { MODE_BITS, type Mode } from '../format/modes';
+import type { EntranceRow, StopRow } from '../format/rows';
+import { METRES_PER_DEGREE, spherePoint, type Point } from '../geo/distance';
+import type { Station, Stop } from '../network/station';
+import { IN_LIST, type SqlValue } from './sql';
+import { modesOf, stationsByRow, wheelchairOf } from './stations';
+import type { Timetable } from './timetable';
+
+/** @param known Their station, where the caller has it. */
+async function selectStops(
+  timetable: Timetable,
+  condition: string,
+  params: readonly SqlValue[],
+  known?: Station,
+): Promise<Stop[]> {
+  const { feeds } = timetable.header;
+  const rows = await timetable.sql.all<Omit<StopRow, 'x' | 'y' | 'z'>>(
+    `SELECT id, station, modes, feed, sourceId, parentId, name, code, platform,
+       heading, lat, lon, wheelchair FROM stop WHERE ${condition}`,
+    params,
+  );
+  const stationRows = rows.map((row) => row.station);
+  const stations = known ? null : await stationsByRow(timetable, stationRows);
+  return rows.map((row) => {
+    const station = known ?? stations!.get(row.station)!;
+    return {
+      row: row.id,
+      id: qualifiedId(feeds, row.feed, row.sourceId),
+      station,
+      parentId: row.parentId && qualifiedId(feeds, row.feed, row.parentId),
+      name: row.name ?? station.name,
+      code: row.code,
+      platform: row.platform,
+      heading: row.heading,
+      lat: row.lat,
+      lon: row.lon,
+      modes: modesOf(row.modes),
+      wheelchair: wheelchairOf(row.wheelchair),
+    };
+  });
+}
+
+/** Every stop of a station, in every mode. */
+export function stopsOf(
+  timetable: Timetable,
+  station: Station,
+): Promise<Stop[]> {
+  return selectStops(timetable, 'station = ?', [station.row], station);
+}
+
+export async function stopsByRow(
+  timetable: Timetable,
+  rows: readonly number[],
+): Promise<Map<number, Stop>> {
+  const params = [JSON.stringify(rows)];
+  const stops = await selectStops(timetable, `id ${IN_LIST}`, params);
+  return new Map(stops.map((stop) => [stop.row, stop]));
+}
+
+/**
+ * A mode's stops at the `count` nearest stations, of those that lie within so
+ * many metres north or south. SQLite ranks them to within millimetres.
+ */
+export function stopsNear(
+  timetable: Timetable,
+  from: Point,
+  mode: Mode,
+  count: number,
+  metres: number,
+): Promise<Stop[]> {
+  const degrees = metres / METRES_PER_DEGREE;
+  const band = [from.lat - degrees, from.lat + degrees];
+  const { x, y, z } = spherePoint(from);
+  const bit = MODE_BITS[mode];
+  // The `+ 0.0` keeps the squares from overflowing as integers, and
+  // `+station` keeps SQLite from walking an index where a scan is quicker.
+  return selectStops(
+    timetable,
+    `modes & ? AND station IN (
+       SELECT station FROM stop WHERE modes & ? AND lat BETWEEN ? AND ?
+       GROUP BY +station
+       ORDER BY min((x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
+         + (z - ? + 0.0) * (z - ?)), station
+       LIMIT ?)`,
+    [bit, bit, ...band, x, x, y, y, z, z, count],
+  );
+}
+
+/** The entrances of a stop's parent station. */
+export function entrancesOf(
+  { sql }: Timetable,
+  stop: Stop,
+): Promise<EntranceRow[]> {
+  return sql.all(
+    `SELECT entrance.* FROM stop JOIN entrance USING (parentId, feed)
+     WHERE stop.id = ?`,
+    [stop.row],
+  );
+}

@@ -1,0 +1,3 @@
+// Dates, instants and the agency's zone.
+export * from './dates';
+export { Zone, type WallTime, type ZoneOffset } from './zone';

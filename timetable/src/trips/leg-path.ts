@@ -1,0 +1,32 @@
+import { metresFrom, projector } from '../drawing/plane';
+import { matchStops, type ShapeMatch } from '../drawing/shape-matching';
+import type { Point } from '../geo/distance';
+import { shapeOf } from '../tables/shapes';
+import type { Timetable } from '../tables/timetable';
+import type { StopTime, Trip } from './trip';
+
+/** The part of its trip's shape that a leg rides along. */
+export async function legPath(
+  timetable: Timetable,
+  { trip, stopTimes }: { trip: Trip; stopTimes: StopTime[] },
+): Promise<Point[]> {
+  const points = await shapeOf(timetable, trip.pattern);
+  if (points.length < 2) return stopTimes.map(({ stop }) => stop);
+
+  const project = projector(metresFrom(points[0]!));
+  const matches = matchStops(
+    points.map(project),
+    trip.stopTimes.map(({ stop }) => project(stop)),
+  );
+  const onShape = ({ segment, share }: ShapeMatch): Point => {
+    const [a, b] = [points[segment]!, points[segment + 1]!];
+    return {
+      lat: a.lat + share * (b.lat - a.lat),
+      lon: a.lon + share * (b.lon - a.lon),
+    };
+  };
+  const first = matches[trip.boardingIndex]!;
+  const last = matches[trip.boardingIndex + stopTimes.length - 1]!;
+  const between = points.slice(first.segment + 1, last.segment + 1);
+  return [onShape(first), ...between, onShape(last)];
+}

@@ -1,0 +1,82 @@
+import type { Line } from '../network/line';
+import {
+  isApproximate,
+  tripIdAt,
+  type Call,
+  type Pattern,
+} from '../network/pattern';
+import type { Stop } from '../network/station';
+import { TripTimes } from '../network/trip-times';
+import { callsOf, patternByKey } from '../tables/patterns';
+import { stopsByRow } from '../tables/stops';
+import type { Timetable } from '../tables/timetable';
+import { dayOf, isIsoDate, type Instant, type IsoDate } from '../time/dates';
+
+/** One trip's call. */
+export interface StopTime extends Pick<
+  Call,
+  'headsign' | 'pickup' | 'dropOff' | 'approximate'
+> {
+  stop: Stop;
+  arrival: Instant;
+  departure: Instant;
+}
+
+/** One vehicle's run on one service day. */
+export interface Trip {
+  id: string;
+  serviceDate: IsoDate;
+  line: Line;
+  pattern: Pattern;
+  stopTimes: StopTime[];
+  /** The stop time that the id was made at: the rider's stop. */
+  boardingIndex: number;
+  /** Seconds between vehicles where the trip has no exact times, else 0. */
+  headway: number;
+}
+
+/** @param calls All of the trip's pattern's. */
+export async function tripOf(
+  timetable: Timetable,
+  times: TripTimes,
+  calls: readonly Call[],
+  boardingIndex: number,
+): Promise<Trip> {
+  const boarding = calls[boardingIndex]!;
+  const stopRows = calls.map((call) => call.stopRow);
+  const stops = await stopsByRow(timetable, stopRows);
+  return {
+    id: tripIdAt(times, boarding),
+    serviceDate: times.serviceDay.date,
+    line: boarding.pattern.line,
+    pattern: boarding.pattern,
+    boardingIndex,
+    headway: times.headway,
+    stopTimes: calls.map((call) => ({
+      stop: stops.get(call.stopRow)!,
+      arrival: times.arrival(call),
+      departure: times.departure(call),
+      headsign: call.headsign,
+      pickup: call.pickup,
+      dropOff: call.dropOff,
+      approximate: isApproximate(times, call),
+    })),
+  };
+}
+
+/** Undefined where no trip with that `tripIdAt` runs on the service day. */
+export async function findTrip(
+  timetable: Timetable,
+  id: string,
+  serviceDate: IsoDate,
+): Promise<Trip | undefined> {
+  if (!isIsoDate(serviceDate)) return undefined;
+  const [key = '', position] = id.split('-');
+  const pattern = await patternByKey(timetable, key);
+  const calls = pattern ? await callsOf(timetable, pattern) : [];
+  const boarding = calls[Number(position)];
+  const times = boarding?.pattern.trips
+    .runningOn(timetable.zone.serviceDay(dayOf(serviceDate)))
+    .find((trip) => tripIdAt(trip, boarding) === id);
+  return times && tripOf(timetable, times, calls, Number(position));
+}
