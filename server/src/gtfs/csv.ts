@@ -1,13 +1,9 @@
-import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import type { ParseStepResult } from 'papaparse';
 import { LIMITS, overLimit } from './limits';
 
-export const LINE_FEED = 10;
-const CARRIAGE_RETURN = 13;
-
 /** Padding would hide an opening quote. An escaped quote is left alone. */
-const PADDED_QUOTE = /(^|,)[ \t]+"(?!"[^,\s])/gm;
+const PADDED_QUOTE = /(^|,)[ \t\uFEFF]+"(?!"[^,\s])/gm;
 
 export interface CsvRow {
   cells: string[];
@@ -17,7 +13,7 @@ export interface CsvRow {
   looseQuote: boolean;
 }
 
-type Fail = (reason: string, line: number, cell?: number) => never;
+type Fail = (reason: string, line?: number) => never;
 
 /** Streams the rows of comma-separated UTF-8, blank ones included. */
 export async function readCsv(
@@ -27,13 +23,21 @@ export async function readCsv(
 ): Promise<void> {
   const tooLong = (): string =>
     overLimit(LIMITS.rowLength, 'characters in a row');
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   let line = 1;
   let openRow = '';
-  let openLine: Buffer = Buffer.alloc(0);
+  let openLine = '';
 
-  function parse(lines: Buffer): void {
-    const valid = isUtf8(lines);
-    let text = (openRow + lines.toString()).replace(/^\uFEFF+/, '');
+  function decode(chunk?: Buffer): string {
+    try {
+      return decoder.decode(chunk, { stream: !!chunk });
+    } catch {
+      return fail('the text is not UTF-8; save the file as UTF-8');
+    }
+  }
+
+  function parse(lines: string): void {
+    let text = openRow + lines;
     if (text.includes('\r')) text = text.replace(/\r\n?/g, '\n');
     const quoted = text.includes('"');
     if (quoted) text = text.replace(PADDED_QUOTE, '$1"');
@@ -47,10 +51,7 @@ export async function readCsv(
       // The text ends on a line break, so its last row is empty or unfinished.
       if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
         return;
-      const garbled = valid ? -1 : cells.findIndex(isGarbled);
-      if (garbled >= 0) {
-        fail('the text is not UTF-8; save the file as UTF-8', line, garbled);
-      }
+
       if (text.length > LIMITS.rowLength && length(cells) > LIMITS.rowLength) {
         fail(tooLong(), line);
       }
@@ -66,21 +67,18 @@ export async function readCsv(
   }
 
   for await (const chunk of bytes) {
-    const pending = Buffer.concat([openLine, chunk]);
+    const pending = openLine + decode(chunk);
     // A final carriage return may be the first half of a line break.
     const end =
-      pending.lastIndexOf(LINE_FEED) + 1 ||
-      pending.subarray(0, -1).lastIndexOf(CARRIAGE_RETURN) + 1;
-    parse(pending.subarray(0, end));
-    openLine = pending.subarray(end);
+      pending.lastIndexOf('\n') + 1 ||
+      pending.slice(0, -1).lastIndexOf('\r') + 1;
+    parse(pending.slice(0, end));
+    openLine = pending.slice(end);
     if (openLine.length > LIMITS.rowLength) fail(tooLong(), line);
   }
-  if (openLine.length) parse(Buffer.concat([openLine, Buffer.of(LINE_FEED)]));
+  openLine += decode();
+  if (openLine) parse(`${openLine}\n`);
   if (openRow) fail('a quote is not closed', line);
-}
-
-function isGarbled(cell: string): boolean {
-  return cell.includes('\uFFFD');
 }
 
 function length(cells: string[]): number {

@@ -1,7 +1,8 @@
-import { LINE_FEED } from './csv';
 import { FeedError } from './feed-error';
 import { LINE_LIMITS, overLimit, type TableName } from './limits';
 import type { Source } from './source';
+
+const LINE_FEED = 10;
 
 /** Tables of shorter lines are small, and are refused as they are parsed. */
 const SHORT_LINE_BYTES = 16;

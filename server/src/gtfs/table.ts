@@ -38,9 +38,8 @@ export async function readTable<Column extends string>(
   let headerLine = 0;
   let row: Record<Column, Cell> | undefined;
 
-  function fail(reason: string, line?: number, cell?: number): never {
-    const column = cell === undefined ? undefined : header?.[cell];
-    throw new FeedError({ feed, file, line, column }, reason);
+  function fail(reason: string, line?: number): never {
+    throw new FeedError({ feed, file, line }, reason);
   }
 
   function cellFor(names: string[], column: Column): Cell {

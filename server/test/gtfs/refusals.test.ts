@@ -95,13 +95,20 @@ describe('a table that cannot be read without guessing', () => {
   });
 
   test.each([
-    ['latin1', 'line 3, column stop_name: the text is not UTF-8'],
-    ['utf16le', 'line 1: the text is not UTF-8'],
+    ['latin1', 'stops.txt: the text is not UTF-8'],
+    ['utf16le', 'stops.txt: the text is not UTF-8'],
   ] as const)('text in %s', async (encoding, cause) => {
     const mark = encoding === 'utf16le' ? '\uFEFF' : '';
     const text = mark + good['stops.txt'].replace('B,B', 'B,Comédie');
     const files = { ...good, 'stops.txt': Buffer.from(text, encoding) };
     expect(await refusal(writeFolder(files))).toContain(cause);
+  });
+
+  test('text that ends in the middle of a character', async () => {
+    const text = Buffer.from(`${good['stops.txt']}Z,é`).subarray(0, -1);
+    expect(
+      await refusal(writeFolder({ ...good, 'stops.txt': text })),
+    ).toContain('stops.txt: the text is not UTF-8');
   });
 
   test.each([
