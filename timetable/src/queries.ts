@@ -26,5 +26,6 @@ export { MAX_SEARCH_LENGTH, stationsMatching } from './tables/station-search';
 export { networkCorners, stationsWithin } from './tables/stations';
 export { stopsOf } from './tables/stops';
 export { openTimetable, type Timetable } from './tables/timetable';
+export { HEADER_QUERY, headerFrom } from './tables/upgrade';
 export { legPath } from './trips/leg-path';
 export { findTrip, type StopTime, type Trip } from './trips/trip';

@@ -1,9 +1,7 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Coverage, Timetable } from '@offline-transit/timetable/queries';
 import { clockText, type Instant } from '@offline-transit/timetable/time';
-import { noScheduleIn } from '../publish/no-schedule';
-import { openScheduleFile } from '../sqlite/open-schedule';
+import { openScheduleFile } from '../release/open-schedule';
+import { readSchedule } from '../release/release';
 import { log, type OutputOptions } from './output';
 
 export interface QueryOptions extends OutputOptions {
@@ -12,13 +10,7 @@ export interface QueryOptions extends OutputOptions {
 
 /** The timetable in a folder made by `build`, open until the process ends. */
 export async function openData(dir: string): Promise<Timetable> {
-  const file = join(dir, 'db/latest.sqlite');
-  if (!existsSync(file)) throw noScheduleIn(dir);
-  try {
-    return (await openScheduleFile(file)).timetable;
-  } catch (error) {
-    throw new Error(`Cannot read ${file}: ${(error as Error).message}`);
-  }
+  return (await openScheduleFile(readSchedule(dir).bytes)).timetable;
 }
 
 export function noSuchStop(

@@ -9,8 +9,8 @@ import {
   type Instant,
   type ZoneOffset,
 } from '@offline-transit/timetable/time';
+import { memoize } from 'es-toolkit';
 import { FeedError } from '../gtfs/feed-error';
-import { getOrAdd } from './collections';
 import type { FeedTrips } from './feed-trips';
 
 const YEAR = 366;
@@ -30,9 +30,9 @@ export function clocksOf(
   const firstDay = Math.min(...feeds.map((f) => f.coverage.firstDay));
   const lastDay = Math.max(...feeds.map((f) => f.coverage.lastDay));
   const { timezone } = feeds[0]!.agencies[0]!;
-  const compared = new Map<string, ZoneOffset[]>();
-  const clocks = (zone: string): ZoneOffset[] =>
-    getOrAdd(compared, zone, () => offsetsOf(zone, firstDay, lastDay + YEAR));
+  const clocks = memoize((zone: string) =>
+    offsetsOf(zone, firstDay, lastDay + YEAR),
+  );
 
   for (const feed of feeds) {
     for (const { name, timezone: zone } of feed.agencies) {

@@ -13,7 +13,7 @@ import { headerOf } from './header';
 import { joinLines } from './lines';
 import { patternRows } from './pattern-rows';
 import { joinPatterns } from './patterns';
-import { Services } from './services';
+import { sharedServices } from './services';
 import { stationRows } from './station-rows';
 import { joinStations } from './stations';
 
@@ -71,7 +71,7 @@ export async function compileSchedule(
 /** One at a time, so that only one feed's stop times are ever in memory. */
 async function readFeeds(options: CompileOptions): Promise<FeedTrips[]> {
   if (options.feeds.length === 0) throw new Error('There is no feed to build');
-  const services = new Services();
+  const services = sharedServices();
   const feeds: FeedTrips[] = [];
   for (const { id, path } of options.feeds) {
     if (feeds.some((feed) => feed.id === id)) {

@@ -1,7 +1,6 @@
-import type { Feed, Service } from '@offline-transit/timetable/format';
+import type { Feed } from '@offline-transit/timetable/format';
 import { weekdayOf, type Day } from '@offline-transit/timetable/time';
 import type { Calendar } from '../gtfs/calendars';
-import { addTo } from './collections';
 import { nextOn, weeklyStarts, type Services } from './services';
 
 const NEIGHBOURS = [-7, -1, 1, 7];
@@ -21,9 +20,7 @@ export function coveredDatesOf(
 ): CoveredDates | undefined {
   let firstDay = Infinity;
   let lastDay = -Infinity;
-  const byService = new Map<Service, number>();
-  for (const [calendar, count] of tripCounts) {
-    addTo(byService, services.of(calendar), count);
+  for (const calendar of tripCounts.keys()) {
     const ends = calendar.ranges.flatMap((r) => [r.firstDay, r.lastDay]);
     for (const day of [...ends, ...calendar.added]) {
       firstDay = Math.min(firstDay, day);
@@ -32,7 +29,7 @@ export function coveredDatesOf(
   }
   if (firstDay > lastDay) return undefined;
 
-  const trips = tripsByDay(byService, firstDay, lastDay);
+  const trips = tripsByDay(tripCounts, services, firstDay, lastDay);
   const usual = usualTrips(trips, firstDay);
   const thinDays: Feed['thinDays'] = [];
   let lastFullDay: Day | undefined;
@@ -51,7 +48,8 @@ export function coveredDatesOf(
 
 /** Sums week-to-week changes, so a century-long calendar costs no more. */
 function tripsByDay(
-  byService: Map<Service, number>,
+  tripCounts: Map<Calendar, number>,
+  services: Services,
   firstDay: Day,
   lastDay: Day,
 ): Float64Array {
@@ -61,7 +59,8 @@ function tripsByDay(
     trips[from - firstDay]! += count;
     trips[until - firstDay]! -= count;
   };
-  for (const [service, count] of byService) {
+  for (const [calendar, count] of tripCounts) {
+    const service = services(calendar);
     for (const day of weeklyStarts(service)) {
       change(day, nextOn(weekdayOf(day), service.lastDay + 1), count);
     }

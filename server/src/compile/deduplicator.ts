@@ -1,11 +1,11 @@
 import type { PickDropCode } from '@offline-transit/timetable/format';
+import { memoize } from 'es-toolkit';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
 import { BLANK, type StopTime } from '../gtfs/stop-times';
 import type { GtfsStop } from '../gtfs/stops';
 import type { GtfsTrip } from '../gtfs/trips';
-import { getOrAdd, keyOfNumbers } from './collections';
 import { interpolate } from './interpolate';
 import { orderedStopTimes } from './ordered-stop-times';
 
@@ -31,23 +31,57 @@ export interface TripStopTimes {
   lead: number;
 }
 
-/** Reduces a feed's trips to the few courses that they share. */
-export class Deduplicator {
-  private readonly callLists = new Map<string, Call[]>();
-  private readonly timings = new Map<string, Timing>();
-  private readonly scratch = new Int32Array(2 * LIMITS.callsOfTrip);
-  private distinctCalls = 0;
+/** A key that is equal exactly when the numbers are. */
+function keyOf({ buffer, byteOffset, byteLength }: Int32Array): string {
+  return Buffer.from(buffer, byteOffset, byteLength).toString('latin1');
+}
 
-  constructor(private readonly feed: GtfsFeed) {}
+/**
+ * Reduces a feed's trips to the few calls and timings that they share. The
+ * function gives undefined where no rider could board the trip.
+ *
+ * @throws FeedError where a trip's times cannot be read without guessing.
+ */
+export function deduplicator(
+  feed: GtfsFeed,
+): (trip: GtfsTrip) => TripStopTimes | undefined {
+  const { notes } = feed;
+  const scratch = new Int32Array(2 * LIMITS.callsOfTrip);
+  const shared = memoize((timing: Timing) => timing.slice(), {
+    getCacheKey: keyOf,
+  });
+  const callLists = new Map<string, Call[]>();
+  let distinctCalls = 0;
 
-  /**
-   * Undefined where no rider could board the trip.
-   *
-   * @throws FeedError where its times cannot be read without guessing.
-   */
-  of(trip: GtfsTrip): TripStopTimes | undefined {
-    const { notes } = this.feed;
-    const all = orderedStopTimes(this.feed, trip);
+  /** Riders still board at the last known stop if the trip goes on from it. */
+  function callsOf(known: StopTime[], last: StopTime): Call[] {
+    known.forEach((each, index) => {
+      const flags = +(each.departure === BLANK) + 2 * +(each === last);
+      scratch[index] = each.call.index * 4 + flags;
+    });
+    const key = keyOf(scratch.subarray(0, known.length));
+    const seen = callLists.get(key);
+    if (seen) return seen;
+    distinctCalls += known.length;
+    if (distinctCalls > LIMITS.distinctCalls) {
+      throw new FeedError(
+        { feed: feed.id, file: 'stop_times.txt' },
+        overLimit(LIMITS.distinctCalls, 'distinct calls'),
+      );
+    }
+    const calls = known.map((each, index): Call => ({
+      stop: each.call.stop!,
+      pickup: each === last ? NOT_ALLOWED : each.call.pickup,
+      dropOff: index === 0 ? NOT_ALLOWED : each.call.dropOff,
+      approximate: each.departure === BLANK,
+      headsign: each === last ? '' : each.call.headsign,
+    }));
+    callLists.set(key, calls);
+    return calls;
+  }
+
+  return (trip) => {
+    const all = orderedStopTimes(feed, trip);
     const known = all.filter(({ call }) => {
       if (!call.stop) notes.add('unknownStop', JSON.stringify(call.stopId));
       return call.stop;
@@ -57,52 +91,18 @@ export class Deduplicator {
       notes.add('shortTrip', `trip ${trip.id}`);
       return undefined;
     }
-    const calls = this.callsOf(known, last!);
-    const blanks = known.filter(
-      (stopTime) => stopTime.departure === BLANK,
-    ).length;
+    const calls = callsOf(known, last!);
+    const blanks = known.filter(({ departure }) => departure === BLANK).length;
     if (blanks > 0) {
       notes.add('blankTime', `trip ${trip.id}`, blanks);
       interpolate(all);
     }
     const start = known[0]!.departure;
-    const timing = this.timingOf(known, start);
-    return { calls, timing, start, lead: start - all[0]!.departure };
-  }
-
-  /** Riders still board at the last known stop if the trip goes on from it. */
-  private callsOf(known: StopTime[], last: StopTime): Call[] {
-    const { scratch } = this;
-    known.forEach((stopTime, index) => {
-      const flags = +(stopTime.departure === BLANK) + 2 * +(stopTime === last);
-      scratch[index] = stopTime.call.index * 4 + flags;
-    });
-    const key = keyOfNumbers(scratch.subarray(0, known.length));
-    return getOrAdd(this.callLists, key, () => {
-      this.distinctCalls += known.length;
-      if (this.distinctCalls > LIMITS.distinctCalls) {
-        throw new FeedError(
-          { feed: this.feed.id, file: 'stop_times.txt' },
-          overLimit(LIMITS.distinctCalls, 'distinct calls'),
-        );
-      }
-      return known.map((stopTime, index) => ({
-        stop: stopTime.call.stop!,
-        pickup: stopTime === last ? NOT_ALLOWED : stopTime.call.pickup,
-        dropOff: index === 0 ? NOT_ALLOWED : stopTime.call.dropOff,
-        approximate: stopTime.departure === BLANK,
-        headsign: stopTime === last ? '' : stopTime.call.headsign,
-      }));
-    });
-  }
-
-  private timingOf(known: StopTime[], start: number): Timing {
-    const { scratch } = this;
     known.forEach(({ arrival, departure }, index) => {
       scratch[index] = departure - start;
       scratch[known.length + index] = departure - arrival;
     });
-    const timing = scratch.subarray(0, 2 * known.length);
-    return getOrAdd(this.timings, keyOfNumbers(timing), () => timing.slice());
-  }
+    const timing = shared(scratch.subarray(0, 2 * known.length));
+    return { calls, timing, start, lead: start - all[0]!.departure };
+  };
 }

@@ -3,13 +3,12 @@ import {
   bearingBetween,
   type Point,
 } from '@offline-transit/timetable/geo';
-import { pairsOf } from './collections';
-import { sortedBy } from './order';
+import { memoize, sortBy, sumBy, windowed } from 'es-toolkit';
 
-/** Each way is compared with this many of the longest settled ones. */
+/** Each sequence is compared with this many of the longest settled ones. */
 const MOST_REFERENCES = 50;
 
-/** Steps between shared stations that put a way's direction beyond doubt. */
+/** Steps between shared stations that put a sequence's direction beyond doubt. */
 const CLEAR_AGREEMENT = 3;
 
 type Direction = 0 | 1;
@@ -19,8 +18,8 @@ export interface StationSequence {
   /** The same station is the same object. */
   stations: Point[];
   /** The feed's `direction_id`. */
-  given: Direction | null;
-  trips: number;
+  direction: Direction | null;
+  trips: readonly unknown[];
 }
 
 interface Reference {
@@ -30,30 +29,31 @@ interface Reference {
 }
 
 /**
- * The direction of each of a line's ways. The feed's own are kept where it
+ * The direction of each of a line's sequences. The feed's own are kept where it
  * tells two apart, unless the stops plainly contradict one; the rest follow
  * from the order of shared stations.
  */
 export function directionsOf<T extends StationSequence>(
   sequences: T[],
 ): Map<T, Direction> {
-  const busiest = sortedBy(sequences, (sequence) => [
-    -sequence.trips * sequence.stations.length,
+  const busiest = sortBy(sequences, [
+    ({ trips, stations }) => -trips.length * stations.length,
   ]);
   const mains = ([0, 1] as const).flatMap((direction) => {
-    const main = busiest.find(({ given }) => given === direction);
+    const main = busiest.find((each) => each.direction === direction);
     return main ? referenceTo(main, direction) : [];
   });
   const directions = new Map<T, Direction>();
   const references: Reference[] = [];
-  const ordered = sortedBy(sequences, (sequence) => [
-    +(sequence.given === null),
-    -new Set(sequence.stations).size,
+  const reach = memoize(({ stations }: T) => new Set(stations).size);
+  const ordered = sortBy(sequences, [
+    (s) => s.direction === null,
+    (s) => -reach(s),
   ]);
   for (const sequence of ordered) {
     const direction =
       (mains.length === 2 ? checked(sequence, mains) : null) ??
-      (references[0] ? infer(sequence, references) : (sequence.given ?? 0));
+      (references[0] ? infer(sequence, references) : (sequence.direction ?? 0));
     directions.set(sequence, direction);
     if (references.length < MOST_REFERENCES) {
       references.push(referenceTo(sequence, direction));
@@ -75,13 +75,16 @@ function checked(
   sequence: StationSequence,
   mains: Reference[],
 ): Direction | null {
-  if (sequence.given === null) return null;
-  const [own, other] = [mains[sequence.given]!, mains[1 - sequence.given]!];
+  if (sequence.direction === null) return null;
+  const [own, other] = [
+    mains[sequence.direction]!,
+    mains[1 - sequence.direction]!,
+  ];
   const contradicted =
     ![sequence, own.sequence, other.sequence].some(isLoop) &&
     agreement(sequence, own) <= -CLEAR_AGREEMENT &&
     agreement(sequence, other) >= CLEAR_AGREEMENT;
-  return contradicted ? other.direction : sequence.given;
+  return contradicted ? other.direction : sequence.direction;
 }
 
 function infer(sequence: StationSequence, references: Reference[]): Direction {
@@ -101,10 +104,10 @@ function agreement(
   { positions }: Reference,
 ): number {
   const shared = stations.flatMap((station) => positions.get(station) ?? []);
-  return pairsOf(shared).reduce((sum, [a, b]) => sum + Math.sign(b - a), 0);
+  return sumBy(windowed(shared, 2), ([a, b]) => Math.sign(b! - a!));
 }
 
-/** Negative where two ways head for opposite sides of the map. */
+/** Negative where two sequences head for opposite sides of the map. */
 function alignment(a: StationSequence, b: StationSequence): number {
   if (isLoop(a) || isLoop(b)) return 0;
   return Math.cos((bearingOf(a) - bearingOf(b)) * RADIANS);

@@ -1,18 +1,17 @@
 import type { Service } from '@offline-transit/timetable/format';
+import { sortBy } from 'es-toolkit';
 import type { Calendar } from '../gtfs/calendars';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
 import type { Frequency, GtfsTripRow } from '../gtfs/trips';
-import { addTo, getOrAdd } from './collections';
 import {
-  Deduplicator,
+  deduplicator,
   type Call,
   type Timing,
   type TripStopTimes,
 } from './deduplicator';
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
-import { sortedBy } from './order';
 import type { Services } from './services';
 
 export interface Trip {
@@ -38,14 +37,14 @@ export interface FeedTrips extends Omit<GtfsFeed, 'trips' | 'stopTimes'> {
 /** @throws FeedError where a trip is unreadable, or none ever runs. */
 export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
   const { id, info, shapes, transfers, notes } = feed;
-  const deduplicator = new Deduplicator(feed);
-  const groups = new Map<Call[], Map<string, RoutePattern>>();
+  const stopTimesOf = deduplicator(feed);
+  const byCalls = new Map<Call[], Map<string, RoutePattern>>();
   const tripCounts = new Map<Calendar, number>();
   let total = 0;
 
   // In order of id, so that the order of rows leaves no trace.
-  for (const trip of sortedBy(feed.trips, (each) => [each.id])) {
-    const stopTimes = trip.tripRows.size > 0 && deduplicator.of(trip);
+  for (const trip of sortBy(feed.trips, ['id'])) {
+    const stopTimes = trip.tripRows.size > 0 && stopTimesOf(trip);
     if (!stopTimes) continue;
     const { calls, timing } = stopTimes;
     const starts = startsOf(stopTimes, trip.frequencies);
@@ -55,18 +54,18 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
       const place = { feed: id, file: 'trips.txt' };
       throw new FeedError(place, overLimit(LIMITS.trips, 'trips'));
     }
-    const tripRows = sortedBy(trip.tripRows, ([, each]) => [keyOf(each)]);
-    for (const [calendar, tripRow] of tripRows) {
-      const { trips } = getOrAdd(
-        getOrAdd(groups, calls, () => new Map<string, RoutePattern>()),
-        keyOf(tripRow),
-        (): RoutePattern => ({ ...tripRow, calls, trips: [] }),
-      );
-      const service = services.of(calendar);
+    const byRow = byCalls.get(calls) ?? new Map<string, RoutePattern>();
+    byCalls.set(calls, byRow);
+    const rows = sortBy([...trip.tripRows], [([, row]) => keyOf(row)]);
+    for (const [calendar, row] of rows) {
+      const key = keyOf(row);
+      if (!byRow.has(key)) byRow.set(key, { ...row, calls, trips: [] });
+      const { trips } = byRow.get(key)!;
+      const service = services(calendar);
       for (const [start, headway] of starts) {
         trips.push({ service, start, timing, headway });
       }
-      addTo(tripCounts, calendar, starts.length);
+      tripCounts.set(calendar, (tripCounts.get(calendar) ?? 0) + starts.length);
     }
   }
 
@@ -81,11 +80,11 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
   return {
     id,
     info,
-    agencies: sortedBy(feed.agencies, (agency) => [agency.id]),
+    agencies: sortBy(feed.agencies, ['id']),
     shapes,
     transfers,
     notes,
-    routePatterns: [...groups.values()].flatMap((kinds) => [...kinds.values()]),
+    routePatterns: [...byCalls.values()].flatMap((rows) => [...rows.values()]),
     coverage,
   };
 }

@@ -8,10 +8,9 @@ import {
   bearingBetween,
   metresBetween,
 } from '@offline-transit/timetable/geo';
+import { groupBy, memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
-import { getOrAdd, groupBy, pairsOf } from './collections';
 import type { FeedTrips } from './feed-trips';
-import { sortedBy } from './order';
 import type { Pattern } from './patterns';
 import { FlatShape } from './flat-shape';
 
@@ -23,7 +22,7 @@ export interface Geometry {
   shapeOf: Map<Pattern, number>;
   strokes: StrokeRow[];
   /** Null where vehicles leave in different directions. */
-  headingOf: Map<GtfsStop, number | null>;
+  headingOf(stop: GtfsStop): number | null;
 }
 
 export function drawPatterns(
@@ -32,44 +31,41 @@ export function drawPatterns(
   stationOf: Map<GtfsStop, number>,
 ): Geometry {
   const finders = feeds.map(shapeFinder);
-  const shapes = new Map<string, ShapeRow>();
+  const shapes: ShapeRow[] = [];
+  const rowOf = memoize(
+    (path: Omit<ShapeRow, 'id'>) =>
+      shapes.push({ id: shapes.length, ...path }) - 1,
+    { getCacheKey: JSON.stringify },
+  );
   const shapeOf = new Map<Pattern, number>();
   const shaped = new Set<Pattern>();
-  const headings = new Map<GtfsStop, number[]>();
+  const headingsAt = memoize<(stop: GtfsStop) => number[]>(() => []);
 
   for (const pattern of patterns) {
     const stops = pattern.calls.map(({ stop }) => stop);
     const flat = finders[pattern.feed]!(pattern.shapeIds, stops);
     if (flat) shaped.add(pattern);
     const path = packPath((flat ?? FlatShape.through(stops)).points());
-    const shape = getOrAdd(shapes, JSON.stringify(path), () => ({
-      id: shapes.size,
-      ...path,
-    }));
-    shapeOf.set(pattern, shape.id);
+    shapeOf.set(pattern, rowOf(path));
 
     const onShape = flat?.headings(stops);
-    pairsOf(pattern.calls).forEach(([{ stop, pickup }, next], index) => {
-      if (pickup === 1 || metresBetween(stop, next.stop) === 0) return;
-      getOrAdd(headings, stop, () => []).push(
-        onShape?.[index] ?? bearingBetween(stop, next.stop),
-      );
+    pattern.calls.forEach(({ stop, pickup }, index) => {
+      const next = stops[index + 1] ?? stop;
+      if (pickup === 1 || metresBetween(stop, next) === 0) return;
+      headingsAt(stop).push(onShape?.[index] ?? bearingBetween(stop, next));
     });
   }
 
-  const strokes = [...groupBy(patterns, ({ line }) => line)].flatMap(
-    ([line, own]) => {
-      const best = sortedBy(own, (p) => [+!shaped.has(p), -p.calls.length]);
-      const drawn = covering(best, stationOf).map((p) => shapeOf.get(p)!);
-      return [...new Set(drawn)].map((shape) => ({ line, shape }));
-    },
-  );
-  return {
-    shapes: [...shapes.values()],
-    shapeOf,
-    strokes,
-    headingOf: new Map(Array.from(headings, ([s, all]) => [s, agreed(all)])),
-  };
+  const best = sortBy(patterns, [
+    (p) => !shaped.has(p),
+    (p) => -p.calls.length,
+  ]);
+  const byLine = Object.values(groupBy(best, ({ line }) => line));
+  const strokes = byLine.flatMap((own) => {
+    const drawn = covering(own, stationOf).map((p) => shapeOf.get(p)!);
+    return uniq(drawn).map((shape) => ({ line: own[0]!.line, shape }));
+  });
+  return { shapes, shapeOf, strokes, headingOf: (s) => agreed(headingsAt(s)) };
 }
 
 /** Finds the first of the named shapes that passes the stops. */
@@ -77,15 +73,15 @@ function shapeFinder({
   shapes,
   notes,
 }: FeedTrips): (ids: string[], stops: GtfsStop[]) => FlatShape | undefined {
-  const flats = new Map<string, FlatShape | null>();
+  const flatOf = memoize((id: string) => {
+    const points = shapes(id);
+    if (!points) notes.add('missingShape', id);
+    return points && FlatShape.through(points);
+  });
   const strays = new Set<string>();
   return (ids, stops) => {
     for (const id of ids) {
-      const flat = getOrAdd(flats, id, () => {
-        const points = shapes(id);
-        if (!points) notes.add('missingShape', id);
-        return points ? FlatShape.through(points) : null;
-      });
+      const flat = flatOf(id);
       const fitted = flat?.along(stops);
       if (fitted) return fitted;
       if (flat && !strays.has(id)) notes.add('strayShape', id);
@@ -103,19 +99,16 @@ function covering(
   const links = new Set<string>();
   return patterns.filter(({ calls }) => {
     const before = links.size;
-    for (const [a, b] of pairsOf(calls.map((c) => stationOf.get(c.stop)!))) {
-      links.add(`${Math.min(a, b)} ${Math.max(a, b)}`);
-    }
+    const stations = calls.map(({ stop }) => stationOf.get(stop)!);
+    for (const link of windowed(stations, 2)) links.add(link.sort().join());
     return links.size > before;
   });
 }
 
 function agreed(headings: number[]): number | null {
-  let [east, north] = [0, 0];
-  for (const heading of headings) {
-    east += Math.sin(heading * RADIANS);
-    north += Math.cos(heading * RADIANS);
-  }
+  if (headings.length === 0) return null;
+  const east = sumBy(headings, (heading) => Math.sin(heading * RADIANS));
+  const north = sumBy(headings, (heading) => Math.cos(heading * RADIANS));
   const mean = Math.atan2(east, north) / RADIANS;
   const least = Math.cos(HEADING_SPREAD * RADIANS);
   return headings.every((each) => Math.cos((each - mean) * RADIANS) >= least)

@@ -1,7 +1,8 @@
 import { foldWords } from '@offline-transit/timetable/format';
+import { memoize } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
-import { commonest, getOrAdd, pairsOf } from './collections';
 import type { FeedTrips, RoutePattern } from './feed-trips';
+import { commonest } from './order';
 
 const ONLY_A_DIRECTION = new RegExp(
   `^(${[
@@ -24,9 +25,7 @@ export interface Headsigns {
 export function headsignReader(
   feed: FeedTrips,
 ): (routePattern: RoutePattern, lastStation: string) => Headsigns {
-  const folded = new Map<string, string>();
-  const fold = (text: string): string =>
-    getOrAdd(folded, text, () => foldWords(text).join(''));
+  const fold = memoize((text: string) => foldWords(text).join(''));
   const trustCalls = !namesNextStops(feed, fold);
 
   return ({ calls, headsign }, lastStation) => {
@@ -59,8 +58,9 @@ function namesNextStops(
   let matching = 0;
   let example = '';
   for (const { calls, trips } of routePatterns) {
-    for (const [{ headsign }, next] of pairsOf(calls)) {
-      if (!headsign) continue;
+    for (const [index, { headsign }] of calls.entries()) {
+      const next = calls[index + 1];
+      if (!headsign || !next) continue;
       given += trips.length;
       if (!names(next.stop, headsign)) continue;
       matching += trips.length;

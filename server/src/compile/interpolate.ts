@@ -1,6 +1,6 @@
 import { metresBetween } from '@offline-transit/timetable/geo';
+import { sum, windowed } from 'es-toolkit';
 import { BLANK, type StopTime } from '../gtfs/stop-times';
-import { pairsOf } from './collections';
 
 /** Gives each blank call a time between those around it, by distance. */
 export function interpolate(stopTimes: StopTime[]): void {
@@ -15,9 +15,9 @@ export function interpolate(stopTimes: StopTime[]): void {
 function fillSpan(span: StopTime[]): void {
   const start = span[0]!.departure;
   const duration = span.at(-1)!.arrival - start;
-  const hops = pairsOf(span);
+
   const lengths =
-    alongShape(hops) ?? inStraightLines(span) ?? hops.map(() => 1);
+    alongShape(span) ?? inStraightLines(span) ?? span.slice(1).map(() => 1);
   const total = sum(lengths);
   let covered = 0;
   span.slice(1, -1).forEach((stopTime, index) => {
@@ -27,11 +27,9 @@ function fillSpan(span: StopTime[]): void {
   });
 }
 
-function alongShape(hops: [StopTime, StopTime][]): number[] | undefined {
-  const lengths = hops.map(([from, to]) =>
-    from.distance === BLANK ? NaN : to.distance - from.distance,
-  );
-  return usable(lengths);
+function alongShape(span: StopTime[]): number[] | undefined {
+  const along = span.map(({ distance: d }) => (d === BLANK ? NaN : d));
+  return usable(windowed(along, 2).map(([from, to]) => to! - from!));
 }
 
 /** An unknown stop within the span takes no time. At an end it has no place. */
@@ -51,8 +49,4 @@ function usable(lengths: number[]): number[] | undefined {
   const total = sum(lengths);
   const sound = lengths.every((length) => length >= 0);
   return sound && total > 0 && total < Infinity ? lengths : undefined;
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

@@ -5,10 +5,10 @@ import {
   type LineRecord,
   type Mode,
 } from '@offline-transit/timetable/format';
+import { minBy, sortBy } from 'es-toolkit';
 import type { GtfsRoute } from '../gtfs/routes';
-import { groupBy } from './collections';
 import type { FeedTrips } from './feed-trips';
-import { naturalKey, sortedBy } from './order';
+import { joinedBy, naturalKey } from './order';
 
 /** A short name longer than this is an itinerary. */
 const LONGEST_LABEL = 12;
@@ -39,15 +39,14 @@ export function joinLines(
       agencyId: qualifiedId(feeds, feed, route.agency.id),
     })),
   );
-  const byAgency = sortedBy(
-    groupBy(
-      sortedBy(members, ({ id }) => [id]),
-      ({ route }) => route.agency.name,
+  const byAgency = sortBy(
+    joinedBy(sortBy(members, ['id']), ({ route }) => route.agency.name).map(
+      (own) => ({ name: own[0]!.route.agency.name, own }),
     ),
-    ([name]) => [naturalKey(name), name],
+    [({ name }) => naturalKey(name), 'name'],
   );
 
-  const drafts = byAgency.flatMap(([, own], agency) => {
+  const drafts = byAgency.flatMap(({ own }, agency) => {
     const byLongName = namesItineraries(own);
     const named = own.map((member) => {
       const { shortName, longName, type } = member.route;
@@ -58,9 +57,7 @@ export function joinLines(
       const label = byLongName && longName ? '' : shortName;
       return { ...member, names: { shortName: label, longName, type, mode } };
     });
-    return [
-      ...groupBy(named, ({ names }) => JSON.stringify(names)).values(),
-    ].map((joined) => {
+    return joinedBy(named, ({ names }) => names).map((joined) => {
       const routes = joined.map(({ route }) => route);
       const painted = routes.find(({ color }) => color) ?? routes[0]!;
       const line: LineRecord = {
@@ -71,22 +68,20 @@ export function joinLines(
         color: painted.color,
         textColor: painted.textColor,
       };
-      return { line, routes };
+      const rank = minBy(routes, (r) => r.sortOrder ?? Infinity)!.sortOrder;
+      return { line, routes, rank };
     });
   });
 
-  const sorted = sortedBy(drafts, ({ line, routes }) => [
-    routes.reduce(
-      (least, r) => Math.min(least, r.sortOrder ?? least),
-      Infinity,
-    ),
-    naturalKey(line.shortName || line.longName),
-    line.agency,
-    naturalKey(line.longName),
-    line.id,
+  const sorted = sortBy(drafts, [
+    'rank',
+    ({ line }) => naturalKey(line.shortName || line.longName),
+    ({ line }) => line.agency,
+    ({ line }) => naturalKey(line.longName),
+    ({ line }) => line.id,
   ]);
   return {
-    agencies: byAgency.map(([name, own]) => ({
+    agencies: byAgency.map(({ name, own }) => ({
       id: own[0]!.agencyId,
       name,
       url: own.find(({ route }) => route.agency.url)?.route.agency.url ?? null,

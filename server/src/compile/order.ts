@@ -1,30 +1,21 @@
 import { foldWords } from '@offline-transit/timetable/format';
+import { groupBy, maxBy, memoize } from 'es-toolkit';
+import { countBy } from 'es-toolkit/map';
 
-/** Sorts without case or accents, and with 2 before 10. */
-export function naturalKey(name: string): string {
-  return foldWords(name)
+/** Sorts without case or accents, and with 2 before 10, in any locale. */
+export const naturalKey = memoize((name: string): string =>
+  foldWords(name)
     .join(' ')
-    .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+    .replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+);
+
+/** The most frequent text, and of equals the first in order. */
+export function commonest(texts: string[]): string | undefined {
+  const counts = countBy(new Map(texts.entries()), (text) => text);
+  return maxBy([...counts.keys()].sort(), (text) => counts.get(text)!);
 }
 
-type Key = string | number;
-
-/**
- * A copy in ascending order of keys, which are computed once for each item.
- * Text compares by code unit, so no order depends on the machine's locale.
- */
-export function sortedBy<T>(
-  items: Iterable<T>,
-  keysOf: (item: T) => Key[],
-): T[] {
-  return Array.from(items, (item) => ({ item, keys: keysOf(item) }))
-    .sort((a, b) => compareKeys(a.keys, b.keys))
-    .map(({ item }) => item);
-}
-
-function compareKeys(a: Key[], b: Key[]): number {
-  for (let i = 0; i < a.length; i++) {
-    if (a[i] !== b[i]) return a[i]! < b[i]! ? -1 : 1;
-  }
-  return 0;
+/** In the order met. As JSON, no feed's text is a special key of an object. */
+export function joinedBy<T>(items: T[], keyOf: (item: T) => unknown): T[][] {
+  return Object.values(groupBy(items, (item) => JSON.stringify([keyOf(item)])));
 }

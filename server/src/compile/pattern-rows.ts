@@ -5,11 +5,10 @@ import {
   type PatternRow,
   type Service,
 } from '@offline-transit/timetable/format';
+import { memoize, sortBy, uniq } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
-import { getOrAdd, indexesOf } from './collections';
 import type { Timing } from './deduplicator';
 import type { Trip } from './feed-trips';
-import { sortedBy } from './order';
 import type { Pattern } from './patterns';
 
 export interface PatternRows {
@@ -30,8 +29,8 @@ export interface RowIds {
 export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
   const used = new Set<Service>();
   for (const { trips } of patterns) for (const t of trips) used.add(t.service);
-  const services = sortedBy(used, (service) => [JSON.stringify(service)]);
-  const serviceIds = indexesOf(services);
+  const services = sortBy([...used], [memoize((s) => JSON.stringify(s))]);
+  const serviceIds = new Map(services.map((service, id) => [service, id]));
   const rows: PatternRows = {
     pattern: [],
     call: [],
@@ -43,7 +42,8 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
 
   patterns.forEach((pattern, id) => {
     const { key, feed, line, direction, calls, headsigns } = pattern;
-    const timingIds = indexesOf(new Set(pattern.trips.map((t) => t.timing)));
+    const timings = uniq(pattern.trips.map(({ timing }) => timing));
+    const timingIds = new Map(timings.map((timing, id) => [timing, id]));
     const trips = distinctTrips(pattern.trips, serviceIds, timingIds);
     const serviceEnds = new Map(trips.map((t, i) => [t.service, i + 1]));
     rows.pattern.push({
@@ -64,7 +64,6 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
       headways: packUnlessZero(trips.map(({ headway }) => headway)),
     });
 
-    const timings = [...timingIds.keys()];
     calls.forEach(({ stop, pickup, dropOff, approximate }, at) => {
       rows.call.push({
         id: rows.call.length,
@@ -79,12 +78,14 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
       });
     });
 
-    const durations = new Map<Timing, number>();
+    const durationOf = memoize((timing: Timing) =>
+      Math.max(...timing.subarray(0, calls.length)),
+    );
     for (const { start, timing } of trips) {
-      const duration = getOrAdd(durations, timing, () =>
-        timing.subarray(0, calls.length).reduce((a, b) => Math.max(a, b)),
+      rows.latestSecond = Math.max(
+        rows.latestSecond,
+        start + durationOf(timing),
       );
-      rows.latestSecond = Math.max(rows.latestSecond, start + duration);
     }
     rows.trips += trips.length;
     rows.stopTimes += trips.length * calls.length;

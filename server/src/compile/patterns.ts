@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
 import { qualifiedId } from '@offline-transit/timetable/format';
-import { getOrAdd, groupBy } from './collections';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
 import type { Call } from './deduplicator';
 import { directionsOf } from './directions';
-import type { FeedTrips, RoutePattern, Trip } from './feed-trips';
+import type { FeedTrips, Trip } from './feed-trips';
 import { headsignReader, type Headsigns } from './headsigns';
 import type { Lines } from './lines';
-import { sortedBy } from './order';
 import type { Stations } from './stations';
 
 const KEY_LENGTH = 10;
@@ -30,78 +29,52 @@ export function joinPatterns(
   { lines, lineOf }: Lines,
   { stations, stationOf }: Stations,
 ): Pattern[] {
-  const sequences = feeds.flatMap((feed, index) => {
-    const headsignsOf = headsignReader(feed);
-    return feed.routePatterns.map((routePattern) => {
-      const passed = routePattern.calls.map(
-        (c) => stations[stationOf.get(c.stop)!]!,
-      );
-      return {
-        feed: index,
-        routePattern,
-        line: lineOf.get(routePattern.route)!,
-        stations: passed,
-        given: routePattern.direction,
-        trips: routePattern.trips.length,
-        headsigns: headsignsOf(routePattern, passed.at(-1)!.name),
-      };
+  const sequences = feeds.flatMap((own, feed) => {
+    const headsignsOf = headsignReader(own);
+    return own.routePatterns.map((each) => {
+      const passed = each.calls.map((c) => stations[stationOf.get(c.stop)!]!);
+      const headsigns = headsignsOf(each, passed.at(-1)!.name);
+      const line = lineOf.get(each.route)!;
+      return { ...each, feed, line, stations: passed, headsigns };
     });
   });
 
-  const joined = new Map<
-    string,
-    Omit<Pattern, 'key' | 'shapeIds' | 'trips'> & {
-      routePatterns: RoutePattern[];
-    }
-  >();
-  for (const own of groupBy(sequences, ({ line }) => line).values()) {
-    for (const [sequence, direction] of directionsOf(own)) {
-      const { feed, line, headsigns, routePattern } = sequence;
-      const { calls } = routePattern;
-      if (direction !== (sequence.given ?? direction)) {
-        const example = `route ${routePattern.route.id}`;
-        feeds[feed]!.notes.add('wrongDirection', example, sequence.trips);
+  const directed = Object.values(groupBy(sequences, ({ line }) => line))
+    .flatMap((own) => [...directionsOf(own)])
+    .map(([each, direction]) => {
+      if (direction !== (each.direction ?? direction)) {
+        const { notes } = feeds[each.feed]!;
+        notes.add(
+          'wrongDirection',
+          `route ${each.route.id}`,
+          each.trips.length,
+        );
       }
-      const hash = hashOf([
-        qualifiedId(feeds, feed, ''),
-        lines[line]!.id,
-        direction,
-        headsigns,
-        calls.map((c) => [c.stop.id, c.pickup, c.dropOff, c.approximate]),
-      ]);
-      getOrAdd(joined, hash, () => {
-        return { feed, line, direction, calls, headsigns, routePatterns: [] };
-      }).routePatterns.push(routePattern);
-    }
-  }
+      return { ...each, direction };
+    });
+  const byHash = groupBy(directed, (each) =>
+    hashOf([
+      qualifiedId(feeds, each.feed, ''),
+      lines[each.line]!.id,
+      each.direction,
+      each.headsigns,
+      each.calls.map((c) => [c.stop.id, c.pickup, c.dropOff, c.approximate]),
+    ]),
+  );
 
   const keys = new Set<string>();
-  const patterns = Array.from(
-    joined,
-    ([hash, { routePatterns, ...pattern }]) => {
-      const short = hash.slice(0, KEY_LENGTH);
-      const key = keys.has(short) ? hash : short;
-      keys.add(key);
-      const trips = routePatterns.flatMap((routePattern) => routePattern.trips);
-      return { ...pattern, key, trips, shapeIds: shapeIdsOf(routePatterns) };
-    },
-  );
-  return sortedBy(patterns, (p) => [
-    p.line,
-    p.direction,
-    -p.trips.length,
-    p.key,
-  ]);
+  const patterns = Object.entries(byHash).map(([hash, joined]): Pattern => {
+    const short = hash.slice(0, KEY_LENGTH);
+    const key = keys.has(short) ? hash : short;
+    keys.add(key);
+    const trips = joined.flatMap((each) => each.trips);
+    const ranked = sortBy(joined, [(each) => -each.trips.length]);
+    const shapeIds = uniq(ranked.flatMap(({ shapeId }) => shapeId || []));
+    return { ...joined[0]!, key, trips, shapeIds };
+  });
+  return sortBy(patterns, ['line', 'direction', (p) => -p.trips.length, 'key']);
 }
 
 function hashOf(content: unknown): string {
   return createHash('sha256').update(JSON.stringify(content)).digest('hex');
-}
-
-function shapeIdsOf(routePatterns: RoutePattern[]): string[] {
-  const named = routePatterns.filter(({ shapeId }) => shapeId);
-  const ranked = sortedBy(named, (routePattern) => [
-    -routePattern.trips.length,
-  ]);
-  return [...new Set(ranked.map(({ shapeId }) => shapeId))];
 }

@@ -1,24 +1,18 @@
 import { runsOn, type Service } from '@offline-transit/timetable/format';
 import { weekdayOf, type Day } from '@offline-transit/timetable/time';
+import { memoize } from 'es-toolkit';
 import type { Calendar, DateRange } from '../gtfs/calendars';
-import { getOrAdd } from './collections';
 
 const NEVER: DateRange = { weekdays: 0, firstDay: 0, lastDay: 0 };
 
-/** Hands out one object for all services of the same content. */
-export class Services {
-  private readonly byContent = new Map<string, Service>();
-  private readonly byCalendar = new WeakMap<Calendar, Service>();
+export type Services = (calendar: Calendar) => Service;
 
-  of(calendar: Calendar): Service {
-    let service = this.byCalendar.get(calendar);
-    if (!service) {
-      const fresh = serviceOf(calendar);
-      service = getOrAdd(this.byContent, JSON.stringify(fresh), () => fresh);
-      this.byCalendar.set(calendar, service);
-    }
-    return service;
-  }
+/** Hands out one object for all services of the same content. */
+export function sharedServices(): Services {
+  const shared = memoize((service: Service) => service, {
+    getCacheKey: JSON.stringify,
+  });
+  return memoize((calendar: Calendar) => shared(serviceOf(calendar)));
 }
 
 /** Keeps only the exceptions that change something. */

@@ -1,5 +1,5 @@
 import { foldWords } from '@offline-transit/timetable/format';
-import { commonest } from './collections';
+import { commonest } from './order';
 
 /** A way to write a place's name, and what it shares with all matching ones. */
 export interface Spelling {

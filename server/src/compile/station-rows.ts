@@ -9,10 +9,9 @@ import {
   type StopRow,
 } from '@offline-transit/timetable/format';
 import { spherePoint } from '@offline-transit/timetable/geo';
+import { memoize, sortBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
-import { getOrAdd, indexesOf } from './collections';
 import type { Geometry } from './geometry';
-import { sortedBy } from './order';
 import type { Pattern } from './patterns';
 import type { Station } from './stations';
 
@@ -29,36 +28,34 @@ export function stationRows(
   lines: LineRecord[],
   { headingOf }: Geometry,
 ): StationRows {
-  const linesAt = new Map<GtfsStop, Set<number>>();
+  const linesAt = memoize<(stop: GtfsStop) => Set<number>>(() => new Set());
   for (const { calls, line } of patterns) {
-    for (const { stop } of calls) {
-      getOrAdd(linesAt, stop, () => new Set()).add(line);
-    }
+    for (const { stop } of calls) linesAt(stop).add(line);
   }
   const modesOf = (served: Iterable<number>): number =>
     [...served].reduce((bits, line) => bits | MODE_BITS[lines[line]!.mode], 0);
-  const stopIds = indexesOf(
-    stations.flatMap((s) => s.stops.map((t) => t.stop)),
+  const stopIds = new Map(
+    stations.flatMap((s) => s.stops).map(({ stop }, id) => [stop, id]),
   );
 
   return {
     stopIds,
     station: stations.map((station, id) => {
       const served = new Set(
-        station.stops.flatMap(({ stop }) => [...linesAt.get(stop)!]),
+        station.stops.flatMap(({ stop }) => [...linesAt(stop)]),
       );
       return {
         ...describe(station),
         id,
         modes: modesOf(served),
-        lines: pack(sortedBy(served, (line) => [line])),
+        lines: pack([...served].sort((a, b) => a - b)),
       };
     }),
     stop: stations.flatMap(({ stops, name }, station) =>
       stops.map(({ feed, stop }) => ({
         id: stopIds.get(stop)!,
         station,
-        modes: modesOf(linesAt.get(stop)!),
+        modes: modesOf(linesAt(stop)),
         ...spherePoint(stop),
         feed,
         sourceId: stop.id,
@@ -66,7 +63,7 @@ export function stationRows(
         name: stop.name === name ? null : stop.name,
         code: stop.code || null,
         platform: stop.platform || null,
-        heading: headingOf.get(stop) ?? null,
+        heading: headingOf(stop),
         lat: stop.lat,
         lon: stop.lon,
         wheelchair: stop.wheelchair,
@@ -75,9 +72,11 @@ export function stationRows(
     entrance: stations
       .flatMap(({ parents }) => parents)
       .flatMap(({ feed, parent }) =>
-        sortedBy(parent.entrances, ({ lat, lon }) => [lat, lon]).map(
-          (point) => ({ feed, parentId: parent.id, ...point }),
-        ),
+        sortBy(parent.entrances, ['lat', 'lon']).map((point) => ({
+          feed,
+          parentId: parent.id,
+          ...point,
+        })),
       ),
   };
 }

@@ -1,8 +1,9 @@
 import { qualifiedId, stationId } from '@offline-transit/timetable/format';
 import type { Point } from '@offline-transit/timetable/geo';
+import { sortBy } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import type { FeedTrips } from './feed-trips';
-import { naturalKey, sortedBy } from './order';
+import { naturalKey } from './order';
 import { sharedName } from './station-names';
 import { joinClusters, middleOf, type StopCluster } from './stop-clusters';
 
@@ -21,9 +22,9 @@ export interface Stations {
 }
 
 export function joinStations(feeds: FeedTrips[]): Stations {
-  const stations = sortedBy(
+  const stations = sortBy(
     joinClusters(feeds).map((clusters) => stationAt(feeds, clusters)),
-    ({ name, publicId }) => [naturalKey(name), name, publicId],
+    [({ name }) => naturalKey(name), 'name', 'publicId'],
   );
   const stationOf = new Map(
     stations.flatMap(({ stops }, index) => stops.map((s) => [s.stop, index])),
@@ -34,19 +35,19 @@ export function joinStations(feeds: FeedTrips[]): Stations {
 function stationAt(feeds: FeedTrips[], clusters: StopCluster[]): Station {
   const idOf = (feed: number, { id }: { id: string }): string =>
     qualifiedId(feeds, feed, id);
-  const withParent = sortedBy(
+  const withParent = sortBy(
     clusters.filter(({ parent }) => parent),
-    ({ feed, parent }) => [idOf(feed, parent!)],
+    [({ feed, parent }) => idOf(feed, parent!)],
   );
   const parents = withParent.map(({ feed, parent }) => ({
     feed,
     parent: parent!,
   }));
-  const stops = sortedBy(
+  const stops = sortBy(
     clusters.flatMap(({ feed, stops }) =>
       stops.map((stop) => ({ feed, stop })),
     ),
-    ({ feed, stop }) => [idOf(feed, stop)],
+    [({ feed, stop }) => idOf(feed, stop)],
   );
   const { lat, lon } = middleOf(
     parents.length === 1 ? parents[0]!.parent : null,

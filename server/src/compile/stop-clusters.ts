@@ -5,10 +5,10 @@ import {
   wrapDegrees,
   type Point,
 } from '@offline-transit/timetable/geo';
+import { memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
-import { getOrAdd, groupBy, pairsOf } from './collections';
 import type { FeedTrips } from './feed-trips';
-import { sortedBy } from './order';
+import { joinedBy } from './order';
 import { namesMatch, spellingsOf, type Spelling } from './station-names';
 
 const WIDEST_M = 300;
@@ -28,7 +28,7 @@ export interface StopCluster extends Point {
   transfers: Set<ParentStation> | undefined;
 }
 
-/** Groups sites into places as riders mean them, the nearest pairs first. */
+/** Joins clusters into stations, the nearest pairs first. */
 export function joinClusters(feeds: FeedTrips[]): StopCluster[][] {
   const clusters = feeds.flatMap(clustersOf);
   const stationOf = new Map(clusters.map((cluster) => [cluster, [cluster]]));
@@ -48,34 +48,31 @@ function clustersOf(
   feed: number,
 ): StopCluster[] {
   const adjacent = new Map<GtfsStop, Set<GtfsStop>>();
-  const around = (stop: GtfsStop): Set<GtfsStop> =>
-    getOrAdd(adjacent, stop, () => new Set());
-  for (const calls of new Set(
-    routePatterns.map((routePattern) => routePattern.calls),
-  )) {
+  const around = memoize<(stop: GtfsStop) => Set<GtfsStop>>(() => new Set(), {
+    cache: adjacent,
+  });
+  for (const calls of uniq(routePatterns.map((each) => each.calls))) {
     around(calls[0]!.stop);
-    for (const [from, to] of pairsOf(calls)) {
-      around(from.stop).add(to.stop);
-      around(to.stop).add(from.stop);
+    for (const [from, to] of windowed(calls, 2)) {
+      around(from!.stop).add(to!.stop);
+      around(to!.stop).add(from!.stop);
     }
   }
-  const used = sortedBy(adjacent.keys(), ({ id }) => [id]);
-  return [...groupBy(used, (stop) => stop.parent ?? stop).values()].map(
-    (stops) => {
-      const { parent, name } = stops[0]!;
-      const { lat, lon } = middleOf(parent, stops);
-      return {
-        feed,
-        parent,
-        stops,
-        lat,
-        lon,
-        spellings: spellingsOf(parent?.name || name),
-        adjacent: new Set(stops.flatMap((stop) => [...around(stop)])),
-        transfers: parent ? transfers.get(parent) : undefined,
-      };
-    },
-  );
+  const used = sortBy([...adjacent.keys()], ['id']);
+  return joinedBy(used, (stop) => (stop.parent ?? stop).id).map((stops) => {
+    const { parent, name } = stops[0]!;
+    const { lat, lon } = middleOf(parent, stops);
+    return {
+      feed,
+      parent,
+      stops,
+      lat,
+      lon,
+      spellings: spellingsOf(parent?.name || name),
+      adjacent: new Set(stops.flatMap((stop) => [...around(stop)])),
+      transfers: parent ? transfers.get(parent) : undefined,
+    };
+  });
 }
 
 /** The parent's own position, unless it lies far from all of the stops. */
@@ -86,32 +83,27 @@ export function middleOf(
   const own = parent?.position;
   if (own && metresBetween(own, closestTo(own, stops)!) <= WIDEST_M) return own;
   const first = stops[0]!;
-  let [north, east] = [0, 0];
-  for (const { lat, lon } of stops) {
-    north += lat - first.lat;
-    east += wrapDegrees(lon - first.lon);
-  }
+  const north = sumBy(stops, ({ lat }) => lat - first.lat);
+  const east = sumBy(stops, ({ lon }) => wrapDegrees(lon - first.lon));
   return {
     lat: first.lat + north / stops.length,
     lon: wrapDegrees(first.lon + east / stops.length),
   };
 }
 
-/** Pairs of sites that might be one place, the nearest first. */
+/** Pairs of clusters that might be one station, the nearest first. */
 function namesakes(
   clusters: StopCluster[],
 ): [StopCluster, StopCluster, number][] {
-  const byKey = new Map<string, StopCluster[]>();
-  for (const cluster of sortedBy(clusters, ({ lat, lon }) => [lat, lon])) {
-    for (const { key } of cluster.spellings) {
-      getOrAdd(byKey, key, () => []).push(cluster);
-    }
-  }
+  const spelt = sortBy(clusters, ['lat', 'lon']).flatMap((cluster) =>
+    cluster.spellings.map(({ key }) => ({ key, cluster })),
+  );
   // A parent's position may itself lie that far from its stops.
   const reach = 3 * WIDEST_M;
   const reachDegrees = reach / METRES_PER_DEGREE;
   const pairs: [StopCluster, StopCluster, number][] = [];
-  for (const named of byKey.values()) {
+  for (const same of joinedBy(spelt, ({ key }) => key)) {
+    const named = same.map(({ cluster }) => cluster);
     named.forEach((a, index) => {
       for (const b of named.slice(index + 1, index + 1 + MOST_NEIGHBOURS)) {
         if (b.lat - a.lat > reachDegrees) break;

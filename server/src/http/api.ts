@@ -5,9 +5,9 @@ import type {
 import { MODES } from '@offline-transit/timetable/format';
 import type { Point } from '@offline-transit/timetable/geo';
 import type { FastifyInstance } from 'fastify';
-import { mapsMeta } from '../maps/map-image';
+import { mapsMeta } from '../release/map-image';
 import { parseDegrees } from '../decimal';
-import type { Release } from '../publish/release';
+import type { Release } from '../release/release';
 import { sendAsset } from './send-asset';
 
 export interface ApiSources {

@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 
-import type { Asset } from '../publish/asset';
+import type { Asset } from '../release/asset';
 
 /**
  * Sends a file or one range of it. A client that resumes with the ETag of an

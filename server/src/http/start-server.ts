@@ -7,11 +7,11 @@ import { checkAlertFeeds } from '../alerts/line-matcher';
 import type { Config } from '../config/config';
 import { placesNear } from '../places/nearby';
 import { readPlaces } from '../places/read-places';
-import type { Release } from '../publish/release';
+import type { Release } from '../release/release';
 import { sampleAlerts } from '../sample/alerts';
 import { SAMPLE_PLACES } from '../sample/places';
 import { addApi } from './api';
-import { followRelease } from './live-release';
+import { followRelease } from '../release/follow-release';
 import { addWebApp } from './web-app';
 
 export interface ServerOptions extends Pick<

@@ -3,9 +3,13 @@ import type { Mode, Timetable } from '@offline-transit/timetable/queries';
 import { renderAsync } from '@resvg/resvg-js';
 import type { Config } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
-import { openScheduleFile } from '../sqlite/open-schedule';
+import { openScheduleFile } from '../release/open-schedule';
 import { bandsOf } from './bands';
-import { mapImageOf, type MapImage, type MapImages } from './map-image';
+import {
+  mapImageOf,
+  type MapImage,
+  type MapImages,
+} from '../release/map-image';
 import { encodePng } from './png';
 import { needsSystemFonts } from './svg';
 import { systemMap } from './system-map';

@@ -1,4 +1,8 @@
-import { projector, viewportAround } from '@offline-transit/timetable/drawing';
+import {
+  projector,
+  viewportAround,
+  type Size,
+} from '@offline-transit/timetable/drawing';
 import type { Point } from '@offline-transit/timetable/geo';
 import {
   stationsWithin,
@@ -12,7 +16,6 @@ import { markupIn, type Band, type Piece } from './bands';
 import { withoutOutliers } from './framing';
 import { drawLegend } from './legend';
 import { drawNetwork } from './network';
-import type { Size } from './png';
 import { INK, PAPER, SECONDARY_INK, element, fitted, text } from './svg';
 
 /** The largest texture that every phone can show. */

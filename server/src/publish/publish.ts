@@ -1,20 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { DbMeta } from '@offline-transit/timetable/contract';
-import { FORMAT_VERSION } from '@offline-transit/timetable/format';
 import { dateOf, type Instant } from '@offline-transit/timetable/time';
 import { compileSchedule } from '../compile/compile-schedule';
 import type { BuildReport } from '../compile/compile-options';
 import type { Config, FeedSource } from '../config/config';
 import { makeMaps } from '../maps/make-maps';
 import { gatherFeeds } from './feed-sources';
-import { finishCommit } from './journal';
+import { finishCommit } from '../release/journal';
 import {
   commitRelease,
   readSchedule,
   scheduleOf,
   type Schedule,
-} from './release';
+} from '../release/release';
 import { withScratch } from './scratch';
 import { dateAt, feedLosingToday } from './succession';
 
@@ -82,14 +81,11 @@ export function publish(options: PublishOptions): Promise<Outcome> {
   });
 }
 
-/** The published schedule, unless it is damaged, outmoded or a mere sample. */
+/** The published schedule, unless it is damaged, unreadable or a mere sample. */
 function worthKeeping(out: string, next: DbMeta): Schedule | undefined {
   try {
     const schedule = readSchedule(out);
-    const { format, sample } = schedule.meta;
-    return format === FORMAT_VERSION && (next.sample || !sample)
-      ? schedule
-      : undefined;
+    return next.sample || !schedule.meta.sample ? schedule : undefined;
   } catch {
     return undefined;
   }

@@ -1,3 +1,5 @@
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { version } from '../../../package.json';
 import { publishFeeds } from '../publish/published';
 import { onlyOn, placed } from '../support/feed';
@@ -28,6 +30,30 @@ beforeAll(() =>
 const run = (line: string) => runCli(...line.split(' '), '--data', data);
 const json = async (line: string) =>
   JSON.parse((await run(`${line} --json`)).stdout);
+
+test('a folder that a killed build left answers from its new version', async () => {
+  const [out, next] = [scratchFolder(), scratchFolder()];
+  await publishFeeds(out, { trips: ['A 08:00 > B 08:10'] });
+  await publishFeeds(next, { trips: ['A 09:00 > B 09:10'] });
+  const journal = join(out, '.offline-transit-journal');
+  for (const name of ['latest.sqlite', 'meta']) {
+    cpSync(join(next, 'db', name), join(journal, `db-${name}`));
+  }
+  const question = 'departures --stop A --date 2026-01-23 --json'.split(' ');
+  const { stdout } = await runCli(...question, '--data', out);
+  expect(JSON.parse(stdout)).toMatchObject([
+    { at: '2026-01-23T09:00:00-08:00' },
+  ]);
+});
+
+test('a schedule that does not match its checksum gives no times', async () => {
+  const out = scratchFolder();
+  await publishFeeds(out, { trips: ['A 08:00 > B 08:10'] });
+  cpSync(join(data, 'db/latest.sqlite'), join(out, 'db/latest.sqlite'));
+  const question = 'departures --stop A --date 2026-01-23'.split(' ');
+  const { stdout, stderr } = await runCli(...question, '--data', out);
+  expect([stdout, stderr]).toEqual(['', expect.stringContaining('is damaged')]);
+});
 
 describe('departures', () => {
   const row = (at, stopId, first, last) => ({

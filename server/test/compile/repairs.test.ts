@@ -4,6 +4,7 @@ import {
   serviceDayDepartures,
 } from '@offline-transit/timetable/queries';
 import { dayOf } from '@offline-transit/timetable/time';
+import { riderOf } from '../rules/rider';
 import { onlyOn, placed, type FeedSpec } from '../support/feed';
 import { openFeeds } from '../support/open';
 
@@ -192,3 +193,19 @@ test.each([
     names.map((name) => ({ name })),
   );
 });
+
+test.each(['__proto__', 'constructor', '7'])(
+  'an id or a name "%s" is text like any other',
+  async (text) => {
+    const rider = await riderOf({
+      trips: [{ calls: `${text} 08:00 > B 08:10`, trip_headsign: text }],
+      files: {
+        'agency.txt': [{ agency_name: text, agency_timezone: 'Europe/Paris' }],
+      },
+    });
+    const [{ group, stop }] = (await rider.schedule(text)).departures;
+    expect([stop.station.name, group.headsign, group.line.agency.name]).toEqual(
+      [text, text, text],
+    );
+  },
+);

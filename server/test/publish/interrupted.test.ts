@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { mapsMeta } from '../../src/maps/map-image';
-import { readRelease } from '../../src/publish/release';
+import { mapsMeta } from '../../src/release/map-image';
+import { readRelease } from '../../src/release/release';
 import { runCli, startCli } from '../cli/run-cli';
 import { writeFeed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';

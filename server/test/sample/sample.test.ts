@@ -11,7 +11,7 @@ import { publishSample } from '../../src/sample/publish-sample';
 import {
   openScheduleFile,
   type OpenSchedule,
-} from '../../src/sqlite/open-schedule';
+} from '../../src/release/open-schedule';
 import { backend, getJson } from '../http/loopback';
 import { scratchFolder } from '../support/scratch';
 

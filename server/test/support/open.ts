@@ -1,4 +1,4 @@
-import { openScheduleFile } from '../../src/sqlite/open-schedule';
+import { openScheduleFile } from '../../src/release/open-schedule';
 import { compileFeeds, type CompileOptions, type FeedInput } from './compile';
 
 const closers: (() => void)[] = [];

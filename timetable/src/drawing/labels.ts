@@ -1,10 +1,5 @@
 import RBush, { type BBox } from 'rbush';
-import type { Pixel } from './plane';
-
-export interface Box extends Pixel {
-  width: number;
-  height: number;
-}
+import type { Box, Pixel } from './plane';
 
 export interface LabelRequest<T> {
   item: T;

@@ -12,12 +12,17 @@ export interface Pixel {
   y: number;
 }
 
-/** What a north-up picture of the ground shows. */
-export interface Viewport {
-  center: Point;
-  metresPerPixel: number;
+export interface Size {
   width: number;
   height: number;
+}
+
+export type Box = Pixel & Size;
+
+/** What a north-up picture of the ground shows. */
+export interface Viewport extends Size {
+  center: Point;
+  metresPerPixel: number;
 }
 
 /** A view whose pixels are metres east and south of `center`. */
@@ -65,7 +70,7 @@ export function boundsOf(view: Viewport): Bounds {
  */
 export function viewportAround(
   points: readonly Point[],
-  { width, height }: { width: number; height: number },
+  { width, height }: Size,
   padding: number,
   leastMetresPerPixel = 1,
 ): Viewport {

@@ -1,6 +1,5 @@
 import type { Point } from '../geo/distance';
-import type { Box } from './labels';
-import type { Pixel } from './plane';
+import type { Box, Pixel } from './plane';
 
 /** The width of the thinnest line, which hides any smaller step. */
 const SMALLEST_STEP = 2.5;

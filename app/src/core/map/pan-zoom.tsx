@@ -1,4 +1,4 @@
-import type { Pixel } from '@offline-transit/timetable/drawing';
+import type { Pixel, Size } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +9,6 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { MapButtons } from './map-buttons';
 import { AT_REST, shifted, zoomed, type Pose, type PoseLimits } from './pose';
-import type { Size } from './use-size';
 import { useWheel } from './use-wheel';
 
 const TAP_SLOP = 8;

@@ -1,10 +1,6 @@
+import type { Size } from '@offline-transit/timetable/drawing';
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 const UNTIL_MEASURED: Size = { width: 360, height: 320 };
 

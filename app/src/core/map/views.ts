@@ -1,6 +1,7 @@
 import {
   pointAt,
   viewportAround,
+  type Size,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { Point } from '@offline-transit/timetable/geo';
@@ -8,7 +9,6 @@ import { BUTTONS } from './map-buttons';
 import type { Pose } from './pose';
 import { SCALE_HEIGHT } from './scale-bar';
 import { NUMBERED_RADIUS } from './spread';
-import type { Size } from './use-size';
 
 const PADDING = 44;
 const CLOSEST_FIT_METRES_PER_PIXEL = 1.5;

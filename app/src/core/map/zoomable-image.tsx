@@ -1,7 +1,8 @@
+import type { Size } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { PanZoom } from './pan-zoom';
-import { useSize, type Size } from './use-size';
+import { useSize } from './use-size';
 
 /** Android crashes on drawing a bitmap of over 100 MB, at 4 bytes a pixel. */
 const MOST_PIXELS = 25e6;

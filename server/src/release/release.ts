@@ -1,22 +1,26 @@
 import { join } from 'node:path';
 import type { DbMeta } from '@offline-transit/timetable/contract';
-import type { Header } from '@offline-transit/timetable/format';
-import { MODES, type Mode } from '@offline-transit/timetable/queries';
+import {
+  MODES,
+  type Header,
+  type Mode,
+} from '@offline-transit/timetable/format';
+import { HEADER_QUERY, headerFrom } from '@offline-transit/timetable/queries';
 import Database from 'better-sqlite3';
 import {
   mapImageOf,
   mapsMeta,
   type MapImage,
   type MapImages,
-} from '../maps/map-image';
+} from './map-image';
 import { assetOf, jsonBytes, type Asset } from './asset';
 import {
   REMOVED,
   commitFiles,
+  publishedStamp,
   readPublished,
   type PublishedPath,
 } from './journal';
-import { noScheduleIn } from './no-schedule';
 
 export interface Schedule extends Asset {
   meta: DbMeta;
@@ -36,23 +40,33 @@ export function scheduleOf(bytes: Buffer, meta: DbMeta): Schedule {
   }
   const database = new Database(bytes);
   try {
-    const json = database.prepare('SELECT json FROM header').pluck().get();
-    return { ...asset, meta, header: JSON.parse(json as string) as Header };
+    const rows = database.prepare<[], { json: string }>(HEADER_QUERY).all();
+    return { ...asset, meta, header: headerFrom(rows) };
   } finally {
     database.close();
   }
 }
 
-/** @throws Error where the folder holds no schedule, or a damaged one. */
+/**
+ * The folder's schedule, of whichever release, also half-way through a build.
+ * @throws Error where it holds none, or a damaged one.
+ */
 export function readSchedule(dir: string): Schedule {
+  const stamp = publishedStamp(dir);
   const meta = readPublished(dir, 'db/meta');
   const bytes = readPublished(dir, 'db/latest.sqlite');
-  if (!meta || !bytes) throw noScheduleIn(dir);
+  if (!meta || !bytes) {
+    throw new Error(`${dir} holds no schedule. Make one with "build --out".`);
+  }
   try {
     return scheduleOf(bytes, JSON.parse(meta.toString()) as DbMeta);
   } catch (error) {
+    // A build may have finished between the two reads.
+    if (publishedStamp(dir) !== stamp) return readSchedule(dir);
     const cause = (error as Error).message;
-    throw new Error(`${dir} is damaged (${cause}). Build it again.`);
+    throw new Error(`${dir} is damaged (${cause}). Build it again.`, {
+      cause: error,
+    });
   }
 }
 

@@ -1,5 +1,5 @@
-import { publishedStamp } from '../publish/journal';
-import { readRelease, type Release } from '../publish/release';
+import { publishedStamp } from './journal';
+import { readRelease, type Release } from './release';
 
 /**
  * A reader of the folder's newest whole release. While the folder is damaged
