@@ -6,6 +6,7 @@ import {
   projector,
   viewportAround,
 } from '../src/drawing/plane';
+import { matchStops } from '../src/drawing/shape-matching';
 import { svgPath } from '../src/drawing/svg-path';
 import { metresBetween } from '../src/geo/distance';
 
@@ -98,4 +99,27 @@ test('labels stay in the frame, clear of each other and of obstacles', () => {
     }),
     { seed: 7, numRuns: 50 },
   );
+});
+
+test('a stop is matched to the pass that its trip makes there', () => {
+  const at = ([x, y]: number[]) => ({ x, y });
+  const outAndBack = [
+    [0, 0],
+    [1000, 0],
+    [1000, 20],
+    [0, 20],
+  ].map(at);
+  // The third lies nearer to the way out, but comes after the turn.
+  const stops = [
+    [0, -5],
+    [1000, 10],
+    [500, 8],
+    [0, 25],
+  ].map(at);
+  expect(matchStops(outAndBack, stops)).toEqual([
+    { segment: 0, share: 0, distance: 5 },
+    { segment: 1, share: 0.5, distance: 0 },
+    { segment: 2, share: 0.5, distance: 12 },
+    { segment: 2, share: 1, distance: 5 },
+  ]);
 });

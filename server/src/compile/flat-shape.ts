@@ -1,6 +1,7 @@
 import {
-  distanceToSegment,
+  matchStops,
   metresFrom,
+  passesNear,
   pointAt,
   projector,
   type Pixel,
@@ -11,10 +12,10 @@ import simplify from 'simplify-js';
 
 const TOLERANCE_M = 5;
 
-/** How far from its track a stop may stand and still give a heading. */
+/** How far from its shape a stop may stand and still give a heading. */
 const BESIDE_M = 60;
 
-/** A track is a trip's own if most of the trip's stops lie this near. */
+/** A shape is a trip's own if most of the trip's stops lie this near. */
 const NEAR_M = 250;
 const NEAR_SHARE = 0.75;
 
@@ -37,14 +38,11 @@ export class FlatShape {
     return this.path.map((pixel) => pointAt(this.view, pixel));
   }
 
-  /** This track, turned round if need be; undefined if it misses the stops. */
+  /** This shape, turned round if need be; undefined if it misses the stops. */
   along(stops: Point[]): FlatShape | undefined {
     const places = stops.map(projector(this.view));
-    let misses = 0;
-    for (const place of places) {
-      if (this.approach(place, 0, NEAR_M) >= 0) continue;
-      if (++misses > places.length * (1 - NEAR_SHARE)) return undefined;
-    }
+    const near = places.filter((place) => passesNear(this.path, place, NEAR_M));
+    if (near.length < places.length * NEAR_SHARE) return undefined;
     const [first, last] = [places[0]!, places.at(-1)!];
     const [start, end] = [this.path[0]!, this.path.at(-1)!];
     const forwards = between(first, start) + between(last, end);
@@ -54,34 +52,17 @@ export class FlatShape {
       : this;
   }
 
-  /** Degrees from north at each stop; undefined where it is off the track. */
+  /** Degrees from north at each stop; undefined where it is off the shape. */
   headings(stops: Point[]): (number | undefined)[] {
-    let from = 0;
-    return stops.map(projector(this.view)).map((place) => {
-      const segment = this.approach(place, from, BESIDE_M);
-      if (segment < 0) return undefined;
-      from = segment;
-      const [a, b] = [this.path[segment]!, this.path[segment + 1]!];
-      if (between(a, b) === 0) return undefined;
+    const { path } = this;
+    const matches = matchStops(path, stops.map(projector(this.view)));
+    return matches.map(({ segment, share, distance }) => {
+      // At a corner, what counts is how vehicles leave it.
+      const from = Math.min(segment + Math.floor(share), path.length - 2);
+      const [a, b] = [path[from]!, path[from + 1]!];
+      if (distance > BESIDE_M || between(a, b) === 0) return undefined;
       return Math.atan2(b.x - a.x, a.y - b.y) / RADIANS;
     });
-  }
-
-  /** The nearest segment on the first pass within `reach`, or -1. */
-  private approach(place: Pixel, from: number, reach: number): number {
-    const { path } = this;
-    let nearest = -1;
-    let least = reach;
-    for (let segment = from; segment < path.length - 1; segment++) {
-      const metres = distanceToSegment(
-        place,
-        path[segment]!,
-        path[segment + 1]!,
-      );
-      if (metres <= least) [nearest, least] = [segment, metres];
-      else if (nearest >= 0) break;
-    }
-    return nearest;
   }
 }
 

@@ -2,5 +2,5 @@
 export * from './labels';
 export { contrast, lineColors } from './line-colors';
 export * from './plane';
-export { distanceToSegment } from './shape-matching';
+export { matchStops, passesNear } from './shape-matching';
 export { svgPath } from './svg-path';

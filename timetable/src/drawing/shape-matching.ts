@@ -8,11 +8,17 @@ function shareAlong(at: Pixel, a: Pixel, b: Pixel): number {
   return Math.max(0, Math.min(1, along || 0));
 }
 
-export function distanceToSegment(at: Pixel, a: Pixel, b: Pixel): number {
+function distanceToSegment(at: Pixel, a: Pixel, b: Pixel): number {
   const share = shareAlong(at, a, b);
   return Math.sqrt(
     (a.x + share * (b.x - a.x) - at.x) ** 2 +
       (a.y + share * (b.y - a.y) - at.y) ** 2,
+  );
+}
+
+export function passesNear(shape: Pixel[], at: Pixel, reach: number): boolean {
+  return shape.some(
+    (b, i) => i > 0 && distanceToSegment(at, shape[i - 1]!, b) <= reach,
   );
 }
 
