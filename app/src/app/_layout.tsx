@@ -5,6 +5,7 @@ import { Gate } from '@/bootstrap/gate';
 import { launch } from '@/bootstrap/launch';
 import { RunningApp } from '@/bootstrap/running-app';
 import { AppTheme } from '@/core/theme';
+import { NoticeHost } from '@/core/widgets';
 import { CrashScreen } from '@/screens/first-run';
 
 /** A link opens over the tabs, so Back has somewhere to go. */
@@ -14,6 +15,7 @@ export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   return (
     <AppTheme>
       <CrashScreen {...props} />
+      <NoticeHost />
     </AppTheme>
   );
 }
@@ -27,6 +29,7 @@ export default function RootLayout(): ReactNode {
         <Gate>
           <RunningApp />
         </Gate>
+        <NoticeHost />
       </AppTheme>
     </GestureHandlerRootView>
   );

@@ -1,34 +1,37 @@
-import type { AdapterSlot } from '@/core/adapter-slot';
 import { deviceSqlite } from '@/core/database/device-sqlite';
 import { sqlite } from '@/core/database/sqlite';
 import { deviceFiles } from '@/core/download/device-files';
 import { fileStore } from '@/core/download/file-store';
-import { alarmScheduler, deviceAlarms } from '@/features/alarms';
-import { backendPlaces, placesSource } from '@/features/places';
+import { backendAdvisories } from '@/features/advisories/data/backend-advisories';
+import { advisorySource } from '@/features/advisories/domain/advisory';
+import { deviceAlarms } from '@/features/alarms/data/device-alarms';
+import { storedAlarms } from '@/features/alarms/data/stored-alarms';
+import { alarmScheduler } from '@/features/alarms/domain/alarm-scheduler';
+import { alarmRecords } from '@/features/alarms/domain/alarm-workflows';
+import { storedFavorites } from '@/features/favorites/data/stored-favorites';
+import { favoriteRecords } from '@/features/favorites/domain/favorite-changes';
+import { downloadedMaps } from '@/features/maps/data/downloaded-maps';
+import { mapFiles } from '@/features/maps/domain/map-workflows';
+import { deviceLinks } from '@/features/nearest/data/device-links';
+import { deviceLocation } from '@/features/nearest/data/device-location';
+import { locationSource } from '@/features/nearest/domain/location';
+import { linkOpener } from '@/features/nearest/domain/map-apps';
+import { backendPlaces } from '@/features/places/data/backend-places';
+import { placesSource } from '@/features/places/domain/places-source';
+import { downloadedSchedules } from '@/features/sync/data/downloaded-schedules';
+import { scheduleFiles } from '@/features/sync/domain/schedule-files';
 
-// A new adapter is one line in each of these two objects.
-const slots = {
-  alarmScheduler,
-  fileStore,
-  placesSource,
-  sqlite,
-};
-
-export const adapters: Adapters = {
-  alarmScheduler: deviceAlarms,
-  fileStore: deviceFiles,
-  placesSource: backendPlaces,
-  sqlite: deviceSqlite,
-};
-
-export type Adapters = {
-  [Name in keyof typeof slots]: ReturnType<(typeof slots)[Name]['get']>;
-};
-
-/** Fills every slot from `adapters`. */
+/** The one place that knows the adapters. Metro picks their `.web` twins. */
 export function wireAdapters(): void {
-  for (const name of Object.keys(slots) as (keyof Adapters)[]) {
-    const slot: AdapterSlot<unknown> = slots[name];
-    slot.set(adapters[name]);
-  }
+  advisorySource.set(backendAdvisories);
+  alarmRecords.set(storedAlarms);
+  alarmScheduler.set(deviceAlarms);
+  favoriteRecords.set(storedFavorites);
+  fileStore.set(deviceFiles);
+  linkOpener.set(deviceLinks);
+  locationSource.set(deviceLocation);
+  mapFiles.set(downloadedMaps);
+  placesSource.set(backendPlaces);
+  scheduleFiles.set(downloadedSchedules);
+  sqlite.set(deviceSqlite);
 }

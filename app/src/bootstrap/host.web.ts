@@ -1,5 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
-import type { Failure } from '@/core/failures';
+import { logCause, type Failure } from '@/core/domain';
 
 /** After a reload, the page before this one takes a moment to let go. */
 const HANDOVER_MS = 1000;
@@ -14,7 +14,7 @@ export async function claimStorage(
   if (!globalThis.FileSystemFileHandle?.prototype.createWritable) {
     return err({ kind: 'unsupportedBrowser' });
   }
-  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => {});
+  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(logCause);
 
   const timer = setTimeout(onWaiting, HANDOVER_MS);
   await new Promise<void>((granted) => {

@@ -1,6 +1,7 @@
-import { ok, safeTry } from 'neverthrow';
+import { safeTry } from 'neverthrow';
 import { create } from 'zustand';
-import { onDevice, type Failure } from '@/core/failures';
+import { useScheduleStore } from '@/core/database';
+import { onDevice, type Failure } from '@/core/domain';
 import { loadSettings } from '@/core/settings';
 import { restoreSchedule } from '@/features/sync';
 import { wireAdapters } from './adapters';
@@ -26,7 +27,7 @@ export async function launch(): Promise<void> {
   const restored = await safeTry(async function* () {
     yield* await claimStorage(() => show({ status: 'otherTab' }));
     yield* onDevice(loadSettings);
-    return ok(yield* await restoreSchedule());
+    return restoreSchedule(useScheduleStore);
   });
   show(
     restored.isOk()

@@ -1,4 +1,4 @@
-import type { Mode, Station } from '@offline-transit/timetable/queries';
+import type { Mode } from '@offline-transit/timetable/queries';
 import { useTimetable } from '@/core/database';
 import { settingsStore } from '@/core/settings';
 import { useLinkParams } from '@/core/use-link-params';
@@ -25,9 +25,4 @@ export function useLinkedMode(): Mode {
   const { mode } = useLinkParams();
   const chosen = useMode();
   return mode === 'rail' || mode === 'bus' ? mode : chosen;
-}
-
-/** A link can open a station that only the other mode serves. */
-export function modeAt(place: Pick<Station, 'modes'>, wanted: Mode): Mode {
-  return place.modes.includes(wanted) ? wanted : (place.modes[0] ?? wanted);
 }

@@ -8,7 +8,7 @@ import {
   settleAlarms,
   useAlarmStore,
 } from '@/features/alarms/presentation/alarm-store';
-import { settingsAction } from '@/features/alarms/presentation/refusal-words';
+import { refusalAction } from '@/features/alarms/presentation/refusal-words';
 import { syncSchedule } from '@/features/sync';
 import { backend } from '../support/fakes/backend';
 import notifee, { AlarmType, centre } from '../support/fakes/notifee';
@@ -91,7 +91,7 @@ test('with notifications denied, sets nothing and opens the settings', async () 
   centre.allowed = false;
   expect(await set()).toBe('notificationsOff');
   expect(states()).toEqual([]);
-  settingsAction('notificationsOff')!.onPress();
+  refusalAction('notificationsOff')!.onPress();
   expect(centre.settingsOpened).toEqual(android ? ['notifications'] : []);
   expect(openSettings).toHaveBeenCalledTimes(android ? 0 : 1);
 });

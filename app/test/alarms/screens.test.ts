@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions, Linking, Platform } from 'react-native';
-import { deviceAlarms } from '@/features/alarms';
+import { deviceAlarms } from '@/features/alarms/data/device-alarms';
 import { centre } from '../support/fakes/notifee';
 import {
   advance,
@@ -24,8 +24,8 @@ async function confirmAlarm() {
   await tap('Confirm alarm');
 }
 
-async function withAlarm(url = ROUTE, adapters = {}) {
-  await renderApp(url, { metro, adapters });
+async function withAlarm(url = ROUTE) {
+  await renderApp(url, { metro });
   await tap(/^Leaves.* 13:00/);
   await confirmAlarm();
   await banner();
@@ -67,12 +67,16 @@ test.each([
 ])(
   'closed at its time, where needsOpenPage is %s: "%s"',
   async (needsOpenPage, title) => {
-    await withAlarm(ROUTE, {
-      alarmScheduler: { ...deviceAlarms, needsOpenPage },
-    });
+    const own = jest.replaceProperty(
+      deviceAlarms,
+      'needsOpenPage',
+      needsOpenPage,
+    );
+    await withAlarm();
     jest.setSystemTime(clock('13:16'));
     await reopenApp('/lines');
     await screen.findByText(title);
+    own.restore();
   },
 );
 

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { deviceAlarms } from '@/features/alarms';
+import { deviceAlarms } from '@/features/alarms/data/device-alarms';
 import { centre } from '../support/fakes/notifee';
 
 async function ring(title: string, body: string) {

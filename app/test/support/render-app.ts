@@ -2,7 +2,6 @@ import { join } from 'node:path';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
-import { adapters, type Adapters } from '@/bootstrap/adapters';
 import { useLaunch } from '@/bootstrap/launch';
 import { backend } from './fakes/backend';
 import { SAMPLE, type Metro } from './metro';
@@ -16,8 +15,6 @@ interface Options {
   /** An ISO 8601 instant. */
   now?: string;
   online?: boolean;
-  /** Used in place of the phone's own. */
-  adapters?: Partial<Adapters>;
 }
 
 const ROUTES = join(__dirname, '../../src/app');
@@ -26,11 +23,9 @@ const ROUTES = join(__dirname, '../../src/app');
 const routes = getMockContext(ROUTES);
 for (const route of routes.keys()) routes(route);
 
-const phoneAdapters = { ...adapters };
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 beforeEach(() => {
-  Object.assign(adapters, phoneAdapters);
   appStateListeners.clear();
   AppState.currentState = 'active';
   jest
@@ -65,7 +60,7 @@ async function start(url: string) {
 export async function renderApp(url: string, options: Options = {}) {
   const { metro = SAMPLE, installed = true, online = true, now } = options;
   if (now) jest.setSystemTime(new Date(now));
-  Object.assign(adapters, options.adapters);
+
   backend.metro = metro;
   if (installed) await install(metro);
   backend.online = online;

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { format } from 'node:util';
 import { backend, replaceBackend } from './fakes/backend';
-import { replaceDevice } from './fakes/device';
+import { device, replaceDevice } from './fakes/device';
 import { closeConnections } from './fakes/expo-sqlite';
 import './fakes/native-views';
 import { replaceCentre } from './fakes/notifee';
@@ -28,6 +28,13 @@ beforeEach(() => {
   console.error = (...parts) => void errors.push(format(...parts));
 });
 afterEach(() => expect(errors.splice(0)).toEqual([]));
+
+// Many tests cause failures. What the app logs of them goes to the device.
+const { warn } = console;
+console.warn = (...parts) =>
+  String(parts[0]).startsWith('Failure (')
+    ? device.log.push(parts[0])
+    : warn(...parts);
 
 // Each test has a new phone, a new backend and the same time of day.
 beforeEach(() => {

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { withUserDatabase } from '@/core/database';
 import { storedName } from '@/core/download';
 import { syncSchedule, useSyncState } from '@/features/sync';
-import { scheduleFile } from '@/features/sync/domain/db-meta';
+import { scheduleFile } from '@/features/sync/data/downloaded-schedules';
 import { backend } from '../support/fakes/backend';
 import { device } from '../support/fakes/device';
-import { metaOf, REVISED_SAMPLE, SAMPLE, type Metro } from '../support/metro';
+import { REVISED_SAMPLE, SAMPLE, metaOf, type Metro } from '../support/metro';
 import { downloadedFiles, install, openSchedule } from '../support/phone';
 
 export const OLD = SAMPLE;

@@ -6,6 +6,6 @@ export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';
 export { pack, unpack, type Packed } from './packed';
 export { packPath } from './paths';
 export * from './rows';
-export { FORMAT_VERSION, INDEXES, TABLES } from './schema';
+export { FIRST_FORMAT, FORMAT_VERSION, INDEXES, TABLES } from './schema';
 export { searchCodes, searchTerms } from './search-keys';
 export { runsOn } from './service';

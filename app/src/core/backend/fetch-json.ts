@@ -1,17 +1,10 @@
-import { err, ok, ResultAsync, type Result } from 'neverthrow';
+import { ResultAsync, err, ok, type Result } from 'neverthrow';
 import type { ZodMiniType } from 'zod/mini';
-import type { Failure } from '../failures/failure';
+import { logCause } from '@/core/domain';
+import type { Failure } from '../domain/failure';
 import { request } from './request';
 
 const TIMEOUT_MS = 10_000;
-
-const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-};
 
 async function readJson<T>(
   path: string,
@@ -19,16 +12,18 @@ async function readJson<T>(
 ): Promise<Result<T, Failure>> {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+  let failure: Failure = { kind: 'offline' };
   try {
     const response = await request(path, abort.signal);
     if (!response.ok) return err({ kind: 'server', status: response.status });
     const text = await response.text();
     // Android answers an abort with the text so far.
     if (abort.signal.aborted) return err({ kind: 'timeout' });
-    const reply = schema.safeParse(parseJson(text));
-    return reply.success ? ok(reply.data) : err({ kind: 'unexpectedReply' });
-  } catch {
-    return err({ kind: abort.signal.aborted ? 'timeout' : 'offline' });
+    failure = { kind: 'unexpectedReply' };
+    return ok(schema.parse(JSON.parse(text)));
+  } catch (cause) {
+    logCause(cause, failure.kind);
+    return err(abort.signal.aborted ? { kind: 'timeout' } : failure);
   } finally {
     clearTimeout(timer);
   }

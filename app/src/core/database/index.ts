@@ -1,7 +1,3 @@
-export {
-  useInstalledMeta,
-  useScheduleStore,
-  useTimetable,
-  type OpenSchedule,
-} from './schedule-store';
-export { withUserDatabase, type UserSql } from './user-database';
+export { recordStore } from './record-store';
+export * from './schedule-store';
+export { withUserDatabase } from './user-database';

@@ -1,16 +1,15 @@
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Timetable } from '@offline-transit/timetable/queries';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { create } from 'zustand';
+import type { OpenSchedule, Schedules } from '@/core/domain';
 
-export interface OpenSchedule {
-  timetable: Timetable;
-  meta: DbMeta;
-}
-
-/** The open schedule, or null before the first. Only sync sets it. */
-export const useScheduleStore = create<{ schedule: OpenSchedule | null }>(
-  () => ({ schedule: null }),
-);
+/** Only sync sets it. */
+export const useScheduleStore = create<Schedules>(() => ({ schedule: null }));
 
 function useOpenSchedule(): OpenSchedule {
   const schedule = useScheduleStore((state) => state.schedule);
@@ -23,3 +22,22 @@ export const useTimetable = (): Timetable => useOpenSchedule().timetable;
 
 /** The version, dates and size of the open timetable. */
 export const useInstalledMeta = (): DbMeta => useOpenSchedule().meta;
+
+/** Its `data` is null where the timetable holds no such thing. */
+export type TimetableQuery<T> = UseQueryResult<T | null>;
+
+/**
+ * Reads again after a sync and whenever `key` changes, so give it all that
+ * `read` depends on. The old data stays meanwhile.
+ */
+export function useTimetableQuery<T>(
+  key: [name: string, ...unknown[]],
+  read: (timetable: Timetable) => Promise<T | undefined>,
+): TimetableQuery<T> {
+  const { timetable, meta } = useOpenSchedule();
+  return useQuery<T | null>({
+    queryKey: [...key, meta.sha256],
+    queryFn: async () => (await read(timetable)) ?? null,
+    placeholderData: keepPreviousData,
+  });
+}

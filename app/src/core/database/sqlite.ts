@@ -1,5 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { adapterSlot } from '../adapter-slot';
+import { adapterSlot } from '../domain/adapter-slot';
 import type { Bytes } from '../download/file-store';
 
 export interface Sqlite {

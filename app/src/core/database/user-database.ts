@@ -1,17 +1,16 @@
+import type { SqlValue } from '@offline-transit/timetable/queries';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { ResultAsync } from 'neverthrow';
 import { create } from 'zustand';
-import type { Failure } from '../failures/failure';
-import { onDevice } from '../failures/on-device';
+import { onDevice } from '@/core/domain';
+import type { Failure } from '../domain/failure';
 import { sqlite } from './sqlite';
 import { USER_MIGRATIONS } from './user-schema';
 
-type Param = string | number | null;
-
 export interface UserSql {
-  all<Row>(query: string, params?: Param[]): Promise<Row[]>;
+  all<Row>(query: string, params?: SqlValue[]): Promise<Row[]>;
   /** Gives the number of rows changed. */
-  run(query: string, params?: Param[]): Promise<number>;
+  run(query: string, params?: SqlValue[]): Promise<number>;
 }
 
 const connection = create<{

@@ -1,6 +1,6 @@
 import { err, ok, type Result, type ResultAsync } from 'neverthrow';
-import type { Failure } from '../failures/failure';
-import { onDevice } from '../failures/on-device';
+import { onDevice } from '@/core/domain';
+import type { Failure } from '../domain/failure';
 import { fileStore } from './file-store';
 import {
   isPartial,

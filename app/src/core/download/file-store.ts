@@ -1,4 +1,4 @@
-import { adapterSlot } from '../adapter-slot';
+import { adapterSlot } from '../domain/adapter-slot';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 

@@ -1,5 +1,5 @@
 export { downloadFile } from './download-file';
-export { DownloadProgress } from './download-progress';
+
 export {
   isPartial,
   readVerified,

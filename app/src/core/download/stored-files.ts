@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import type { ResultAsync } from 'neverthrow';
-import type { Failure } from '../failures/failure';
-import { onDevice } from '../failures/on-device';
+import { onDevice } from '@/core/domain';
+import type { Failure } from '../domain/failure';
 import { fileStore, type Bytes } from './file-store';
 
 /** One version of a file that the backend publishes. */

@@ -1,6 +1,7 @@
 import { err, ok, type Result } from 'neverthrow';
+import { logCause } from '@/core/domain';
 import { request } from '../backend/request';
-import type { Failure } from '../failures/failure';
+import type { Failure } from '../domain/failure';
 import { fileStore, type Bytes } from './file-store';
 import { bodyStart } from './read-reply';
 import { partialName, type RemoteFile } from './stored-files';
@@ -80,7 +81,8 @@ export async function transfer(
         resolve(null);
       }, STALL_MS);
       void wait
-        .then(resolve, () => resolve(null))
+        .catch((cause) => logCause(cause, 'download'))
+        .then((value) => resolve(value ?? null))
         .finally(() => clearTimeout(timer));
     });
   try {

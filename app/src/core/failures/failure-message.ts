@@ -1,6 +1,5 @@
-import { t } from '@/core/strings';
-import { sizeText } from '@/core/strings/size-text';
-import type { Failure } from './failure';
+import { sizeText, t } from '@/core/strings';
+import type { Failure } from '../domain/failure';
 
 /** What happened and what to do next, in the rider's words. */
 export function failureMessage(failure: Failure): string {

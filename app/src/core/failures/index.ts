@@ -1,3 +1,2 @@
-export type { Failure } from './failure';
+export { copyDetails } from './copy-details';
 export { failureMessage } from './failure-message';
-export { onDevice } from './on-device';

@@ -1,4 +1,5 @@
 import {
+  boundsOf,
   boxAround,
   placeLabels,
   projector,
@@ -11,6 +12,7 @@ import type { Station } from '@offline-transit/timetable/queries';
 import { TOUCH_TARGET } from '@/core/theme';
 import type { DrawnMapProps, MapPin } from './map-props';
 import { NUMBERED_RADIUS, apart, spread, type Disc } from './spread';
+import { thinned } from './thinned';
 
 export const LABEL_SIZE = 12;
 export const RIDER_RADIUS = 7;
@@ -64,21 +66,25 @@ export function marksOf(
 ): Mark[] {
   const { legPaths = [], onStationPress } = props;
   const project = projector(view);
-  const marks: Mark[] = pinMarks(view, props);
-  if (legPaths.length > 0) return marks;
-  for (const station of stations) {
-    const at = project(station);
-    if (marks.some((mark) => apart(mark, at) < mark.radius + STATION_SPACING))
-      continue;
-    marks.push({
-      ...at,
-      key: `station ${station.id}`,
-      radius: STATION_RADIUS,
-      label: station.name,
-      onPress: onStationPress && (() => onStationPress(station)),
-    });
-  }
-  return marks;
+  const pins = pinMarks(view, props);
+  if (legPaths.length > 0) return pins;
+  const clear = stations.filter((station) =>
+    pins.every(
+      (pin) => apart(pin, project(station)) >= pin.radius + STATION_SPACING,
+    ),
+  );
+  const { west, east } = boundsOf({
+    ...view,
+    width: STATION_RADIUS + STATION_SPACING,
+  });
+  const dots = thinned(clear, east - west).map((station) => ({
+    ...project(station),
+    key: `station ${station.id}`,
+    radius: STATION_RADIUS,
+    label: station.name,
+    onPress: onStationPress && (() => onStationPress(station)),
+  }));
+  return [...pins, ...dots];
 }
 
 /** The names that fit in `frame`. None shows twice. */

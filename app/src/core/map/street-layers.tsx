@@ -13,6 +13,7 @@ import { useAppended } from './use-appended';
 import type { Network } from './use-network';
 
 const MOST_STROKES = 400;
+const SPACING = 36;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
 const latLng = ({ lat, lon }: Point): LatLng => ({
@@ -68,7 +69,7 @@ export function StreetLayers(props: StreetLayersProps): ReactNode {
   const colors = useColors();
   const routed = legPaths.length > 0;
   const stations = useMemo(
-    () => (routed ? [] : thinned(network.stations, degreesPerPixel)),
+    () => (routed ? [] : thinned(network.stations, SPACING * degreesPerPixel)),
     [routed, network.stations, degreesPerPixel],
   );
   const strokes = routed ? legPaths : network.strokes.slice(-MOST_STROKES);

@@ -1,25 +1,19 @@
 import type { Station } from '@offline-transit/timetable/queries';
 import Supercluster from 'supercluster';
 
-const TILE_PIXELS = 256;
-const SPACING_PIXELS = 36;
-
-/** Of stations that would crowd each other, only the earliest in the list. */
+/** Of stations as close as so many degrees of longitude are, only the earliest in the list. */
 export function thinned(
   stations: readonly Station[],
-  degreesPerPixel: number,
+  degrees: number,
 ): Station[] {
-  const exact = Math.log2(360 / (degreesPerPixel * TILE_PIXELS));
-  const zoom = Math.max(0, Math.min(20, Math.round(exact)));
-  return new Supercluster<{ rank: number }, { rank: number }>({
-    minZoom: zoom,
-    maxZoom: zoom,
-    extent: TILE_PIXELS,
-    radius: SPACING_PIXELS,
+  // At zoom 0 the world is `extent` wide, so the radius is in degrees.
+  const ranks = new Supercluster<{ rank: number }, { rank: number }>({
+    maxZoom: 0,
+    extent: 360,
+    radius: degrees,
     reduce: (cluster, { rank }) => {
       cluster.rank = Math.min(cluster.rank, rank);
     },
-    map: ({ rank }) => ({ rank }),
   })
     .load(
       stations.map(({ lat, lon }, rank) => ({
@@ -28,6 +22,7 @@ export function thinned(
         properties: { rank },
       })),
     )
-    .getClusters([-180, -90, 180, 90], zoom)
-    .map(({ properties }) => stations[properties.rank]!);
+    .getClusters([-180, -90, 180, 90], 0)
+    .map(({ properties }) => properties.rank);
+  return ranks.sort((a, b) => a - b).map((rank) => stations[rank]!);
 }

@@ -7,9 +7,7 @@ import {
   type Station,
   type Stroke,
 } from '@offline-transit/timetable/queries';
-import { useCallback } from 'react';
-import { useTimetable } from '@/core/database';
-import { useAnswer, valueOf } from '@/core/use-answer';
+import { useTimetableQuery } from '@/core/database';
 
 export interface Network {
   strokes: Stroke[];
@@ -23,15 +21,12 @@ export function useFrame(
   mode: Mode,
   frame: readonly Point[] = [],
 ): readonly Point[] {
-  const timetable = useTimetable();
   const given = frame.length > 0;
-  const corners = useAnswer(
-    useCallback(
-      async () => (given ? [] : networkCorners(timetable, mode)),
-      [timetable, mode, given],
-    ),
+  const { data } = useTimetableQuery(
+    ['corners', mode, given],
+    async (timetable) => (given ? [] : networkCorners(timetable, mode)),
   );
-  return given ? frame : (valueOf(corners) ?? []);
+  return given ? frame : (data ?? []);
 }
 
 /** The lines in the bounds, and up to `limit` of the busiest stations. */
@@ -40,19 +35,16 @@ export function useNetwork(
   bounds: Bounds | undefined,
   limit: number,
 ): Network {
-  const timetable = useTimetable();
-  // As text, equal bounds do not ask again.
-  const area = JSON.stringify(bounds ?? null);
-  const answer = useAnswer(
-    useCallback(async () => {
-      const within = JSON.parse(area) as Bounds | null;
-      if (!within) return NOTHING;
+  const { data } = useTimetableQuery(
+    ['network', mode, bounds, limit],
+    async (timetable) => {
+      if (!bounds) return NOTHING;
       const [strokes, stations] = await Promise.all([
-        strokesWithin(timetable, mode, within),
-        stationsWithin(timetable, mode, within, limit),
+        strokesWithin(timetable, mode, bounds),
+        stationsWithin(timetable, mode, bounds, limit),
       ]);
       return { strokes, stations };
-    }, [timetable, mode, area, limit]),
+    },
   );
-  return valueOf(answer) ?? NOTHING;
+  return data ?? NOTHING;
 }

@@ -5,8 +5,10 @@ import {
   persist,
   type StateStorage,
 } from 'zustand/middleware';
+import { onDevice } from '@/core/domain';
+import { copyDetails } from '@/core/failures';
+import { showNotice } from '@/core/notice';
 import { t } from '@/core/strings';
-import { showNotice } from '@/core/widgets/notice';
 
 const PREFIX = 'settings/';
 
@@ -20,9 +22,9 @@ const storage: StateStorage = {
   setItem(key, value) {
     if (saved.get(key) === value) return;
     saved.set(key, value);
-    AsyncStorage.setItem(key, value).catch(() => {
+    void onDevice(() => AsyncStorage.setItem(key, value)).orTee(({ cause }) => {
       saved.delete(key);
-      showNotice(t('failures.storage'));
+      showNotice(t('failures.storage'), copyDetails(cause));
     });
   },
   removeItem(key) {

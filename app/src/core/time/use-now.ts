@@ -1,13 +1,9 @@
 import { startOfMinute, type Instant } from '@offline-transit/timetable/time';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { currentInstant } from '@/core/domain';
 
 const MINUTE_MS = 60_000;
-
-/** The present, to the second. */
-export function currentInstant(): Instant {
-  return Math.floor(Date.now() / 1000);
-}
 
 function subscribe(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -2,16 +2,12 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Action } from '@/core/notice';
 import { radius, space, useColors } from '@/core/theme';
 import { Button } from './button';
 import type { Icon } from './icon';
 import { Inline } from './layout';
 import { Text } from './text';
-
-export interface Action {
-  label: string;
-  onPress(): void;
-}
 
 const KINDS = {
   info: { ground: 'card', tone: 'secondary', icon: Info },

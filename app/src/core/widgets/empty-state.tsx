@@ -1,9 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { copyDetails } from '@/core/failures';
+import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
-import type { Action } from './banner';
 import { Button } from './button';
 import type { Icon } from './icon';
 import { Inline } from './layout';
@@ -59,12 +60,13 @@ export function EmptyState({
 }
 
 /** For a query that the open schedule failed to answer. */
-export function ReadFailed(): ReactNode {
+export function ReadFailed({ error }: { error: Error }): ReactNode {
   return (
     <EmptyState
       icon={TriangleAlert}
       title={t('common.readFailed')}
       text={t('common.readFailedHelp')}
+      actions={[copyDetails(error)]}
     />
   );
 }

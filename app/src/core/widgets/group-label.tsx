@@ -1,7 +1,7 @@
 import type { HeadsignGroup } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { destinationText } from '@/core/wording/places';
+import { destinationText } from '@/core/wording';
 import { Inline } from './layout';
 import { LineChip } from './line-chip';
 import { Text } from './text';

@@ -1,7 +1,9 @@
-export { Banner, type Action } from './banner';
+export { Banner, type BannerProps } from './banner';
 export { Button, IconButton } from './button';
 export { DottedStop } from './dotted-stop';
+export { DownloadProgress } from './download-progress';
 export { EmptyState, ReadFailed } from './empty-state';
+export { FailureBanner } from './failure-banner';
 export {
   Card,
   Column,
@@ -13,9 +15,9 @@ export {
   Section,
   useListFoot,
 } from './layout';
-export { LineChip, LineChips, LineIcon, lineName } from './line-chip';
+export { LineChip, LineChips, LineIcon } from './line-chip';
 export { MODE_ICONS, ModeSwitch } from './mode-switch';
-export { NoticeHost, showNotice } from './notice';
+export { NoticeHost } from './notice';
 export { MomentPicker } from './pickers/moment-picker';
 export { Chevron, RoundIcon, Row } from './row';
 export {
@@ -27,7 +29,7 @@ export {
 export { SearchCard } from './search-card';
 export { Segments } from './segments';
 export { Sheet } from './sheet';
-export { Tag, type TagProps } from './tag';
+export { Tag } from './tag';
 export { Tap } from './tap';
 export { Text, type Tone } from './text';
 export { TitleCard, goBack } from './title-card';

@@ -29,11 +29,6 @@ export const VEHICLE_ICONS: Record<Vehicle, Icon> = {
   plane: Plane,
 };
 
-/** "Line 1", or a named line's own name. */
-export function lineName({ shortName, label }: Line): string {
-  return shortName ? t('common.line', { label }) : label;
-}
-
 /** A line's true vehicle, on its own colour. */
 export function LineIcon({ line }: { line: Line }): ReactNode {
   const { fill, text } = lineColors(line);

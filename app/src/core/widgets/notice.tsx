@@ -1,30 +1,11 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { create } from 'zustand';
+import { useNotice } from '@/core/notice';
 import { radius, space, themedStyles, useColors } from '@/core/theme';
-import type { Action } from './banner';
 import { Text } from './text';
-
-interface Notice {
-  id: number;
-  text: string;
-  action?: Action;
-}
-
-const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
 
 const SHOWN_MS = 6000;
 const ABOVE_TAB_BAR = 64;
-
-/** Tells the rider the outcome of what they just did. */
-export function showNotice(text: string, action?: Action): void {
-  // iOS ignores the bar's live region.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-  useNotice.setState(({ notice }) => ({
-    notice: { id: (notice?.id ?? 0) + 1, text, action },
-  }));
-}
 
 /** Shows the latest notice. The root layout mounts it once. */
 export function NoticeHost(): ReactNode {

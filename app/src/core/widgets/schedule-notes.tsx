@@ -7,6 +7,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
+import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import {
   dateText,
@@ -15,7 +16,7 @@ import {
   useTimeFormatter,
   weekdayText,
 } from '@/core/time';
-import { Banner, type Action } from './banner';
+import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 
 const SYNC: Action = {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/core/theme';
+import type { Remark } from '@/core/wording';
 import { Text } from './text';
 
 const KINDS = {
@@ -10,13 +11,7 @@ const KINDS = {
   danger: ['dangerTint', 'danger'],
 } as const;
 
-export interface TagProps {
-  text: string;
-  kind?: keyof typeof KINDS;
-}
-
-/** A word or two that marks a row, such as "Last". */
-export function Tag({ text, kind = 'plain' }: TagProps): ReactNode {
+export function Tag({ text, kind = 'plain' }: Remark): ReactNode {
   const [ground, tone] = KINDS[kind];
   const backgroundColor = useColors()[ground];
   return (

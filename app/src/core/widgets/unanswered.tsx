@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Answer } from '@/core/use-answer';
+import type { TimetableQuery } from '@/core/database';
 import { EmptyState, ReadFailed, type EmptyStateProps } from './empty-state';
 import { ScrollScreen } from './layout';
 import { TitleCard } from './title-card';
@@ -8,18 +8,18 @@ import { WorkBar } from './work-bar';
 /** A screen whose subject is loading, unreadable or not in the schedule. */
 export function Unanswered({
   title,
-  answer,
+  query,
   missing,
 }: {
   title: string;
-  answer: Answer<unknown>;
+  query: TimetableQuery<unknown>;
   missing: EmptyStateProps;
 }): ReactNode {
   return (
     <ScrollScreen>
-      {answer.status === 'loading' ? <WorkBar /> : <TitleCard title={title} />}
-      {answer.status === 'failed' && <ReadFailed />}
-      {answer.status === 'ready' && <EmptyState {...missing} />}
+      {query.isPending ? <WorkBar /> : <TitleCard title={title} />}
+      {query.error && <ReadFailed error={query.error} />}
+      {query.isSuccess && <EmptyState {...missing} />}
     </ScrollScreen>
   );
 }

@@ -3,9 +3,14 @@ import type {
   HeadsignGroup,
 } from '@offline-transit/timetable/queries';
 import { MINUTE } from '@offline-transit/timetable/time';
-import { destinationText } from '@/core/wording/places';
+import { destinationText, lineName } from './places';
 import { t } from '@/core/strings';
-import { lineName, type TagProps } from '@/core/widgets';
+
+/** A word or two that marks a row, such as "Last". */
+export interface Remark {
+  text: string;
+  kind?: 'plain' | 'good' | 'warning' | 'danger';
+}
 
 /** "Line 1 to Mosson". */
 export function spokenGroup(group: HeadsignGroup): string {
@@ -31,7 +36,7 @@ export function requestText(pickDrop: Departure['pickup']): string | false {
   );
 }
 
-export function requestMark({ pickup }: Departure): TagProps | false {
+export function requestMark({ pickup }: Departure): Remark | false {
   const text = requestText(pickup);
   return !!text && { kind: 'warning', text };
 }
@@ -40,7 +45,7 @@ export function requestMark({ pickup }: Departure): TagProps | false {
 export function endMark(
   end: 'first' | 'last',
   departure: Departure,
-): TagProps | false {
+): Remark | false {
   return (
     departure[end] && {
       kind: end === 'first' ? 'good' : 'danger',

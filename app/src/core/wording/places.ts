@@ -36,6 +36,11 @@ export function destinationText({
   return dotted(withVia(headsign, via), aside);
 }
 
+/** "Line 1", or a named line's own name. */
+export function lineName({ shortName, label }: Line): string {
+  return shortName ? t('common.line', { label }) : label;
+}
+
 /** A line's long name, unless its label has said it already. */
 export function longNameText({
   label,
@@ -48,7 +53,7 @@ export function platformText({ platform }: Stop): string | null {
   return platform && t('common.platform', { name: platform });
 }
 
-/** Where to stand: the platform, else the way that vehicles leave. */
+/** Where to stand: the platform, else where vehicles head. */
 export function sideText(stop: Stop): string | null {
   return (
     platformText(stop) ??

@@ -1,5 +1,4 @@
-export { restoreSchedule } from './data/swap';
+export { restoreSchedule } from './domain/swap';
 export { FirstDownload } from './presentation/first-download';
 export { SyncSection } from './presentation/sync-section';
-export { syncSchedule, useSyncState } from './presentation/sync-state';
-export { useUpdateAvailable, useUpdateChecks } from './presentation/updates';
+export * from './presentation/sync-state';

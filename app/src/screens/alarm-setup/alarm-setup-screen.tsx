@@ -3,12 +3,12 @@ import {
   findLine,
   findStation,
   type Leg,
+  type Timetable,
 } from '@offline-transit/timetable/queries';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
-import { useCallback, type ReactNode } from 'react';
-import { useTimetable } from '@/core/database';
+import type { ReactNode } from 'react';
+import { useTimetableQuery } from '@/core/database';
 import { t } from '@/core/strings';
-import { useAnswer, valueOf } from '@/core/use-answer';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   OutdatedBanner,
@@ -23,37 +23,30 @@ import { AlarmForm } from '@/features/alarms';
 /** An instant in seconds, short enough to be a real date. */
 const INSTANT = /^\d{1,10}$/;
 
+async function linkedLeg(
+  timetable: Timetable,
+  { departure = '', arrival = '', ...ids }: Partial<Record<string, string>>,
+): Promise<Leg | undefined> {
+  if (!INSTANT.test(departure) || !INSTANT.test(arrival)) return undefined;
+  const line = findLine(timetable, ids.line ?? '');
+  const from = await findStation(timetable, ids.from ?? '');
+  const to = await findStation(timetable, ids.to ?? '');
+  if (!line || !from || !to) return undefined;
+  const times = { leavingAt: Number(departure), arrival: Number(arrival) };
+  return findLeg(timetable, { line, from, to, ...times });
+}
+
 export function AlarmSetupScreen(): ReactNode {
-  const timetable = useTimetable();
-  const {
-    line: lineId = '',
-    from: fromId = '',
-    to: toId = '',
-    departure = '',
-    arrival = '',
-  } = useLinkParams();
-  const answer = useAnswer(
-    useCallback(async (): Promise<Leg | undefined> => {
-      if (!INSTANT.test(departure) || !INSTANT.test(arrival)) return undefined;
-      const line = findLine(timetable, lineId);
-      const from = await findStation(timetable, fromId);
-      const to = await findStation(timetable, toId);
-      if (!line || !from || !to) return undefined;
-      return findLeg(timetable, {
-        line,
-        from,
-        to,
-        leavingAt: Number(departure),
-        arrival: Number(arrival),
-      });
-    }, [timetable, lineId, fromId, toId, departure, arrival]),
+  const params = useLinkParams();
+  const query = useTimetableQuery(['leg', params], (timetable) =>
+    linkedLeg(timetable, params),
   );
-  const leg = valueOf(answer);
+  const leg = query.data;
   if (!leg) {
     return (
       <Unanswered
         title={t('alarms.title')}
-        answer={answer}
+        query={query}
         missing={{
           icon: AlarmClockOff,
           title: t('alarms.noTrip'),

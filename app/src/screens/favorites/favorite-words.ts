@@ -1,4 +1,4 @@
-import { longNameText } from '@/core/wording/places';
+import { longNameText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import type { Favorite, FavoriteTarget } from '@/features/favorites';
 

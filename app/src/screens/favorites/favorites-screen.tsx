@@ -3,9 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { failureMessage } from '@/core/failures';
+import { copyDetails, failureMessage } from '@/core/failures';
 import { t } from '@/core/strings';
-import { valueOf } from '@/core/use-answer';
 import {
   EmptyState,
   ReadFailed,
@@ -38,6 +37,7 @@ function FavoriteList(): ReactNode {
         text={failureMessage(failure)}
         actions={[
           { label: t('common.retry'), onPress: () => void loadFavorites() },
+          copyDetails(failure.cause),
         ]}
       />
     );
@@ -52,10 +52,10 @@ function FavoriteList(): ReactNode {
       />
     );
   }
-  const found = valueOf(targets);
+  const found = targets.data;
   return (
     <>
-      {targets.status === 'failed' && <ReadFailed />}
+      {targets.error && <ReadFailed error={targets.error} />}
       <DraggableFlatList
         data={favorites}
         extraData={found}

@@ -3,8 +3,9 @@ import { router, type ErrorBoundaryProps, type Href } from 'expo-router';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ComponentProps, ReactNode } from 'react';
-import { failureMessage, type Failure } from '@/core/failures';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { logCause, type Failure } from '@/core/domain';
+import { copyDetails, failureMessage } from '@/core/failures';
 import { links } from '@/core/links';
 import { t } from '@/core/strings';
 import { EmptyState, ScrollScreen } from '@/core/widgets';
@@ -40,13 +41,15 @@ export function LaunchFailedScreen({
       // In a browser, SQLite cannot start twice in one page.
       actions={[
         { label: t('common.retry'), onPress: () => void reloadAppAsync() },
+        copyDetails(failure.cause),
       ]}
     />
   );
 }
 
 /** Settings is on offer in case it is the schedule that needs replacing. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => logCause(error, 'screen'), [error]);
   const leaveFor = (href: Href) => () => {
     router.replace(href);
     void retry();
@@ -59,6 +62,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
       actions={[
         { label: t('sync.launch.toLines'), onPress: leaveFor('/lines') },
         { label: t('common.settings'), onPress: leaveFor(links.settings) },
+        copyDetails(error),
       ]}
     />
   );

@@ -6,13 +6,12 @@ import {
 } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useTimetable } from '@/core/database';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTimetableQuery } from '@/core/database';
 import { links } from '@/core/links';
-import { longNameText, withVia } from '@/core/wording/places';
+import { lineName, longNameText, withVia } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { useMoment } from '@/core/time';
-import { useAnswer, valueOf } from '@/core/use-answer';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   CoverageNotes,
@@ -27,7 +26,6 @@ import {
   TitleCard,
   Unanswered,
   ZoneNote,
-  lineName,
 } from '@/core/widgets';
 import { AdvisoryBanner } from '@/features/advisories';
 import { FavoriteStar } from '@/features/favorites';
@@ -42,20 +40,16 @@ const MISSING_LINE = {
 };
 
 export function LineDetailScreen(): ReactNode {
-  const timetable = useTimetable();
   const { id = '' } = useLinkParams();
-  const answer = useAnswer(
-    useCallback(async () => {
-      const line = findLine(timetable, id);
-      return line && loadLinePatterns(timetable, line);
-    }, [timetable, id]),
-  );
-  const linePatterns = valueOf(answer);
-  if (linePatterns) return <LineDetail linePatterns={linePatterns} />;
+  const query = useTimetableQuery(['line', id], async (timetable) => {
+    const line = findLine(timetable, id);
+    return line && loadLinePatterns(timetable, line);
+  });
+  if (query.data) return <LineDetail linePatterns={query.data} />;
   return (
     <Unanswered
       title={t('common.tabs.lines')}
-      answer={answer}
+      query={query}
       missing={MISSING_LINE}
     />
   );

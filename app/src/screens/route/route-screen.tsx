@@ -2,14 +2,13 @@ import { findStation } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Route from 'lucide-react-native/icons/route';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTimetable } from '@/core/database';
+import { useTimetableQuery } from '@/core/database';
 import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { useMoment } from '@/core/time';
-import { useAnswer, valueOf } from '@/core/use-answer';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   EmptyState,
@@ -29,21 +28,15 @@ import { EndField } from './end-field';
 import { useChoice } from './use-choice';
 
 export function RouteScreen(): ReactNode {
-  const timetable = useTimetable();
   const mode = useMode();
   const moment = useMoment();
   const { from: fromId, to: toId } = useLinkParams();
-  const ends = useAnswer(
-    useCallback(
-      async () => ({
-        from: fromId ? await findStation(timetable, fromId) : undefined,
-        to: toId ? await findStation(timetable, toId) : undefined,
-      }),
-      [timetable, fromId, toId],
-    ),
-  );
-  const { from, to } = valueOf(ends) ?? {};
-  const settled = ends.status === 'ready' && !ends.stale;
+  const ends = useTimetableQuery(['ends', fromId, toId], async (timetable) => ({
+    from: fromId ? await findStation(timetable, fromId) : undefined,
+    to: toId ? await findStation(timetable, toId) : undefined,
+  }));
+  const { from, to } = ends.data ?? {};
+  const settled = ends.isSuccess && !ends.isPlaceholderData;
 
   const { search, journey, choose } = useChoice(mode);
 
@@ -95,7 +88,7 @@ export function RouteScreen(): ReactNode {
       <MomentPicker moment={moment} />
       <OutdatedBanner />
       <ZoneNote />
-      {ends.status === 'failed' ? <ReadFailed /> : !settled && <WorkBar />}
+      {ends.error ? <ReadFailed error={ends.error} /> : !settled && <WorkBar />}
       {settled &&
         (from && to ? (
           <JourneyResults

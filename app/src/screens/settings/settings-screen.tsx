@@ -5,7 +5,10 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTimetable } from '@/core/database';
+import { logCause } from '@/core/domain';
+import { copyDetails } from '@/core/failures';
 import { links } from '@/core/links';
+import { showNotice } from '@/core/notice';
 import { t } from '@/core/strings';
 import {
   Card,
@@ -15,7 +18,6 @@ import {
   Section,
   Text,
   TitleCard,
-  showNotice,
 } from '@/core/widgets';
 import { MapDownloads } from '@/features/maps';
 import { SyncSection } from '@/features/sync';
@@ -24,8 +26,11 @@ const WEB_ADDRESS = /^https?:\/\//i;
 
 function openWebsite(url: string): void {
   // In a browser, the site could otherwise steer the app's own tab.
-  openBrowserAsync(url, { windowFeatures: { noopener: true } }).catch(() =>
-    showNotice(t('settings.websiteFailed')),
+  openBrowserAsync(url, { windowFeatures: { noopener: true } }).catch(
+    (cause) => {
+      logCause(cause, 'website');
+      showNotice(t('settings.websiteFailed'), copyDetails(cause));
+    },
   );
 }
 

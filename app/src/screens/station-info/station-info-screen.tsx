@@ -5,10 +5,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { links } from '@/core/links';
 import { TransitMap } from '@/core/map';
-import { codeText } from '@/core/wording/places';
+import { codeText, lineName } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
-import { valueOf } from '@/core/use-answer';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   Button,
@@ -19,7 +18,6 @@ import {
   Tap,
   TitleCard,
   Unanswered,
-  lineName,
 } from '@/core/widgets';
 import { FavoriteStar } from '@/features/favorites';
 import { Directions } from '@/features/nearest';
@@ -37,13 +35,12 @@ const MOST_LINES_ON_TOP = 12;
 const MUTED_PIN = '#D0D0D6';
 
 export function StationInfoScreen(): ReactNode {
-  const answer = useStopCalls(useLinkParams().id ?? '');
-  const found = valueOf(answer);
-  if (found) return <StationInfo {...found} />;
+  const query = useStopCalls(useLinkParams().id ?? '');
+  if (query.data) return <StationInfo {...query.data} />;
   return (
     <Unanswered
       title={t('common.tabs.stations')}
-      answer={answer}
+      query={query}
       missing={MISSING_STOP}
     />
   );

@@ -7,11 +7,10 @@ import {
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { codeText } from '@/core/wording/places';
+import { codeText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
 import { useMoment } from '@/core/time';
-import { valueOf } from '@/core/use-answer';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   MomentPicker,
@@ -37,13 +36,12 @@ const VIEWS = [
 ];
 
 export function StopScheduleScreen(): ReactNode {
-  const answer = useStopCalls(useLinkParams().id ?? '');
-  const found = valueOf(answer);
-  if (found) return <StopSchedule {...found} />;
+  const query = useStopCalls(useLinkParams().id ?? '');
+  if (query.data) return <StopSchedule {...query.data} />;
   return (
     <Unanswered
       title={t('stations.schedule')}
-      answer={answer}
+      query={query}
       missing={MISSING_STOP}
     />
   );

@@ -1,13 +1,11 @@
 import { findTrip } from '@offline-transit/timetable/queries';
-import { isIsoDate } from '@offline-transit/timetable/time';
 import Route from 'lucide-react-native/icons/route';
-import { useCallback, type ReactNode } from 'react';
-import { useTimetable } from '@/core/database';
-import { headwayText } from '@/core/wording/departures';
+import type { ReactNode } from 'react';
+import { useTimetable, useTimetableQuery } from '@/core/database';
+import { headwayText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { useCramped } from '@/core/theme';
 import { dayText } from '@/core/time';
-import { useAnswer, valueOf } from '@/core/use-answer';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   Inline,
@@ -29,21 +27,18 @@ const MISSING_TRIP = {
 };
 
 export function TripScreen(): ReactNode {
-  const timetable = useTimetable();
+  const { zone } = useTimetable();
   const cramped = useCramped();
   const { id = '', date = '' } = useLinkParams();
-  const answer = useAnswer(
-    useCallback(
-      async () => (isIsoDate(date) ? findTrip(timetable, id, date) : undefined),
-      [timetable, id, date],
-    ),
+  const query = useTimetableQuery(['trip', id, date], (timetable) =>
+    findTrip(timetable, id, date),
   );
-  const trip = valueOf(answer);
+  const trip = query.data;
   if (!trip)
     return (
       <Unanswered
         title={t('stations.schedule')}
-        answer={answer}
+        query={query}
         missing={MISSING_TRIP}
       />
     );
@@ -58,7 +53,7 @@ export function TripScreen(): ReactNode {
             <LineChip line={trip.line} small />
             <Text variant="secondary" tone="secondary">
               {dotted(
-                dayText(timetable.zone.wallTime(boarding.departure).date),
+                dayText(zone.wallTime(boarding.departure).date),
                 headwayText(trip.headway),
               )}
             </Text>

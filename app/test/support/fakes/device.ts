@@ -5,6 +5,8 @@ class Device {
   private folder?: string;
   /** AsyncStorage's content. */
   storage = new Map<string, string>();
+  /** The failures that the app has logged. */
+  log: string[] = [];
   /** What the system reports as free. */
   freeBytes = 1e10;
   /** Bytes that can really be written before the disk is full. */

@@ -17,4 +17,8 @@ export const failures = {
     'The schedule could not be opened. Restart the app and try again.',
   unsupportedBrowser:
     'Schedules cannot be stored here. Open the https address in an up-to-date browser.',
+  copy: 'Copy details',
+  details: 'App {{app}} on {{system}}, schedule {{schedule}}',
+  copied: 'Details copied. They do not say where you are.',
+  notCopied: 'The details could not be copied.',
 } as const;

@@ -1,18 +1,28 @@
+import type { Advisory } from '@offline-transit/timetable/contract';
 import type { Line } from '@offline-transit/timetable/queries';
 import type { Instant } from '@offline-transit/timetable/time';
-
-export interface Advisory {
-  id: string;
-  title: string;
-  body: string;
-  routeIds: string[];
-  activeFrom: Instant | null;
-  activeTo: Instant | null;
-}
+import { ResultAsync } from 'neverthrow';
+import { adapterSlot, currentInstant, type Failure } from '@/core/domain';
 
 export interface AdvisoryList {
   advisories: Advisory[];
   updatedAt: Instant;
+}
+
+export type AdvisorySource = () => ResultAsync<Advisory[], Failure>;
+
+export const advisorySource = adapterSlot<AdvisorySource>('advisories');
+
+/** The list is as old as its oldest part: the backend outlives failed polls. */
+export function fetchAdvisories(): ResultAsync<AdvisoryList, Failure> {
+  const read = advisorySource.get();
+  return read().map((advisories) => ({
+    advisories,
+    updatedAt: Math.min(
+      currentInstant(),
+      ...advisories.map((a) => a.fetchedAt),
+    ),
+  }));
 }
 
 export function phaseOf(

@@ -1,9 +1,10 @@
+import type { Advisory } from '@offline-transit/timetable/contract';
 import type { ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { t } from '@/core/strings';
-import { useTimeFormatter, useNow } from '@/core/time';
+import { useNow, useTimeFormatter } from '@/core/time';
 import { Card, Inline, LineChips, Tag, Text } from '@/core/widgets';
-import { affects, phaseOf, type Advisory } from '../domain/advisory';
+import { affects, phaseOf } from '../domain/advisory';
 import { periodText } from './advisory-words';
 
 export function AdvisoryCard({ advisory }: { advisory: Advisory }): ReactNode {

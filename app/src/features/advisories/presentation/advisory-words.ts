@@ -1,7 +1,7 @@
+import type { Advisory } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
 import { t } from '@/core/strings';
 import { dateText, type TimeFormatter } from '@/core/time';
-import type { Advisory } from '../domain/advisory';
 
 function momentText(format: TimeFormatter, at: Instant): string {
   return `${dateText(format.zone.wallTime(at).date)}, ${format.time(at)}`;

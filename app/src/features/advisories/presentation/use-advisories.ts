@@ -1,9 +1,8 @@
 import { create } from 'zustand';
-import type { Failure } from '@/core/failures';
+import type { Failure } from '@/core/domain';
 import { settingsStore } from '@/core/settings';
 import { useOnResume } from '@/core/use-on-resume';
-import { fetchAdvisories } from '../data/fetch-advisories';
-import type { AdvisoryList } from '../domain/advisory';
+import { fetchAdvisories, type AdvisoryList } from '../domain/advisory';
 
 interface Refresh {
   busy: boolean;

@@ -1,3 +1,4 @@
+import { logCause } from '@/core/domain';
 import type { AlarmScheduler, Ring } from '../domain/alarm-scheduler';
 
 /** A longer delay overflows, and the timer fires at once. */
@@ -27,7 +28,7 @@ function wait(ring: Ring): void {
   }
   timers.delete(ring.id);
   // If permission has just been withdrawn, the banner still tells the rider.
-  show(ring).catch(() => {});
+  show(ring).catch(logCause);
 }
 
 export const deviceAlarms: AlarmScheduler = {

@@ -14,7 +14,7 @@ import {
 export const LEAD_MINUTES = { least: 1, most: 30, usual: 5 } as const;
 export const MAX_ACTIVE_ALARMS = 10;
 
-/** The ride that an alarm is for, in terms that outlive a sync. */
+/** The leg that an alarm is for, in terms that outlive a sync. */
 export interface AlarmLeg {
   tripId: string;
   serviceDate: IsoDate;
@@ -65,6 +65,11 @@ export function ringsAt({ arrivalAt, leadMin }: Timing): Instant {
 
 export function isActive(alarm: Alarm, now: Instant): boolean {
   return alarm.state === 'scheduled' && ringsAt(alarm) > now;
+}
+
+/** A fired alarm still shows until its arrival. */
+export function isShown({ state, arrivalAt }: Alarm, now: Instant): boolean {
+  return state === 'scheduled' || (state === 'fired' && arrivalAt > now);
 }
 
 /** The rule that a new alarm would break, if any. */

@@ -5,8 +5,12 @@ import {
   type Leg,
   type Timetable,
 } from '@offline-transit/timetable/queries';
-import { MINUTE, startOfMinute } from '@offline-transit/timetable/time';
-import type { AlarmLeg } from './alarm';
+import {
+  MINUTE,
+  startOfMinute,
+  type Instant,
+} from '@offline-transit/timetable/time';
+import { isShown, type Alarm, type AlarmLeg } from './alarm';
 
 /** Trip ids do not outlive a change of times, so the closest trip stands in. */
 const FURTHEST_MOVE = 30 * MINUTE;
@@ -35,4 +39,17 @@ export async function legChange(
     startOfMinute(leg.departure) === startOfMinute(saved.departureAt) &&
     startOfMinute(leg.arrival) === startOfMinute(saved.arrivalAt);
   return same ? undefined : { kind: 'moved', leg };
+}
+
+/** The change to each alarm that shows, by its id. */
+export async function legChanges(
+  timetable: Timetable,
+  alarms: readonly Alarm[],
+  now: Instant,
+): Promise<Map<string, LegChange | undefined>> {
+  const changes = new Map<string, LegChange | undefined>();
+  for (const alarm of alarms.filter((each) => isShown(each, now))) {
+    changes.set(alarm.id, await legChange(timetable, alarm));
+  }
+  return changes;
 }

@@ -2,12 +2,14 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showNotice, type Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import { space, themedStyles, useCramped } from '@/core/theme';
-import { Banner, showNotice, type Action } from '@/core/widgets';
+import { Banner } from '@/core/widgets';
 import { AlarmSheet } from './alarm-sheet';
 import { useAlarmStatuses, type AlarmStatus } from './alarm-status';
 import { cancelAlarm } from './alarm-store';
+import { refusalAction } from './refusal-words';
 
 /** The most urgent alarm, above every screen. */
 export function AlarmBanner(): ReactNode {
@@ -37,8 +39,8 @@ function Bar({ statuses }: { statuses: AlarmStatus[] }): ReactNode {
       label: t('common.cancel'),
       'aria-label': t('alarms.cancel'),
       async onPress() {
-        const done = await cancelAlarm(alarm);
-        showNotice(t(done ? 'alarms.cancelled' : 'alarms.cancelFailed'));
+        if (await cancelAlarm(alarm)) showNotice(t('alarms.cancelled'));
+        else showNotice(t('alarms.cancelFailed'), refusalAction('failed'));
       },
     };
   };

@@ -14,13 +14,13 @@ import {
   LineIcon,
   Row,
   Text,
-  lineName,
 } from '@/core/widgets';
+import { lineName } from '@/core/wording';
 import { LEAD_MINUTES, ringsAt, type Refusal } from '../domain/alarm';
 import { alarmScheduler } from '../domain/alarm-scheduler';
 import { setAlarm } from './alarm-store';
 import { arrivalText, wantedAlarm } from './alarm-words';
-import { refusalText, settingsAction } from './refusal-words';
+import { refusalAction, refusalText } from './refusal-words';
 
 /** Chooses how long before the leg's arrival to ring, and sets the alarm. */
 export function AlarmForm({
@@ -89,7 +89,7 @@ export function AlarmForm({
           kind="failure"
           title={t('alarms.notSet')}
           text={refusalText(refusal)}
-          action={settingsAction(refusal)}
+          action={refusalAction(refusal)}
         />
       )}
       <Button

@@ -4,11 +4,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { useTimeFormatter } from '@/core/time';
-import { Banner, Button, Card, Inline, Sheet, Text } from '@/core/widgets';
+import {
+  Banner,
+  Button,
+  Card,
+  Inline,
+  Sheet,
+  Text,
+  type BannerProps,
+} from '@/core/widgets';
 import type { AlarmStatus } from './alarm-status';
 import { cancelAlarm, setAlarm } from './alarm-store';
 import { legText, wantedAlarm } from './alarm-words';
-import { refusalText, settingsAction } from './refusal-words';
+import { refusalAction, refusalText } from './refusal-words';
 
 const TONES = { good: 'green', warning: 'warning', failure: 'danger' } as const;
 
@@ -36,8 +44,8 @@ function AlarmCard(status: AlarmStatus): ReactNode {
   const format = useTimeFormatter();
   const [busy, setBusy] = useState(false);
   // A notice would lie under the sheet, so failures are shown here.
-  const [failure, setFailure] = useState<{ title?: string; text: string }>();
-  const settings = settingsAction(status.silencedBy);
+  const [failure, setFailure] = useState<BannerProps>();
+  const remedy = refusalAction(status.silencedBy);
 
   const update = async (leg: Leg): Promise<void> => {
     setBusy(true);
@@ -50,12 +58,16 @@ function AlarmCard(status: AlarmStatus): ReactNode {
     setFailure({
       title: t('alarms.notUpdated'),
       text: error === 'past' ? t('alarms.tooLate') : refusalText(error),
+      action: refusalAction(error),
     });
     setBusy(false);
   };
   const cancel = async (): Promise<void> => {
     if (!(await cancelAlarm(alarm)))
-      setFailure({ text: t('alarms.cancelFailed') });
+      setFailure({
+        text: t('alarms.cancelFailed'),
+        action: refusalAction('failed'),
+      });
   };
 
   return (
@@ -80,7 +92,7 @@ function AlarmCard(status: AlarmStatus): ReactNode {
               onPress={() => void update(change.leg)}
             />
           )}
-          {settings && <Button small kind="primary" {...settings} />}
+          {remedy && <Button small kind="primary" {...remedy} />}
           <Button
             small
             kind="danger"

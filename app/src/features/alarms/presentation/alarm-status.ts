@@ -1,19 +1,17 @@
 import { DAY, type Instant } from '@offline-transit/timetable/time';
-import { useCallback } from 'react';
-import { useTimetable } from '@/core/database';
-import { spanText } from '@/core/wording/spans';
+import { useTimetableQuery } from '@/core/database';
+import { currentInstant } from '@/core/domain';
+import { spanText } from '@/core/wording';
 import { t } from '@/core/strings';
 import {
-  currentInstant,
   minutesBetween,
   useNow,
   useTimeFormatter,
   waitText,
   type TimeFormatter,
 } from '@/core/time';
-import { useAnswer, valueOf } from '@/core/use-answer';
-import { ringsAt, type Alarm, type Refusal } from '../domain/alarm';
-import { legChange, type LegChange } from '../domain/leg-change';
+import { isShown, ringsAt, type Alarm, type Refusal } from '../domain/alarm';
+import { legChanges, type LegChange } from '../domain/leg-change';
 import { useAlarmStore } from './alarm-store';
 import { arrivalText, otherDay } from './alarm-words';
 import { refusalText } from './refusal-words';
@@ -72,9 +70,6 @@ function wordsFor(
   return { kind: 'good', title, text };
 }
 
-const isShown = ({ state, arrivalAt }: Alarm, now: Instant): boolean =>
-  state === 'scheduled' || (state === 'fired' && arrivalAt > now);
-
 const urgency = ({ alarm, change }: Facts): number =>
   alarm.state === 'fired' ? 2 : Number(!!change);
 
@@ -83,22 +78,12 @@ const urgency = ({ alarm, change }: Facts): number =>
  * trip a sync has changed, then the rest in the order that they ring.
  */
 export function useAlarmStatuses(): AlarmStatus[] {
-  const timetable = useTimetable();
   const format = useTimeFormatter();
   const now = useNow();
   const alarms = useAlarmStore((state) => state.alarms);
   const silencedBy = useAlarmStore((state) => state.silencedBy);
-  const changes = valueOf(
-    useAnswer(
-      useCallback(async () => {
-        const found = new Map<string, LegChange | undefined>();
-        for (const alarm of alarms) {
-          if (isShown(alarm, currentInstant()))
-            found.set(alarm.id, await legChange(timetable, alarm));
-        }
-        return found;
-      }, [timetable, alarms]),
-    ),
+  const { data: changes } = useTimetableQuery(['alarms', alarms], (timetable) =>
+    legChanges(timetable, alarms, currentInstant()),
   );
   return alarms
     .filter((alarm) => isShown(alarm, now))

@@ -2,7 +2,7 @@ import type { Leg } from '@offline-transit/timetable/queries';
 import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import { dotted, t } from '@/core/strings';
 import { dayText, durationText, type TimeFormatter } from '@/core/time';
-import { lineName } from '@/core/widgets';
+import { lineName } from '@/core/wording';
 import { alarmLegOf, type AlarmLeg, type WantedAlarm } from '../domain/alarm';
 
 /** An alarm for the leg, with the words of its notification. */

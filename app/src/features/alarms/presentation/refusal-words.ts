@@ -1,7 +1,9 @@
+import { copyDetails } from '@/core/failures';
+import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
-import type { Action } from '@/core/widgets';
 import { LEAD_MINUTES, MAX_ACTIVE_ALARMS, type Refusal } from '../domain/alarm';
 import { alarmScheduler } from '../domain/alarm-scheduler';
+import { useAlarmStore } from './alarm-store';
 
 export function refusalText(refusal: Refusal): string {
   return t(`alarms.refusal.${refusal}`, {
@@ -10,8 +12,9 @@ export function refusalText(refusal: Refusal): string {
   });
 }
 
-/** Opens the settings that would lift the refusal, where there are any. */
-export function settingsAction(refusal?: Refusal): Action | undefined {
+/** Opens the settings that would lift the refusal, or offers its details. */
+export function refusalAction(refusal?: Refusal): Action | undefined {
+  if (refusal === 'failed') return copyDetails(useAlarmStore.getState().cause);
   if (refusal !== 'notificationsOff' && refusal !== 'exactAlarmsOff')
     return undefined;
   return {

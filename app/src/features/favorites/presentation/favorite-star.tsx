@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { t } from '@/core/strings';
 import { useColors } from '@/core/theme';
-import { valueOf } from '@/core/use-answer';
 import { IconButton } from '@/core/widgets';
 import { isSame, type FavoriteTarget } from '../domain/favorite';
-import { addFavorite } from './favorites-store';
-import { useFavorites } from './use-favorites';
+import { addFavorite, useFavorites } from './favorites-store';
 
 /** Saves its target. A second tap says so, and offers to remove it. */
 export function FavoriteStar({
@@ -17,7 +15,7 @@ export function FavoriteStar({
 }): ReactNode {
   const timetable = useTimetable();
   const colors = useColors();
-  const targets = valueOf(useFavorites().targets)?.values() ?? [];
+  const targets = useFavorites().targets.data?.values() ?? [];
   const saved = [...targets].some((each) => isSame(target, each));
   return (
     <IconButton

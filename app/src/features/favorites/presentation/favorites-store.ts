@@ -1,53 +1,73 @@
 import type { Timetable } from '@offline-transit/timetable/queries';
-import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { create } from 'zustand';
-import { withUserDatabase, type UserSql } from '@/core/database';
-import { failureMessage, type Failure } from '@/core/failures';
+import { useTimetableQuery, type TimetableQuery } from '@/core/database';
+import type { Failure } from '@/core/domain';
+import { copyDetails, failureMessage } from '@/core/failures';
+import { showNotice } from '@/core/notice';
 import { t } from '@/core/strings';
-import { showNotice } from '@/core/widgets';
 import {
-  deleteFavorite,
-  readFavorites,
-  writeFavorite,
-  writeOrder,
-} from '../data/favorite-rows';
-import {
-  isSame,
-  refOf,
   rematch,
   type Favorite,
   type FavoriteTarget,
 } from '../domain/favorite';
+import {
+  deleteFavorite,
+  readFavorites,
+  restoreFavorite,
+  saveOrder,
+  saveTarget,
+  type Changed,
+} from '../domain/favorite-changes';
 
-export const useFavoritesStore = create<{
+interface Saved {
   /** Null until they have been read. */
   favorites: Favorite[] | null;
   failure: Failure | null;
-}>(() => ({ favorites: null, failure: null }));
-
-export async function loadFavorites(): Promise<void> {
-  await withUserDatabase(readFavorites).match(
-    (favorites) => useFavoritesStore.setState({ favorites, failure: null }),
-    (failure) => useFavoritesStore.setState({ failure }),
-  );
 }
 
-/** Saves a change and shows the new list, or else tells the rider why not. */
-async function change<T>(
-  work: (sql: UserSql) => Promise<T>,
-  onSaved?: (outcome: T) => void,
+const useSaved = create<Saved>(() => ({ favorites: null, failure: null }));
+
+export const loadFavorites = (): Promise<void> =>
+  readFavorites().match(
+    ({ saved }) => useSaved.setState({ favorites: saved, failure: null }),
+    (failure) => useSaved.setState({ failure }),
+  );
+
+/** The favorites, and by id what each is in the open schedule, if served. */
+export function useFavorites(): Saved & {
+  targets: TimetableQuery<Map<string, FavoriteTarget | undefined>>;
+} {
+  const { favorites, failure } = useSaved();
+  useEffect(() => {
+    if (!useSaved.getState().favorites) void loadFavorites();
+  }, []);
+  const targets = useTimetableQuery(
+    ['favorites', favorites],
+    async (timetable) => {
+      const pairs = (favorites ?? []).map(
+        async ({ id, ref }) => [id, await rematch(timetable, ref)] as const,
+      );
+      return new Map(await Promise.all(pairs));
+    },
+  );
+  return { favorites, failure, targets };
+}
+
+/** Shows the new list, or else tells the rider why not. */
+function show<T>(
+  changed: Changed<T>,
+  tell?: (outcome: T) => void,
 ): Promise<void> {
-  await withUserDatabase(async (sql) => ({
-    outcome: await work(sql),
-    favorites: await readFavorites(sql),
-  })).match(
-    ({ outcome, favorites }) => {
-      useFavoritesStore.setState({ favorites, failure: null });
-      onSaved?.(outcome);
+  return changed.match(
+    ({ outcome, saved }) => {
+      useSaved.setState({ favorites: saved, failure: null });
+      tell?.(outcome);
     },
     (failure) =>
       showNotice(
         t('favorites.notChanged', { reason: failureMessage(failure) }),
+        copyDetails(failure.cause),
       ),
   );
 }
@@ -63,50 +83,32 @@ export function addFavorite(
   timetable: Timetable,
   target: FavoriteTarget,
 ): Promise<void> {
-  return change(
-    async (sql) => {
-      const saved = await readFavorites(sql);
-      for (const favorite of saved) {
-        if (isSame(target, await rematch(timetable, favorite.ref)))
-          return favorite;
-      }
-      await writeFavorite(sql, {
-        id: randomUUID(),
-        sortOrder: (saved.at(-1)?.sortOrder ?? -1) + 1,
-        createdAt: new Date().toISOString(),
-        ref: refOf(target),
-      });
-      return null;
-    },
-    (duplicate) => {
-      if (!duplicate) return showNotice(t('favorites.saved'));
-      showNotice(duplicateText(target, duplicate), {
-        label: t('favorites.remove'),
-        onPress: () => void removeFavorite(duplicate),
-      });
-    },
-  );
+  return show(saveTarget(timetable, target), (duplicate) => {
+    if (!duplicate) return showNotice(t('favorites.saved'));
+    showNotice(duplicateText(target, duplicate), {
+      label: t('favorites.remove'),
+      onPress: () => void removeFavorite(duplicate),
+    });
+  });
 }
 
 export function removeFavorite(favorite: Favorite): Promise<void> {
-  return change(
-    (sql) => deleteFavorite(sql, favorite.id),
-    () =>
-      showNotice(t('favorites.removed'), {
-        label: t('favorites.undo'),
-        onPress: () => void change((sql) => writeFavorite(sql, favorite)),
-      }),
+  return show(deleteFavorite(favorite), () =>
+    showNotice(t('favorites.removed'), {
+      label: t('favorites.undo'),
+      onPress: () => void show(restoreFavorite(favorite)),
+    }),
   );
 }
 
 /** Shows the new order at once, so that a dropped row does not spring back. */
 export async function moveFavorite(from: number, to: number): Promise<void> {
-  const before = useFavoritesStore.getState().favorites;
+  const before = useSaved.getState().favorites;
   if (!before || from === to) return;
   const moved = [...before];
   moved.splice(to, 0, ...moved.splice(from, 1));
-  useFavoritesStore.setState({ favorites: moved });
-  await change((sql) => writeOrder(sql, moved));
-  const unsaved = useFavoritesStore.getState().favorites === moved;
-  if (unsaved) useFavoritesStore.setState({ favorites: before });
+  useSaved.setState({ favorites: moved });
+  await show(saveOrder(moved));
+  const unsaved = useSaved.getState().favorites === moved;
+  if (unsaved) useSaved.setState({ favorites: before });
 }

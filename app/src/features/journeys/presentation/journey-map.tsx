@@ -3,10 +3,9 @@ import {
   type Journey,
   type Mode,
 } from '@offline-transit/timetable/queries';
-import { useCallback, useMemo, type ReactNode } from 'react';
-import { useTimetable } from '@/core/database';
+import { useMemo, type ReactNode } from 'react';
+import { useTimetableQuery } from '@/core/database';
 import { TransitMap } from '@/core/map';
-import { useAnswer, valueOf } from '@/core/use-answer';
 
 /** The ridden part of each line, with its stops marked and its ends named. */
 export function JourneyMap({
@@ -16,21 +15,16 @@ export function JourneyMap({
   journey: Journey;
   mode: Mode;
 }): ReactNode {
-  const timetable = useTimetable();
-  const legPaths = valueOf(
-    useAnswer(
-      useCallback(
-        () =>
-          Promise.all(
-            legs.map(async (leg) => ({
-              line: leg.trip.line,
-              points: await legPath(timetable, leg),
-            })),
-          ),
-        [timetable, legs],
-      ),
+  const ridden = legs.map(({ trip, stopTimes }) => [trip.id, stopTimes.length]);
+  const { data } = useTimetableQuery(['leg paths', ridden], (timetable) =>
+    Promise.all(
+      legs.map(async (leg) => ({
+        line: leg.trip.line,
+        points: await legPath(timetable, leg),
+      })),
     ),
   );
+  const legPaths = data ?? undefined;
   const pins = useMemo(
     () =>
       legs.flatMap(({ trip, stopTimes, from, to }, legIndex) =>

@@ -5,20 +5,19 @@ import {
   type Station,
 } from '@offline-transit/timetable/queries';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTimetable } from '@/core/database';
+import { useTimetableQuery } from '@/core/database';
 import { setMode } from '@/core/mode';
+import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import type { Moment } from '@/core/time';
-import { useAnswer } from '@/core/use-answer';
 import {
   CoverageNotes,
   EmptyState,
   NotCovered,
   ReadFailed,
   WorkBar,
-  type Action,
 } from '@/core/widgets';
 import { JourneyRow } from './journey-row';
 
@@ -71,18 +70,15 @@ function Search({
   moment,
   onChoose,
 }: JourneyResultsProps): ReactNode {
-  const timetable = useTimetable();
   const { at, date } = moment;
-  const answer = useAnswer(
-    useCallback(
-      () => planJourneys(timetable, { from, to, mode, leavingAt: at }),
-      [timetable, from, to, mode, at],
-    ),
+  const { data: plan, error } = useTimetableQuery(
+    ['journeys', from.id, to.id, mode, at],
+    (timetable) => planJourneys(timetable, { from, to, mode, leavingAt: at }),
   );
-  if (answer.status === 'loading') return <WorkBar />;
-  if (answer.status === 'failed') return <ReadFailed />;
+  if (error) return <ReadFailed error={error} />;
+  if (!plan) return <WorkBar />;
 
-  const { journeys, coverage } = answer.value;
+  const { journeys, coverage } = plan;
   return (
     <>
       <CoverageNotes coverage={coverage} />

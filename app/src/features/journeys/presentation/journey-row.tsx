@@ -1,7 +1,7 @@
 import type { Journey } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
-import { spanText } from '@/core/wording/spans';
+import { lineName, spanText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
@@ -10,7 +10,7 @@ import {
   spokenDuration,
   useTimeFormatter,
 } from '@/core/time';
-import { Inline, LineChip, Row, Tag, lineName } from '@/core/widgets';
+import { Inline, LineChip, Row, Tag } from '@/core/widgets';
 import { cautions, changeText } from './journey-words';
 
 export function JourneyRow({

@@ -1,5 +1,5 @@
 import type { Journey } from '@offline-transit/timetable/queries';
-import { requestText } from '@/core/wording/departures';
+import { requestText } from '@/core/wording';
 import { t } from '@/core/strings';
 import { durationText, minutesBetween } from '@/core/time';
 

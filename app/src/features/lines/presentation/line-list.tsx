@@ -4,10 +4,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
-import { longNameText } from '@/core/wording/places';
+import { lineName, longNameText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { EmptyState, LineIcon, List, Row, lineName } from '@/core/widgets';
+import { EmptyState, LineIcon, List, Row } from '@/core/widgets';
 
 export function LineList({
   mode,

@@ -7,7 +7,8 @@ import {
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { dotted, spoken, t } from '@/core/strings';
-import { DottedStop, LineChips, Text, lineName } from '@/core/widgets';
+import { DottedStop, LineChips, Text } from '@/core/widgets';
+import { lineName } from '@/core/wording';
 
 /** Under this share of the day's trips, a stop says that only some call. */
 const MOST_TRIPS = 0.6;

@@ -1,8 +1,7 @@
 import { MODES, type Mode } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dotted, t } from '@/core/strings';
-import { sizeText } from '@/core/strings/size-text';
+import { dotted, sizeText, t } from '@/core/strings';
 import { Button, Card, Inline, Section, Text } from '@/core/widgets';
 import { DownloadStatus } from './download-status';
 import {

@@ -1,4 +1,5 @@
 import { metresBetween, type Point } from '@offline-transit/timetable/geo';
+import { adapterSlot } from '@/core/domain';
 
 export interface Fix extends Point {
   accuracyM: number | null;
@@ -25,11 +26,13 @@ export interface DeviceLocation {
   openSettings?(page: 'app' | 'location'): void;
 }
 
+export const locationSource = adapterSlot<DeviceLocation>('location');
+
 export const FIX_TIMEOUT_MS = 20_000;
 /** From this age a fix is shown with a warning. */
 export const OLD_FIX_MINUTES = 2;
 /** Past this age a fix says nothing of where the rider is. */
-export const USELESS_FIX_MS = 30 * 60_000;
+const USELESS_FIX_MS = 30 * 60_000;
 export const WEAK_ACCURACY_M = 150;
 export const FAR_AWAY_M = 10_000;
 
@@ -43,9 +46,13 @@ export function isRefused(access: Access): boolean {
   return access === 'denied' || access === 'blocked';
 }
 
-/** The newer fix, kept at the shown place where the move is only jitter. */
-export function steadied(shown: Fix | null, next: Fix): Fix {
-  if (!shown) return next;
+const isUsable = (fix: Fix | null): fix is Fix =>
+  !!fix && Date.now() - fix.takenMs < USELESS_FIX_MS;
+
+/** The newer usable fix, kept at the shown place where the move is only jitter. */
+export function steadied(shown: Fix | null, next: Fix | null): Fix | null {
+  if (!isUsable(next)) return isUsable(shown) ? shown : null;
+  if (!isUsable(shown)) return next;
   if (next.takenMs < shown.takenMs && shown.takenMs <= Date.now()) return shown;
   const { least, most } = JITTER_M;
   const jitter = Math.min(most, Math.max(least, (next.accuracyM ?? 0) / 2));

@@ -1,4 +1,16 @@
 import type { Point } from '@offline-transit/timetable/geo';
+import {
+  walkingTarget,
+  type Stop,
+  type Timetable,
+} from '@offline-transit/timetable/queries';
+import { err, ok, type Result } from 'neverthrow';
+import { adapterSlot, logCause } from '@/core/domain';
+
+/** Rejects where no app takes the link. */
+export type LinkOpener = (url: string) => Promise<unknown>;
+
+export const linkOpener = adapterSlot<LinkOpener>('link opener');
 
 export type Travel = 'walking' | 'driving';
 export type MapApp = 'apple' | 'google' | 'navigation' | 'any';
@@ -16,11 +28,7 @@ export function coordinatesOf({ lat, lon }: Point): string {
 }
 
 /** The links to try, in order. None holds the rider's own position. */
-export function directionLinks(
-  app: MapApp,
-  to: Point,
-  travel: Travel,
-): string[] {
+function directionLinks(app: MapApp, to: Point, travel: Travel): string[] {
   const place = coordinatesOf(to);
   const letter = travel === 'walking' ? 'w' : 'd';
   // Every Android map app takes this one, but it has no travel mode.
@@ -33,4 +41,29 @@ export function directionLinks(
     navigation: [`google.navigation:q=${place}&mode=${letter}`, geo],
     any: [geo],
   }[app];
+}
+
+/**
+ * Starts directions in a map app. On foot they lead to the entrance nearest to
+ * `from`. Where no app opens, the error is the place that they would lead to.
+ */
+export async function handOff(
+  timetable: Timetable,
+  stop: Stop,
+  { app, travel, from }: { app: MapApp; travel: Travel; from?: Point },
+): Promise<Result<void, Point>> {
+  const entrance =
+    travel === 'walking' &&
+    (await walkingTarget(timetable, stop, from).catch(logCause));
+  const target = entrance || stop;
+  for (const url of directionLinks(app, target, travel)) {
+    try {
+      // Only trying tells: `canOpenURL` denies installed apps on Android 11+.
+      await linkOpener.get()(url);
+      return ok();
+    } catch (cause) {
+      logCause(cause, 'hand-off');
+    }
+  }
+  return err(target);
 }

@@ -1,8 +1,34 @@
-import type {
-  Departure,
-  StopSchedule,
+import type { Point } from '@offline-transit/timetable/geo';
+import {
+  loadStopCalls,
+  nearestStations,
+  type Departure,
+  type Mode,
+  type NearbyStation,
+  type StopCalls,
+  type StopSchedule,
+  type Timetable,
 } from '@offline-transit/timetable/queries';
 import { MINUTE } from '@offline-transit/timetable/time';
+
+export interface NearestStations {
+  mode: Mode;
+  stations: (NearbyStation & { stopCalls: StopCalls })[];
+}
+
+export async function nearestWithCalls(
+  timetable: Timetable,
+  from: Point,
+  mode: Mode,
+): Promise<NearestStations> {
+  const stations = (await nearestStations(timetable, from, mode)).map(
+    async (nearby) => ({
+      ...nearby,
+      stopCalls: await loadStopCalls(timetable, nearby, mode),
+    }),
+  );
+  return { mode, stations: await Promise.all(stations) };
+}
 
 export interface NextDeparture {
   departure: Departure;

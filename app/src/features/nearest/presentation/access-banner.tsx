@@ -1,16 +1,18 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
+import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
-import { Banner, Button, Inline, type Action } from '@/core/widgets';
-import { deviceLocation } from '../data/device-location';
+import { Banner, Button, Inline } from '@/core/widgets';
+import { locationSource } from '../domain/location';
 import type { Nearest } from './use-nearest';
 
 /** Absent in a browser, whose settings a page cannot open. */
 export function settingsAction(page: 'app' | 'location'): Action | undefined {
+  const { openSettings } = locationSource.get();
   return (
-    deviceLocation.openSettings && {
+    openSettings && {
       label: t('common.openSettings'),
-      onPress: () => deviceLocation.openSettings?.(page),
+      onPress: () => openSettings(page),
     }
   );
 }

@@ -9,12 +9,12 @@ import { t } from '@/core/strings';
 import { Button, Inline } from '@/core/widgets';
 import { copyCoordinates, startDirections, useMapApp } from './hand-off';
 import { MapAppSheet } from './map-app-sheet';
-import { useLastFix } from './use-location';
+import { useLocationStore } from './use-location';
 
 /** Directions to the point nearest to the rider's last fix, else the first. */
 export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
   const timetable = useTimetable();
-  const fix = useLastFix((state) => state.fix);
+  const fix = useLocationStore((state) => state.fix);
   const app = useMapApp((state) => state.app);
   const [choosing, setChoosing] = useState(false);
   const stop = fix ? closestTo(fix, stops) : stops[0];

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { distanceText } from '@/core/wording/places';
+import { distanceText } from '@/core/wording';
 import { t } from '@/core/strings';
 import { durationText, useNow } from '@/core/time';
 import { Banner } from '@/core/widgets';

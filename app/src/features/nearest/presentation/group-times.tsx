@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   about,
+  destinationText,
   endMark,
   requestMark,
   spokenGroup,
-} from '@/core/wording/departures';
-import { destinationText } from '@/core/wording/places';
+  type Remark,
+} from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
 import { space, timeStep, useColors, useTextScale } from '@/core/theme';
 import {
@@ -18,7 +19,7 @@ import {
   useTimeFormatter,
   waitText,
 } from '@/core/time';
-import { Inline, LineChip, Tag, Text, type TagProps } from '@/core/widgets';
+import { Inline, LineChip, Tag, Text } from '@/core/widgets';
 import type { NextDeparture } from '../domain/next-departures';
 
 /** From here on, the clock time is shorter and plainer than the wait. */
@@ -66,7 +67,7 @@ export function GroupTimes({
       color: tooSoon
         ? colors.secondary
         : colors.timeScale[timeStep('wait', wait)],
-      marks: marks.map((mark): TagProps => ({
+      marks: marks.map((mark): Remark => ({
         ...mark,
         text: dotted(about(approximate, clock), mark.text),
       })),

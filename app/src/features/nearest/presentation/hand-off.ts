@@ -1,23 +1,19 @@
 import type { Point } from '@offline-transit/timetable/geo';
-import {
-  walkingTarget,
-  type Stop,
-  type Timetable,
-} from '@offline-transit/timetable/queries';
+import type { Stop, Timetable } from '@offline-transit/timetable/queries';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
+import { logCause } from '@/core/domain';
+import { showNotice } from '@/core/notice';
 import { settingsStore } from '@/core/settings';
 import { t } from '@/core/strings';
-import { showNotice } from '@/core/widgets';
-import { openFirst } from '../data/open-link';
 import {
   coordinatesOf,
-  directionLinks,
+  handOff,
   mapAppsOn,
   type MapApp,
   type Travel,
 } from '../domain/map-apps';
-import { useLastFix } from './use-location';
+import { useLocationStore } from './use-location';
 
 export const MAP_APPS = mapAppsOn(Platform.OS);
 
@@ -27,7 +23,7 @@ export const useMapApp = settingsStore<{ app: MapApp }>('map-app', {
 
 export async function copyCoordinates(point: Point): Promise<void> {
   const coordinates = coordinatesOf(point);
-  const copied = await setStringAsync(coordinates).catch(() => false);
+  const copied = await setStringAsync(coordinates).catch(logCause);
   showNotice(
     t(copied ? 'nearest.go.copied' : 'nearest.go.notCopied', { coordinates }),
   );
@@ -39,15 +35,12 @@ export async function startDirections(
   stop: Stop,
   travel: Travel,
 ): Promise<void> {
-  const from = useLastFix.getState().fix ?? undefined;
-  const target =
-    travel === 'walking'
-      ? await walkingTarget(timetable, stop, from).catch(() => stop)
-      : stop;
+  const from = useLocationStore.getState().fix ?? undefined;
   const { app } = useMapApp.getState();
-  if (await openFirst(directionLinks(app, target, travel))) return;
+  const opened = await handOff(timetable, stop, { app, travel, from });
+  if (opened.isOk()) return;
   showNotice(t('nearest.go.notOpened'), {
     label: t('nearest.go.copy'),
-    onPress: () => void copyCoordinates(target),
+    onPress: () => void copyCoordinates(opened.error),
   });
 }

@@ -4,14 +4,13 @@ import type { ReactNode } from 'react';
 import { links } from '@/core/links';
 import { DrawnMap, Land } from '@/core/map';
 import { TIME_FILLS, timeStep } from '@/core/theme';
-import { valueOf } from '@/core/use-answer';
 import { FAR_AWAY_M } from '../domain/location';
 import type { Nearest } from './use-nearest';
 
 /** The rider and the nearest stations, numbered as in the list. */
 export function NearestMap({
   mode,
-  nearest: { fix, answer, shown, timedOut },
+  nearest: { fix, query, shown, timedOut },
   interactive,
   standing,
 }: {
@@ -21,7 +20,7 @@ export function NearestMap({
   /** Whether the map also shows before the rider asks. */
   standing: boolean;
 }): ReactNode {
-  const found = valueOf(answer);
+  const found = query.data;
   // To draw the whole network meanwhile would hold up the answer.
   if (!found && !timedOut && !standing) return <Land />;
   const stations = found?.stations ?? [];

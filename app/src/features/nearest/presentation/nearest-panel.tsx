@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { radius, space } from '@/core/theme';
-import { valueOf } from '@/core/use-answer';
 import {
   Button,
   EmptyState,
@@ -17,7 +16,6 @@ import {
 } from '@/core/widgets';
 import { FixNotes } from './fix-notes';
 import { NearestRow } from './nearest-row';
-import { useCompass } from './use-heading';
 import type { Nearest } from './use-nearest';
 
 export function NearestPanel({
@@ -30,7 +28,6 @@ export function NearestPanel({
   map?: ReactNode;
   onClose(): void;
 }): ReactNode {
-  useCompass(nearest.watching);
   const release = (): void => nearest.hold(false);
   return (
     <ScrollView
@@ -59,12 +56,12 @@ export function NearestPanel({
 }
 
 function Stations({
-  nearest: { access, fix, timedOut, answer, ask },
+  nearest: { access, fix, timedOut, query, ask },
 }: {
   nearest: Nearest;
 }): ReactNode {
-  const found = valueOf(answer);
-  if (answer.status === 'failed') return <ReadFailed />;
+  const { data: found, error } = query;
+  if (error) return <ReadFailed error={error} />;
   if (!fix && timedOut) {
     return (
       <EmptyState

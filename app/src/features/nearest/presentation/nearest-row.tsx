@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
-import { compassText, distanceText } from '@/core/wording/places';
+import { compassText, distanceText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
 import {
   TIME_FILLS,
@@ -19,11 +19,11 @@ import {
 } from '@/core/theme';
 import { durationText, spokenDuration } from '@/core/time';
 import { Button, Chevron, IconButton, Inline, Tap, Text } from '@/core/widgets';
+import type { NearestStations } from '../domain/next-departures';
 import { startDirections } from './hand-off';
 import { MapAppSheet } from './map-app-sheet';
 import { RowDepartures } from './row-departures';
-import { useHeading } from './use-heading';
-import type { NearestStations } from './use-nearest';
+import { useLocationStore } from './use-location';
 
 const BADGE = 32;
 
@@ -115,7 +115,7 @@ export function NearestRow({
 
 /** An arrow that follows the compass, or a compass point without one. */
 function Bearing({ bearing }: { bearing: number }): ReactNode {
-  const heading = useHeading((state) => state.degrees);
+  const heading = useLocationStore((state) => state.heading);
   const colors = useColors();
   if (heading === null) {
     return (

@@ -5,7 +5,7 @@ import {
 } from '@offline-transit/timetable/queries';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { about } from '@/core/wording/departures';
+import { about } from '@/core/wording';
 import { t } from '@/core/strings';
 import { useNow, useTimeFormatter, type TimeFormatter } from '@/core/time';
 import { CoverageNotes, Inline, Text } from '@/core/widgets';

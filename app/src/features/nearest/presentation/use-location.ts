@@ -1,29 +1,23 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { deviceLocation } from '../data/device-location';
+import { isAllowed, type Access, type Fix } from '../domain/location';
 import {
-  FIX_TIMEOUT_MS,
-  USELESS_FIX_MS,
-  isAllowed,
-  steadied,
-  type Access,
-  type Fix,
-} from '../domain/location';
+  locationWorkflows,
+  type LocationState,
+} from '../domain/location-workflows';
 
-/** The rider's latest position. It is held in memory only. */
-export const useLastFix = create<{ fix: Fix | null }>(() => ({ fix: null }));
+/** Read it by selectors, so that a turn of the phone redraws the arrows alone. */
+export const useLocationStore = create<LocationState>(() => ({
+  access: 'unasked',
+  fix: null,
+  timedOut: false,
+  heading: null,
+}));
 
-const isUsable = (fix: Fix | null): fix is Fix =>
-  !!fix && Date.now() - fix.takenMs < USELESS_FIX_MS;
-
-function takeFix(next: Fix | null): void {
-  useLastFix.setState(({ fix }) => {
-    const shown = isUsable(fix) ? fix : null;
-    return { fix: isUsable(next) ? steadied(shown, next) : shown };
-  });
-}
+const { askAccess, watchAccess, watchFix, watchHeading } =
+  locationWorkflows(useLocationStore);
 
 function onAppState(onChange: () => void): () => void {
   const changes = AppState.addEventListener('change', onChange);
@@ -48,37 +42,14 @@ export interface RiderLocation {
 /** Follows the rider while `wanted`, and only while the screen is in view. */
 export function useLocation(wanted: boolean): RiderLocation {
   const inView = useInView();
-  const fix = useLastFix((state) => state.fix);
-  const [access, setAccess] = useState<Access>('unasked');
+  const access = useLocationStore((state) => state.access);
+  const fix = useLocationStore((state) => state.fix);
+  const timedOut = useLocationStore((state) => state.timedOut);
   const [attempt, setAttempt] = useState(0);
-  const [timedOut, setTimedOut] = useState(false);
   const watching = wanted && inView && isAllowed(access);
-
-  const readAccess = useCallback(() => {
-    // Where it cannot be read, what was last known stands.
-    deviceLocation.readAccess().then(setAccess, () => {});
-  }, []);
-
-  useEffect(() => {
-    if (!inView) return;
-    readAccess();
-    return deviceLocation.watchAccess?.(readAccess);
-  }, [inView, readAccess]);
-
-  useEffect(() => {
-    if (!watching) return;
-    takeFix(null);
-    // The watch answers too, so a failure here costs only time.
-    deviceLocation.lastFix?.().then(takeFix, () => {});
-    const timer = setTimeout(() => setTimedOut(true), FIX_TIMEOUT_MS);
-    const unwatch = deviceLocation.watchFix(takeFix, readAccess);
-    return () => {
-      clearTimeout(timer);
-      unwatch();
-      setTimedOut(false);
-    };
-  }, [watching, attempt, readAccess]);
-
+  useEffect(() => (inView ? watchAccess() : undefined), [inView]);
+  useEffect(() => (watching ? watchFix() : undefined), [watching, attempt]);
+  useEffect(() => (watching ? watchHeading() : undefined), [watching]);
   return {
     access,
     fix: isAllowed(access) ? fix : null,
@@ -86,9 +57,7 @@ export function useLocation(wanted: boolean): RiderLocation {
     timedOut,
     ask() {
       setAttempt(attempt + 1);
-      deviceLocation
-        .askAccess()
-        .then(setAccess, () => setAccess('services-off'));
+      void askAccess();
     },
   };
 }

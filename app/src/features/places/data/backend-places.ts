@@ -1,16 +1,6 @@
-import * as z from 'zod/mini';
+import { PLACES } from '@offline-transit/timetable/contract';
 import { fetchJson } from '@/core/backend';
 import type { PlacesSource } from '../domain/places-source';
-
-const PLACES = z.array(
-  z.object({
-    name: z.string(),
-    category: z.string(),
-    rating: z.nullish(z.number()),
-    distanceM: z.number(),
-    credit: z.nullish(z.string()),
-  }),
-);
 
 export const backendPlaces: PlacesSource = {
   near: ({ lat, lon }) =>

@@ -1,17 +1,8 @@
+import type { NearbyPlace } from '@offline-transit/timetable/contract';
 import type { Point } from '@offline-transit/timetable/geo';
 import type { ResultAsync } from 'neverthrow';
-import { adapterSlot } from '@/core/adapter-slot';
-import type { Failure } from '@/core/failures';
-
-export interface NearbyPlace {
-  name: string;
-  category: string;
-  /** Out of 5. */
-  rating?: number | null;
-  distanceM: number;
-  /** What the data's licence asks to be shown with it. */
-  credit?: string | null;
-}
+import type { Failure } from '@/core/domain';
+import { adapterSlot } from '@/core/domain/adapter-slot';
 
 export interface PlacesSource {
   /** Restaurants and attractions around a station, nearest first. */

@@ -1,13 +1,14 @@
+import type { NearbyPlace } from '@offline-transit/timetable/contract';
 import type { Point } from '@offline-transit/timetable/geo';
+import { useQuery } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { distanceText } from '@/core/wording/places';
+import { distanceText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { useAnswer } from '@/core/use-answer';
 import { Banner, Row, Section, Text, WorkBar } from '@/core/widgets';
-import { placesSource, type NearbyPlace } from '../domain/places-source';
+import { placesSource } from '../domain/places-source';
 
 function PlaceRow({
   name,
@@ -42,49 +43,41 @@ function Credit({ places }: { places: NearbyPlace[] }): ReactNode {
   );
 }
 
-function Places({ lat, lon, onRetry }: Point & { onRetry(): void }): ReactNode {
-  const answer = useAnswer(
-    useCallback(
-      () => placesSource.get().near({ lat, lon }).unwrapOr(null),
-      [lat, lon],
-    ),
-  );
-  if (
-    answer.status === 'loading' ||
-    (answer.status === 'ready' && answer.stale)
-  )
-    return <WorkBar />;
-  if (answer.status === 'failed' || !answer.value) {
+function Places({ lat, lon }: Point): ReactNode {
+  const {
+    data: places,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['places', lat, lon],
+    queryFn: () => placesSource.get().near({ lat, lon }).unwrapOr(null),
+  });
+  if (isFetching) return <WorkBar />;
+  if (!places) {
     return (
       <Banner
         icon={WifiOff}
         text={t('places.offline')}
-        action={{ label: t('common.retry'), onPress: onRetry }}
+        action={{ label: t('common.retry'), onPress: () => void refetch() }}
       />
     );
   }
-  if (answer.value.length === 0) return <Banner text={t('places.none')} />;
+  if (places.length === 0) return <Banner text={t('places.none')} />;
   return (
     <View>
-      {answer.value.map((place, index) => (
+      {places.map((place, index) => (
         <PlaceRow key={index} {...place} />
       ))}
-      <Credit places={answer.value} />
+      <Credit places={places} />
     </View>
   );
 }
 
 /** `at` goes to the backend, so it is a station and never the rider. */
 export function NearbyPlaces({ at }: { at: Point }): ReactNode {
-  const [attempt, setAttempt] = useState(0);
   return (
     <Section title={t('places.title')}>
-      <Places
-        key={attempt}
-        lat={at.lat}
-        lon={at.lon}
-        onRetry={() => setAttempt(attempt + 1)}
-      />
+      <Places lat={at.lat} lon={at.lon} />
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import type { DayView, Departure } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { about } from '@/core/wording/departures';
+import { about } from '@/core/wording';
 import { links } from '@/core/links';
 import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, themedStyles } from '@/core/theme';

@@ -3,9 +3,8 @@ import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { about } from '@/core/wording/departures';
+import { about, sideText } from '@/core/wording';
 import { links } from '@/core/links';
-import { sideText } from '@/core/wording/places';
 import { spoken } from '@/core/strings';
 import {
   TOUCH_TARGET,

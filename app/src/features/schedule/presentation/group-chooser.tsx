@@ -6,7 +6,7 @@ import type { IsoDate } from '@offline-transit/timetable/time';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { destinationText } from '@/core/wording/places';
+import { destinationText } from '@/core/wording';
 import { t } from '@/core/strings';
 import { space, themedStyles, useColors } from '@/core/theme';
 import { LineChip, Row, Sheet, Tap } from '@/core/widgets';

@@ -2,7 +2,7 @@ import type { GroupSchedule } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { destinationText, sideText } from '@/core/wording/places';
+import { destinationText, sideText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { useTimeFormatter } from '@/core/time';

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { t } from '@/core/strings';
 import { TOUCH_TARGET, radius, themedStyles } from '@/core/theme';
-import { LineChip, Tap, Text, lineName } from '@/core/widgets';
+import { LineChip, Tap, Text } from '@/core/widgets';
+import { lineName } from '@/core/wording';
 
 interface LineFilterProps {
   lines: readonly Line[];

@@ -9,7 +9,8 @@ import {
   headwayText,
   requestMark,
   spokenGroup,
-} from '@/core/wording/departures';
+  type Remark,
+} from '@/core/wording';
 import { spoken, t } from '@/core/strings';
 import {
   dayText,
@@ -18,10 +19,9 @@ import {
   weekdayText,
   type TimeFormatter,
 } from '@/core/time';
-import type { TagProps } from '@/core/widgets';
 
 /** All that a rider should know of a departure beyond its time. */
-export function marksOf(departure: Departure, date: IsoDate): TagProps[] {
+export function marksOf(departure: Departure, date: IsoDate): Remark[] {
   const { headway, serviceDate } = departure;
   const every = headwayText(headway);
   return [

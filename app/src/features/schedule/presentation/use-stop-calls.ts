@@ -4,29 +4,20 @@ import {
   type Mode,
   type StopCalls,
 } from '@offline-transit/timetable/queries';
-import { useCallback } from 'react';
-import { useTimetable } from '@/core/database';
-import { modeAt, useLinkedMode } from '@/core/mode';
-import { useAnswer, type Answer } from '@/core/use-answer';
+import { useTimetableQuery, type TimetableQuery } from '@/core/database';
+import { useLinkedMode } from '@/core/mode';
 
-/** A stop's board in the screen's mode; undefined where the id is unknown. */
+/** What calls at a station or a stop, in the screen's mode. */
 export function useStopCalls(
   id: string,
-): Answer<{ stopCalls: StopCalls; mode: Mode } | undefined> {
-  const timetable = useTimetable();
+): TimetableQuery<{ stopCalls: StopCalls; mode: Mode }> {
   const wanted = useLinkedMode();
-  return useAnswer(
-    useCallback(async () => {
-      const stationStops = await findStops(timetable, id);
-      if (!stationStops) return undefined;
-      const mode = modeAt(
-        { modes: stationStops.stops.flatMap((stop) => stop.modes) },
-        wanted,
-      );
-      return {
-        stopCalls: await loadStopCalls(timetable, stationStops, mode),
-        mode,
-      };
-    }, [timetable, id, wanted]),
-  );
+  return useTimetableQuery(['stop', id, wanted], async (timetable) => {
+    const found = await findStops(timetable, id);
+    if (!found) return undefined;
+    // A link can open a stop that only the other mode serves.
+    const modes = found.stops.flatMap((stop) => stop.modes);
+    const mode = modes.includes(wanted) ? wanted : (modes[0] ?? wanted);
+    return { stopCalls: await loadStopCalls(timetable, found, mode), mode };
+  });
 }

@@ -6,13 +6,12 @@ import {
 } from '@offline-transit/timetable/queries';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, useState, type ReactNode } from 'react';
-import { useTimetable } from '@/core/database';
+import { useState, type ReactNode } from 'react';
+import { useTimetableQuery } from '@/core/database';
 import { setMode } from '@/core/mode';
-import { codeText } from '@/core/wording/places';
+import { codeText, lineName } from '@/core/wording';
 import { spoken, t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
-import { useAnswer } from '@/core/use-answer';
 import {
   Chevron,
   EmptyState,
@@ -24,7 +23,6 @@ import {
   RoundIcon,
   Row,
   WorkBar,
-  lineName,
 } from '@/core/widgets';
 
 const FIRST_PAGE = 60;
@@ -41,24 +39,19 @@ export function StationList({
   text,
   onPick,
 }: StationListProps): ReactNode {
-  const timetable = useTimetable();
   const search = `${mode} ${text}`;
   const [extended, setExtended] = useState({ search, limit: FIRST_PAGE });
   const limit = extended.search === search ? extended.limit : FIRST_PAGE;
-  const answer = useAnswer(
-    useCallback(
-      async () => ({
-        mode,
-        text,
-        stations: await stationsMatching(timetable, { mode, text, limit }),
-      }),
-      [timetable, mode, text, limit],
-    ),
+  const { data: found, error } = useTimetableQuery(
+    ['stations', mode, text, limit],
+    async (timetable) => {
+      const stations = await stationsMatching(timetable, { mode, text, limit });
+      return { mode, text, stations };
+    },
   );
-  if (answer.status === 'loading') return <WorkBar />;
-  if (answer.status === 'failed') return <ReadFailed />;
+  if (error) return <ReadFailed error={error} />;
+  if (!found) return <WorkBar />;
 
-  const found = answer.value;
   return (
     <List
       key={`${found.mode} ${found.text}`}

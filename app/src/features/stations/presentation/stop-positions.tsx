@@ -7,7 +7,7 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { codeText, sideText } from '@/core/wording/places';
+import { codeText, sideText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { useColors } from '@/core/theme';
 import {

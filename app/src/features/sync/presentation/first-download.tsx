@@ -1,24 +1,28 @@
 import Download from 'lucide-react-native/icons/download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
-import { DownloadProgress } from '@/core/download';
-import { failureMessage, type Failure } from '@/core/failures';
-import { t } from '@/core/strings';
-import { sizeText } from '@/core/strings/size-text';
-import { Banner, Button, WorkBar } from '@/core/widgets';
+import type { Failure } from '@/core/domain';
+import { sizeText, t } from '@/core/strings';
+import {
+  Banner,
+  Button,
+  DownloadProgress,
+  FailureBanner,
+  WorkBar,
+} from '@/core/widgets';
 import { ScheduleCard } from './schedule-card';
-import { checkForUpdate, syncSchedule, useSyncState } from './sync-state';
-import { useNewerSchedule } from './updates';
+import {
+  checkForUpdate,
+  syncSchedule,
+  useNewerSchedule,
+  useSyncState,
+} from './sync-state';
 
 function Trouble({ failure }: { failure: Failure }): ReactNode {
   return failure.kind === 'offline' || failure.kind === 'timeout' ? (
     <Banner kind="warning" icon={WifiOff} title={t('sync.firstRun.connect')} />
   ) : (
-    <Banner
-      kind="failure"
-      title={t('sync.firstRun.failed')}
-      text={failureMessage(failure)}
-    />
+    <FailureBanner title={t('sync.firstRun.failed')} failure={failure} />
   );
 }
 

@@ -4,20 +4,26 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useInstalledMeta } from '@/core/database';
-import { DownloadProgress } from '@/core/download';
-import { failureMessage } from '@/core/failures';
-import { dotted, t } from '@/core/strings';
-import { sizeText } from '@/core/strings/size-text';
+import { dotted, sizeText, t } from '@/core/strings';
 import { dateText } from '@/core/time';
-import { Banner, Button, Inline, Section, WorkBar } from '@/core/widgets';
+import {
+  Banner,
+  Button,
+  DownloadProgress,
+  FailureBanner,
+  Inline,
+  Section,
+  WorkBar,
+} from '@/core/widgets';
 import { ScheduleCard } from './schedule-card';
 import {
   checkForUpdate,
   forgetOutcome,
   syncSchedule,
+  useAppTooOld,
+  useNewerSchedule,
   useSyncState,
 } from './sync-state';
-import { useAppTooOld, useNewerSchedule } from './updates';
 
 function SyncStatus(): ReactNode {
   const state = useSyncState();
@@ -38,13 +44,8 @@ function SyncStatus(): ReactNode {
     );
   }
   if (state.status === 'failed') {
-    return (
-      <Banner
-        kind="failure"
-        title={t(`sync.${state.action}Failed`)}
-        text={failureMessage(state.failure)}
-      />
-    );
+    const title = t(`sync.${state.action}Failed`);
+    return <FailureBanner title={title} failure={state.failure} />;
   }
   if (newer) {
     const published = t('sync.published', {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { dotted, t } from '@/core/strings';
-import { sizeText } from '@/core/strings/size-text';
+import { dotted, sizeText, t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
-import { Text } from '@/core/widgets';
+import { Text } from './text';
 
 export interface DownloadProgressProps {
   /** What is being downloaded, for screen readers. */

@@ -1,0 +1,3 @@
+export * from './departures';
+export * from './places';
+export * from './spans';

@@ -1,0 +1,12 @@
+import { recordStore } from '@/core/database';
+import type { Alarm } from '../domain/alarm';
+
+export const storedAlarms = recordStore(
+  'alarm',
+  ({ id, state, ...rest }: Alarm) => ({
+    id,
+    state,
+    json: JSON.stringify(rest),
+  }),
+  ({ json, ...columns }) => ({ ...JSON.parse(json), ...columns }),
+);

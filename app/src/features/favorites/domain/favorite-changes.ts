@@ -1,0 +1,71 @@
+import type { Timetable } from '@offline-transit/timetable/queries';
+import { ResultAsync } from 'neverthrow';
+import {
+  adapterSlot,
+  type Failure,
+  type RecordStore,
+  type Records,
+} from '@/core/domain';
+import {
+  isSame,
+  refOf,
+  rematch,
+  type Favorite,
+  type FavoriteTarget,
+} from './favorite';
+
+export const favoriteRecords = adapterSlot<RecordStore<Favorite>>('favorites');
+
+/** A change's outcome, and the favorites after it, in the rider's order. */
+export type Changed<T = unknown> = ResultAsync<
+  { outcome: T; saved: Favorite[] },
+  Failure
+>;
+
+function change<T>(
+  work: (records: Records<Favorite>) => Promise<T>,
+): Changed<T> {
+  const inOrder = (a: Favorite, b: Favorite): number =>
+    a.sortOrder - b.sortOrder ||
+    Date.parse(a.createdAt) - Date.parse(b.createdAt);
+  return favoriteRecords
+    .get()
+    .change(work)
+    .andTee(({ saved }) => saved.sort(inOrder));
+}
+
+export const readFavorites = (): Changed => change(async () => {});
+
+/** Where it is saved already, the outcome is that favorite. */
+export function saveTarget(
+  timetable: Timetable,
+  target: FavoriteTarget,
+): Changed<Favorite | undefined> {
+  return change(async ({ saved, put }) => {
+    for (const each of saved) {
+      if (isSame(target, await rematch(timetable, each.ref))) return each;
+    }
+    await put({
+      id: favoriteRecords.get().newId(),
+      sortOrder: Math.max(-1, ...saved.map(({ sortOrder }) => sortOrder)) + 1,
+      createdAt: new Date().toISOString(),
+      ref: refOf(target),
+    });
+    return undefined;
+  });
+}
+
+export const deleteFavorite = ({ id }: Favorite): Changed =>
+  change(({ remove }) => remove(id));
+
+export const restoreFavorite = (favorite: Favorite): Changed =>
+  change(({ put }) => put(favorite));
+
+export function saveOrder(order: readonly Favorite[]): Changed {
+  return change(async ({ saved, put }) => {
+    for (const each of saved) {
+      const sortOrder = order.findIndex(({ id }) => id === each.id);
+      if (sortOrder >= 0) await put({ ...each, sortOrder });
+    }
+  });
+}

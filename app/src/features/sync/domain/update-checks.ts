@@ -1,0 +1,50 @@
+import type { DbMeta } from '@offline-transit/timetable/contract';
+import { FORMAT_VERSION } from '@offline-transit/timetable/format';
+import type { Result } from 'neverthrow';
+import type { Failure, StateHolder } from '@/core/domain';
+import { readableMeta, scheduleFiles } from './schedule-files';
+
+const HOUR_MS = 3_600_000;
+
+/** What the backend last said. */
+export interface Published {
+  checkedAt: number | null;
+  /** What it last offered that this app can read. */
+  meta: DbMeta | null;
+  /** Set when it last offered a newer format: the one that this app reads. */
+  outgrownFormat: number | null;
+}
+
+export interface UpdateChecks {
+  /** Asks the backend what it publishes, and remembers the answer. */
+  askBackend(): Promise<Result<DbMeta, Failure>>;
+  /** Asks quietly, at most hourly. A clock that was set back makes it due. */
+  checkIfDue(): Promise<void>;
+}
+
+export function updateChecks(state: StateHolder<Published>): UpdateChecks {
+  let latestRequest = 0;
+
+  async function askBackend(): Promise<Result<DbMeta, Failure>> {
+    const request = ++latestRequest;
+    const reply = await scheduleFiles.get().fetchMeta().andThen(readableMeta);
+    if (request !== latestRequest) return reply;
+    const checkedAt = Date.now();
+    if (reply.isOk()) {
+      state.setState({ checkedAt, meta: reply.value, outgrownFormat: null });
+    } else if (reply.error.kind === 'appTooOld') {
+      state.setState({ checkedAt, meta: null, outgrownFormat: FORMAT_VERSION });
+    } else if (reply.error.kind !== 'offline') {
+      state.setState({ checkedAt });
+    }
+    return reply;
+  }
+
+  return {
+    askBackend,
+    async checkIfDue() {
+      const age = Date.now() - (state.getState().checkedAt ?? -Infinity);
+      if (age < 0 || age >= HOUR_MS) await askBackend();
+    },
+  };
+}
