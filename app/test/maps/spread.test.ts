@@ -1,5 +1,6 @@
+import { apart } from '@offline-transit/timetable/drawing';
 import * as fc from 'fast-check';
-import { NUMBERED_RADIUS, apart, spread } from '@/core/map/spread';
+import { NUMBERED_RADIUS, spread } from '@/core/map/spread';
 
 const RIDER = { x: 0, y: 0, radius: 7 };
 

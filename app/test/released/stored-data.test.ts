@@ -3,7 +3,7 @@ import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { useAlarmStore } from '@/features/alarms/presentation/alarm-store';
-import { useMapApp } from '@/features/nearest/presentation/hand-off';
+import { useMapApp } from '@/features/nearest/presentation/map-app';
 import { device } from '../support/fakes/device';
 import { renderApp, reopenApp } from '../support/render-app';
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { withUserDatabase } from '@/core/database';
 import { storedName } from '@/core/download';
 import { syncSchedule, useSyncState } from '@/features/sync';
-import { scheduleFile } from '@/features/sync/data/downloaded-schedules';
+import { scheduleFile } from '@/features/sync/domain/schedule-file';
 import { backend } from '../support/fakes/backend';
 import { device } from '../support/fakes/device';
 import { REVISED_SAMPLE, SAMPLE, metaOf, type Metro } from '../support/metro';

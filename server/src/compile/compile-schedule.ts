@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { writeFile } from 'node:fs/promises';
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Header } from '@offline-transit/timetable/format';
 import { FeedError } from '../gtfs/feed-error';
@@ -42,15 +41,12 @@ export async function compileSchedule(
   const header = headerOf(options, feeds, lines, trips);
   const bytes = databaseOf({
     header: [{ json: JSON.stringify(header) }],
-    station: stops.station,
-    stop: stops.stop,
-    entrance: stops.entrance,
-    pattern: trips.pattern,
-    call: trips.call,
+    ...stops,
+    ...trips,
     shape: geometry.shapes,
     stroke: geometry.strokes,
   });
-  await writeWhole(options.outFile, bytes);
+  await writeFile(options.outFile, bytes);
 
   return {
     meta: metaOf(header, bytes),
@@ -81,17 +77,6 @@ async function readFeeds(options: CompileOptions): Promise<FeedTrips[]> {
     feeds.push(feedTripsOf(await readFeed(id, path), services));
   }
   return feeds;
-}
-
-async function writeWhole(path: string, bytes: Buffer): Promise<void> {
-  const partial = `${path}.partial`;
-  await mkdir(dirname(path), { recursive: true });
-  try {
-    await writeFile(partial, bytes, { flush: true });
-    await rename(partial, path);
-  } finally {
-    await rm(partial, { force: true });
-  }
 }
 
 function metaOf(header: Header, bytes: Buffer): DbMeta {

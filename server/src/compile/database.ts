@@ -7,10 +7,10 @@ import Database from 'better-sqlite3';
 
 const PAGE_SIZE = 4096;
 
+type Table = keyof typeof TABLES;
+
 /** The bytes of a schedule file that holds these rows, by table. */
-export function databaseOf(
-  tables: Record<keyof typeof TABLES, object[]>,
-): Buffer {
+export function databaseOf(tables: Record<Table, object[]>): Buffer {
   const db = new Database(':memory:');
   try {
     db.pragma(`page_size = ${PAGE_SIZE}`);
@@ -19,9 +19,8 @@ export function databaseOf(
       db.exec(`CREATE TABLE ${table} (${columns})`);
     }
     db.transaction(() => {
-      for (const [table, rows] of Object.entries(tables)) {
-        insert(db, table, rows);
-      }
+      for (const table of Object.keys(TABLES) as Table[])
+        insert(db, table, tables[table]);
     })();
     db.exec(INDEXES);
     db.exec('VACUUM');

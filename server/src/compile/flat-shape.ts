@@ -1,4 +1,5 @@
 import {
+  apart,
   matchStops,
   metresFrom,
   passesNear,
@@ -45,8 +46,8 @@ export class FlatShape {
     if (near.length < places.length * NEAR_SHARE) return undefined;
     const [first, last] = [places[0]!, places.at(-1)!];
     const [start, end] = [this.path[0]!, this.path.at(-1)!];
-    const forwards = between(first, start) + between(last, end);
-    const backwards = between(first, end) + between(last, start);
+    const forwards = apart(first, start) + apart(last, end);
+    const backwards = apart(first, end) + apart(last, start);
     return backwards * 2 + NEAR_M < forwards
       ? new FlatShape(this.view, this.path.toReversed())
       : this;
@@ -60,12 +61,8 @@ export class FlatShape {
       // At a corner, what counts is how vehicles leave it.
       const from = Math.min(segment + Math.floor(share), path.length - 2);
       const [a, b] = [path[from]!, path[from + 1]!];
-      if (distance > BESIDE_M || between(a, b) === 0) return undefined;
+      if (distance > BESIDE_M || apart(a, b) === 0) return undefined;
       return Math.atan2(b.x - a.x, a.y - b.y) / RADIANS;
     });
   }
-}
-
-function between(a: Pixel, b: Pixel): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
 }

@@ -1,4 +1,5 @@
 import { dayOf, type Day } from '@offline-transit/timetable/time';
+import { memoize } from 'es-toolkit';
 import { FeedError } from './feed-error';
 import { readTable, type Reading } from './table';
 
@@ -37,14 +38,10 @@ export async function readCalendars(
 ): Promise<Map<string, Calendar>> {
   const calendars = new Map<string, Calendar>();
 
-  function calendarOf(id: string): Calendar {
-    let calendar = calendars.get(id);
-    if (!calendar) {
-      calendar = { ranges: [], added: new Set(), removed: new Set() };
-      calendars.set(id, calendar);
-    }
-    return calendar;
-  }
+  const calendarOf = memoize<(id: string) => Calendar>(
+    () => ({ ranges: [], added: new Set(), removed: new Set() }),
+    { cache: calendars },
+  );
 
   await readTable(
     reading,

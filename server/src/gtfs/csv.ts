@@ -21,8 +21,8 @@ export async function readCsv(
   onRow: (row: CsvRow) => void,
   fail: Fail,
 ): Promise<void> {
-  const tooLong = (): string =>
-    overLimit(LIMITS.rowLength, 'characters in a row');
+  const { rowLength } = LIMITS;
+  const tooLong = overLimit(rowLength, 'characters in a row');
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let line = 1;
   let openRow = '';
@@ -52,8 +52,8 @@ export async function readCsv(
       if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
         return;
 
-      if (text.length > LIMITS.rowLength && length(cells) > LIMITS.rowLength) {
-        fail(tooLong(), line);
+      if (text.length > rowLength && cells.join().length > rowLength) {
+        fail(tooLong, line);
       }
       onRow({ cells, line, looseQuote: errors.length > 0 });
       line += 1 + (quoted ? innerBreaks(cells) : 0);
@@ -61,8 +61,8 @@ export async function readCsv(
     }
     Papa.parse(text, { delimiter: ',', newline: '\n', fastMode: false, step });
     openRow = text.slice(read);
-    if (openRow.length > LIMITS.rowLength) {
-      fail(`a quote is not closed, or the row is ${tooLong()}`, line);
+    if (openRow.length > rowLength) {
+      fail(`a quote is not closed, or the row is ${tooLong}`, line);
     }
   }
 
@@ -74,15 +74,11 @@ export async function readCsv(
       pending.slice(0, -1).lastIndexOf('\r') + 1;
     parse(pending.slice(0, end));
     openLine = pending.slice(end);
-    if (openLine.length > LIMITS.rowLength) fail(tooLong(), line);
+    if (openLine.length > rowLength) fail(tooLong, line);
   }
   openLine += decode();
   if (openLine) parse(`${openLine}\n`);
   if (openRow) fail('a quote is not closed', line);
-}
-
-function length(cells: string[]): number {
-  return cells.reduce((sum, cell) => sum + cell.length, cells.length - 1);
 }
 
 export function innerBreaks(cells: string[]): number {

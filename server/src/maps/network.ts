@@ -1,4 +1,5 @@
 import {
+  apart,
   boxAround,
   contrast,
   projector,
@@ -130,21 +131,14 @@ function inkOf({ color }: Line): string {
 }
 
 function drawName(label: Label<Pixel>, size: number): string {
-  const { item: station, x, y, width, height, overTrack } = label;
-  // The box errs wide, so the text hugs the side that faces its station.
-  const [anchor, share] =
-    x > station.x
-      ? ['start', 0]
-      : x + width < station.x
-        ? ['end', 1]
-        : ['middle', 0.5];
+  const { anchor, anchorX, y, height, overTrack } = label;
   const halo = {
     stroke: PAPER,
     'stroke-width': size / 3,
     'paint-order': 'stroke',
   };
   return text(label.text, {
-    x: x + width * share,
+    x: anchorX,
     y: y + height / 2,
     size,
     'text-anchor': anchor,
@@ -162,9 +156,7 @@ function lineEnds(
   for (const { line, points } of strokes) {
     for (const at of [points[0]!, points.at(-1)!].map(project)) {
       const labelled = ends.some(
-        (end) =>
-          end.item === line &&
-          Math.hypot(end.at.x - at.x, end.at.y - at.y) < 6 * size,
+        (end) => end.item === line && apart(end.at, at) < 6 * size,
       );
       if (labelled) continue;
       const label = fitted(line.label, size, LONGEST_LABEL_EMS * size);

@@ -1,13 +1,10 @@
+import { apart } from '@offline-transit/timetable/drawing';
 import { SITES, type Spot } from './sites';
 
 const STEPS_PER_LEG = 12;
 
 /** Both branches pass their junction in line with the trunk. */
 const { willow: JUNCTION, southgate: TRUNK } = SITES;
-
-export function kmBetween(a: Spot, b: Spot): number {
-  return Math.hypot(b.x - a.x, b.y - a.y);
-}
 
 /** The unit vector along a path at one of its spots. */
 export function headingAt(path: readonly Spot[], index: number): Spot {
@@ -18,7 +15,7 @@ export function headingAt(path: readonly Spot[], index: number): Spot {
   ].map((spot) =>
     path[index] === JUNCTION && spot !== TRUNK ? JUNCTION : spot,
   ) as [Spot, Spot];
-  const km = kmBetween(before, after);
+  const km = apart(before, after);
   return { x: (after.x - before.x) / km, y: (after.y - before.y) / km };
 }
 
@@ -28,7 +25,7 @@ export function curveThrough(path: readonly Spot[]): Spot[] {
   for (let i = 1; i < path.length; i++) {
     const [from, to] = [path[i - 1]!, path[i]!];
     const [leaving, arriving] = [headingAt(path, i - 1), headingAt(path, i)];
-    const km = kmBetween(from, to);
+    const km = apart(from, to);
     for (let step = 1; step <= STEPS_PER_LEG; step++) {
       const t = step / STEPS_PER_LEG;
       const along = (axis: keyof Spot): number =>

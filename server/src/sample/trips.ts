@@ -1,5 +1,6 @@
+import { apart } from '@offline-transit/timetable/drawing';
 import { clockText } from '@offline-transit/timetable/time';
-import { curveThrough, kmBetween } from './curve';
+import { curveThrough } from './curve';
 import { TRAM, type SampleLine } from './lines';
 import { SITES, pointAt, type Site } from './sites';
 import { StopLayout } from './stops';
@@ -82,9 +83,7 @@ export class TripTables {
     const minutesPerKm = line.type === TRAM ? 1.9 : 3;
     let minutes = start;
     path.forEach((site, i) => {
-      minutes += Math.round(
-        kmBetween(path[i - 1] ?? site, site) * minutesPerKm,
-      );
+      minutes += Math.round(apart(path[i - 1] ?? site, site) * minutesPerKm);
       const boarding = site.id === line.onRequest ? ASK_THE_DRIVER : 0;
       this.stopTimes.push({
         trip_id: tripId,

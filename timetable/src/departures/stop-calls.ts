@@ -73,8 +73,6 @@ export function groupsLeaving(
 
 /** The feeds that the calls come from. */
 export function feedsOf({ timetable, calls }: StopCalls): Feed[] {
-  return feedsAt(
-    timetable.header,
-    calls.map((call) => call.pattern.feed),
-  );
+  const feeds = calls.map((call) => call.pattern.feed);
+  return feedsAt(timetable.header, feeds);
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { coverageOf, type Coverage } from '../calendar/coverage';
 import { serviceDaysTouching } from '../calendar/service-days';
 import { canBoard } from '../network/pattern';
@@ -26,7 +27,7 @@ export interface DayView {
   /** The date's whole service day, whatever the moment. */
   serviceDay: Departure[];
   /** The last of an earlier service day, until it has left. */
-  overnightLast: Departure | undefined;
+  overnightLast?: Departure;
 }
 
 export interface GroupSchedule extends DayView {
@@ -102,22 +103,18 @@ function groupSchedules(
   overnightLasts: readonly Departure[],
 ): GroupSchedule[] {
   const schedules = new Map<HeadsignGroup, GroupSchedule>();
-  const scheduleOf = ({ group }: Departure): GroupSchedule => {
-    let schedule = schedules.get(group);
-    if (!schedule) {
-      schedule = {
-        group,
-        departures: [],
-        serviceDay: [],
-        overnightLast: undefined,
-      };
-      schedules.set(group, schedule);
-    }
-    return schedule;
-  };
-  for (const each of departures) scheduleOf(each).departures.push(each);
-  for (const each of serviceDay) scheduleOf(each).serviceDay.push(each);
-  for (const each of overnightLasts) scheduleOf(each).overnightLast = each;
+  const scheduleOf = memoize(
+    (group: HeadsignGroup): GroupSchedule => ({
+      group,
+      departures: [],
+      serviceDay: [],
+    }),
+    { cache: schedules },
+  );
+  for (const each of departures) scheduleOf(each.group).departures.push(each);
+  for (const each of serviceDay) scheduleOf(each.group).serviceDay.push(each);
+  for (const each of overnightLasts)
+    scheduleOf(each.group).overnightLast = each;
   return [...schedules.values()];
 }
 

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { memoize } from 'es-toolkit/function/memoize';
 import { servesFully } from '../calendar/coverage';
 import { canBoard } from '../network/pattern';
 import { dayOf, type Day, type IsoDate } from '../time/dates';
@@ -48,14 +50,12 @@ export function unusualDay(
   const day = dayOf(date);
   const feeds = feedsOf(stopCalls);
   // Most weeks run the same services, and so need no second look.
-  const prints = new Map<string, DayPrint>();
-  const printOf = (each: Day): DayPrint => {
-    const key = stopCalls.calls
-      .map((call) => call.pattern.trips.servicesOn(each))
-      .join(';');
-    if (!prints.has(key)) prints.set(key, dayPrint(stopCalls, each));
-    return prints.get(key)!;
-  };
+  const printOf = memoize((each: Day) => dayPrint(stopCalls, each), {
+    getCacheKey: (each) =>
+      stopCalls.calls
+        .map(({ pattern }) => pattern.trips.servicesOn(each))
+        .join(';'),
+  });
   const others: DayPrint[] = [];
   for (let week = -WEEKS_EACH_WAY; week <= WEEKS_EACH_WAY; week++) {
     const other = day + week * 7;
@@ -66,10 +66,7 @@ export function unusualDay(
   const own = printOf(day);
   const votes = ({ key }: DayPrint): number =>
     [own, ...others].filter((print) => print.key === key).length;
-  const usual = others.reduce(
-    (best, print) => (votes(print) > votes(best) ? print : best),
-    own,
-  );
+  const usual = maxBy([own, ...others], votes);
   return usual === own
     ? undefined
     : { departures: own.count, usualDepartures: usual.count };

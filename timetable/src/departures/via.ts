@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { unpack } from '../format/packed';
 import type { Line } from '../network/line';
 import type { Call } from '../network/pattern';
@@ -23,20 +25,17 @@ export interface GroupCall extends Call {
 
 /** The names of the stations that each call goes on to. */
 type Onward = Map<GroupCall, string[]>;
+type ByGroup = Map<HeadsignGroup, string[]>;
 
 /** The calls of groups that read the same, in sets, the busiest first. */
 function lookalikes(calls: readonly GroupCall[]): GroupCall[][] {
-  const byReading = new Map<string, GroupCall[]>();
-  for (const call of calls) {
-    const reading = `${call.group.line.label}\n${call.group.headsign}`;
-    if (!byReading.has(reading)) byReading.set(reading, []);
-    byReading.get(reading)!.push(call);
-  }
-  return [...byReading.values()]
+  const readings = groupBy(
+    calls,
+    ({ group }) => `${group.line.label}\n${group.headsign}`,
+  );
+  return Object.values(readings)
     .filter((same) => same.some((call) => call.group !== same[0]!.group))
-    .map((same) =>
-      same.sort((a, b) => b.pattern.trips.count - a.pattern.trips.count),
-    );
+    .map((same) => sortBy(same, [(call) => -call.pattern.trips.count]));
 }
 
 async function loadOnward(
@@ -63,11 +62,8 @@ async function loadOnward(
  * Moves calls into their line's busier group where they never part from it,
  * as on a line that doubles back. Gives each remaining group's stations.
  */
-function joinAlike(
-  same: GroupCall[],
-  onward: Onward,
-): Map<HeadsignGroup, string[]> {
-  const byGroup = new Map<HeadsignGroup, string[]>();
+function joinAlike(same: GroupCall[], onward: Onward): ByGroup {
+  const byGroup: ByGroup = new Map();
   for (const call of same) {
     const own = onward.get(call)!;
     const [twin] =
@@ -83,8 +79,9 @@ function joinAlike(
 }
 
 /** The next station or, where others share that, the first at which they part. */
-function viaOf(names: string[], all: Iterable<string[]>): string | null {
-  const others = [...all].filter((other) => other.join() !== names.join());
+function viaOf(group: HeadsignGroup, all: ByGroup): string | null {
+  const names = all.get(group)!;
+  const others = [...all.values()].filter((o) => o.join() !== names.join());
   if (others.length === 0) return null;
   const parting = names.find((name, at) =>
     others.every((other) => other[at] !== name),
@@ -95,9 +92,9 @@ function viaOf(names: string[], all: Iterable<string[]>): string | null {
 /** Two agencies may run one line together, each under its own route. */
 function asideOf(
   { line, via }: HeadsignGroup,
-  groups: Iterable<HeadsignGroup>,
+  groups: HeadsignGroup[],
 ): string | null {
-  const twins = [...groups].filter((g) => g.via === via && g.line !== line);
+  const twins = groups.filter((g) => g.via === via && g.line !== line);
   if (twins.length === 0) return null;
   const sharesAgency = twins.some((twin) => twin.line.agency === line.agency);
   return sharesAgency ? line.longName || null : line.agency.name;
@@ -113,9 +110,8 @@ export async function tellApart(
   const onward = await loadOnward(timetable, sets.flat());
   for (const same of sets) {
     const byGroup = joinAlike(same, onward);
-    for (const [group, names] of byGroup)
-      group.via = viaOf(names, byGroup.values());
-    for (const group of byGroup.keys())
-      group.aside = asideOf(group, byGroup.keys());
+    const groups = [...byGroup.keys()];
+    for (const each of groups) each.via = viaOf(each, byGroup);
+    for (const each of groups) each.aside = asideOf(each, groups);
   }
 }

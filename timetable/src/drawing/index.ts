@@ -1,5 +1,13 @@
 // What the app and the system maps share of drawing a map.
-export * from './labels';
+export {
+  Obstacles,
+  boxAround,
+  labelBoxes,
+  placeLabels,
+  textWidth,
+  type LabelRequest,
+  type PlacedLabel,
+} from './labels';
 export { contrast, lineColors } from './line-colors';
 export * from './plane';
 export { matchStops, passesNear } from './shape-matching';

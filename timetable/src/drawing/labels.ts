@@ -9,8 +9,13 @@ export interface LabelRequest<T> {
   gap: number;
 }
 
-/** `x` and `y` are the top left of the text's box. */
-export interface PlacedLabel<T> extends Box {
+/** The box errs wide, so its text hugs the side that faces the label's point. */
+export interface LabelBox extends Box {
+  anchor: 'start' | 'middle' | 'end';
+  anchorX: number;
+}
+
+export interface PlacedLabel<T> extends LabelBox {
   item: T;
   text: string;
 }
@@ -56,13 +61,21 @@ export function labelBoxes(
   { text, at, gap }: LabelRequest<unknown>,
   fontSize: number,
   frame: Box,
-): Box[] {
+): LabelBox[] {
   const [width, height] = [textWidth(text, fontSize), fontSize * 1.3];
+  const box = (
+    anchor: LabelBox['anchor'],
+    anchorX: number,
+    y: number,
+  ): LabelBox => {
+    const x = anchorX - width * { start: 0, middle: 0.5, end: 1 }[anchor];
+    return { x, y, width, height, anchor, anchorX };
+  };
   return [
-    { x: at.x + gap, y: at.y - height / 2, width, height },
-    { x: at.x - gap - width, y: at.y - height / 2, width, height },
-    { x: at.x - width / 2, y: at.y + gap, width, height },
-    { x: at.x - width / 2, y: at.y - gap - height, width, height },
+    box('start', at.x + gap, at.y - height / 2),
+    box('end', at.x - gap, at.y - height / 2),
+    box('middle', at.x, at.y + gap),
+    box('middle', at.x, at.y - gap - height),
   ].filter(
     ({ x, y }) =>
       x >= frame.x &&

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { LineRecord } from '../format/header';
 import { MODES } from '../format/modes';
 
@@ -47,16 +48,13 @@ export function fallbackColors(
   lines: readonly LineRecord[],
 ): Map<LineRecord, string> {
   const colors = new Map<LineRecord, string>();
-  const keyOf = ({ shortName, longName, agency }: LineRecord): string =>
-    `${shortName}\n${longName}\n${agency}`;
+  const plain = lines.filter((line) => !line.color);
+  const ordered = sortBy(plain, [
+    (l) => `${l.shortName}\n${l.longName}\n${l.agency}`,
+  ]);
   for (const mode of MODES) {
-    const plain = lines
-      .filter((line) => line.mode === mode && !line.color)
-      .sort(
-        (a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)),
-      );
     const taken = new Set<number>();
-    for (const line of plain) {
+    for (const line of ordered.filter((each) => each.mode === mode)) {
       if (taken.size === FALLBACKS.length) taken.clear();
       let at = hashOf(line.shortName || line.longName) % FALLBACKS.length;
       while (taken.has(at)) at = (at + 1) % FALLBACKS.length;

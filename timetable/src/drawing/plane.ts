@@ -12,6 +12,9 @@ export interface Pixel {
   y: number;
 }
 
+export const apart = (a: Pixel, b: Pixel): number =>
+  Math.hypot(a.x - b.x, a.y - b.y);
+
 export interface Size {
   width: number;
   height: number;

@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit/array/minBy';
+
 export interface Point {
   lat: number;
   lon: number;
@@ -79,11 +81,5 @@ export function closestTo<T extends Point>(
   from: Point,
   items: readonly T[],
 ): T | undefined {
-  let closest: T | undefined;
-  let least = Infinity;
-  for (const item of items) {
-    const metres = metresBetween(from, item);
-    if (metres < least) [closest, least] = [item, metres];
-  }
-  return closest;
+  return minBy(items, (item) => metresBetween(from, item));
 }

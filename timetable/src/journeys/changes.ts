@@ -78,7 +78,7 @@ function connectionFinder(
 
 function sameVehicle(way: Way, run: TripTimes, other: Ride): boolean {
   return (
-    other.way.pattern.row === way.pattern.row &&
+    other.way.pattern.id === way.pattern.id &&
     other.run.index === run.index &&
     other.run.serviceDay.day === run.serviceDay.day
   );

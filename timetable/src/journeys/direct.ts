@@ -11,10 +11,10 @@ export function directRides(
   from: Instant,
   until: Instant,
 ): Ride[] {
-  const exits = new Map(reaching.map((way) => [way.pattern.row, way.calls]));
+  const exits = new Map(reaching.map((way) => [way.pattern.id, way.calls]));
   const rides: Ride[] = [];
   for (const way of leaving) {
-    const ends = exits.get(way.pattern.row);
+    const ends = exits.get(way.pattern.id);
     if (!ends) continue;
     for (const run of way.runs) {
       let best: Ride | undefined;

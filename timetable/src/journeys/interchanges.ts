@@ -1,7 +1,7 @@
 import { metresBetween, walkMinutes } from '../geo/distance';
-import type { Call, Pattern } from '../network/pattern';
+import type { Call } from '../network/pattern';
 import type { Stop } from '../network/station';
-import { callsAt } from '../tables/patterns';
+import { callsByRow } from '../tables/patterns';
 import { stopsByRow } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import { MINUTE } from '../time/dates';
@@ -23,7 +23,6 @@ export function changeSeconds(from: Stop, to: Stop): number {
 
 interface Candidate {
   way: Way;
-  pattern: Pattern;
   position: number;
   station: number;
 }
@@ -34,12 +33,7 @@ function candidates(
 ): Candidate[] {
   return ways.flatMap((way) =>
     way.stations
-      .map((station, position) => ({
-        way,
-        pattern: way.pattern,
-        position,
-        station,
-      }))
+      .map((station, position) => ({ way, position, station }))
       .filter(({ position }) => usable(way, position)),
   );
 }
@@ -68,14 +62,16 @@ export async function loadInterchanges(
   const on = sharedWith(before, after);
   if (off.length === 0) return { off: [], on: [] };
 
-  const calls = await callsAt(timetable, [...off, ...on]);
-  const stops = await stopsByRow(
+  const rowOf = ({ way, position }: Candidate): number =>
+    way.pattern.firstCall + position;
+  const patterns = [...leaving, ...reaching].map((way) => way.pattern);
+  const byRow = await callsByRow(
     timetable,
-    calls.map((call) => call.stopRow),
+    [...off, ...on].map(rowOf),
+    patterns,
   );
-  const rowOf = (at: Pick<Call, 'pattern' | 'position'>): number =>
-    at.pattern.firstCall + at.position;
-  const byRow = new Map(calls.map((call) => [rowOf(call), call]));
+  const stopRows = Array.from(byRow.values(), (call) => call.stopRow);
+  const stops = await stopsByRow(timetable, stopRows);
   const allowed = (
     list: Candidate[],
     end: 'pickup' | 'dropOff',

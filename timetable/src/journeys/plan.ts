@@ -80,7 +80,7 @@ function topWithADirect(options: Option[]): Option[] {
 
 async function toLeg(timetable: Timetable, ride: Ride): Promise<Leg> {
   const { way, run, board, alight, departure, arrival } = ride;
-  const calls = await callsOf(timetable, way.pattern);
+  const calls = await callsOf(timetable, way.pattern.key);
   const trip = await tripOf(timetable, run, calls, board);
   const stopTimes = trip.stopTimes.slice(board, alight + 1);
   const [from, to] = [stopTimes[0]!, stopTimes.at(-1)!];

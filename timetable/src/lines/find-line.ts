@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import type { Mode } from '../format/modes';
 import { searchTerms } from '../format/search-keys';
 import type { Line } from '../network/line';
@@ -10,16 +11,10 @@ export function findLine(timetable: Timetable, id: string): Line | undefined {
 }
 
 /** Folding every name again would be felt at each key press. */
-const termsByLine = new WeakMap<Line, string>();
-
-function termsOf(line: Line): string {
-  let terms = termsByLine.get(line);
-  if (terms === undefined) {
-    terms = searchTerms([line.label, line.longName, line.agency.name]);
-    termsByLine.set(line, terms);
-  }
-  return terms;
-}
+const termsOf = memoize(
+  (line: Line) => searchTerms([line.label, line.longName, line.agency.name]),
+  { cache: new WeakMap() as Map<Line, string> },
+);
 
 /** A mode's lines whose names or agency hold the words; exact labels first. */
 export function filterLines(

@@ -71,13 +71,9 @@ export function mergeSequences(
 function predecessors(paths: readonly Slot[][]): Map<Slot, Set<Slot>> {
   const before = new Map<Slot, Set<Slot>>();
   for (const path of paths) {
-    path.forEach((slot, at) => {
-      if (at === 0) return;
-      before.set(
-        slot,
-        (before.get(slot) ?? new Set<Slot>()).add(path[at - 1]!),
-      );
-    });
+    for (const [at, slot] of path.slice(1).entries()) {
+      before.set(slot, (before.get(slot) ?? new Set<Slot>()).add(path[at]!));
+    }
   }
   return before;
 }

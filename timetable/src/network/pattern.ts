@@ -1,20 +1,10 @@
-import type { Packed } from '../format/packed';
+import type { PatternRow } from '../format/rows';
 import type { Line } from './line';
 import { PatternTrips, TripTimes, type CallTimes } from './trip-times';
 
-/** The trips of one line that make the same calls; see `PatternRow`. */
-export interface Pattern {
-  /** Its place in this file alone. Never store it. */
-  row: number;
-  key: string;
-  feed: number;
+/** The trips of one line that make the same calls. Never store its `id`. */
+export interface Pattern extends Omit<PatternRow, 'line'> {
   line: Line;
-  direction: 0 | 1;
-  shapeRow: number;
-  /** The row of each call's station. */
-  stations: Packed;
-  headsign: string;
-  firstCall: number;
   trips: PatternTrips;
 }
 

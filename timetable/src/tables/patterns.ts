@@ -4,34 +4,19 @@ import type { Line } from '../network/line';
 import { PICK_DROP, type Call, type Pattern } from '../network/pattern';
 import type { Station, Stop } from '../network/station';
 import { PatternTrips } from '../network/trip-times';
-import { IN_LIST, type SqlValue } from './sql';
+import { oneOf, where, type Condition } from './sql';
 import type { Timetable } from './timetable';
 
 async function selectPatterns(
   { sql, header, lines }: Timetable,
-  condition: string,
-  params: readonly SqlValue[],
+  condition: Condition,
 ): Promise<Pattern[]> {
-  const query = `SELECT * FROM pattern WHERE ${condition}`;
-  return (await sql.all<PatternRow>(query, params)).map((row) => ({
-    row: row.id,
-    key: row.key,
-    feed: row.feed,
+  const query = `SELECT * FROM pattern WHERE ${condition.sql}`;
+  return (await sql.all<PatternRow>(query, condition.params)).map((row) => ({
+    ...row,
     line: lines[row.line]!,
-    direction: row.direction,
-    shapeRow: row.shape,
-    stations: row.stations,
-    headsign: row.headsign,
-    firstCall: row.firstCall,
     trips: new PatternTrips(header.services, row),
   }));
-}
-
-export async function patternByKey(
-  timetable: Timetable,
-  key: string,
-): Promise<Pattern | undefined> {
-  return (await selectPatterns(timetable, 'key = ?', [key]))[0];
 }
 
 /**
@@ -40,20 +25,16 @@ export async function patternByKey(
  */
 async function selectCalls(
   timetable: Timetable,
-  condition: string,
-  params: readonly SqlValue[],
+  { sql, params }: Condition,
   known?: readonly Pattern[],
 ): Promise<Call[]> {
-  const query = `SELECT * FROM call WHERE ${condition} ORDER BY id`;
+  const query = `SELECT * FROM call WHERE ${sql} ORDER BY id`;
   const rows = await timetable.sql.all<CallRow>(query, params);
-  const patterns =
-    known ??
-    (await selectPatterns(timetable, `id ${IN_LIST}`, [
-      JSON.stringify(rows.map((row) => row.pattern)),
-    ]));
-  const byRow = new Map(patterns.map((pattern) => [pattern.row, pattern]));
+  const ids = rows.map((row) => row.pattern);
+  const patterns = known ?? (await selectPatterns(timetable, oneOf('id', ids)));
+  const byId = new Map(patterns.map((pattern) => [pattern.id, pattern]));
   return rows.map((row) => {
-    const pattern = byRow.get(row.pattern)!;
+    const pattern = byId.get(row.pattern)!;
     return {
       pattern,
       position: row.id - pattern.firstCall,
@@ -73,54 +54,39 @@ export function callsAtStops(
   stops: readonly Stop[],
 ): Promise<Call[]> {
   const rows = stops.map((stop) => stop.row);
-  return selectCalls(timetable, `stop ${IN_LIST}`, [JSON.stringify(rows)]);
+  return selectCalls(timetable, oneOf('stop', rows));
 }
 
 export function callsAtStation(
   timetable: Timetable,
-  station: Station,
+  { row }: Station,
 ): Promise<Call[]> {
-  const condition = 'stop IN (SELECT id FROM stop WHERE station = ?)';
-  return selectCalls(timetable, condition, [station.row]);
+  const sql = 'stop IN (SELECT id FROM stop WHERE station = ?)';
+  return selectCalls(timetable, where(sql, row));
 }
 
-/** The calls at these positions of their patterns. */
-export function callsAt(
+export async function callsByRow(
   timetable: Timetable,
-  places: readonly Pick<Call, 'pattern' | 'position'>[],
-): Promise<Call[]> {
-  const rows = places.map((at) => at.pattern.firstCall + at.position);
-  const patterns = places.map(({ pattern }) => pattern);
-  return selectCalls(
-    timetable,
-    `id ${IN_LIST}`,
-    [JSON.stringify(rows)],
-    patterns,
-  );
+  rows: readonly number[],
+  patterns: readonly Pattern[],
+): Promise<Map<number, Call>> {
+  const calls = await selectCalls(timetable, oneOf('id', rows), patterns);
+  return new Map(calls.map((c) => [c.pattern.firstCall + c.position, c]));
 }
 
-export function callsOf(
-  timetable: Timetable,
-  pattern: Pattern,
-): Promise<Call[]> {
-  const condition =
-    'id BETWEEN ? AND (SELECT lastCall FROM pattern WHERE id = ?)';
-  return selectCalls(
-    timetable,
-    condition,
-    [pattern.firstCall, pattern.row],
-    [pattern],
-  );
+/** All the calls of the pattern with this key; none where there is no such. */
+export function callsOf(timetable: Timetable, key: string): Promise<Call[]> {
+  const sql = `id BETWEEN (SELECT firstCall FROM pattern WHERE key = ?)
+    AND (SELECT lastCall FROM pattern WHERE key = ?)`;
+  return selectCalls(timetable, where(sql, key, key));
 }
 
 /** For each pattern of a line: its first call to board at, and its last call. */
 export function endCallsOf(timetable: Timetable, line: Line): Promise<Call[]> {
-  return selectCalls(
-    timetable,
-    `id IN (SELECT lastCall FROM pattern WHERE line = ? UNION ALL SELECT (
-       SELECT min(id) FROM call
-       WHERE id BETWEEN firstCall AND lastCall AND pickup <> 1
-     ) FROM pattern WHERE line = ?)`,
-    [line.row, line.row],
-  );
+  const sql = `id IN (
+    SELECT lastCall FROM pattern WHERE line = ? UNION ALL SELECT (
+      SELECT min(id) FROM call
+      WHERE id BETWEEN firstCall AND lastCall AND pickup <> 1
+    ) FROM pattern WHERE line = ?)`;
+  return selectCalls(timetable, where(sql, line.row, line.row));
 }

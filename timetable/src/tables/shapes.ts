@@ -4,7 +4,7 @@ import type { ShapeRow } from '../format/rows';
 import { WORLD, type Point } from '../geo/distance';
 import type { Line } from '../network/line';
 import type { Pattern } from '../network/pattern';
-import { IN_LIST, overlap } from './sql';
+import { joined, oneOf, overlap } from './sql';
 import type { Timetable } from './timetable';
 
 /** One stretch of a line on the map. */
@@ -19,14 +19,14 @@ export async function strokesWithin(
   mode: Mode,
   bounds = WORLD,
 ): Promise<Stroke[]> {
-  const lines = timetable.lines.filter((line) => line.mode === mode);
-  const { sql, params } = overlap(['south', 'west', 'north', 'east'], bounds);
+  const lines = timetable.lines.flatMap((l) => (l.mode === mode ? l.row : []));
+  const within = overlap(['south', 'west', 'north', 'east'], bounds);
+  const { sql, params } = joined('AND', [oneOf('line', lines), within]);
   const rows = await timetable.sql.all<ShapeRow & { line: number }>(
     `SELECT line, south, west, lats, lons
      FROM stroke JOIN shape ON shape.id = stroke.shape
-     WHERE line ${IN_LIST} AND ${sql}
-     ORDER BY line DESC, shape.id`,
-    [JSON.stringify(lines.map((line) => line.row)), ...params],
+     WHERE ${sql} ORDER BY line DESC, shape.id`,
+    params,
   );
   return rows.map((row) => ({
     line: timetable.lines[row.line]!,
@@ -36,9 +36,9 @@ export async function strokesWithin(
 
 export async function shapeOf(
   { sql }: Timetable,
-  { shapeRow }: Pattern,
+  { shape }: Pattern,
 ): Promise<Point[]> {
   const query = 'SELECT * FROM shape WHERE id = ?';
-  const [row] = await sql.all<ShapeRow>(query, [shapeRow]);
+  const [row] = await sql.all<ShapeRow>(query, [shape]);
   return unpackPath(row!);
 }

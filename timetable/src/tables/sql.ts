@@ -9,21 +9,35 @@ export interface Sql {
   exec(script: string): Promise<void>;
 }
 
-/** Tests against a list, which is bound as one parameter of JSON. */
-export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+/** Part of a query, with its parameters. */
+export interface Condition {
+  sql: string;
+  params: SqlValue[];
+}
+
+export const where = (sql: string, ...params: SqlValue[]): Condition => ({
+  sql,
+  params,
+});
+
+export function joined(by: 'AND' | 'OR', parts: Condition[]): Condition {
+  const sql = `(${parts.map((part) => part.sql).join(` ${by} `)})`;
+  return { sql, params: parts.flatMap((part) => part.params) };
+}
+
+export const oneOf = (column: string, rows: readonly number[]): Condition =>
+  where(`${column} IN (SELECT value FROM json_each(?))`, JSON.stringify(rows));
 
 /** SQL for rows that overlap the bounds, also across the 180th meridian. */
 export function overlap(
   [south, west, north, east]: string[],
   bounds: Bounds,
-): { sql: string; params: number[] } {
+): Condition {
   const turn = bounds.east > 180 ? -360 : bounds.west < -180 ? 360 : 0;
-  const across = `${east} >= ? AND ${west} <= ?`;
-  return {
-    sql: `${north} >= ? AND ${south} <= ? AND (${across} OR ${across})`,
-    params: [
-      ...[bounds.south, bounds.north, bounds.west, bounds.east],
-      ...[bounds.west + turn, bounds.east + turn],
-    ],
-  };
+  const across = (by: number): Condition =>
+    where(`${east} >= ? AND ${west} <= ?`, bounds.west + by, bounds.east + by);
+  return joined('AND', [
+    where(`${north} >= ? AND ${south} <= ?`, bounds.south, bounds.north),
+    joined('OR', [across(0), across(turn)]),
+  ]);
 }

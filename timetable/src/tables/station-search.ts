@@ -2,6 +2,7 @@ import { MODE_BITS, type Mode } from '../format/modes';
 import { foldCode } from '../format/search-keys';
 import type { Station } from '../network/station';
 import { foldTokens } from '../format/fold';
+import { joined, where, type Condition } from './sql';
 import { selectStations } from './stations';
 import type { Timetable } from './timetable';
 
@@ -20,20 +21,8 @@ export interface StationSearch {
   offset?: number;
 }
 
-interface Condition {
-  sql: string;
-  params: string[];
-}
-
 function contains(column: string, text: string): Condition {
-  return { sql: `instr(${column}, ?) > 0`, params: [text] };
-}
-
-function join(operator: 'AND' | 'OR', parts: Condition[]): Condition {
-  return {
-    sql: `(${parts.map((part) => part.sql).join(` ${operator} `)})`,
-    params: parts.flatMap((part) => part.params),
-  };
+  return where(`instr(${column}, ?) > 0`, text);
 }
 
 function startsAWord(word: string): Condition {
@@ -45,7 +34,7 @@ function tokenMatches(words: string[]): Condition {
   const whole = startsAWord(words.join(''));
   return words.length === 1
     ? whole
-    : join('OR', [join('AND', words.map(startsAWord)), whole]);
+    : joined('OR', [joined('AND', words.map(startsAWord)), whole]);
 }
 
 /** The ways to match, best first. */
@@ -56,12 +45,12 @@ function rankedMatches(text: string): Condition[] {
   const code = foldCode(text);
   return [
     contains('codes', ` ${code} `),
-    { sql: 'instr(terms, ?) = 1', params: [` ${words.join(' ')}`] },
-    join('AND', tokens.map(tokenMatches)),
+    where('instr(terms, ?) = 1', ` ${words.join(' ')}`),
+    joined('AND', tokens.map(tokenMatches)),
     contains('codes', ` ${code}`),
-    join('AND', [
+    joined('AND', [
       ...words.map((word) => contains('terms', word)),
-      { sql: "instr(name, ' ') = 0", params: [] },
+      where("instr(name, ' ') = 0"),
     ]),
   ];
 }
@@ -83,7 +72,7 @@ export function stationsMatching(
     );
   }
   const matches = rankedMatches(wanted);
-  const any = join('OR', matches);
+  const any = joined('OR', matches);
   const ranks = matches.map(({ sql }, rank) => `WHEN ${sql} THEN ${rank}`);
   return selectStations(
     timetable,

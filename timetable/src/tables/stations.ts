@@ -3,7 +3,7 @@ import { packedLengthSql, unpack } from '../format/packed';
 import type { StationRow, WheelchairCode } from '../format/rows';
 import { WORLD, type Bounds, type Point } from '../geo/distance';
 import type { Station } from '../network/station';
-import { IN_LIST, overlap, type SqlValue } from './sql';
+import { oneOf, overlap, type SqlValue } from './sql';
 import type { Timetable } from './timetable';
 
 export const modesOf = (bits: number): Mode[] =>
@@ -40,9 +40,8 @@ export async function stationsByRow(
   timetable: Timetable,
   rows: readonly number[],
 ): Promise<Map<number, Station>> {
-  const stations = await selectStations(timetable, `WHERE id ${IN_LIST}`, [
-    JSON.stringify([...new Set(rows)]),
-  ]);
+  const { sql, params } = oneOf('id', rows);
+  const stations = await selectStations(timetable, `WHERE ${sql}`, params);
   return new Map(stations.map((station) => [station.row, station]));
 }
 

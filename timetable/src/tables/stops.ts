@@ -3,21 +3,20 @@ import { MODE_BITS, type Mode } from '../format/modes';
 import type { EntranceRow, StopRow } from '../format/rows';
 import { METRES_PER_DEGREE, spherePoint, type Point } from '../geo/distance';
 import type { Station, Stop } from '../network/station';
-import { IN_LIST, type SqlValue } from './sql';
+import { oneOf, where, type Condition } from './sql';
 import { modesOf, stationsByRow, wheelchairOf } from './stations';
 import type { Timetable } from './timetable';
 
 /** @param known Their station, where the caller has it. */
 async function selectStops(
   timetable: Timetable,
-  condition: string,
-  params: readonly SqlValue[],
+  { sql, params }: Condition,
   known?: Station,
 ): Promise<Stop[]> {
   const { feeds } = timetable.header;
   const rows = await timetable.sql.all<Omit<StopRow, 'x' | 'y' | 'z'>>(
     `SELECT id, station, modes, feed, sourceId, parentId, name, code, platform,
-       heading, lat, lon, wheelchair FROM stop WHERE ${condition}`,
+       heading, lat, lon, wheelchair FROM stop WHERE ${sql}`,
     params,
   );
   const stationRows = rows.map((row) => row.station);
@@ -46,15 +45,14 @@ export function stopsOf(
   timetable: Timetable,
   station: Station,
 ): Promise<Stop[]> {
-  return selectStops(timetable, 'station = ?', [station.row], station);
+  return selectStops(timetable, where('station = ?', station.row), station);
 }
 
 export async function stopsByRow(
   timetable: Timetable,
   rows: readonly number[],
 ): Promise<Map<number, Stop>> {
-  const params = [JSON.stringify(rows)];
-  const stops = await selectStops(timetable, `id ${IN_LIST}`, params);
+  const stops = await selectStops(timetable, oneOf('id', rows));
   return new Map(stops.map((stop) => [stop.row, stop]));
 }
 
@@ -75,16 +73,14 @@ export function stopsNear(
   const bit = MODE_BITS[mode];
   // The `+ 0.0` keeps the squares from overflowing as integers, and
   // `+station` keeps SQLite from walking an index where a scan is quicker.
-  return selectStops(
-    timetable,
-    `modes & ? AND station IN (
+  const sql = `modes & ? AND station IN (
        SELECT station FROM stop WHERE modes & ? AND lat BETWEEN ? AND ?
        GROUP BY +station
        ORDER BY min((x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
          + (z - ? + 0.0) * (z - ?)), station
-       LIMIT ?)`,
-    [bit, bit, ...band, x, x, y, y, z, z, count],
-  );
+       LIMIT ?)`;
+  const params = [bit, bit, ...band, x, x, y, y, z, z, count];
+  return selectStops(timetable, { sql, params });
 }
 
 /** The entrances of a stop's parent station. */

@@ -7,7 +7,7 @@ import {
 } from '../network/pattern';
 import type { Stop } from '../network/station';
 import { TripTimes } from '../network/trip-times';
-import { callsOf, patternByKey } from '../tables/patterns';
+import { callsOf } from '../tables/patterns';
 import { stopsByRow } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import { dayOf, isIsoDate, type Instant, type IsoDate } from '../time/dates';
@@ -72,8 +72,7 @@ export async function findTrip(
 ): Promise<Trip | undefined> {
   if (!isIsoDate(serviceDate)) return undefined;
   const [key = '', position] = id.split('-');
-  const pattern = await patternByKey(timetable, key);
-  const calls = pattern ? await callsOf(timetable, pattern) : [];
+  const calls = await callsOf(timetable, key);
   const boarding = calls[Number(position)];
   const times = boarding?.pattern.trips
     .runningOn(timetable.zone.serviceDay(dayOf(serviceDate)))

@@ -1,5 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { adapterSlot } from '../domain/adapter-slot';
+import { adapterSlot } from '@/core/domain';
 import type { Bytes } from '../download/file-store';
 
 export interface Sqlite {

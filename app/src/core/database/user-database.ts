@@ -1,9 +1,7 @@
 import type { SqlValue } from '@offline-transit/timetable/queries';
 import type { SQLiteDatabase } from 'expo-sqlite';
-import type { ResultAsync } from 'neverthrow';
 import { create } from 'zustand';
-import { onDevice } from '@/core/domain';
-import type { Failure } from '../domain/failure';
+import { onDevice, type Attempt } from '@/core/domain';
 import { sqlite } from './sqlite';
 import { USER_MIGRATIONS } from './user-schema';
 
@@ -25,21 +23,10 @@ async function migrate(database: SQLiteDatabase): Promise<void> {
   );
   for (const [index, step] of USER_MIGRATIONS.entries()) {
     if (index < (row?.user_version ?? 0)) continue;
-    await inTransaction(database, () =>
+    await database.withTransactionAsync(() =>
       database.execAsync(`${step}; PRAGMA user_version = ${index + 1}`),
     );
   }
-}
-
-async function inTransaction<T>(
-  database: SQLiteDatabase,
-  work: () => Promise<T>,
-): Promise<T> {
-  let result!: T;
-  await database.withTransactionAsync(async () => {
-    result = await work();
-  });
-  return result;
 }
 
 async function opened(): Promise<SQLiteDatabase> {
@@ -58,18 +45,21 @@ async function opened(): Promise<SQLiteDatabase> {
  */
 export function withUserDatabase<T>(
   work: (sql: UserSql) => Promise<T>,
-): ResultAsync<T, Failure> {
+): Attempt<T> {
   const { queue } = connection.getState();
   const result = onDevice(async () => {
     await queue;
     const database = await opened();
-    return inTransaction(database, () =>
-      work({
-        all: (query, params = []) => database.getAllAsync(query, params),
-        run: async (query, params = []) =>
-          (await database.runAsync(query, params)).changes,
-      }),
-    );
+    const sql: UserSql = {
+      all: (query, params = []) => database.getAllAsync(query, params),
+      run: async (query, params = []) =>
+        (await database.runAsync(query, params)).changes,
+    };
+    let outcome!: T;
+    await database.withTransactionAsync(async () => {
+      outcome = await work(sql);
+    });
+    return outcome;
   });
   connection.setState({ queue: Promise.resolve(result) });
   return result;

@@ -1,5 +1,5 @@
 import { ResultAsync } from 'neverthrow';
-import type { Failure } from './failure';
+import type { Attempt } from './failure';
 
 /** Bounds a chain of causes that leads back to itself. */
 const MOST_CAUSES = 5;
@@ -22,16 +22,14 @@ export function logCause(cause: unknown, during = 'unexpected'): void {
   console.warn(`Failure (${during}): ${causeText(cause)}`);
 }
 
-/** Logs what was thrown. As on an `Error`, `cause` is not enumerable. */
-export function unexpected(
-  kind: 'storage' | 'unreadableSchedule',
-  cause: unknown,
-): Failure {
-  logCause(cause, kind);
-  return Object.defineProperty({ kind }, 'cause', { value: cause });
-}
-
-/** Runs work on the device's storage. Anything it throws is `storage`. */
-export function onDevice<T>(work: () => Promise<T>): ResultAsync<T, Failure> {
-  return ResultAsync.fromThrowable(work, (e) => unexpected('storage', e))();
+/** Runs work on the device. Whatever it throws is logged, and is the cause. */
+export function onDevice<T>(
+  work: () => Promise<T>,
+  kind: 'storage' | 'unreadableSchedule' = 'storage',
+): Attempt<T> {
+  return ResultAsync.fromThrowable(work, (cause) => {
+    logCause(cause, kind);
+    // As on an `Error`, it is not enumerable.
+    return Object.defineProperty({ kind }, 'cause', { value: cause });
+  })();
 }

@@ -1,3 +1,5 @@
+import { ResultAsync } from 'neverthrow';
+
 /** What can go wrong outside the app's own code. */
 export type Failure = {
   /** What was thrown, where the failure is an unexpected one. */
@@ -25,3 +27,5 @@ export type Failure = {
     /** The browser grants no storage, as on a plain http address. */
     | { kind: 'unsupportedBrowser' }
   );
+
+export type Attempt<T = void> = ResultAsync<T, Failure>;

@@ -1,7 +1,6 @@
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Timetable } from '@offline-transit/timetable/queries';
-import { ResultAsync } from 'neverthrow';
-import type { Failure } from './failure';
+import type { Attempt } from './failure';
 
 /** Where a workflow leaves its results. In the app it is a zustand store. */
 export interface StateHolder<State> {
@@ -37,5 +36,5 @@ export interface RecordStore<Item> {
   /** All or nothing, as `withUserDatabase` is. Gives the records after it too. */
   change<T>(
     work: (records: Records<Item>) => Promise<T>,
-  ): ResultAsync<{ outcome: T; saved: Item[] }, Failure>;
+  ): Attempt<{ outcome: T; saved: Item[] }>;
 }

@@ -1,6 +1,5 @@
-import { err, ok, type Result, type ResultAsync } from 'neverthrow';
-import { onDevice } from '@/core/domain';
-import type { Failure } from '../domain/failure';
+import { err, ok, type Result } from 'neverthrow';
+import { onDevice, type Attempt, type Failure } from '@/core/domain';
 import { fileStore } from './file-store';
 import {
   isPartial,
@@ -72,6 +71,6 @@ async function download(
 export function downloadFile(
   file: RemoteFile,
   onProgress: OnProgress,
-): ResultAsync<string, Failure> {
+): Attempt<string> {
   return onDevice(() => download(file, onProgress)).andThen((result) => result);
 }

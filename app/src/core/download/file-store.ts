@@ -1,4 +1,4 @@
-import { adapterSlot } from '../domain/adapter-slot';
+import { adapterSlot } from '@/core/domain';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -21,3 +21,5 @@ export interface FileStore {
 }
 
 export const fileStore = adapterSlot<FileStore>('file store');
+export const sha256 =
+  adapterSlot<(bytes: Bytes) => Promise<ArrayBuffer>>('hash');

@@ -1,10 +1,3 @@
 export { downloadFile } from './download-file';
-
-export {
-  isPartial,
-  readVerified,
-  removeStored,
-  storedName,
-  storedUri,
-  type RemoteFile,
-} from './stored-files';
+export * from './stored-files';
+export type { OnProgress } from './transfer';

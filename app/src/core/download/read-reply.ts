@@ -1,5 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
-import type { Failure } from '../domain/failure';
+import type { Failure } from '@/core/domain';
 import type { RemoteFile } from './stored-files';
 
 /**

@@ -1,8 +1,5 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import type { ResultAsync } from 'neverthrow';
-import { onDevice } from '@/core/domain';
-import type { Failure } from '../domain/failure';
-import { fileStore, type Bytes } from './file-store';
+import { onDevice, type Attempt } from '@/core/domain';
+import { fileStore, sha256, type Bytes } from './file-store';
 
 /** One version of a file that the backend publishes. */
 export interface RemoteFile {
@@ -34,7 +31,7 @@ export async function readVerified(
   const files = fileStore.get();
   if ((await files.size(name)) !== expected.sizeBytes) return null;
   const bytes = await files.read(name);
-  const sum = await digest(CryptoDigestAlgorithm.SHA256, bytes);
+  const sum = await sha256.get()(bytes);
   const hex = Array.from(new Uint8Array(sum), (byte) =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
@@ -45,7 +42,7 @@ export async function readVerified(
 export function removeStored(
   family: string,
   keep: (name: string) => boolean = () => false,
-): ResultAsync<void, Failure> {
+): Attempt {
   return onDevice(async () => {
     const files = fileStore.get();
     for (const name of await files.list()) {
@@ -60,7 +57,7 @@ export function removeStored(
  * An address that `Image` can show, or null where the file is gone. Save the
  * name, never this: it changes between launches.
  */
-export function storedUri(name: string): ResultAsync<string | null, Failure> {
+export function storedUri(name: string): Attempt<string | null> {
   return onDevice(async () => {
     const files = fileStore.get();
     return (await files.size(name)) === null ? null : files.uri(name);

@@ -1,7 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
-import { logCause } from '@/core/domain';
-import { request } from '../backend/request';
-import type { Failure } from '../domain/failure';
+import { backend, logCause, type Failure } from '@/core/domain';
 import { fileStore, type Bytes } from './file-store';
 import { bodyStart } from './read-reply';
 import { partialName, type RemoteFile } from './stored-files';
@@ -87,7 +85,7 @@ export async function transfer(
     });
   try {
     const response = await patiently(
-      request(
+      backend.get().request(
         file.path,
         abort.signal,
         // Offsets count the file's own bytes, not compressed ones.

@@ -1,5 +1,5 @@
 import { sizeText, t } from '@/core/strings';
-import type { Failure } from '../domain/failure';
+import type { Failure } from '@/core/domain';
 
 /** What happened and what to do next, in the rider's words. */
 export function failureMessage(failure: Failure): string {

@@ -54,13 +54,11 @@ export function Disc({
 
 export function Label({ label }: { label: PlacedLabel<Mark> }): ReactNode {
   const colors = useColors();
-  const { item, x, y, width, text } = label;
-  // The box errs on the wide side, so the text hugs the edge nearest its mark.
-  const side = x > item.x ? 0 : x + width < item.x ? 2 : 1;
+  const { item, y, text, anchor, anchorX } = label;
   const common = {
-    x: x + (side * width) / 2,
+    x: anchorX,
     y: y + LABEL_SIZE,
-    textAnchor: (['start', 'middle', 'end'] as const)[side],
+    textAnchor: anchor,
     fontSize: LABEL_SIZE,
     fontFamily: item.pin ? fonts.semibold : fonts.regular,
   };

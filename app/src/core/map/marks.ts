@@ -1,4 +1,5 @@
 import {
+  apart,
   boundsOf,
   boxAround,
   placeLabels,
@@ -11,7 +12,7 @@ import {
 import type { Station } from '@offline-transit/timetable/queries';
 import { TOUCH_TARGET } from '@/core/theme';
 import type { DrawnMapProps, MapPin } from './map-props';
-import { NUMBERED_RADIUS, apart, spread, type Disc } from './spread';
+import { NUMBERED_RADIUS, spread, type Disc } from './spread';
 import { thinned } from './thinned';
 
 export const LABEL_SIZE = 12;

@@ -16,7 +16,6 @@ function Legend({ children }: { children: string }): ReactNode {
   return (
     <Text
       variant="caption"
-      tone="secondary"
       allowFontScaling={false}
       style={{ fontSize: 13, lineHeight: LINE_HEIGHT }}
     >

@@ -1,4 +1,4 @@
-import type { Pixel } from '@offline-transit/timetable/drawing';
+import { apart, type Pixel } from '@offline-transit/timetable/drawing';
 
 export const NUMBERED_RADIUS = 12;
 
@@ -10,9 +10,6 @@ const DIRECTIONS = 24;
 export interface Disc extends Pixel {
   radius: number;
 }
-
-export const apart = (a: Pixel, b: Pixel): number =>
-  Math.hypot(a.x - b.x, a.y - b.y);
 
 /** Every shift that a pin may take, the smallest first. */
 const SHIFTS = Array.from(

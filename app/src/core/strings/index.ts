@@ -20,19 +20,14 @@ void i18n.init({
 /** Every word that the app shows or speaks comes from the catalogue. */
 export const t = i18n.getFixedT('en');
 
-/** Joins the parts of a spoken sentence, leaving out those that are absent. */
-export function spoken(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(', ');
-}
+type Parts = (string | false | null | undefined)[];
 
-/** Joins facts on one line, leaving out those that are absent. */
-export function dotted(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
+/** Joins the parts of a spoken sentence, leaving out those that are absent. */
+export const spoken = (...all: Parts): string => all.filter(Boolean).join(', ');
+
+/** The same for facts on one line. */
+export const dotted = (...all: Parts): string =>
+  all.filter(Boolean).join(' · ');
 
 /** "480 KB" or "3.2 MB", counted in thousands as phones do. */
 export function sizeText(bytes: number): string {

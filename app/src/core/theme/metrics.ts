@@ -28,6 +28,7 @@ export const typeScale = {
   heading: face(fonts.semibold, 17, 22),
   body: face(fonts.regular, 17, 22),
   label: face(fonts.semibold, 15, 20),
+  plain: face(fonts.regular, 15, 20),
   secondary: face(fonts.regular, 15, 20),
   tag: face(fonts.semibold, 13, 18),
   caption: face(fonts.regular, 13, 18),

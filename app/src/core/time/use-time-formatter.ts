@@ -1,5 +1,4 @@
 import {
-  clockText,
   dayOf,
   twoDigits,
   type Instant,
@@ -13,22 +12,55 @@ import { spoken, t } from '@/core/strings';
 import { dayText, weekdayText } from './words';
 
 /** Words instants in the agency's zone, on the device's 12 or 24 hour clock. */
-export interface TimeFormatter {
-  zone: Zone;
-  is24Hour: boolean;
-  /** For minutes after midnight: "14:32" or "2:32 PM". */
-  timeOfDay(minutes: number): string;
+export class TimeFormatter {
+  private readonly halves = [t('time.am'), t('time.pm')];
+
+  constructor(
+    readonly zone: Zone,
+    readonly is24Hour: boolean,
+  ) {}
+
   /** "14" or "2 PM". */
-  hour(hour: number): string;
-  time(at: Instant): string;
+  hour(hour: number, minutes = ''): string {
+    if (this.is24Hour) return twoDigits(hour) + minutes;
+    return `${hour % 12 || 12}${minutes}\u00a0${this.halves[+(hour >= 12)]}`;
+  }
+
+  /** For minutes after midnight: "14:32" or "2:32 PM". */
+  timeOfDay(minutes: number): string {
+    return this.hour(Math.floor(minutes / 60), `:${twoDigits(minutes % 60)}`);
+  }
+
+  time(at: Instant): string {
+    return this.timeOfDay(this.zone.wallTime(at).minutes);
+  }
+
   /** The time, with its weekday where that is not `date`'s: "02:26 (Sun)". */
-  timeFrom(date: IsoDate, at: Instant): string;
+  timeFrom(date: IsoDate, at: Instant): string {
+    const own = this.zone.wallTime(at).date;
+    const day = own === date ? '' : ` (${weekdayText(own, 'short')})`;
+    return this.time(at) + day;
+  }
+
   /** The same in full words, with which of a repeated hour it is. */
-  spokenFrom(date: IsoDate, at: Instant): string;
+  spokenFrom(date: IsoDate, at: Instant): string {
+    const sameDay = this.zone.wallTime(at).date === date;
+    const time = sameDay ? this.time(at) : this.dayAndTime(date, at);
+    return spoken(time, this.repetition(at));
+  }
+
   /** "Monday 05:12", with the date too from a week after `date`. */
-  dayAndTime(date: IsoDate, at: Instant): string;
+  dayAndTime(date: IsoDate, at: Instant): string {
+    const own = this.zone.wallTime(at).date;
+    const near = Math.abs(dayOf(own) - dayOf(date)) < 7;
+    return `${near ? weekdayText(own) : dayText(own, 'long')} ${this.time(at)}`;
+  }
+
   /** Which of a repeated hour it is, on the night when clocks go back. */
-  repetition(at: Instant): string | undefined;
+  repetition(at: Instant): string | undefined {
+    const which = this.zone.repetition(at);
+    return which && t(`time.repetition.${which}`);
+  }
 }
 
 function deviceUses24Hours(): boolean {
@@ -38,42 +70,6 @@ function deviceUses24Hours(): boolean {
     !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
       .hour12
   );
-}
-
-function timeFormatter(zone: Zone, is24Hour: boolean): TimeFormatter {
-  const [am, pm] = [t('time.am'), t('time.pm')];
-  const twelve = (hour: number, rest: string): string =>
-    `${hour % 12 || 12}${rest}\u00a0${hour < 12 ? am : pm}`;
-  const format: TimeFormatter = {
-    zone,
-    is24Hour,
-    timeOfDay: (minutes) =>
-      is24Hour
-        ? clockText(minutes)
-        : twelve(Math.floor(minutes / 60), `:${twoDigits(minutes % 60)}`),
-    hour: (hour) => (is24Hour ? twoDigits(hour) : twelve(hour, '')),
-    time: (at) => format.timeOfDay(zone.wallTime(at).minutes),
-    timeFrom(date, at) {
-      const own = zone.wallTime(at).date;
-      const day = own === date ? '' : ` (${weekdayText(own, 'short')})`;
-      return format.time(at) + day;
-    },
-    spokenFrom(date, at) {
-      const sameDay = zone.wallTime(at).date === date;
-      const time = sameDay ? format.time(at) : format.dayAndTime(date, at);
-      return spoken(time, format.repetition(at));
-    },
-    dayAndTime(date, at) {
-      const own = zone.wallTime(at).date;
-      const near = Math.abs(dayOf(own) - dayOf(date)) < 7;
-      return `${near ? weekdayText(own) : dayText(own, 'long')} ${format.time(at)}`;
-    },
-    repetition(at) {
-      const which = zone.repetition(at);
-      return which && t(`time.repetition.${which}`);
-    },
-  };
-  return format;
 }
 
 // Rows by the dozen ask at once, and each answer is a call into native code.
@@ -89,5 +85,5 @@ function uses24Hours(): boolean {
 export function useTimeFormatter(): TimeFormatter {
   const { zone } = useTimetable();
   const is24Hour = uses24Hours();
-  return useMemo(() => timeFormatter(zone, is24Hour), [zone, is24Hour]);
+  return useMemo(() => new TimeFormatter(zone, is24Hour), [zone, is24Hour]);
 }

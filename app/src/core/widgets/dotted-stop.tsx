@@ -43,7 +43,7 @@ export function DottedStop({
       </Tap>
       <View aria-hidden style={styles.gap}>
         {!!between && (
-          <Text variant="caption" tone="secondary" tabular>
+          <Text variant="caption" tabular>
             {between}
           </Text>
         )}

@@ -41,7 +41,7 @@ export function DownloadProgress({
         color={colors.fill}
         unfilledColor={colors.control}
       />
-      <Text variant="caption" tone="secondary" tabular>
+      <Text variant="caption" tabular>
         {dotted(`${percent}%`, amount)}
       </Text>
     </View>

@@ -39,7 +39,7 @@ export function EmptyState({
         {title}
       </Text>
       {!!text && (
-        <Text variant="secondary" tone="secondary" style={styles.centered}>
+        <Text variant="secondary" style={styles.centered}>
           {text}
         </Text>
       )}

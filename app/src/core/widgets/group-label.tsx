@@ -11,7 +11,7 @@ export function GroupLabel({ group }: { group: HeadsignGroup }): ReactNode {
   return (
     <Inline gap={6}>
       <LineChip line={group.line} small />
-      <Text variant="secondary" style={styles.destination}>
+      <Text variant="plain" style={styles.destination}>
         {destinationText(group)}
       </Text>
     </Inline>

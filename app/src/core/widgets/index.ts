@@ -1,5 +1,5 @@
 export { Banner, type BannerProps } from './banner';
-export { Button, IconButton } from './button';
+export { Button, IconButton, type ButtonProps } from './button';
 export { DottedStop } from './dotted-stop';
 export { DownloadProgress } from './download-progress';
 export { EmptyState, ReadFailed } from './empty-state';
@@ -23,7 +23,7 @@ export { Chevron, RoundIcon, Row } from './row';
 export {
   CoverageNotes,
   NotCovered,
-  OutdatedBanner,
+  TimeNotes,
   ZoneNote,
 } from './schedule-notes';
 export { SearchCard } from './search-card';

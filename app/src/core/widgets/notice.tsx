@@ -27,7 +27,7 @@ export function NoticeHost(): ReactNode {
       wrapperStyle={styles.place}
       style={styles.bar}
     >
-      <Text variant="secondary">{notice.text}</Text>
+      <Text variant="plain">{notice.text}</Text>
     </Snackbar>
   );
 }

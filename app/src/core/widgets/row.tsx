@@ -32,11 +32,7 @@ export function Row({
       {leading}
       <View style={styles.words}>
         <Text variant="heading">{title}</Text>
-        {!!subtitle && (
-          <Text variant="secondary" tone="secondary">
-            {subtitle}
-          </Text>
-        )}
+        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         {children}
       </View>
       {trailing ?? (props.onPress && <Chevron />)}

@@ -25,7 +25,16 @@ const SYNC: Action = {
 };
 
 /** Belongs on every screen that shows times. It is absent while all is well. */
-export function OutdatedBanner(): ReactNode {
+export function TimeNotes(): ReactNode {
+  return (
+    <>
+      <OutdatedBanner />
+      <ZoneNote />
+    </>
+  );
+}
+
+function OutdatedBanner(): ReactNode {
   const { header, zone } = useTimetable();
   const today = zone.wallTime(useNow()).date;
   if (header.validUntil >= today) return null;

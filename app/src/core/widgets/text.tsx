@@ -7,6 +7,7 @@ export type Tone = keyof ReturnType<typeof useTones>;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
+  /** By default `secondary` and `caption` are grey. */
   tone?: Tone;
   /** Figures of equal width, for times. */
   tabular?: boolean;
@@ -15,7 +16,9 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({
   variant = 'body',
-  tone = 'text',
+  tone = variant === 'secondary' || variant === 'caption'
+    ? 'secondary'
+    : 'text',
   tabular,
   style,
   ...props

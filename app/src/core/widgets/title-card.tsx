@@ -48,9 +48,7 @@ export function TitleCard({
         {title}
       </Text>
       {typeof subtitle === 'string' ? (
-        <Text variant="secondary" tone="secondary">
-          {subtitle}
-        </Text>
+        <Text variant="secondary">{subtitle}</Text>
       ) : (
         subtitle
       )}

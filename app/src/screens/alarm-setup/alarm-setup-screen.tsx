@@ -11,11 +11,10 @@ import { useTimetableQuery } from '@/core/database';
 import { t } from '@/core/strings';
 import { useLinkParams } from '@/core/use-link-params';
 import {
-  OutdatedBanner,
   ScrollScreen,
+  TimeNotes,
   TitleCard,
   Unanswered,
-  ZoneNote,
   goBack,
 } from '@/core/widgets';
 import { AlarmForm } from '@/features/alarms';
@@ -58,8 +57,7 @@ export function AlarmSetupScreen(): ReactNode {
   return (
     <ScrollScreen>
       <TitleCard title={t('alarms.title')} />
-      <OutdatedBanner />
-      <ZoneNote />
+      <TimeNotes />
       <AlarmForm leg={leg} onSet={goBack} />
     </ScrollScreen>
   );

@@ -18,14 +18,13 @@ import {
   List,
   MomentPicker,
   NotCovered,
-  OutdatedBanner,
   Screen,
   ScreenHead,
   Section,
   Segments,
+  TimeNotes,
   TitleCard,
   Unanswered,
-  ZoneNote,
 } from '@/core/widgets';
 import { AdvisoryBanner } from '@/features/advisories';
 import { FavoriteStar } from '@/features/favorites';
@@ -82,8 +81,7 @@ function LineDetail({
               action={<FavoriteStar target={{ kind: 'line', line }} />}
             />
             <AdvisoryBanner line={line} />
-            <OutdatedBanner />
-            <ZoneNote />
+            <TimeNotes />
             <Segments
               label={t('lines.direction')}
               options={directions.map(({ destinations, via }, value) => ({

@@ -15,7 +15,7 @@ export function LinesScreen(): ReactNode {
         <TabHeader />
         <SearchCard label={t('lines.filter')} value={text} onChange={setText} />
         {header.sample && (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption">
             {dotted(header.name, t('common.sample'))}
           </Text>
         )}

@@ -13,7 +13,7 @@ import {
   minutesBetween,
   useTimeFormatter,
 } from '@/core/time';
-import { Button, OutdatedBanner, TitleCard, ZoneNote } from '@/core/widgets';
+import { Button, TimeNotes, TitleCard } from '@/core/widgets';
 import { JourneyLegs, JourneyMap } from '@/features/journeys';
 
 interface ChosenJourneyProps {
@@ -65,8 +65,7 @@ export function ChosenJourney({
           label={t('journeys.setAlarm')}
           onPress={() => router.push(links.alarm(legs.at(-1)!))}
         />
-        <OutdatedBanner />
-        <ZoneNote />
+        <TimeNotes />
         <JourneyLegs journey={journey} date={date} />
       </ScrollView>
     </MapLayout>

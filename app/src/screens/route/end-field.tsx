@@ -32,9 +32,7 @@ export function EndField({
         onPress={() => setText('')}
         style={styles.field}
       >
-        <Text variant="caption" tone="secondary">
-          {label}
-        </Text>
+        <Text variant="caption">{label}</Text>
         <Text variant="heading" tone={station ? 'text' : 'secondary'}>
           {name}
         </Text>

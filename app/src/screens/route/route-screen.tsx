@@ -14,11 +14,10 @@ import {
   EmptyState,
   IconButton,
   MomentPicker,
-  OutdatedBanner,
   ReadFailed,
   ScrollScreen,
+  TimeNotes,
   WorkBar,
-  ZoneNote,
 } from '@/core/widgets';
 import { FavoriteStar } from '@/features/favorites';
 import { JourneyResults } from '@/features/journeys';
@@ -86,8 +85,7 @@ export function RouteScreen(): ReactNode {
         </View>
       </View>
       <MomentPicker moment={moment} />
-      <OutdatedBanner />
-      <ZoneNote />
+      <TimeNotes />
       {ends.error ? <ReadFailed error={ends.error} /> : !settled && <WorkBar />}
       {settled &&
         (from && to ? (

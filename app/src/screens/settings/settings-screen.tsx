@@ -61,8 +61,8 @@ export function SettingsScreen(): ReactNode {
       <Section title={t('settings.about')}>
         <Card>
           <Text variant="heading">{name}</Text>
-          {sample && <Text variant="secondary">{t('settings.fictional')}</Text>}
-          <Text variant="secondary" tone="secondary">
+          {sample && <Text variant="plain">{t('settings.fictional')}</Text>}
+          <Text variant="secondary">
             {t('settings.credit', { names: [...publishers].join(', ') })}
           </Text>
         </Card>

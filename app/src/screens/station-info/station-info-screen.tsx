@@ -1,14 +1,12 @@
-import type { Mode, StopCalls } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { links } from '@/core/links';
 import { TransitMap } from '@/core/map';
-import { codeText, lineName } from '@/core/wording';
-import { dotted, t } from '@/core/strings';
+import { lineName } from '@/core/wording';
+import { t } from '@/core/strings';
 import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
-import { useLinkParams } from '@/core/use-link-params';
 import {
   Button,
   Inline,
@@ -16,18 +14,16 @@ import {
   ScrollScreen,
   Section,
   Tap,
-  TitleCard,
-  Unanswered,
 } from '@/core/widgets';
-import { FavoriteStar } from '@/features/favorites';
 import { Directions } from '@/features/nearest';
 import { NearbyPlaces } from '@/features/places';
-import { NextDepartures, useStopCalls } from '@/features/schedule';
+import { NextDepartures } from '@/features/schedule';
+import { StopPositions, stopPositions } from '@/features/stations';
 import {
-  MISSING_STOP,
-  StopPositions,
-  stopPositions,
-} from '@/features/stations';
+  StationTitle,
+  StopScreen,
+  type LinkedStop,
+} from '@/screens/parts/stop-screen';
 
 /** More would push Schedule and the directions off the screen. */
 const MOST_LINES_ON_TOP = 12;
@@ -35,24 +31,10 @@ const MOST_LINES_ON_TOP = 12;
 const MUTED_PIN = '#D0D0D6';
 
 export function StationInfoScreen(): ReactNode {
-  const query = useStopCalls(useLinkParams().id ?? '');
-  if (query.data) return <StationInfo {...query.data} />;
-  return (
-    <Unanswered
-      title={t('common.tabs.stations')}
-      query={query}
-      missing={MISSING_STOP}
-    />
-  );
+  return <StopScreen title={t('common.tabs.stations')} Content={StationInfo} />;
 }
 
-function StationInfo({
-  stopCalls,
-  mode,
-}: {
-  stopCalls: StopCalls;
-  mode: Mode;
-}): ReactNode {
+function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
   const { station } = stopCalls;
   const colors = useColors();
   const positions = useMemo(() => stopPositions(stopCalls), [stopCalls]);
@@ -90,11 +72,7 @@ function StationInfo({
   );
   return (
     <ScrollScreen>
-      <TitleCard
-        title={station.name}
-        subtitle={dotted(t(`common.mode.${mode}`), codeText(station), access)}
-        action={<FavoriteStar target={{ kind: 'station', station, mode }} />}
-      />
+      <StationTitle stopCalls={stopCalls} mode={mode} note={access} />
       {fewLines && lines}
       <Button
         kind="primary"

@@ -1,34 +1,23 @@
-import {
-  onlyLine,
-  stopSchedule,
-  type Mode,
-  type StopCalls,
-} from '@offline-transit/timetable/queries';
+import { onlyLine, stopSchedule } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { codeText } from '@/core/wording';
-import { dotted, t } from '@/core/strings';
+import { t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
 import { useMoment } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
-import {
-  MomentPicker,
-  Screen,
-  ScreenHead,
-  Segments,
-  TitleCard,
-  Unanswered,
-} from '@/core/widgets';
-import { FavoriteStar } from '@/features/favorites';
+import { MomentPicker, Screen, ScreenHead, Segments } from '@/core/widgets';
 import {
   DayEnds,
   LineFilter,
   ScheduleList,
   ScheduleNotes,
-  useStopCalls,
 } from '@/features/schedule';
-import { MISSING_STOP } from '@/features/stations';
+import {
+  StationTitle,
+  StopScreen,
+  type LinkedStop,
+} from '@/screens/parts/stop-screen';
 
 const VIEWS = [
   { value: 'next', label: t('schedule.next') },
@@ -36,25 +25,10 @@ const VIEWS = [
 ];
 
 export function StopScheduleScreen(): ReactNode {
-  const query = useStopCalls(useLinkParams().id ?? '');
-  if (query.data) return <StopSchedule {...query.data} />;
-  return (
-    <Unanswered
-      title={t('stations.schedule')}
-      query={query}
-      missing={MISSING_STOP}
-    />
-  );
+  return <StopScreen title={t('stations.schedule')} Content={StopSchedule} />;
 }
 
-function StopSchedule({
-  stopCalls,
-  mode,
-}: {
-  stopCalls: StopCalls;
-  mode: Mode;
-}): ReactNode {
-  const { station } = stopCalls;
+function StopSchedule({ stopCalls, mode }: LinkedStop): ReactNode {
   const moment = useMoment();
   const cramped = useCramped();
   const [view, setView] = useState('next');
@@ -73,11 +47,7 @@ function StopSchedule({
 
   const top = (
     <ScreenHead>
-      <TitleCard
-        title={station.name}
-        subtitle={dotted(t(`common.mode.${mode}`), codeText(station))}
-        action={<FavoriteStar target={{ kind: 'station', station, mode }} />}
-      />
+      <StationTitle stopCalls={stopCalls} mode={mode} />
       <MomentPicker moment={moment} />
       <DayEnds view={schedule} date={schedule.date} />
     </ScreenHead>

@@ -10,13 +10,12 @@ import { useLinkParams } from '@/core/use-link-params';
 import {
   Inline,
   LineChip,
-  OutdatedBanner,
   Screen,
   ScreenHead,
   Text,
+  TimeNotes,
   TitleCard,
   Unanswered,
-  ZoneNote,
 } from '@/core/widgets';
 import { TripStops } from '@/features/schedule';
 
@@ -51,7 +50,7 @@ export function TripScreen(): ReactNode {
         subtitle={
           <Inline>
             <LineChip line={trip.line} small />
-            <Text variant="secondary" tone="secondary">
+            <Text variant="secondary">
               {dotted(
                 dayText(zone.wallTime(boarding.departure).date),
                 headwayText(trip.headway),
@@ -60,8 +59,7 @@ export function TripScreen(): ReactNode {
           </Inline>
         }
       />
-      <OutdatedBanner />
-      <ZoneNote />
+      <TimeNotes />
     </ScreenHead>
   );
   return (

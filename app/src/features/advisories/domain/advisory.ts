@@ -1,22 +1,17 @@
-import type { Advisory } from '@offline-transit/timetable/contract';
+import { ADVISORIES, type Advisory } from '@offline-transit/timetable/contract';
 import type { Line } from '@offline-transit/timetable/queries';
 import type { Instant } from '@offline-transit/timetable/time';
-import { ResultAsync } from 'neverthrow';
-import { adapterSlot, currentInstant, type Failure } from '@/core/domain';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { currentInstant, fetchJson, type Attempt } from '@/core/domain';
 
 export interface AdvisoryList {
   advisories: Advisory[];
   updatedAt: Instant;
 }
 
-export type AdvisorySource = () => ResultAsync<Advisory[], Failure>;
-
-export const advisorySource = adapterSlot<AdvisorySource>('advisories');
-
 /** The list is as old as its oldest part: the backend outlives failed polls. */
-export function fetchAdvisories(): ResultAsync<AdvisoryList, Failure> {
-  const read = advisorySource.get();
-  return read().map((advisories) => ({
+export function fetchAdvisories(): Attempt<AdvisoryList> {
+  return fetchJson('/advisories', ADVISORIES).map((advisories) => ({
     advisories,
     updatedAt: Math.min(
       currentInstant(),
@@ -42,7 +37,5 @@ export function lineFirst(
   advisories: readonly Advisory[],
   line: Line | undefined,
 ): Advisory[] {
-  const rank = (each: Advisory): number =>
-    Number(!!line && affects(each, line));
-  return [...advisories].sort((a, b) => rank(b) - rank(a));
+  return sortBy(advisories, [(each) => !(line && affects(each, line))]);
 }

@@ -24,11 +24,9 @@ export function AdvisoryCard({ advisory }: { advisory: Advisory }): ReactNode {
             text={t(`advisories.${phase}`)}
           />
         )}
-        <Text variant="caption" tone="secondary">
-          {periodText(format, advisory)}
-        </Text>
+        <Text variant="caption">{periodText(format, advisory)}</Text>
       </Inline>
-      {advisory.body !== '' && <Text variant="secondary">{advisory.body}</Text>}
+      {advisory.body !== '' && <Text variant="plain">{advisory.body}</Text>}
     </Card>
   );
 }

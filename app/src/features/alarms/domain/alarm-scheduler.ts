@@ -1,5 +1,5 @@
 import type { Instant } from '@offline-transit/timetable/time';
-import { adapterSlot } from '@/core/domain/adapter-slot';
+import { adapterSlot } from '@/core/domain';
 import type { Obstacle } from './alarm';
 
 export interface Ring {

@@ -1,10 +1,11 @@
 import { DAY } from '@offline-transit/timetable/time';
-import { ResultAsync, err, ok, type Result } from 'neverthrow';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { err, ok, type Result } from 'neverthrow';
 import {
   adapterSlot,
   currentInstant,
   onDevice,
-  type Failure,
+  type Attempt,
   type RecordStore,
   type Records,
   type StateHolder,
@@ -55,30 +56,24 @@ interface AlarmWorkflows {
 }
 
 export function alarmWorkflows(state: StateHolder<AlarmState>): AlarmWorkflows {
-  const orFailed = <T>(
-    result: ResultAsync<T, Failure>,
-  ): Promise<T | 'failed'> =>
+  const orFailed = <T>(result: Attempt<T>): Promise<T | 'failed'> =>
     result.orTee(({ cause }) => state.setState({ cause })).unwrapOr('failed');
 
-  const change = <T>(
+  function change<T>(
     work: (records: Records<Alarm>) => Promise<T>,
-  ): Promise<T | 'failed'> =>
-    orFailed(
-      alarmRecords
-        .get()
-        .change(work)
-        .map(({ outcome, saved }) => {
-          state.setState({
-            alarms: saved.sort((a, b) => ringsAt(a) - ringsAt(b)),
-          });
-          return outcome;
-        }),
+  ): Promise<T | 'failed'> {
+    const changed = alarmRecords.get().change(work);
+    return orFailed(
+      changed.map(({ outcome, saved }) => {
+        state.setState({ alarms: sortBy(saved, [ringsAt]) });
+        return outcome;
+      }),
     );
+  }
 
   async function arm({ id, message, ...timing }: Alarm): Promise<void> {
-    await alarmScheduler
-      .get()
-      .schedule({ id, at: ringsAt(timing), ...message });
+    const at = ringsAt(timing);
+    await alarmScheduler.get().schedule({ id, at, ...message });
     state.setState({ armed: new Set(state.getState().armed).add(id) });
   }
 

@@ -67,7 +67,7 @@ export function AlarmForm({
           <Text variant="heading" tabular style={styles.centered}>
             {t('alarms.lead', { duration: durationText(leadMin) })}
           </Text>
-          <Text variant="secondary" tone="secondary" style={styles.centered}>
+          <Text variant="secondary" style={styles.centered}>
             {t('alarms.ringsAt', {
               time: format.time(ringsAt(wanted)),
             })}

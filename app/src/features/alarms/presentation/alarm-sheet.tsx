@@ -76,10 +76,8 @@ function AlarmCard(status: AlarmStatus): ReactNode {
         {title}
       </Text>
       <Text tabular>{text}</Text>
-      <Text variant="secondary" tone="secondary">
-        {legText(format, alarm)}
-      </Text>
-      {!!help && <Text variant="secondary">{help}</Text>}
+      <Text variant="secondary">{legText(format, alarm)}</Text>
+      {!!help && <Text variant="plain">{help}</Text>}
       {failure && <Banner kind="failure" {...failure} />}
       {(alarm.state === 'scheduled' || change) && (
         <Inline style={styles.actions}>

@@ -1,4 +1,5 @@
 import type { Timetable } from '@offline-transit/timetable/queries';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { ResultAsync } from 'neverthrow';
 import {
   adapterSlot,
@@ -25,13 +26,13 @@ export type Changed<T = unknown> = ResultAsync<
 function change<T>(
   work: (records: Records<Favorite>) => Promise<T>,
 ): Changed<T> {
-  const inOrder = (a: Favorite, b: Favorite): number =>
-    a.sortOrder - b.sortOrder ||
-    Date.parse(a.createdAt) - Date.parse(b.createdAt);
   return favoriteRecords
     .get()
     .change(work)
-    .andTee(({ saved }) => saved.sort(inOrder));
+    .map(({ outcome, saved }) => ({
+      outcome,
+      saved: sortBy(saved, ['sortOrder', 'createdAt']),
+    }));
 }
 
 export const readFavorites = (): Changed => change(async () => {});

@@ -26,7 +26,7 @@ export function JourneyLegs({
       {first && <LegCard leg={first} date={date} />}
       {second && (
         <>
-          <Text variant="secondary" tone="secondary" style={styles.change}>
+          <Text variant="secondary" style={styles.change}>
             {dotted(changeText(journey), duration)}
           </Text>
           <LegCard leg={second} date={date} />
@@ -77,11 +77,7 @@ function Call({
       </Text>
       <View style={styles.beside}>
         <Text>{stop.station.name}</Text>
-        {!!note && (
-          <Text variant="caption" tone="secondary">
-            {note}
-          </Text>
-        )}
+        {!!note && <Text variant="caption">{note}</Text>}
       </View>
     </View>
   );

@@ -53,11 +53,7 @@ export function LineStopRow({
       onPress={onPress}
     >
       <Text variant="heading">{stop.station.name}</Text>
-      {!!note && (
-        <Text variant="caption" tone="secondary">
-          {note}
-        </Text>
-      )}
+      {!!note && <Text variant="caption">{note}</Text>}
       <LineChips lines={changes} />
     </DottedStop>
   );

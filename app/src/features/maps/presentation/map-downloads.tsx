@@ -46,9 +46,7 @@ function MapDownload({ mode }: { mode: Mode }): ReactNode {
       <Inline>
         <View style={styles.words}>
           <Text variant="heading">{name}</Text>
-          <Text variant="secondary" tone="secondary">
-            {summary(state)}
-          </Text>
+          <Text variant="secondary">{summary(state)}</Text>
         </View>
         {!busy && (
           <Inline style={styles.buttons}>

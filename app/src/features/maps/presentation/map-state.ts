@@ -4,9 +4,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useInstalledMeta } from '@/core/database';
+import { storedUri } from '@/core/download';
 import { settingsStore } from '@/core/settings';
 import {
-  mapFiles,
   mapWorkflows,
   type MapAsset,
   type MapWork,
@@ -44,7 +44,7 @@ export function useMapState(mode: Mode): MapState {
   const published = usePublished((maps) => maps[mode]);
   const { data: uri } = useQuery({
     queryKey: ['map file', asset],
-    queryFn: () => asset && mapFiles.get().uri(asset.name).unwrapOr(null),
+    queryFn: () => asset && storedUri(asset.name).unwrapOr(null),
   });
   const saved = asset && (typeof uri === 'string' ? { ...asset, uri } : uri);
   return {

@@ -1,19 +1,16 @@
 import { closestTo } from '@offline-transit/timetable/geo';
 import type { Stop } from '@offline-transit/timetable/queries';
-import Car from 'lucide-react-native/icons/car';
-import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTimetable } from '@/core/database';
 import { t } from '@/core/strings';
 import { Button, Inline } from '@/core/widgets';
-import { copyCoordinates, startDirections, useMapApp } from './hand-off';
+import { copyCoordinates, useMapApp } from './map-app';
 import { MapAppSheet } from './map-app-sheet';
+import { TravelButton } from './travel-button';
 import { useLocationStore } from './use-location';
 
-/** Directions to the point nearest to the rider's last fix, else the first. */
+/** Directions to the stop nearest to the rider's last fix, else the first. */
 export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
-  const timetable = useTimetable();
   const fix = useLocationStore((state) => state.fix);
   const app = useMapApp((state) => state.app);
   const [choosing, setChoosing] = useState(false);
@@ -22,19 +19,19 @@ export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
   return (
     <View>
       <Inline>
-        <Button
-          small
+        <TravelButton
+          stop={stop}
+          travel="walking"
           kind="primary"
-          icon={Footprints}
           label={t('nearest.go.walking')}
-          onPress={() => void startDirections(timetable, stop, 'walking')}
+
           style={styles.travel}
         />
-        <Button
-          small
-          icon={Car}
+        <TravelButton
+          stop={stop}
+          travel="driving"
           label={t('nearest.go.driving')}
-          onPress={() => void startDirections(timetable, stop, 'driving')}
+
           style={styles.travel}
         />
       </Inline>

@@ -95,7 +95,7 @@ export function GroupTimes({
       <Inline gap={space.xs} style={styles.line}>
         <View style={[styles.name, { flexBasis: 140 * useTextScale() }]}>
           <LineChip line={group.line} small />
-          <Text variant="secondary" style={styles.destination}>
+          <Text variant="plain" style={styles.destination}>
             {destinationText(group)}
           </Text>
         </View>

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { t } from '@/core/strings';
 import { Button, Section, Segments, Sheet } from '@/core/widgets';
-import { MAP_APPS, copyCoordinates, useMapApp } from './hand-off';
+import { MAP_APPS, copyCoordinates, useMapApp } from './map-app';
 
 export function MapAppSheet({
   title,

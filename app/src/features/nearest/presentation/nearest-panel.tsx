@@ -9,10 +9,9 @@ import {
   EmptyState,
   Inline,
   MODE_ICONS,
-  OutdatedBanner,
   ReadFailed,
   Text,
-  ZoneNote,
+  TimeNotes,
 } from '@/core/widgets';
 import { FixNotes } from './fix-notes';
 import { NearestRow } from './nearest-row';
@@ -95,8 +94,7 @@ function Stations({
   return (
     <>
       <FixNotes access={access} fix={fix} nearestM={stations[0].distanceM} />
-      <OutdatedBanner />
-      <ZoneNote />
+      <TimeNotes />
       {stations.map((nearby, index) => (
         <NearestRow
           key={nearby.station.id}

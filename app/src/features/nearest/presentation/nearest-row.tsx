@@ -1,12 +1,9 @@
 import type { Mode } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Car from 'lucide-react-native/icons/car';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
 import { compassText, distanceText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
@@ -18,11 +15,11 @@ import {
   useColors,
 } from '@/core/theme';
 import { durationText, spokenDuration } from '@/core/time';
-import { Button, Chevron, IconButton, Inline, Tap, Text } from '@/core/widgets';
+import { Chevron, IconButton, Inline, Tap, Text } from '@/core/widgets';
 import type { NearestStations } from '../domain/next-departures';
-import { startDirections } from './hand-off';
 import { MapAppSheet } from './map-app-sheet';
 import { RowDepartures } from './row-departures';
+import { TravelButton } from './travel-button';
 import { useLocationStore } from './use-location';
 
 const BADGE = 32;
@@ -37,7 +34,6 @@ export function NearestRow({
   nearby: NearestStations['stations'][number];
 }): ReactNode {
   const styles = useStyles();
-  const timetable = useTimetable();
   const [choosing, setChoosing] = useState(false);
   const { name } = station;
   const fill = TIME_FILLS[timeStep('walk', walkMin)];
@@ -61,7 +57,7 @@ export function NearestRow({
         </View>
         <View style={styles.grow}>
           <Text variant="heading">{name}</Text>
-          <Text variant="secondary" tone="secondary" tabular>
+          <Text variant="secondary" tabular>
             {dotted(
               distanceText(distanceM),
               t('nearest.walkTime', { duration: durationText(walkMin) }),
@@ -77,21 +73,21 @@ export function NearestRow({
           <RowDepartures stopCalls={stopCalls} walkMin={walkMin} />
         </Pressable>
         <Inline>
-          <Button
-            small
+          <TravelButton
+            stop={stop}
+            travel="walking"
             kind={rank === 1 ? 'primary' : 'secondary'}
-            icon={Footprints}
             label={t('nearest.go.walk')}
             aria-label={t('nearest.go.walkTo', { name })}
-            onPress={() => void startDirections(timetable, stop, 'walking')}
+
             style={styles.travel}
           />
-          <Button
-            small
-            icon={Car}
+          <TravelButton
+            stop={stop}
+            travel="driving"
             label={t('nearest.go.drive')}
             aria-label={t('nearest.go.driveTo', { name })}
-            onPress={() => void startDirections(timetable, stop, 'driving')}
+
             style={styles.travel}
           />
           <IconButton

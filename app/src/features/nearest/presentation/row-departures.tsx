@@ -59,23 +59,19 @@ export function RowDepartures({
       ))}
       {(more > 0 || anyTooSoon) && (
         <Inline gap={0} style={styles.foot}>
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption">
             {more > 0 ? t('nearest.more', { count: more }) : ''}
           </Text>
           {anyTooSoon && (
             <View aria-hidden style={styles.key}>
               <TooSoonSign />
-              <Text variant="caption" tone="secondary">
-                {t('nearest.tooSoon')}
-              </Text>
+              <Text variant="caption">{t('nearest.tooSoon')}</Text>
             </View>
           )}
         </Inline>
       )}
       {schedule.empty && (
-        <Text variant="secondary" tone="secondary">
-          {silenceText(format, schedule)}
-        </Text>
+        <Text variant="secondary">{silenceText(format, schedule)}</Text>
       )}
       <CoverageNotes coverage={schedule.coverage} />
     </View>

@@ -1,5 +1,5 @@
 import { PLACES } from '@offline-transit/timetable/contract';
-import { fetchJson } from '@/core/backend';
+import { fetchJson } from '@/core/domain';
 import type { PlacesSource } from '../domain/places-source';
 
 export const backendPlaces: PlacesSource = {

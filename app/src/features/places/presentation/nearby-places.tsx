@@ -25,7 +25,7 @@ function PlaceRow({
         typeof rating === 'number' && t('places.rating', { rating }),
       )}
       trailing={
-        <Text variant="secondary" tone="secondary" tabular>
+        <Text variant="secondary" tabular>
           {distanceText(distanceM)}
         </Text>
       }
@@ -37,7 +37,7 @@ function Credit({ places }: { places: NearbyPlace[] }): ReactNode {
   const credits = new Set(places.flatMap(({ credit }) => credit || []));
   if (credits.size === 0) return null;
   return (
-    <Text variant="caption" tone="secondary" style={styles.credit}>
+    <Text variant="caption" style={styles.credit}>
       {dotted(...credits)}
     </Text>
   );

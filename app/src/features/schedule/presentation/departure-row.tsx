@@ -68,11 +68,7 @@ export function DepartureRow({
           {marksOf(departure, date).map((mark) => (
             <Tag key={mark.text} {...mark} />
           ))}
-          {!!side && (
-            <Text variant="caption" tone="secondary">
-              {side}
-            </Text>
-          )}
+          {!!side && <Text variant="caption">{side}</Text>}
         </Inline>
       </View>
       <Chevron />

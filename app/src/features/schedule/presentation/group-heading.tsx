@@ -33,7 +33,7 @@ export function GroupHeading({
           {t('common.to', { headsign: destinationText(group) })}
         </Text>
       </Inline>
-      <Text variant="caption" tone="secondary" tabular>
+      <Text variant="caption" tabular>
         {dotted(
           ...ends.map(({ label, time }) => `${label} ${time}`),
           sides.length === 1 && sides[0],

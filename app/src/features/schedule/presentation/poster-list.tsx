@@ -105,7 +105,7 @@ export function PosterList({
             />
           </View>
         ))}
-        <Text variant="caption" tone="secondary" style={styles.key}>
+        <Text variant="caption" style={styles.key}>
           {[
             shown.serviceDay.some((each) => each.approximate) &&
               t('schedule.approximateKey'),

@@ -67,11 +67,7 @@ export const PosterRow = memo(function PosterRow({
         <Text variant="heading" tabular>
           {format.hour(hour.hour)}
         </Text>
-        {!!note && (
-          <Text variant="caption" tone="secondary">
-            {note}
-          </Text>
-        )}
+        {!!note && <Text variant="caption">{note}</Text>}
       </View>
       <Inline gap={0} style={styles.minutes}>
         {hour.departures.map((departure) => {

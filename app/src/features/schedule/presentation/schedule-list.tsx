@@ -94,7 +94,7 @@ function NextList({
       ListHeaderComponent={head}
       ListFooterComponent={
         departures.length > 0 ? (
-          <Text variant="caption" tone="secondary" style={styles.summary}>
+          <Text variant="caption" style={styles.summary}>
             {summary}
           </Text>
         ) : null

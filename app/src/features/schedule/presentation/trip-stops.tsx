@@ -99,7 +99,7 @@ function TripStop({ trip, index }: { trip: Trip; index: number }): ReactNode {
       }
     >
       <Text variant="heading">{stopTime.stop.station.name}</Text>
-      <Text variant="secondary" tabular>
+      <Text variant="plain" tabular>
         {dotted(...facts)}
       </Text>
     </DottedStop>

@@ -3,6 +3,7 @@ import {
   type Stop,
   type StopCalls,
 } from '@offline-transit/timetable/queries';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -22,22 +23,19 @@ import {
 /** Past this, the lines alone say more than a screenful of destinations. */
 const MOST_DESTINATIONS = 8;
 
-/** Boarding points at one position, as when several feeds list one pole. */
+/** Stops at one position, as when several feeds list one pole. */
 export interface StopPosition {
   number: number;
   stops: Stop[];
 }
 
 export function stopPositions(stopCalls: StopCalls): StopPosition[] {
-  const byPosition = new Map<string, Stop[]>();
-  for (const stop of new Set(stopCalls.calls.map((call) => call.stop))) {
-    const key = `${stop.lat} ${stop.lon} ${stop.platform}`;
-    byPosition.set(key, [...(byPosition.get(key) ?? []), stop]);
-  }
-  return [...byPosition.values()].map((stops, index) => ({
-    number: index + 1,
-    stops,
-  }));
+  const called = new Set(stopCalls.calls.map((call) => call.stop));
+  const byPlace = groupBy(
+    [...called],
+    (s) => `${s.lat} ${s.lon} ${s.platform}`,
+  );
+  return Object.values(byPlace).map((stops, at) => ({ number: at + 1, stops }));
 }
 
 interface StopPositionsProps {
@@ -58,9 +56,7 @@ export function StopPositions({
   if (positions.length < 2) return null;
   return (
     <Section title={t('stations.points')}>
-      <Text variant="caption" tone="secondary">
-        {t('stations.pointsHelp')}
-      </Text>
+      <Text variant="caption">{t('stations.pointsHelp')}</Text>
       <View role="radiogroup" aria-label={t('stations.points')}>
         {positions.map((position) => {
           const stop = position.stops[0]!;

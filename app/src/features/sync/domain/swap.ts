@@ -1,13 +1,22 @@
 import { ANY_DB_META, type DbMeta } from '@offline-transit/timetable/contract';
-import { ResultAsync, err, ok, safeTry, Result } from 'neverthrow';
+import { Result, err, ok, safeTry } from 'neverthrow';
 import {
   logCause,
+  onDevice,
+  type Attempt,
   type Failure,
   type OpenSchedule,
   type Schedules,
   type StateHolder,
 } from '@/core/domain';
-import { readableMeta, scheduleFiles } from './schedule-files';
+import { downloadFile, type OnProgress } from '@/core/download';
+import {
+  openSchedule,
+  readableMeta,
+  scheduleDevice,
+  scheduleFile,
+  tidyFiles,
+} from './schedule-file';
 
 /** An open file outlives its name, so the replaced one may be deleted. */
 function makeCurrent(state: StateHolder<Schedules>, next: OpenSchedule): void {
@@ -30,38 +39,38 @@ const parseRecord = Result.fromThrowable(
  */
 export function restoreSchedule(
   state: StateHolder<Schedules>,
-): ResultAsync<Restored, Failure> {
-  const files = scheduleFiles.get();
+): Attempt<Restored> {
   return safeTry(async function* () {
-    const record = yield* files.readRecord();
+    const record = yield* onDevice(scheduleDevice.get().readRecord);
     const meta =
       record && parseRecord(record).andThen(readableMeta).unwrapOr(null);
-    const opened = meta ? yield* files.open(meta) : null;
+    const opened = meta ? yield* openSchedule(meta) : null;
     if (opened) makeCurrent(state, opened);
-    await files.tidy(opened?.meta, 'keep');
+    await tidyFiles(opened?.meta, 'keep');
     return ok<Restored>(opened ? 'opened' : record === null ? 'none' : 'lost');
   });
 }
 
 /**
  * Downloads, verifies and opens `meta`'s file, and only then makes it current.
- * On any failure, the schedule in use stays as it was. A file that cannot be
- * deleted goes at the next launch.
+ * On any failure, the schedule in use stays as it was.
  */
 export async function installSchedule(
   state: StateHolder<Schedules>,
   meta: DbMeta,
-  onProgress: (receivedBytes: number) => void,
+  onProgress: OnProgress,
 ): Promise<Result<void, Failure>> {
-  const files = scheduleFiles.get();
   const installed = await safeTry(async function* () {
-    yield* files.download(meta, onProgress);
-    const opened = yield* files.open(meta);
+    yield* downloadFile(scheduleFile(meta), onProgress);
+    const opened = yield* openSchedule(meta);
     if (!opened) return err<never, Failure>({ kind: 'storage' });
-    yield* files.writeRecord(JSON.stringify(meta)).orTee(() => opened.close());
+    const { writeRecord } = scheduleDevice.get();
+    yield* onDevice(() => writeRecord(JSON.stringify(meta))).orTee(
+      opened.close,
+    );
     return ok(makeCurrent(state, opened));
   });
   const inUse = state.getState().schedule?.meta;
-  await files.tidy(inUse, installed.isOk() ? 'drop' : 'keep');
+  await tidyFiles(inUse, installed.isOk() ? 'drop' : 'keep');
   return installed;
 }

@@ -1,7 +1,7 @@
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import { err, ok, type Result } from 'neverthrow';
 import type { Failure, Schedules, StateHolder } from '@/core/domain';
-import { scheduleFiles } from './schedule-files';
+import { tidyFiles } from './schedule-file';
 import { installSchedule } from './swap';
 import type { UpdateChecks } from './update-checks';
 
@@ -44,7 +44,7 @@ export function syncWorkflows(
   async function install(meta: DbMeta): Promise<Outcome> {
     const { schedule } = schedules.getState();
     if (meta.sha256 === schedule?.meta.sha256) {
-      await scheduleFiles.get().tidy(meta, 'drop');
+      await tidyFiles(meta, 'drop');
       return ok('checked');
     }
     const totalBytes = meta.sizeBytes;

@@ -1,8 +1,8 @@
-import type { DbMeta } from '@offline-transit/timetable/contract';
+import { ANY_DB_META, type DbMeta } from '@offline-transit/timetable/contract';
 import { FORMAT_VERSION } from '@offline-transit/timetable/format';
 import type { Result } from 'neverthrow';
-import type { Failure, StateHolder } from '@/core/domain';
-import { readableMeta, scheduleFiles } from './schedule-files';
+import { fetchJson, type Failure, type StateHolder } from '@/core/domain';
+import { readableMeta } from './schedule-file';
 
 const HOUR_MS = 3_600_000;
 
@@ -27,7 +27,9 @@ export function updateChecks(state: StateHolder<Published>): UpdateChecks {
 
   async function askBackend(): Promise<Result<DbMeta, Failure>> {
     const request = ++latestRequest;
-    const reply = await scheduleFiles.get().fetchMeta().andThen(readableMeta);
+    const reply = await fetchJson('/db/meta', ANY_DB_META).andThen(
+      readableMeta,
+    );
     if (request !== latestRequest) return reply;
     const checkedAt = Date.now();
     if (reply.isOk()) {

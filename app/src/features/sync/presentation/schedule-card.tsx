@@ -25,7 +25,7 @@ export function ScheduleCard({
       </Inline>
       <View>
         {[...facts, covers].map((fact) => (
-          <Text key={fact} variant="secondary" tone="secondary">
+          <Text key={fact} variant="secondary">
             {fact}
           </Text>
         ))}

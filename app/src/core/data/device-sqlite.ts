@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { fileStore } from '../download/file-store';
-import type { Sqlite } from './sqlite';
+import type { Sqlite } from '../database/sqlite';
 
 export const deviceSqlite: Sqlite = {
   async openDownload(name) {

@@ -1,4 +1,4 @@
-import type { FileStore } from './file-store';
+import type { FileStore } from '../download/file-store';
 
 /** In every browser with OPFS, though not yet in TypeScript's types. */
 interface Movable extends FileSystemFileHandle {

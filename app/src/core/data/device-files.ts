@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { FileStore } from './file-store';
+import type { FileStore } from '../download/file-store';
 
 // Not the cache, which the system may empty while the rider is offline.
 const folder = (): Directory => new Directory(Paths.document, 'downloads');

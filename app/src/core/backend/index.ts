@@ -1,1 +1,0 @@
-export { fetchJson } from './fetch-json';

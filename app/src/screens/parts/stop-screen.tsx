@@ -1,0 +1,54 @@
+import type { Mode, StopCalls } from '@offline-transit/timetable/queries';
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { dotted, t } from '@/core/strings';
+import { useLinkParams } from '@/core/use-link-params';
+import { TitleCard, Unanswered } from '@/core/widgets';
+import { codeText } from '@/core/wording';
+import { FavoriteStar } from '@/features/favorites';
+import { useStopCalls } from '@/features/schedule';
+
+const MISSING_STOP = {
+  icon: MapPin,
+  title: t('stations.notFound'),
+  text: t('stations.notFoundHelp'),
+  actions: [
+    {
+      label: t('stations.browse'),
+      onPress: () => router.dismissTo('/stations'),
+    },
+  ],
+};
+
+export interface LinkedStop {
+  stopCalls: StopCalls;
+  mode: Mode;
+}
+
+/** Reads the station or stop that the link names, in the screen's mode. */
+export function StopScreen({
+  title,
+  Content,
+}: {
+  title: string;
+  Content: (stop: LinkedStop) => ReactNode;
+}): ReactNode {
+  const query = useStopCalls(useLinkParams().id ?? '');
+  if (query.data) return <Content {...query.data} />;
+  return <Unanswered title={title} query={query} missing={MISSING_STOP} />;
+}
+
+export function StationTitle({
+  stopCalls: { station },
+  mode,
+  note,
+}: LinkedStop & { note?: string | false }): ReactNode {
+  return (
+    <TitleCard
+      title={station.name}
+      subtitle={dotted(t(`common.mode.${mode}`), codeText(station), note)}
+      action={<FavoriteStar target={{ kind: 'station', station, mode }} />}
+    />
+  );
+}
