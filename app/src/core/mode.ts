@@ -1,7 +1,6 @@
 import type { Mode } from '@offline-transit/timetable/queries';
 import { useTimetable } from '@/core/database';
 import { settingsStore } from '@/core/settings';
-import { useLinkParams } from '@/core/use-link-params';
 
 const useModeStore = settingsStore<{ mode: Mode | null }>('mode', {
   mode: null,
@@ -18,11 +17,4 @@ export function useMode(): Mode {
 
 export function setMode(mode: Mode): void {
   useModeStore.setState({ mode });
-}
-
-/** The mode that the screen's link names, else the rider's. */
-export function useLinkedMode(): Mode {
-  const { mode } = useLinkParams();
-  const chosen = useMode();
-  return mode === 'rail' || mode === 'bus' ? mode : chosen;
 }

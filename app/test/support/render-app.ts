@@ -60,7 +60,6 @@ async function start(url: string) {
 export async function renderApp(url: string, options: Options = {}) {
   const { metro = SAMPLE, installed = true, online = true, now } = options;
   if (now) jest.setSystemTime(new Date(now));
-
   backend.metro = metro;
   if (installed) await install(metro);
   backend.online = online;

@@ -68,7 +68,7 @@ export function createProgram(): Command {
     .action(async (options) => (await import('./serve')).serve(options));
 
   query('departures', "list a stop's departures")
-    .requiredOption('--stop <id>', 'a station or one boarding point')
+    .requiredOption('--stop <id>', 'a station or one of its stops')
     .requiredOption('--date <date>', 'YYYY-MM-DD', values.date)
     .option(
       '--time <time>',

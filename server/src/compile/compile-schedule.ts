@@ -74,7 +74,7 @@ async function readFeeds(options: CompileOptions): Promise<FeedTrips[]> {
       throw new FeedError({ feed: id }, 'another feed has the same id');
     }
     options.onProgress?.(`Reading ${id}`);
-    feeds.push(feedTripsOf(await readFeed(id, path), services));
+    feeds.push(feedTripsOf(await readFeed(id, path, feeds.length), services));
   }
   return feeds;
 }

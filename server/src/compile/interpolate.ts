@@ -15,7 +15,6 @@ export function interpolate(stopTimes: StopTime[]): void {
 function fillSpan(span: StopTime[]): void {
   const start = span[0]!.departure;
   const duration = span.at(-1)!.arrival - start;
-
   const lengths =
     alongShape(span) ?? inStraightLines(span) ?? span.slice(1).map(() => 1);
   const total = sum(lengths);

@@ -16,7 +16,7 @@ const MARK = `${DIRECTION}|${BAY}|[a-z]`;
 const OPEN = '[(\\[（〔［]';
 const CLOSE = '[)\\]）〕］]';
 
-/** What tells apart the boarding points of one place. */
+/** What tells apart the stops of one station. */
 const ENDING = new RegExp(
   `(?:${[
     '(?:_\\d{1,4}){1,8}',

@@ -35,15 +35,13 @@ export function stationRows(
   const modesOf = (served: Iterable<number>): number =>
     [...served].reduce((bits, line) => bits | MODE_BITS[lines[line]!.mode], 0);
   const stopIds = new Map(
-    stations.flatMap((s) => s.stops).map(({ stop }, id) => [stop, id]),
+    stations.flatMap((s) => s.stops).map((stop, id) => [stop, id]),
   );
 
   return {
     stopIds,
     station: stations.map((station, id) => {
-      const served = new Set(
-        station.stops.flatMap(({ stop }) => [...linesAt(stop)]),
-      );
+      const served = new Set(station.stops.flatMap((s) => [...linesAt(s)]));
       return {
         ...describe(station),
         id,
@@ -52,12 +50,12 @@ export function stationRows(
       };
     }),
     stop: stations.flatMap(({ stops, name }, station) =>
-      stops.map(({ feed, stop }) => ({
+      stops.map((stop) => ({
         id: stopIds.get(stop)!,
         station,
         modes: modesOf(linesAt(stop)),
         ...spherePoint(stop),
-        feed,
+        feed: stop.feed,
         sourceId: stop.id,
         parentId: stop.parent?.id ?? null,
         name: stop.name === name ? null : stop.name,
@@ -71,11 +69,11 @@ export function stationRows(
     ),
     entrance: stations
       .flatMap(({ parents }) => parents)
-      .flatMap(({ feed, parent }) =>
-        sortBy(parent.entrances, ['lat', 'lon']).map((point) => ({
+      .flatMap(({ feed, id: parentId, entrances }) =>
+        sortBy(entrances, ['lat', 'lon']).map((at) => ({
           feed,
-          parentId: parent.id,
-          ...point,
+          parentId,
+          ...at,
         })),
       ),
   };
@@ -84,9 +82,7 @@ export function stationRows(
 function describe(
   station: Station,
 ): Omit<StationRow, 'id' | 'modes' | 'lines'> {
-  const { publicId, name, lat, lon } = station;
-  const parents = station.parents.map(({ parent }) => parent);
-  const stops = station.stops.map(({ stop }) => stop);
+  const { publicId, name, lat, lon, parents, stops } = station;
   const all = [...parents, ...stops];
   return {
     publicId,

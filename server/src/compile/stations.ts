@@ -10,8 +10,8 @@ import { joinClusters, middleOf, type StopCluster } from './stop-clusters';
 export interface Station extends Point {
   publicId: string;
   name: string;
-  parents: { feed: number; parent: ParentStation }[];
-  stops: { feed: number; stop: GtfsStop }[];
+  parents: ParentStation[];
+  stops: GtfsStop[];
 }
 
 export interface Stations {
@@ -27,45 +27,25 @@ export function joinStations(feeds: FeedTrips[]): Stations {
     [({ name }) => naturalKey(name), 'name', 'publicId'],
   );
   const stationOf = new Map(
-    stations.flatMap(({ stops }, index) => stops.map((s) => [s.stop, index])),
+    stations.flatMap(({ stops }, index) => stops.map((s) => [s, index])),
   );
   return { stations, stationOf };
 }
 
 function stationAt(feeds: FeedTrips[], clusters: StopCluster[]): Station {
-  const idOf = (feed: number, { id }: { id: string }): string =>
+  const idOf = ({ feed, id }: GtfsStop | ParentStation): string =>
     qualifiedId(feeds, feed, id);
-  const withParent = sortBy(
-    clusters.filter(({ parent }) => parent),
-    [({ feed, parent }) => idOf(feed, parent!)],
+  const parented = clusters.filter(({ parent }) => parent);
+  const namers = sortBy(parented, [({ parent }) => idOf(parent!)]);
+  const parents = namers.map(({ parent }) => parent!);
+  const members = clusters.flatMap((cluster) => cluster.stops);
+  const stops = sortBy(members, [idOf]);
+  const only = parents.length === 1 ? parents[0]! : null;
+  const { lat, lon } = middleOf(only, stops);
+  const name = sharedName(
+    clusters.map(({ spellings }) => spellings),
+    (namers[0] ? namers : clusters).map(({ spellings }) => spellings),
   );
-  const parents = withParent.map(({ feed, parent }) => ({
-    feed,
-    parent: parent!,
-  }));
-  const stops = sortBy(
-    clusters.flatMap(({ feed, stops }) =>
-      stops.map((stop) => ({ feed, stop })),
-    ),
-    [({ feed, stop }) => idOf(feed, stop)],
-  );
-  const { lat, lon } = middleOf(
-    parents.length === 1 ? parents[0]!.parent : null,
-    stops.map(({ stop }) => stop),
-  );
-  const namers = parents.length > 0 ? withParent : clusters;
-  return {
-    publicId: stationId(
-      parents.map(({ feed, parent }) => idOf(feed, parent)),
-      stops.map(({ feed, stop }) => idOf(feed, stop)),
-    ),
-    name: sharedName(
-      clusters.map(({ spellings }) => spellings),
-      namers.map(({ spellings }) => spellings),
-    ),
-    lat,
-    lon,
-    parents,
-    stops,
-  };
+  const publicId = stationId(parents.map(idOf), stops.map(idOf));
+  return { publicId, name, lat, lon, parents, stops };
 }

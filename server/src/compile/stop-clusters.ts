@@ -19,7 +19,6 @@ const MOST_NEIGHBOURS = 100;
 
 /** A parent station with its stops, or a stop on its own. */
 export interface StopCluster extends Point {
-  feed: number;
   parent: ParentStation | null;
   stops: GtfsStop[];
   spellings: Spelling[];
@@ -43,10 +42,7 @@ export function joinClusters(feeds: FeedTrips[]): StopCluster[][] {
   return [...new Set(stationOf.values())];
 }
 
-function clustersOf(
-  { routePatterns, transfers }: FeedTrips,
-  feed: number,
-): StopCluster[] {
+function clustersOf({ routePatterns, transfers }: FeedTrips): StopCluster[] {
   const adjacent = new Map<GtfsStop, Set<GtfsStop>>();
   const around = memoize<(stop: GtfsStop) => Set<GtfsStop>>(() => new Set(), {
     cache: adjacent,
@@ -63,7 +59,6 @@ function clustersOf(
     const { parent, name } = stops[0]!;
     const { lat, lon } = middleOf(parent, stops);
     return {
-      feed,
       parent,
       stops,
       lat,

@@ -92,8 +92,8 @@ export class Cell {
     let at = 0;
     let hours = 0;
     while (text[at] !== ':') hours = hours * 10 + digit(text, at++);
-    const seconds = text.length > at + 3 ? twoDigits(text, at + 4) : 0;
-    return hours * HOUR + twoDigits(text, at + 1) * MINUTE + seconds;
+    const seconds = text.length > at + 3 ? pairAt(text, at + 4) : 0;
+    return hours * HOUR + pairAt(text, at + 1) * MINUTE + seconds;
   }
 
   /** Undefined where it is no date. */
@@ -136,6 +136,6 @@ function digit(text: string, at: number): number {
   return text.charCodeAt(at) - 48;
 }
 
-function twoDigits(text: string, at: number): number {
+function pairAt(text: string, at: number): number {
   return digit(text, at) * 10 + digit(text, at + 1);
 }

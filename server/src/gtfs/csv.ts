@@ -51,7 +51,6 @@ export async function readCsv(
       // The text ends on a line break, so its last row is empty or unfinished.
       if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
         return;
-
       if (text.length > rowLength && cells.join().length > rowLength) {
         fail(tooLong, line);
       }

@@ -28,18 +28,22 @@ export interface GtfsFeed {
 }
 
 /**
- * Reads the zip or folder at `path`.
+ * Reads the zip or folder at `path`, as the feed at `index` of a build.
  *
  * @throws FeedError where it cannot be read without guessing.
  */
-export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
+export async function readFeed(
+  id: string,
+  path: string,
+  index: number,
+): Promise<GtfsFeed> {
   const source = await openSource(id, path);
   const reading = { feed: id, source, notes: new Notes(id) };
   try {
     await refuseLongTables(id, source);
     const agencies = await readAgencies(reading);
     const routes = await readRoutes(reading, agencies);
-    const stops = await readStops(reading);
+    const stops = await readStops(reading, index);
     const calendars = await readCalendars(reading);
     const trips = await readTrips(reading, routes, calendars);
     return {

@@ -1,7 +1,7 @@
 import type { WheelchairCode } from '@offline-transit/timetable/format';
 import type { Point } from '@offline-transit/timetable/geo';
 import type { Cell } from './cell';
-import { FeedError } from './feed-error';
+import { FeedError, type FeedPlace } from './feed-error';
 import { keepOnce, readTable, type Reading } from './table';
 
 const STOP = 0;
@@ -21,16 +21,15 @@ interface Location {
 }
 
 export interface ParentStation extends Location {
+  feed: number;
   entrances: Point[];
 }
 
-/** A boarding point, with what it inherits from its parent. */
-export interface GtfsStop extends Point {
-  id: string;
-  name: string;
-  code: string;
-  platform: string;
-  wheelchair: WheelchairCode;
+/** A stop that trips call at, with what it inherits from its parent. */
+export interface GtfsStop
+  extends Point, Omit<Location, 'type' | 'parentId' | 'position'> {
+  /** Its feed's index among those built together. */
+  feed: number;
   parent: ParentStation | null;
 }
 
@@ -45,13 +44,16 @@ export interface Stops {
   parentOf(id: string): ParentStation | null;
 }
 
-export async function readStops(reading: Reading): Promise<Stops> {
-  const { feed, notes } = reading;
+export async function readStops(
+  reading: Reading,
+  feed: number,
+): Promise<Stops> {
+  const { notes } = reading;
   const { locations, unplaced } = await readLocations(reading);
   const parents = new Map<string, ParentStation>();
   for (const location of locations.values()) {
     if (location.type !== STATION) continue;
-    parents.set(location.id, { ...location, entrances: [] });
+    parents.set(location.id, { ...location, feed, entrances: [] });
   }
   for (const { type, parentId, position } of locations.values()) {
     if (type !== ENTRANCE || !position) continue;
@@ -79,8 +81,7 @@ export async function readStops(reading: Reading): Promise<Stops> {
     const parent = parentOf(id);
     const position = own.position ?? platform?.position ?? parent?.position;
     if (!position) {
-      const { reason, ...place } = unplaced.get(id)!;
-      throw new FeedError({ feed, file: 'stops.txt', ...place }, reason);
+      throw new FeedError(...unplaced.get(id)!);
     }
     if (!parent && (platform ?? own).parentId) {
       notes.add('badParent', `stop ${id}`);
@@ -89,6 +90,7 @@ export async function readStops(reading: Reading): Promise<Stops> {
     if (!own.name) notes.add('namelessStop', id);
     return {
       id,
+      feed,
       name: own.name || platform?.name || parent?.name || own.code || id,
       code: own.code,
       platform: own.platform || platform?.platform || '',
@@ -101,11 +103,7 @@ export async function readStops(reading: Reading): Promise<Stops> {
   return { calledAt, parentOf };
 }
 
-interface Unplaced {
-  line: number;
-  column: string;
-  reason: string;
-}
+type Unplaced = [place: FeedPlace, reason: string];
 
 async function readLocations(reading: Reading): Promise<{
   locations: Map<string, Location>;
@@ -137,7 +135,8 @@ async function readLocations(reading: Reading): Promise<{
             ? (['stop_lon', 180] as const)
             : (['stop_lat', 90] as const);
         const reason = row[column].mismatch(`degrees from -${most} to ${most}`);
-        unplaced.set(id, { line, column, reason });
+        const place = { feed: reading.feed, file: 'stops.txt', line, column };
+        unplaced.set(id, [place, reason]);
       }
       keepOnce(reading, locations, row.stop_id, {
         id,

@@ -77,7 +77,6 @@ export function drawNetwork(
   );
 
   const frame = { x: 0, y: 0, width: view.width, height: view.height };
-
   const named = markers.slice(0, MOST_NAMES);
   const place = labelPlacer(
     frame,

@@ -14,7 +14,7 @@ const HALF_STREET_KM = 0.012;
 const BUS_BAY_KM = 0.045;
 const ENTRANCE_KM = 0.06;
 
-/** Lays out each boarding point as the first trip that needs it comes by. */
+/** Lays out each stop as the first trip that needs it comes by. */
 export class StopLayout {
   readonly rows: Row[] = [];
   private readonly streets = new Map<Site, Spot>();

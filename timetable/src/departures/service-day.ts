@@ -42,7 +42,6 @@ export function inTimeOrder(departures: Departure[]): Departure[] {
 function markEnds(departures: readonly Departure[]): void {
   const firsts = new Map<HeadsignGroup | number, Instant>();
   const lasts = new Map<HeadsignGroup | number, Instant>();
-
   for (const { at, group } of departures) {
     const direction = directionKey(group);
     if (!firsts.has(group)) firsts.set(group, at);

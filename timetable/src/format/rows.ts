@@ -52,7 +52,7 @@ export interface StopRow {
   wheelchair: WheelchairCode;
 }
 
-/** A way into the parent station `parentId`. */
+/** An entrance of the parent station `parentId`. */
 export interface EntranceRow {
   feed: number;
   parentId: string;

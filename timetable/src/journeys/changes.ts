@@ -1,4 +1,4 @@
-import { TripTimes } from '../network/trip-times';
+import type { TripTimes } from '../network/trip-times';
 import type { Timetable } from '../tables/timetable';
 import type { Instant } from '../time/dates';
 import {

@@ -3,7 +3,7 @@ import type { Mode } from '../format/modes';
 import { unpack } from '../format/packed';
 import type { Call, Pattern } from '../network/pattern';
 import type { Station } from '../network/station';
-import { TripTimes } from '../network/trip-times';
+import type { TripTimes } from '../network/trip-times';
 import { callsAtStation } from '../tables/patterns';
 import type { Timetable } from '../tables/timetable';
 import type { Instant } from '../time/dates';

@@ -4,7 +4,7 @@ import type { Line } from '../network/line';
 import { canBoard, type Call } from '../network/pattern';
 import type { Station } from '../network/station';
 import { feedsAt } from '../calendar/coverage';
-import { PatternTrips } from '../network/trip-times';
+import type { PatternTrips } from '../network/trip-times';
 import { endCallsOf } from '../tables/patterns';
 import { stationsByRow } from '../tables/stations';
 import type { Timetable } from '../tables/timetable';

@@ -1,6 +1,6 @@
 import type { PatternRow } from '../format/rows';
 import type { Line } from './line';
-import { PatternTrips, TripTimes, type CallTimes } from './trip-times';
+import type { PatternTrips, TripTimes, CallTimes } from './trip-times';
 
 /** The trips of one line that make the same calls. Never store its `id`. */
 export interface Pattern extends Omit<PatternRow, 'line'> {

@@ -6,7 +6,7 @@ import {
   type Pattern,
 } from '../network/pattern';
 import type { Stop } from '../network/station';
-import { TripTimes } from '../network/trip-times';
+import type { TripTimes } from '../network/trip-times';
 import { callsOf } from '../tables/patterns';
 import { stopsByRow } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';

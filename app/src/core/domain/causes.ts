@@ -9,8 +9,12 @@ const MOST_CAUSES = 5;
  * coordinate, so no decimal number is kept.
  */
 export function causeText(cause: unknown, depth = 1): string {
-  const { message, stack = '', cause: inner }: Partial<Error> = Object(cause);
-  const text = message ?? String(cause);
+  const error: Partial<Error> = Object(cause);
+  const [text, stack] = [
+    String(error.message ?? cause),
+    `${error.stack ?? ''}`,
+  ];
+  const inner = error.cause;
   // Only some engines start a stack with its message.
   const own = stack.includes(text) ? stack : `${text}\n${stack}`;
   const rest = inner && depth < MOST_CAUSES ? causeText(inner, depth + 1) : '';

@@ -1,4 +1,4 @@
-import { ResultAsync } from 'neverthrow';
+import type { ResultAsync } from 'neverthrow';
 
 /** What can go wrong outside the app's own code. */
 export type Failure = {

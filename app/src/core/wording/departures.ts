@@ -36,13 +36,13 @@ export function requestText(pickDrop: Departure['pickup']): string | false {
   );
 }
 
-export function requestMark({ pickup }: Departure): Remark | false {
+export function requestRemark({ pickup }: Departure): Remark | false {
   const text = requestText(pickup);
   return !!text && { kind: 'warning', text };
 }
 
 /** A short working is only the first or last to its own destination. */
-export function endMark(
+export function endRemark(
   end: 'first' | 'last',
   departure: Departure,
 ): Remark | false {

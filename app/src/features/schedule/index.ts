@@ -4,4 +4,4 @@ export { NextDepartures } from './presentation/next-departures';
 export { ScheduleList } from './presentation/schedule-list';
 export { ScheduleNotes } from './presentation/schedule-notes';
 export { TripStops } from './presentation/trip-stops';
-export { useStopCalls } from './presentation/use-stop-calls';
+export { useStopCalls, type LinkedStop } from './presentation/use-stop-calls';

@@ -1,13 +1,11 @@
-import type { Mode, StopCalls } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { dotted, t } from '@/core/strings';
-import { useLinkParams } from '@/core/use-link-params';
 import { TitleCard, Unanswered } from '@/core/widgets';
 import { codeText } from '@/core/wording';
 import { FavoriteStar } from '@/features/favorites';
-import { useStopCalls } from '@/features/schedule';
+import { useStopCalls, type LinkedStop } from '@/features/schedule';
 
 const MISSING_STOP = {
   icon: MapPin,
@@ -21,11 +19,6 @@ const MISSING_STOP = {
   ],
 };
 
-export interface LinkedStop {
-  stopCalls: StopCalls;
-  mode: Mode;
-}
-
 /** Reads the station or stop that the link names, in the screen's mode. */
 export function StopScreen({
   title,
@@ -34,7 +27,7 @@ export function StopScreen({
   title: string;
   Content: (stop: LinkedStop) => ReactNode;
 }): ReactNode {
-  const query = useStopCalls(useLinkParams().id ?? '');
+  const query = useStopCalls();
   if (query.data) return <Content {...query.data} />;
   return <Unanswered title={title} query={query} missing={MISSING_STOP} />;
 }

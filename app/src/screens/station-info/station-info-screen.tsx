@@ -17,13 +17,9 @@ import {
 } from '@/core/widgets';
 import { Directions } from '@/features/nearest';
 import { NearbyPlaces } from '@/features/places';
-import { NextDepartures } from '@/features/schedule';
+import { NextDepartures, type LinkedStop } from '@/features/schedule';
 import { StopPositions, stopPositions } from '@/features/stations';
-import {
-  StationTitle,
-  StopScreen,
-  type LinkedStop,
-} from '@/screens/parts/stop-screen';
+import { StationTitle, StopScreen } from '@/screens/parts/stop-screen';
 
 /** More would push Schedule and the directions off the screen. */
 const MOST_LINES_ON_TOP = 12;

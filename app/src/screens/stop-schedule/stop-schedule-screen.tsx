@@ -12,12 +12,9 @@ import {
   LineFilter,
   ScheduleList,
   ScheduleNotes,
-} from '@/features/schedule';
-import {
-  StationTitle,
-  StopScreen,
   type LinkedStop,
-} from '@/screens/parts/stop-screen';
+} from '@/features/schedule';
+import { StationTitle, StopScreen } from '@/screens/parts/stop-screen';
 
 const VIEWS = [
   { value: 'next', label: t('schedule.next') },

@@ -1,6 +1,6 @@
 import type { Timetable } from '@offline-transit/timetable/queries';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { ResultAsync } from 'neverthrow';
+import type { ResultAsync } from 'neverthrow';
 import {
   adapterSlot,
   type Failure,

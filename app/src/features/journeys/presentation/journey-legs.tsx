@@ -47,12 +47,12 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
           {t('common.to', { headsign: from.headsign })}
         </Text>
       </Inline>
-      <Call
+      <LegEnd
         time={format.timeFrom(date, departure)}
         stop={from.stop}
         note={dotted(sideText(from.stop), requestText(from.pickup))}
       />
-      <Call
+      <LegEnd
         time={format.timeFrom(date, arrival)}
         stop={to.stop}
         note={dotted(platformText(to.stop), requestText(to.dropOff))}
@@ -61,7 +61,7 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
   );
 }
 
-function Call({
+function LegEnd({
   time,
   stop,
   note,

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { Dimensions, Linking, Platform } from 'react-native';
+import { logCause } from '@/core/domain';
 import { settingsStore } from '@/core/settings';
 import {
   isAllowed,
@@ -80,7 +81,10 @@ function unwatch(
   starting: Promise<Location.LocationSubscription>,
   onError: () => void,
 ): Unwatch {
-  const started = starting.catch(onError);
+  const started = starting.catch((cause) => {
+    logCause(cause, 'location');
+    onError();
+  });
   return () => void started.then((watch) => watch?.remove());
 }
 

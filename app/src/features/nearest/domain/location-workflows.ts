@@ -8,7 +8,8 @@ import {
   type Unwatch,
 } from './location';
 
-const HEADING_STEP = 5;
+/** Degrees that the phone must turn before the arrows do. */
+const STEP = 5;
 
 export interface LocationState {
   access: Access;
@@ -19,54 +20,43 @@ export interface LocationState {
   heading: number | null;
 }
 
-export function locationWorkflows(state: StateHolder<LocationState>): {
-  askAccess(): Promise<void>;
-  watchAccess(): Unwatch | undefined;
-  watchFix(): Unwatch;
-  watchHeading(): Unwatch;
-} {
-  const show = (access: Access): void => state.setState({ access });
-  // Where it cannot be read, what was last known stands.
-  const readAccess = (): void =>
-    void locationSource.get().readAccess().then(show, logCause);
+type Holder = StateHolder<LocationState>;
+
+/** Where it cannot be read, what was last known stands. */
+async function readAccess(state: Holder): Promise<void> {
+  const access = await locationSource.get().readAccess().catch(logCause);
+  if (access) state.setState({ access });
+}
+
+export async function askAccess(state: Holder): Promise<void> {
+  const access = await locationSource.get().askAccess().catch(logCause);
+  state.setState({ access: access ?? 'services-off' });
+}
+
+export function watchAccess(state: Holder): Unwatch | undefined {
+  void readAccess(state);
+  return locationSource.get().watchAccess?.(() => void readAccess(state));
+}
+
+/** Runs the GPS and the compass. */
+export function watchFix(state: Holder): Unwatch {
+  const source = locationSource.get();
   const take = (next: Fix | null): void =>
     state.setState({ fix: steadied(state.getState().fix, next) });
-
-  return {
-    async askAccess() {
-      const access = await locationSource.get().askAccess().catch(logCause);
-      show(access ?? 'services-off');
-    },
-    watchAccess() {
-      readAccess();
-      return locationSource.get().watchAccess?.(readAccess);
-    },
-    watchFix() {
-      const source = locationSource.get();
-      take(null);
-      // The watch answers too, so a failure here costs only time.
-      source.lastFix?.().then(take, logCause);
-      const timer = setTimeout(
-        () => state.setState({ timedOut: true }),
-        FIX_TIMEOUT_MS,
-      );
-      const unwatch = source.watchFix(take, readAccess);
-      return () => {
-        clearTimeout(timer);
-        unwatch();
-        state.setState({ timedOut: false });
-      };
-    },
-    watchHeading() {
-      const unwatch = locationSource.get().watchHeading?.((degrees) =>
-        state.setState({
-          heading: degrees && Math.round(degrees / HEADING_STEP) * HEADING_STEP,
-        }),
-      );
-      return () => {
-        unwatch?.();
-        state.setState({ heading: null });
-      };
-    },
+  const giveUp = (): void => state.setState({ timedOut: true });
+  take(null);
+  // The watch answers too, so a failure here costs only time.
+  source.lastFix?.().then(take, logCause);
+  const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
+  const unwatchFix = source.watchFix(take, () => void readAccess(state));
+  const unwatchHeading = source.watchHeading?.((degrees) => {
+    const heading = degrees && Math.round(degrees / STEP) * STEP;
+    state.setState({ heading });
+  });
+  return () => {
+    clearTimeout(timer);
+    unwatchFix();
+    unwatchHeading?.();
+    state.setState({ timedOut: false, heading: null });
   };
 }

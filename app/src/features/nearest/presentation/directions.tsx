@@ -24,14 +24,12 @@ export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
           travel="walking"
           kind="primary"
           label={t('nearest.go.walking')}
-
           style={styles.travel}
         />
         <TravelButton
           stop={stop}
           travel="driving"
           label={t('nearest.go.driving')}
-
           style={styles.travel}
         />
       </Inline>

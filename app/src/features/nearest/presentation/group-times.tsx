@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import {
   about,
   destinationText,
-  endMark,
-  requestMark,
+  endRemark,
+  requestRemark,
   spokenGroup,
   type Remark,
 } from '@/core/wording';
@@ -54,9 +54,10 @@ export function GroupTimes({
     const [wait = 0, nextWait] = waits.slice(index);
     const counted = wait < COUNTDOWN_MINUTES;
     const clock = format.timeFrom(date, at);
-    const marks = [endMark('last', departure), requestMark(departure)].filter(
-      (mark) => mark !== false,
-    );
+    const remarks = [
+      endRemark('last', departure),
+      requestRemark(departure),
+    ].filter((remark) => remark !== false);
     return {
       tooSoon,
       text: [
@@ -67,19 +68,19 @@ export function GroupTimes({
       color: tooSoon
         ? colors.secondary
         : colors.timeScale[timeStep('wait', wait)],
-      marks: marks.map((mark): Remark => ({
-        ...mark,
-        text: dotted(about(approximate, clock), mark.text),
+      remarks: remarks.map((remark): Remark => ({
+        ...remark,
+        text: dotted(about(approximate, clock), remark.text),
       })),
       sentence: spoken(
         about(approximate, format.spokenFrom(date, at)),
         counted && waitText(wait, spokenDuration),
         tooSoon && t('nearest.tooSoon'),
-        ...marks.map((mark) => mark.text),
+        ...remarks.map((remark) => remark.text),
       ),
     };
   });
-  const marks = shown.flatMap((each) => each.marks);
+  const remarks = shown.flatMap((each) => each.remarks);
   const [next, then] = shown;
   return (
     <View
@@ -114,10 +115,10 @@ export function GroupTimes({
           ))}
         </Inline>
       </Inline>
-      {marks.length > 0 && (
+      {remarks.length > 0 && (
         <Inline gap={space.xs}>
-          {marks.map((mark) => (
-            <Tag key={mark.text} {...mark} />
+          {remarks.map((remark) => (
+            <Tag key={remark.text} {...remark} />
           ))}
         </Inline>
       )}

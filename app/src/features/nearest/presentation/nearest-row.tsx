@@ -79,7 +79,6 @@ export function NearestRow({
             kind={rank === 1 ? 'primary' : 'secondary'}
             label={t('nearest.go.walk')}
             aria-label={t('nearest.go.walkTo', { name })}
-
             style={styles.travel}
           />
           <TravelButton
@@ -87,7 +86,6 @@ export function NearestRow({
             travel="driving"
             label={t('nearest.go.drive')}
             aria-label={t('nearest.go.driveTo', { name })}
-
             style={styles.travel}
           />
           <IconButton

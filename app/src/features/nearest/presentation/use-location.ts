@@ -4,7 +4,9 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { isAllowed, type Access, type Fix } from '../domain/location';
 import {
-  locationWorkflows,
+  askAccess,
+  watchAccess,
+  watchFix,
   type LocationState,
 } from '../domain/location-workflows';
 
@@ -15,9 +17,6 @@ export const useLocationStore = create<LocationState>(() => ({
   timedOut: false,
   heading: null,
 }));
-
-const { askAccess, watchAccess, watchFix, watchHeading } =
-  locationWorkflows(useLocationStore);
 
 function onAppState(onChange: () => void): () => void {
   const changes = AppState.addEventListener('change', onChange);
@@ -47,9 +46,15 @@ export function useLocation(wanted: boolean): RiderLocation {
   const timedOut = useLocationStore((state) => state.timedOut);
   const [attempt, setAttempt] = useState(0);
   const watching = wanted && inView && isAllowed(access);
-  useEffect(() => (inView ? watchAccess() : undefined), [inView]);
-  useEffect(() => (watching ? watchFix() : undefined), [watching, attempt]);
-  useEffect(() => (watching ? watchHeading() : undefined), [watching]);
+  useEffect(
+    () => (inView ? watchAccess(useLocationStore) : undefined),
+    [inView],
+  );
+  useEffect(
+    () => (watching ? watchFix(useLocationStore) : undefined),
+    [watching, attempt],
+  );
+
   return {
     access,
     fix: isAllowed(access) ? fix : null,
@@ -57,7 +62,7 @@ export function useLocation(wanted: boolean): RiderLocation {
     timedOut,
     ask() {
       setAttempt(attempt + 1);
-      void askAccess();
+      void askAccess(useLocationStore);
     },
   };
 }

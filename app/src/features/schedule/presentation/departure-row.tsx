@@ -15,7 +15,7 @@ import {
 } from '@/core/theme';
 import { minutesBetween, useTimeFormatter, waitText } from '@/core/time';
 import { Chevron, GroupLabel, Inline, Tag, Tap, Text } from '@/core/widgets';
-import { marksOf, spokenDeparture } from './schedule-words';
+import { remarksOf, spokenDeparture } from './schedule-words';
 
 /** Further off than this, the clock time says more than a countdown. */
 const COUNTDOWN_MINUTES = 180;
@@ -65,8 +65,8 @@ export function DepartureRow({
             </Text>
           )}
           {repetition && <Tag kind="warning" text={repetition} />}
-          {marksOf(departure, date).map((mark) => (
-            <Tag key={mark.text} {...mark} />
+          {remarksOf(departure, date).map((remark) => (
+            <Tag key={remark.text} {...remark} />
           ))}
           {!!side && <Text variant="caption">{side}</Text>}
         </Inline>

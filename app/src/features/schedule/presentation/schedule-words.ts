@@ -5,9 +5,9 @@ import type {
 import type { IsoDate } from '@offline-transit/timetable/time';
 import {
   about,
-  endMark,
+  endRemark,
   headwayText,
-  requestMark,
+  requestRemark,
   spokenGroup,
   type Remark,
 } from '@/core/wording';
@@ -21,18 +21,18 @@ import {
 } from '@/core/time';
 
 /** All that a rider should know of a departure beyond its time. */
-export function marksOf(departure: Departure, date: IsoDate): Remark[] {
+export function remarksOf(departure: Departure, date: IsoDate): Remark[] {
   const { headway, serviceDate } = departure;
   const every = headwayText(headway);
   return [
-    endMark('first', departure),
-    endMark('last', departure),
+    endRemark('first', departure),
+    endRemark('last', departure),
     serviceDate !== date && {
       text: t('schedule.serviceOf', { weekday: weekdayText(serviceDate) }),
     },
     !!every && { text: every },
-    requestMark(departure),
-  ].filter((mark) => mark !== false);
+    requestRemark(departure),
+  ].filter((remark) => remark !== false);
 }
 
 /** "Line 1 to Mosson, 14:32, in 4 minutes, Last of the day". */
@@ -47,7 +47,7 @@ export function spokenDeparture(
     spokenGroup(group),
     about(approximate, format.spokenFrom(date, at)),
     wait !== undefined && waitText(wait, spokenDuration),
-    ...marksOf(departure, date).map((mark) => mark.text),
+    ...remarksOf(departure, date).map((remark) => remark.text),
   );
 }
 

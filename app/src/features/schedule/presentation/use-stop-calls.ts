@@ -1,17 +1,24 @@
 import {
+  MODES,
   findStops,
   loadStopCalls,
   type Mode,
   type StopCalls,
 } from '@offline-transit/timetable/queries';
 import { useTimetableQuery, type TimetableQuery } from '@/core/database';
-import { useLinkedMode } from '@/core/mode';
+import { useMode } from '@/core/mode';
+import { useLinkParams } from '@/core/use-link-params';
 
-/** What calls at a station or a stop, in the screen's mode. */
-export function useStopCalls(
-  id: string,
-): TimetableQuery<{ stopCalls: StopCalls; mode: Mode }> {
-  const wanted = useLinkedMode();
+export interface LinkedStop {
+  stopCalls: StopCalls;
+  mode: Mode;
+}
+
+/** What calls at the link's station or stop, in its mode or else the rider's. */
+export function useStopCalls(): TimetableQuery<LinkedStop> {
+  const { id = '', mode: linked } = useLinkParams();
+  const chosen = useMode();
+  const wanted = MODES.find((mode) => mode === linked) ?? chosen;
   return useTimetableQuery(['stop', id, wanted], async (timetable) => {
     const found = await findStops(timetable, id);
     if (!found) return undefined;

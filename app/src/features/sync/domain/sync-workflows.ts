@@ -3,7 +3,7 @@ import { err, ok, type Result } from 'neverthrow';
 import type { Failure, Schedules, StateHolder } from '@/core/domain';
 import { tidyFiles } from './schedule-file';
 import { installSchedule } from './swap';
-import type { UpdateChecks } from './update-checks';
+import { askBackend, type Published } from './update-checks';
 
 /** How far the rider's latest check or sync has come. */
 export type SyncState =
@@ -16,7 +16,7 @@ type Outcome = Result<'idle' | 'checked' | 'synced', Failure>;
 export function syncWorkflows(
   state: StateHolder<SyncState>,
   schedules: StateHolder<Schedules>,
-  { askBackend }: UpdateChecks,
+  published: StateHolder<Published>,
 ): {
   checkForUpdate(): Promise<void>;
   syncSchedule(): Promise<void>;
@@ -33,7 +33,7 @@ export function syncWorkflows(
   ): Promise<void> {
     if (isBusy()) return;
     show({ status: 'checking' });
-    const reply = await askBackend();
+    const reply = await askBackend(published);
     const outcome = reply.isOk()
       ? await onAnswer(reply.value)
       : err(reply.error);
@@ -59,7 +59,7 @@ export function syncWorkflows(
   async function installLatest(meta: DbMeta): Promise<Outcome> {
     const first = await install(meta);
     if (first.isOk() || first.error.kind !== 'damagedDownload') return first;
-    const latest = (await askBackend()).unwrapOr(meta);
+    const latest = (await askBackend(published)).unwrapOr(meta);
     return latest.sha256 === meta.sha256 ? first : install(latest);
   }
 

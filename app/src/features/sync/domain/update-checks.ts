@@ -15,38 +15,28 @@ export interface Published {
   outgrownFormat: number | null;
 }
 
-export interface UpdateChecks {
-  /** Asks the backend what it publishes, and remembers the answer. */
-  askBackend(): Promise<Result<DbMeta, Failure>>;
-  /** Asks quietly, at most hourly. A clock that was set back makes it due. */
-  checkIfDue(): Promise<void>;
+let latestRequest = 0;
+
+/** Asks the backend what it publishes, and remembers the answer. */
+export async function askBackend(
+  state: StateHolder<Published>,
+): Promise<Result<DbMeta, Failure>> {
+  const request = ++latestRequest;
+  const reply = await fetchJson('/db/meta', ANY_DB_META).andThen(readableMeta);
+  if (request !== latestRequest) return reply;
+  const checkedAt = Date.now();
+  if (reply.isOk()) {
+    state.setState({ checkedAt, meta: reply.value, outgrownFormat: null });
+  } else if (reply.error.kind === 'appTooOld') {
+    state.setState({ checkedAt, meta: null, outgrownFormat: FORMAT_VERSION });
+  } else if (reply.error.kind !== 'offline') {
+    state.setState({ checkedAt });
+  }
+  return reply;
 }
 
-export function updateChecks(state: StateHolder<Published>): UpdateChecks {
-  let latestRequest = 0;
-
-  async function askBackend(): Promise<Result<DbMeta, Failure>> {
-    const request = ++latestRequest;
-    const reply = await fetchJson('/db/meta', ANY_DB_META).andThen(
-      readableMeta,
-    );
-    if (request !== latestRequest) return reply;
-    const checkedAt = Date.now();
-    if (reply.isOk()) {
-      state.setState({ checkedAt, meta: reply.value, outgrownFormat: null });
-    } else if (reply.error.kind === 'appTooOld') {
-      state.setState({ checkedAt, meta: null, outgrownFormat: FORMAT_VERSION });
-    } else if (reply.error.kind !== 'offline') {
-      state.setState({ checkedAt });
-    }
-    return reply;
-  }
-
-  return {
-    askBackend,
-    async checkIfDue() {
-      const age = Date.now() - (state.getState().checkedAt ?? -Infinity);
-      if (age < 0 || age >= HOUR_MS) await askBackend();
-    },
-  };
+/** Asks quietly, at most hourly. A clock that was set back makes it due. */
+export async function checkIfDue(state: StateHolder<Published>): Promise<void> {
+  const age = Date.now() - (state.getState().checkedAt ?? -Infinity);
+  if (age < 0 || age >= HOUR_MS) await askBackend(state);
 }

@@ -5,7 +5,7 @@ import { useScheduleStore } from '@/core/database';
 import { settingsStore } from '@/core/settings';
 import { useOnResume } from '@/core/use-on-resume';
 import { syncWorkflows, type SyncState } from '../domain/sync-workflows';
-import { updateChecks, type Published } from '../domain/update-checks';
+import { checkIfDue, type Published } from '../domain/update-checks';
 
 export const useSyncState = create<SyncState>(() => ({ status: 'idle' }));
 
@@ -15,16 +15,16 @@ const usePublished = settingsStore<Published>('published-schedule', {
   outgrownFormat: null,
 });
 
-const checks = updateChecks(usePublished);
-
 export const { checkForUpdate, syncSchedule, forgetOutcome } = syncWorkflows(
   useSyncState,
   useScheduleStore,
-  checks,
+  usePublished,
 );
 
+const check = (): Promise<void> => checkIfDue(usePublished);
+
 /** Asks quietly on mounting and on every resume. */
-export const useUpdateChecks = (): void => useOnResume(checks.checkIfDue);
+export const useUpdateChecks = (): void => useOnResume(check);
 
 /** The published schedule where it is not the installed one, else null. */
 export function useNewerSchedule(): DbMeta | null {
