@@ -9,6 +9,13 @@ const SOURCE = ['{app,server,timetable}/src/**/*.{ts,tsx}'];
 const features = readdirSync(`${__dirname}/app/src/features`);
 const inApp = (folders) => folders.map((folder) => `./app/src/${folder}`);
 
+/** Each of these folders imports only from those before it. */
+const layered = (root, names) =>
+  names.slice(0, -1).map((name, index) => ({
+    target: `./${root}/${name}`,
+    from: names.slice(index + 1).map((later) => `./${root}/${later}`),
+  }));
+
 /** Imports run routes → screens → features → core → timetable. */
 const walls = [
   { target: './timetable/src', from: ['./app', './server'] },
@@ -28,7 +35,37 @@ const walls = [
     from: './app/src/features',
     except: [`./${feature}`],
   })),
+  ...layered('timetable/src', [
+    ...['time', 'geo', 'format', 'contract', 'drawing', 'network', 'tables'],
+    ...['calendar', 'trips', 'departures', 'lines', 'stations', 'journeys'],
+  ]),
+  ...layered('server/src', [
+    ...['config', 'gtfs', 'compile', 'release', 'maps', 'alerts', 'places'],
+    ...['publish', 'sample', 'http', 'cli'],
+  ]),
+  ...layered('app/src/core', [
+    ...['domain', 'download', 'database', 'failures', 'settings', 'time'],
+    ...['wording', 'widgets', 'map', 'data'],
+  ]),
+  {
+    target: './app/src/!(bootstrap)/**/*',
+    from: './app/src/{core,features/*}/data/*',
+    message: 'Only bootstrap knows the adapters. Use their slots.',
+  },
 ];
+
+const LINK_PARAMS = {
+  selector: 'ImportSpecifier[imported.name=/SearchParams$/]',
+  message: 'It decodes ids twice. Use useLinkParams.',
+};
+
+const SQL = {
+  selector: 'Literal[value=/^SELECT /], TemplateElement[value.raw=/SELECT /]',
+  message: 'SQL about the schedule belongs in timetable/src/tables.',
+};
+
+/** The libraries that run on Hermes, in browsers and in Node alike. */
+const PORTABLE = 'es-toolkit/.+|zod/mini|rbush|neverthrow';
 
 const forbid = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
@@ -84,13 +121,7 @@ module.exports = defineConfig([
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'ImportSpecifier[imported.name=/SearchParams$/]',
-          message: 'It decodes ids twice. Use useLinkParams.',
-        },
-      ],
+      'no-restricted-syntax': ['error', LINK_PARAMS, SQL],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
@@ -99,12 +130,23 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['timetable/src/**'],
-    rules: forbid('^[^.]', 'timetable runs everywhere, so it stands alone.'),
+    files: ['timetable/src/tables/*', 'app/src/core/database/*'],
+    rules: { 'no-restricted-syntax': ['error', LINK_PARAMS] },
   },
   {
-    files: ['app/src/features/*/domain/**'],
-    rules: forbid('^@?(react|expo)', 'A domain knows no React and no Expo.'),
+    files: ['timetable/src/**'],
+    rules: forbid(
+      `^(?![.]|(${PORTABLE})$)`,
+      'timetable has to run everywhere.',
+    ),
+  },
+  {
+    // They may import only each other, so nothing comes in through a third.
+    files: ['app/src/**/domain/**', 'app/src/core/download/**'],
+    rules: forbid(
+      `^(?![.]/|@/core/(domain|download)|@offline-transit/timetable/|(${PORTABLE})$)`,
+      'A domain knows no React, Expo or zustand.',
+    ),
   },
   {
     files: ['app/src/app/**'],
