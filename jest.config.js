@@ -14,13 +14,19 @@ const UNTRANSPILED = [
   'supercluster',
 ];
 
+const APP_ALIAS = { '^@/(.*)$': '<rootDir>/app/src/$1' };
+
+/** These run in plain Node, where React Native cannot be loaded. */
+const DOMAIN_TESTS = '<rootDir>/app/test/domain';
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/app/src', '<rootDir>/app/test'],
   testMatch: ['**/*.test.ts?(x)'],
+  testPathIgnorePatterns: [DOMAIN_TESTS],
   resolver: 'react-native-worklets/jest/resolver.js',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+  moduleNameMapper: APP_ALIAS,
   transform: {
     '\\.[jt]sx?$': babel(platform),
     '\\.mjs$': babel(platform),
@@ -59,7 +65,8 @@ module.exports = {
         'Buffer',
       ],
       testEnvironment: 'node',
-      roots: ['<rootDir>/timetable', '<rootDir>/server'],
+      roots: ['<rootDir>/timetable', '<rootDir>/server', DOMAIN_TESTS],
+      moduleNameMapper: APP_ALIAS,
       testMatch: ['**/*.test.ts'],
       transform: {
         '\\.ts$': '<rootDir>/scripts/jest-esbuild.js',

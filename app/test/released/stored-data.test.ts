@@ -1,20 +1,9 @@
-// Each folder here is what one release left on a phone. Never regenerate one.
-import { cpSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { useAlarmStore } from '@/features/alarms/presentation/alarm-store';
 import { useMapApp } from '@/features/nearest/presentation/map-app';
-import { device } from '../support/fakes/device';
+import { restore } from '../support/phone';
 import { renderApp, reopenApp } from '../support/render-app';
-
-function restore(release: string) {
-  const folder = join(__dirname, release);
-  cpSync(join(folder, 'documents'), device.documents, { recursive: true });
-  const stored = JSON.parse(readFileSync(join(folder, 'storage.json'), 'utf8'));
-  for (const key of Object.keys(stored)) device.storage.set(key, stored[key]);
-}
-
-const RELEASES = ['0.1.0', '0.1.1'];
+import { RELEASES } from './releases';
 
 test.each(RELEASES)('what release %s stored opens whole', async (release) => {
   restore(release);

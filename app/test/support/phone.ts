@@ -1,9 +1,10 @@
 // The app's process without its screens.
-import { existsSync, readdirSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { launch, useLaunch } from '@/bootstrap/launch';
 import { useScheduleStore } from '@/core/database';
 import { syncSchedule, useSyncState } from '@/features/sync';
+import { storedBy } from '../released/releases';
 import { backend } from './fakes/backend';
 import { device } from './fakes/device';
 import { closeConnections } from './fakes/expo-sqlite';
@@ -31,6 +32,13 @@ export async function install(metro: Metro) {
   await syncSchedule();
   expect(useSyncState.getState()).toEqual({ status: 'idle' });
   backend.requests = [];
+}
+
+/** Gives the phone what a release left on one. */
+export function restore(release: string) {
+  const { documents, storage } = storedBy(release);
+  cpSync(documents, device.documents, { recursive: true });
+  device.storage = new Map(Object.entries(storage));
 }
 
 export const openSchedule = () => useScheduleStore.getState().schedule;
