@@ -1,13 +1,18 @@
 import * as fc from 'fast-check';
 import { seededRandom } from '../support/random';
 import { expectSameDepartures, pickQuestion } from './departures';
+import { expectSameDirections } from './directions';
 import { CLOCK_CHANGES, generatedFeed } from './generated-feed';
 import { expectSameJourneys } from './journeys';
 import { expectEveryBranch, expectSameLineEnds } from './lines';
 import { expectSameNearest } from './nearest';
 import { openPair, pickTime } from './pair';
 import { shiftDate, wallClock } from './plain/clock';
-import { expectSameStops, expectSoundStations } from './stations';
+import {
+  expectSameStations,
+  expectSameStops,
+  expectSoundStations,
+} from './stations';
 
 test.each(
   CLOCK_CHANGES.map(([zone, date], seed) => [zone, date, seed] as const),
@@ -36,7 +41,9 @@ test.each(
           expect(shown.replace('T', ' ')).toBe(wallClock(timezone, at));
         }
         expectSameStops(pair);
+        expectSameStations(pair);
         expectSoundStations(pair);
+        await expectSameDirections(pair);
         await expectSameNearest(pair, random, 10);
         await expectEveryBranch(pair);
         await expectSameLineEnds(pair, random);

@@ -22,28 +22,27 @@ export async function expectSameJourneys(
   random: Random,
   when?: { date: string; time: string },
 ) {
-  const { timetable, plain, stationOf } = pair;
+  const { timetable, product, plain } = pair;
   const origin = random.pick(plain.trips);
   const { mode } = origin.line;
   const target = random.pick(plain.trips.filter((t) => t.line.mode === mode));
   const [fromId, toId] = [origin, target].map(
     ({ calls }) => random.pick(calls).stop.id,
   );
-  const [from, to] = [fromId, toId].map((id) => stationOf.get(id)!.station);
+  const [from, to] = [fromId, toId].map(
+    (id) => plain.network.stationOf(id).key,
+  );
   if (from === to) return [];
   const { date, time } = when ?? {
     date: pickDate(pair, fromId, random),
     time: random.pick([pickTime(random), '08:00', '23:30']),
   };
 
-  const question = { from: from.id, to: to.id, mode, date, time };
-  const { five, exists } = bruteForceJourneys(plain, {
-    ...question,
-    stationIdOf: (id) => stationOf.get(id)!.station.id,
-  });
+  const question = { from, to, mode, date, time };
+  const { five, exists } = bruteForceJourneys(plain, question);
   const { journeys } = await planJourneys(timetable, {
-    from,
-    to,
+    from: product.byStopId.get(fromId)!.station,
+    to: product.byStopId.get(toId)!.station,
     mode,
     leavingAt: timetable.zone.instantOf({ date, minutes: parseClock(time)! }),
   });
@@ -53,7 +52,9 @@ export async function expectSameJourneys(
       departure,
       arrival,
       legs: legs.length,
-      ends: [legs[0].from, legs.at(-1)!.to].map((c) => c.stop.station.id),
+      ends: [legs[0].from, legs.at(-1)!.to].map(({ stop }) =>
+        product.keyOf(stop.station),
+      ),
       possible: exists(legs.map(sameLeg)),
     })),
   }).toEqual({
@@ -62,7 +63,7 @@ export async function expectSameJourneys(
       departure: departureOf(legs),
       arrival: arrivalOf(legs),
       legs: legs.length,
-      ends: [from.id, to.id],
+      ends: [from, to],
       possible: true,
     })),
   });

@@ -1,43 +1,36 @@
-import { unpack } from '@offline-transit/timetable/format';
 import { lineDay, loadLinePatterns } from '@offline-transit/timetable/queries';
 import type { Random } from '../support/random';
 import { lineKey, pickDate, type Pair } from './pair';
 import { serviceDayStart } from './plain/clock';
 import { runsOn } from './plain/feed';
-import { groupBy } from './plain/tables';
+import { groupBy, withoutRepeatsInARow } from './plain/lists';
 
-function inOrder(wanted: number[], list: number[]) {
+function inOrder(wanted: string[], list: string[]) {
   let at = -1;
-  return wanted.every(
-    (row, i) => row === wanted[i - 1] || (at = list.indexOf(row, at + 1)) >= 0,
+  return withoutRepeatsInARow(wanted).every(
+    (key) => (at = list.indexOf(key, at + 1)) >= 0,
   );
 }
 
 /** Every trip's stations appear, in its order, on a direction of its line. */
-export async function expectEveryBranch({ timetable, plain, stationOf }: Pair) {
-  const trips = groupBy(plain.trips, (trip) => trip.line.key);
+export async function expectEveryBranch({ timetable, product, plain }: Pair) {
+  const { network } = plain;
   const keys = timetable.lines.map(lineKey);
   expect(keys).toEqual([...new Set(keys)]);
-  expect(keys).toEqual(expect.arrayContaining([...trips.keys()]));
+  expect(keys).toEqual(
+    expect.arrayContaining([...network.patternsOfLine.keys()]),
+  );
 
   for (const line of timetable.lines) {
     const { directions } = await loadLinePatterns(timetable, line);
     const lists = directions.map((direction) =>
-      direction.stations.map(({ row }) => row),
+      direction.stations.map(product.keyOf),
     );
-    // The file's own patterns cover the trips that were not read plainly.
-    const stored = await timetable.sql.all<{ stations: string }>(
-      'SELECT stations FROM pattern WHERE line = ?',
-      [line.row],
-    );
-    const sequences = [
-      ...stored.map(({ stations }) => unpack(stations)),
-      ...(trips.get(lineKey(line)) ?? []).map(({ calls }) =>
-        calls.map(({ stop }) => stationOf.get(stop.id)!.station.row),
-      ),
-    ];
+    const sequences = network.patternsOfLine
+      .get(lineKey(line))!
+      .map((pattern) => network.stationsOf(pattern).map(({ key }) => key));
     const unlisted = sequences.filter(
-      (rows) => !lists.some((list) => inOrder(rows, list)),
+      (sequence) => !lists.some((list) => inOrder(sequence, list)),
     );
     expect([line.label, unlisted]).toEqual([line.label, []]);
     expect(new Set(lists.flat())).toEqual(new Set(sequences.flat()));

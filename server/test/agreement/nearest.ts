@@ -3,11 +3,11 @@ import type { Random } from '../support/random';
 import type { Pair } from './pair';
 import { haversine, type Place } from './plain/geo';
 
-/** From the platform itself to the far side of the Earth. */
+/** From the stop itself to the far side of the Earth. */
 const SPREADS = [0, 0.001, 0.01, 0.01, 0.1, 3, 180];
 
-function pickPosition({ stations }: Pair, random: Random): Place {
-  const { lat, lon } = random.pick(random.pick(stations).stops);
+function pickPosition({ plain }: Pair, random: Random): Place {
+  const { lat, lon } = random.pick(random.pick(plain.network.stations).stops);
   const spread = random.pick(SPREADS);
   const stray = () => (random.fraction() * 2 - 1) * spread;
   return {
@@ -21,13 +21,17 @@ export async function expectSameNearest(
   random: Random,
   positions: number,
 ) {
+  const { network } = pair.plain;
   for (const mode of MODES) {
-    const stations = pair.stations
-      .map(({ station, stops }) => ({
-        id: station.id,
-        stops: stops.filter((stop) => stop.modes.includes(mode)),
+    const stations = network.stations
+      .map(({ key, stops }) => ({
+        key,
+        stops: stops.filter((stop) =>
+          network.linesAt(stop).some((line) => line.mode === mode),
+        ),
       }))
       .filter(({ stops }) => stops.length > 0);
+    const keys = stations.map(({ key }) => key);
     const rounds = stations.length > 0 ? positions : 1;
     for (let round = 0; round < rounds; round++) {
       const from = pickPosition(pair, random);
@@ -43,7 +47,7 @@ export async function expectSameNearest(
         from,
         distinct: new Set(found.map(({ station }) => station.id)).size,
         rows: found.map(({ station, stop, distanceM, walkMin }) => [
-          measured[stations.findIndex(({ id }) => id === station.id)],
+          measured[keys.indexOf(pair.product.keyOf(station))],
           haversine(from, stop),
           distanceM,
           walkMin,

@@ -3,6 +3,7 @@ import {
   stationsMatching,
   stopsOf,
   type Line,
+  type Station,
   type StationStops,
 } from '@offline-transit/timetable/queries';
 import type { FeedInput } from '../support/compile';
@@ -10,11 +11,12 @@ import { openFeeds } from '../support/open';
 import type { Random } from '../support/random';
 import { shiftDate } from './plain/clock';
 import { PlainSchedule } from './plain/schedule';
+import { stationKey } from './plain/stations';
 
 /**
- * The same feeds, compiled and read plainly. The plain reading is told only
- * which stops form a station, which `stations.ts` checks by its own rules.
- * @param sample Chooses the only stops of a feed whose trips are read plainly.
+ * The same feeds, compiled and read plainly. The product's stations serve only
+ * to put questions to it and to translate its answers.
+ * @param sample Chooses the only stops of a feed whose times are read plainly.
  */
 export async function openPair(
   input: FeedInput[],
@@ -32,21 +34,22 @@ export async function openPair(
     }
   }
   const stations = [...byId.values()];
-  const stationOf = new Map(
-    stations.flatMap((stationStops) =>
-      stationStops.stops.map((stop) => [stop.id, stationStops]),
+  const product = {
+    stations,
+    byStopId: new Map(
+      stations.flatMap((each) => each.stops.map(({ id }) => [id, each])),
     ),
-  );
+    /** A station, written as the plain reading keys its own. */
+    keyOf: ({ id }: Station) => stationKey(byId.get(id)!.stops),
+  };
+
   const sources = feeds.map(({ id, path }) => ({
     path,
     prefix: feeds.length > 1 ? `${id}:` : '',
     through: sample?.(path),
   }));
-  const plain = new PlainSchedule(
-    sources,
-    (id) => stationOf.get(id)!.station.name,
-  );
-  /** The stops of which every call was read plainly. */
+  const plain = new PlainSchedule(sources);
+  /** The stops of which every time was read plainly. */
   const known = new Set(
     sample
       ? sources
@@ -56,7 +59,7 @@ export async function openPair(
           .filter((id) => plain.visits.has(id))
       : plain.visits.keys(),
   );
-  return { timetable, plain, stations, stationOf, known };
+  return { timetable, product, plain, known };
 }
 
 export type Pair = Awaited<ReturnType<typeof openPair>>;

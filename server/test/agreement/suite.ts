@@ -2,12 +2,14 @@ import type { FeedInput } from '../support/compile';
 import { seededRandom } from '../support/random';
 import { describeShared, sharedFeeds } from '../support/shared-data';
 import { expectSameDepartures, pickQuestion } from './departures';
+import { expectSameDirections } from './directions';
 import { expectSameJourneys } from './journeys';
 import { expectEveryBranch, expectSameLineEnds } from './lines';
 import { expectSameNearest } from './nearest';
 import { openPair, type Pair } from './pair';
 import {
   expectFindable,
+  expectSameStations,
   expectSameStops,
   expectSoundStations,
 } from './stations';
@@ -23,7 +25,7 @@ interface Effort {
   sample?: (path: string) => Set<string>;
 }
 
-/** Declares the tests that check some feeds, built as one, every way. */
+/** Declares the tests that check some feeds, built as one. */
 export function agreementTests(
   feeds: () => Promise<FeedInput[]>,
   effort: Effort,
@@ -52,6 +54,12 @@ export function agreementTests(
     expectSameStops(pair),
   );
 
+  check('stops fall into the same stations', () => expectSameStations(pair));
+
+  check('lines split into the same directions', () =>
+    expectSameDirections(pair),
+  );
+
   check('stations hold what belongs together, and nothing far off', () =>
     expectSoundStations(pair),
   );
@@ -71,7 +79,7 @@ export function agreementTests(
   if (sample) return;
 
   check('lines have the right first and last trips', async () => {
-    expect(pair.stationOf.size).toBe(pair.known.size);
+    expect(pair.product.byStopId.size).toBe(pair.known.size);
     await expectSameLineEnds(pair, seededRandom(4));
   });
 

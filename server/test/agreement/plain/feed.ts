@@ -2,14 +2,18 @@ import { readCalendar, type Calendar } from './calendar';
 import { secondsOf } from './clock';
 import { haversine } from './geo';
 import { readLines, type PlainLine } from './lines';
-import { groupBy, readRows, readStopTimesThrough, type Row } from './tables';
+import { readStopTimes } from './stop-times';
+import { readStops, readTransfers, type PlainStop } from './stops';
+import { groupBy } from './lists';
+import { readRows, type Row } from './tables';
 
-export interface PlainStop {
-  id: string;
-  name: string;
-  parentId: string | undefined;
-  lat: number;
-  lon: number;
+/** The trips of a line that call at the same stops under one direction id. */
+export interface PlainPattern {
+  line: PlainLine;
+  /** Empty where the feed gives none. */
+  directionId: string;
+  stops: PlainStop[];
+  tripCount: number;
 }
 
 export interface PlainCall {
@@ -24,11 +28,9 @@ export interface PlainCall {
 
 export interface PlainTrip {
   line: PlainLine;
-  routeId: string;
   calendar: Calendar;
   serviceIds: string[];
-  /** Empty where the feed gives none. */
-  direction: string;
+  pattern: PlainPattern;
   headsign: string;
   calls: PlainCall[];
   /** Each time that the trip is made, as seconds to add to its calls. */
@@ -39,7 +41,7 @@ export interface FeedSource {
   path: string;
   /** Goes before each id, where several feeds are read together. */
   prefix: string;
-  /** Reads only the trips that call at these stops. */
+  /** Reads the times of only the trips that call at these stops. */
   through?: Set<string>;
 }
 
@@ -73,9 +75,7 @@ function fillBlankTimes(rows: Row[], calls: PlainCall[]) {
 }
 
 function callsOf(stopTimes: Row[], stops: Map<string, PlainStop>) {
-  const rows = stopTimes
-    .filter((row) => stops.has(row.stop_id))
-    .sort((a, b) => +a.stop_sequence - +b.stop_sequence);
+  const rows = stopTimes.filter((row) => stops.has(row.stop_id));
   const calls = rows.map((row, i): PlainCall => {
     const arrival = secondsOf(row.arrival_time || row.departure_time);
     return {
@@ -92,14 +92,14 @@ function callsOf(stopTimes: Row[], stops: Map<string, PlainStop>) {
   return calls;
 }
 
-function runsOf(calls: PlainCall[], frequencies: Row[] | undefined) {
+function runsOf(firstDeparture: number, frequencies: Row[] | undefined) {
   if (!frequencies) return [{ shift: 0, inexact: false }];
   const runs: PlainTrip['runs'] = [];
   for (const row of frequencies) {
     const end = secondsOf(row.end_time)!;
     for (let at = secondsOf(row.start_time)!; at < end; at += +row.headway_secs)
       runs.push({
-        shift: at - calls[0].departure,
+        shift: at - firstDeparture,
         inexact: row.exact_times !== '1',
       });
   }
@@ -122,55 +122,51 @@ function dropHeadsignsThatNameTheNextStop(trips: PlainTrip[]) {
 export function readFeed({ path, prefix, through }: FeedSource) {
   const calendar = readCalendar(path);
   const lines = readLines(path);
-  const stopRows = readRows(path, 'stops.txt');
-  const parents = new Set(
-    stopRows.filter((r) => r.location_type === '1').map((r) => r.stop_id),
-  );
-  const stops = new Map(
-    stopRows.map((row): [string, PlainStop] => [
-      row.stop_id,
-      {
-        id: prefix + row.stop_id,
-        name: row.stop_name,
-        parentId: parents.has(row.parent_station)
-          ? prefix + row.parent_station
-          : undefined,
-        lat: +row.stop_lat,
-        lon: +row.stop_lon,
-      },
-    ]),
-  );
+  const stops = readStops(path, prefix);
   const byTrip = (rows: Row[]) => groupBy(rows, (row) => row.trip_id);
   const frequencies = byTrip(readRows(path, 'frequencies.txt'));
-  const stopTimes = byTrip(
-    through
-      ? readStopTimesThrough(path, through)
-      : readRows(path, 'stop_times.txt'),
-  );
+  const stopTimes = readStopTimes(path, through);
 
+  const patterns = new Map<string, PlainPattern>();
   const trips: PlainTrip[] = [];
-  for (const [id, listings] of byTrip(readRows(path, 'trips.txt'))) {
-    const rows = listings.filter(
+  for (const [id, all] of byTrip(readRows(path, 'trips.txt'))) {
+    const listings = all.filter(
       (row) =>
         lines.has(row.route_id) && calendar.serviceIds.has(row.service_id),
     );
-    const calls = callsOf(stopTimes.get(id) ?? [], stops);
-    if (rows.length === 0 || calls.length < 2) continue;
+    const { stopIds = [], rows } = stopTimes.get(id) ?? {};
+    const called = stopIds.flatMap((stopId) => stops.get(stopId) ?? []);
+    if (listings.length === 0 || called.length < 2) continue;
+
+    const line = lines.get(listings[0].route_id)!;
+    const directionId = listings[0].direction_id ?? '';
+    const key = [line.key, directionId, ...stopIds].join('\n');
+    if (!patterns.has(key)) {
+      patterns.set(key, { line, directionId, stops: called, tripCount: 0 });
+    }
+    const pattern = patterns.get(key)!;
+    const calls = rows && callsOf(rows, stops);
+    const runs = runsOf(calls?.[0].departure ?? 0, frequencies.get(id));
+    pattern.tripCount += runs.length * listings.length;
+    if (!calls) continue;
     trips.push({
-      line: lines.get(rows[0].route_id)!,
-      routeId: prefix + rows[0].route_id,
+      line,
+      pattern,
       calendar,
-      serviceIds: rows.map((row) => row.service_id),
-      direction: rows[0].direction_id ?? '',
-      headsign: rows[0].trip_headsign ?? '',
+      serviceIds: listings.map((row) => row.service_id),
+      headsign: listings[0].trip_headsign ?? '',
       calls,
-      runs: runsOf(calls, frequencies.get(id)),
+      runs,
     });
   }
   dropHeadsignsThatNameTheNextStop(trips);
 
-  const timezone = readRows(path, 'agency.txt')[0].agency_timezone;
-  return { timezone, calendar, trips };
+  return {
+    timezone: readRows(path, 'agency.txt')[0].agency_timezone,
+    trips,
+    patterns: [...patterns.values()],
+    transfers: readTransfers(path, stops),
+  };
 }
 
 export const runsOn = (trip: PlainTrip, date: string) =>

@@ -1,8 +1,9 @@
 import { momentOf, serviceDayStart, shiftDate } from './clock';
-import { runsOn, type PlainCall, type PlainStop, type PlainTrip } from './feed';
+import { runsOn, type PlainCall, type PlainTrip } from './feed';
 import { haversine } from './geo';
+import { groupBy } from './lists';
 import type { PlainSchedule } from './schedule';
-import { groupBy } from './tables';
+import type { PlainStop } from './stops';
 
 export interface PlainLeg {
   /** One run of a trip on one service day. */
@@ -15,9 +16,9 @@ export interface PlainLeg {
 }
 
 export interface PlainSearch {
+  /** Station keys. */
   from: string;
   to: string;
-  stationIdOf: (stopId: string) => string;
   mode: string;
   date: string;
   time: string;
@@ -29,7 +30,7 @@ export const arrivalOf = (legs: PlainLeg[]) => legs.at(-1)!.arrival;
 function canChange(first: PlainLeg, second: PlainLeg) {
   const spare = second.departure - first.arrival;
   if (spare < 120 || first.vehicle === second.vehicle) return false;
-  if (first.to.parentId && first.to.parentId === second.from.parentId) {
+  if (first.to.parent && first.to.parent === second.from.parent) {
     return true;
   }
   const metres = Math.round(haversine(first.to, second.from));
@@ -38,13 +39,15 @@ function canChange(first: PlainLeg, second: PlainLeg) {
 
 /** Every ride from the origin or to the destination that leaves within 24 h. */
 function everyLeg(schedule: PlainSchedule, search: PlainSearch) {
-  const { from, to, stationIdOf, mode, date, time } = search;
+  const { from, to, mode, date, time } = search;
   const start = momentOf(schedule.timezone, date, time);
   const dates = [...schedule.serviceDatesAround(date), shiftDate(date, 2)];
   const legs: PlainLeg[] = [];
   for (const trip of schedule.trips) {
     if (trip.line.mode !== mode) continue;
-    const stations = trip.calls.map((call) => stationIdOf(call.stop.id));
+    const stations = schedule.network
+      .stationsOf(trip.pattern)
+      .map(({ key }) => key);
     if (!stations.includes(from) && !stations.includes(to)) continue;
     const rides: [PlainCall, PlainCall][] = [];
     trip.calls.forEach((on, i) =>
@@ -77,12 +80,13 @@ export function bruteForceJourneys(
   schedule: PlainSchedule,
   search: PlainSearch,
 ) {
-  const { from, to, stationIdOf } = search;
+  const { from, to } = search;
+  const stationOf = ({ id }: PlainStop) => schedule.network.stationOf(id).key;
   const legs = everyLeg(schedule, search);
-  const leaving = legs.filter((leg) => stationIdOf(leg.from.id) === from);
+  const leaving = legs.filter((leg) => stationOf(leg.from) === from);
   const reaching = groupBy(
-    legs.filter((leg) => stationIdOf(leg.to.id) === to),
-    (leg) => stationIdOf(leg.from.id),
+    legs.filter((leg) => stationOf(leg.to) === to),
+    (leg) => stationOf(leg.from),
   );
   const byArrival = (a: PlainLeg[], b: PlainLeg[]) =>
     arrivalOf(a) - arrivalOf(b) ||
@@ -102,7 +106,7 @@ export function bruteForceJourneys(
     list.sort((a, b) => a.arrival - b.arrival);
   }
   const changes = leaving.flatMap((first) => {
-    const station = stationIdOf(first.to.id);
+    const station = stationOf(first.to);
     if (station === from || station === to) return [];
     const second = reaching.get(station)?.find((leg) => canChange(first, leg));
     return second ? [[first, second]] : [];

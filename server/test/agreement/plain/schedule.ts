@@ -6,42 +6,64 @@ import {
   type PlainCall,
   type PlainTrip,
 } from './feed';
-import { groupBy } from './tables';
+import type { Boarding } from './groups';
+import { groupBy } from './lists';
+import { PlainNetwork } from './network';
 
 export interface PlainDeparture {
   at: number;
   serviceDate: string;
   stopId: string;
-  headsign: string;
+  boarding: Boarding;
   approximate: boolean;
   /** Seconds that a frequency adds to the times of the trip. */
   shift: number;
   trip: PlainTrip;
 }
 
-const ONLY_A_DIRECTION =
-  /^((in|out)bound|(north|south|east|west)(bound)?|nord|sud|est|ouest)$/i;
+interface Visit {
+  trip: PlainTrip;
+  call: PlainCall;
+  boarding: Boarding;
+}
+
+/** The calls of one pattern's trips, which share their boardings. */
+function visitsOf(trips: PlainTrip[]) {
+  const boardings = new Map<string, Boarding>();
+  return trips.flatMap((trip) =>
+    trip.calls.map((call, position): Visit => {
+      const givenHeadsign = call.headsign || trip.headsign;
+      const key = `${position} ${givenHeadsign}`;
+      if (!boardings.has(key)) {
+        boardings.set(key, { pattern: trip.pattern, position, givenHeadsign });
+      }
+      return { trip, call, boarding: boardings.get(key)! };
+    }),
+  );
+}
 
 export class PlainSchedule {
   readonly timezone: string;
+  readonly network: PlainNetwork;
+  /** Those whose times were read. */
   readonly trips: PlainTrip[];
   /** The calls at each stop that has any, by stop id. */
-  readonly visits: Map<string, { trip: PlainTrip; call: PlainCall }[]>;
+  readonly visits: Map<string, Visit[]>;
   /** How many days apart a service date and a time on it can lie. */
   private readonly reach: number;
 
-  constructor(
-    sources: FeedSource[],
-    private readonly stationName: (stopId: string) => string,
-  ) {
+  constructor(sources: FeedSource[]) {
     const feeds = sources.map(readFeed);
     this.timezone = feeds[0].timezone;
     this.trips = feeds.flatMap((feed) => feed.trips);
-    for (const trips of groupBy(this.trips, (trip) => trip.line.key).values()) {
-      this.forgetDoubtfulDirections(trips);
-    }
+    this.network = new PlainNetwork(
+      feeds.flatMap((feed) => feed.patterns),
+      feeds.flatMap((feed) => feed.transfers),
+    );
     this.visits = groupBy(
-      this.trips.flatMap((trip) => trip.calls.map((call) => ({ trip, call }))),
+      [...groupBy(this.trips, (trip) => trip.pattern).values()].flatMap(
+        visitsOf,
+      ),
       ({ call }) => call.stop.id,
     );
     const latest = this.trips
@@ -59,18 +81,24 @@ export class PlainSchedule {
     );
   }
 
-  /** Every boardable call of a service day, repeats included. */
-  serviceDay(stopIds: string[], serviceDate: string): PlainDeparture[] {
-    const start = serviceDayStart(this.timezone, serviceDate);
+  /** Every call at these stops at which riders can board, on any date. */
+  boardable(stopIds: string[]) {
     return stopIds
       .flatMap((id) => this.visits.get(id) ?? [])
-      .filter(({ trip, call }) => call.canBoard && runsOn(trip, serviceDate))
-      .flatMap(({ trip, call }) =>
+      .filter(({ call }) => call.canBoard);
+  }
+
+  /** Every departure of a service day, repeats included. */
+  serviceDay(stopIds: string[], serviceDate: string): PlainDeparture[] {
+    const start = serviceDayStart(this.timezone, serviceDate);
+    return this.boardable(stopIds)
+      .filter(({ trip }) => runsOn(trip, serviceDate))
+      .flatMap(({ trip, call, boarding }) =>
         trip.runs.map((run) => ({
           at: start + run.shift + call.departure,
           serviceDate,
           stopId: call.stop.id,
-          headsign: this.headsign(trip, call),
+          boarding,
           approximate: call.interpolated || run.inexact,
           shift: run.shift,
           trip,
@@ -83,34 +111,5 @@ export class PlainSchedule {
     const end = momentOf(this.timezone, shiftDate(date, 1), '00:00');
     return ({ at, serviceDate }: { at: number; serviceDate: string }) =>
       at >= from && (serviceDate === date || at < end);
-  }
-
-  /**
-   * A direction id says nothing where a line has only one, or where trips with
-   * both ids make the same hop between stations.
-   */
-  private forgetDoubtfulDirections(trips: PlainTrip[]) {
-    const hops = trips.flatMap((trip) => {
-      const names = trip.calls.map(({ stop }) => this.stationName(stop.id));
-      return names
-        .slice(1)
-        .map((to, i) => ({ trip, hop: `${names[i]}>${to}` }));
-    });
-    const mixed = (some: PlainTrip[]) =>
-      some.some((trip) => trip.direction !== some[0].direction);
-    const doubtful = mixed(trips)
-      ? [...groupBy(hops, ({ hop }) => hop).values()]
-          .map((same) => same.map(({ trip }) => trip))
-          .filter(mixed)
-          .flat()
-      : trips;
-    for (const trip of doubtful) trip.direction = '';
-  }
-
-  private headsign(trip: PlainTrip, call: PlainCall) {
-    const given = call.headsign || trip.headsign;
-    if (given && !ONLY_A_DIRECTION.test(given)) return given;
-    const terminus = this.stationName(trip.calls.at(-1)!.stop.id);
-    return given ? `${given} to ${terminus}` : terminus;
   }
 }

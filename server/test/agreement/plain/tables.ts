@@ -45,34 +45,3 @@ export function parseRows(text: string): Row[] {
 
 export const readRows = (feed: string, file: string) =>
   parseRows(readText(feed, file));
-
-/**
- * The stop times of only those trips that call at one of these stops, which
- * is all that there is time to parse of a very large feed.
- */
-export function readStopTimesThrough(feed: string, stopIds: Set<string>) {
-  const text = readText(feed, 'stop_times.txt');
-  if (text.includes('"')) throw new Error('Quoted cells need a full reading');
-  const [header, ...lines] = text.split(/\r?\n/);
-  const columns = header.split(',');
-  const cell = (name: string) => {
-    const pattern = new RegExp(`^(?:[^,]*,){${columns.indexOf(name)}}([^,]*)`);
-    return (line: string) => pattern.exec(line)?.[1] ?? '';
-  };
-  const [stationOf, tripOf] = [cell('stop_id'), cell('trip_id')];
-  const tripIds = new Set(
-    lines.filter((line) => stopIds.has(stationOf(line))).map(tripOf),
-  );
-  const kept = lines.filter((line) => tripIds.has(tripOf(line)));
-  return parseRows([header, ...kept].join('\n'));
-}
-
-export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K) {
-  const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(item);
-  }
-  return groups;
-}

@@ -1,0 +1,58 @@
+import { groupBy } from './lists';
+import { parseRows, readRows, readText, type Row } from './tables';
+
+export interface StopTimes {
+  /** The stops that a trip calls at, in order. */
+  stopIds: string[];
+  /** Absent for a trip that the sample leaves out. */
+  rows?: Row[];
+}
+
+function readWhole(feed: string) {
+  const rows = readRows(feed, 'stop_times.txt').sort(
+    (a, b) => +a.stop_sequence - +b.stop_sequence,
+  );
+  return new Map(
+    [...groupBy(rows, (row) => row.trip_id)].map(
+      ([id, rows]): [string, StopTimes] => [
+        id,
+        { stopIds: rows.map((row) => row.stop_id), rows },
+      ],
+    ),
+  );
+}
+
+function readSample(feed: string, through: Set<string>) {
+  const text = readText(feed, 'stop_times.txt');
+  if (text.includes('"')) throw new Error('Quoted cells need a full reading');
+  const [header, ...lines] = text.trim().split(/\r?\n/);
+  const columns = header.split(',');
+  const [tripIdOf, stopIdOf, sequenceOf] = [
+    'trip_id',
+    'stop_id',
+    'stop_sequence',
+  ].map((name) => {
+    const cell = new RegExp(`^(?:[^,]*,){${columns.indexOf(name)}}([^,]*)`);
+    return (line: string) => cell.exec(line)![1].trim();
+  });
+  return new Map(
+    [...groupBy(lines, tripIdOf)].map(([id, own]): [string, StopTimes] => {
+      const ordered = own
+        .map((line) => ({ line, sequence: +sequenceOf(line) }))
+        .sort((a, b) => a.sequence - b.sequence)
+        .map(({ line }) => line);
+      const stopIds = ordered.map(stopIdOf);
+      return stopIds.some((stopId) => through.has(stopId))
+        ? [id, { stopIds, rows: parseRows([header, ...ordered].join('\n')) }]
+        : [id, { stopIds }];
+    }),
+  );
+}
+
+/**
+ * Each trip's stop times, by trip id.
+ * @param through Parses in full only the trips that call at these stops, which
+ * is all that there is time for in a very large feed.
+ */
+export const readStopTimes = (feed: string, through?: Set<string>) =>
+  through ? readSample(feed, through) : readWhole(feed);

@@ -1,0 +1,42 @@
+import { readRows } from './tables';
+
+export interface PlainStop {
+  id: string;
+  name: string;
+  code?: string;
+  parent?: PlainStop;
+  lat: number;
+  lon: number;
+}
+
+/** Each row of `stops.txt`, by the feed's own id. */
+export function readStops(feed: string, prefix: string) {
+  const rows = readRows(feed, 'stops.txt');
+  const stops = new Map(
+    rows.map((row): [string, PlainStop] => [
+      row.stop_id,
+      {
+        id: prefix + row.stop_id,
+        name: row.stop_name,
+        code: row.stop_code,
+        lat: +row.stop_lat,
+        lon: +row.stop_lon,
+      },
+    ]),
+  );
+  const parentIds = new Set(
+    rows.filter((row) => row.location_type === '1').map((row) => row.stop_id),
+  );
+  for (const row of rows.filter((row) => parentIds.has(row.parent_station))) {
+    stops.get(row.stop_id)!.parent = stops.get(row.parent_station);
+  }
+  return stops;
+}
+
+/** The two ends of each change that `transfers.txt` allows. */
+export const readTransfers = (feed: string, stops: Map<string, PlainStop>) =>
+  readRows(feed, 'transfers.txt')
+    .filter((row) => row.transfer_type !== '3')
+    .map((row) => [row.from_stop_id, row.to_stop_id])
+    .filter((ids) => ids.every((id) => stops.has(id)))
+    .map((ids) => ids.map((id) => stops.get(id)!));
