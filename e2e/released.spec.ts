@@ -17,7 +17,13 @@ async function restore(
   await expect(page.getByText('No favorites yet')).toBeVisible();
   await app.cached();
   // The app lets go of its files once another page of its origin is open.
-  await page.goto('/db/meta');
+  await page.route('/db/blank', (route) =>
+    route.fulfill({
+      contentType: 'text/html',
+      body: '<link rel="icon" href="data:,">',
+    }),
+  );
+  await page.goto('/db/blank');
   const data = {
     ...stored,
     schedule: [...stored.schedule],
