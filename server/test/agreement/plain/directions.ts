@@ -1,4 +1,4 @@
-import { compare, type Course } from './courses';
+import { compare, type Sequence } from './sequences';
 import type { PlainPattern } from './feed';
 import { inferDirections } from './inferred-directions';
 import { groupBy } from './lists';
@@ -14,25 +14,25 @@ export type Numberings = Map<PlainPattern, number>[];
 const FEWEST_STEPS_AGAINST = 3;
 
 /** The busiest by trips and by calls, since "main" may mean either. */
-function mainsOf(courses: Course[]) {
-  const busiest = (weigh: (course: Course) => number) =>
-    courses.filter((a) => courses.every((b) => weigh(a) >= weigh(b)));
+function mainsOf(sequences: Sequence[]) {
+  const busiest = (weigh: (sequence: Sequence) => number) =>
+    sequences.filter((a) => sequences.every((b) => weigh(a) >= weigh(b)));
   return [
     ...busiest(({ tripCount }) => tripCount),
     ...busiest(({ tripCount, stations }) => tripCount * stations.length),
   ];
 }
 
-const isLoop = ({ stations }: Course) => stations[0] === stations.at(-1);
+const isLoop = ({ stations }: Sequence) => stations[0] === stations.at(-1);
 
 /** The feed's id, the other where the stops contradict it, or both if unclear. */
-function checkedIds(course: Course, mainsById: Course[][]) {
-  const id = +course.directionId;
+function checkedIds(sequence: Sequence, mainsById: Sequence[][]) {
+  const id = +sequence.directionId;
   const verdicts = mainsById[id].flatMap((ownMain) =>
     mainsById[1 - id].flatMap((otherMain) => {
       const [own, other] = [
-        compare(course, ownMain),
-        compare(course, otherMain),
+        compare(sequence, ownMain),
+        compare(sequence, otherMain),
       ];
       const steps = Math.min(
         own.against - own.along,
@@ -41,14 +41,14 @@ function checkedIds(course: Course, mainsById: Course[][]) {
       if (steps < FEWEST_STEPS_AGAINST) return id;
       const clear =
         own.along + other.against === 0 &&
-        ![course, ownMain, otherMain].some(isLoop);
+        ![sequence, ownMain, otherMain].some(isLoop);
       return clear ? 1 - id : [id, 1 - id];
     }),
   );
   return [...new Set(verdicts)];
 }
 
-const byPattern = (numbers: [Course, number][]) =>
+const byPattern = (numbers: [Sequence, number][]) =>
   new Map(
     numbers.flatMap(([{ patterns }, number]) =>
       patterns.map((pattern) => [pattern, number]),
@@ -60,32 +60,34 @@ export function findDirections(
   patterns: PlainPattern[],
   stationsOf: (pattern: PlainPattern) => PlainStation[],
 ): Numberings[] {
-  const courses = [
+  const sequences = [
     ...groupBy(patterns, (pattern) =>
       [
         pattern.directionId,
         ...stationsOf(pattern).map(({ key }) => key),
       ].join(),
     ).values(),
-  ].map((same): Course => ({
+  ].map((same): Sequence => ({
     patterns: same,
     directionId: same[0].directionId,
     stations: stationsOf(same[0]),
     tripCount: same.reduce((sum, { tripCount }) => sum + tripCount, 0),
   }));
   const byId = ['0', '1'].map((id) =>
-    courses.filter(({ directionId }) => directionId === id),
+    sequences.filter(({ directionId }) => directionId === id),
   );
   const given = byId.every((some) => some.length > 0) ? byId.flat() : [];
-  const lacking = courses.filter((course) => !given.includes(course));
+  const lacking = sequences.filter((sequence) => !given.includes(sequence));
   const mainsById = byId.map(mainsOf);
   return [
-    ...given.map((course) =>
-      checkedIds(course, mainsById).map((id) => byPattern([[course, id]])),
+    ...given.map((sequence) =>
+      checkedIds(sequence, mainsById).map((id) => byPattern([[sequence, id]])),
     ),
     ...inferDirections(lacking).map((numbers) => [
       byPattern([...numbers]),
-      byPattern([...numbers].map(([course, number]) => [course, 1 - number])),
+      byPattern(
+        [...numbers].map(([sequence, number]) => [sequence, 1 - number]),
+      ),
     ]),
   ];
 }

@@ -1,19 +1,19 @@
-import { compare, type Course } from './courses';
+import { compare, type Sequence } from './sequences';
 import { pairsOf } from './lists';
 
 /** A spur or a one-way block leaves the order clear, up to one step in so many. */
 const STEPS_PER_EXCEPTION = 5;
 
 /** Two branches may share one step, into a terminus, and nothing else. */
-const shareEnough = (ends: Course[], steps: number) =>
+const shareEnough = (ends: Sequence[], steps: number) =>
   steps > 1 || ends.some(({ stations }) => new Set(stations).size === 2);
 
 /**
  * The pairs whose shared stations have a clear order. A trip out and back has
  * none, and a trip with as much in common with such a one may follow it instead.
  */
-function linksOf(courses: Course[]) {
-  const pairs = pairsOf(courses).map((ends) => {
+function linksOf(sequences: Sequence[]) {
+  const pairs = pairsOf(sequences).map((ends) => {
     const { along, against } = compare(ends[0], ends[1]);
     return {
       ends,
@@ -23,7 +23,7 @@ function linksOf(courses: Course[]) {
     };
   });
   const unclear = pairs.filter(({ clear }) => !clear);
-  const hasRival = (end: Course, steps: number) =>
+  const hasRival = (end: Sequence, steps: number) =>
     unclear.some((rival) => rival.ends.includes(end) && rival.steps >= steps);
   return pairs.filter(
     ({ ends, clear, steps }) =>
@@ -35,13 +35,13 @@ function linksOf(courses: Course[]) {
 
 type Link = ReturnType<typeof linksOf>[number];
 
-/** Numbers all that the links lead to from a course, which is 0. */
-function numberFrom(start: Course, links: Link[]) {
+/** Numbers all that the links lead to from a sequence, which is 0. */
+function numberFrom(start: Sequence, links: Link[]) {
   const numbers = new Map([[start, 0]]);
-  for (const [course, number] of numbers) {
+  for (const [sequence, number] of numbers) {
     for (const { ends, opposite } of links) {
       const next = ends.find((end) => !numbers.has(end));
-      if (next && ends.includes(course)) {
+      if (next && ends.includes(sequence)) {
         numbers.set(next, opposite ? 1 - number : number);
       }
     }
@@ -50,23 +50,23 @@ function numberFrom(start: Course, links: Link[]) {
 }
 
 /** Where links contradict each other, as on a triangle, the weakest give in. */
-function infer(courses: Course[], links: Link[]): Map<Course, number>[] {
-  if (courses.length === 0) return [];
-  const numbers = numberFrom(courses[0], links);
+function infer(sequences: Sequence[], links: Link[]): Map<Sequence, number>[] {
+  if (sequences.length === 0) return [];
+  const numbers = numberFrom(sequences[0], links);
   const used = links.filter(({ ends }) => numbers.has(ends[0]));
   const holds = ({ ends: [a, b], opposite }: Link) =>
     opposite === (numbers.get(a) !== numbers.get(b));
   if (used.every(holds)) {
-    const rest = courses.filter((course) => !numbers.has(course));
+    const rest = sequences.filter((sequence) => !numbers.has(sequence));
     return [numbers, ...infer(rest, links)];
   }
   const fewest = Math.min(...used.map(({ steps }) => steps));
   return infer(
-    courses,
+    sequences,
     links.filter((link) => !used.includes(link) || link.steps > fewest),
   );
 }
 
-/** Each set of linked courses, numbered 0 and 1 against one another. */
-export const inferDirections = (courses: Course[]) =>
-  infer(courses, linksOf(courses));
+/** Each set of linked sequences, numbered 0 and 1 against one another. */
+export const inferDirections = (sequences: Sequence[]) =>
+  infer(sequences, linksOf(sequences));

@@ -3,7 +3,7 @@ import { stepsOf, withoutRepeatsInARow } from './lists';
 import type { PlainStation } from './stations';
 
 /** The patterns of a line that pass the same stations under one direction id. */
-export interface Course {
+export interface Sequence {
   patterns: PlainPattern[];
   directionId: string;
   stations: PlainStation[];
@@ -11,7 +11,7 @@ export interface Course {
 }
 
 /** Of `a`'s steps between shared stations, how many `b` makes, and reverses. */
-export function compare(a: Course, b: Course) {
+export function compare(a: Sequence, b: Sequence) {
   const shared = a.stations.filter((station) => b.stations.includes(station));
   const steps = stepsOf(withoutRepeatsInARow(shared));
   const leads = (from: PlainStation, to: PlainStation) =>
