@@ -2,7 +2,7 @@ import {
   canBoard,
   directionKey,
   isApproximate,
-  tripIdAt,
+  tripId,
   type PickDrop,
 } from '../network/pattern';
 import type { Stop } from '../network/station';
@@ -39,23 +39,15 @@ export function inTimeOrder(departures: Departure[]): Departure[] {
     .filter((each, i, all) => i === 0 || compare(all[i - 1]!, each) !== 0);
 }
 
-function markEnds(departures: readonly Departure[]): void {
-  const firsts = new Map<HeadsignGroup | number, Instant>();
-  const lasts = new Map<HeadsignGroup | number, Instant>();
-  for (const { at, group } of departures) {
-    const direction = directionKey(group);
-    if (!firsts.has(group)) firsts.set(group, at);
-    if (!firsts.has(direction)) firsts.set(direction, at);
-    lasts.set(group, at).set(direction, at);
-  }
-  for (const departure of departures) {
-    const { at, group } = departure;
-    departure.first = firsts.get(group) === at;
-    departure.last = lasts.get(group) === at;
-    departure.firstOfLine =
-      departure.first && firsts.get(directionKey(group)) === at;
-    departure.lastOfLine =
-      departure.last && lasts.get(directionKey(group)) === at;
+/** @param departures From that end of the day inwards. */
+function markEnd(end: 'first' | 'last', departures: Departure[]): void {
+  const ofGroups: Instant[] = [];
+  const ofLines: Record<number, Instant> = {};
+  for (const each of departures) {
+    const { at, group } = each;
+    if ((ofGroups[group.order] ??= at) !== at) continue;
+    each[end] = true;
+    each[`${end}OfLine`] = (ofLines[directionKey(group)] ??= at) === at;
   }
 }
 
@@ -69,10 +61,11 @@ export function serviceDayDepartures(
   for (const call of stopCalls.calls) {
     if (!canBoard(call)) continue;
     for (const trip of call.pattern.trips.runningOn(serviceDay)) {
+      const at = trip.departure(call);
       found.push({
-        at: trip.departure(call),
+        at,
         serviceDate: serviceDay.date,
-        tripId: tripIdAt(trip, call),
+        tripId: tripId(call, at - serviceDay.start),
         group: call.group,
         stop: call.stop,
         pickup: call.pickup,
@@ -86,6 +79,7 @@ export function serviceDayDepartures(
     }
   }
   const departures = inTimeOrder(found);
-  markEnds(departures);
+  markEnd('first', departures);
+  markEnd('last', [...departures].reverse());
   return departures;
 }

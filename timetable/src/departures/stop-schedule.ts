@@ -62,7 +62,8 @@ export function stopSchedule(
   const serviceDay = serviceDayDepartures(stopCalls, day);
   const listed: Departure[] = [];
   const overnightLasts: Departure[] = [];
-  for (const { day: other } of serviceDaysTouching(timetable, from, dateEnd)) {
+  const touching = serviceDaysTouching(timetable, from, dateEnd - 1);
+  for (const { day: other } of touching) {
     if (other === day) continue;
     for (const departure of serviceDayDepartures(stopCalls, other)) {
       if (departure.at < from || departure.at >= dateEnd) continue;
@@ -72,9 +73,8 @@ export function stopSchedule(
   }
 
   // Where two service days repeat a departure, the running day's one stays.
-  const departures = inTimeOrder(
-    listed.concat(serviceDay.filter(({ at }) => at >= from)),
-  );
+  const rest = serviceDay.filter(({ at }) => at >= from);
+  const departures = listed[0] ? inTimeOrder(listed.concat(rest)) : rest;
   const overnight = inTimeOrder(overnightLasts);
   const coverage = coverageOf(feedsOf(stopCalls), date);
   return {

@@ -3,7 +3,7 @@ export { foldWords } from './fold';
 export * from './header';
 export { qualifiedId, stationId } from './ids';
 export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';
-export { pack, unpack, type Packed } from './packed';
+export { pack, type Packed } from './packed';
 export { packPath } from './paths';
 export * from './rows';
 export { FIRST_FORMAT, FORMAT_VERSION, INDEXES, TABLES } from './schema';

@@ -64,12 +64,7 @@ export async function loadInterchanges(
 
   const rowOf = ({ way, position }: Candidate): number =>
     way.pattern.firstCall + position;
-  const patterns = [...leaving, ...reaching].map((way) => way.pattern);
-  const byRow = await callsByRow(
-    timetable,
-    [...off, ...on].map(rowOf),
-    patterns,
-  );
+  const byRow = await callsByRow(timetable, [...off, ...on].map(rowOf));
   const stopRows = Array.from(byRow.values(), (call) => call.stopRow);
   const stops = await stopsByRow(timetable, stopRows);
   const allowed = (

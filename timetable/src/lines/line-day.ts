@@ -1,4 +1,4 @@
-import { isApproximate, tripIdAt } from '../network/pattern';
+import { isApproximate, tripId } from '../network/pattern';
 import type { Station } from '../network/station';
 import { coverageOf, type Coverage } from '../calendar/coverage';
 import { dayOf, type Instant, type IsoDate } from '../time/dates';
@@ -53,12 +53,13 @@ export function lineDay(
     const running = pattern.trips.runningOn(serviceDay);
     for (const index of path) calling[index]! += running.length;
     for (const trip of running) {
+      const departure = trip.departure(boarding);
       trips.push({
-        tripId: tripIdAt(trip, boarding),
+        tripId: tripId(boarding, departure - serviceDay.start),
         serviceDate: date,
         from: direction.stations[path[boarding.position]!]!,
         to: direction.stations[path.at(-1)!]!,
-        departure: trip.departure(boarding),
+        departure,
         arrival: trip.arrival(pattern.end),
         approximate: isApproximate(trip, boarding),
       });

@@ -16,11 +16,11 @@ export interface Line extends Omit<LineRecord, 'agency'> {
 export function linesIn({ lines, agencies }: Header): Line[] {
   const fallbacks = fallbackColors(lines);
   return lines.map((record, row) => ({
-    ...record,
     row,
     label: record.shortName || record.longName,
-    color: record.color ?? fallbacks.get(record)!,
     vehicle: vehicleOf(record.type),
+    ...record,
+    color: record.color ?? fallbacks.get(record)!,
     agency: agencies[record.agency]!,
   }));
 }

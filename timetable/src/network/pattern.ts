@@ -39,10 +39,10 @@ export function isApproximate(trip: TripTimes, call: Call): boolean {
 }
 
 /**
- * A trip's id says which pattern leaves which of its calls when. It holds no
- * row number, so a link outlives a sync that leaves the trip as it was.
+ * A trip's id says which pattern leaves which of its calls at what second of
+ * its service day. It holds no row number, so a link outlives a sync that leaves
+ * the trip as it was.
  */
-export function tripIdAt(trip: TripTimes, call: Call): string {
-  const second = trip.departure(call) - trip.serviceDay.start;
+export function tripId(call: Call, second: number): string {
   return `${call.pattern.key}-${call.position}-${second}`;
 }

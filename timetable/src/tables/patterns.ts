@@ -1,40 +1,37 @@
 import { Column } from '../format/packed';
 import type { CallRow, PatternRow } from '../format/rows';
 import type { Line } from '../network/line';
-import { PICK_DROP, type Call, type Pattern } from '../network/pattern';
+import { PICK_DROP, type Call } from '../network/pattern';
 import type { Station, Stop } from '../network/station';
 import { PatternTrips } from '../network/trip-times';
 import { oneOf, where, type Condition } from './sql';
 import type { Timetable } from './timetable';
 
-async function selectPatterns(
-  { sql, header, lines }: Timetable,
-  condition: Condition,
-): Promise<Pattern[]> {
-  const query = `SELECT * FROM pattern WHERE ${condition.sql}`;
-  return (await sql.all<PatternRow>(query, condition.params)).map((row) => ({
-    ...row,
-    line: lines[row.line]!,
-    trips: new PatternTrips(header.services, row),
-  }));
+/** Each pattern is read once, since the stops along a line all share it. */
+async function loadPatterns(
+  { sql, header, lines, patterns }: Timetable,
+  calls: readonly CallRow[],
+): Promise<void> {
+  const ids = calls.map((c) => c.pattern).filter((id) => !patterns.has(id));
+  if (ids.length === 0) return;
+  const unread = oneOf('id', ids);
+  const query = `SELECT * FROM pattern WHERE ${unread.sql}`;
+  for (const row of await sql.all<PatternRow>(query, unread.params)) {
+    const trips = new PatternTrips(header.services, row);
+    patterns.set(row.id, Object.assign(row, { line: lines[row.line]!, trips }));
+  }
 }
 
-/**
- * By pattern, and then by position.
- * @param known Their patterns, where the caller has them.
- */
+/** By pattern, and then by position. */
 async function selectCalls(
   timetable: Timetable,
   { sql, params }: Condition,
-  known?: readonly Pattern[],
 ): Promise<Call[]> {
   const query = `SELECT * FROM call WHERE ${sql} ORDER BY id`;
   const rows = await timetable.sql.all<CallRow>(query, params);
-  const ids = rows.map((row) => row.pattern);
-  const patterns = known ?? (await selectPatterns(timetable, oneOf('id', ids)));
-  const byId = new Map(patterns.map((pattern) => [pattern.id, pattern]));
+  await loadPatterns(timetable, rows);
   return rows.map((row) => {
-    const pattern = byId.get(row.pattern)!;
+    const pattern = timetable.patterns.get(row.pattern)!;
     return {
       pattern,
       position: row.id - pattern.firstCall,
@@ -68,9 +65,8 @@ export function callsAtStation(
 export async function callsByRow(
   timetable: Timetable,
   rows: readonly number[],
-  patterns: readonly Pattern[],
 ): Promise<Map<number, Call>> {
-  const calls = await selectCalls(timetable, oneOf('id', rows), patterns);
+  const calls = await selectCalls(timetable, oneOf('id', rows));
   return new Map(calls.map((c) => [c.pattern.firstCall + c.position, c]));
 }
 

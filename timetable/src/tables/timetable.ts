@@ -1,5 +1,6 @@
 import type { Header } from '../format/header';
 import { linesIn, type Line } from '../network/line';
+import type { Pattern } from '../network/pattern';
 import { Zone } from '../time/zone';
 import type { Sql } from './sql';
 import { HEADER_QUERY, headerFrom, upgradeTables } from './upgrade';
@@ -8,6 +9,8 @@ import { HEADER_QUERY, headerFrom, upgradeTables } from './upgrade';
 export interface Timetable {
   /** For the readers in this folder alone. */
   sql: Sql;
+  /** For them too: the patterns read so far, by row. */
+  patterns: Map<number, Pattern>;
   header: Header;
   zone: Zone;
   /** In the order that riders see them. */
@@ -25,5 +28,5 @@ export async function openTimetable(sql: Sql): Promise<Timetable> {
   await upgradeTables(sql);
   await sql.exec('PRAGMA query_only = ON');
   const zone = new Zone(header.timezone, header.offsets);
-  return { sql, header, zone, lines: linesIn(header) };
+  return { sql, patterns: new Map(), header, zone, lines: linesIn(header) };
 }

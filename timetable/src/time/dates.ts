@@ -16,7 +16,10 @@ export function dayOf(date: IsoDate): Day {
 }
 
 export function dateOf(day: Day): IsoDate {
-  return new Date(day * DAY * 1000).toISOString().slice(0, 10);
+  // `toISOString` would first load the device's time zone, which is slow.
+  const date = new Date(day * DAY * 1000);
+  const year = String(date.getUTCFullYear()).padStart(4, '0');
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 }
 
 /** True for a real date in the form `YYYY-MM-DD`. */

@@ -1,7 +1,7 @@
 import type { Line } from '../network/line';
 import {
   isApproximate,
-  tripIdAt,
+  tripId,
   type Call,
   type Pattern,
 } from '../network/pattern';
@@ -43,11 +43,12 @@ export async function tripOf(
   boardingIndex: number,
 ): Promise<Trip> {
   const boarding = calls[boardingIndex]!;
+  const { date, start } = times.serviceDay;
   const stopRows = calls.map((call) => call.stopRow);
   const stops = await stopsByRow(timetable, stopRows);
   return {
-    id: tripIdAt(times, boarding),
-    serviceDate: times.serviceDay.date,
+    id: tripId(boarding, times.departure(boarding) - start),
+    serviceDate: date,
     line: boarding.pattern.line,
     pattern: boarding.pattern,
     boardingIndex,
@@ -64,18 +65,19 @@ export async function tripOf(
   };
 }
 
-/** Undefined where no trip with that `tripIdAt` runs on the service day. */
+/** Undefined where no trip with that `tripId` runs on the service day. */
 export async function findTrip(
   timetable: Timetable,
   id: string,
   serviceDate: IsoDate,
 ): Promise<Trip | undefined> {
   if (!isIsoDate(serviceDate)) return undefined;
-  const [key = '', position] = id.split('-');
+  const [key = '', position, second] = id.split('-');
   const calls = await callsOf(timetable, key);
   const boarding = calls[Number(position)];
+  const day = timetable.zone.serviceDay(dayOf(serviceDate));
   const times = boarding?.pattern.trips
-    .runningOn(timetable.zone.serviceDay(dayOf(serviceDate)))
-    .find((trip) => tripIdAt(trip, boarding) === id);
+    .runningOn(day)
+    .find((trip) => trip.departure(boarding) === day.start + Number(second));
   return times && tripOf(timetable, times, calls, Number(position));
 }
