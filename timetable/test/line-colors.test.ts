@@ -44,3 +44,10 @@ test('up to ten lines without a colour all differ, whatever their order', () => 
     { seed: 9, numRuns: 300 },
   );
 });
+
+test('keys that a later release adds to a line change nothing', () => {
+  const later = { row: 9, label: 'Later', vehicle: 'hovercraft' };
+  expect(linesOf([{ shortName: '1', ...later }])).toMatchObject([
+    { row: 0, label: '1', vehicle: 'bus' },
+  ]);
+});

@@ -15,12 +15,14 @@ export interface Line extends Omit<LineRecord, 'agency'> {
 
 export function linesIn({ lines, agencies }: Header): Line[] {
   const fallbacks = fallbackColors(lines);
-  return lines.map((record, row) => ({
-    row,
-    label: record.shortName || record.longName,
-    vehicle: vehicleOf(record.type),
-    ...record,
-    color: record.color ?? fallbacks.get(record)!,
-    agency: agencies[record.agency]!,
-  }));
+  // A spread that gains keys is slow, and this runs at every launch.
+  return lines.map((record, row) =>
+    Object.assign({}, record, {
+      row,
+      label: record.shortName || record.longName,
+      color: record.color ?? fallbacks.get(record)!,
+      vehicle: vehicleOf(record.type),
+      agency: agencies[record.agency]!,
+    }),
+  );
 }
