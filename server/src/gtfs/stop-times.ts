@@ -9,9 +9,9 @@ import type { GtfsTrip } from './trips';
 /** Stands for a blank time or distance. */
 export const BLANK = -1;
 
-/** All of a call but its times. Equal visits are one object. */
+/** All of a stop time but its times. Equal calls are one object. */
 export interface GtfsCall {
-  /** Its position among the feed's visits. */
+  /** Its position among the feed's calls. */
   index: number;
   /** Undefined where stops.txt lacks the stop. */
   stop: GtfsStop | undefined;

@@ -1,7 +1,7 @@
 import type { Station } from '@offline-transit/timetable/queries';
 import Supercluster from 'supercluster';
 
-/** Of stations as close as so many degrees of longitude are, only the earliest in the list. */
+/** Keeps the earliest of stations that lie within so many degrees of longitude. */
 export function thinned(
   stations: readonly Station[],
   degrees: number,

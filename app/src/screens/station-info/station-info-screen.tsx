@@ -39,7 +39,7 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
     [positions],
   );
   const [choice, setPicked] = useState<(typeof positions)[number]>();
-  // A sync replaces the spots, and with them the choice.
+  // A sync replaces the positions, and with them the choice.
   const picked = positions.find((position) => position === choice);
   const pins = positions.map((position) => ({
     key: String(position.number),

@@ -1,9 +1,8 @@
 import type { Timetable } from '@offline-transit/timetable/queries';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import type { ResultAsync } from 'neverthrow';
 import {
   adapterSlot,
-  type Failure,
+  type Attempt,
   type RecordStore,
   type Records,
 } from '@/core/domain';
@@ -18,10 +17,7 @@ import {
 export const favoriteRecords = adapterSlot<RecordStore<Favorite>>('favorites');
 
 /** A change's outcome, and the favorites after it, in the rider's order. */
-export type Changed<T = unknown> = ResultAsync<
-  { outcome: T; saved: Favorite[] },
-  Failure
->;
+export type Changed<T = unknown> = Attempt<{ outcome: T; saved: Favorite[] }>;
 
 function change<T>(
   work: (records: Records<Favorite>) => Promise<T>,
