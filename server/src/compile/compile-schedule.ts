@@ -15,6 +15,7 @@ import { joinPatterns } from './patterns';
 import { sharedServices } from './services';
 import { stationRows } from './station-rows';
 import { joinStations } from './stations';
+import { unusedModes } from './unused-modes';
 
 const VERSION_HASH_LENGTH = 8;
 
@@ -59,7 +60,10 @@ export async function compileSchedule(
         stopTimes: trips.stopTimes,
         patterns: patterns.length,
       },
-      notes: feeds.flatMap(({ notes }) => notes.sentences()),
+      notes: [
+        ...feeds.flatMap(({ notes }) => notes.sentences()),
+        ...unusedModes(feeds, options.modes ?? {}),
+      ],
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Calendar } from '../gtfs/calendars';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import type { Frequency, GtfsTripRow } from '../gtfs/trips';
+import type { Frequency, GtfsTrip, GtfsTripRow } from '../gtfs/trips';
 import {
   deduplicator,
   type Call,
@@ -13,6 +13,7 @@ import {
 } from './deduplicator';
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
 import type { Services } from './services';
+import { tripCountsOf, type TripCount } from './trip-counts';
 
 export interface Trip {
   service: Service;
@@ -32,14 +33,16 @@ export interface RoutePattern extends GtfsTripRow {
 export interface FeedTrips extends Omit<GtfsFeed, 'trips' | 'stopTimes'> {
   routePatterns: RoutePattern[];
   coverage: CoveredDates;
+  tripCounts: TripCount[];
 }
 
 /** @throws FeedError where a trip is unreadable, or none ever runs. */
 export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
-  const { id, info, shapes, transfers, notes } = feed;
+  const { id, digest, info, unlistedTrips, shapes, transfers, notes } = feed;
   const stopTimesOf = deduplicator(feed);
   const byCalls = new Map<Call[], Map<string, RoutePattern>>();
-  const tripCounts = new Map<Calendar, number>();
+  const runs = new Map<Calendar, number>();
+  const kept = new Set<GtfsTrip>();
   let total = 0;
 
   // In order of id, so that the order of rows leaves no trace.
@@ -49,6 +52,7 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
     const { calls, timing } = stopTimes;
     const starts = startsOf(stopTimes, trip.frequencies);
     if (starts.length === 0) continue;
+    kept.add(trip);
     total += starts.length * trip.tripRows.size;
     if (total > LIMITS.trips) {
       const place = { feed: id, file: 'trips.txt' };
@@ -65,11 +69,11 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
       for (const [start, headway] of starts) {
         trips.push({ service, start, timing, headway });
       }
-      tripCounts.set(calendar, (tripCounts.get(calendar) ?? 0) + starts.length);
+      runs.set(calendar, (runs.get(calendar) ?? 0) + starts.length);
     }
   }
 
-  const coverage = coveredDatesOf(tripCounts, services);
+  const coverage = coveredDatesOf(runs, services);
   if (!coverage) {
     const causes = notes.sentences().map((sentence) => `\n${sentence}`);
     throw new FeedError(
@@ -79,6 +83,7 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
   }
   return {
     id,
+    digest,
     info,
     agencies: sortBy(feed.agencies, ['id']),
     shapes,
@@ -86,6 +91,8 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
     notes,
     routePatterns: [...byCalls.values()].flatMap((rows) => [...rows.values()]),
     coverage,
+    tripCounts: tripCountsOf(feed.trips, kept),
+    unlistedTrips,
   };
 }
 

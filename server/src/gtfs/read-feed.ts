@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   readAgencies,
   readFeedInfo,
@@ -18,10 +19,14 @@ import { readTrips, type GtfsTrip } from './trips';
 /** Routes, services and stops are reached through the trips that use them. */
 export interface GtfsFeed {
   id: string;
+  /** Hex SHA-256 of the tables' names and bytes, however they were packed. */
+  digest: string;
   info: FeedInfo;
   agencies: GtfsAgency[];
   trips: GtfsTrip[];
   stopTimes: StopTimes;
+  /** How many trips stop_times.txt has and trips.txt lacks. */
+  unlistedTrips: number;
   shapes: Shapes;
   transfers: Transfers;
   notes: Notes;
@@ -38,7 +43,8 @@ export async function readFeed(
   index: number,
 ): Promise<GtfsFeed> {
   const source = await openSource(id, path);
-  const reading = { feed: id, source, notes: new Notes(id) };
+  const hash = createHash('sha256');
+  const reading = { feed: id, source, notes: new Notes(id), hash };
   try {
     await refuseLongTables(id, source);
     const agencies = await readAgencies(reading);
@@ -52,9 +58,10 @@ export async function readFeed(
       agencies: [...agencies.values()],
       trips: [...trips.values()],
       transfers: await readTransfers(reading, stops),
-      stopTimes: await readStopTimes(reading, trips, stops),
+      ...(await readStopTimes(reading, trips, stops)),
       shapes: await readShapes(reading, trips.values()),
       notes: reading.notes,
+      digest: hash.digest('hex'),
     };
   } finally {
     source.close();

@@ -44,11 +44,12 @@ export async function readStopTimes(
   reading: Reading,
   trips: Map<string, GtfsTrip>,
   stops: Stops,
-): Promise<StopTimes> {
+): Promise<{ stopTimes: StopTimes; unlistedTrips: number }> {
   const { notes } = reading;
   const rows = new GroupedRows(trips.size, FIELDS);
   const callCounts = new Int32Array(trips.size);
   const calls = new GtfsCalls(stops);
+  const unlisted = new Set<string>();
   let trip: GtfsTrip | undefined;
   await readTable(
     reading,
@@ -69,7 +70,10 @@ export async function readStopTimes(
       const tripId = row.trip_id.id();
       if (tripId !== trip?.id) trip = trips.get(tripId);
       const sequence = row.stop_sequence.integer();
-      if (!trip) return notes.add('unknownTrip', row.trip_id.shown());
+      if (!trip) {
+        unlisted.add(tripId);
+        return notes.add('unknownTrip', row.trip_id.shown());
+      }
       if (trip.tripRows.size === 0) return;
       if (++callCounts[trip.index]! > LIMITS.callsOfTrip) {
         throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
@@ -108,7 +112,7 @@ export async function readStopTimes(
     },
   );
 
-  return ({ index }) =>
+  const stopTimes: StopTimes = ({ index }) =>
     rows.read(index, (values, at) => {
       floatBits[0] = values[at + 4]!;
       return {
@@ -120,6 +124,7 @@ export async function readStopTimes(
         line: values[at + 5]!,
       };
     });
+  return { stopTimes, unlistedTrips: unlisted.size };
 }
 
 interface Headsign {

@@ -1,3 +1,4 @@
+import type { Hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { Cell, type Cursor } from './cell';
 import { innerBreaks, readCsv, type CsvRow } from './csv';
@@ -11,6 +12,8 @@ export interface Reading {
   feed: string;
   source: Source;
   notes: Notes;
+  /** Of the tables read so far, which are always read in one order. */
+  hash: Hash;
 }
 
 export interface Table<Column extends string> {
@@ -28,10 +31,11 @@ export interface Table<Column extends string> {
  * @throws FeedError where the table is malformed or past a limit.
  */
 export async function readTable<Column extends string>(
-  { feed, source, notes }: Reading,
+  reading: Reading,
   { file, essential, required, optional }: Table<Column>,
   onRow: (row: Record<Column, Cell>, line: number) => void,
 ): Promise<void> {
+  const { feed, source, notes } = reading;
   const cursor: Cursor = { cells: [], line: 0 };
   const lineLimit = LINE_LIMITS[file];
   let header: string[] | undefined;
@@ -95,9 +99,21 @@ export async function readTable<Column extends string>(
   if (essential && source.size(file) === undefined) {
     fail('the file is missing');
   }
-  await readCsv(source.bytes(file), accept, fail);
+  await readCsv(hashedBytes(reading, file), accept, fail);
   if (essential && !row)
     fail(`the file ${header ? 'has no rows' : 'is empty'}`);
+}
+
+async function* hashedBytes(
+  { source, hash }: Reading,
+  file: TableName,
+): AsyncIterable<Buffer> {
+  const size = source.size(file);
+  if (size !== undefined) hash.update(`${file} ${size}\n`);
+  for await (const chunk of source.bytes(file)) {
+    hash.update(chunk);
+    yield chunk;
+  }
 }
 
 function isBlank(cell: string): boolean {

@@ -26,6 +26,8 @@ export interface GtfsTrip {
   index: number;
   /** By service. Empty where the trip is dropped. */
   tripRows: Map<Calendar, GtfsTripRow>;
+  /** The route of each of its other rows, by the row's content. */
+  lostRows: Map<string, GtfsRoute | undefined> | null;
   /** Null for a trip that runs once, at its own times. */
   frequencies: Frequency[] | null;
 }
@@ -52,11 +54,19 @@ export async function readTrips(
         id,
         index: trips.size,
         tripRows: new Map(),
+        lostRows: null,
         frequencies: null,
       };
       trips.set(id, trip);
       const route = routes.get(row.route_id.text());
       const calendar = calendars.get(row.service_id.text());
+      if (!route || !calendar) {
+        const key = JSON.stringify([
+          row.route_id.text(),
+          row.service_id.text(),
+        ]);
+        (trip.lostRows ??= new Map()).set(key, route);
+      }
       if (!route) return notes.add('unknownRoute', row.route_id.shown());
       if (!calendar) return notes.add('unknownService', row.service_id.shown());
 
