@@ -68,12 +68,11 @@ export function lineMatcher(
   };
 }
 
-/** @throws Error where a source is tied to a feed that the schedule lacks. */
+/** @throws Error where a source is tied to a feed that is not among `ids`. */
 export function checkAlertFeeds(
   sources: readonly AlertSource[],
-  { feeds }: Header,
+  ids: readonly string[],
 ): void {
-  const ids = feeds.map(({ id }) => id);
   const stray = sources.find(({ feed }) => feed && !ids.includes(feed));
   if (stray) {
     throw new Error(

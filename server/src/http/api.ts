@@ -1,12 +1,9 @@
-import type {
-  AdvisoryJson,
-  NearbyPlace,
-} from '@offline-transit/timetable/contract';
+import type { AdvisoryJson } from '@offline-transit/timetable/contract';
 import { MODES } from '@offline-transit/timetable/format';
-import type { Point } from '@offline-transit/timetable/geo';
 import type { FastifyInstance } from 'fastify';
 import { mapsMeta } from '../release/map-image';
 import { parseDegrees } from '../decimal';
+import type { PlaceIndex } from '../places/place-index';
 import type { Release } from '../release/release';
 import { sendAsset } from './send-asset';
 
@@ -14,7 +11,8 @@ export interface ApiSources {
   release(): Release;
   /** Undefined while alerts are configured but have never been read. */
   advisories(): Promise<AdvisoryJson[] | undefined>;
-  placesNear(point: Point): NearbyPlace[];
+  /** Undefined while places are configured but have never been read. */
+  places(): Promise<PlaceIndex | undefined>;
 }
 
 /** The read-only API. It is public, so any origin may call it. */
@@ -61,15 +59,17 @@ export function addApi(api: FastifyInstance, sources: ApiSources): void {
     return reply.code(503).send({ error: 'The alerts could not be read yet' });
   });
 
-  api.get('/places', (request, reply) => {
+  api.get('/places', async (request, reply) => {
     const query = request.query as Record<string, unknown>;
     const lat = parseDegrees(query.lat, 90);
     const lon = parseDegrees(query.lon, 180);
-    if (lat !== undefined && lon !== undefined) {
-      return sources.placesNear({ lat, lon });
+    if (lat === undefined || lon === undefined) {
+      return reply.code(400).send({
+        error: 'lat must be from -90 to 90, and lon from -180 to 180',
+      });
     }
-    return reply.code(400).send({
-      error: 'lat must be from -90 to 90, and lon from -180 to 180',
-    });
+    const places = await sources.places();
+    if (places) return places.near({ lat, lon });
+    return reply.code(503).send({ error: 'The places could not be read yet' });
   });
 }

@@ -5,8 +5,8 @@ import { advisoriesAt } from '../alerts/advisories';
 import { AlertPoller } from '../alerts/alert-poller';
 import { checkAlertFeeds } from '../alerts/line-matcher';
 import type { Config } from '../config/config';
-import { placesNear } from '../places/nearby';
-import { readPlaces } from '../places/read-places';
+import { loadPlaces } from '../places/load-places';
+import { PlaceIndex } from '../places/place-index';
 import type { Release } from '../release/release';
 import { sampleAlerts } from '../sample/alerts';
 import { SAMPLE_PLACES } from '../sample/places';
@@ -20,6 +20,8 @@ export interface ServerOptions extends Pick<
 > {
   /** A folder that `build` publishes into. */
   dataDir: string;
+  /** The feeds that alerts may be tied to. By default, the stored schedule's. */
+  feedIds?: string[];
   /** The web export. Without it, only the API is served. */
   webDir?: string;
   host?: string;
@@ -45,7 +47,14 @@ const SAFE_HEADERS = {
 
 const IDLE_SOCKET_MS = 120_000;
 
-/** @throws Error for missing data, bad alerts or places settings, or a port in use. */
+const SAMPLE_INDEX = new PlaceIndex(SAMPLE_PLACES);
+const NO_PLACES = new PlaceIndex([]);
+
+/**
+ * Listens without waiting for any other host.
+ * @throws Error for missing data, an alert source tied to no feed, a bad local
+ * places file, or a port in use.
+ */
 export async function startServer({
   host = '127.0.0.1',
   port = 0,
@@ -55,8 +64,14 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const release = followRelease(options.dataDir, log);
   const isSample = (): boolean => release().schedule.meta.sample;
-  const places = options.places && (await readPlaces(options.places, log));
-  checkAlertFeeds(options.alerts ?? [], release().schedule.header);
+  checkAlertFeeds(
+    options.alerts ?? [],
+    options.feedIds ?? release().schedule.header.feeds.map(({ id }) => id),
+  );
+  const closing = new AbortController();
+  const places = options.places
+    ? await loadPlaces(options.places, log, closing.signal)
+    : async (): Promise<PlaceIndex> => (isSample() ? SAMPLE_INDEX : NO_PLACES);
   const poller = new AlertPoller(options.alerts ?? [], {
     language: options.language,
     now,
@@ -70,7 +85,10 @@ export async function startServer({
   server.addHook('onRequest', async (_request, reply) => {
     reply.headers(SAFE_HEADERS);
   });
-  server.addHook('onClose', async () => poller.stop());
+  server.addHook('onClose', async () => {
+    closing.abort();
+    poller.stop();
+  });
   await server.register(async (api) =>
     addApi(api, {
       release,
@@ -82,8 +100,7 @@ export async function startServer({
         const { header } = release().schedule;
         return batches && advisoriesAt(batches, header, now());
       },
-      placesNear: (point) =>
-        placesNear(places || (isSample() ? SAMPLE_PLACES : []), point),
+      places,
     }),
   );
   if (options.webDir) await addWebApp(server, options.webDir);

@@ -4,7 +4,8 @@ import type { PlacesSource } from '../config/config';
 import { readJsonFile } from '../config/json-file';
 import { sourceLabel } from '../config/source';
 import { parseDecimal } from '../decimal';
-import type { Place } from './nearby';
+import { mapPaced } from '../paced';
+import type { Place } from './place-index';
 
 const Text = z
   .union([z.string(), z.number().transform(String)])
@@ -50,11 +51,10 @@ export async function readPlaces(
   );
   const credit = givenCredit || copyright || attribution || undefined;
   const label = sourceLabel(source);
-  const places: Place[] = [];
   let badRatings = 0;
-  for (const feature of features) {
+  const read = await mapPaced(features, (feature): Place | undefined => {
     const point = NamedPoint.safeParse(feature).data;
-    if (!point) continue;
+    if (!point) return undefined;
     const { name, category, amenity, tourism } = point.properties;
     const [lon, lat] = point.geometry.coordinates;
     if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
@@ -65,9 +65,10 @@ export async function readPlaces(
     const rating = ratingOf(point.properties.rating);
     if (rating === null && point.properties.rating) badRatings++;
     const kind = categoryText(category || amenity || tourism || 'place');
-    places.push({ name, category: kind, rating, credit, lat, lon });
-  }
+    return { name, category: kind, rating, credit, lat, lon };
+  });
 
+  const places = read.filter((place) => place !== undefined);
   const skipped = features.length - places.length;
   if (skipped > 0) {
     log(`Note: ${label}: left out ${skipped} without a name or a point.`);

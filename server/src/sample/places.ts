@@ -1,4 +1,4 @@
-import type { Place } from '../places/nearby';
+import type { Place } from '../places/place-index';
 import { SITES, pointAt } from './sites';
 
 // prettier-ignore

@@ -127,6 +127,19 @@ describe('affected lines', () => {
     );
   });
 
+  test('may be sought in a feed that is still being built', async () => {
+    const dataDir = scratchFolder();
+    await publishFeeds(dataDir, BUS_ONLY);
+    const source = await publisher((_, response) =>
+      response.end(encode([{ informedEntity: [{ routeId: 'R' }] }])),
+    );
+    const alerts = [{ source, feed: 'ferry' }];
+    const url = await backend({ dataDir, alerts, feedIds: ['feed', 'ferry'] });
+    expect(await getJson(`${url}/advisories`)).toMatchObject([
+      { routeIds: [] },
+    ]);
+  });
+
   test('follow an agency into each of its feeds', async () => {
     const specs = ['north', 'south'].map((id) => ({ ...BUS_ONLY, id }));
     const selections = [[{ agencyId: 'AG' }]];

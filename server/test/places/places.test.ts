@@ -1,7 +1,8 @@
 import { join } from 'node:path';
-import { placesNear } from '../../src/places/nearby';
+import { setTimeout } from 'node:timers/promises';
+import { PlaceIndex } from '../../src/places/place-index';
 import { readPlaces } from '../../src/places/read-places';
-import { backend, getJson } from '../http/loopback';
+import { backend, getJson, publisher } from '../http/loopback';
 import { BUS_ONLY, publishFeeds } from '../publish/published';
 import { ORIGIN, point, writeFolder } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
@@ -91,11 +92,52 @@ test.each([
   await expect(readPlaces(saved(json), () => {})).rejects.toThrow(message);
 });
 
+describe('at the start', () => {
+  async function started(source, log?) {
+    const dataDir = scratchFolder();
+    await publishFeeds(dataDir, BUS_ONLY);
+    const url = await backend({ dataDir, places: { source }, log });
+    return (path = '/places?lat=34&lon=-118') => fetch(url + path);
+  }
+
+  test('a URL that hangs holds up nothing else', async () => {
+    const get = await started(await publisher(() => {}));
+    expect((await get('/db/meta')).status).toBe(200);
+    expect((await get()).status).toBe(503);
+  });
+
+  test('a URL that fails is reported once, and tried until it is read', async () => {
+    const features = [feature({ name: 'A' })];
+    const replies = [
+      [503, ''],
+      [200, '<html>Log in</html>'],
+      [200, JSON.stringify({ features })],
+    ];
+    const source = await publisher((_, response) => {
+      const [status, body] = replies.shift();
+      response.writeHead(status).end(body);
+    });
+    const log = jest.fn();
+    const get = await started(source, log);
+    expect((await get()).status).toBe(503);
+    while (!(await get()).ok) await setTimeout(100);
+    expect(await (await get()).json()).toMatchObject([{ name: 'A' }]);
+    expect(log.mock.calls).toEqual([[expect.stringContaining('answered 503')]]);
+  });
+
+  test('a local file that is missing or malformed stops the server', async () => {
+    await expect(started('/no/such.geojson')).rejects.toThrow('no such file');
+    await expect(started(saved({}).source)).rejects.toThrow(
+      'FeatureCollection',
+    );
+  });
+});
+
 describeShared("Montpellier's places", () => {
   test('give twenty around Comédie, with no ratings', async () => {
     const source = sharedPath('places/montpellier-restaurants-bars.geojson');
     const places = await readPlaces({ source }, () => {});
-    const near = placesNear(places, { lat: 43.6085, lon: 3.8795 });
+    const near = new PlaceIndex(places).near({ lat: 43.6085, lon: 3.8795 });
     const distances = near.map(({ distanceM }) => distanceM);
     expect(near).toHaveLength(20);
     expect(distances).toEqual([...distances].sort((a, b) => a - b));
