@@ -44,6 +44,7 @@ export async function compileSchedule(
     header: [{ json: JSON.stringify(header) }],
     ...stops,
     ...trips,
+    stop_alias: [],
     shape: geometry.shapes,
     stroke: geometry.strokes,
   });

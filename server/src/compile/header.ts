@@ -47,7 +47,10 @@ function feedRecord({ id, info, routePatterns, coverage }: FeedTrips): Feed {
   const names = new Set(routePatterns.map(({ route }) => route.agency.name));
   const name = listed([...names].sort());
   const publisher = info.publisher || name;
-  return { id, name, publisher, firstDay, lastDay, thinDays };
+  const editions: Feed['editions'] = [
+    { startDay: firstDay, days: [[firstDay, lastDay]] },
+  ];
+  return { id, name, publisher, firstDay, lastDay, thinDays, editions };
 }
 
 function listed(names: string[]): string {

@@ -1,4 +1,5 @@
 import type { Day, IsoDate } from '../time/dates';
+import type { DayRun } from '../time/day-runs';
 import type { ZoneOffset } from '../time/zone';
 import type { Mode } from './modes';
 
@@ -31,11 +32,21 @@ export interface Feed {
   name: string;
   /** Whom to credit for the data. */
   publisher: string;
-  /** The dates that the calendars of its trips span, both included. */
+  /** The dates that its editions span, both included. */
   firstDay: Day;
   lastDay: Day;
-  /** Runs of dates with under a third of that weekday's usual trips. */
-  thinDays: [first: Day, last: Day][];
+  /** Dates with under a third of that weekday's usual trips, or no edition. */
+  thinDays: DayRun[];
+  /** In order of their starts. */
+  editions: EditionRecord[];
+}
+
+/** One timetable of a feed. Its services are cut to its `days`. */
+export interface EditionRecord {
+  /** The one of `days` on which it takes over. */
+  startDay: Day;
+  /** The dates that it answers for, and no other edition of the feed does. */
+  days: DayRun[];
 }
 
 export interface Agency {

@@ -1,7 +1,7 @@
 // What the compiler needs to write a schedule file.
 export { foldWords } from './fold';
 export * from './header';
-export { qualifiedId, stationId } from './ids';
+export { editionId, qualifiedId, stationId } from './ids';
 export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';
 export { pack, type Packed } from './packed';
 export { packPath } from './paths';

@@ -52,6 +52,14 @@ export interface StopRow {
   wheelchair: WheelchairCode;
 }
 
+/** The ids that an earlier edition has for a stop, where they differ. */
+export interface StopAliasRow extends Pick<
+  StopRow,
+  'feed' | 'sourceId' | 'parentId'
+> {
+  stop: number;
+}
+
 /** An entrance of the parent station `parentId`. */
 export interface EntranceRow {
   feed: number;

@@ -1,4 +1,4 @@
-import type { Header } from './header';
+import type { Feed, Header } from './header';
 
 /** Raised only when a reader of the previous format would misread the file. */
 export const FORMAT_VERSION = 1;
@@ -8,6 +8,11 @@ export const FIRST_FORMAT = 1;
 
 /** What a header from before a key was added holds in its place. */
 export const HEADER_DEFAULTS: Partial<Header> = {};
+
+/** The same, for each of its feeds. */
+export function feedDefaults({ firstDay, lastDay }: Feed): Partial<Feed> {
+  return { editions: [{ startDay: firstDay, days: [[firstDay, lastDay]] }] };
+}
 
 /**
  * Each table's columns, which `rows.ts` explains. In a file from before they
@@ -28,6 +33,10 @@ export const TABLES = {
   feed INTEGER NOT NULL, sourceId TEXT NOT NULL, parentId TEXT, name TEXT,
   code TEXT, platform TEXT, heading INTEGER, lat REAL NOT NULL,
   lon REAL NOT NULL, wheelchair INTEGER NOT NULL
+`,
+  stop_alias: `
+  stop INTEGER NOT NULL, feed INTEGER NOT NULL, sourceId TEXT NOT NULL,
+  parentId TEXT
 `,
   entrance: `
   feed INTEGER NOT NULL, parentId TEXT NOT NULL, lat REAL NOT NULL,

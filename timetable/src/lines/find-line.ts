@@ -1,13 +1,25 @@
 import { memoize } from 'es-toolkit/function/memoize';
+import { idsOn } from '../format/ids';
 import type { Mode } from '../format/modes';
 import { searchTerms } from '../format/search-keys';
 import type { Line } from '../network/line';
 import { foldWords } from '../format/fold';
 import type { Timetable } from '../tables/timetable';
+import type { IsoDate } from '../time/dates';
 
-/** The line that a line's or a route's id belongs to. */
-export function findLine(timetable: Timetable, id: string): Line | undefined {
-  return timetable.lines.find((line) => line.routeIds.includes(id));
+/**
+ * The line that a line's or a route's id belongs to, in any edition.
+ *
+ * @param date Its edition decides where two mean different lines by the id.
+ */
+export function findLine(
+  { header, lines }: Timetable,
+  id: string,
+  date?: IsoDate,
+): Line | undefined {
+  return idsOn(header.feeds, id, date)
+    .map((each) => lines.find((line) => line.routeIds.includes(each)))
+    .find(Boolean);
 }
 
 /** Folding every name again would be felt at each key press. */

@@ -1,36 +1,61 @@
-import { DERIVED_STATION, qualifiedId } from '../format/ids';
+import { DERIVED_STATION, idsOn, qualifiedId } from '../format/ids';
 import type { Station, StationStops } from '../network/station';
-import { stationHolding } from '../tables/stations';
+import { stationsByRow } from '../tables/stations';
+import { stopNamed } from '../tables/stop-ids';
 import { stopsOf } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
+import type { IsoDate } from '../time/dates';
 
-/** The station that a station's, a parent's or a stop's id is in. */
-export async function findStation(
+async function lookUp(
   timetable: Timetable,
   id: string,
-): Promise<Station | undefined> {
+  date: IsoDate | undefined,
+): Promise<{ station: Station; stopRow: number | null } | undefined> {
   const { feeds } = timetable.header;
   const derived = id.startsWith(DERIVED_STATION);
-  for (const each of derived ? [id, id.slice(DERIVED_STATION.length)] : [id]) {
+  for (const own of derived ? [id, id.slice(DERIVED_STATION.length)] : [id]) {
     for (const feed of feeds.keys()) {
       const prefix = qualifiedId(feeds, feed, '');
-      if (!each.startsWith(prefix)) continue;
-      const sourceId = each.slice(prefix.length);
-      const station = await stationHolding(timetable, feed, sourceId);
-      if (station) return station;
+      if (!own.startsWith(prefix)) continue;
+      for (const each of idsOn(feeds, own, date)) {
+        const rows = await stopNamed(
+          timetable,
+          feed,
+          each.slice(prefix.length),
+        );
+        if (!rows) continue;
+        const stations = await stationsByRow(timetable, [rows.station]);
+        const stopRow = own === id ? rows.stop : null;
+        return { station: stations.get(rows.station)!, stopRow };
+      }
     }
   }
   return undefined;
+}
+
+/**
+ * The station that a station's, a parent's or a stop's id is in, in any edition.
+ *
+ * @param date Its edition decides where two mean different stops by the id.
+ */
+export async function findStation(
+  timetable: Timetable,
+  id: string,
+  date?: IsoDate,
+): Promise<Station | undefined> {
+  return (await lookUp(timetable, id, date))?.station;
 }
 
 /** A stop's id gives that stop, and a station's all of its stops. */
 export async function findStops(
   timetable: Timetable,
   id: string,
+  date?: IsoDate,
 ): Promise<StationStops | undefined> {
-  const station = await findStation(timetable, id);
-  if (!station) return undefined;
+  const found = await lookUp(timetable, id, date);
+  if (!found) return undefined;
+  const { station, stopRow } = found;
   const stops = await stopsOf(timetable, station);
-  const asked = stops.filter((stop) => stop.id === id);
+  const asked = stops.filter(({ row }) => row === stopRow);
   return { station, stops: asked.length > 0 ? asked : stops };
 }

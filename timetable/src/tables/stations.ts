@@ -45,21 +45,6 @@ export async function stationsByRow(
   return new Map(stations.map((station) => [station.row, station]));
 }
 
-/** The station of a stop or a parent station, by a feed's own id. */
-export async function stationHolding(
-  timetable: Timetable,
-  feed: number,
-  sourceId: string,
-): Promise<Station | undefined> {
-  const [station] = await selectStations(
-    timetable,
-    `WHERE id = (SELECT station FROM stop
-       WHERE feed = ? AND (sourceId = ? OR parentId = ?))`,
-    [feed, sourceId, sourceId],
-  );
-  return station;
-}
-
 /** A mode's stations in the bounds; those with the most lines come first. */
 export function stationsWithin(
   timetable: Timetable,

@@ -4,6 +4,7 @@ import {
   FORMAT_VERSION,
   HEADER_DEFAULTS,
   TABLES,
+  feedDefaults,
 } from '../format/schema';
 import type { Sql } from './sql';
 
@@ -23,7 +24,8 @@ export function headerFrom([row]: { json: string }[]): Header {
   if (!row) throw new Error('The schedule has no header');
   const header: Header = { ...HEADER_DEFAULTS, ...JSON.parse(row.json) };
   if (header.format >= FIRST_FORMAT && header.format <= FORMAT_VERSION) {
-    return header;
+    const feeds = header.feeds.map((own) => ({ ...feedDefaults(own), ...own }));
+    return { ...header, feeds };
   }
   throw new UnknownFormatError(
     `The schedule is in format ${header.format}; this release reads up to format ${FORMAT_VERSION}`,
