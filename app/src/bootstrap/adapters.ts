@@ -3,7 +3,7 @@ import { deviceBackend } from '@/core/data/device-backend';
 import { deviceFiles } from '@/core/data/device-files';
 import { deviceSqlite } from '@/core/data/device-sqlite';
 import { sqlite } from '@/core/database/sqlite';
-import { backend } from '@/core/domain';
+import { backend, syncRequest } from '@/core/domain';
 import { fileStore, sha256 } from '@/core/download/file-store';
 import { deviceAlarms } from '@/features/alarms/data/device-alarms';
 import { storedAlarms } from '@/features/alarms/data/stored-alarms';
@@ -17,6 +17,7 @@ import { locationSource } from '@/features/nearest/domain/location';
 import { linkOpener } from '@/features/nearest/domain/hand-off';
 import { backendPlaces } from '@/features/places/data/backend-places';
 import { placesSource } from '@/features/places/domain/places-source';
+import { syncSchedule } from '@/features/sync';
 import { deviceSchedules } from '@/features/sync/data/device-schedules';
 import { scheduleDevice } from '@/features/sync/domain/schedule-file';
 
@@ -33,4 +34,5 @@ export function wireAdapters(): void {
   scheduleDevice.set(deviceSchedules);
   sha256.set((bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes));
   sqlite.set(deviceSqlite);
+  syncRequest.set(syncSchedule);
 }

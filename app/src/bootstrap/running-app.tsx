@@ -1,19 +1,26 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { Stack, useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { newQueryClient } from '@/bootstrap/query-client';
 import { AlarmBanner, useAlarmUpkeep } from '@/features/alarms';
-import { useUpdateChecks } from '@/features/sync';
+import { SyncLine, SyncUpkeep } from '@/features/sync';
+
+/** The tabs have the line above their bar, and Settings says more than it. */
+function StackFoot(): ReactNode {
+  const [first] = useSegments();
+  return first !== '(tabs)' && first !== 'settings' && <SyncLine lowest />;
+}
 
 /** The screens, and all that runs beside them over an open schedule. */
 export function RunningApp(): ReactNode {
   const [client] = useState(newQueryClient);
-  useUpdateChecks();
   useAlarmUpkeep();
   return (
     <QueryClientProvider client={client}>
+      <SyncUpkeep />
       <AlarmBanner />
       <Stack screenOptions={{ headerShown: false }} />
+      <StackFoot />
     </QueryClientProvider>
   );
 }

@@ -46,6 +46,13 @@ export async function setAppState(state: AppStateStatus) {
   await advance();
 }
 
+/** Leaves the app in the background for `ms`. */
+export async function resumeAfter(ms: number) {
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + ms);
+  await setAppState('active');
+}
+
 async function start(url: string) {
   quit();
   const app = renderRouter(ROUTES, { initialUrl: url });

@@ -7,7 +7,7 @@ import {
   advance,
   renderApp,
   reopenApp,
-  setAppState,
+  resumeAfter,
 } from '../support/render-app';
 import { FILE, NEW, OLD } from './old-and-new';
 
@@ -20,12 +20,6 @@ const press = async (name: string) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 const version = (metro: typeof OLD) =>
   screen.findByText(`Version ${metaOf(metro).version}`);
-
-async function resumeAfter(ms: number) {
-  await setAppState('background');
-  jest.setSystemTime(Date.now() + ms);
-  await setAppState('active');
-}
 
 describe('unprompted checks', () => {
   test('come at most hourly, mark the gear and download nothing', async () => {

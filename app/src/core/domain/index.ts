@@ -4,3 +4,4 @@ export { causeText, logCause, onDevice } from './causes';
 export { currentInstant } from './clock';
 export type { Attempt, Failure } from './failure';
 export type * from './storage';
+export { syncRequest } from './sync-request';

@@ -29,6 +29,10 @@ export const spoken = (...all: Parts): string => all.filter(Boolean).join(', ');
 export const dotted = (...all: Parts): string =>
   all.filter(Boolean).join(' · ');
 
+/** The same for a title and what follows it. */
+export const sentences = (...all: Parts): string =>
+  all.filter(Boolean).join('. ');
+
 /** "480 KB" or "3.2 MB", counted in thousands as phones do. */
 export function sizeText(bytes: number): string {
   return bytes > 999_000

@@ -1,4 +1,4 @@
 export { useTimeFormatter, type TimeFormatter } from './use-time-formatter';
 export { useMoment, type Moment } from './use-moment';
-export { useNow } from './use-now';
+export { useNow, useToday } from './use-now';
 export * from './words';

@@ -1,6 +1,11 @@
-import { startOfMinute, type Instant } from '@offline-transit/timetable/time';
+import {
+  startOfMinute,
+  type Instant,
+  type IsoDate,
+} from '@offline-transit/timetable/time';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useTimetable } from '@/core/database';
 import { currentInstant } from '@/core/domain';
 
 const MINUTE_MS = 60_000;
@@ -24,4 +29,9 @@ function subscribe(onChange: () => void): () => void {
 /** The start of the current minute. It moves on by itself, and on resume. */
 export function useNow(): Instant {
   return useSyncExternalStore(subscribe, () => startOfMinute(currentInstant()));
+}
+
+/** The agency's date. */
+export function useToday(): IsoDate {
+  return useTimetable().zone.wallTime(useNow()).date;
 }

@@ -1,12 +1,9 @@
-import type { Feed } from '@offline-transit/timetable/format';
 import type { Coverage } from '@offline-transit/timetable/queries';
 import { dateOf, type IsoDate } from '@offline-transit/timetable/time';
-import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
-import { useTimetable } from '@/core/database';
-import { links } from '@/core/links';
+import { syncRequest } from '@/core/domain';
 import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import {
@@ -16,37 +13,15 @@ import {
   useTimeFormatter,
   weekdayText,
 } from '@/core/time';
+import { feedNames } from '@/core/wording';
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 
-const SYNC: Action = {
-  label: t('time.sync'),
-  onPress: () => router.push(links.settings),
+/** Syncs in place. */
+export const SYNC: Action = {
+  label: t('sync.sync'),
+  onPress: () => void syncRequest.get()(),
 };
-
-/** Belongs on every screen that shows times. It is absent while all is well. */
-export function TimeNotes(): ReactNode {
-  return (
-    <>
-      <OutdatedBanner />
-      <ZoneNote />
-    </>
-  );
-}
-
-function OutdatedBanner(): ReactNode {
-  const { header, zone } = useTimetable();
-  const today = zone.wallTime(useNow()).date;
-  if (header.validUntil >= today) return null;
-  return (
-    <Banner
-      kind="warning"
-      title={t('time.outdated')}
-      text={t('time.outdatedSince', { date: dateText(header.validUntil) })}
-      action={SYNC}
-    />
-  );
-}
 
 /** Names the agency's zone where the device's clock differs from it. */
 export function ZoneNote(): ReactNode {
@@ -61,10 +36,6 @@ export function ZoneNote(): ReactNode {
       text={t('time.zoneNote', { zone: name, clock: format.time(now) })}
     />
   );
-}
-
-function namesOf(feeds: readonly Feed[]): string {
-  return [...new Set(feeds.map((feed) => feed.name))].join(', ');
 }
 
 /** Says whose times are missing or thin on a date that others cover. */
@@ -89,7 +60,7 @@ export function CoverageNotes({ coverage }: { coverage: Coverage }): ReactNode {
       {coverage.thin.length > 0 && (
         <Banner
           kind="warning"
-          text={t('time.thin', { names: namesOf(coverage.thin) })}
+          text={t('time.thin', { names: feedNames(coverage.thin) })}
         />
       )}
     </>

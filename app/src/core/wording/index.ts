@@ -1,3 +1,4 @@
+export * from './coverage';
 export * from './departures';
 export * from './places';
 export * from './spans';

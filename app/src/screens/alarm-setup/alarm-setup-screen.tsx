@@ -12,7 +12,7 @@ import { t } from '@/core/strings';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   ScrollScreen,
-  TimeNotes,
+  ZoneNote,
   TitleCard,
   Unanswered,
   goBack,
@@ -57,7 +57,7 @@ export function AlarmSetupScreen(): ReactNode {
   return (
     <ScrollScreen>
       <TitleCard title={t('alarms.title')} />
-      <TimeNotes />
+      <ZoneNote />
       <AlarmForm leg={leg} onSet={goBack} />
     </ScrollScreen>
   );

@@ -22,7 +22,7 @@ import {
   ScreenHead,
   Section,
   Segments,
-  TimeNotes,
+  ZoneNote,
   TitleCard,
   Unanswered,
 } from '@/core/widgets';
@@ -81,7 +81,7 @@ function LineDetail({
               action={<FavoriteStar target={{ kind: 'line', line }} />}
             />
             <AdvisoryBanner line={line} />
-            <TimeNotes />
+            <ZoneNote />
             <Segments
               label={t('lines.direction')}
               options={directions.map(({ destinations, via }, value) => ({

@@ -13,7 +13,7 @@ import {
   minutesBetween,
   useTimeFormatter,
 } from '@/core/time';
-import { Button, TimeNotes, TitleCard } from '@/core/widgets';
+import { Button, ZoneNote, TitleCard } from '@/core/widgets';
 import { JourneyLegs, JourneyMap } from '@/features/journeys';
 
 interface ChosenJourneyProps {
@@ -65,7 +65,7 @@ export function ChosenJourney({
           label={t('journeys.setAlarm')}
           onPress={() => router.push(links.alarm(legs.at(-1)!))}
         />
-        <TimeNotes />
+        <ZoneNote />
         <JourneyLegs journey={journey} date={date} />
       </ScrollView>
     </MapLayout>

@@ -16,7 +16,7 @@ import {
   MomentPicker,
   ReadFailed,
   ScrollScreen,
-  TimeNotes,
+  ZoneNote,
   WorkBar,
 } from '@/core/widgets';
 import { FavoriteStar } from '@/features/favorites';
@@ -85,7 +85,7 @@ export function RouteScreen(): ReactNode {
         </View>
       </View>
       <MomentPicker moment={moment} />
-      <TimeNotes />
+      <ZoneNote />
       {ends.error ? <ReadFailed error={ends.error} /> : !settled && <WorkBar />}
       {settled &&
         (from && to ? (

@@ -1,4 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { useIsFocused } from 'expo-router';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import Map from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/core/strings';
 import { fonts, useColors } from '@/core/theme';
+import { SyncLine } from '@/features/sync';
 
 const TABS = [
   ['map', Map],
@@ -19,6 +21,9 @@ const TABS = [
 
 const BAR_HEIGHT = 56;
 
+/** A screen that lies over the tabs has the line itself. */
+const TabsFoot = (): ReactNode => useIsFocused() && <SyncLine />;
+
 export function TabsScreen(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -26,6 +31,12 @@ export function TabsScreen(): ReactNode {
     <Tabs
       initialRouteName="lines"
       backBehavior="history"
+      tabBar={(props) => (
+        <>
+          <TabsFoot />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.green,

@@ -13,7 +13,7 @@ import {
   Screen,
   ScreenHead,
   Text,
-  TimeNotes,
+  ZoneNote,
   TitleCard,
   Unanswered,
 } from '@/core/widgets';
@@ -59,7 +59,7 @@ export function TripScreen(): ReactNode {
           </Inline>
         }
       />
-      <TimeNotes />
+      <ZoneNote />
     </ScreenHead>
   );
   return (

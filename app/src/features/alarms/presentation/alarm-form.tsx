@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { durationText, useNow, useTimeFormatter } from '@/core/time';
+import { durationText, useTimeFormatter, useToday } from '@/core/time';
 import {
   Banner,
   Button,
@@ -31,7 +31,7 @@ export function AlarmForm({
   onSet(): void;
 }): ReactNode {
   const format = useTimeFormatter();
-  const today = format.zone.wallTime(useNow()).date;
+  const today = useToday();
   const [leadMin, setLeadMin] = useState<number>(LEAD_MINUTES.usual);
   const [refusal, setRefusal] = useState<Refusal>();
   const [busy, setBusy] = useState(false);

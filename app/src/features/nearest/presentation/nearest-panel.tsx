@@ -11,7 +11,7 @@ import {
   MODE_ICONS,
   ReadFailed,
   Text,
-  TimeNotes,
+  ZoneNote,
 } from '@/core/widgets';
 import { FixNotes } from './fix-notes';
 import { NearestRow } from './nearest-row';
@@ -94,7 +94,7 @@ function Stations({
   return (
     <>
       <FixNotes access={access} fix={fix} nearestM={stations[0].distanceM} />
-      <TimeNotes />
+      <ZoneNote />
       {stations.map((nearby, index) => (
         <NearestRow
           key={nearby.station.id}

@@ -9,7 +9,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, type ReactNode } from 'react';
 import { t } from '@/core/strings';
 import { useTimeFormatter, weekdayText, type Moment } from '@/core/time';
-import { Banner, CoverageNotes, NotCovered, TimeNotes } from '@/core/widgets';
+import { Banner, CoverageNotes, NotCovered, ZoneNote } from '@/core/widgets';
 import { emptyText } from './schedule-words';
 
 interface ScheduleNotesProps {
@@ -33,7 +33,7 @@ export function ScheduleNotes({
   const next = empty?.next && format.zone.wallTime(empty.next.at);
   return (
     <>
-      <TimeNotes />
+      <ZoneNote />
       <CoverageNotes coverage={coverage} />
       {unusual && (
         <Banner

@@ -1,4 +1,5 @@
 import { ANY_DB_META, type DbMeta } from '@offline-transit/timetable/contract';
+import type { Header } from '@offline-transit/timetable/format';
 import { Result, err, ok, safeTry } from 'neverthrow';
 import {
   logCause,
@@ -52,23 +53,30 @@ export function restoreSchedule(
 }
 
 /**
- * Downloads, verifies and opens `meta`'s file, and only then makes it current.
- * On any failure, the schedule in use stays as it was.
+ * Downloads, verifies and opens `meta`'s file, and only then makes it current,
+ * if `accepts` its header. Otherwise the outcome is false. Then, as on any
+ * failure, the schedule in use stays as it was.
  */
 export async function installSchedule(
   state: StateHolder<Schedules>,
   meta: DbMeta,
   onProgress: OnProgress,
-): Promise<Result<void, Failure>> {
+  accepts: (header: Header) => boolean,
+): Promise<Result<boolean, Failure>> {
   const installed = await safeTry(async function* () {
     yield* downloadFile(scheduleFile(meta), onProgress);
     const opened = yield* openSchedule(meta);
     if (!opened) return err<never, Failure>({ kind: 'storage' });
+    if (!accepts(opened.timetable.header)) {
+      await opened.close();
+      return ok(false);
+    }
     const { writeRecord } = scheduleDevice.get();
     yield* onDevice(() => writeRecord(JSON.stringify(meta))).orTee(
       opened.close,
     );
-    return ok(makeCurrent(state, opened));
+    makeCurrent(state, opened);
+    return ok(true);
   });
   const inUse = state.getState().schedule?.meta;
   await tidyFiles(inUse, installed.isOk() ? 'drop' : 'keep');

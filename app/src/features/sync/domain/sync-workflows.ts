@@ -1,73 +1,134 @@
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import { err, ok, type Result } from 'neverthrow';
-import type { Failure, Schedules, StateHolder } from '@/core/domain';
+import {
+  currentInstant,
+  type Failure,
+  type Schedules,
+  type StateHolder,
+} from '@/core/domain';
+import { isNeeded, refusalOf, type Offer, type Starter } from './offer';
 import { tidyFiles } from './schedule-file';
 import { installSchedule } from './swap';
-import { askBackend, type Published } from './update-checks';
+import {
+  anHourSince,
+  askBackend,
+  offerOf,
+  type Published,
+} from './update-checks';
 
-/** How far the rider's latest check or sync has come. */
+/** How far the latest check or sync has come. After `checked`, nothing changed. */
 export type SyncState =
   | { status: 'idle' | 'checking' | 'checked' | 'synced' }
   | { status: 'downloading'; receivedBytes: number; totalBytes: number }
   | { status: 'failed'; action: 'check' | 'sync'; failure: Failure };
 
+export const isBusy = ({ status }: SyncState): boolean =>
+  status === 'checking' || status === 'downloading';
+
 type Outcome = Result<'idle' | 'checked' | 'synced', Failure>;
+
+interface SyncWorkflows {
+  checkForUpdate(): Promise<void>;
+  syncSchedule(): Promise<void>;
+  /**
+   * For launch and resume. Asks the backend quietly, at most hourly, and
+   * downloads only where the stored schedule no longer covers today.
+   */
+  keepCovered(): Promise<void>;
+  /** For once the rider has seen it, so that an old outcome does not greet them. */
+  forgetOutcome(): void;
+}
 
 export function syncWorkflows(
   state: StateHolder<SyncState>,
   schedules: StateHolder<Schedules>,
   published: StateHolder<Published>,
-): {
-  checkForUpdate(): Promise<void>;
-  syncSchedule(): Promise<void>;
-  /** For when the rider leaves, so that an old outcome does not greet them. */
-  forgetOutcome(): void;
-} {
+): SyncWorkflows {
   const show = (next: SyncState): void => state.setState(next, true);
-  const isBusy = (): boolean =>
-    ['checking', 'downloading'].includes(state.getState().status);
+  /** When the app's own download last failed in a way that would recur. */
+  let gaveUpAt: number | null = null;
 
   async function run(
     action: 'check' | 'sync',
-    onAnswer: (meta: DbMeta) => Promise<Outcome>,
+    work: () => Promise<Outcome>,
   ): Promise<void> {
-    if (isBusy()) return;
+    if (isBusy(state.getState())) return;
     show({ status: 'checking' });
-    const reply = await askBackend(published);
-    const outcome = reply.isOk()
-      ? await onAnswer(reply.value)
-      : err(reply.error);
+    const outcome = await work();
     if (outcome.isOk()) show({ status: outcome.value });
     else show({ status: 'failed', action, failure: outcome.error });
   }
 
-  async function install(meta: DbMeta): Promise<Outcome> {
+  async function install(meta: DbMeta, starter: Starter): Promise<Outcome> {
     const { schedule } = schedules.getState();
-    if (meta.sha256 === schedule?.meta.sha256) {
-      await tidyFiles(meta, 'drop');
+    const offer = offerOf({ ...published.getState(), meta }, schedule?.meta);
+    const isSafe = (known: Offer): boolean =>
+      !schedule ||
+      !refusalOf(schedule.timetable, known, currentInstant(), starter);
+    if (!offer || !isSafe(offer)) {
+      await tidyFiles(schedule?.meta, 'drop');
       return ok('checked');
     }
     const totalBytes = meta.sizeBytes;
-    const installed = await installSchedule(schedules, meta, (receivedBytes) =>
-      show({ status: 'downloading', receivedBytes, totalBytes }),
+    const installed = await installSchedule(
+      schedules,
+      meta,
+      (receivedBytes) =>
+        show({ status: 'downloading', receivedBytes, totalBytes }),
+      ({ feeds }) => {
+        if (isSafe({ meta, feeds })) return true;
+        published.setState({ refused: { sha256: meta.sha256, feeds } });
+        return false;
+      },
     );
-    // The first download is no update, and leaves Settings nothing to report.
-    return installed.map(() => (schedule ? 'synced' : 'idle'));
+    // The first download is no update, and leaves nothing to report.
+    const done = schedule ? 'synced' : 'idle';
+    return installed.map((swapped) => (swapped ? done : 'checked'));
   }
 
   /** A download that does not match may be a version published meanwhile. */
-  async function installLatest(meta: DbMeta): Promise<Outcome> {
-    const first = await install(meta);
+  async function installLatest(
+    meta: DbMeta,
+    starter: Starter,
+  ): Promise<Outcome> {
+    const first = await install(meta, starter);
     if (first.isOk() || first.error.kind !== 'damagedDownload') return first;
     const latest = (await askBackend(published)).unwrapOr(meta);
-    return latest.sha256 === meta.sha256 ? first : install(latest);
+    return latest.sha256 === meta.sha256 ? first : install(latest, starter);
+  }
+
+  /** The rider asked for nothing, so a refusal or no network is no news. */
+  async function installUnasked(meta: DbMeta): Promise<Outcome> {
+    const outcome = await installLatest(meta, 'app');
+    if (outcome.isOk())
+      return outcome.value === 'synced' ? outcome : ok('idle');
+    if (outcome.error.kind === 'offline') return ok('idle');
+    if (outcome.error.kind !== 'interrupted') gaveUpAt = Date.now();
+    return outcome;
   }
 
   return {
-    checkForUpdate: () => run('check', async () => ok('checked')),
-    syncSchedule: () => run('sync', installLatest),
+    checkForUpdate: () =>
+      run('check', async () =>
+        (await askBackend(published)).map(() => 'checked'),
+      ),
+    syncSchedule: () =>
+      run('sync', async () => {
+        const reply = await askBackend(published);
+        if (reply.isErr()) return err(reply.error);
+        return installLatest(reply.value, 'rider');
+      }),
+    async keepCovered() {
+      const { checkedAt } = published.getState();
+      if (anHourSince(checkedAt)) await askBackend(published);
+      const { schedule } = schedules.getState();
+      const offer = offerOf(published.getState(), schedule?.meta);
+      if (!schedule || !offer || !anHourSince(gaveUpAt)) return;
+      if (!isNeeded(schedule.timetable, offer, currentInstant())) return;
+      await run('sync', () => installUnasked(offer.meta));
+    },
     forgetOutcome() {
-      if (!isBusy()) show({ status: 'idle' });
+      if (!isBusy(state.getState())) show({ status: 'idle' });
     },
   };
 }

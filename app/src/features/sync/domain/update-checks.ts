@@ -1,7 +1,8 @@
 import { ANY_DB_META, type DbMeta } from '@offline-transit/timetable/contract';
-import { FORMAT_VERSION } from '@offline-transit/timetable/format';
+import { FORMAT_VERSION, type Feed } from '@offline-transit/timetable/format';
 import type { Result } from 'neverthrow';
 import { fetchJson, type Failure, type StateHolder } from '@/core/domain';
+import type { Offer } from './offer';
 import { readableMeta } from './schedule-file';
 
 const HOUR_MS = 3_600_000;
@@ -13,6 +14,25 @@ export interface Published {
   meta: DbMeta | null;
   /** Set when it last offered a newer format: the one that this app reads. */
   outgrownFormat: number | null;
+  /** The file last opened and refused, to judge again without a download. */
+  refused: { sha256: string; feeds: Feed[] } | null;
+}
+
+/** What is known of the published schedule, unless it is the installed one. */
+export function offerOf(
+  { meta, refused }: Pick<Published, 'meta' | 'refused'>,
+  installed: DbMeta | undefined,
+): Offer | undefined {
+  if (!meta || meta.sha256 === installed?.sha256) return undefined;
+  return refused?.sha256 === meta.sha256
+    ? { meta, feeds: refused.feeds }
+    : { meta };
+}
+
+/** A clock that was set back counts as an hour gone. */
+export function anHourSince(ms: number | null): boolean {
+  const age = Date.now() - (ms ?? -Infinity);
+  return age < 0 || age >= HOUR_MS;
 }
 
 let latestRequest = 0;
@@ -33,10 +53,4 @@ export async function askBackend(
     state.setState({ checkedAt });
   }
   return reply;
-}
-
-/** Asks quietly, at most hourly. A clock that was set back makes it due. */
-export async function checkIfDue(state: StateHolder<Published>): Promise<void> {
-  const age = Date.now() - (state.getState().checkedAt ?? -Infinity);
-  if (age < 0 || age >= HOUR_MS) await askBackend(state);
 }

@@ -14,7 +14,8 @@ import { ScheduleCard } from './schedule-card';
 import {
   checkForUpdate,
   syncSchedule,
-  useNewerSchedule,
+  tryAgain,
+  useOffer,
   useSyncState,
 } from './sync-state';
 
@@ -40,19 +41,13 @@ function NextStep(): ReactNode {
       );
     case 'downloading':
       return <DownloadProgress label={t('sync.downloading')} {...state} />;
-    case 'failed': {
-      const again = state.action === 'sync' ? syncSchedule : checkForUpdate;
+    case 'failed':
       return (
         <>
           <Trouble failure={state.failure} />
-          <Button
-            kind="primary"
-            label={t('common.retry')}
-            onPress={() => void again()}
-          />
+          <Button kind="primary" {...tryAgain(state.action)} />
         </>
       );
-    }
     default:
       return <WorkBar />;
   }
@@ -60,7 +55,7 @@ function NextStep(): ReactNode {
 
 /** Asks the backend what it publishes, and offers to download it. */
 export function FirstDownload(): ReactNode {
-  const meta = useNewerSchedule();
+  const meta = useOffer()?.meta;
   useEffect(() => void checkForUpdate(), []);
   return (
     <>

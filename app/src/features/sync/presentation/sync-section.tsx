@@ -1,10 +1,9 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useInstalledMeta } from '@/core/database';
-import { dotted, sizeText, t } from '@/core/strings';
+import { t } from '@/core/strings';
 import { dateText } from '@/core/time';
 import {
   Banner,
@@ -18,59 +17,34 @@ import {
 import { ScheduleCard } from './schedule-card';
 import {
   checkForUpdate,
-  forgetOutcome,
   syncSchedule,
-  useAppTooOld,
-  useNewerSchedule,
+  useOutlook,
   useSyncState,
+  type Outlook,
 } from './sync-state';
+import { answerWords, standingWords } from './sync-words';
 
-function SyncStatus(): ReactNode {
+function SyncStatus({ outlook }: { outlook: Outlook }): ReactNode {
   const state = useSyncState();
-  const newer = useNewerSchedule();
-  const appTooOld = useAppTooOld();
-
+  const { newer, appTooOld } = outlook;
   if (state.status === 'checking') return <WorkBar />;
   if (state.status === 'downloading') {
     return <DownloadProgress label={t('sync.downloading')} {...state} />;
   }
-  if (appTooOld) {
-    return (
-      <Banner
-        kind="warning"
-        title={t('sync.newer')}
-        text={t('failures.appTooOld')}
-      />
-    );
-  }
-  if (state.status === 'failed') {
+  if (state.status === 'failed' && !appTooOld) {
     const title = t(`sync.${state.action}Failed`);
     return <FailureBanner title={title} failure={state.failure} />;
   }
-  if (newer) {
-    const published = t('sync.published', {
-      date: dateText(newer.publishedAt),
-    });
-    return (
-      <Banner
-        kind="good"
-        icon={Download}
-        title={t('sync.newer')}
-        text={dotted(published, sizeText(newer.sizeBytes))}
-      />
-    );
-  }
-  if (state.status === 'idle') return null;
-  const title = t(state.status === 'synced' ? 'sync.synced' : 'sync.upToDate');
-  return <Banner kind="good" icon={CircleCheck} title={title} />;
+  if (state.status === 'idle' && !newer && !appTooOld) return null;
+  return <Banner {...answerWords(outlook, state.status === 'synced')} />;
 }
 
 /** The installed schedule, and the way to a newer one. */
 export function SyncSection(): ReactNode {
   const meta = useInstalledMeta();
   const downloading = useSyncState(({ status }) => status === 'downloading');
-  const newer = useNewerSchedule();
-  useEffect(() => forgetOutcome, []);
+  const outlook = useOutlook();
+  const warning = standingWords(outlook.standing);
   return (
     <Section title={t('sync.title')}>
       <ScheduleCard
@@ -80,7 +54,8 @@ export function SyncSection(): ReactNode {
           t('sync.published', { date: dateText(meta.publishedAt) }),
         ]}
       />
-      <SyncStatus />
+      {warning && <Banner {...warning} />}
+      <SyncStatus outlook={outlook} />
       {!downloading && (
         <Inline>
           <Button
@@ -92,7 +67,7 @@ export function SyncSection(): ReactNode {
           />
           <Button
             small
-            kind={newer ? 'primary' : 'secondary'}
+            kind={outlook.newer ? 'primary' : 'secondary'}
             label={t('sync.sync')}
             icon={Download}
             onPress={() => void syncSchedule()}
