@@ -3,11 +3,11 @@ import { memoize } from 'es-toolkit';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import { BLANK, type StopTime } from '../gtfs/stop-times';
+import { BLANK, type StopTime } from '../gtfs/stop-time-rows';
 import type { GtfsStop } from '../gtfs/stops';
 import type { GtfsTrip } from '../gtfs/trips';
 import { interpolate } from './interpolate';
-import { orderedStopTimes } from './ordered-stop-times';
+import { orderedStopTimes, placeOf } from './ordered-stop-times';
 
 const NOT_ALLOWED = 1;
 
@@ -38,9 +38,9 @@ function keyOf({ buffer, byteOffset, byteLength }: Int32Array): string {
 
 /**
  * Reduces a feed's trips to the few calls and timings that they share. The
- * function gives undefined where no rider could board the trip.
+ * function gives undefined where a trip has a fault, or no rider could board it.
  *
- * @throws FeedError where a trip's times cannot be read without guessing.
+ * @throws FeedError past the limit on distinct calls.
  */
 export function deduplicator(
   feed: GtfsFeed,
@@ -54,10 +54,10 @@ export function deduplicator(
   let distinctCalls = 0;
 
   /** Riders still board at the last known stop if the trip goes on from it. */
-  function callsOf(known: StopTime[], last: StopTime): Call[] {
+  function callsOf(known: StopTime[], last: StopTime | undefined): Call[] {
     known.forEach((each, index) => {
       const flags = +(each.departure === BLANK) + 2 * +(each === last);
-      scratch[index] = each.call.index * 4 + flags;
+      scratch[index] = (each.call.index * 4 + each.dropOff) * 4 + flags;
     });
     const key = keyOf(scratch.subarray(0, known.length));
     const seen = callLists.get(key);
@@ -72,7 +72,7 @@ export function deduplicator(
     const calls = known.map((each, index): Call => ({
       stop: each.call.stop!,
       pickup: each === last ? NOT_ALLOWED : each.call.pickup,
-      dropOff: index === 0 ? NOT_ALLOWED : each.call.dropOff,
+      dropOff: index === 0 ? NOT_ALLOWED : each.dropOff,
       approximate: each.departure === BLANK,
       headsign: each === last ? '' : each.call.headsign,
     }));
@@ -81,20 +81,25 @@ export function deduplicator(
   }
 
   return (trip) => {
-    const all = orderedStopTimes(feed, trip);
-    const known = all.filter(({ call }) => {
-      if (!call.stop) notes.add('unknownStop', JSON.stringify(call.stopId));
-      return call.stop;
+    const ordered = orderedStopTimes(feed, trip);
+    if (!ordered) return undefined;
+    const { stopTimes: all, terminus } = ordered;
+    const known = all.filter((each) => {
+      const { stop, stopId } = each.call;
+      if (stop) return true;
+      notes.at('unknownStop', placeOf(each, 'stop_id'), JSON.stringify(stopId));
+      return false;
     });
-    const last = all.at(-1);
-    if (known.length === 0 || known[0] === last) {
-      notes.add('shortTrip', `trip ${trip.id}`);
+    if (known.length === 0 || known[0] === terminus) {
+      const place = { file: 'trips.txt', line: trip.line, column: 'trip_id' };
+      notes.at('shortTrip', place, `trip ${trip.id}`);
       return undefined;
     }
-    const calls = callsOf(known, last!);
-    const blanks = known.filter(({ departure }) => departure === BLANK).length;
-    if (blanks > 0) {
-      notes.add('blankTime', `trip ${trip.id}`, blanks);
+    const calls = callsOf(known, terminus);
+    const blanks = known.filter(({ departure }) => departure === BLANK);
+    if (blanks[0]) {
+      const place = placeOf(blanks[0], 'departure_time');
+      notes.at('blankTime', place, `trip ${trip.id}`, blanks.length);
       interpolate(all);
     }
     const start = known[0]!.departure;

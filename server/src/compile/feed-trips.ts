@@ -4,7 +4,12 @@ import type { Calendar } from '../gtfs/calendars';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import type { Frequency, GtfsTrip, GtfsTripRow } from '../gtfs/trips';
+import {
+  isRunning,
+  type Frequency,
+  type GtfsTrip,
+  type GtfsTripRow,
+} from '../gtfs/trips';
 import {
   deduplicator,
   type Call,
@@ -12,6 +17,7 @@ import {
   type TripStopTimes,
 } from './deduplicator';
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
+import { accountForFaults } from './faulty-trips';
 import type { Services } from './services';
 import { tripCountsOf, type TripCount } from './trip-counts';
 
@@ -36,7 +42,7 @@ export interface FeedTrips extends Omit<GtfsFeed, 'trips' | 'stopTimes'> {
   tripCounts: TripCount[];
 }
 
-/** @throws FeedError where a trip is unreadable, or none ever runs. */
+/** @throws FeedError where many trips cannot be mended, or none ever runs. */
 export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
   const { id, digest, info, unlistedTrips, shapes, transfers, notes } = feed;
   const stopTimesOf = deduplicator(feed);
@@ -47,7 +53,7 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
 
   // In order of id, so that the order of rows leaves no trace.
   for (const trip of sortBy(feed.trips, ['id'])) {
-    const stopTimes = trip.tripRows.size > 0 && stopTimesOf(trip);
+    const stopTimes = isRunning(trip) && stopTimesOf(trip);
     if (!stopTimes) continue;
     const { calls, timing } = stopTimes;
     const starts = startsOf(stopTimes, trip.frequencies);
@@ -74,11 +80,11 @@ export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
   }
 
   const coverage = coveredDatesOf(runs, services);
+  accountForFaults(feed, kept.size);
   if (!coverage) {
-    const causes = notes.sentences().map((sentence) => `\n${sentence}`);
     throw new FeedError(
       { feed: id },
-      `no trip runs on any date${causes.join('')}`,
+      notes.explain('no trip runs on any date'),
     );
   }
   return {

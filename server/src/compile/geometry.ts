@@ -75,7 +75,6 @@ function shapeFinder({
 }: FeedTrips): (ids: string[], stops: GtfsStop[]) => FlatShape | undefined {
   const flatOf = memoize((id: string) => {
     const points = shapes(id);
-    if (!points) notes.add('missingShape', id);
     return points && FlatShape.through(points);
   });
   const strays = new Set<string>();
@@ -84,7 +83,9 @@ function shapeFinder({
       const flat = flatOf(id);
       const fitted = flat?.along(stops);
       if (fitted) return fitted;
-      if (flat && !strays.has(id)) notes.add('strayShape', id);
+      if (flat && !strays.has(id)) {
+        notes.at('strayShape', { file: 'shapes.txt' }, `shape ${id}`);
+      }
       strays.add(id);
     }
     return undefined;

@@ -68,6 +68,9 @@ function namesNextStops(
     }
   }
   const misused = given > 0 && matching * 10 >= given * 9;
-  if (misused) notes.add('nextStopHeadsign', JSON.stringify(example), given);
+  if (misused) {
+    const place = { file: 'stop_times.txt', column: 'stop_headsign' };
+    notes.at('nextStopHeadsign', place, JSON.stringify(example), given);
+  }
   return misused;
 }

@@ -1,6 +1,6 @@
 import { metresBetween } from '@offline-transit/timetable/geo';
 import { sum, windowed } from 'es-toolkit';
-import { BLANK, type StopTime } from '../gtfs/stop-times';
+import { BLANK, type StopTime } from '../gtfs/stop-time-rows';
 
 /** Gives each blank call a time between those around it, by distance. */
 export function interpolate(stopTimes: StopTime[]): void {

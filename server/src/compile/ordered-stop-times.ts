@@ -1,40 +1,65 @@
-import { DAY, MINUTE } from '@offline-transit/timetable/time';
-import { FeedError } from '../gtfs/feed-error';
+import type { Place } from '../gtfs/feed-error';
 import type { NoteKind } from '../gtfs/notes';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import { BLANK, type StopTime } from '../gtfs/stop-times';
-import { restartsAtMidnight, type GtfsTrip } from '../gtfs/trips';
+import { BLANK, ON_DEMAND, type StopTime } from '../gtfs/stop-time-rows';
+import type { GtfsTrip } from '../gtfs/trips';
+import { mendTimes, type Verdicts } from './mend-times';
 
-/** A step back in time that rounding in the publisher's tools can explain. */
-const SLIP = 5 * MINUTE;
+export interface OrderedStopTimes {
+  /** With times that run forwards. Those between the two ends may be blank. */
+  stopTimes: StopTime[];
+  /** The last of them, unless the trip goes on from there on demand. */
+  terminus: StopTime | undefined;
+}
 
-interface Verdicts {
-  note(kind: NoteKind): void;
-  refuse(stopTime: StopTime, column: string, reason: string): never;
+export function placeOf({ line }: StopTime, column: string): Place {
+  return { file: 'stop_times.txt', line, column };
 }
 
 /**
- * A trip's calls in order, with times that run forwards. Calls between the
- * first and the last may be blank.
- *
- * @throws FeedError where the order or a time would be a guess.
+ * A trip's fixed calls in order. Where the order or a time would be a guess, it
+ * gives undefined, and the trip its `fault`.
  */
-export function orderedStopTimes(feed: GtfsFeed, trip: GtfsTrip): StopTime[] {
+export function orderedStopTimes(
+  feed: GtfsFeed,
+  trip: GtfsTrip,
+): OrderedStopTimes | undefined {
+  const repairs: [NoteKind, Place][] = [];
   const verdicts: Verdicts = {
-    note: (kind) => feed.notes.add(kind, `trip ${trip.id}`),
-    refuse({ line }, column, reason) {
-      const place = { feed: feed.id, file: 'stop_times.txt', line, column };
-      throw new FeedError(place, `trip ${trip.id} ${reason}`);
+    note: (kind, at, column) => repairs.push([kind, placeOf(at, column)]),
+    drop(kind, at, column, cause) {
+      trip.fault ??= { kind, place: placeOf(at, column), cause };
     },
   };
-  const stopTimes = inSequence(feed.stopTimes(trip), verdicts);
-  if (stopTimes.length < 2) return stopTimes;
+  const rows = feed.stopTimes(trip);
+  const zones = rows.filter(({ departure }) => departure === ON_DEMAND);
+  for (const zone of zones) verdicts.note('onDemand', zone, 'departure_time');
+  const fixed = inSequence(
+    rows.filter(({ departure }) => departure !== ON_DEMAND),
+    verdicts,
+  );
+  const last = fixed.at(-1);
+  const goesOn = last && leavesFor(zones, last, Infinity);
+  const stopTimes =
+    fixed.length > 1 || goesOn ? mended(fixed, zones, verdicts) : fixed;
+  if (trip.fault) return undefined;
+  for (const repair of repairs) feed.notes.at(...repair, `trip ${trip.id}`);
+  return { stopTimes, terminus: goesOn ? undefined : stopTimes.at(-1) };
+}
+
+function mended(
+  fixed: StopTime[],
+  zones: StopTime[],
+  verdicts: Verdicts,
+): StopTime[] {
+  const timed = fixed.filter(({ departure }) => departure !== BLANK);
+  mendTimes(timed, verdicts);
+  const stopTimes = withRepeatsJoined(fixed, zones, verdicts);
   for (const end of [stopTimes[0]!, stopTimes.at(-1)!]) {
     if (end.departure !== BLANK) continue;
-    verdicts.refuse(end, 'departure_time', 'needs a time at each end');
+    const cause = 'a first or last call needs a time';
+    verdicts.drop('untimedTrip', end, 'departure_time', cause);
   }
-  const timed = stopTimes.filter((stopTime) => stopTime.departure !== BLANK);
-  if (stepBack(timed, 0) >= 0) mendTimes(timed, verdicts);
   return stopTimes;
 }
 
@@ -58,79 +83,49 @@ function inSequence(stopTimes: StopTime[], verdicts: Verdicts): StopTime[] {
       before.arrival === stopTime.arrival &&
       before.call === stopTime.call
     ) {
-      verdicts.note('repeatedRow');
+      verdicts.note('repeatedRow', stopTime, 'stop_sequence');
       return false;
     }
     const sameStop = before.call.stopId === stopTime.call.stopId;
     if (sameTime || sameStop || before.departure === BLANK) {
-      const reason = `has this stop_sequence on line ${before.line} too`;
-      verdicts.refuse(stopTime, 'stop_sequence', reason);
+      const cause = `line ${before.line} has this stop_sequence too`;
+      verdicts.drop('badSequence', stopTime, 'stop_sequence', cause);
     }
-    verdicts.note('sharedSequence');
+    verdicts.note('sharedSequence', stopTime, 'stop_sequence');
     return true;
   });
 }
 
-/** The first call with a time over `slip` before an earlier one, or -1. */
-function stepBack(timed: StopTime[], slip: number): number {
-  let latest = 0;
-  return timed.findIndex(({ arrival, departure }) => {
-    const back = Math.max(
-      latest - arrival,
-      Math.max(latest, arrival) - departure,
-    );
-    latest = Math.max(latest, arrival, departure);
-    return back > slip;
+/** True where an on-demand call elsewhere lies between `from` and `sequence`. */
+function leavesFor(
+  zones: StopTime[],
+  from: StopTime,
+  sequence: number,
+): boolean {
+  return zones.some(
+    (zone) =>
+      zone.sequence > from.sequence &&
+      zone.sequence < sequence &&
+      zone.call.stopId !== from.call.stopId,
+  );
+}
+
+/** Calls in a row at one stop arrive as the first, and leave as the last. */
+function withRepeatsJoined(
+  stopTimes: StopTime[],
+  zones: StopTime[],
+  verdicts: Verdicts,
+): StopTime[] {
+  return stopTimes.filter((stopTime, index) => {
+    const next = stopTimes[index + 1];
+    const { stop } = stopTime.call;
+    if (!stop || next?.call.stop !== stop) return true;
+    if (leavesFor(zones, stopTime, next.sequence)) return true;
+    verdicts.note('repeatedCall', next, 'stop_id');
+    next.dropOff = stopTime.dropOff;
+    if (stopTime.arrival !== BLANK) next.arrival = stopTime.arrival;
+    if (next.departure === BLANK) next.departure = stopTime.departure;
+    next.arrival = Math.min(next.arrival, next.departure);
+    return false;
   });
-}
-
-function mendTimes(timed: StopTime[], verdicts: Verdicts): void {
-  const moved = acrossMidnight(timed);
-  const wrong = stepBack(moved, SLIP);
-  if (wrong < 0) {
-    if (stepBack(timed, SLIP) >= 0) verdicts.note('pastMidnight');
-    if (stepBack(moved, 0) >= 0) verdicts.note('slippedTime');
-    moved.forEach(({ arrival, departure }, index) => {
-      const times = { arrival: Math.min(arrival, departure), departure };
-      Object.assign(timed[index]!, times);
-    });
-    return;
-  }
-  // A time can be given up only where it alone explains the disorder.
-  const strays = timed
-    .slice(Math.max(0, wrong - 1), wrong + 1)
-    .filter(
-      (stopTime) =>
-        stepBack(acrossMidnight(without(timed, stopTime)), SLIP) < 0,
-    );
-  // Some publishers write 00:00:00 for a time that they do not know.
-  const zero = strays.find(({ departure }) => departure === 0);
-  const [stray, rival] = zero ? [zero] : strays;
-  if (!stray || rival || stray === timed[0] || stray === timed.at(-1)) {
-    const { arrival, departure } = moved[wrong]!;
-    verdicts.refuse(
-      timed[wrong]!,
-      departure < arrival ? 'departure_time' : 'arrival_time',
-      'has a time that is earlier than the one before it',
-    );
-  }
-  verdicts.note('strayTime');
-  stray.arrival = stray.departure = BLANK;
-  mendTimes(without(timed, stray), verdicts);
-}
-
-function without(stopTimes: StopTime[], left: StopTime): StopTime[] {
-  return stopTimes.filter((stopTime) => stopTime !== left);
-}
-
-/** Copies in which 23:58, 00:03 reads 23:58, 24:03. */
-function acrossMidnight(timed: StopTime[]): StopTime[] {
-  let previous = 0;
-  const next = (time: number): number =>
-    (previous = restartsAtMidnight(previous, time) ? time + DAY : time);
-  return timed.map((stopTime) => ({
-    ...stopTime,
-    arrival: next(stopTime.arrival),
-    departure: next(stopTime.departure),
-  }));
 }

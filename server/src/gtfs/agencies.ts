@@ -1,5 +1,6 @@
 import type { Day } from '@offline-transit/timetable/time';
-import { keepOnce, readTable, type Reading } from './table';
+import { keepOnce } from './keep-once';
+import { readTable, type Reading } from './table';
 
 export interface GtfsAgency {
   id: string;
@@ -28,7 +29,7 @@ export async function readAgencies(
     },
     (row) => {
       const id = row.agency_id.text();
-      keepOnce(reading, agencies, row.agency_id, {
+      keepOnce(agencies, row.agency_id, {
         id,
         name: row.agency_name.name() || id || reading.feed,
         url: row.agency_url.optionalUrl(),

@@ -1,6 +1,7 @@
 import { dayOf, type Day } from '@offline-transit/timetable/time';
-import { memoize } from 'es-toolkit';
-import { FeedError } from './feed-error';
+import type { Cell } from './cell';
+import { FeedError, type Place } from './feed-error';
+import type { Notes } from './notes';
 import { readTable, type Reading } from './table';
 
 /** Publishers write years such as 0001 and 9999 for "always". */
@@ -32,16 +33,25 @@ export interface Calendar {
   removed: Set<Day>;
 }
 
+/** A service, and the first row that names it. */
+export interface GtfsCalendar extends Calendar {
+  place: Place;
+}
+
 /** By service id. */
 export async function readCalendars(
   reading: Reading,
-): Promise<Map<string, Calendar>> {
-  const calendars = new Map<string, Calendar>();
+): Promise<Map<string, GtfsCalendar>> {
+  const calendars = new Map<string, GtfsCalendar>();
 
-  const calendarOf = memoize<(id: string) => Calendar>(
-    () => ({ ranges: [], added: new Set(), removed: new Set() }),
-    { cache: calendars },
-  );
+  function calendarOf(service: Cell): Calendar {
+    const id = service.id();
+    if (!calendars.has(id)) {
+      const [added, removed] = [new Set<Day>(), new Set<Day>()];
+      calendars.set(id, { ranges: [], added, removed, place: service.place() });
+    }
+    return calendars.get(id)!;
+  }
 
   await readTable(
     reading,
@@ -51,14 +61,13 @@ export async function readCalendars(
       optional: [],
     },
     (row) => {
-      const id = row.service_id.id();
-      const { ranges } = calendarOf(id);
+      const { ranges } = calendarOf(row.service_id);
       const weekdays = WEEKDAYS.reduce(
         (bits, name, bit) => bits | (row[name].integer(1) << bit),
         0,
       );
       const [start, end] = [row.start_date.day(), row.end_date.day()];
-      if (end < start) reading.notes.add('backwardCalendar', `service ${id}`);
+      if (end < start) row.end_date.note('backwardCalendar');
       const firstDay = Math.max(start, EARLIEST_DAY);
       const lastDay = Math.min(end, LATEST_DAY);
       if (firstDay <= lastDay) ranges.push({ weekdays, firstDay, lastDay });
@@ -72,7 +81,7 @@ export async function readCalendars(
       optional: [],
     },
     (row) => {
-      const { added, removed } = calendarOf(row.service_id.id());
+      const { added, removed } = calendarOf(row.service_id);
       const day = row.date.day();
       const type = row.exception_type.optionalNumber();
       if (type !== 1 && type !== 2) {
@@ -85,14 +94,27 @@ export async function readCalendars(
   if (calendars.size === 0) {
     throw new FeedError(
       { feed: reading.feed },
-      'calendar.txt and calendar_dates.txt are both missing or empty',
+      reading.notes.explain(
+        'calendar.txt and calendar_dates.txt are both missing or empty',
+      ),
     );
   }
-  // A mistyped id would otherwise leave a holiday's trips running in silence.
-  for (const [id, { ranges, added, removed }] of calendars) {
+  return calendars;
+}
+
+/** A mistyped id would otherwise lose a holiday, or its trips, in silence. */
+export function noteUnusedCalendars(
+  notes: Notes,
+  calendars: Map<string, GtfsCalendar>,
+  used: Set<Calendar | undefined>,
+): void {
+  for (const [id, calendar] of calendars) {
+    const { ranges, added, removed, place } = calendar;
+    const hasDates = added.size > 0 || ranges.some(({ weekdays }) => weekdays);
     if (ranges.length + added.size === 0 && removed.size > 0) {
-      reading.notes.add('strayRemoval', `service ${id}`, removed.size);
+      notes.at('strayRemoval', place, `service ${id}`, removed.size);
+    } else if (hasDates && !used.has(calendar)) {
+      notes.at('unusedService', place, `service ${id}`);
     }
   }
-  return calendars;
 }

@@ -6,13 +6,15 @@ import {
   type Day,
 } from '@offline-transit/timetable/time';
 import { parseDecimal } from '../decimal';
-import { FeedError, type FeedPlace } from './feed-error';
+import { BadValue, FeedError, type FeedPlace } from './feed-error';
 import { LIMITS, overLimit } from './limits';
-import type { Notes } from './notes';
+import type { Fault, NoteKind, Notes } from './notes';
 
 const TIME = /^\d{1,3}:[0-5]\d(:[0-5]\d)?$/;
-const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:\.0)?$/;
+const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:[.,]0)?$/;
 const BAD_SPACING = /[\0- \x7f-\xa0]{2,}|[\0-\x1f\x7f-\xa0]/g;
+/** `1,000` may be one or a thousand. */
+const GROUPED_DIGITS = /,\d{3}$/;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 const SHOWN_CHARACTERS = 40;
 
@@ -20,18 +22,20 @@ const SHOWN_CHARACTERS = 40;
 export interface Cursor {
   cells: string[];
   line: number;
+  /** No line break ends the row. */
+  open: boolean;
 }
 
 /**
  * One column of the current row. A reading that is not marked optional throws
- * a FeedError that names the place.
+ * a BadValue that names the place.
  */
 export class Cell {
   constructor(
     private readonly cursor: Cursor,
     /** Negative where the table lacks the column. */
     private readonly index: number,
-    private readonly place: FeedPlace,
+    private readonly column: FeedPlace,
     private readonly notes: Notes,
   ) {}
 
@@ -52,15 +56,20 @@ export class Cell {
     return text && text.replace(BAD_SPACING, ' ').trim().normalize();
   }
 
-  /** NaN where it is blank or no number. */
+  /** NaN where it is blank or no number. It may have a decimal comma. */
   optionalNumber(): number {
-    return parseDecimal(this.text());
+    const text = this.text();
+    const value = parseDecimal(text);
+    return text && Number.isNaN(value)
+      ? parseDecimal(text.replace(',', '.'))
+      : value;
   }
 
   /** NaN unless it is a whole number from 0 to `most`. */
   optionalInteger(most = LARGEST_INTEGER): number {
     const value = this.optionalNumber();
-    return Number.isInteger(value) && value >= 0 && value <= most ? value : NaN;
+    const fits = Number.isInteger(value) && value >= 0 && value <= most;
+    return fits && !GROUPED_DIGITS.test(this.text()) ? value : NaN;
   }
 
   integer(most = LARGEST_INTEGER): number {
@@ -79,9 +88,7 @@ export class Cell {
   optionalCode(most: number): number | null {
     const value = this.optionalInteger(most);
     if (!Number.isNaN(value)) return value;
-    if (this.text()) {
-      this.notes.add('badOption', `${this.place.column} ${this.shown()}`);
-    }
+    if (this.text()) this.note('badOption');
     return null;
   }
 
@@ -118,8 +125,25 @@ export class Cell {
     return JSON.stringify(text.slice(0, SHOWN_CHARACTERS) + cut);
   }
 
+  /** True where the file ends in this cell, with no line break. */
+  endsFile(): boolean {
+    return this.cursor.open && this.index === this.cursor.cells.length - 1;
+  }
+
+  place(): FeedPlace {
+    return { ...this.column, line: this.cursor.line };
+  }
+
+  note(kind: NoteKind, example = this.shown()): void {
+    this.notes.at(kind, this.place(), example);
+  }
+
+  fault(kind: NoteKind, cause: string): Fault {
+    return { kind, place: this.place(), cause };
+  }
+
   error(reason: string): FeedError {
-    return new FeedError({ ...this.place, line: this.cursor.line }, reason);
+    return new FeedError(this.place(), reason);
   }
 
   mismatch(expected: string): string {
@@ -128,7 +152,7 @@ export class Cell {
   }
 
   refuse(expected: string): never {
-    throw this.error(this.mismatch(expected));
+    throw new BadValue(this.place(), this.mismatch(expected));
   }
 }
 

@@ -1,9 +1,11 @@
-import Papa from 'papaparse';
-import type { ParseStepResult } from 'papaparse';
+import Papa, { type ParseResult } from 'papaparse';
 import { LIMITS, overLimit } from './limits';
+import { quoteMender } from './quotes';
 
-/** Padding would hide an opening quote. An escaped quote is left alone. */
-const PADDED_QUOTE = /(^|,)[ \t\uFEFF]+"(?!"[^,\s])/gm;
+/** So few rows at a time are garbage before the collector has to move them. */
+const PIECE_BYTES = 32_768;
+
+const NOT_UTF8 = 'the text is not UTF-8; save the file as UTF-8';
 
 export interface CsvRow {
   cells: string[];
@@ -11,73 +13,105 @@ export interface CsvRow {
   line: number;
   /** A quote inside a quoted cell was not doubled. */
   looseQuote: boolean;
+  /** No line break ends the row, so the file may have been cut in it. */
+  open: boolean;
+  /** The fault, where the file ends inside a quote or a character. */
+  cut?: string;
 }
 
-type Fail = (reason: string, line?: number) => never;
+export interface CsvReader {
+  /** The separator that these lines show. Until some do, it is the comma. */
+  separatorIn(lines: string): string | undefined;
+  onRow(row: CsvRow): void;
+  fail(reason: string, line?: number): never;
+}
 
-/** Streams the rows of comma-separated UTF-8, blank ones included. */
+/** Streams the rows of UTF-8 text, blank ones included. */
 export async function readCsv(
   bytes: AsyncIterable<Buffer>,
-  onRow: (row: CsvRow) => void,
-  fail: Fail,
+  { separatorIn, onRow, fail }: CsvReader,
 ): Promise<void> {
   const { rowLength } = LIMITS;
   const tooLong = overLimit(rowLength, 'characters in a row');
   const decoder = new TextDecoder('utf-8', { fatal: true });
+  let separator: string | undefined;
   let line = 1;
   let openRow = '';
   let openLine = '';
 
-  function decode(chunk?: Buffer): string {
+  function decode(piece?: Buffer): string | undefined {
     try {
-      return decoder.decode(chunk, { stream: !!chunk });
+      return decoder.decode(piece, { stream: !!piece });
     } catch {
-      return fail('the text is not UTF-8; save the file as UTF-8');
+      return undefined;
     }
   }
 
-  function parse(lines: string): void {
+  /** The rows that these lines complete. */
+  function rowsIn(lines: string): CsvRow[] {
     let text = openRow + lines;
     if (text.includes('\r')) text = text.replace(/\r\n?/g, '\n');
+    separator ??= separatorIn(text);
     const quoted = text.includes('"');
-    if (quoted) text = text.replace(PADDED_QUOTE, '$1"');
-
-    let read = 0;
-    function step({
-      data: cells,
-      errors,
-      meta,
-    }: ParseStepResult<string[]>): void {
-      // The text ends on a line break, so its last row is empty or unfinished.
-      if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
-        return;
+    const { data, errors } = (quoted ? parseQuoted : parse)(text, separator);
+    const loose = new Set(errors.map(({ row }) => row));
+    const firstLine = line;
+    // The text ends on a line break, so its last row is empty or unfinished.
+    const rows = data.slice(0, -1).map((cells, index): CsvRow => {
       if (text.length > rowLength && cells.join().length > rowLength) {
         fail(tooLong, line);
       }
-      onRow({ cells, line, looseQuote: errors.length > 0 });
+      const looseQuote = loose.size > 0 && loose.has(index);
+      const row = { cells, line, looseQuote, open: false };
       line += 1 + (quoted ? innerBreaks(cells) : 0);
-      read = meta.cursor;
-    }
-    Papa.parse(text, { delimiter: ',', newline: '\n', fastMode: false, step });
-    openRow = text.slice(read);
+      return row;
+    });
+    const unread = loose.has(rows.length) ? text.split('\n') : [];
+    openRow = unread.slice(line - firstLine).join('\n');
     if (openRow.length > rowLength) {
       fail(`a quote is not closed, or the row is ${tooLong}`, line);
     }
+    return rows;
   }
 
-  for await (const chunk of bytes) {
-    const pending = openLine + decode(chunk);
+  function read(piece: Buffer): void {
+    const pending = openLine + (decode(piece) ?? fail(NOT_UTF8));
     // A final carriage return may be the first half of a line break.
     const end =
       pending.lastIndexOf('\n') + 1 ||
       pending.slice(0, -1).lastIndexOf('\r') + 1;
-    parse(pending.slice(0, end));
+    for (const row of rowsIn(pending.slice(0, end))) onRow(row);
     openLine = pending.slice(end);
     if (openLine.length > rowLength) fail(tooLong, line);
   }
-  openLine += decode();
-  if (openLine) parse(`${openLine}\n`);
-  if (openRow) fail('a quote is not closed', line);
+
+  for await (const chunk of bytes) {
+    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
+      read(chunk.subarray(at, at + PIECE_BYTES));
+    }
+  }
+
+  const cut = decode() === undefined ? NOT_UTF8 : undefined;
+  const rows = rowsIn(`${openLine.replace(/\r$/, '\n')}\n`);
+  const last = openRow
+    ? {
+        cells: parseQuoted(openRow, separator).data[0]!,
+        line,
+        looseQuote: false,
+        cut: 'a quote is not closed',
+      }
+    : { ...rows.pop()!, cut };
+  for (const row of [...rows, { ...last, open: true }]) onRow(row);
+}
+
+function parse(text: string, delimiter = ','): ParseResult<string[]> {
+  return Papa.parse(text, { delimiter, newline: '\n', fastMode: false });
+}
+
+function parseQuoted(text: string, separator = ','): ParseResult<string[]> {
+  const { isPadded, mended } = quoteMender(separator);
+  const strict = isPadded(text) ? undefined : parse(text, separator);
+  return strict?.errors.length === 0 ? strict : parse(mended(text), separator);
 }
 
 export function innerBreaks(cells: string[]): number {
@@ -86,4 +120,8 @@ export function innerBreaks(cells: string[]): number {
     if (cell.includes('\n')) count += cell.split('\n').length - 1;
   }
   return count;
+}
+
+export function isBlank(cell: string): boolean {
+  return cell.trim() === '';
 }

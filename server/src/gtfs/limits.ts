@@ -15,9 +15,12 @@ export const LINE_LIMITS = {
 
 export type TableName = keyof typeof LINE_LIMITS;
 
+export const TABLE_NAMES = Object.keys(LINE_LIMITS) as TableName[];
+
 /** What one feed may hold. Each is far above the largest metros. */
 export const LIMITS = {
   zipEntries: 10_000,
+  innerZipBytes: 1_000_000_000,
   unpackedBytes: 4_000_000_000,
   rowLength: 100_000,
   nameLength: 1_000,

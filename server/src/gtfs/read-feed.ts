@@ -6,12 +6,14 @@ import {
   type GtfsAgency,
 } from './agencies';
 import { readCalendars } from './calendars';
+import { readFrequencies } from './frequencies';
 import { refuseLongTables } from './long-tables';
 import { Notes } from './notes';
 import { readRoutes } from './routes';
 import { readShapes, type Shapes } from './shapes';
 import { openSource } from './source';
-import { readStopTimes, type StopTimes } from './stop-times';
+import type { StopTimes } from './stop-time-rows';
+import { readStopTimes } from './stop-times';
 import { readStops } from './stops';
 import { readTransfers, type Transfers } from './transfers';
 import { readTrips, type GtfsTrip } from './trips';
@@ -51,17 +53,28 @@ export async function readFeed(
     const routes = await readRoutes(reading, agencies);
     const stops = await readStops(reading, index);
     const calendars = await readCalendars(reading);
-    const trips = await readTrips(reading, routes, calendars);
+    const { byId, doubtLast } = await readTrips(reading, routes, calendars);
+    await readFrequencies(reading, byId);
+    const info = await readFeedInfo(reading);
+    const transfers = await readTransfers(reading, stops);
+    const { stopTimes, unlistedIds } = await readStopTimes(
+      reading,
+      byId,
+      stops,
+    );
+    doubtLast(unlistedIds);
+    const shapes = await readShapes(reading, byId.values());
     return {
       id,
-      info: await readFeedInfo(reading),
-      agencies: [...agencies.values()],
-      trips: [...trips.values()],
-      transfers: await readTransfers(reading, stops),
-      ...(await readStopTimes(reading, trips, stops)),
-      shapes: await readShapes(reading, trips.values()),
-      notes: reading.notes,
       digest: hash.digest('hex'),
+      info,
+      agencies: [...agencies.values()],
+      trips: [...byId.values()],
+      stopTimes,
+      unlistedTrips: unlistedIds.size,
+      shapes,
+      transfers,
+      notes: reading.notes,
     };
   } finally {
     source.close();

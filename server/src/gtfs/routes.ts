@@ -1,6 +1,7 @@
 import type { GtfsAgency } from './agencies';
 import type { Cell } from './cell';
-import { keepOnce, readTable, type Reading } from './table';
+import { keepOnce } from './keep-once';
+import { readTable, type Reading } from './table';
 
 export interface GtfsRoute {
   id: string;
@@ -18,21 +19,20 @@ export async function readRoutes(
   reading: Reading,
   agencies: Map<string, GtfsAgency>,
 ): Promise<Map<string, GtfsRoute>> {
-  const { notes } = reading;
   const routes = new Map<string, GtfsRoute>();
   const [onlyAgency] = agencies.size === 1 ? agencies.values() : [];
 
-  function agencyOf(cell: Cell, route: string): GtfsRoute['agency'] {
+  function agencyOf(cell: Cell): GtfsRoute['agency'] {
     const id = cell.text();
     const agency = agencies.get(id) ?? (id ? undefined : onlyAgency);
     if (agency) return agency;
-    notes.add('unknownAgency', `route ${route}`);
+    cell.note('unknownAgency');
     return onlyAgency ?? { id, name: cell.name() || 'Other', url: null };
   }
 
   function colorOf(cell: Cell): string | null {
     const digits = /^#?([\da-f]{6})$/i.exec(cell.text())?.[1];
-    if (!digits && cell.text()) notes.add('badColor', cell.shown());
+    if (!digits && cell.text()) cell.note('badColor');
     return digits ? `#${digits.toUpperCase()}` : null;
   }
 
@@ -56,12 +56,12 @@ export async function readRoutes(
       const longName = row.route_long_name.name();
       let shortName = row.route_short_name.name();
       if (!shortName && !longName) {
-        notes.add('namelessRoute', id);
+        row.route_short_name.note('namelessRoute', `route ${id}`);
         shortName = row.route_id.name();
       }
-      keepOnce(reading, routes, row.route_id, {
+      keepOnce(routes, row.route_id, {
         id,
-        agency: agencyOf(row.agency_id, id),
+        agency: agencyOf(row.agency_id),
         shortName,
         longName,
         type: row.route_type.integer(9999),

@@ -1,4 +1,5 @@
 import type { Point } from '@offline-transit/timetable/geo';
+import type { Place } from './feed-error';
 import { GroupedRows } from './grouped-rows';
 import { positionOf } from './stops';
 import { readTable, type Reading } from './table';
@@ -7,7 +8,7 @@ import type { GtfsTrip } from './trips';
 const UNITS_PER_DEGREE = 1e7;
 const FIELDS = 3;
 
-/** A shape's points in order; undefined where it is missing or unreadable. */
+/** A shape's points in order. One that is missing or unreadable is noted. */
 export type Shapes = (id: string) => Point[] | undefined;
 
 /** Keeps only the shapes that trips name. */
@@ -16,9 +17,14 @@ export async function readShapes(
   trips: Iterable<GtfsTrip>,
 ): Promise<Shapes> {
   const groups = new Map<string, number>();
-  for (const { tripRows } of trips) {
+  /** What to say of each shape, should it turn out to have no points. */
+  const faults = new Map<string, [Place, cause: string]>();
+  for (const { tripRows, line } of trips) {
     for (const { shapeId } of tripRows.values()) {
-      if (!groups.has(shapeId)) groups.set(shapeId, groups.size);
+      if (groups.has(shapeId)) continue;
+      groups.set(shapeId, groups.size);
+      const place = { file: 'trips.txt', line, column: 'shape_id' };
+      faults.set(shapeId, [place, 'has under two points']);
     }
   }
   const rows = new GroupedRows(groups.size, FIELDS);
@@ -41,6 +47,8 @@ export async function readShapes(
       const point = positionOf(row.shape_pt_lat, row.shape_pt_lon);
       const sequence = row.shape_pt_sequence.optionalInteger();
       if (!point || Number.isNaN(sequence)) {
+        const cell = point ? row.shape_pt_sequence : row.shape_pt_lat;
+        faults.set(id, [cell.place(), 'has an unreadable point']);
         groups.delete(id);
         return;
       }
@@ -52,17 +60,22 @@ export async function readShapes(
     },
   );
 
-  return (id) => {
-    const group = groups.get(id);
-    if (group === undefined) return undefined;
+  function pointsOf(group: number): Point[] {
     const points = rows.read(group, (values, at) => ({
       sequence: values[at]!,
       lat: values[at + 1]! / UNITS_PER_DEGREE,
       lon: values[at + 2]! / UNITS_PER_DEGREE,
     }));
-    points.sort(
+    return points.sort(
       (a, b) => a.sequence - b.sequence || a.lat - b.lat || a.lon - b.lon,
     );
-    return points.length > 1 ? points : undefined;
+  }
+
+  return (id) => {
+    const points = groups.has(id) ? pointsOf(groups.get(id)!) : [];
+    if (points.length > 1) return points;
+    const [place, cause] = faults.get(id) ?? [{}, 'is unknown'];
+    reading.notes.at('missingShape', place, `shape ${id} ${cause}`);
+    return undefined;
   };
 }

@@ -1,17 +1,17 @@
 import { createReadStream } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
+import { open, readdir, stat, type FileHandle } from 'node:fs/promises';
 import { join, posix } from 'node:path';
-import { crc32 } from 'node:zlib';
-import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import { FeedError } from './feed-error';
-import { LIMITS, LINE_LIMITS, overLimit, type TableName } from './limits';
-
-interface StoredFile {
-  /** Inside the zip or folder, with forward slashes. */
-  path: string;
-  size: number;
-  bytes(): AsyncIterable<Buffer>;
-}
+import type { TableName } from './limits';
+import {
+  chooseTables,
+  isClutter,
+  nearMissOf,
+  onlyFeed,
+  tableAt,
+  type StoredFile,
+} from './table-files';
+import { listInnerZip, listZip } from './zip';
 
 /** The tables of a zip or a folder. Nothing is ever unpacked to disk. */
 export interface Source {
@@ -19,6 +19,8 @@ export interface Source {
   size(file: TableName): number | undefined;
   /** Empty for an absent table. @throws FeedError where it is damaged. */
   bytes(file: TableName): AsyncIterable<Buffer>;
+  /** The path of a file that was likely meant as this absent table. */
+  nearMiss(file: TableName): string | undefined;
   close(): void;
 }
 
@@ -30,12 +32,12 @@ export async function openSource(feed: string, path: string): Promise<Source> {
   if (!info.isDirectory() && info.size === 0) {
     throw new FeedError({ feed }, `${path} is empty`);
   }
-  let zip: ZipFile | undefined;
+  let zip: FileHandle | undefined;
   try {
-    if (!info.isDirectory())
-      zip = await openPromise(path, { autoClose: false });
-    const files = zip ? await listZip(zip) : await listFolder(path);
-    const tables = chooseTables(feed, files);
+    if (!info.isDirectory()) zip = await open(path);
+    const outer = zip ? await listZip(feed, zip) : await listFolder(path);
+    const files = await unwrapped(feed, outer);
+    const tables = await chooseTables(feed, files);
     return {
       size: (file) => tables.get(file)?.size,
       async *bytes(file) {
@@ -46,10 +48,11 @@ export async function openSource(feed: string, path: string): Promise<Source> {
           throw new FeedError({ feed, file }, cause);
         }
       },
-      close: () => zip?.close(),
+      nearMiss: (file) => nearMissOf(file, files),
+      close: () => void zip?.close(),
     };
   } catch (error) {
-    zip?.close();
+    await zip?.close();
     if (error instanceof FeedError) throw error;
     const what = info.isDirectory()
       ? 'the folder cannot be read'
@@ -58,92 +61,36 @@ export async function openSource(feed: string, path: string): Promise<Source> {
   }
 }
 
-async function listZip(zip: ZipFile): Promise<StoredFile[]> {
-  if (zip.entryCount > LIMITS.zipEntries) {
-    throw new Error(overLimit(LIMITS.zipEntries, 'entries'));
-  }
-  const files: StoredFile[] = [];
-  for await (const entry of zip.eachEntry()) {
-    // No checksum covers a name, and a damaged one would hide its table.
-    const { fileName } = await zip.readLocalFileHeaderPromise(entry);
-    if (tableAt(fileName.toString()) && !tableAt(entry.fileName)) {
-      throw new Error(`${fileName} is listed under another name`);
-    }
-    files.push({
-      path: entry.fileName,
-      size: entry.uncompressedSize,
-      bytes: () => checkedBytes(zip, entry),
-    });
-  }
-  return files;
+function isZip(path: string): boolean {
+  return /\.zip$/i.test(path) && !isClutter(path);
 }
 
-/** yauzl checks an entry's size, but not its checksum. */
-async function* checkedBytes(
-  zip: ZipFile,
-  entry: Entry,
-): AsyncIterable<Buffer> {
-  let checksum = 0;
-  for await (const chunk of await zip.openReadStreamPromise(entry)) {
-    checksum = crc32(chunk, checksum);
-    yield chunk;
-  }
-  if (checksum !== entry.crc32) throw new Error('its checksum does not match');
+/** These files or, where none is a table, those of the one zip among them. */
+async function unwrapped(
+  feed: string,
+  files: StoredFile[],
+): Promise<StoredFile[]> {
+  const paths = files.map(({ path }) => path);
+  if (paths.some(tableAt)) return files;
+  const inner = onlyFeed(feed, paths.filter(isZip));
+  return listInnerZip(feed, files[paths.indexOf(inner)]!);
 }
 
-/** Looks one folder deep. */
+/** Looks one folder deep. Of files that are never read, it takes only names. */
 async function listFolder(root: string, inner = ''): Promise<StoredFile[]> {
   const files: StoredFile[] = [];
   for (const item of await readdir(join(root, inner), {
     withFileTypes: true,
   })) {
     const path = posix.join(inner, item.name);
+    const bytes = (): AsyncIterable<Buffer> =>
+      createReadStream(join(root, path));
     if (item.isDirectory()) {
       if (!inner) files.push(...(await listFolder(root, path)));
-    } else if (tableAt(path)) {
+    } else if (tableAt(path) || isZip(path)) {
       const info = await stat(join(root, path));
-      const bytes = (): AsyncIterable<Buffer> =>
-        createReadStream(join(root, path));
       if (info.isFile()) files.push({ path, size: info.size, bytes });
-    }
+    } else files.push({ path, size: 0, bytes });
   }
   return files;
-}
-
-function tableAt(path: string): TableName | undefined {
-  const name = posix.basename(path).toLowerCase();
-  return Object.hasOwn(LINE_LIMITS, name) && !path.includes('__MACOSX/')
-    ? (name as TableName)
-    : undefined;
-}
-
-function chooseTables(
-  feed: string,
-  files: StoredFile[],
-): Map<TableName, StoredFile> {
-  const known = files.filter(({ path }) => tableAt(path));
-  const folders = new Set(known.map(({ path }) => posix.dirname(path)));
-  if (folders.size === 0) {
-    throw new FeedError({ feed }, 'it holds no GTFS files, such as stops.txt');
-  }
-  if (folders.size > 1 && !folders.has('.')) {
-    const names = [...folders].sort().join(', ');
-    throw new FeedError({ feed }, `it holds several feeds, in ${names}`);
-  }
-  const tables = new Map<TableName, StoredFile>();
-  let bytes = 0;
-  for (const stored of known) {
-    if (folders.has('.') && posix.dirname(stored.path) !== '.') continue;
-    const file = tableAt(stored.path)!;
-    if (tables.has(file)) {
-      throw new FeedError({ feed, file }, 'the feed holds this file twice');
-    }
-    tables.set(file, stored);
-    bytes += stored.size;
-    if (bytes > LIMITS.unpackedBytes) {
-      const cause = overLimit(LIMITS.unpackedBytes, 'unpacked bytes');
-      throw new FeedError({ feed, file }, cause);
-    }
-  }
-  return tables;
 }

@@ -1,181 +1,140 @@
 import type { PickDropCode } from '@offline-transit/timetable/format';
-import type { Cell } from './cell';
-import { GroupedRows } from './grouped-rows';
+import { GtfsCalls } from './calls';
+import { doubtedCall } from './cut-calls';
 import { LIMITS, overLimit } from './limits';
-import type { GtfsStop, Stops } from './stops';
-import { readTable, type Reading } from './table';
-import type { GtfsTrip } from './trips';
+import { faultFrom, type Fault, type NoteKind } from './notes';
+import {
+  BLANK,
+  ON_DEMAND,
+  stopTimeRows,
+  type StopTime,
+  type StopTimes,
+} from './stop-time-rows';
+import type { Stops } from './stops';
+import { readTable, type Reading, type Row } from './table';
+import { isRunning, type GtfsTrip } from './trips';
 
-/** Stands for a blank time or distance. */
-export const BLANK = -1;
+const REQUIRED = [
+  'trip_id',
+  'stop_id',
+  'stop_sequence',
+  'departure_time',
+] as const;
 
-/** All of a stop time but its times. Equal calls are one object. */
-export interface GtfsCall {
-  /** Its position among the feed's calls. */
-  index: number;
-  /** Undefined where stops.txt lacks the stop. */
-  stop: GtfsStop | undefined;
-  stopId: string;
-  pickup: PickDropCode;
-  dropOff: PickDropCode;
-  headsign: string;
-}
+const OPTIONAL = [
+  'arrival_time',
+  'stop_headsign',
+  'pickup_type',
+  'drop_off_type',
+  'shape_dist_traveled',
+  'start_pickup_drop_off_window',
+  'location_id',
+  'location_group_id',
+] as const;
 
-export interface StopTime {
-  call: GtfsCall;
-  sequence: number;
-  arrival: number;
-  departure: number;
-  /** Along the shape, in the feed's own unit. */
-  distance: number;
-  line: number;
-}
+type StopTimeRow = Row<(typeof REQUIRED | typeof OPTIONAL)[number]>;
 
-/** A trip's rows in the file's order, as new objects. */
-export type StopTimes = (trip: GtfsTrip) => StopTime[];
+/** The kind of fault that a bad value is, where it is not a time. */
+const KINDS: Record<string, NoteKind> = {
+  stop_sequence: 'badSequence',
+  pickup_type: 'badPickup',
+  drop_off_type: 'badPickup',
+};
 
-const FIELDS = 6;
-
-// Distances are kept as the bits of a 32-bit float.
-const float = new Float32Array(1);
-const floatBits = new Int32Array(float.buffer);
-
+/** Also gives the ids of trips that have stop times and are not among `trips`. */
 export async function readStopTimes(
   reading: Reading,
   trips: Map<string, GtfsTrip>,
   stops: Stops,
-): Promise<{ stopTimes: StopTimes; unlistedTrips: number }> {
-  const { notes } = reading;
-  const rows = new GroupedRows(trips.size, FIELDS);
-  const callCounts = new Int32Array(trips.size);
+): Promise<{ stopTimes: StopTimes; unlistedIds: Set<string> }> {
   const calls = new GtfsCalls(stops);
-  const unlisted = new Set<string>();
+  const { add, stopTimes } = stopTimeRows(trips.size, calls.all);
+  const callCounts = new Int32Array(trips.size);
+  const unlistedIds = new Set<string>();
   let trip: GtfsTrip | undefined;
+
+  function onRow(row: StopTimeRow, line: number, open: boolean): void {
+    const tripId = row.trip_id.text();
+    if (tripId !== trip?.id) trip = trips.get(tripId);
+    if (!trip) return onUnlisted(row);
+    if (!isRunning(trip)) return;
+    if (++callCounts[trip.index]! > LIMITS.callsOfTrip) {
+      throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
+    }
+    try {
+      add(trip, stopTimeIn(row, line, calls));
+      if (open)
+        trip.fault = doubtedCall(row, trip, { trips, stops, stopTimes });
+    } catch (error) {
+      const fault = faultFrom(error, 'badTime');
+      const column = fault.place.column as keyof StopTimeRow;
+      const kind = row[column].endsFile() ? 'cutRow' : KINDS[column];
+      trip.fault = { ...fault, kind: kind ?? fault.kind };
+    }
+  }
+
+  function onUnlisted({ trip_id }: StopTimeRow): void {
+    trip_id.note('unknownTrip');
+    if (unlistedIds.add(trip_id.text()).size > LIMITS.trips) {
+      throw trip_id.error(overLimit(LIMITS.trips, 'trips'));
+    }
+  }
+
+  function onBadRow({ trip_id }: StopTimeRow, fault: Fault): void {
+    const id = trip_id.text();
+    // An id that is cut short or away most likely went on as the one before.
+    const goesOn = (!id || trip_id.endsFile()) && trip?.id.startsWith(id);
+    const own = goesOn ? trip : trips.get(id);
+    if (!own) reading.notes.at(fault.kind, fault.place, fault.cause);
+    else if (isRunning(own)) own.fault = fault;
+  }
+
   await readTable(
     reading,
     {
       file: 'stop_times.txt',
       essential: true,
-      required: ['trip_id', 'stop_id', 'stop_sequence', 'departure_time'],
-      optional: [
-        'arrival_time',
-        'stop_headsign',
-        'pickup_type',
-        'drop_off_type',
-        'shape_dist_traveled',
-        'start_pickup_drop_off_window',
-      ],
+      required: REQUIRED,
+      optional: OPTIONAL,
+      onBadRow,
+      onCutRow: onBadRow,
     },
-    (row, line) => {
-      const tripId = row.trip_id.id();
-      if (tripId !== trip?.id) trip = trips.get(tripId);
-      const sequence = row.stop_sequence.integer();
-      if (!trip) {
-        unlisted.add(tripId);
-        return notes.add('unknownTrip', row.trip_id.shown());
-      }
-      if (trip.tripRows.size === 0) return;
-      if (++callCounts[trip.index]! > LIMITS.callsOfTrip) {
-        throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
-      }
-
-      const arrives = row.arrival_time.text();
-      const departs = row.departure_time.text();
-      let arrival = arrives ? row.arrival_time.time() : BLANK;
-      const departure =
-        departs && departs !== arrives ? row.departure_time.time() : arrival;
-      if (arrival === BLANK) arrival = departure;
-      if (arrival === BLANK && row.start_pickup_drop_off_window.text()) {
-        return notes.add('onDemand', `trip ${trip.id}`);
-      }
-      const call = calls.intern(
-        row.stop_id.text(),
-        row.pickup_type.code(3) as PickDropCode,
-        row.drop_off_type.code(3) as PickDropCode,
-        row.stop_headsign,
-      );
-      if (call.index >= LIMITS.distinctCalls) {
-        throw row.stop_id.error(
-          overLimit(LIMITS.distinctCalls, 'distinct calls'),
-        );
-      }
-      const distance = row.shape_dist_traveled.optionalNumber();
-      float[0] = distance >= 0 ? distance : BLANK;
-      rows.add(trip.index, [
-        call.index,
-        sequence,
-        arrival,
-        departure,
-        floatBits[0]!,
-        line,
-      ]);
-    },
+    onRow,
   );
-
-  const stopTimes: StopTimes = ({ index }) =>
-    rows.read(index, (values, at) => {
-      floatBits[0] = values[at + 4]!;
-      return {
-        call: calls.all[values[at]!]!,
-        sequence: values[at + 1]!,
-        arrival: values[at + 2]!,
-        departure: values[at + 3]!,
-        distance: float[0]!,
-        line: values[at + 5]!,
-      };
-    });
-  return { stopTimes, unlistedTrips: unlisted.size };
+  return { stopTimes, unlistedIds };
 }
 
-interface Headsign {
-  id: number;
-  text: string;
+/** @throws BadValue where a cell cannot be read. */
+function stopTimeIn(
+  row: StopTimeRow,
+  line: number,
+  calls: GtfsCalls,
+): StopTime {
+  const sequence = row.stop_sequence.integer();
+  const arrives = row.arrival_time.text();
+  const departs = row.departure_time.text();
+  let arrival = arrives ? row.arrival_time.time() : BLANK;
+  let departure =
+    departs && departs !== arrives ? row.departure_time.time() : arrival;
+  if (departure === BLANK && isOnDemand(row)) departure = ON_DEMAND;
+  if (arrival === BLANK) arrival = departure;
+
+  const pickup = row.pickup_type.code(3) as PickDropCode;
+  const dropOff = row.drop_off_type.code(3) as PickDropCode;
+  const stopId = row.stop_id.text();
+  const call = calls.intern(stopId, pickup, dropOff, row.stop_headsign);
+  if (call.index >= LIMITS.distinctCalls) {
+    throw row.stop_id.error(overLimit(LIMITS.distinctCalls, 'distinct calls'));
+  }
+  const along = row.shape_dist_traveled.optionalNumber();
+  const distance = along >= 0 ? along : BLANK;
+  return { call, dropOff, sequence, arrival, departure, distance, line };
 }
 
-class GtfsCalls {
-  readonly all: GtfsCall[] = [];
-  private readonly byStop = new Map<
-    string,
-    { stop: GtfsStop | undefined; kinds: Map<number, GtfsCall> }
-  >();
-  /** By the text as written and as tidied, since millions of rows repeat a few. */
-  private readonly headsigns = new Map<string, Headsign>();
-
-  constructor(private readonly stops: Stops) {}
-
-  intern(
-    stopId: string,
-    pickup: PickDropCode,
-    dropOff: PickDropCode,
-    headsignCell: Cell,
-  ): GtfsCall {
-    let atStop = this.byStop.get(stopId);
-    if (!atStop) {
-      atStop = { stop: this.stops.calledAt(stopId), kinds: new Map() };
-      this.byStop.set(stopId, atStop);
-    }
-    const { stop, kinds } = atStop;
-    const { id, text: headsign } = this.headsignIn(headsignCell);
-    const kind = (id * 4 + pickup) * 4 + dropOff;
-    let call = kinds.get(kind);
-    if (!call) {
-      const index = this.all.length;
-      call = { index, stop, stopId, pickup, dropOff, headsign };
-      kinds.set(kind, call);
-      this.all.push(call);
-    }
-    return call;
-  }
-
-  private headsignIn(cell: Cell): Headsign {
-    const { headsigns } = this;
-    const written = cell.text();
-    let headsign = headsigns.get(written);
-    if (!headsign) {
-      const text = cell.name();
-      headsign = headsigns.get(text) ?? { id: headsigns.size, text };
-      headsigns.set(written, headsign).set(text, headsign);
-    }
-    return headsign;
-  }
+function isOnDemand(row: StopTimeRow): boolean {
+  return !!(
+    row.start_pickup_drop_off_window.text() ||
+    row.location_id.text() ||
+    row.location_group_id.text()
+  );
 }

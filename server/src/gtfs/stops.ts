@@ -2,7 +2,8 @@ import type { WheelchairCode } from '@offline-transit/timetable/format';
 import type { Point } from '@offline-transit/timetable/geo';
 import type { Cell } from './cell';
 import { FeedError, type FeedPlace } from './feed-error';
-import { keepOnce, readTable, type Reading } from './table';
+import { keepOnce } from './keep-once';
+import { readTable, type Reading } from './table';
 
 const STOP = 0;
 const STATION = 1;
@@ -42,6 +43,7 @@ export interface Stops {
    */
   calledAt(id: string): GtfsStop | undefined;
   parentOf(id: string): ParentStation | null;
+  ids(): Iterable<string>;
 }
 
 export async function readStops(
@@ -86,7 +88,7 @@ export async function readStops(
     if (!parent && (platform ?? own).parentId) {
       notes.add('badParent', `stop ${id}`);
     }
-    if (!own.position) notes.add('unplacedStop', `stop ${id}`);
+    if (!own.position) notes.add('borrowedPosition', `stop ${id}`);
     if (!own.name) notes.add('namelessStop', id);
     return {
       id,
@@ -100,7 +102,7 @@ export async function readStops(
     };
   }
 
-  return { calledAt, parentOf };
+  return { calledAt, parentOf, ids: () => locations.keys() };
 }
 
 type Unplaced = [place: FeedPlace, reason: string];
@@ -138,7 +140,7 @@ async function readLocations(reading: Reading): Promise<{
         const place = { feed: reading.feed, file: 'stops.txt', line, column };
         unplaced.set(id, [place, reason]);
       }
-      keepOnce(reading, locations, row.stop_id, {
+      keepOnce(locations, row.stop_id, {
         id,
         name: row.stop_name.name(),
         code: row.stop_code.name(),

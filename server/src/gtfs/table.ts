@@ -1,11 +1,15 @@
 import type { Hash } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { Cell, type Cursor } from './cell';
-import { innerBreaks, readCsv, type CsvRow } from './csv';
+import { isBlank, readCsv, type CsvRow } from './csv';
 import { FeedError } from './feed-error';
+import { HeaderFinder, type Columns } from './header';
 import { LINE_LIMITS, overLimit, type TableName } from './limits';
-import type { Notes } from './notes';
+import { watchedBytes } from './long-tables';
+import type { Fault, Notes } from './notes';
+import { malformation, swallowsRows } from './row-faults';
 import type { Source } from './source';
+
+const CUT_OFF = 'the file ends in the middle of this row';
 
 /** A feed that is being read. */
 export interface Reading {
@@ -16,124 +20,105 @@ export interface Reading {
   hash: Hash;
 }
 
-export interface Table<Column extends string> {
+export type Row<Column extends string> = Record<Column, Cell>;
+
+export interface Table<Column extends string> extends Columns<Column> {
   file: TableName;
   /** The feed needs this table, with at least one row. */
   essential?: boolean;
-  required: Column[];
-  optional: Column[];
+  /** Takes a malformed row, which would otherwise stop the build. */
+  onBadRow?(row: Row<Column>, fault: Fault): void;
+  /** Likewise, the row in which the file is cut off. */
+  onCutRow?(row: Row<Column>, fault: Fault): void;
 }
 
 /**
  * Calls `onRow` for each row that is not blank. The row's cells are valid only
- * during that call.
+ * during that call. A row is `open` where no line break ends it.
  *
  * @throws FeedError where the table is malformed or past a limit.
  */
 export async function readTable<Column extends string>(
   reading: Reading,
-  { file, essential, required, optional }: Table<Column>,
-  onRow: (row: Record<Column, Cell>, line: number) => void,
+  table: Table<Column>,
+  onRow: (row: Row<Column>, line: number, open: boolean) => void,
 ): Promise<void> {
-  const { feed, source, notes } = reading;
-  const cursor: Cursor = { cells: [], line: 0 };
+  const { feed, notes } = reading;
+  const { file, required, optional, onBadRow, onCutRow } = table;
+  const cursor: Cursor = { cells: [], line: 0, open: false };
+  const header = new HeaderFinder({ feed, file }, table, notes);
   const lineLimit = LINE_LIMITS[file];
-  let header: string[] | undefined;
-  let headerLine = 0;
-  let row: Record<Column, Cell> | undefined;
+  let fewestCells = Infinity;
+  let row: Row<Column> | undefined;
 
   function fail(reason: string, line?: number): never {
     throw new FeedError({ feed, file, line }, reason);
   }
 
-  function cellFor(names: string[], column: Column): Cell {
-    const index = names.indexOf(column);
+  function cellFor(column: Column): [Column, Cell] {
     const place = { feed, file, column };
-    const inHeader = { ...place, line: headerLine };
-    if (index < 0 && required.includes(column)) {
-      const hint = names.length > 1 ? '' : '; it must list columns with commas';
-      throw new FeedError(inHeader, `the header lacks this column${hint}`);
-    }
-    if (index !== names.lastIndexOf(column)) {
-      throw new FeedError(inHeader, 'the header names this column twice');
-    }
-    return new Cell(cursor, index, place, notes);
+    return [column, new Cell(cursor, header.indexOf(column), place, notes)];
   }
 
-  function bind(names: string[]): Record<Column, Cell> {
-    const columns = [...required, ...optional];
-    if (!columns.some((name) => names.includes(name))) {
-      notes.add('unreadTable', file);
-    }
-    return Object.fromEntries(
-      columns.map((name) => [name, cellFor(names, name)]),
-    ) as Record<Column, Cell>;
-  }
-
-  function accept({ cells, line, looseQuote }: CsvRow): void {
+  function accept(csvRow: CsvRow): void {
+    const { cells, line, open, cut } = csvRow;
+    if (!cut && cells.every(isBlank)) return;
     if (line > lineLimit) fail(overLimit(lineLimit, 'lines'), line);
-    if (cells.every(isBlank)) return;
-    if (looseQuote && (cells.length !== header?.length || innerBreaks(cells))) {
-      fail('a quote is not closed, or text follows a closing quote', line);
-    }
-    if (!header) {
-      header = cells.map((name) => name.trim().toLowerCase());
-      headerLine = line;
-      return;
-    }
-    row ??= bind(header);
-    if (cells.length > header.length) checkSurplus(cells, header.length, line);
+    if (!header.names) return cut ? fail(cut, line) : header.consider(csvRow);
+    row ??= Object.fromEntries(
+      [...required, ...optional].map(cellFor),
+    ) as Row<Column>;
     cursor.cells = cells;
     cursor.line = line;
-    onRow(row, line);
+    cursor.open = open;
+
+    const columns = header.names.length;
+    const cause = cut ?? malformation(csvRow, columns);
+    if (cause && swallowsRows(csvRow, columns)) fail(cause, line);
+    // Some publishers leave out trailing cells, but then in other rows too.
+    const short = open && cells.length < Math.min(fewestCells, columns);
+    fewestCells = Math.min(fewestCells, cells.length);
+    if (onCutRow && (cut || short)) {
+      onCutRow(row, { kind: 'cutRow', place: { file, line }, cause: CUT_OFF });
+    } else if (!cause) onRow(row, line, open);
+    else if (cut || !onBadRow) fail(cause, line);
+    else onBadRow(row, { kind: 'badRow', place: { file, line }, cause });
   }
 
-  function checkSurplus(cells: string[], columns: number, line: number): void {
-    if (cells.slice(columns).every(isBlank)) return;
-    fail(
-      `the row has ${cells.length} cells and the header ${columns}; text with a comma needs quotes`,
-      line,
-    );
-  }
-
-  if (essential && source.size(file) === undefined) {
-    fail('the file is missing');
-  }
-  await readCsv(hashedBytes(reading, file), accept, fail);
-  if (essential && !row)
-    fail(`the file ${header ? 'has no rows' : 'is empty'}`);
+  await readCsv(hashedBytes(reading, file), {
+    separatorIn: (lines) => header.separatorIn(lines),
+    onRow: accept,
+    fail,
+  });
+  if (header.isLacking()) {
+    notes.at('unreadTable', { file }, `expected ${optional.join(', ')}`);
+  } else if (!row) explainNoRows(reading, table);
 }
 
 async function* hashedBytes(
-  { source, hash }: Reading,
+  { feed, source, hash }: Reading,
   file: TableName,
 ): AsyncIterable<Buffer> {
   const size = source.size(file);
   if (size !== undefined) hash.update(`${file} ${size}\n`);
-  for await (const chunk of source.bytes(file)) {
+  for await (const chunk of watchedBytes(feed, source, file)) {
     hash.update(chunk);
     yield chunk;
   }
 }
 
-function isBlank(cell: string): boolean {
-  return cell.trim() === '';
-}
-
-/**
- * Keeps a record under the id in `key`.
- *
- * @throws FeedError where an earlier row gave that id another meaning.
- */
-export function keepOnce<T>(
-  { notes }: Reading,
-  records: Map<string, T>,
-  key: Cell,
-  record: T,
+function explainNoRows(
+  { feed, source, notes }: Reading,
+  { file, essential }: Table<string>,
 ): void {
-  const earlier = records.get(key.text());
-  if (earlier === undefined) records.set(key.text(), record);
-  else if (isDeepStrictEqual(earlier, record)) {
-    notes.add('repeatedRow', key.text());
-  } else throw key.error(`an earlier, different row has the id ${key.shown()}`);
+  const size = source.size(file);
+  const meant = size === undefined && source.nearMiss(file);
+  const missing = meant
+    ? `is missing; rename ${meant} if that is it`
+    : 'is missing';
+  const empty = size ? 'has no rows' : 'is empty';
+  const cause = `the file ${size === undefined ? missing : empty}`;
+  if (essential) throw new FeedError({ feed, file }, cause);
+  if (meant) notes.at('misnamedTable', { file }, cause);
+  else if (size !== undefined) notes.at('emptyTable', { file }, cause);
 }

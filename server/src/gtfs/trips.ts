@@ -1,7 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY } from '@offline-transit/timetable/time';
-import type { Calendar } from './calendars';
-import { LIMITS, overLimit } from './limits';
+import {
+  noteUnusedCalendars,
+  type Calendar,
+  type GtfsCalendar,
+} from './calendars';
+import type { Cell } from './cell';
+import { beginsAnother, cutIn } from './cut-cells';
+import type { Fault } from './notes';
 import type { GtfsRoute } from './routes';
 import { readTable, type Reading } from './table';
 
@@ -24,22 +29,60 @@ export interface GtfsTrip {
   id: string;
   /** Its position among the feed's trips. */
   index: number;
-  /** By service. Empty where the trip is dropped. */
+  /** Its first line in trips.txt. */
+  line: number;
+  /** By service. Empty where its route or service is unknown. */
   tripRows: Map<Calendar, GtfsTripRow>;
   /** The route of each of its other rows, by the row's content. */
   lostRows: Map<string, GtfsRoute | undefined> | null;
   /** Null for a trip that runs once, at its own times. */
   frequencies: Frequency[] | null;
+  /** What no repair can mend, and so drops the trip. */
+  fault: Fault | null;
 }
 
-/** By id. */
+export interface Trips {
+  byId: Map<string, GtfsTrip>;
+  /** Drops the trip whose id ends the file, if it begins one of these. */
+  doubtLast(unlistedIds: Set<string>): void;
+}
+
+/** False for a trip that is dropped whatever its other rows hold. */
+export function isRunning({ tripRows, fault }: GtfsTrip): boolean {
+  return tripRows.size > 0 && !fault;
+}
+
 export async function readTrips(
   reading: Reading,
   routes: Map<string, GtfsRoute>,
-  calendars: Map<string, Calendar>,
-): Promise<Map<string, GtfsTrip>> {
+  calendars: Map<string, GtfsCalendar>,
+): Promise<Trips> {
   const { notes } = reading;
-  const trips = new Map<string, GtfsTrip>();
+  const byId = new Map<string, GtfsTrip>();
+  const used = new Set<Calendar | undefined>();
+  let last: { trip: GtfsTrip; fault: Fault } | undefined;
+
+  function tripOf(cell: Cell, line: number): GtfsTrip {
+    const id = cell.text();
+    const trip: GtfsTrip = byId.get(id) ?? {
+      id,
+      index: byId.size,
+      line,
+      tripRows: new Map(),
+      lostRows: null,
+      frequencies: null,
+      fault: id ? null : cell.fault('badRow', cell.mismatch('an id')),
+    };
+    byId.set(id, trip);
+    if (cell.endsFile()) last = { trip, fault: cutIn(cell) };
+    return trip;
+  }
+
+  /** Its ids may be the start of others', so it must touch no trip. */
+  function skipCutRow({ kind, place, cause }: Fault): void {
+    notes.at(kind, place, cause);
+  }
+
   await readTable(
     reading,
     {
@@ -47,28 +90,29 @@ export async function readTrips(
       essential: true,
       required: ['trip_id', 'route_id', 'service_id'],
       optional: ['trip_headsign', 'direction_id', 'shape_id'],
+      onCutRow: (_, fault) => skipCutRow(fault),
+      onBadRow(row, fault) {
+        const trip = tripOf(row.trip_id, fault.place.line!);
+        lose(trip, routes.get(row.route_id.text()), fault.place.line);
+        trip.fault ??= fault;
+      },
     },
-    (row) => {
-      const id = row.trip_id.id();
-      const trip: GtfsTrip = trips.get(id) ?? {
-        id,
-        index: trips.size,
-        tripRows: new Map(),
-        lostRows: null,
-        frequencies: null,
-      };
-      trips.set(id, trip);
-      const route = routes.get(row.route_id.text());
-      const calendar = calendars.get(row.service_id.text());
+    (row, line) => {
+      const { trip_id, route_id, service_id } = row;
+      if (mayBeCut(route_id, routes)) return skipCutRow(cutIn(route_id));
+      if (mayBeCut(service_id, calendars)) return skipCutRow(cutIn(service_id));
+
+      const trip = tripOf(trip_id, line);
+      const route = routes.get(route_id.text());
+      const calendar = calendars.get(service_id.text());
+      used.add(calendar);
+      if (!trip.id) return lose(trip, route, line);
       if (!route || !calendar) {
-        const key = JSON.stringify([
-          row.route_id.text(),
-          row.service_id.text(),
-        ]);
-        (trip.lostRows ??= new Map()).set(key, route);
+        lose(trip, route, [route_id.text(), service_id.text()]);
+        return route
+          ? service_id.note('unknownService')
+          : route_id.note('unknownRoute');
       }
-      if (!route) return notes.add('unknownRoute', row.route_id.shown());
-      if (!calendar) return notes.add('unknownService', row.service_id.shown());
 
       const tripRow: GtfsTripRow = {
         route,
@@ -78,61 +122,35 @@ export async function readTrips(
       };
       const earlier = trip.tripRows.get(calendar);
       if (!earlier) {
-        if (trip.tripRows.size === 1) notes.add('severalServices', id);
+        if (trip.tripRows.size === 1) trip_id.note('severalServices');
         trip.tripRows.set(calendar, tripRow);
       } else if (isDeepStrictEqual(earlier, tripRow)) {
-        notes.add('repeatedRow', id);
+        trip_id.note('repeatedRow');
       } else {
-        throw row.trip_id.error(
-          `an earlier, different row has the id ${row.trip_id.shown()} and the same service`,
-        );
+        lose(trip, route, [tripRow, service_id.text()]);
+        const cause = 'an earlier, different row has this id and service';
+        trip.fault ??= trip_id.fault('clashingTrip', cause);
       }
     },
   );
-  await readFrequencies(reading, trips);
-  return trips;
+  noteUnusedCalendars(notes, calendars, used);
+
+  function doubtLast(unlistedIds: Set<string>): void {
+    if (last && beginsAnother(last.trip.id, unlistedIds)) {
+      last.trip.fault = last.fault;
+    }
+  }
+  return { byId, doubtLast };
 }
 
-async function readFrequencies(
-  reading: Reading,
-  trips: Map<string, GtfsTrip>,
-): Promise<void> {
-  const { notes } = reading;
-  let expanded = 0;
-  await readTable(
-    reading,
-    {
-      file: 'frequencies.txt',
-      required: ['trip_id', 'start_time', 'end_time', 'headway_secs'],
-      optional: ['exact_times'],
-    },
-    (row) => {
-      const trip = trips.get(row.trip_id.text());
-      if (!trip) return notes.add('unknownTrip', row.trip_id.shown());
-      const start = row.start_time.time();
-      let end = row.end_time.time();
-      if (restartsAtMidnight(start, end)) {
-        notes.add('pastMidnight', `trip ${trip.id}`);
-        end += DAY;
-      }
-      if (end < start) row.end_time.refuse('a time after start_time');
-      if (end === start) notes.add('emptyFrequency', `trip ${trip.id}`);
-      const headway = row.headway_secs.optionalInteger(7 * DAY);
-      if (!headway) row.headway_secs.refuse('whole seconds, from 1 to a week');
-
-      const count = Math.ceil((end - start) / headway);
-      expanded += count * trip.tripRows.size;
-      if (expanded > LIMITS.trips) {
-        const limit = overLimit(LIMITS.trips, 'trips');
-        throw row.headway_secs.error(`frequencies expand to ${limit}`);
-      }
-      const exact = row.exact_times.optionalCode(1) === 1;
-      (trip.frequencies ??= []).push({ start, headway, count, exact });
-    },
-  );
+function mayBeCut(cell: Cell, known: Map<string, unknown>): boolean {
+  return cell.endsFile() && beginsAnother(cell.text(), known.keys());
 }
 
-/** True for 23:58 then 00:03, from a publisher who never writes 24:03. */
-export function restartsAtMidnight(earlier: number, later: number): boolean {
-  return earlier - later > DAY / 2 && later + DAY >= earlier;
+function lose(
+  trip: GtfsTrip,
+  route: GtfsRoute | undefined,
+  content: unknown,
+): void {
+  (trip.lostRows ??= new Map()).set(JSON.stringify(content), route);
 }

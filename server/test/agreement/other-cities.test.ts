@@ -16,6 +16,8 @@ for (const feed of [
   'porto-alegre-eptc',
   'porto-alegre-trensurb',
   'riga',
+  'saskatoon-2026',
+  'saskatoon-2027',
 ]) {
   describeAgreement(feed, effort);
 }

@@ -1,10 +1,5 @@
-import { feedTripsOf } from '../../src/compile/feed-trips';
-import { sharedServices } from '../../src/compile/services';
-import { readFeed } from '../../src/gtfs/read-feed';
+import { readTripsOf } from '../gtfs/read-trips';
 import { feedFiles, writeFolder, writeZip } from '../support/feed';
-
-const read = async (path: string) =>
-  feedTripsOf(await readFeed('metro', path, 0), sharedServices());
 
 const files = feedFiles({
   trips: [
@@ -19,21 +14,23 @@ const files = feedFiles({
 }) as Record<string, string>;
 
 test('the digest follows the tables, and not how they are packed', async () => {
-  const { digest } = await read(writeFolder(files));
+  const { digest } = await readTripsOf(writeFolder(files));
   expect(digest).toMatch(/^[\da-f]{64}$/);
   const repacked = Object.entries({ ...files, 'readme.txt': 'Hello' })
     .reverse()
     .map(([name, text]) => [`gtfs/${name}`, text]);
-  expect(await read(writeZip(Object.fromEntries(repacked)))).toMatchObject({
+  expect(
+    await readTripsOf(writeZip(Object.fromEntries(repacked))),
+  ).toMatchObject({
     digest,
   });
   const later = files['stop_times.txt'].replace('08:10', '08:09');
   const changed = writeFolder({ ...files, 'stop_times.txt': later });
-  expect((await read(changed)).digest).not.toBe(digest);
+  expect((await readTripsOf(changed)).digest).not.toBe(digest);
 });
 
 test('trips are counted by route, with those lost for any cause', async () => {
-  const { tripCounts, unlistedTrips } = await read(
+  const { tripCounts, unlistedTrips } = await readTripsOf(
     writeFolder({
       ...files,
       'trips.txt': `${files['trips.txt']}R,Z,T3\nR,S,T1\n`,

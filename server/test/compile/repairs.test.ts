@@ -1,5 +1,6 @@
 import {
   findStops,
+  findTrip,
   loadStopCalls,
   serviceDayDepartures,
 } from '@offline-transit/timetable/queries';
@@ -61,6 +62,60 @@ test.each([
   expect(feed.notes).toContain(note);
 });
 
+describe('calls in a row at one stop', () => {
+  test.each([
+    ['A 09:00 > B 09:20 > B 09:24', []],
+    ['A 09:00 > B 09:20 > B', []],
+    ['B 09:20 > B 09:22 > B 09:24 > C 09:30', ['01T09:24']],
+    ['A 09:00 > B 09:20 > B > C 09:30', ['01T09:20']],
+    ['A 09:00 > B > B > C 09:30', ['~01T09:15']],
+    ['A 09:00 > B 09:20 {pickup_type=1} > B 09:24 > C 09:30', ['01T09:24']],
+    ['B 09:00 > A 09:10 > B 09:20 > C 09:30', ['01T09:00', '01T09:20']],
+    ['B 09:00 > X 09:10 > B 09:20 > C 09:30', ['01T09:00', '01T09:20']],
+  ])('%s leaves B at %j', async (calls, times) => {
+    const feed = await built({ trips: [calls], stops: unknownX });
+    expect(await feed.leaving('B')).toEqual(times);
+  });
+
+  test('arrive as the first and leave as the last', async () => {
+    const rider = await riderOf({
+      trips: [
+        'A 09:00 > B 09:20/09:21 {pickup_type=1, drop_off_type=3} > B 09:23/09:24 {pickup_type=2, drop_off_type=1} > C 09:30',
+      ],
+    });
+    const { timetable } = rider;
+    const [{ tripId, serviceDate }] = (await rider.schedule('A')).departures;
+    const { stopTimes } = await findTrip(timetable, tripId, serviceDate);
+    expect(stopTimes.map(({ stop }) => stop.id)).toEqual(['A', 'B', 'C']);
+    const [{ departure: start }, joined] = stopTimes;
+    expect(joined).toMatchObject({
+      arrival: start + 20 * 60,
+      departure: start + 24 * 60,
+      dropOff: 'driver',
+      pickup: 'phone',
+    });
+  });
+});
+
+describe.each([
+  'stop_id=, location_id=Z, start_pickup_drop_off_window=08:10:00',
+  'stop_id=, location_group_id=Z',
+])('a zone given as {%s}', (columns) => {
+  test.each([
+    ['A 08:00 > B 08:10 > Z', ['01T08:10']],
+    ['B 08:10 > Z > Z', ['01T08:10']],
+    ['Z > A 08:00 > B 08:10', []],
+    ['B 08:10 > Z > B 08:40', ['01T08:10']],
+  ])('%s leaves B at %j', async (calls, times) => {
+    const feed = await built({
+      trips: [calls.replaceAll('Z', `Z {${columns}}`)],
+      stops: { '': { stop_id: 'unused' } },
+    });
+    expect(await feed.leaving('B')).toEqual(times);
+    expect(feed.notes).toMatch(/^f1: On-demand calls.*$/);
+  });
+});
+
 test('frequencies count from the first stop, also an unknown one', async () => {
   const frequencies = [
     {
@@ -77,7 +132,7 @@ test('frequencies count from the first stop, also an unknown one', async () => {
   expect(await feed.leaving('B')).toEqual(['01T23:40', '02T00:10']);
 });
 
-test('only an unknown route or service drops a trip', async () => {
+test('of the lesser faults, only an unknown route or service drops a trip', async () => {
   const feed = await built({
     trips: [
       { calls: 'A 08:00 > B 08:10', shape_id: 'gone', direction_id: 'east' },
@@ -90,12 +145,13 @@ test('only an unknown route or service drops a trip', async () => {
   });
   expect(await feed.leaving('A')).toEqual(['01T08:00']);
   expect(feed.notes.split('\n')).toEqual([
-    'f1: Bad colours were ignored (1, such as "red").',
+    'f1: Bad colours were ignored (1, such as routes.txt, line 2, column route_color: "red").',
     'f1: Bad parent stations were ignored (1, such as stop A).',
-    'f1: Bad values in optional columns were ignored (1, such as direction_id "east").',
-    'f1: Trips of an unknown route were dropped (1, such as "Q").',
-    'f1: Trips of an unknown service were dropped (1, such as "Z").',
-    'f1: Missing or unreadable shapes are drawn stop to stop (1, such as gone).',
+    'f1: Bad values in optional columns were ignored (1, such as trips.txt, line 2, column direction_id: "east").',
+    'f1: Services with dates and no trips, as under a mistyped id, were ignored (1, such as calendar.txt, line 3, column service_id: service other).',
+    'f1: Trips of an unknown route were dropped (1, such as trips.txt, line 3, column route_id: "Q").',
+    'f1: Trips of an unknown service were dropped (1, such as trips.txt, line 4, column service_id: "Z").',
+    'f1: Missing or unreadable shapes are drawn stop to stop (1, such as trips.txt, line 2, column shape_id: shape gone has under two points).',
   ]);
 });
 
@@ -111,7 +167,7 @@ test('a date removed under a mistyped service id is reported', async () => {
   });
   expect(await feed.leaving('A')).toEqual(['01T08:00']);
   expect(feed.notes).toBe(
-    'f1: Dates removed from a service that has none changed nothing (1, such as service 7).',
+    'f1: Dates removed from a service that has none changed nothing (1, such as calendar_dates.txt, line 2, column service_id: service 7).',
   );
 });
 
@@ -122,11 +178,11 @@ test('a borrowed position and an unreadable optional file are reported', async (
       A: { parent_station: 'P', stop_lat: 'n/a' },
       P: { location_type: 1 },
     },
-    files: { 'transfers.txt': 'from_stop_id;to_stop_id\nA;B\n' },
+    files: { 'transfers.txt': 'from,to\nA,B\n' },
   });
   expect(feed.notes.split('\n')).toEqual([
-    'f1: Optional files whose header names no known column were ignored (1, such as transfers.txt).',
-    "f1: Stops without a readable position take their parent's (1, such as stop A).",
+    'f1: Optional files whose header names no known column were ignored (1, such as transfers.txt: expected from_stop_id, to_stop_id, transfer_type).',
+    "f1: Stops without a usable position take their parent's (1, such as stop A).",
   ]);
 });
 

@@ -1,3 +1,5 @@
+import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { findStation } from '@offline-transit/timetable/queries';
 import { compileFeeds } from '../support/compile';
 import {
   feedFiles,
@@ -6,6 +8,7 @@ import {
   writeZip,
   type FeedFiles,
 } from '../support/feed';
+import { openFeeds } from '../support/open';
 
 const clean = feedFiles({
   trips: [
@@ -42,12 +45,16 @@ const eachFile = (change: (text: string) => string) =>
   Object.fromEntries(
     Object.entries(clean).map(([n, text]) => [n, change(text)]),
   );
-const eachRow = (change: (cells: string[]) => string[]) =>
+const eachRow = (change: (cells: string[]) => string[], separator = ',') =>
   eachFile((text) =>
-    text.replace(/.+/g, (row) => change(row.split(',')).join()),
+    text.replace(/.+/g, (row) => change(row.split(',')).join(separator)),
   );
-const under = (folder: string) =>
-  Object.fromEntries(Object.entries(clean).map(([n, t]) => [folder + n, t]));
+const separated = (separator: string, above = '') =>
+  eachFile((text) => above + text.replaceAll(',', separator));
+const renamed = (change: (name: string) => string) =>
+  Object.fromEntries(Object.entries(clean).map(([n, t]) => [change(n), t]));
+const under = (folder: string) => renamed((name) => folder + name);
+const asCsv = renamed((name) => name.replace('.txt', '.csv'));
 
 const SAVED: Record<string, FeedFiles> = {
   'no change': clean,
@@ -84,6 +91,26 @@ const SAVED: Record<string, FeedFiles> = {
   'unknown files': { ...clean, 'notes.txt': Uint8Array.of(255, 34, 0) },
   'an empty optional file': { ...clean, 'transfers.txt': '' },
   'an enclosing folder': { ...under('gtfs/'), ...under('__MACOSX/gtfs/._') },
+  'one zip inside': {
+    'export/gtfs.zip': readFileSync(writeZip(clean)),
+    '__MACOSX/export/._gtfs.zip': '',
+    'licence.txt': 'Open',
+  },
+  '.csv for .txt': asCsv,
+  'a lone .csv': renamed((name) => name.replace('dates.txt', 'dates.CSV')),
+  'both .csv and .txt': { ...clean, ...asCsv },
+  semicolons: separated(';'),
+  tabs: separated('\t'),
+  'quoted tabs': eachRow((row) => row.map((c) => c && ` "${c}"`), '\t'),
+  'decimal commas': eachRow(
+    (row) =>
+      row.map((c) => c.replace(/\.(?=\d)/, ',').replace(/^\d{3,}$/, '$&,0')),
+    ';',
+  ),
+  'a sep= line': separated(';', '\uFEFFsep=;\r\n'),
+  'a sep= line for commas': separated(',', '"sep=,"\n'),
+  'a title': separated(',', 'Metro export, 5 January\n\n'),
+  'a padded title': separated(';', '"Metro" export, 2026;;;;;;;;;;;\nDraft\n'),
 };
 
 const hashOf = async (path: string) =>
@@ -97,6 +124,52 @@ test.each(Object.entries(SAVED))(
     expect(await hashOf(writeZip(files))).toBe(expected);
   },
 );
+
+test('a web page after the end of a zip changes nothing', async () => {
+  const path = writeZip(clean);
+  appendFileSync(path, `<html>${'<p>Thank you</p>'.repeat(9000)}</html>`);
+  expect(await hashOf(path)).toBe(await hashOf(writeFolder(clean)));
+});
+
+test('a zip made with backslashes has the same tables', async () => {
+  const path = writeZip(under('gtfs\\'));
+  expect(await hashOf(path)).toBe(await hashOf(writeFolder(clean)));
+});
+
+test('Deflate64 gives the same bytes', async () => {
+  // The two methods differ only in long and far repeats, and these have none.
+  const path = writeZip(clean);
+  const headers = /(PK\x03\x04.{4}|PK\x01\x02.{6})\x08/gs;
+  const zip = readFileSync(path, 'latin1');
+  expect(zip.match(headers)).toHaveLength(2 * Object.keys(clean).length);
+  writeFileSync(path, zip.replace(headers, '$1\x09'), 'latin1');
+  expect(await hashOf(path)).toBe(await hashOf(writeFolder(clean)));
+});
+
+test.each([
+  ['"Old" Mill', '"Old" Mill'],
+  [' "Old Mill"-East ', '"Old Mill"-East'],
+  ['"Old, Old" Mill', '"Old, Old" Mill'],
+  ['"Old" Mill "East"', '"Old" Mill "East"'],
+  ['The "Old" Mill', 'The "Old" Mill'],
+  ['"The "Old" Mill, East"', 'The "Old" Mill, East'],
+  ['""Old" Mill"', '"Old" Mill'],
+  ['"5" Mill, East"', '5" Mill, East'],
+  ['"Mill, ""Old"", "" "', 'Mill, "Old", "'],
+])('the cell %s is the name %s', async (cell, name) => {
+  const named = (text: string) =>
+    writeFolder({
+      ...clean,
+      'stops.txt': clean['stops.txt']
+        .replace('A,A', `A,${text}`)
+        .replace('D,D', 'D,"D"'),
+    });
+  const path = named(cell);
+  const { timetable } = await openFeeds({ id: 'metro', path });
+  expect((await findStation(timetable, 'A')).name).toBe(name);
+  const quoted = `"${name.replaceAll('"', '""')}"`;
+  expect(await hashOf(path)).toBe(await hashOf(named(quoted)));
+});
 
 test('a changed time gives other bytes', async () => {
   const later = eachFile((text) => text.replaceAll('05:10:00', '05:11:00'));

@@ -24,13 +24,13 @@ test('rows and their line numbers survive any split into chunks', async () => {
           chunks.push(bytes.subarray(at, at + size));
         }
         const read = [];
-        await readCsv(
-          Readable.from(chunks),
-          ({ cells, line }) => read.push({ cells, line }),
-          (reason) => {
+        await readCsv(Readable.from(chunks), {
+          separatorIn: () => ',',
+          onRow: ({ cells, line }) => read.push({ cells, line }),
+          fail(reason) {
             throw new Error(reason);
           },
-        );
+        });
         expect(read).toEqual(
           rows.map((cells, index) => ({
             cells,

@@ -1,6 +1,6 @@
 import { readCalendar, type Calendar } from './calendar';
+import { callsOf, type PlainCall } from './calls';
 import { secondsOf } from './clock';
-import { haversine } from './geo';
 import { readLines, type PlainLine } from './lines';
 import { readStopTimes } from './stop-times';
 import { readStops, readTransfers, type PlainStop } from './stops';
@@ -14,16 +14,6 @@ export interface PlainPattern {
   directionId: string;
   stops: PlainStop[];
   tripCount: number;
-}
-
-export interface PlainCall {
-  stop: PlainStop;
-  arrival: number;
-  departure: number;
-  interpolated: boolean;
-  canBoard: boolean;
-  canAlight: boolean;
-  headsign: string;
 }
 
 export interface PlainTrip {
@@ -43,53 +33,6 @@ export interface FeedSource {
   prefix: string;
   /** Reads the times of only the trips that call at these stops. */
   through?: Set<string>;
-}
-
-/** How far along the trip each call is: as the feed says, if that is sound. */
-function distancesAlong(rows: Row[], calls: PlainCall[]) {
-  const given = rows.map((row) => parseFloat(row.shape_dist_traveled));
-  const sound =
-    given.every((value, i) => value >= (given[i - 1] ?? 0)) &&
-    given.at(-1)! > given[0];
-  if (sound) return given;
-  let metres = 0;
-  return calls.map(
-    ({ stop }, i) => (metres += i && haversine(calls[i - 1].stop, stop)),
-  );
-}
-
-function fillBlankTimes(rows: Row[], calls: PlainCall[]) {
-  const along = distancesAlong(rows, calls);
-  calls.forEach((call, i) => {
-    if (!call.interpolated) return;
-    const from = calls.findLastIndex((c, at) => at < i && !c.interpolated);
-    const to = calls.findIndex((c, at) => at > i && !c.interpolated);
-    const share =
-      along[to] > along[from]
-        ? (along[i] - along[from]) / (along[to] - along[from])
-        : (i - from) / (to - from);
-    const { departure } = calls[from];
-    call.arrival = call.departure =
-      departure + Math.round(share * (calls[to].arrival - departure));
-  });
-}
-
-function callsOf(stopTimes: Row[], stops: Map<string, PlainStop>) {
-  const rows = stopTimes.filter((row) => stops.has(row.stop_id));
-  const calls = rows.map((row, i): PlainCall => {
-    const arrival = secondsOf(row.arrival_time || row.departure_time);
-    return {
-      stop: stops.get(row.stop_id)!,
-      arrival: arrival!,
-      departure: secondsOf(row.departure_time) ?? arrival!,
-      interpolated: arrival === undefined,
-      canBoard: i < rows.length - 1 && row.pickup_type !== '1',
-      canAlight: i > 0 && row.drop_off_type !== '1',
-      headsign: row.stop_headsign ?? '',
-    };
-  });
-  if (calls.some((call) => call.interpolated)) fillBlankTimes(rows, calls);
-  return calls;
 }
 
 function runsOf(firstDeparture: number, frequencies: Row[] | undefined) {

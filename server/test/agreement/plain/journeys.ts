@@ -1,5 +1,6 @@
+import type { PlainCall } from './calls';
 import { momentOf, serviceDayStart, shiftDate } from './clock';
-import { runsOn, type PlainCall, type PlainTrip } from './feed';
+import { runsOn, type PlainTrip } from './feed';
 import { haversine } from './geo';
 import { groupBy } from './lists';
 import type { PlainSchedule } from './schedule';

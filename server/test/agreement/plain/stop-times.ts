@@ -8,16 +8,39 @@ export interface StopTimes {
   rows?: Row[];
 }
 
+const isTimed = (row: Row) => row.arrival_time || row.departure_time;
+
+/** One trip's rows in order, which are none unless both ends have a time. */
+function stopTimesOf(ordered: Row[]): StopTimes {
+  const visits: Row[][] = [];
+  for (const row of ordered) {
+    if (visits.at(-1)?.[0].stop_id === row.stop_id) visits.at(-1)!.push(row);
+    else visits.push([row]);
+  }
+  const rows = visits.map((own) => {
+    if (own.length === 1) return own[0];
+    const times = own
+      .flatMap((row) => [row.arrival_time, row.departure_time])
+      .filter(Boolean);
+    return {
+      ...own.at(-1),
+      arrival_time: times[0] ?? '',
+      departure_time: times.at(-1) ?? '',
+      drop_off_type: own[0].drop_off_type,
+    };
+  });
+  return isTimed(rows[0]) && isTimed(rows.at(-1)!)
+    ? { stopIds: rows.map((row) => row.stop_id), rows }
+    : { stopIds: [] };
+}
+
 function readWhole(feed: string) {
   const rows = readRows(feed, 'stop_times.txt').sort(
     (a, b) => +a.stop_sequence - +b.stop_sequence,
   );
   return new Map(
     [...groupBy(rows, (row) => row.trip_id)].map(
-      ([id, rows]): [string, StopTimes] => [
-        id,
-        { stopIds: rows.map((row) => row.stop_id), rows },
-      ],
+      ([id, own]): [string, StopTimes] => [id, stopTimesOf(own)],
     ),
   );
 }
@@ -41,9 +64,11 @@ function readSample(feed: string, through: Set<string>) {
         .map((line) => ({ line, sequence: +sequenceOf(line) }))
         .sort((a, b) => a.sequence - b.sequence)
         .map(({ line }) => line);
-      const stopIds = ordered.map(stopIdOf);
+      const stopIds = ordered
+        .map(stopIdOf)
+        .filter((stopId, i, all) => stopId !== all[i - 1]);
       return stopIds.some((stopId) => through.has(stopId))
-        ? [id, { stopIds, rows: parseRows([header, ...ordered].join('\n')) }]
+        ? [id, stopTimesOf(parseRows([header, ...ordered].join('\n')))]
         : [id, { stopIds }];
     }),
   );

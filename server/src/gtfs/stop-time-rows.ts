@@ -1,0 +1,60 @@
+import type { PickDropCode } from '@offline-transit/timetable/format';
+import type { GtfsCall } from './calls';
+import { GroupedRows } from './grouped-rows';
+import type { GtfsTrip } from './trips';
+
+/** Stands for a blank time or distance. */
+export const BLANK = -1;
+
+/** Stands for the times of an on-demand call, which has a window instead. */
+export const ON_DEMAND = -2;
+
+export interface StopTime {
+  call: GtfsCall;
+  /** The call's own, until it is joined to one before it. */
+  dropOff: PickDropCode;
+  sequence: number;
+  arrival: number;
+  departure: number;
+  /** Along the shape, in the feed's own unit. */
+  distance: number;
+  line: number;
+}
+
+/** A trip's rows in the file's order, as new objects. */
+export type StopTimes = (trip: GtfsTrip) => StopTime[];
+
+const FIELDS = 6;
+
+// Distances are kept as the bits of a 32-bit float.
+const float = new Float32Array(1);
+const floatBits = new Int32Array(float.buffer);
+
+/** Holds a feed's millions of stop times compactly, by trip. */
+export function stopTimeRows(
+  trips: number,
+  calls: GtfsCall[],
+): { add(trip: GtfsTrip, stopTime: StopTime): void; stopTimes: StopTimes } {
+  const rows = new GroupedRows(trips, FIELDS);
+  return {
+    add({ index }, { call, sequence, arrival, departure, distance, line }) {
+      float[0] = distance;
+      const bits = floatBits[0]!;
+      rows.add(index, [call.index, sequence, arrival, departure, bits, line]);
+    },
+    stopTimes: ({ index }) =>
+      rows.read(index, (values, at) => {
+        const call = calls[values[at]!]!;
+        floatBits[0] = values[at + 4]!;
+        return {
+          call,
+          dropOff: call.dropOff,
+          sequence: values[at + 1]!,
+          arrival: values[at + 2]!,
+          departure: values[at + 3]!,
+          distance: float[0]!,
+          line: values[at + 5]!,
+        };
+      }),
+  };
+}
