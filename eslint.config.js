@@ -40,8 +40,8 @@ const walls = [
     ...['calendar', 'trips', 'departures', 'lines', 'stations', 'journeys'],
   ]),
   ...layered('server/src', [
-    ...['config', 'gtfs', 'compile', 'release', 'maps', 'alerts', 'places'],
-    ...['publish', 'sample', 'http', 'cli'],
+    ...['config', 'gtfs', 'compile', 'release', 'editions', 'maps', 'alerts'],
+    ...['places', 'publish', 'sample', 'http', 'cli'],
   ]),
   ...layered('app/src/core', [
     ...['domain', 'download', 'database', 'failures', 'settings', 'time'],

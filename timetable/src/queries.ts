@@ -27,5 +27,6 @@ export { networkCorners, stationsWithin } from './tables/stations';
 export { stopsOf } from './tables/stops';
 export { openTimetable, type Timetable } from './tables/timetable';
 export { HEADER_QUERY, headerFrom } from './tables/upgrade';
+export { wholeTables, type WholeTables } from './tables/whole-tables';
 export { legPath } from './trips/leg-path';
 export { findTrip, type StopTime, type Trip } from './trips/trip';

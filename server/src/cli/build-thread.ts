@@ -6,6 +6,7 @@ import { publishSample } from '../sample/publish-sample';
 /** Without `feeds`, the sample metro. */
 export interface BuildJob extends Config {
   out: string;
+  force?: boolean;
 }
 
 export type BuildMessage = { log: string } | { outcome: Outcome };

@@ -6,6 +6,7 @@ import { readSettings, type SettingsOptions } from './settings';
 interface BuildOptions extends SettingsOptions, OutputOptions {
   out?: string;
   sample?: boolean;
+  force?: boolean;
 }
 
 const VERBS: Record<Outcome['status'], string> = {
@@ -25,6 +26,7 @@ export async function build(options: BuildOptions): Promise<void> {
     ...config,
     feeds: options.sample ? undefined : feeds,
     out,
+    force: options.force,
   });
   if (options.json) return printJson(outcome);
 

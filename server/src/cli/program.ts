@@ -48,6 +48,10 @@ export function createProgram(): Command {
       ),
     )
     .option('--out <dir>', 'the folder to publish into', values.text)
+    .option(
+      '--force',
+      'publish an update that is held, or the sample over a real metro',
+    )
     .addOption(config())
     .action(async (options) => (await import('./build')).build(options));
 

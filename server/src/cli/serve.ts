@@ -1,9 +1,12 @@
 import { spawn } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { attempt } from 'es-toolkit';
 import { startServer } from '../http/start-server';
-import { rebuildDaily } from '../publish/daily';
+import { feedIds } from '../publish/feed-ids';
+import { keepRebuilding } from '../publish/rebuilds';
+import { readRelease } from '../release/release';
+import { lastingFolder, temporaryFolder } from './data-folder';
 import { log, print, printJson, type OutputOptions } from './output';
 import { readSettings, type SettingsOptions } from './settings';
 
@@ -22,18 +25,22 @@ export async function serve(options: ServeOptions): Promise<void> {
     process.once(signal, () => process.exit());
   }
   const config = await readSettings(options);
-  const dataDir = options.data ?? config.out ?? temporaryFolder();
-  const builds = !options.data && (!!config.feeds || !config.out);
+  const feeds = options.data ? undefined : config.feeds;
+  const givenDir = options.data ?? config.out;
+  const dataDir =
+    givenDir ?? (feeds ? lastingFolder(feeds) : temporaryFolder());
+  if (feeds) log(`Publishing into ${dataDir}`);
   const rebuild = (): Promise<boolean> =>
     runBuild([
       `--out=${dataDir}`,
       ...(options.config ? [`--config=${options.config}`] : []),
       ...(options.gtfs ?? []).map((feed) => `--gtfs=${feed}`),
-      ...(config.feeds ? [] : ['--sample']),
+      ...(feeds ? [] : ['--sample']),
     ]);
 
-  const succeeded = !builds || (await rebuild());
-  if (!succeeded && !existsSync(join(dataDir, 'db/meta'))) {
+  const builds = !!feeds || !givenDir;
+  const buildsFirst = builds && !holdsRealMetro(dataDir);
+  if (buildsFirst && !(await rebuild())) {
     throw new Error('The build failed, so there is nothing to serve.');
   }
 
@@ -43,30 +50,28 @@ export async function serve(options: ServeOptions): Promise<void> {
   const server = await startServer({
     ...config,
     dataDir,
+    feedIds: feeds && feedIds(feeds),
     webDir,
     host,
     port,
     log,
   });
-  if (builds) {
-    rebuildDaily({
-      rebuild,
-      succeeded,
-      header: () => server.release().schedule.header,
-    });
-  }
-
   const { meta } = server.release().schedule;
-  if (options.json) printJson({ url: server.url, meta });
+  if (options.json) printJson({ url: server.url, data: dataDir, meta });
   else print(`Serving ${meta.name} at ${server.url}`);
+
+  if (!builds) return;
+  keepRebuilding({
+    rebuild,
+    succeeded: buildsFirst || (await rebuild()),
+    header: () => server.release().schedule.header,
+  });
 }
 
-function temporaryFolder(): string {
-  const dir = mkdtempSync(join(tmpdir(), 'offline-transit-'));
-  process.once('exit', () =>
-    rmSync(dir, { recursive: true, force: true, maxRetries: 3 }),
-  );
-  return dir;
+/** The sample does not count: a rider's first download must not be fictional. */
+function holdsRealMetro(dir: string): boolean {
+  const [, release] = attempt(() => readRelease(dir));
+  return !!release && !release.schedule.meta.sample;
 }
 
 /**

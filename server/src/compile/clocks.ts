@@ -48,18 +48,22 @@ export function clocksOf(
   return { timezone, offsets: offsetsOf(timezone, firstDay - YEAR, until) };
 }
 
-function offsetsOf(timeZone: string, from: Day, until: Day): ZoneOffset[] {
+/** Tells by how many seconds a zone's clocks are ahead of UTC. */
+export function offsetReader(timeZone: string): (at: Instant) => number {
   const format = new Intl.DateTimeFormat('en-US', {
     timeZone,
     timeZoneName: 'longOffset',
   });
-  function offsetAt(at: Instant): number {
+  return (at) => {
     const [, sign, hours = 0, minutes = 0, seconds = 0] =
       /GMT(?:([+-])(\d+):(\d+)(?::(\d+))?)?/.exec(format.format(at * 1000))!;
     const size = +hours * HOUR + +minutes * MINUTE + +seconds;
     return sign === '-' ? -size : size;
-  }
+  };
+}
 
+function offsetsOf(timeZone: string, from: Day, until: Day): ZoneOffset[] {
+  const offsetAt = offsetReader(timeZone);
   let current = offsetAt(from * DAY);
   const offsets: ZoneOffset[] = [[from * DAY, current]];
   for (let at = from * DAY; at < until * DAY; at += PROBE_STEP) {

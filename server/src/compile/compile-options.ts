@@ -2,9 +2,6 @@ import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Mode } from '@offline-transit/timetable/format';
 
 export interface CompileOptions {
-  /** Each path is a zip or a folder. */
-  feeds: { id: string; path: string }[];
-  outFile: string;
   name?: string;
   website?: string;
   sample?: boolean;
@@ -27,6 +24,7 @@ export interface BuildReport {
 }
 
 export interface Compiled {
+  bytes: Buffer;
   meta: DbMeta;
   report: BuildReport;
 }

@@ -1,18 +1,15 @@
 import { createHash } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Header } from '@offline-transit/timetable/format';
-import { FeedError } from '../gtfs/feed-error';
-import { readFeed } from '../gtfs/read-feed';
+import { aliasRows } from './alias-rows';
 import type { CompileOptions, Compiled } from './compile-options';
 import { databaseOf } from './database';
-import { feedTripsOf, type FeedTrips } from './feed-trips';
 import { drawPatterns } from './geometry';
 import { headerOf } from './header';
+import type { JoinedFeed } from './joined-feed';
 import { joinLines } from './lines';
 import { patternRows } from './pattern-rows';
 import { joinPatterns } from './patterns';
-import { sharedServices } from './services';
 import { stationRows } from './station-rows';
 import { joinStations } from './stations';
 import { unusedModes } from './unused-modes';
@@ -20,16 +17,14 @@ import { unusedModes } from './unused-modes';
 const VERSION_HASH_LENGTH = 8;
 
 /**
- * Compiles GTFS feeds into a schedule file. The same input gives the same
- * bytes, and a failure writes nothing.
+ * Compiles feeds into a schedule file. The same input gives the same bytes.
  *
- * @throws FeedError where a feed cannot be read without guessing.
+ * @throws FeedError where two agencies' clocks differ.
  */
-export async function compileSchedule(
+export function compileSchedule(
+  feeds: JoinedFeed[],
   options: CompileOptions,
-): Promise<Compiled> {
-  const feeds = await readFeeds(options);
-
+): Compiled {
   options.onProgress?.('Joining lines and stations');
   const lines = joinLines(feeds, options.modes ?? {});
   const stations = joinStations(feeds);
@@ -44,13 +39,13 @@ export async function compileSchedule(
     header: [{ json: JSON.stringify(header) }],
     ...stops,
     ...trips,
-    stop_alias: [],
+    stop_alias: aliasRows(feeds, stops.stopIds),
     shape: geometry.shapes,
     stroke: geometry.strokes,
   });
-  await writeFile(options.outFile, bytes);
 
   return {
+    bytes,
     meta: metaOf(header, bytes),
     report: {
       counts: {
@@ -67,21 +62,6 @@ export async function compileSchedule(
       ],
     },
   };
-}
-
-/** One at a time, so that only one feed's stop times are ever in memory. */
-async function readFeeds(options: CompileOptions): Promise<FeedTrips[]> {
-  if (options.feeds.length === 0) throw new Error('There is no feed to build');
-  const services = sharedServices();
-  const feeds: FeedTrips[] = [];
-  for (const { id, path } of options.feeds) {
-    if (feeds.some((feed) => feed.id === id)) {
-      throw new FeedError({ feed: id }, 'another feed has the same id');
-    }
-    options.onProgress?.(`Reading ${id}`);
-    feeds.push(feedTripsOf(await readFeed(id, path, feeds.length), services));
-  }
-  return feeds;
 }
 
 function metaOf(header: Header, bytes: Buffer): DbMeta {

@@ -1,5 +1,11 @@
 import type { Feed } from '@offline-transit/timetable/format';
-import { weekdayOf, type Day } from '@offline-transit/timetable/time';
+import {
+  joinRuns,
+  weekdayOf,
+  type Day,
+  type DayRun,
+} from '@offline-transit/timetable/time';
+import { minBy } from 'es-toolkit';
 import type { Calendar } from '../gtfs/calendars';
 import { nextOn, weeklyStarts, type Services } from './services';
 
@@ -11,6 +17,12 @@ export interface CoveredDates extends Pick<
 > {
   /** The last date with trips that is not thin. */
   lastFullDay: Day;
+  /** Where its earliest row of calendar.txt starts, if it has any. */
+  firstWeeklyDay: Day | undefined;
+  /** How many trips run on each date from `firstDay`. */
+  trips: Float64Array;
+  /** How many usually do, by weekday. */
+  usual: number[];
 }
 
 /** The dates that a feed covers; undefined if no trip runs on any. */
@@ -31,19 +43,28 @@ export function coveredDatesOf(
 
   const trips = tripsByDay(tripCounts, services, firstDay, lastDay);
   const usual = usualTrips(trips, firstDay);
-  const thinDays: Feed['thinDays'] = [];
+  const thin: DayRun[] = [];
   let lastFullDay: Day | undefined;
   for (const [index, count] of trips.entries()) {
     const day = firstDay + index;
-    const run = thinDays.at(-1);
-    if (count * 3 >= usual[weekdayOf(day)]!) {
-      if (count > 0) lastFullDay = day;
-    } else if (run?.[1] === day - 1) run[1] = day;
-    else thinDays.push([day, day]);
+    if (count * 3 < usual[weekdayOf(day)]!) thin.push([day, day]);
+    else if (count > 0) lastFullDay = day;
   }
-  return lastFullDay === undefined
-    ? undefined
-    : { firstDay, lastDay, thinDays, lastFullDay };
+  if (lastFullDay === undefined) return undefined;
+  const rows = [...tripCounts.keys()]
+    .flatMap(({ ranges }) => ranges)
+    .filter(({ weekdays }) => weekdays !== 0);
+  const firstWeeklyDay = minBy(rows, (row) => row.firstDay)?.firstDay;
+  const thinDays = joinRuns(thin);
+  return {
+    firstDay,
+    lastDay,
+    thinDays,
+    lastFullDay,
+    firstWeeklyDay,
+    trips,
+    usual,
+  };
 }
 
 /** Sums week-to-week changes, so a century-long calendar costs no more. */

@@ -6,7 +6,7 @@ import {
 import { dateOf } from '@offline-transit/timetable/time';
 import { clocksOf } from './clocks';
 import type { CompileOptions } from './compile-options';
-import type { FeedTrips } from './feed-trips';
+import type { JoinedFeed } from './joined-feed';
 import type { Lines } from './lines';
 import type { PatternRows } from './pattern-rows';
 
@@ -16,7 +16,7 @@ const MOST_NAMES = 3;
 /** @throws FeedError where two agencies' clocks differ. */
 export function headerOf(
   options: CompileOptions,
-  feeds: FeedTrips[],
+  feeds: JoinedFeed[],
   { agencies, lines }: Lines,
   { services, latestSecond }: PatternRows,
 ): Header {
@@ -42,14 +42,12 @@ export function headerOf(
   };
 }
 
-function feedRecord({ id, info, routePatterns, coverage }: FeedTrips): Feed {
+function feedRecord(feed: JoinedFeed): Feed {
+  const { id, info, routePatterns, coverage, editions } = feed;
   const { firstDay, lastDay, thinDays } = coverage;
   const names = new Set(routePatterns.map(({ route }) => route.agency.name));
   const name = listed([...names].sort());
   const publisher = info.publisher || name;
-  const editions: Feed['editions'] = [
-    { startDay: firstDay, days: [[firstDay, lastDay]] },
-  ];
   return { id, name, publisher, firstDay, lastDay, thinDays, editions };
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@offline-transit/timetable/format';
 import { minBy, sortBy } from 'es-toolkit';
 import type { GtfsRoute } from '../gtfs/routes';
-import type { FeedTrips } from './feed-trips';
+import type { JoinedFeed } from './joined-feed';
 import { joinedBy, naturalKey } from './order';
 
 /** A short name longer than this is an itinerary. */
@@ -22,27 +22,29 @@ export interface Lines {
 
 interface Member {
   route: GtfsRoute;
-  id: string;
+  /** In every edition, the latest first. */
+  ids: string[];
   agencyId: string;
 }
 
 /** Joins the routes that trips use into the lines that riders know. */
 export function joinLines(
-  feeds: FeedTrips[],
+  feeds: JoinedFeed[],
   modes: Record<string, Mode>,
 ): Lines {
   const overrides = new Map(Object.entries(modes));
-  const members = feeds.flatMap(({ routePatterns }, feed) =>
-    [...new Set(routePatterns.map(({ route }) => route))].map((route) => ({
+  const members = feeds.flatMap(({ routeIds }, feed) =>
+    Array.from(routeIds, ([route, ids]) => ({
       route,
-      id: qualifiedId(feeds, feed, route.id),
+      ids: Array.from(ids, (id) => qualifiedId(feeds, feed, id)),
       agencyId: qualifiedId(feeds, feed, route.agency.id),
     })),
   );
   const byAgency = sortBy(
-    joinedBy(sortBy(members, ['id']), ({ route }) => route.agency.name).map(
-      (own) => ({ name: own[0]!.route.agency.name, own }),
-    ),
+    joinedBy(
+      sortBy(members, [({ ids }) => ids[0]]),
+      ({ route }) => route.agency.name,
+    ).map((own) => ({ name: own[0]!.route.agency.name, own })),
     [({ name }) => naturalKey(name), 'name'],
   );
 
@@ -51,7 +53,7 @@ export function joinLines(
     const named = own.map((member) => {
       const { shortName, longName, type } = member.route;
       const mode =
-        overrides.get(member.id) ??
+        member.ids.map((id) => overrides.get(id)).find(Boolean) ??
         overrides.get(`type:${type}`) ??
         modeOf(type);
       const label = byLongName && longName ? '' : shortName;
@@ -61,8 +63,8 @@ export function joinLines(
       const routes = joined.map(({ route }) => route);
       const painted = routes.find(({ color }) => color) ?? routes[0]!;
       const line: LineRecord = {
-        id: joined[0]!.id,
-        routeIds: joined.map(({ id }) => id),
+        id: joined[0]!.ids[0]!,
+        routeIds: joined.flatMap(({ ids }) => ids),
         agency,
         ...joined[0]!.names,
         color: painted.color,

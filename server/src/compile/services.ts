@@ -1,6 +1,6 @@
 import { runsOn, type Service } from '@offline-transit/timetable/format';
 import { weekdayOf, type Day } from '@offline-transit/timetable/time';
-import { memoize } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import type { Calendar, DateRange } from '../gtfs/calendars';
 
 const NEVER: DateRange = { weekdays: 0, firstDay: 0, lastDay: 0 };
@@ -13,6 +13,12 @@ export function sharedServices(): Services {
     getCacheKey: JSON.stringify,
   });
   return memoize((calendar: Calendar) => shared(serviceOf(calendar)));
+}
+
+/** Counts on `removed` holding only dates of the weekly rule. */
+export function everRuns(service: Service): boolean {
+  const weekly = sumBy(weeklyStarts(service), (day) => weeksFrom(day, service));
+  return weekly + service.added.length > service.removed.length;
 }
 
 /** Keeps only the exceptions that change something. */
@@ -44,7 +50,7 @@ function fittedTo(days: Set<Day>): Service {
   for (let weekday = 0; weekday < 7; weekday++) {
     const runs = sorted.filter((day) => weekdayOf(day) === weekday).length;
     const first = nextOn(weekday, firstDay);
-    const possible = Math.floor((lastDay - first) / 7) + 1;
+    const possible = weeksFrom(first, { lastDay });
     if (runs * 2 > possible) weekdays |= 1 << weekday;
   }
   const range = { weekdays, firstDay, lastDay };
@@ -62,10 +68,15 @@ function inRange(range: DateRange, day: Day): boolean {
 function daysOf(range: DateRange): Day[] {
   return weeklyStarts(range).flatMap((first) =>
     Array.from(
-      { length: Math.floor((range.lastDay - first) / 7) + 1 },
+      { length: weeksFrom(first, range) },
       (_, week) => first + week * 7,
     ),
   );
+}
+
+/** How often a date's weekday comes, from that date to a range's end. */
+function weeksFrom(day: Day, { lastDay }: { lastDay: Day }): number {
+  return Math.floor((lastDay - day) / 7) + 1;
 }
 
 /** The range's first date on each of its weekdays. */

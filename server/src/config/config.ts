@@ -1,10 +1,10 @@
 import type { Mode } from '@offline-transit/timetable/format';
 
 export interface FeedSource {
-  /** Defaults to the source's base name. */
+  /** See `feedIds` for the default. */
   id?: string;
-  /** A zip, a folder or an http(s) URL. */
-  source: string;
+  /** A zip, a folder or an http(s) URL; or several editions, oldest first. */
+  source: string | string[];
 }
 
 export interface AlertSource {

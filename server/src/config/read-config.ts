@@ -15,6 +15,10 @@ export function readConfig(file: string): Promise<Config> {
   const source = text.transform((value) =>
     isUrl(value) ? value : resolve(dirname(file), value),
   );
+  const editions = z.union(
+    [source, z.array(source).min(1, 'Expected at least one')],
+    'Expected a path or a URL, or a list of them',
+  );
   const feedId = text.regex(/^[^:]+$/, 'A feed id cannot contain ":"');
   const mode = z.enum(MODES);
 
@@ -26,7 +30,9 @@ export function readConfig(file: string): Promise<Config> {
         website: text.pipe(
           z.url({ protocol: /^https?$/, error: 'Expected an http(s) address' }),
         ),
-        feeds: sourceList(z.strictObject({ id: feedId.optional(), source })),
+        feeds: sourceList(
+          z.strictObject({ id: feedId.optional(), source: editions }),
+        ),
         out: path,
         maps: z.partialRecord(mode, source),
         modes: z.record(text, mode),

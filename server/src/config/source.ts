@@ -1,15 +1,22 @@
 import { createReadStream } from 'node:fs';
 
-/** A source is the path of a file, or an http(s) URL. */
+/**
+ * A source is the path of a file, or an http(s) URL. A mistyped URL counts as
+ * one, so that no message repeats it as a path.
+ */
 export function isUrl(source: string): boolean {
-  return /^https?:\/\//i.test(source);
+  return /:\/\/|^\s*https?(:|\/\/)/i.test(source);
 }
 
-/** A source as messages name it: a URL's query often holds an API key. */
+/** Undefined where it is no well-formed http(s) URL. */
+export function parseUrl(source: string): URL | undefined {
+  const isSound = /^\s*https?:\/\/[^/]/i.test(source) && URL.canParse(source);
+  return isSound ? new URL(source) : undefined;
+}
+
+/** A source as messages name it: all of a URL but its host may hold a key. */
 export function sourceLabel(source: string): string {
-  return isUrl(source)
-    ? source.replace(/[?#].*/s, '').replace(/\/\/[^/]*@/, '//')
-    : source;
+  return isUrl(source) ? (parseUrl(source)?.host ?? 'a malformed URL') : source;
 }
 
 export interface SourceLimits {
@@ -17,15 +24,22 @@ export interface SourceLimits {
   seconds: number;
 }
 
+/** Lets a host answer 304, with no bytes. */
+export interface Conditions {
+  headers: Record<string, string>;
+  onAnswer(response: Response): void;
+}
+
 /** @throws Error naming the source and the cause, also past either limit. */
 export async function* readSource(
   source: string,
   { megabytes, seconds }: SourceLimits,
+  conditions?: Conditions,
 ): AsyncGenerator<Uint8Array> {
   const signal = AbortSignal.timeout(seconds * 1000);
   try {
     let bytes = 0;
-    for await (const chunk of await open(source, signal)) {
+    for await (const chunk of await open(source, signal, conditions)) {
       bytes += chunk.length;
       if (bytes > megabytes * 1e6) {
         throw new Error(`it is over the limit of ${megabytes} MB`);
@@ -33,21 +47,32 @@ export async function* readSource(
       yield chunk;
     }
   } catch (error) {
-    const label = sourceLabel(source);
     const cause = signal.aborted
       ? `it took more than ${seconds} s`
-      : causeOf(error as Error).replaceAll(source, label);
-    throw new Error(`Cannot read ${label}: ${cause}`);
+      : causeOf(error as Error);
+    throw new Error(`Cannot read ${sourceLabel(source)}: ${cause}`);
   }
 }
 
 async function open(
   source: string,
   signal: AbortSignal,
+  conditions: Conditions | undefined,
 ): Promise<AsyncIterable<Uint8Array> | never[]> {
   if (!isUrl(source)) return createReadStream(source, { signal });
-  const response = await fetch(source, { signal });
-  if (response.ok) return response.body ?? [];
+  // `fetch` refuses these too, but repeats the whole URL.
+  const url = parseUrl(source);
+  if (!url) throw new Error('expected an address such as https://host/path');
+  if (url.username || url.password) {
+    throw new Error('a URL cannot hold a user name or a password');
+  }
+  // Without this, `fetch` sends no-cache, and some hosts then never answer 304.
+  const headers = { 'cache-control': 'max-age=0', ...conditions?.headers };
+  const response = await fetch(url, { signal, headers: conditions && headers });
+  conditions?.onAnswer(response);
+  if (response.ok || (conditions && response.status === 304)) {
+    return response.body ?? [];
+  }
   await response.body?.cancel();
   throw new Error(`the server answered ${response.status}`);
 }

@@ -28,7 +28,7 @@ const FONT_FILES = ['400Regular', '600SemiBold'].map((weight) =>
  * @throws Error where an operator's image is missing or no PNG.
  */
 export async function makeMaps(
-  scheduleFile: string,
+  scheduleFile: string | Buffer,
   own: Config['maps'] = {},
 ): Promise<MapImages> {
   const { timetable, close } = await openScheduleFile(scheduleFile);

@@ -1,92 +1,106 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { DbMeta } from '@offline-transit/timetable/contract';
-import { dateOf, type Instant } from '@offline-transit/timetable/time';
-import { compileSchedule } from '../compile/compile-schedule';
+import type { Instant } from '@offline-transit/timetable/time';
+import { attempt } from 'es-toolkit';
 import type { BuildReport } from '../compile/compile-options';
+import { compileSchedule } from '../compile/compile-schedule';
 import type { Config, FeedSource } from '../config/config';
+import type { Delivery } from '../editions/feed-editions';
+import { joinEditions } from '../editions/join-editions';
+import { updateFeeds, type Hold } from '../editions/update-feeds';
 import { makeMaps } from '../maps/make-maps';
-import { gatherFeeds } from './feed-sources';
-import { finishCommit } from '../release/journal';
-import {
-  commitRelease,
-  readSchedule,
-  scheduleOf,
-  type Schedule,
-} from '../release/release';
-import { withScratch } from './scratch';
-import { dateAt, feedLosingToday } from './succession';
+import { finishCommit, publishedStamp } from '../release/journal';
+import { commitRelease, readSchedule, scheduleOf } from '../release/release';
+import { takeDeliveries } from './deliveries';
+import { deliveryNotes, warningsOf } from './messages';
+import { publishedFeeds } from './published-feeds';
+import { withScratch, type Workplace } from './scratch';
+import { stageEditions } from './stage-editions';
 
 export interface PublishOptions extends Config {
   feeds: FeedSource[];
   out: string;
   sample?: boolean;
+  /** Publishes what would be held, and the sample over a real metro. */
+  force?: boolean;
   now?: Instant;
   /** Hears of progress and warnings. */
   log?: (message: string) => void;
 }
 
 export interface Outcome {
-  /** `kept`: the new schedule would have taken today away. */
+  /** `kept`: an update was held, and there was no other. */
   status: 'published' | 'unchanged' | 'kept';
+  held: Hold[];
   /** The schedule that the folder now holds. */
   meta: DbMeta;
   report: BuildReport;
 }
 
 /**
- * Compiles the feeds and publishes them into a folder that may be being served.
- * @throws FeedError or Error, and then what was published is untouched.
+ * Publishes the feeds' next editions into a folder that may be being served.
+ *
+ * @throws FeedError or Error. A feed that fails keeps what it has published, and
+ * keeps no other waiting.
  */
 export function publish(options: PublishOptions): Promise<Outcome> {
-  const { out, now = Date.now() / 1000, log = () => {} } = options;
+  const { out, log = () => {} } = options;
   return withScratch(out, async (scratch) => {
-    finishCommit(out);
-    const outFile = join(scratch, 'schedule.sqlite');
-    const { meta, report } = await compileSchedule({
-      feeds: await gatherFeeds(options.feeds, scratch, log),
-      outFile,
-      name: options.name,
-      website: options.website,
-      sample: options.sample,
-      modes: options.modes,
-      onProgress: log,
-    });
-    report.notes.forEach((note) => log(`Note: ${note}`));
-    const schedule = scheduleOf(await readFile(outFile), meta);
-    const today = dateAt(schedule.header, now);
-
-    const earlier = worthKeeping(out, meta);
-    const losing =
-      earlier && feedLosingToday(earlier.header, schedule.header, now);
-    if (losing) {
-      log(
-        `Warning: keeping the published schedule, which covers today (${today}). ` +
-          `The new feed ${losing.id} does not: its calendar runs from ` +
-          `${dateOf(losing.firstDay)} to ${dateOf(losing.lastDay)}.`,
-      );
-      return { status: 'kept', meta: earlier.meta, report };
-    }
-    if (meta.validUntil < today) {
-      log(`Warning: this schedule expired on ${meta.validUntil}.`);
-    } else if (meta.validFrom > today) {
-      log(`Warning: this schedule does not start until ${meta.validFrom}.`);
-    }
-
-    log('Making the map images');
-    const maps = await makeMaps(outFile, options.maps);
-    commitRelease(out, scratch, { schedule, maps });
-    const same = earlier?.sha256 === meta.sha256;
-    return { status: same ? 'unchanged' : 'published', meta, report };
+    const workplace = { out, scratch, log };
+    const deliveries = await takeDeliveries(workplace, options.feeds);
+    const errors = deliveries.flatMap(({ error }) => error ?? []);
+    for (const { message } of errors.slice(1)) log(`error: ${message}`);
+    const outcome =
+      errors.length < deliveries.length &&
+      (await publishDeliveries(workplace, deliveries, options));
+    if (errors[0] || !outcome) throw errors[0];
+    return outcome;
   });
 }
 
-/** The published schedule, unless it is damaged, unreadable or a mere sample. */
-function worthKeeping(out: string, next: DbMeta): Schedule | undefined {
-  try {
-    const schedule = readSchedule(out);
-    return next.sample || !schedule.meta.sample ? schedule : undefined;
-  } catch {
-    return undefined;
+/** Undefined where a feed has failed that was never published. */
+async function publishDeliveries(
+  workplace: Workplace,
+  deliveries: Delivery[],
+  options: PublishOptions,
+): Promise<Outcome | undefined> {
+  const { out, scratch, log } = workplace;
+  const { now = Date.now() / 1000, sample, force } = options;
+  finishCommit(out);
+  const stamp = publishedStamp(out);
+  const earlier = attempt(() => readSchedule(out))[1] ?? undefined;
+  const published = await publishedFeeds(workplace, earlier, deliveries);
+  const isNew = ({ id }: Delivery): boolean =>
+    published.every((feed) => feed.id !== id);
+  if (deliveries.some((each) => each.error && isNew(each))) return undefined;
+  if (sample && published.length > 0 && !force) {
+    throw new Error(
+      `${out} holds a real metro, which the sample would replace. Choose another folder, or add --force.`,
+    );
   }
+
+  const update = updateFeeds(sample ? [] : published, deliveries, now, force);
+  const { feeds, held } = update;
+  const { bytes, meta, report } = compileSchedule(joinEditions(feeds), {
+    ...options,
+    onProgress: log,
+  });
+  report.notes.unshift(...deliveryNotes(deliveries, update));
+  for (const note of report.notes) log(`Note: ${note}`);
+  const kept = held.length > 0 && !update.changed;
+  const schedule = (kept && earlier) || scheduleOf(bytes, meta);
+  for (const text of warningsOf(held, schedule, now)) log(`Warning: ${text}`);
+
+  if (schedule !== earlier) {
+    log('Making the map images');
+    const maps = await makeMaps(bytes, options.maps);
+    const editions = await stageEditions(workplace, sample ? [] : feeds);
+    // Another build has published meanwhile, and its editions must not be lost.
+    if (publishedStamp(out) !== stamp) {
+      return publishDeliveries(workplace, deliveries, options);
+    }
+    commitRelease(out, scratch, { schedule, maps }, editions);
+  }
+  const same = earlier?.sha256 === meta.sha256;
+  const status = kept ? 'kept' : same ? 'unchanged' : 'published';
+  return { status, held, meta: schedule.meta, report };
 }

@@ -5,6 +5,13 @@ import { DAY } from '@offline-transit/timetable/time';
 const PREFIX = '.offline-transit-build-';
 const OWN_PREFIX = `${PREFIX}${process.pid}-`;
 
+/** Where a build works, and who hears of it. */
+export interface Workplace {
+  out: string;
+  scratch: string;
+  log: (message: string) => void;
+}
+
 /**
  * Lends a folder inside `dir`, where a rename into place cannot cross file
  * systems. Those that killed builds left behind are swept first.

@@ -15,11 +15,14 @@ import {
 } from 'node:fs';
 import { dirname, join } from 'node:path';
 
+export const EDITION_INDEX = '.editions/index.json';
+
 /** In the order that they move: each `meta` after the files it describes. */
 const PUBLISHED_PATHS = [
   'maps/rail.png',
   'maps/bus.png',
   'maps/meta',
+  EDITION_INDEX,
   'db/latest.sqlite',
   'db/meta',
 ] as const;

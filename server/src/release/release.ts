@@ -15,6 +15,12 @@ import {
 } from './map-image';
 import { assetOf, jsonBytes, type Asset } from './asset';
 import {
+  storeEditions,
+  sweepEditions,
+  type StagedEditions,
+} from './edition-store';
+import {
+  EDITION_INDEX,
   REMOVED,
   commitFiles,
   publishedStamp,
@@ -87,10 +93,12 @@ export function commitRelease(
   dir: string,
   scratch: string,
   { schedule, maps }: Release,
+  { feeds, folder }: StagedEditions,
 ): void {
   const files = new Map<PublishedPath, Buffer>([
     ['db/latest.sqlite', schedule.bytes],
     ['db/meta', jsonBytes(schedule.meta)],
+    [EDITION_INDEX, jsonBytes({ sha256: schedule.sha256, feeds })],
     ['maps/meta', jsonBytes(mapsMeta(maps))],
   ]);
   for (const mode of MODES) {
@@ -98,7 +106,9 @@ export function commitRelease(
     if (maps[mode]) files.set(path, maps[mode].bytes);
     else if (isOwnImage(dir, path)) files.set(path, REMOVED);
   }
+  storeEditions(dir, folder);
   commitFiles(dir, scratch, files);
+  sweepEditions(dir);
 }
 
 /** True for an image that an earlier build put there and listed. */

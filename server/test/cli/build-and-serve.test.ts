@@ -1,9 +1,9 @@
-import { once } from 'node:events';
-import { readdirSync, rmSync } from 'node:fs';
+import { on, once } from 'node:events';
+import { readFileSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { getJson, publisher } from '../http/loopback';
-import { BUS_ONLY } from '../publish/published';
+import { BUS_ONLY, TRAM_AND_BUS, contentsOf } from '../publish/published';
 import { writeFolder, zipFeed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
 import { runCli, startCli } from './run-cli';
@@ -12,9 +12,13 @@ const configFile = (settings) =>
   join(writeFolder({ 'metro.json': JSON.stringify(settings) }), 'metro.json');
 
 async function serve(args: string[], env = {}) {
-  const child = await startCli(['serve', '--port=0', ...args], env);
-  const [line] = await once(createInterface(child.stdout), 'line');
-  return { child, url: /http:\S+/.exec(line)![0] };
+  const child = await startCli(['serve', '--port=0', '--json', ...args], env);
+  const messages = on(createInterface(child.stderr), 'line');
+  async function logged(text: string) {
+    for await (const [line] of messages) if (line.includes(text)) return line;
+  }
+  const [json] = await once(child.stdout, 'data');
+  return { child, logged, ...JSON.parse(json) };
 }
 
 test('build takes the rest from its config, and prints only JSON', async () => {
@@ -60,6 +64,66 @@ test('serve runs the sample metro by default, and leaves nothing behind', async 
   child.kill('SIGINT');
   await once(child, 'exit');
   expect(readdirSync(TMPDIR)).toEqual([]);
+});
+
+describe('serve with a feed at a URL', () => {
+  const ALWAYS = {
+    services: { S: { start_date: 20200101, end_date: 20991231 } },
+  };
+  const WHOLE = { ...TRAM_AND_BUS, ...ALWAYS };
+  const BROKEN = { trips: ['A 08:00 > B 08:10', 'B 08:15'], ...ALWAYS };
+
+  /** Serves once, and stops. The host then hangs until it is given a feed. */
+  async function servedBefore() {
+    let give;
+    let feed = Promise.resolve(WHOLE);
+    const host = await publisher(async (_, response) =>
+      response.end(readFileSync(zipFeed(await feed))),
+    );
+    const args = ['--gtfs', `${host}/bus.zip`];
+    const first = await serve(args);
+    first.child.kill();
+    feed = new Promise((resolve) => (give = resolve));
+    return { ...first, args, give };
+  }
+
+  test('remembers what it published, and listens while the host hangs', async () => {
+    const { args, meta, data } = await servedBefore();
+    const again = await serve(args);
+    expect(await getJson(`${again.url}/db/meta`)).toEqual(meta);
+    expect(await again.logged('Publishing into')).toContain(data);
+    expect((await servedBefore()).data).not.toBe(data);
+  });
+
+  test('holds a broken update until a forced build beside it', async () => {
+    const { args, meta, data, give } = await servedBefore();
+    const { url, logged } = await serve(args);
+    give(BROKEN);
+    expect(await logged('is held')).toContain('drops 1 of its 2 trips');
+    expect(await getJson(`${url}/db/meta`)).toEqual(meta);
+
+    const { stdout } = await runCli(
+      'build',
+      ...args,
+      '--out',
+      data,
+      '--force',
+      '--json',
+    );
+    expect(JSON.parse(stdout)).toMatchObject({
+      status: 'published',
+      meta: await getJson(`${url}/db/meta`),
+    });
+  });
+});
+
+test('build refuses the sample over a real metro', async () => {
+  const out = scratchFolder();
+  await runCli('build', '--gtfs', zipFeed(BUS_ONLY), '--out', out);
+  const before = contentsOf(out);
+  const { code, stderr } = await runCli('build', '--sample', '--out', out);
+  expect([code, contentsOf(out)]).toEqual([1, before]);
+  expect(stderr).toContain('holds a real metro');
 });
 
 test('serve starts on its last build when a feed is out of reach', async () => {

@@ -1,11 +1,13 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { scratchFolder } from '../support/scratch';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const { bundleCli } = require('../../../scripts/bundle');
 
 let bundle: Promise<string> | undefined;
+let home: string | undefined;
 const children: ChildProcess[] = [];
 
 afterEach(() => children.splice(0).forEach((child) => child.kill()));
@@ -13,8 +15,10 @@ afterEach(() => children.splice(0).forEach((child) => child.kill()));
 /** Starts the bundle that the package ships. */
 export async function startCli(args: string[], env = {}) {
   bundle ??= bundleCli();
+  // Where `serve` keeps its lasting folders.
+  home ??= scratchFolder();
   const child = spawn(process.execPath, [(await bundle)!, ...args], {
-    env: { ...process.env, ...env },
+    env: { ...process.env, HOME: home, XDG_DATA_HOME: home, ...env },
   });
   children.push(child);
   return child;

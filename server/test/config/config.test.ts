@@ -64,8 +64,8 @@ describe('a source', () => {
 
   test('that is refused is named without its key', async () => {
     const url = await publisher((_, response) => response.writeHead(403).end());
-    await expect(read(`${url}/feed?key=secret`)).rejects.toThrow(
-      `Cannot read ${url}/feed: the server answered 403`,
+    await expect(read(`${url}/secret?key=secret`)).rejects.toThrow(
+      `Cannot read ${new URL(url).host}: the server answered 403`,
     );
   });
 

@@ -130,7 +130,11 @@ test.each([
 });
 
 test('200 clients each get one whole version during a publish', async () => {
-  const before = await publishSample({ out: dataDir, today: '2020-01-15' });
+  const before = await publishSample({
+    out: dataDir,
+    today: '2020-01-15',
+    force: true,
+  });
   const build = await startCli(['build', '--sample', '--out', dataDir]);
   let building = true;
   const exited = once(build, 'exit').finally(() => (building = false));

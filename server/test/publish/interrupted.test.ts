@@ -48,7 +48,7 @@ test('a build killed at any step leaves one whole version, and the next one tidi
     survivors.add(versionIn(out).sha256);
 
     await publishFeeds(out, TRAM_AND_BUS);
-    expect(readdirSync(out)).toEqual(['db', 'maps']);
+    expect(readdirSync(out)).toEqual(['.editions', 'db', 'maps']);
     expect(contentsOf(out)).toEqual(files);
   }
   expect(survivors.size).toBe(2);
@@ -65,5 +65,5 @@ test('builds that overlap leave one whole version', async () => {
   expect(builds.map(({ stdout }) => JSON.parse(stdout).meta.sha256)).toContain(
     versionIn(out).sha256,
   );
-  expect(readdirSync(out)).toEqual(['db', 'maps']);
+  expect(readdirSync(out)).toEqual(['.editions', 'db', 'maps']);
 });

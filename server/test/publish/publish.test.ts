@@ -1,20 +1,10 @@
 import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { feedIds } from '../../src/publish/feed-sources';
-import { publisher } from '../http/loopback';
-import { zipFeed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
-import {
-  BUS_ONLY,
-  TRAM_AND_BUS,
-  contentsOf,
-  instant,
-  publishFeeds,
-} from './published';
+import { BUS_ONLY, TRAM_AND_BUS, contentsOf, publishFeeds } from './published';
 
-const running = (start_date: number, end_date: number, id?: string) => ({
+const running = (start_date: number, end_date: number) => ({
   ...BUS_ONLY,
-  id,
   services: { S: { start_date, end_date } },
 });
 const JANUARY = running(20260101, 20260131);
@@ -31,6 +21,8 @@ describe('the published folder', () => {
     const files = contentsOf(out);
     const json = (path) => JSON.parse(readFileSync(join(out, path), 'utf8'));
     expect(Object.keys(files)).toEqual([
+      expect.stringMatching(/^\.editions\/[0-9a-f]{64}$/),
+      '.editions/index.json',
       'db/latest.sqlite',
       'db/meta',
       'maps/bus.png',
@@ -106,91 +98,14 @@ describe('the published folder', () => {
   });
 });
 
-describe('a feed that does not cover today', () => {
-  test('waits for its first day in the zone of the agency', async () => {
-    const january = await publishFeeds(out, JANUARY);
-    const early = await publishFeeds(out, FEBRUARY, {
-      now: instant('2026-01-31T23:59:00-08:00'),
-    });
-    expect(early).toMatchObject({ status: 'kept', meta: january.meta });
-    expect(early.messages).toMatch(/keeping the published.*2026-02-01/);
-    expect(contentsOf(out)['db/latest.sqlite']).toBe(january.meta.sha256);
-
-    const due = await publishFeeds(out, FEBRUARY, {
-      now: instant('2026-02-01T00:01:00-08:00'),
-    });
-    expect(due.status).toBe('published');
-  });
-
-  test('does not replace a current one when it has expired', async () => {
-    await publishFeeds(out, JANUARY);
-    const old = await publishFeeds(out, running(20250101, 20250131));
-    expect(old.status).toBe('kept');
-  });
-
-  test.each([
-    [running(20250101, 20250131), 'expired on 2025-01-31'],
-    [FEBRUARY, 'does not start until 2026-02-01'],
-  ])(
-    'is published with a warning where none is lost',
-    async (spec, warning) => {
-      const { status, messages } = await publishFeeds(out, spec);
-      expect(status).toBe('published');
-      expect(messages).toContain(warning);
-    },
-  );
-
-  test('waits although another agency has run out', async () => {
-    const ended = running(20250101, 20250131, 'ferry');
-    const steady = running(20260101, 20261231, 'tram');
-    await publishFeeds(out, [ended, steady, { ...JANUARY, id: 'bus' }]);
-    const next = await publishFeeds(out, [
-      ended,
-      steady,
-      { ...FEBRUARY, id: 'bus' },
-    ]);
-    expect(next.status).toBe('kept');
-  });
-
-  test('may join as a new agency', async () => {
-    const bus = { ...JANUARY, id: 'bus' };
-    await publishFeeds(out, bus);
-    const next = await publishFeeds(out, [bus, { ...FEBRUARY, id: 'tram' }]);
-    expect(next.status).toBe('published');
-  });
-
-  test('replaces the sample metro', async () => {
-    await publishFeeds(out, JANUARY, { sample: true });
-    expect((await publishFeeds(out, FEBRUARY)).status).toBe('published');
-  });
-});
-
-describe('feed sources', () => {
-  test('are named by their base names, made unique', () => {
-    expect(
-      feedIds([
-        { source: '/a/gtfs.zip' },
-        { source: 'https://transit.example/b/gtfs.ZIP?key=secret' },
-        { source: '/c/10:30/' },
-        { id: 'gtfs-2', source: '/d.zip' },
-      ]),
-    ).toEqual(['gtfs', 'gtfs-3', '10-30', 'gtfs-2']);
-  });
-
-  test('cannot share an id', () => {
-    const feed = { id: 'bus', source: '/a.zip' };
-    expect(() => feedIds([feed, feed])).toThrow('Two feeds have the id "bus"');
-  });
-
-  test('give the same schedule from a URL as from a file', async () => {
-    const zip = zipFeed(BUS_ONLY);
-    const url = await publisher((_, response) =>
-      response.end(readFileSync(zip)),
-    );
-    const from = (source) => publishFeeds(out, [], { feeds: [{ source }] });
-    await from(zip);
-    const before = contentsOf(out);
-    expect((await from(`${url}/feed.zip`)).status).toBe('unchanged');
-    expect(contentsOf(out)).toEqual(before);
-  });
-});
+test.each([
+  [running(20250101, 20250131), 'expired on 2025-01-31'],
+  [FEBRUARY, 'does not start until 2026-02-01'],
+])(
+  'a first feed that does not cover today is published with a warning',
+  async (spec, warning) => {
+    const { status, messages } = await publishFeeds(out, spec);
+    expect(status).toBe('published');
+    expect(messages).toContain(warning);
+  },
+);

@@ -1,12 +1,15 @@
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { compileSchedule } from '../../src/compile/compile-schedule';
+import { readEdition } from '../../src/editions/edition';
+import { joinEditions } from '../../src/editions/join-editions';
 import { writeFeed, type FeedSpec } from './feed';
 import { scratchFolder } from './scratch';
 
 /** A feed to write, or one that is saved already. */
 export type FeedInput = FeedSpec | { id: string; path: string };
 
-export type CompileOptions = Partial<Parameters<typeof compileSchedule>[0]>;
+export type CompileOptions = Parameters<typeof compileSchedule>[1];
 
 /** Compiles into a scratch file. Feeds without an id are `f1`, `f2`… */
 export async function compileFeeds(
@@ -18,6 +21,11 @@ export async function compileFeeds(
     path: 'path' in feed ? feed.path : writeFeed(feed),
   }));
   const file = join(scratchFolder(), 'schedule.sqlite');
-  const result = await compileSchedule({ feeds, outFile: file, ...options });
+  const read = [];
+  for (const { id, path } of feeds) {
+    read.push({ id, editions: [await readEdition(id, path)] });
+  }
+  const { bytes, ...result } = compileSchedule(joinEditions(read), options);
+  writeFileSync(file, bytes);
   return { ...result, feeds, file };
 }

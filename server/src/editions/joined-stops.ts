@@ -1,0 +1,84 @@
+import { metresBetween } from '@offline-transit/timetable/geo';
+import type { Day } from '@offline-transit/timetable/time';
+import { memoize } from 'es-toolkit';
+import type { StopAlias } from '../compile/joined-feed';
+import type { GtfsStop, ParentStation } from '../gtfs/stops';
+import type { Transfers } from '../gtfs/transfers';
+import { IdSpace } from './id-space';
+import { MOVED_M, sameStops } from './same-stops';
+
+/** The stops of a feed's editions, each once, as the latest to have it gives it. */
+export class JoinedStops {
+  readonly aliases: StopAlias[] = [];
+  readonly transfers: Transfers = new Map();
+  private readonly stops: GtfsStop[] = [];
+  private readonly parents = new Map<string, ParentStation>();
+  private readonly ids = new IdSpace();
+
+  /** @param feed Its index among those built together. */
+  constructor(private readonly feed: number) {}
+
+  /** Adds an edition before those so far, and gives what its stops have become. */
+  add(
+    own: GtfsStop[],
+    transfers: Transfers,
+    startDay: Day,
+  ): Map<GtfsStop, GtfsStop> {
+    const joined = sameStops(own, this.stops);
+    const parents = new Map<ParentStation, ParentStation>();
+    for (const [{ parent }, later] of joined) {
+      if (!parent || !later.parent || parents.has(parent)) continue;
+      parents.set(parent, later.parent);
+    }
+    const parentOf = memoize(
+      (parent: ParentStation) => this.parentFor(parent, startDay),
+      { cache: parents },
+    );
+
+    for (const each of own) {
+      const { id, name, code, parent: ownParent } = each;
+      const parent = ownParent && parentOf(ownParent);
+      if (!joined.has(each)) {
+        joined.set(each, this.entered({ ...each, parent }, startDay));
+        this.stops.push(joined.get(each)!);
+      }
+      const stop = joined.get(each)!;
+      this.aliases.push({
+        stop,
+        id: this.ids.claim(id, stop, startDay),
+        parentId: parent && this.ids.claim(ownParent.id, parent, startDay),
+        name,
+        code,
+      });
+    }
+    for (const [ownParent, parent] of parents) {
+      const linked = [...(transfers.get(ownParent) ?? [])].flatMap(
+        (other) => parents.get(other) ?? [],
+      );
+      const known = this.transfers.get(parent) ?? [];
+      this.transfers.set(parent, new Set([...known, ...linked]));
+    }
+    return joined;
+  }
+
+  /** For a parent station of which no stop is in a later edition. */
+  private parentFor(own: ParentStation, startDay: Day): ParentStation {
+    const later = this.parents.get(own.id);
+    const isSame =
+      own.position && later?.position
+        ? metresBetween(own.position, later.position) <= MOVED_M
+        : own.name === later?.name;
+    const parent = later && isSame ? later : this.entered(own, startDay);
+    this.parents.set(parent.id, parent);
+    return parent;
+  }
+
+  private entered<T extends GtfsStop | ParentStation>(
+    own: T,
+    startDay: Day,
+  ): T {
+    const copy = { ...own, feed: this.feed };
+    copy.id = this.ids.claim(own.id, copy, startDay);
+    return copy;
+  }
+}

@@ -1,0 +1,42 @@
+import type { WholeTables } from '@offline-transit/timetable/queries';
+import { groupBy, memoize } from 'es-toolkit';
+import type { GtfsStop, ParentStation } from '../gtfs/stops';
+
+type StopRow = WholeTables['stop'][number];
+
+const parentKey = (row: Pick<StopRow, 'feed' | 'parentId'>): string =>
+  `${row.feed} ${row.parentId}`;
+
+/** A schedule file's stops by row. A parent is known by its station's name and place. */
+export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
+  const entrances = groupBy(tables.entrance, parentKey);
+  const parentOf = memoize(
+    (stop: StopRow): ParentStation => {
+      const { name, code, lat, lon } = tables.station[stop.station]!;
+      const own = entrances[parentKey(stop)] ?? [];
+      return {
+        id: stop.parentId!,
+        feed: stop.feed,
+        name,
+        code: code ?? '',
+        position: { lat, lon },
+        entrances: own.map((each) => ({ lat: each.lat, lon: each.lon })),
+      } as ParentStation;
+    },
+    { getCacheKey: parentKey },
+  );
+  return memoize((row: number) => {
+    const stop = tables.stop[row]!;
+    return {
+      id: stop.sourceId,
+      feed: stop.feed,
+      name: stop.name ?? tables.station[stop.station]!.name,
+      code: stop.code ?? '',
+      platform: stop.platform ?? '',
+      wheelchair: stop.wheelchair,
+      lat: stop.lat,
+      lon: stop.lon,
+      parent: stop.parentId === null ? null : parentOf(stop),
+    };
+  });
+}
