@@ -12,9 +12,14 @@ export { unusualDay } from './departures/unusual-day';
 export type { HeadsignGroup } from './departures/via';
 export { MODES, type Mode } from './format/modes';
 export { findLeg, planJourneys, type Journey, type Leg } from './journeys/plan';
+export * from './journeys/rematch';
 export * from './lines/find-line';
 export * from './lines/line-day';
-export { loadLinePatterns, type LinePatterns } from './lines/line-patterns';
+export {
+  loadLinePatterns,
+  type LineDirection,
+  type LinePatterns,
+} from './lines/line-patterns';
 export type { Line } from './network/line';
 export * from './network/station';
 export { findStation, findStops } from './stations/find-stops';

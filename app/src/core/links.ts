@@ -19,6 +19,22 @@ function link(
   return { pathname, params: Object.fromEntries(given) };
 }
 
+export function legParams({
+  trip,
+  from,
+  to,
+  departure,
+  arrival,
+}: Leg): Record<string, string> {
+  return {
+    line: trip.line.id,
+    from: from.stop.station.id,
+    to: to.stop.station.id,
+    departure: String(departure),
+    arrival: String(arrival),
+  };
+}
+
 /** Features reach each other's screens through these alone. */
 export const links = {
   line: (id: string): Href => link('/line/[id]', { id }),
@@ -30,14 +46,7 @@ export const links = {
     link('/trip/[id]', { id: trip.tripId, date: trip.serviceDate }),
   route: (from: string, to: string): Href => link('/route', { from, to }),
   /** Alarm Setup, for the end of a leg. */
-  alarm: ({ trip, from, to, departure, arrival }: Leg): Href =>
-    link('/alarm', {
-      line: trip.line.id,
-      from: from.stop.station.id,
-      to: to.stop.station.id,
-      departure: String(departure),
-      arrival: String(arrival),
-    }),
+  alarm: (leg: Leg): Href => link('/alarm', legParams(leg)),
   settings: '/settings',
   /** With a line's id, that line's come first. */
   advisories: (line?: string): Href => link('/settings/advisories', { line }),

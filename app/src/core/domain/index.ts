@@ -3,5 +3,6 @@ export { backend, fetchJson, type Backend } from './backend';
 export { causeText, logCause, onDevice } from './causes';
 export { currentInstant } from './clock';
 export type { Attempt, Failure } from './failure';
+export { sameStation } from './same-station';
 export type * from './storage';
 export { syncRequest } from './sync-request';

@@ -2,14 +2,17 @@ import {
   findLeg,
   findLine,
   findStation,
+  legRef,
+  rematchLeg,
   type Leg,
   type Timetable,
 } from '@offline-transit/timetable/queries';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import type { ReactNode } from 'react';
-import { useTimetableQuery } from '@/core/database';
+import { legParams } from '@/core/links';
 import { t } from '@/core/strings';
 import { useLinkParams } from '@/core/use-link-params';
+import { useLinkedQuery } from '@/core/use-linked-query';
 import {
   ScrollScreen,
   ZoneNote,
@@ -18,6 +21,7 @@ import {
   goBack,
 } from '@/core/widgets';
 import { AlarmForm } from '@/features/alarms';
+import { MovedNote } from '../parts/moved-note';
 
 /** An instant in seconds, short enough to be a real date. */
 const INSTANT = /^\d{1,10}$/;
@@ -36,10 +40,14 @@ async function linkedLeg(
 }
 
 export function AlarmSetupScreen(): ReactNode {
-  const params = useLinkParams();
-  const query = useTimetableQuery(['leg', params], (timetable) =>
-    linkedLeg(timetable, params),
-  );
+  const { line, from, to, departure, arrival } = useLinkParams();
+  const ids = { line, from, to, departure, arrival };
+  const query = useLinkedQuery<Leg>(['leg'], {
+    ids,
+    find: (timetable) => linkedLeg(timetable, ids),
+    rematch: (timetable, earlier) => rematchLeg(timetable, legRef(earlier)),
+    idsOf: legParams,
+  });
   const leg = query.data;
   if (!leg) {
     return (
@@ -57,6 +65,7 @@ export function AlarmSetupScreen(): ReactNode {
   return (
     <ScrollScreen>
       <TitleCard title={t('alarms.title')} />
+      <MovedNote at={leg.arrival} />
       <ZoneNote />
       <AlarmForm leg={leg} onSet={goBack} />
     </ScrollScreen>

@@ -1,18 +1,15 @@
 import {
-  findLine,
   lineDay,
-  loadLinePatterns,
+  type LineDirection,
   type LinePatterns,
 } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTimetableQuery } from '@/core/database';
 import { links } from '@/core/links';
 import { lineName, longNameText, withVia } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { useMoment } from '@/core/time';
-import { useLinkParams } from '@/core/use-link-params';
 import {
   CoverageNotes,
   List,
@@ -28,7 +25,7 @@ import {
 } from '@/core/widgets';
 import { AdvisoryBanner } from '@/features/advisories';
 import { FavoriteStar } from '@/features/favorites';
-import { LineStopRow, TripEnds } from '@/features/lines';
+import { LineStopRow, TripEnds, useLinePatterns } from '@/features/lines';
 
 const MISSING_LINE = {
   icon: Waypoints,
@@ -39,11 +36,7 @@ const MISSING_LINE = {
 };
 
 export function LineDetailScreen(): ReactNode {
-  const { id = '' } = useLinkParams();
-  const query = useTimetableQuery(['line', id], async (timetable) => {
-    const line = findLine(timetable, id);
-    return line && loadLinePatterns(timetable, line);
-  });
+  const query = useLinePatterns();
   if (query.data) return <LineDetail linePatterns={query.data} />;
   return (
     <Unanswered
@@ -54,6 +47,9 @@ export function LineDetailScreen(): ReactNode {
   );
 }
 
+const directionText = ({ destinations, via }: LineDirection): string =>
+  t('lines.to', { name: withVia(destinations.join(' / '), via) });
+
 function LineDetail({
   linePatterns,
 }: {
@@ -61,8 +57,11 @@ function LineDetail({
 }): ReactNode {
   const { line, directions } = linePatterns;
   const moment = useMoment();
-  const [directionIndex, setDirectionIndex] = useState(0);
-  const direction = directions[directionIndex] ?? directions[0]!;
+  const labels = directions.map(directionText);
+  const [chosen, setChosen] = useState({ index: 0, label: labels[0] });
+  // A sync may number the directions the other way round.
+  const index = [chosen.index, 0, 1].find((at) => labels[at] === chosen.label);
+  const direction = directions[index ?? chosen.index] ?? directions[0]!;
   const day = useMemo(
     () => lineDay(linePatterns, direction, moment.date),
     [linePatterns, direction, moment.date],
@@ -84,14 +83,9 @@ function LineDetail({
             <ZoneNote />
             <Segments
               label={t('lines.direction')}
-              options={directions.map(({ destinations, via }, value) => ({
-                value,
-                label: t('lines.to', {
-                  name: withVia(destinations.join(' / '), via),
-                }),
-              }))}
+              options={labels.map((label, value) => ({ value, label }))}
               value={directions.indexOf(direction)}
-              onChange={setDirectionIndex}
+              onChange={(at) => setChosen({ index: at, label: labels[at] })}
             />
             <MomentPicker moment={moment} dateOnly />
             <CoverageNotes coverage={day.coverage} />

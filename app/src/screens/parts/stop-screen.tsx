@@ -7,7 +7,7 @@ import { codeText } from '@/core/wording';
 import { FavoriteStar } from '@/features/favorites';
 import { useStopCalls, type LinkedStop } from '@/features/schedule';
 
-const MISSING_STOP = {
+export const MISSING_STOP = {
   icon: MapPin,
   title: t('stations.notFound'),
   text: t('stations.notFoundHelp'),
@@ -36,7 +36,7 @@ export function StationTitle({
   stopCalls: { station },
   mode,
   note,
-}: LinkedStop & { note?: string | false }): ReactNode {
+}: Omit<LinkedStop, 'id'> & { note?: string | false }): ReactNode {
   return (
     <TitleCard
       title={station.name}

@@ -1,10 +1,8 @@
-import { findStation } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTimetableQuery } from '@/core/database';
 import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
@@ -25,17 +23,16 @@ import { TabHeader } from '../parts/tab-header';
 import { ChosenJourney } from './chosen-journey';
 import { EndField } from './end-field';
 import { useChoice } from './use-choice';
+import { useEnd } from './use-end';
 
 export function RouteScreen(): ReactNode {
   const mode = useMode();
   const moment = useMoment();
   const { from: fromId, to: toId } = useLinkParams();
-  const ends = useTimetableQuery(['ends', fromId, toId], async (timetable) => ({
-    from: fromId ? await findStation(timetable, fromId) : undefined,
-    to: toId ? await findStation(timetable, toId) : undefined,
-  }));
-  const { from, to } = ends.data ?? {};
-  const settled = ends.isSuccess && !ends.isPlaceholderData;
+  const ends = [useEnd('from', mode), useEnd('to', mode)];
+  const [from, to] = ends.map((end) => end.data ?? undefined);
+  const settled = ends.every((end) => end.isSuccess && !end.isPlaceholderData);
+  const error = ends.find((end) => end.error)?.error;
 
   const { search, journey, choose } = useChoice(mode);
 
@@ -86,7 +83,7 @@ export function RouteScreen(): ReactNode {
       </View>
       <MomentPicker moment={moment} />
       <ZoneNote />
-      {ends.error ? <ReadFailed error={ends.error} /> : !settled && <WorkBar />}
+      {error ? <ReadFailed error={error} /> : !settled && <WorkBar />}
       {settled &&
         (from && to ? (
           <JourneyResults

@@ -1,20 +1,31 @@
-import { onlyLine, stopSchedule } from '@offline-transit/timetable/queries';
+import {
+  onlyLine,
+  stopSchedule,
+  type Line,
+} from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
 import { useMoment } from '@/core/time';
-import { useLinkParams } from '@/core/use-link-params';
-import { MomentPicker, Screen, ScreenHead, Segments } from '@/core/widgets';
+import {
+  MomentPicker,
+  Screen,
+  ScreenHead,
+  Segments,
+  Unanswered,
+} from '@/core/widgets';
 import {
   DayEnds,
   LineFilter,
   ScheduleList,
   ScheduleNotes,
+  useLineFilter,
+  useStopCalls,
   type LinkedStop,
 } from '@/features/schedule';
-import { StationTitle, StopScreen } from '@/screens/parts/stop-screen';
+import { MISSING_STOP, StationTitle } from '@/screens/parts/stop-screen';
 
 const VIEWS = [
   { value: 'next', label: t('schedule.next') },
@@ -22,17 +33,21 @@ const VIEWS = [
 ];
 
 export function StopScheduleScreen(): ReactNode {
-  return <StopScreen title={t('stations.schedule')} Content={StopSchedule} />;
+  const query = useStopCalls();
+  const line = useLineFilter(query.data?.stopCalls);
+  if (query.data) return <StopSchedule {...query.data} line={line} />;
+  const title = t('stations.schedule');
+  return <Unanswered title={title} query={query} missing={MISSING_STOP} />;
 }
 
-function StopSchedule({ stopCalls, mode }: LinkedStop): ReactNode {
+function StopSchedule({
+  stopCalls,
+  mode,
+  line,
+}: LinkedStop & { line: Line | undefined }): ReactNode {
   const moment = useMoment();
   const cramped = useCramped();
   const [view, setView] = useState('next');
-  const { line: lineId = '' } = useLinkParams();
-  const line = stopCalls.lines.find(({ routeIds }) =>
-    routeIds.includes(lineId),
-  );
   const filtered = useMemo(
     () => (line ? onlyLine(stopCalls, line) : stopCalls),
     [stopCalls, line],

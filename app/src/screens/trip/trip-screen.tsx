@@ -1,12 +1,13 @@
-import { findTrip } from '@offline-transit/timetable/queries';
+import { findTrip, rematchTrip } from '@offline-transit/timetable/queries';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
-import { useTimetable, useTimetableQuery } from '@/core/database';
+import { useTimetable } from '@/core/database';
 import { headwayText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { useCramped } from '@/core/theme';
 import { dayText } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
+import { useLinkedQuery } from '@/core/use-linked-query';
 import {
   Inline,
   LineChip,
@@ -18,6 +19,7 @@ import {
   Unanswered,
 } from '@/core/widgets';
 import { TripStops } from '@/features/schedule';
+import { MovedNote } from '../parts/moved-note';
 
 const MISSING_TRIP = {
   icon: Route,
@@ -29,9 +31,12 @@ export function TripScreen(): ReactNode {
   const { zone } = useTimetable();
   const cramped = useCramped();
   const { id = '', date = '' } = useLinkParams();
-  const query = useTimetableQuery(['trip', id, date], (timetable) =>
-    findTrip(timetable, id, date),
-  );
+  const query = useLinkedQuery(['trip'], {
+    ids: { id, date },
+    find: (timetable) => findTrip(timetable, id, date),
+    rematch: rematchTrip,
+    idsOf: (found) => ({ id: found.id, date: found.serviceDate }),
+  });
   const trip = query.data;
   if (!trip)
     return (
@@ -59,6 +64,7 @@ export function TripScreen(): ReactNode {
           </Inline>
         }
       />
+      <MovedNote at={boarding.departure} />
       <ZoneNote />
     </ScreenHead>
   );

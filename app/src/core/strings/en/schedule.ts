@@ -37,6 +37,7 @@ export const schedule = {
   trip: {
     notFound: 'This trip is not in the schedule',
     notFoundHelp: 'It may have changed with the last sync.',
+    moved: 'A sync changed this trip: {{was}} is now {{is}}.',
     gap: '+ {{duration}}',
     yourStop: 'Your stop',
     arrives: 'arrives {{time}}',

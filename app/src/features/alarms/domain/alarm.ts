@@ -1,9 +1,7 @@
 import {
-  lineRef,
-  stationRef,
+  legRef,
   type Leg,
-  type LineRef,
-  type StationRef,
+  type LegRef,
 } from '@offline-transit/timetable/queries';
 import {
   MINUTE,
@@ -15,14 +13,9 @@ export const LEAD_MINUTES = { least: 1, most: 30, usual: 5 } as const;
 export const MAX_ACTIVE_ALARMS = 10;
 
 /** The leg that an alarm is for, in terms that outlive a sync. */
-export interface AlarmLeg {
+export interface AlarmLeg extends LegRef {
   tripId: string;
   serviceDate: IsoDate;
-  line: LineRef;
-  from: StationRef;
-  to: StationRef;
-  departureAt: Instant;
-  arrivalAt: Instant;
 }
 
 export interface Alarm extends AlarmLeg {
@@ -51,11 +44,7 @@ export function alarmLegOf(leg: Leg): AlarmLeg {
   return {
     tripId: leg.trip.id,
     serviceDate: leg.trip.serviceDate,
-    line: lineRef(leg.trip.line),
-    from: stationRef(leg.from.stop.station),
-    to: stationRef(leg.to.stop.station),
-    departureAt: leg.departure,
-    arrivalAt: leg.arrival,
+    ...legRef(leg),
   };
 }
 

@@ -1,19 +1,10 @@
 import {
-  findLeg,
-  rematchLine,
-  rematchStation,
+  rematchLeg,
   type Leg,
   type Timetable,
 } from '@offline-transit/timetable/queries';
-import {
-  MINUTE,
-  startOfMinute,
-  type Instant,
-} from '@offline-transit/timetable/time';
+import { startOfMinute, type Instant } from '@offline-transit/timetable/time';
 import { isShown, type Alarm, type AlarmLeg } from './alarm';
-
-/** Trip ids do not outlive a change of times, so the closest trip stands in. */
-const FURTHEST_MOVE = 30 * MINUTE;
 
 export type LegChange = { kind: 'moved'; leg: Leg } | { kind: 'gone' };
 
@@ -22,18 +13,7 @@ export async function legChange(
   timetable: Timetable,
   saved: AlarmLeg,
 ): Promise<LegChange | undefined> {
-  const line = rematchLine(timetable, saved.line);
-  const from = await rematchStation(timetable, saved.from, saved.line.mode);
-  const to = await rematchStation(timetable, saved.to, saved.line.mode);
-  if (!line || !from || !to) return { kind: 'gone' };
-  const leg = await findLeg(timetable, {
-    line,
-    from,
-    to,
-    leavingAt: saved.departureAt,
-    arrival: saved.arrivalAt,
-    within: FURTHEST_MOVE,
-  });
+  const leg = await rematchLeg(timetable, saved);
   if (!leg) return { kind: 'gone' };
   const same =
     startOfMinute(leg.departure) === startOfMinute(saved.departureAt) &&

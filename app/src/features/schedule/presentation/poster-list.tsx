@@ -1,7 +1,4 @@
-import type {
-  HeadsignGroup,
-  StopSchedule,
-} from '@offline-transit/timetable/queries';
+import type { StopSchedule } from '@offline-transit/timetable/queries';
 import { HOUR } from '@offline-transit/timetable/time';
 import {
   useDeferredValue,
@@ -17,6 +14,7 @@ import { t } from '@/core/strings';
 import { TOUCH_TARGET, space, useCramped } from '@/core/theme';
 import { useNow, useTimeFormatter } from '@/core/time';
 import { Text, useListFoot } from '@/core/widgets';
+import { spokenGroup } from '@/core/wording';
 import { firstScreenful, posterHours } from '../domain/poster-hours';
 import { GroupChooser } from './group-chooser';
 import { PosterRow } from './poster-row';
@@ -35,14 +33,16 @@ export function PosterList({
   const foot = useListFoot();
   const scroller = useRef<ScrollView>(null);
   const { date, from } = schedule;
-  const [wanted, setWanted] = useState<HeadsignGroup | undefined>(
-    schedule.groups[0]?.group,
-  );
+  const [wanted, setWanted] = useState(schedule.groups[0]!.group);
   const groups = useMemo(
     () => [...schedule.groups].sort((a, b) => a.group.order - b.group.order),
     [schedule],
   );
-  const shown = groups.find(({ group }) => group === wanted) ?? groups[0]!;
+  // A sync makes every group anew.
+  const shown =
+    groups.find(({ group }) => group === wanted) ??
+    groups.find(({ group }) => spokenGroup(group) === spokenGroup(wanted)) ??
+    groups[0]!;
   const hours = useMemo(
     () => posterHours(zone, date, shown),
     [zone, date, shown],

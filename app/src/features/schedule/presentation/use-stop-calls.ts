@@ -1,30 +1,23 @@
-import {
-  MODES,
-  findStops,
-  loadStopCalls,
-  type Mode,
-  type StopCalls,
-} from '@offline-transit/timetable/queries';
-import { useTimetableQuery, type TimetableQuery } from '@/core/database';
+import { MODES } from '@offline-transit/timetable/queries';
+import type { TimetableQuery } from '@/core/database';
 import { useMode } from '@/core/mode';
 import { useLinkParams } from '@/core/use-link-params';
-
-export interface LinkedStop {
-  stopCalls: StopCalls;
-  mode: Mode;
-}
+import { useLinkedQuery } from '@/core/use-linked-query';
+import {
+  findLinkedStop,
+  rematchLinkedStop,
+  type LinkedStop,
+} from '../domain/linked-stop';
 
 /** What calls at the link's station or stop, in its mode or else the rider's. */
 export function useStopCalls(): TimetableQuery<LinkedStop> {
   const { id = '', mode: linked } = useLinkParams();
   const chosen = useMode();
   const wanted = MODES.find((mode) => mode === linked) ?? chosen;
-  return useTimetableQuery(['stop', id, wanted], async (timetable) => {
-    const found = await findStops(timetable, id);
-    if (!found) return undefined;
-    // A link can open a stop that only the other mode serves.
-    const modes = found.stops.flatMap((stop) => stop.modes);
-    const mode = modes.includes(wanted) ? wanted : (modes[0] ?? wanted);
-    return { stopCalls: await loadStopCalls(timetable, found, mode), mode };
+  return useLinkedQuery(['stop', wanted], {
+    ids: { id },
+    find: (timetable) => findLinkedStop(timetable, id, wanted),
+    rematch: rematchLinkedStop,
+    idsOf: (stop) => ({ id: stop.id }),
   });
 }
