@@ -1,7 +1,9 @@
 // Opening a schedule, and every question that it answers.
 export { coverageOf, servesFully, type Coverage } from './calendar/coverage';
+export { gapAround, type ListedCoverage } from './calendar/listed-coverage';
 export { serviceDayDepartures, type Departure } from './departures/service-day';
 export {
+  feedsOf,
   groupsLeaving,
   loadStopCalls,
   onlyLine,
@@ -11,7 +13,8 @@ export * from './departures/stop-schedule';
 export { unusualDay } from './departures/unusual-day';
 export type { HeadsignGroup } from './departures/via';
 export { MODES, type Mode } from './format/modes';
-export { findLeg, planJourneys, type Journey, type Leg } from './journeys/plan';
+export { findLeg } from './journeys/find-leg';
+export { planJourneys, type Journey, type Leg } from './journeys/plan';
 export * from './journeys/rematch';
 export * from './lines/find-line';
 export * from './lines/line-day';

@@ -33,16 +33,21 @@ export async function departures(options: DeparturesOptions): Promise<void> {
   const timetable = await openData(options.data);
   const { zone } = timetable;
   const stationStops =
-    (await findStops(timetable, options.stop)) ??
+    (await findStops(timetable, options.stop, date)) ??
     noSuchStop(timetable, options.stop);
   const stopCalls = await loadStopCalls(timetable, stationStops);
   const schedule = stopSchedule(
     stopCalls,
     zone.instantOf({ date, minutes: time ?? 0 }),
   );
-  const listed = time === undefined ? schedule.serviceDay : schedule.departures;
+  const wholeDay = time === undefined;
+  const listed = wholeDay ? schedule.serviceDay : schedule.departures;
 
-  logCoverage(schedule.coverage, date);
+  // A whole service day lists nothing of the night before.
+  logCoverage({
+    ...schedule.coverage,
+    ...(wholeDay && { lastNight: undefined }),
+  });
   if (listed.length === 0) {
     // The day before may leave departures after midnight, which hide the reason.
     const { empty } = schedule.empty

@@ -1,4 +1,8 @@
-import type { Coverage, Timetable } from '@offline-transit/timetable/queries';
+import {
+  gapAround,
+  type ListedCoverage,
+  type Timetable,
+} from '@offline-transit/timetable/queries';
 import { clockText, type Instant } from '@offline-transit/timetable/time';
 import { openScheduleFile } from '../release/open-schedule';
 import { readSchedule } from '../release/release';
@@ -28,16 +32,23 @@ export function wallText({ zone }: Timetable, at: Instant): string {
   return `${date} ${clockText(minutes)}`;
 }
 
-/** Says what the feeds have not published for a date. */
-export function logCoverage(coverage: Coverage, date: string): void {
-  if (!coverage.covered) {
-    const { from, until } = coverage;
-    return log(
-      `${date} is not covered: the schedule runs ${from} to ${until}.`,
-    );
+/** Says which timetable a date has, and what the feeds have not published. */
+export function logCoverage(coverage: ListedCoverage): void {
+  const { date, from, until, lastNight, editionStart } = coverage;
+  if (!coverage.covered && !lastNight) {
+    const gap = gapAround(coverage, date);
+    const runs = gap
+      ? `stops after ${gap.last} and resumes on ${gap.next}`
+      : `runs ${from} to ${until}`;
+    return log(`${date} is not covered: the schedule ${runs}.`);
   }
-  for (const { name } of coverage.missing) {
-    log(`The schedule of ${name} does not cover ${date}.`);
+  if (editionStart) log(`New timetable from ${editionStart}.`);
+  for (const feed of coverage.missing) {
+    log(
+      lastNight?.feeds.includes(feed)
+        ? `No times for ${feed.name} are known after the service of ${lastNight.serviceDate}.`
+        : `The schedule of ${feed.name} does not cover ${date}.`,
+    );
   }
   for (const { name } of coverage.thin) {
     log(`${name} publishes little or no service for ${date}.`);

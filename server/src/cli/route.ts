@@ -27,7 +27,7 @@ export async function route(options: RouteOptions): Promise<void> {
   const timetable = await openData(options.data);
   const { zone } = timetable;
   const station = async (id: string): Promise<Station> =>
-    (await findStation(timetable, id)) ?? noSuchStop(timetable, id);
+    (await findStation(timetable, id, date)) ?? noSuchStop(timetable, id);
   const [from, to] = [await station(options.from), await station(options.to)];
   if (from.id === to.id) throw new Error('Choose two different stops');
 
@@ -38,7 +38,7 @@ export async function route(options: RouteOptions): Promise<void> {
     mode,
     leavingAt,
   });
-  logCoverage(coverage, date);
+  logCoverage(coverage);
   if (journeys.length === 0) {
     const unserved = [from, to].find(({ modes }) => !modes.includes(mode));
     log(

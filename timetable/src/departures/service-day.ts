@@ -15,6 +15,8 @@ export interface Departure {
   serviceDate: IsoDate;
   /** With `serviceDate`, what `findTrip` takes. */
   tripId: string;
+  /** An index into the header's feeds. */
+  feed: number;
   group: HeadsignGroup;
   stop: Stop;
   pickup: PickDrop;
@@ -66,6 +68,7 @@ export function serviceDayDepartures(
         at,
         serviceDate: serviceDay.date,
         tripId: tripId(call, at - serviceDay.start),
+        feed: call.pattern.feed,
         group: call.group,
         stop: call.stop,
         pickup: call.pickup,

@@ -1,5 +1,8 @@
 import { memoize } from 'es-toolkit/function/memoize';
-import { coverageOf, type Coverage } from '../calendar/coverage';
+import {
+  listedCoverage,
+  type ListedCoverage,
+} from '../calendar/listed-coverage';
 import { serviceDaysTouching } from '../calendar/service-days';
 import { canBoard } from '../network/pattern';
 import {
@@ -42,7 +45,7 @@ export interface StopSchedule extends DayView {
   from: Instant;
   /** By next departure; those that have ended for the day come last. */
   groups: GroupSchedule[];
-  coverage: Coverage;
+  coverage: ListedCoverage;
   /** Why there are no `departures`, and the next one after them. */
   empty: { reason: EmptyReason; next: Departure | undefined } | undefined;
 }
@@ -53,7 +56,7 @@ export function stopSchedule(
   moment: Instant,
 ): StopSchedule {
   const { timetable } = stopCalls;
-  const { zone } = timetable;
+  const { header, zone } = timetable;
   const from = startOfMinute(moment);
   const { date } = zone.wallTime(from);
   const day = dayOf(date);
@@ -76,7 +79,7 @@ export function stopSchedule(
   const rest = serviceDay.filter(({ at }) => at >= from);
   const departures = listed[0] ? inTimeOrder(listed.concat(rest)) : rest;
   const overnight = inTimeOrder(overnightLasts);
-  const coverage = coverageOf(feedsOf(stopCalls), date);
+  const coverage = listedCoverage(header, feedsOf(stopCalls), date, departures);
   return {
     date,
     from,
@@ -122,7 +125,7 @@ function emptyReason(
   stopCalls: StopCalls,
   day: Day,
   serviceDay: readonly Departure[],
-  coverage: Coverage,
+  coverage: ListedCoverage,
 ): EmptyReason {
   if (!coverage.covered) return 'not-covered';
   if (serviceDay.length > 0) return 'no-more';

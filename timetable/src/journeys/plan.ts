@@ -1,10 +1,13 @@
 import type { Mode } from '../format/modes';
-import type { Line } from '../network/line';
 import type { Station } from '../network/station';
 import { callsOf } from '../tables/patterns';
 import type { Timetable } from '../tables/timetable';
 import { tripOf, type StopTime, type Trip } from '../trips/trip';
-import { coverageOf, feedsAt, type Coverage } from '../calendar/coverage';
+import { feedsAt } from '../calendar/coverage';
+import {
+  listedCoverage,
+  type ListedCoverage,
+} from '../calendar/listed-coverage';
 import { DAY, HOUR, startOfMinute, type Instant } from '../time/dates';
 import { ridesWithAChange } from './changes';
 import { directRides } from './direct';
@@ -43,7 +46,7 @@ export interface Journey {
 export interface JourneyPlan {
   /** By arrival. Empty where both stations are the same. */
   journeys: Journey[];
-  coverage: Coverage;
+  coverage: ListedCoverage;
 }
 
 type Option = Ride[];
@@ -78,7 +81,7 @@ function topWithADirect(options: Option[]): Option[] {
   return !direct || top.includes(direct) ? top : [...top.slice(0, -1), direct];
 }
 
-async function toLeg(timetable: Timetable, ride: Ride): Promise<Leg> {
+export async function toLeg(timetable: Timetable, ride: Ride): Promise<Leg> {
   const { way, run, board, alight, departure, arrival } = ride;
   const calls = await callsOf(timetable, way.pattern.key);
   const trip = await tripOf(timetable, run, calls, board);
@@ -87,7 +90,7 @@ async function toLeg(timetable: Timetable, ride: Ride): Promise<Leg> {
   return { trip, stopTimes, from, to, departure, arrival };
 }
 
-async function loadEnds(
+export async function loadEnds(
   timetable: Timetable,
   search: JourneySearch,
 ): Promise<{ leaving: Way[]; reaching: Way[]; from: Instant; direct: Ride[] }> {
@@ -107,15 +110,8 @@ export async function planJourneys(
   search: JourneySearch,
 ): Promise<JourneyPlan> {
   const { leaving, reaching, from, direct } = await loadEnds(timetable, search);
-  const feeds = [...leaving, ...reaching].map((way) => way.pattern.feed);
-  const coverage = coverageOf(
-    feedsAt(timetable.header, feeds),
-    timetable.zone.wallTime(from).date,
-  );
-  if (search.from.row === search.to.row) return { journeys: [], coverage };
-
   let options: Option[] = [];
-  for (const span of SPANS) {
+  for (const span of search.from.row === search.to.row ? [] : SPANS) {
     const until = from + span;
     const changes = await ridesWithAChange(timetable, {
       leaving,
@@ -137,36 +133,12 @@ export async function planJourneys(
       arrival: arrivalOf(option),
     })),
   );
+  const { header, zone } = timetable;
+  const feeds = [...leaving, ...reaching].map((way) => way.pattern.feed);
+  const listed = journeys
+    .flatMap(({ legs }) => legs.map(({ trip }) => trip))
+    .map(({ pattern, serviceDate }) => ({ feed: pattern.feed, serviceDate }));
+  const { date } = zone.wallTime(from);
+  const coverage = listedCoverage(header, feedsAt(header, feeds), date, listed);
   return { journeys, coverage };
-}
-
-export interface LegSearch extends Omit<JourneySearch, 'mode'> {
-  line: Line;
-  /** Settles between rides that leave equally near `leavingAt`. */
-  arrival: Instant;
-  /** Seconds by which the ride may leave earlier or later; none by default. */
-  within?: number;
-}
-
-/** The line's ride between two stations that leaves nearest that minute. */
-export async function findLeg(
-  timetable: Timetable,
-  { line, arrival, within = 0, ...search }: LegSearch,
-): Promise<Leg | undefined> {
-  const minute = startOfMinute(search.leavingAt);
-  const { direct } = await loadEnds(timetable, {
-    ...search,
-    mode: line.mode,
-    leavingAt: minute - within,
-  });
-  const shift = ({ departure }: Ride): number =>
-    Math.abs(startOfMinute(departure) - minute);
-  const [ride] = direct
-    .filter((each) => each.way.pattern.line === line && shift(each) <= within)
-    .sort(
-      (a, b) =>
-        shift(a) - shift(b) ||
-        Math.abs(a.arrival - arrival) - Math.abs(b.arrival - arrival),
-    );
-  return ride && toLeg(timetable, ride);
 }

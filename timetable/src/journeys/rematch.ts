@@ -7,7 +7,8 @@ import {
 import type { Timetable } from '../tables/timetable';
 import { MINUTE, type Instant } from '../time/dates';
 import type { Trip } from '../trips/trip';
-import { findLeg, type Leg } from './plan';
+import { findLeg } from './find-leg';
+import type { Leg } from './plan';
 
 /** Trip ids do not outlive a change of times, so the closest trip stands in. */
 const FURTHEST_MOVE = 30 * MINUTE;

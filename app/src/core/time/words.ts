@@ -24,7 +24,8 @@ export function weekdayText(date: IsoDate, length: Length = 'long'): string {
   return WEEKDAYS[length][weekdayOf(dayOf(date))]!;
 }
 
-function dayAndMonth(date: IsoDate, length: Length): string {
+/** "24 Jan", or "24 January". */
+export function dayAndMonth(date: IsoDate, length: Length): string {
   const month = MONTHS[length][Number(date.slice(5, 7)) - 1]!;
   return `${Number(date.slice(8))} ${month}`;
 }

@@ -20,7 +20,13 @@ export { MODE_ICONS, ModeSwitch } from './mode-switch';
 export { NoticeHost } from './notice';
 export { MomentPicker } from './pickers/moment-picker';
 export { Chevron, RoundIcon, Row } from './row';
-export { CoverageNotes, NotCovered, SYNC, ZoneNote } from './schedule-notes';
+export {
+  CoverageNotes,
+  EditionNote,
+  NotCovered,
+  SYNC,
+  ZoneNote,
+} from './schedule-notes';
 export { SearchCard } from './search-card';
 export { Segments } from './segments';
 export { Sheet } from './sheet';

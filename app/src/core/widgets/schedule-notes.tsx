@@ -1,5 +1,10 @@
-import type { Coverage } from '@offline-transit/timetable/queries';
-import { dateOf, type IsoDate } from '@offline-transit/timetable/time';
+import {
+  coverageOf,
+  type Coverage,
+  type ListedCoverage,
+} from '@offline-transit/timetable/queries';
+import { addDays, type IsoDate } from '@offline-transit/timetable/time';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
@@ -8,14 +13,20 @@ import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import {
   dateText,
+  dayAndMonth,
   dayText,
   useNow,
   useTimeFormatter,
+  useToday,
   weekdayText,
 } from '@/core/time';
-import { feedNames } from '@/core/wording';
+import { coveredText, feedNames } from '@/core/wording';
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
+import { Note } from './note';
+
+/** For how many days after its start a timetable is still new. */
+const NEW_FOR_DAYS = 7;
 
 /** Syncs in place. */
 export const SYNC: Action = {
@@ -38,18 +49,44 @@ export function ZoneNote(): ReactNode {
   );
 }
 
-/** Says whose times are missing or thin on a date that others cover. */
-export function CoverageNotes({ coverage }: { coverage: Coverage }): ReactNode {
-  if (!coverage.covered) return null;
-  const gaps = coverage.missing.map((feed) =>
-    t('time.feedEnded', {
-      names: feed.name,
-      from: dateText(dateOf(feed.firstDay)),
-      until: dateText(dateOf(feed.lastDay)),
-    }),
-  );
+/** Says that a date's times are of a timetable that is coming, or has just come. */
+export function EditionNote({
+  coverage: { editionStart },
+}: {
+  coverage: Coverage;
+}): ReactNode {
+  const today = useToday();
+  if (!editionStart || addDays(editionStart, NEW_FOR_DAYS) < today) return null;
+  const date = dayAndMonth(editionStart, 'long');
+  return <Note icon={CalendarSync} text={t('time.newEdition', { date })} />;
+}
+
+/** Says whose times are missing or thin, beside those that are shown. */
+export function CoverageNotes({
+  coverage: { date, covered, missing, thin, lastNight },
+}: {
+  coverage: ListedCoverage;
+}): ReactNode {
+  const gaps = (covered ? missing : [])
+    .filter((feed) => !lastNight?.feeds.includes(feed))
+    .map((feed) =>
+      t('time.feedMissing', {
+        names: feed.name,
+        covers: coveredText(coverageOf([feed], date), date),
+      }),
+    );
   return (
     <>
+      {lastNight && (
+        <Note
+          icon={CalendarX}
+          tone="warning"
+          text={t(covered ? 'time.feedLastNight' : 'time.lastNight', {
+            names: feedNames(lastNight.feeds),
+            weekday: weekdayText(lastNight.serviceDate),
+          })}
+        />
+      )}
       {gaps.length > 0 && (
         <Banner
           kind="warning"
@@ -57,36 +94,33 @@ export function CoverageNotes({ coverage }: { coverage: Coverage }): ReactNode {
           action={SYNC}
         />
       )}
-      {coverage.thin.length > 0 && (
+      {thin.length > 0 && (
         <Banner
           kind="warning"
-          text={t('time.thin', { names: feedNames(coverage.thin) })}
+          text={t('time.thin', { names: feedNames(thin) })}
         />
       )}
     </>
   );
 }
 
-/** Stands in for the times of a date that the schedule does not cover. */
+/** Stands in for a date's times, where the schedule has none. */
 export function NotCovered({
-  coverage: { from, until, nearestDate },
-  date,
+  coverage,
   onDate,
 }: {
-  coverage: Coverage;
-  date: IsoDate;
+  coverage: ListedCoverage;
   onDate(date: IsoDate): void;
 }): ReactNode {
+  const { date, covered, lastNight, nearestDate } = coverage;
+  if (covered || lastNight) return null;
   return (
     <EmptyState
       icon={CalendarX}
       title={t('time.notCovered', {
         date: `${weekdayText(date)} ${dateText(date)}`,
       })}
-      text={t('time.coveredDates', {
-        from: dateText(from),
-        until: dateText(until),
-      })}
+      text={t('time.downloaded', { covers: coveredText(coverage, date) })}
       actions={[
         SYNC,
         !!nearestDate && {

@@ -12,6 +12,7 @@ import { dotted, t } from '@/core/strings';
 import { useMoment } from '@/core/time';
 import {
   CoverageNotes,
+  EditionNote,
   List,
   MomentPicker,
   NotCovered,
@@ -66,6 +67,7 @@ function LineDetail({
     () => lineDay(linePatterns, direction, moment.date),
     [linePatterns, direction, moment.date],
   );
+  const coverage = { ...day.coverage, date: moment.date };
   // Another day's schedule opens at its start, not at the present time.
   const when = moment.isNow ? {} : { date: moment.date, time: '00:00' };
   return (
@@ -88,16 +90,10 @@ function LineDetail({
               onChange={(at) => setChosen({ index: at, label: labels[at] })}
             />
             <MomentPicker moment={moment} dateOnly />
-            <CoverageNotes coverage={day.coverage} />
-            {day.coverage.covered ? (
-              <TripEnds day={day} date={moment.date} />
-            ) : (
-              <NotCovered
-                coverage={day.coverage}
-                date={moment.date}
-                onDate={moment.setDate}
-              />
-            )}
+            <EditionNote coverage={coverage} />
+            <CoverageNotes coverage={coverage} />
+            <NotCovered coverage={coverage} onDate={moment.setDate} />
+            {coverage.covered && <TripEnds day={day} date={moment.date} />}
             <Section title={t('lines.stops', { count: day.stops.length })} />
           </ScreenHead>
         }

@@ -1,4 +1,8 @@
-import { findTrip, rematchTrip } from '@offline-transit/timetable/queries';
+import {
+  coverageOf,
+  findTrip,
+  rematchTrip,
+} from '@offline-transit/timetable/queries';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
@@ -9,6 +13,7 @@ import { dayText } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
 import { useLinkedQuery } from '@/core/use-linked-query';
 import {
+  EditionNote,
   Inline,
   LineChip,
   Screen,
@@ -28,7 +33,7 @@ const MISSING_TRIP = {
 };
 
 export function TripScreen(): ReactNode {
-  const { zone } = useTimetable();
+  const { header, zone } = useTimetable();
   const cramped = useCramped();
   const { id = '', date = '' } = useLinkParams();
   const query = useLinkedQuery(['trip'], {
@@ -48,6 +53,7 @@ export function TripScreen(): ReactNode {
     );
 
   const boarding = trip.stopTimes[trip.boardingIndex]!;
+  const feed = header.feeds[trip.pattern.feed]!;
   const head = (
     <ScreenHead>
       <TitleCard
@@ -66,6 +72,7 @@ export function TripScreen(): ReactNode {
       />
       <MovedNote at={boarding.departure} />
       <ZoneNote />
+      <EditionNote coverage={coverageOf([feed], trip.serviceDate)} />
     </ScreenHead>
   );
   return (

@@ -31,9 +31,14 @@ export const time = {
   },
   zoneNote: 'Times are in {{zone}}, where it is {{clock}}.',
   notCovered: 'No schedule for {{date}}',
-  coveredDates: 'The downloaded schedule covers {{from}} to {{until}}.',
+  covers: 'covers {{from}} to {{until}}',
+  gap: 'stops after {{last}} and resumes on {{next}}',
+  downloaded: 'The downloaded schedule {{covers}}.',
   showDate: 'Show {{date}}',
-  feedEnded:
-    'Times for {{names}} are missing: its schedule covers {{from}} to {{until}}.',
+  feedMissing: 'Times for {{names}} are missing: its schedule {{covers}}.',
+  lastNight: 'No times are known after {{weekday}}’s service.',
+  feedLastNight:
+    'No times for {{names}} are known after {{weekday}}’s service.',
+  newEdition: 'New timetable from {{date}}',
   thin: 'Little or no service is published for this date by {{names}}. More may run than is shown.',
 } as const;

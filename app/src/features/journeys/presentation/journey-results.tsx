@@ -14,6 +14,7 @@ import { t } from '@/core/strings';
 import type { Moment } from '@/core/time';
 import {
   CoverageNotes,
+  EditionNote,
   EmptyState,
   NotCovered,
   ReadFailed,
@@ -81,10 +82,9 @@ function Search({
   const { journeys, coverage } = plan;
   return (
     <>
+      <EditionNote coverage={coverage} />
       <CoverageNotes coverage={coverage} />
-      {!coverage.covered && (
-        <NotCovered coverage={coverage} date={date} onDate={moment.setDate} />
-      )}
+      <NotCovered coverage={coverage} onDate={moment.setDate} />
       {coverage.covered && journeys.length === 0 && (
         <EmptyState
           icon={RouteOff}

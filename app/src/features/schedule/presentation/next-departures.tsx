@@ -5,7 +5,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow, useTimeFormatter } from '@/core/time';
-import { CoverageNotes, Text, ZoneNote } from '@/core/widgets';
+import { CoverageNotes, EditionNote, Text, ZoneNote } from '@/core/widgets';
 import { DepartureRow } from './departure-row';
 import { emptyText } from './schedule-words';
 
@@ -26,6 +26,7 @@ export function NextDepartures({
   return (
     <>
       <ZoneNote />
+      <EditionNote coverage={schedule.coverage} />
       <CoverageNotes coverage={schedule.coverage} />
       {schedule.empty && (
         <Text>{emptyText(format, schedule, schedule.date)}</Text>

@@ -9,7 +9,13 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, type ReactNode } from 'react';
 import { t } from '@/core/strings';
 import { useTimeFormatter, weekdayText, type Moment } from '@/core/time';
-import { Banner, CoverageNotes, NotCovered, ZoneNote } from '@/core/widgets';
+import {
+  Banner,
+  CoverageNotes,
+  EditionNote,
+  NotCovered,
+  ZoneNote,
+} from '@/core/widgets';
 import { emptyText } from './schedule-words';
 
 interface ScheduleNotesProps {
@@ -34,6 +40,7 @@ export function ScheduleNotes({
   return (
     <>
       <ZoneNote />
+      <EditionNote coverage={coverage} />
       <CoverageNotes coverage={coverage} />
       {unusual && (
         <Banner
@@ -48,9 +55,7 @@ export function ScheduleNotes({
           }
         />
       )}
-      {!coverage.covered && (
-        <NotCovered coverage={coverage} date={date} onDate={moment.setDate} />
-      )}
+      <NotCovered coverage={coverage} onDate={moment.setDate} />
       {coverage.covered && empty && (
         <Banner
           icon={Moon}
