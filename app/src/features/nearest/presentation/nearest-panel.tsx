@@ -1,11 +1,14 @@
+import { coverageOf, feedsOf } from '@offline-transit/timetable/queries';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { radius, space } from '@/core/theme';
+import { useToday } from '@/core/time';
 import {
   Button,
+  EditionNote,
   EmptyState,
   Inline,
   MODE_ICONS,
@@ -59,6 +62,7 @@ function Stations({
 }: {
   nearest: Nearest;
 }): ReactNode {
+  const today = useToday();
   const { data: found, error } = query;
   if (error) return <ReadFailed error={error} />;
   if (!fix && timedOut) {
@@ -91,10 +95,12 @@ function Stations({
       />
     );
   }
+  const feeds = stations.flatMap(({ stopCalls }) => feedsOf(stopCalls));
   return (
     <>
       <FixNotes access={access} fix={fix} nearestM={stations[0].distanceM} />
       <ZoneNote />
+      <EditionNote coverage={coverageOf(feeds, today)} />
       {stations.map((nearby, index) => (
         <NearestRow
           key={nearby.station.id}
