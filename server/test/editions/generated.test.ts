@@ -1,7 +1,7 @@
 import { runsOn } from '@offline-transit/timetable/format';
 import { DAY, dateOf, dayOf } from '@offline-transit/timetable/time';
 import { range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readEdition } from '../../src/editions/edition';
 import { joinEditions } from '../../src/editions/join-editions';
 import { updateFeeds } from '../../src/editions/update-feeds';
