@@ -7,6 +7,9 @@ import { regularService, tripsInWeek } from './regular-service';
 /** The percentage of its trips that an update may drop beyond the published edition's. */
 const MORE_DROPPED = 5;
 
+/** With fewer trips, one shortened line would look like damage. */
+const LEAST_TRIPS = 10;
+
 type Count = Omit<TripCount, 'route'>;
 
 const text = (count: number): string => count.toLocaleString('en-US');
@@ -19,7 +22,8 @@ export function damageOf(
   return (
     droppedTrips(update, published) ??
     droppedLine(update, published) ??
-    fewTrips(update, published)
+    fewTrips(update, published) ??
+    shortTrips(update, published)
   );
 }
 
@@ -95,4 +99,22 @@ function fewTrips(update: Edition, published: Edition): string | undefined {
     : regular.weekly;
   if (weekly * 3 >= before) return undefined;
   return `it has ${text(weekly)} trips in a week, and the published edition has ${text(before)}`;
+}
+
+function lengthOf({ routePatterns }: Edition): {
+  trips: number;
+  calls: number;
+} {
+  const trips = sumBy(routePatterns, (each) => each.trips.length);
+  const all = sumBy(routePatterns, (p) => p.trips.length * p.calls.length);
+  return { trips, calls: all / trips };
+}
+
+/** A stop_times.txt in another order than by trip drops none when it is cut short. */
+function shortTrips(update: Edition, published: Edition): string | undefined {
+  const [now, before] = [lengthOf(update), lengthOf(published)];
+  if (now.trips < LEAST_TRIPS || now.calls * 3 >= before.calls * 2) {
+    return undefined;
+  }
+  return `its trips make ${now.calls.toFixed(1)} calls each, and the published edition's make ${before.calls.toFixed(1)}`;
 }

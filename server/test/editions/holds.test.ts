@@ -108,6 +108,17 @@ test.each([
   });
 });
 
+test('an update whose trips have all lost their ends is held', async () => {
+  const { trips } = busy(MARCH);
+  const longer = trips.map((trip) => ({
+    ...trip,
+    calls: `${trip.calls} > C 20:10 > D 20:20`,
+  }));
+  await metro.build('2026-03-02', { ...MARCH, trips: longer });
+  const { held } = await metro.build('2026-03-22', busy(APRIL));
+  expect(held[0].reason).toMatch(/make 2.0 calls each.* make 4.0/);
+});
+
 test('what the published edition dropped too is not held against an update', async () => {
   await metro.build('2026-03-02', mistyped(MARCH, 85, 100), { force: true });
   expect(
