@@ -1,54 +1,94 @@
-import type { AdvisoryJson } from '@offline-transit/timetable/contract';
-import type { Header } from '@offline-transit/timetable/format';
-import type { Instant } from '@offline-transit/timetable/time';
-import type { AlertBatch, Period } from './alert';
-import { lineMatcher } from './line-matcher';
-
-const ALWAYS: Period = { start: null, end: null };
+import {
+  periodsLeft,
+  type AdvisoryJson,
+  type Period,
+  type Subject,
+} from '@offline-transit/timetable/contract';
+import {
+  findLine,
+  type Line,
+  type Timetable,
+} from '@offline-transit/timetable/queries';
+import { dateOf, type Instant } from '@offline-transit/timetable/time';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
+import { mapPaced } from '../paced';
+import type { AlertBatch } from './alert';
+import { alertMatcher } from './alert-matcher';
+import { effectTitle } from './effect-title';
+import type { Match } from './selector-match';
 
 /** Those in force, newest first, and then those to come, soonest first. */
-export function advisoriesAt(
+export async function advisoriesAt(
   batches: readonly AlertBatch[],
-  header: Header,
+  timetable: Timetable,
   now: Instant,
-): AdvisoryJson[] {
-  const listed = batches.flatMap((batch) => {
-    const linesOf = lineMatcher(header, batch);
-    return batch.alerts.flatMap(({ id, title, body, selectors, periods }) => {
-      const period = periods.length > 0 ? currentOrNext(periods, now) : ALWAYS;
+): Promise<AdvisoryJson[]> {
+  const today = timetable.zone.wallTime(now).date;
+  const bySource = await mapPaced(batches, async (batch) => {
+    const matchesOf = await alertMatcher(timetable, batch, today);
+    return mapPaced(batch.alerts, (alert) => {
+      const [period] = periodsLeft(alert.periods, now);
       if (!period) return [];
+      const { start, end } = periodJson(period);
+      const matches = matchesOf(alert);
+      const lines = uniq(matches.flatMap((match) => match.lines));
       const advisory: AdvisoryJson = {
-        id,
-        title,
-        body,
-        routeIds: linesOf(selectors),
-        activeFrom: period.start === null ? null : isoText(period.start),
-        activeTo: period.end === null ? null : isoText(period.end),
+        id: alert.id,
+        title: alert.title || effectTitle(alert.effect, matches),
+        body: alert.body,
+        routeIds: sortBy(lines, ['row']).flatMap((line) =>
+          lineIds(timetable, line),
+        ),
+        activeFrom: start,
+        activeTo: end,
         fetchedAt: isoText(batch.fetchedAt),
+        periods: alert.periods.map(periodJson),
+        subjects: subjectsOf(matches),
+        url: alert.url ?? null,
       };
-      return { advisory, wait: (period.start ?? 0) - now };
+      return [{ advisory, wait: (period.start ?? 0) - now }];
     });
   });
-  listed.sort(
-    (a, b) =>
-      Number(a.wait > 0) - Number(b.wait > 0) ||
-      Math.abs(a.wait) - Math.abs(b.wait),
-  );
+  const listed = bySource
+    .flat(2)
+    .sort(
+      (a, b) =>
+        Number(a.wait > 0) - Number(b.wait > 0) ||
+        Math.abs(a.wait) - Math.abs(b.wait),
+    );
   return withUniqueIds(listed.map(({ advisory }) => advisory));
 }
 
-/** Periods that touch count as one, or the alert would seem to end early. */
-function currentOrNext(periods: Period[], now: Instant): Period | undefined {
-  const [first, ...later] = periods
-    .filter(({ end }) => end === null || end > now)
-    .sort((a, b) => (a.start ?? 0) - (b.start ?? 0));
-  if (!first) return undefined;
-  let { end } = first;
-  for (const next of later) {
-    if (end === null || (next.start ?? 0) > end) break;
-    end = next.end === null ? null : Math.max(end, next.end);
-  }
-  return { start: first.start, end };
+/**
+ * A client that matches by id alone may hold any of the editions, so it gets
+ * the ids of each, bar those that mean another line in one of them.
+ */
+function lineIds(timetable: Timetable, line: Line): string[] {
+  const starts = timetable.header.feeds
+    .flatMap(({ editions }) => (editions.length > 1 ? editions : []))
+    .map(({ startDay }) => dateOf(startDay));
+  const safe = line.routeIds.filter((id) =>
+    starts.every((date) => findLine(timetable, id, date) === line),
+  );
+  return starts[0] && safe[0] ? safe : [line.id];
+}
+
+/** A trip alone is no subject: the schedule does not keep the feed's trip ids. */
+function subjectsOf(matches: Match[]): Subject[] {
+  const subjects = matches
+    .map(({ subject }) => subject)
+    .filter(
+      ({ routeId, stopId, agencyId, routeType }) =>
+        (routeId ?? stopId ?? agencyId ?? routeType) !== undefined,
+    );
+  return uniqBy(subjects, (subject) => JSON.stringify(subject));
+}
+
+function periodJson({ start, end }: Period): AdvisoryJson['periods'][number] {
+  return {
+    start: start === null ? null : isoText(start),
+    end: end === null ? null : isoText(end),
+  };
 }
 
 function withUniqueIds(advisories: AdvisoryJson[]): AdvisoryJson[] {
@@ -60,6 +100,6 @@ function withUniqueIds(advisories: AdvisoryJson[]): AdvisoryJson[] {
   });
 }
 
-function isoText(at: Instant): string {
+export function isoText(at: Instant): string {
   return new Date(Math.floor(at) * 1000).toISOString();
 }

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Instant } from '@offline-transit/timetable/time';
 import type { AlertSource } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
-import type { Alert, AlertBatch } from './alert';
+import type { Alert, AlertBatch, Readings } from './alert';
 import { decodeAlerts } from './decode-alerts';
 
 const POLL_MS = 60_000;
@@ -19,6 +19,7 @@ interface PollerOptions {
 export class AlertPoller {
   private readonly batches = new Map<AlertSource, AlertBatch>();
   private readonly failing = new Set<AlertSource>();
+  private readings?: Readings;
   private firstPoll?: Promise<void>;
   private timer?: NodeJS.Timeout;
 
@@ -37,10 +38,14 @@ export class AlertPoller {
   }
 
   /** Undefined while there are sources but none has ever been read. */
-  async latest(): Promise<AlertBatch[] | undefined> {
+  async latest(): Promise<Readings | undefined> {
     await this.firstPoll;
     if (this.sources.length > 0 && this.batches.size === 0) return undefined;
-    return this.sources.flatMap((source) => this.batches.get(source) ?? []);
+    this.readings ??= {
+      batches: this.sources.flatMap((source) => this.batches.get(source) ?? []),
+      unread: this.sources.length - this.batches.size,
+    };
+    return this.readings;
   }
 
   /** Reads every source once. A failure is logged when it begins. */
@@ -50,6 +55,7 @@ export class AlertPoller {
       try {
         const alerts = await this.read(entry.source);
         this.batches.set(entry, { feed: entry.feed, fetchedAt: now(), alerts });
+        this.readings = undefined;
         this.failing.delete(entry);
       } catch (error) {
         if (!this.failing.has(entry))
@@ -63,7 +69,7 @@ export class AlertPoller {
   private async read(source: string): Promise<Alert[]> {
     const bytes = await buffer(readSource(source, LIMITS));
     try {
-      return decodeAlerts(bytes, this.options.language);
+      return await decodeAlerts(bytes, this.options.language);
     } catch (error) {
       const cause = (error as Error).message;
       throw new Error(`${sourceLabel(source)} is not GTFS-Realtime: ${cause}`);

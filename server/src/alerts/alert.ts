@@ -1,3 +1,4 @@
+import type { Period } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
 
 /** What an alert is about, in its feed's own ids. Every field must match. */
@@ -5,20 +6,22 @@ export interface Selector {
   agencyId?: string;
   routeId?: string;
   routeType?: number;
-}
-
-/** Null leaves that end open. */
-export interface Period {
-  start: Instant | null;
-  end: Instant | null;
+  stopId?: string;
+  /** True where a trip or a direction narrows it further. */
+  someTrips?: boolean;
 }
 
 export interface Alert {
   id: string;
+  /** Empty where the publisher gave no text. */
   title: string;
   body: string;
+  /** GTFS-Realtime's `Effect`. */
+  effect?: number;
+  /** An http(s) address. */
+  url?: string;
   selectors: Selector[];
-  /** None means for as long as the alert is published. */
+  /** At least one, in order. None touches another. */
   periods: Period[];
 }
 
@@ -28,4 +31,11 @@ export interface AlertBatch {
   feed?: string;
   fetchedAt: Instant;
   alerts: Alert[];
+}
+
+/** What the sources last gave. A new reading makes a new object. */
+export interface Readings {
+  batches: AlertBatch[];
+  /** How many have never been read. */
+  unread: number;
 }

@@ -1,72 +1,92 @@
+import type { Period } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
-import { compile } from 'html-to-text';
+import { isUrl } from '../config/source';
+import { mapPaced } from '../paced';
 import type { Alert, Selector } from './alert';
+import { plainText } from './plain-text';
 
 /** Publishers mean "no end" by the largest number that they can write. */
 const YEAR_9000 = 221_845_392_000;
-
-/** Real markup, as against "waits of <5 min". */
-const HTML =
-  /<\/?(p|br|b|i|u|a|em|strong|div|span|font|ul|ol|li|h\d|table|img)(\s[^<>]*)?\/?>|&(#x?[\da-f]+|[a-z]{2,8});/i;
-
-const htmlToText = compile({
-  wordwrap: false,
-  preserveNewlines: true,
-  limits: { maxDepth: 100 },
-  selectors: [
-    { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
-    { selector: 'img', format: 'skip' },
-  ],
-});
+/** September 2001 in milliseconds. In seconds, it is far past the year 9999. */
+const LEAST_MILLISECONDS = 1e12;
 
 /**
  * The alerts of a GTFS-Realtime message, as plain text.
  * @throws Error where the bytes are no such message.
  */
-export function decodeAlerts(bytes: Uint8Array, language = 'en'): Alert[] {
-  const { FeedMessage } = realtime;
-  // Unlike the decoded message, this leaves absent fields absent.
-  const { entity = [] } = FeedMessage.toObject(FeedMessage.decode(bytes), {
-    longs: Number,
-  }) as realtime.IFeedMessage;
-
-  return (entity ?? []).flatMap(({ id, isDeleted, alert }) => {
-    if (!alert || isDeleted) return [];
-    const header = textOf(alert.headerText, language);
-    const description = textOf(alert.descriptionText, language);
-    const title = header || description.split('\n')[0];
-    if (!title) return [];
-    return {
-      id,
-      title: title.replace(/\s+/g, ' '),
-      body: description === title ? '' : description,
-      selectors: (alert.informedEntity ?? []).flatMap(selectorOf),
-      periods: (alert.activePeriod ?? []).map(({ start, end }) => ({
-        start: instantOf(Number(start)),
-        end: instantOf(Number(end)),
-      })),
-    };
-  });
+export async function decodeAlerts(
+  bytes: Uint8Array,
+  language = 'en',
+): Promise<Alert[]> {
+  const entities = realtime.FeedMessage.decode(bytes).entity.filter(
+    ({ alert, isDeleted }) => alert && !isDeleted,
+  );
+  return mapPaced(entities, ({ id, alert }) => alertOf(id, alert!, language));
 }
 
-function instantOf(seconds: number): Instant | null {
+function alertOf(id: string, alert: realtime.IAlert, language: string): Alert {
+  const header = plainText(translated(alert.headerText, language));
+  const description = plainText(translated(alert.descriptionText, language));
+  const title = header || description.split('\n')[0]!;
+  const url = translated(alert.url, language).trim();
+  return {
+    id,
+    title: title.replace(/\s+/g, ' '),
+    body: description === title ? '' : description,
+    effect: given(alert, 'effect'),
+    url: isUrl(url) && URL.canParse(url) ? new URL(url).href : undefined,
+    selectors: (alert.informedEntity ?? []).map(selectorOf),
+    periods: periodsOf(alert.activePeriod ?? []),
+  };
+}
+
+/** A decoded message inherits a default, such as 0, for each absent field. */
+function given<Key extends string>(
+  message: Partial<Record<Key, number | null>>,
+  key: Key,
+): number | undefined {
+  return Object.hasOwn(message, key) ? (message[key] ?? undefined) : undefined;
+}
+
+/** Periods that touch become one, or the alert would seem to end early. */
+function periodsOf(ranges: realtime.ITimeRange[]): Period[] {
+  const sorted = ranges
+    .map(({ start, end }) => ({
+      start: instantOf(Number(start)),
+      end: instantOf(Number(end)),
+    }))
+    .sort((a, b) => (a.start ?? 0) - (b.start ?? 0));
+  const periods = [sorted.shift() ?? { start: null, end: null }];
+  for (const next of sorted) {
+    const last = periods.at(-1)!;
+    if (last.end === null) break;
+    if ((next.start ?? 0) > last.end) periods.push(next);
+    else last.end = next.end === null ? null : Math.max(last.end, next.end);
+  }
+  return periods;
+}
+
+function instantOf(time: number): Instant | null {
+  const seconds = time < LEAST_MILLISECONDS ? time : Math.floor(time / 1000);
   return seconds > 0 && seconds < YEAR_9000 ? seconds : null;
 }
 
-function selectorOf(entity: realtime.IEntitySelector): Selector[] {
-  const routeId = entity.routeId || entity.trip?.routeId || undefined;
-  // One stop or trip of an agency is not all of its lines.
-  if (!routeId && (entity.stopId || entity.trip)) return [];
-  const agencyId = entity.agencyId || undefined;
-  const routeType = entity.routeType ?? undefined;
-  return routeId || agencyId || routeType !== undefined
-    ? [{ agencyId, routeId, routeType }]
-    : [];
+function selectorOf(entity: realtime.IEntitySelector): Selector {
+  const routeId = entity.routeId || entity.trip?.routeId;
+  const stopId = entity.stopId || undefined;
+  const routeType = given(entity, 'routeType');
+  const someTrips = !!entity.trip || given(entity, 'directionId') !== undefined;
+  // Either id is enough: publishers' agency ids often differ from the schedule's.
+  if (routeId) return { routeId, stopId, someTrips };
+  if (stopId) return { stopId, routeType, someTrips };
+  // One trip of an agency is not all of its lines.
+  if (entity.trip) return { someTrips };
+  return { agencyId: entity.agencyId || undefined, routeType };
 }
 
 /** The wanted language, else the untagged text, else the first; plain before HTML. */
-function textOf(
+function translated(
   text: realtime.ITranslatedString | null | undefined,
   language: string,
 ): string {
@@ -77,8 +97,5 @@ function textOf(
   const [best] = (text?.translation ?? [])
     .filter((translation) => translation.text.trim())
     .sort((a, b) => rank(a.language ?? '') - rank(b.language ?? ''));
-  const chosen = best?.text.replace(/\r\n?/g, '\n') ?? '';
-  return (HTML.test(chosen) ? htmlToText(chosen) : chosen)
-    .replace(/\n\s*\n/g, '\n\n')
-    .trim();
+  return best?.text ?? '';
 }

@@ -1,19 +1,26 @@
-import type { AdvisoryJson } from '@offline-transit/timetable/contract';
+import {
+  UNREAD_SOURCES_HEADER,
+  UPDATED_AT_HEADER,
+} from '@offline-transit/timetable/contract';
 import { MODES } from '@offline-transit/timetable/format';
 import type { FastifyInstance } from 'fastify';
+import type { PreparedAdvisories } from '../alerts/prepare-advisories';
 import { mapsMeta } from '../release/map-image';
 import { parseDegrees } from '../decimal';
 import type { PlaceIndex } from '../places/place-index';
 import type { Release } from '../release/release';
+import { sendAdvisories } from './send-advisories';
 import { sendAsset } from './send-asset';
 
 export interface ApiSources {
   release(): Release;
   /** Undefined while alerts are configured but have never been read. */
-  advisories(): Promise<AdvisoryJson[] | undefined>;
+  advisories(): Promise<PreparedAdvisories | undefined>;
   /** Undefined while places are configured but have never been read. */
   places(): Promise<PlaceIndex | undefined>;
 }
+
+const EXPOSED_HEADERS = `ETag, Content-Range, Accept-Ranges, ${UPDATED_AT_HEADER}, ${UNREAD_SOURCES_HEADER}`;
 
 /** The read-only API. It is public, so any origin may call it. */
 export function addApi(api: FastifyInstance, sources: ApiSources): void {
@@ -21,7 +28,7 @@ export function addApi(api: FastifyInstance, sources: ApiSources): void {
     reply.headers({
       'cache-control': 'no-cache',
       'access-control-allow-origin': '*',
-      'access-control-expose-headers': 'ETag, Content-Range, Accept-Ranges',
+      'access-control-expose-headers': EXPOSED_HEADERS,
     });
   });
 
@@ -55,7 +62,7 @@ export function addApi(api: FastifyInstance, sources: ApiSources): void {
 
   api.get('/advisories', async (_request, reply) => {
     const advisories = await sources.advisories();
-    if (advisories) return advisories;
+    if (advisories) return sendAdvisories(reply, advisories);
     return reply.code(503).send({ error: 'The alerts could not be read yet' });
   });
 

@@ -1,14 +1,14 @@
 import type { AddressInfo } from 'node:net';
 import type { Instant } from '@offline-transit/timetable/time';
 import Fastify from 'fastify';
-import { advisoriesAt } from '../alerts/advisories';
+import { checkAlertFeeds } from '../alerts/alert-matcher';
 import { AlertPoller } from '../alerts/alert-poller';
-import { checkAlertFeeds } from '../alerts/line-matcher';
+import { advisoryPreparer } from '../alerts/prepare-advisories';
 import type { Config } from '../config/config';
 import { loadPlaces } from '../places/load-places';
 import { PlaceIndex } from '../places/place-index';
 import type { Release } from '../release/release';
-import { sampleAlerts } from '../sample/alerts';
+import { sampleAlertReader } from '../sample/alerts';
 import { SAMPLE_PLACES } from '../sample/places';
 import { addApi } from './api';
 import { followRelease } from '../release/follow-release';
@@ -77,6 +77,8 @@ export async function startServer({
     now,
     log,
   });
+  const readSample = sampleAlertReader();
+  const prepare = advisoryPreparer();
 
   const server = Fastify({
     connectionTimeout: IDLE_SOCKET_MS,
@@ -93,12 +95,11 @@ export async function startServer({
     addApi(api, {
       release,
       advisories: async () => {
-        const batches =
+        const readings =
           !options.alerts && isSample()
-            ? [sampleAlerts(now())]
+            ? readSample(now())
             : await poller.latest();
-        const { header } = release().schedule;
-        return batches && advisoriesAt(batches, header, now());
+        return readings && prepare(readings, release().schedule, now());
       },
       places,
     }),

@@ -1,8 +1,25 @@
-import { DAY, HOUR, type Instant } from '@offline-transit/timetable/time';
-import type { AlertBatch } from '../alerts/alert';
+import {
+  DAY,
+  HOUR,
+  startOfMinute,
+  type Instant,
+} from '@offline-transit/timetable/time';
+import type { AlertBatch, Readings } from '../alerts/alert';
+
+/** Like a polled source, it gives a new reading each minute. */
+export function sampleAlertReader(): (now: Instant) => Readings {
+  let readings: Readings | undefined;
+  return (now) => {
+    const minute = startOfMinute(now);
+    if (readings?.batches[0]?.fetchedAt !== minute) {
+      readings = { batches: [sampleAlerts(minute)], unread: 0 };
+    }
+    return readings;
+  };
+}
 
 /** Fictional alerts: two in force and one to come, laid around now. */
-export function sampleAlerts(now: Instant): AlertBatch {
+function sampleAlerts(now: Instant): AlertBatch {
   const inDays = (days: number): Instant =>
     (Math.floor(now / DAY) + days) * DAY + 14 * HOUR;
   return {

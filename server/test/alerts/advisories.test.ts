@@ -1,7 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
-import { AlertPoller } from '../../src/alerts/alert-poller';
-import { decodeAlerts } from '../../src/alerts/decode-alerts';
 import { backend, getJson, publisher } from '../http/loopback';
 import {
   BUS_ONLY,
@@ -9,34 +5,10 @@ import {
   instant,
   publishFeeds,
 } from '../publish/published';
+import { encode, said } from '../support/alerts';
+import { placed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
-import { describeShared, sharedPath } from '../support/shared-data';
-
-const NOW = instant('2026-01-28T12:00:00Z');
-const hours = (n: number) => NOW + n * 3600;
-const said = (text: string) => ({ translation: [{ text }] });
-
-const encode = (alerts) =>
-  realtime.FeedMessage.encode({
-    header: { gtfsRealtimeVersion: '2.0' },
-    entity: alerts.map(({ id = 'a', isDeleted, ...alert }) => ({
-      id,
-      isDeleted,
-      alert: { headerText: said('Works'), ...alert },
-    })),
-  }).finish();
-
-async function advisoriesOf(alerts, specs = [TRAM_AND_BUS], feed?: string) {
-  const dataDir = scratchFolder();
-  await publishFeeds(dataDir, specs);
-  const source = await publisher((_, response) => response.end(encode(alerts)));
-  const url = await backend({
-    dataDir,
-    alerts: [{ source, feed }],
-    now: () => NOW,
-  });
-  return getJson(`${url}/advisories`);
-}
+import { NOW, advisoriesOf, hours } from './publisher';
 
 const linesOf = async (selections, specs?, feed?) =>
   (
@@ -50,7 +22,14 @@ const linesOf = async (selections, specs?, feed?) =>
 test('an alert becomes an advisory', async () => {
   const alert = {
     descriptionText: said('Use the bus'),
-    informedEntity: [{ routeId: 'T' }],
+    url: said(' https://transit.example/works '),
+    informedEntity: [
+      { routeId: 'T' },
+      { stopId: 'A' },
+      { stopId: 'A', trip: { tripId: 'T1' } },
+      { routeId: 'X', stopId: 'Y' },
+      { agencyId: 'AG', routeType: 0 },
+    ],
   };
   expect(await advisoriesOf([alert])).toEqual([
     {
@@ -61,6 +40,33 @@ test('an alert becomes an advisory', async () => {
       activeFrom: null,
       activeTo: null,
       fetchedAt: '2026-01-28T12:00:00.000Z',
+      periods: [{ start: null, end: null }],
+      subjects: [
+        {
+          routeId: 'T',
+          line: {
+            id: 'T',
+            label: 'T',
+            longName: '',
+            agencyName: 'Test Transit',
+            mode: 'rail',
+          },
+        },
+        {
+          stopId: 'A',
+          station: {
+            id: 'A',
+            name: 'A',
+            code: null,
+            lat: 34,
+            lon: -118,
+            modes: ['rail'],
+          },
+        },
+        { routeId: 'X', stopId: 'Y' },
+        { agencyId: 'AG', agencyName: 'Test Transit', routeType: 0 },
+      ],
+      url: 'https://transit.example/works',
     },
   ]);
 });
@@ -88,6 +94,24 @@ test('the period is the current or the next, and ended alerts are gone', async (
     ['open', -2, null],
     ['next', 2, 3],
   ]);
+  expect(
+    listed[2].periods.map(({ start, end }) => [hour(start), hour(end)]),
+  ).toEqual([
+    [-3, -2],
+    [2, 3],
+    [5, 6],
+  ]);
+});
+
+test.each([
+  ['milliseconds', hours(1) * 1000 + 999, '2026-01-28T13:00:00.000Z'],
+  ['the last second of 9999', 253_402_300_799, null],
+  ['its last millisecond', 253_402_300_799_999, null],
+])('an end in %s is read as such', async (_, end, activeTo) => {
+  const activePeriod = [{ start: hours(-1) * 1000, end }];
+  expect(await advisoriesOf([{ activePeriod }])).toMatchObject([
+    { activeFrom: '2026-01-28T11:00:00.000Z', activeTo },
+  ]);
 });
 
 test('repeated ids are told apart', async () => {
@@ -106,8 +130,10 @@ describe('affected lines', () => {
         [{ routeType: 0 }],
         [{ agencyId: 'AG' }],
         [{ agencyId: 'AG', stopId: 'A' }],
+        [{ agencyId: 'AG', trip: { tripId: 'T1' } }],
+        [{ routeType: 3, stopId: 'B' }],
       ]),
-    ).toEqual([['T'], ['R'], ['T'], ['R', 'T'], []]);
+    ).toEqual([['T'], ['R'], ['T'], ['R', 'T'], [], [], ['R']]);
   });
 
   test('go by the line that a route was merged into', async () => {
@@ -136,7 +162,7 @@ describe('affected lines', () => {
     const alerts = [{ source, feed: 'ferry' }];
     const url = await backend({ dataDir, alerts, feedIds: ['feed', 'ferry'] });
     expect(await getJson(`${url}/advisories`)).toMatchObject([
-      { routeIds: [] },
+      { routeIds: [], subjects: [{ routeId: 'ferry:R' }] },
     ]);
   });
 
@@ -160,80 +186,21 @@ describe('affected lines', () => {
   });
 });
 
-describe('the text', () => {
-  const bodyOf = (translation, language?) =>
-    decodeAlerts(encode([{ descriptionText: { translation } }]), language)[0]
-      .body;
-
-  test('is in the wanted language, plain before HTML, else the first', () => {
-    const texts = ['fr', 'en-html', 'en-US', 'de'].map((language) => ({
-      language,
-      text: language,
-    }));
-    expect(bodyOf(texts)).toBe('en-US');
-    expect(bodyOf(texts, 'de')).toBe('de');
-    expect(bodyOf(texts, 'ja')).toBe('fr');
-  });
-
-  test.each([
+test('a stop id that several feeds use goes to the feed of the alert’s lines, else of the source', async () => {
+  const specs = [
+    { id: 'north', trips: ['A 08:00 > N 08:10'], stops: { A: placed(9000) } },
+    { ...TRAM_AND_BUS, id: 'city' },
+  ];
+  const listed = await advisoriesOf(
     [
-      '<p>Caf&eacute; <b>closed</b></p><p>Use<br>Main</p>',
-      'Café closed\n\nUse\nMain',
+      { informedEntity: [{ stopId: 'A' }, { stopId: 'C' }] },
+      { informedEntity: [{ routeId: 'T' }, { stopId: 'N' }] },
     ],
-    [
-      'Waits of <5 min & more > none\r\nSorry',
-      'Waits of <5 min & more > none\nSorry',
-    ],
-  ])('%j is plain', (text, plain) => {
-    expect(bodyOf([{ text }])).toBe(plain);
-  });
-});
-
-describe('a failing source', () => {
-  test('leaves the last good list with its time, and is reported once', async () => {
-    const replies = [encode([{}]), '<html>Log in</html>', '', encode([])];
-    const source = await publisher((_, response) =>
-      response.end(replies.shift()),
-    );
-    let clock = NOW;
-    const log = jest.fn();
-    const poller = new AlertPoller([{ source }], { now: () => clock++, log });
-    for (let poll = 0; poll < 3; poll++) await poller.poll();
-    expect(await poller.latest()).toMatchObject([
-      { fetchedAt: NOW, alerts: [{ id: 'a' }] },
-    ]);
-    expect(log.mock.calls).toEqual([
-      [expect.stringContaining('not GTFS-Realtime')],
-    ]);
-    await poller.poll();
-    expect(await poller.latest()).toMatchObject([{ alerts: [] }]);
-  });
-
-  test('that was never read is a 503, not an empty list', async () => {
-    const dataDir = scratchFolder();
-    await publishFeeds(dataDir, TRAM_AND_BUS);
-    const url = await backend({ dataDir, alerts: [{ source: '/no/such.pb' }] });
-    expect((await fetch(`${url}/advisories`)).status).toBe(503);
-  });
-});
-
-describeShared('real alerts', () => {
-  const read = (name) =>
-    decodeAlerts(readFileSync(sharedPath(`alerts/${name}.pb`)));
-
-  test.each([
-    'bc-transit-2025-06-01',
-    'montpellier-tam-2025-03-12',
-    'nyc-subway-2024-01-20',
-  ])('%s reads as plain text', (name) => {
-    const alerts = read(name);
-    expect(alerts.length).toBeGreaterThan(0);
-    for (const { title, body } of alerts) {
-      expect(title + body).not.toMatch(/<\/?\w+[^>]*>|&\w+;/);
-    }
-  });
-
-  test('may be none', () => {
-    expect(read('montpellier-tam-empty')).toEqual([]);
-  });
+    specs,
+  );
+  expect(listed[0].subjects.map(({ station }) => station.id)).toEqual([
+    'city:A',
+    'city:C',
+  ]);
+  expect(listed[1].subjects[1]).toEqual({ stopId: 'city:N' });
 });

@@ -3,17 +3,11 @@
 // that is added later needs a default.
 import * as z from 'zod/mini';
 
+export * from './advisories';
+export * from './subject';
+
 const count = z.int().check(z.positive());
 const isoDate = z.string().check(z.regex(/^\d{4}-\d\d-\d\d$/));
-
-/** ISO 8601 text on the wire, and an `Instant` once it is read. */
-const instant = z.pipe(
-  z.pipe(
-    z.string(),
-    z.transform((text) => Math.floor(Date.parse(text) / 1000)),
-  ),
-  z.number(),
-);
 
 /** The checksum goes into the name of the downloaded file. */
 const announcedFile = {
@@ -47,22 +41,6 @@ export const MAPS_META = z.object({
   bus: z.nullable(mapMeta),
 });
 export type MapsMeta = z.infer<typeof MAPS_META>;
-
-/** `GET /advisories`. */
-export const ADVISORIES = z.array(
-  z.object({
-    id: z.string(),
-    title: z.string(),
-    body: z.string(),
-    /** The ids of the schedule's lines. */
-    routeIds: z.array(z.string()),
-    activeFrom: z.nullable(instant),
-    activeTo: z.nullable(instant),
-    fetchedAt: instant,
-  }),
-);
-export type Advisory = z.output<typeof ADVISORIES>[number];
-export type AdvisoryJson = z.input<typeof ADVISORIES>[number];
 
 /** `GET /places`, nearest first. */
 export const PLACES = z.array(
