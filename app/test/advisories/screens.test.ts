@@ -1,27 +1,25 @@
 import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
 import { backend, json, silence } from '../support/fakes/backend';
 import { advance, renderApp, reopenApp } from '../support/render-app';
 import { tap } from '../support/rider';
+import { SCREEN, advisory, serve } from './served';
 
-const SCREEN = '/settings/advisories';
-
-const advisory = (title: string, routeIds: string[], changes = {}) => ({
-  id: title,
-  title,
-  body: '<b>Allow more time.</b>',
-  routeIds,
-  activeFrom: '2026-10-14T14:00:00Z',
-  activeTo: '2026-10-14T20:00:00Z',
-  fetchedAt: '2026-10-14T18:55:00Z',
-  ...changes,
-});
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 beforeEach(() => {
-  backend.routes['/advisories'] = () =>
-    json([
-      advisory('Detour', ['2']),
-      advisory('Lift', ['red', 'green'], { activeTo: null }),
-    ]);
+  const both = {
+    body: '<b>Allow more time.</b>',
+    activeFrom: '2026-10-14T14:00:00Z',
+  };
+  serve(
+    advisory('Detour', {
+      ...both,
+      routeIds: ['2'],
+      activeTo: '2026-10-14T20:00:00Z',
+    }),
+    advisory('Lift', { ...both, routeIds: ['red', 'green'] }),
+  );
 });
 
 test('a line’s banner opens the list on that line’s advisories', async () => {
@@ -57,4 +55,42 @@ test('a list never fetched is not an empty list', async () => {
   await tap('Retry');
   await screen.findByText('No advisories');
   expect(screen.getByText('Last updated 14 Oct 2026, 12:00')).toBeTruthy();
+});
+
+test('an empty list is as old as its last good reading, also after a 304', async () => {
+  let readAt = '2026-10-14T18:55:00Z';
+  backend.routes['/advisories'] = ({ ifNoneMatch }) =>
+    new Response(ifNoneMatch ? null : '[]', {
+      status: ifNoneMatch ? 304 : 200,
+      headers: { etag: 'W/"1"', 'advisories-updated-at': readAt },
+    });
+  await renderApp(SCREEN);
+  await screen.findByText('Last updated 14 Oct 2026, 11:55');
+
+  readAt = '2026-10-14T18:58:00Z';
+  await tap('Refresh');
+  await screen.findByText('Last updated 14 Oct 2026, 11:58');
+  expect(backend.requests.pop()?.ifNoneMatch).toBe('W/"1"');
+  expect(screen.getByText('No advisories')).toBeTruthy();
+});
+
+test('a source that was never read is not "No advisories"', async () => {
+  backend.routes['/advisories'] = () =>
+    new Response('[]', { headers: { 'advisories-unread-sources': '1' } });
+  await renderApp(SCREEN);
+  await screen.findByText('Some advisories may be missing');
+  expect(screen.queryByText('No advisories')).toBeNull();
+});
+
+test('a link opens in the app, if it is to the web', async () => {
+  const url = 'https://transit.example/lift';
+  serve(advisory('Lift', { url }), advisory('Call', { url: 'tel:511' }));
+  const open = jest.mocked(openBrowserAsync);
+  open.mockRejectedValue(new Error('No browser'));
+  await renderApp(SCREEN);
+  await tap('More information: Lift');
+  expect(open).toHaveBeenCalledWith(url, expect.anything());
+  await screen.findByText('The website could not be opened.');
+  expect(screen.getByText('Call')).toBeTruthy();
+  expect(screen.getAllByText('More information')).toHaveLength(1);
 });

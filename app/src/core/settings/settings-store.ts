@@ -37,10 +37,13 @@ const storage: StateStorage = {
  * A small zustand store that outlives the app: `setState` saves it. What any
  * release saved is laid over `initial`, so a later one may add fields, but must
  * go on reading the old ones as they are.
+ *
+ * @param complete Fills in what was added deeper inside a field.
  */
 export function settingsStore<State extends object>(
   name: string,
   initial: State,
+  complete = (saved: State): State => saved,
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initial, {
@@ -48,7 +51,8 @@ export function settingsStore<State extends object>(
       // zustand discards what was saved under any other number.
       version: 1,
       storage: createJSONStorage(() => storage),
-      merge: (stored) => ({ ...initial, ...(stored as Partial<State>) }),
+      merge: (stored) =>
+        complete({ ...initial, ...(stored as Partial<State>) }),
     }),
   );
   rehydrators.push(() => void store.persist.rehydrate());

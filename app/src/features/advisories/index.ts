@@ -1,4 +1,4 @@
-export { lineFirst } from './domain/advisory';
+export { listedAdvisories } from './domain/selection';
 export { AdvisoryBanner } from './presentation/advisory-banner';
 export { AdvisoryCard } from './presentation/advisory-card';
 export { lastUpdatedText } from './presentation/advisory-words';

@@ -2,13 +2,14 @@ import { findLine } from '@offline-transit/timetable/queries';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimetable } from '@/core/database';
 import { failureMessage } from '@/core/failures';
+import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { useTimeFormatter } from '@/core/time';
+import { useNow, useTimeFormatter } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   Banner,
@@ -17,6 +18,7 @@ import {
   List,
   Screen,
   ScreenHead,
+  Section,
   TitleCard,
   WorkBar,
   ZoneNote,
@@ -24,7 +26,7 @@ import {
 import {
   AdvisoryCard,
   lastUpdatedText,
-  lineFirst,
+  listedAdvisories,
   refreshAdvisories,
   useAdvisories,
 } from '@/features/advisories';
@@ -33,15 +35,29 @@ export function AdvisoriesScreen(): ReactNode {
   const { list, busy, failure } = useAdvisories();
   const format = useTimeFormatter();
   const { line = '' } = useLinkParams();
-  const wanted = findLine(useTimetable(), line);
+  const timetable = useTimetable();
+  const mode = useMode();
+  const now = useNow();
+  const listed = useMemo(
+    () =>
+      listedAdvisories(timetable, list?.advisories ?? [], {
+        line: findLine(timetable, line),
+        mode,
+        now,
+      }),
+    [timetable, list?.advisories, line, mode, now],
+  );
   const refresh = (): void => void refreshAdvisories();
   return (
     <Screen>
       <List
-        data={lineFirst(list?.advisories ?? [], wanted)}
+        data={listed}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <AdvisoryCard advisory={item} />
+            {item.opensMode && (
+              <Section title={t(`advisories.otherMode.${item.opensMode}`)} />
+            )}
+            <AdvisoryCard advisory={item.advisory} />
           </View>
         )}
         ListHeaderComponent={
@@ -65,11 +81,18 @@ export function AdvisoriesScreen(): ReactNode {
                 text={failureMessage(failure)}
               />
             )}
+            {list?.partial && (
+              <Banner
+                kind="warning"
+                title={t('advisories.partial')}
+                text={t('advisories.partialHelp')}
+              />
+            )}
             <ZoneNote />
           </ScreenHead>
         }
         ListEmptyComponent={
-          list ? (
+          list?.partial ? null : list ? (
             <EmptyState
               icon={CircleCheck}
               title={t('advisories.none')}
@@ -92,5 +115,5 @@ export function AdvisoriesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingHorizontal: space.m, paddingBottom: space.s },
+  item: { paddingHorizontal: space.m, paddingBottom: space.s, gap: space.s },
 });

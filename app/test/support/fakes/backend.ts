@@ -11,6 +11,7 @@ export interface Asked {
   path: string;
   query: string;
   range: string | null;
+  ifNoneMatch: string | null;
   /** Whether the phone's HTTP cache may answer. `cache` has no effect on it. */
   cacheable: boolean;
   signal: AbortSignal;
@@ -107,7 +108,15 @@ class Backend {
     const sent = new Headers(headers);
     const range = sent.get('range');
     const cacheable = !/no-cache/.test(sent.get('cache-control') ?? '');
-    const asked = { path, query, range, cacheable, signal: signal! };
+    const ifNoneMatch = sent.get('if-none-match');
+    const asked = {
+      path,
+      query,
+      range,
+      ifNoneMatch,
+      cacheable,
+      signal: signal!,
+    };
     this.requests.push(asked);
     return (await this.routes[path]?.(asked)) ?? this.file(asked);
   }

@@ -1,27 +1,44 @@
 import type { Line } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
-import { t } from '@/core/strings';
-import { useNow } from '@/core/time';
+import { dotted, t } from '@/core/strings';
+import { useNow, useTimeFormatter } from '@/core/time';
 import { Banner } from '@/core/widgets';
-import { affects, phaseOf } from '../domain/advisory';
+import { advisoriesOn, lineAdvisories } from '../domain/selection';
 import { useAdvisories } from './use-advisories';
 
-/** Absent unless an advisory is in force on the line. */
-export function AdvisoryBanner({ line }: { line: Line }): ReactNode {
-  const { list } = useAdvisories();
+interface AdvisoryBannerProps {
+  line: Line;
+  /** The date that the screen shows. Today by default. */
+  date?: IsoDate;
+}
+
+/** Absent unless an advisory is in force on the line that day. */
+export function AdvisoryBanner({ line, date }: AdvisoryBannerProps): ReactNode {
+  const all = useAdvisories().list?.advisories;
+  const timetable = useTimetable();
+  const format = useTimeFormatter();
   const now = useNow();
-  const current = (list?.advisories ?? []).filter(
-    (advisory) =>
-      affects(advisory, line) && phaseOf(advisory, now) === 'current',
+  const own = useMemo(
+    () => lineAdvisories(timetable, all ?? [], line),
+    [timetable, all, line],
   );
-  if (!current[0]) return null;
+  const today = timetable.zone.wallTime(now).date;
+  const shown = advisoriesOn(timetable, own, date ?? today, now);
+  if (!shown[0]) return null;
+  const { advisory, startsAt } = shown[0];
   return (
     <Banner
       kind="warning"
-      title={t('advisories.count', { count: current.length })}
-      text={current[0].title}
+      title={t('advisories.count', { count: shown.length })}
+      text={dotted(
+        startsAt !== null &&
+          t('advisories.startsAt', { time: format.time(startsAt) }),
+        advisory.title,
+      )}
       action={{
         label: t('advisories.view'),
         onPress: () => router.push(links.advisories(line.id)),
