@@ -1,7 +1,7 @@
 import type { Period } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
-import { isUrl } from '../config/source';
+import { parseUrl } from '../config/source';
 import { mapPaced } from '../paced';
 import type { Alert, Selector } from './alert';
 import { plainText } from './plain-text';
@@ -29,13 +29,12 @@ function alertOf(id: string, alert: realtime.IAlert, language: string): Alert {
   const header = plainText(translated(alert.headerText, language));
   const description = plainText(translated(alert.descriptionText, language));
   const title = header || description.split('\n')[0]!;
-  const url = translated(alert.url, language).trim();
   return {
     id,
     title: title.replace(/\s+/g, ' '),
     body: description === title ? '' : description,
     effect: given(alert, 'effect'),
-    url: isUrl(url) && URL.canParse(url) ? new URL(url).href : undefined,
+    url: parseUrl(translated(alert.url, language))?.href,
     selectors: (alert.informedEntity ?? []).map(selectorOf),
     periods: periodsOf(alert.activePeriod ?? []),
   };

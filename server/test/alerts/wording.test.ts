@@ -61,7 +61,7 @@ describe('the text', () => {
   });
 });
 
-test.each(['javascript:go()', 'tel:511', '/works', 'https://'])(
+test.each(['javascript:go()', 'app://works', '/works', 'https://'])(
   'the link %s is not for the web, and is left out',
   async (link) => {
     expect((await decoded({ url: said(link) })).url).toBeUndefined();
