@@ -18,7 +18,8 @@ export async function readJsonFile<T>(
   try {
     json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    const cause = (error as Error).message.replace(/\s+/g, ' ');
+    // The text that it quotes from around the fault may be part of a key.
+    const cause = (error as Error).message.replace(/, (\.{3})?".*/s, '');
     throw new Error(`${label} is not UTF-8 JSON: ${cause}`);
   }
   const result = schema.safeParse(json);

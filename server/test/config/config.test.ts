@@ -33,6 +33,16 @@ describe('the config', () => {
     });
   });
 
+  test("takes a list of a feed's editions", async () => {
+    const url = 'https://transit.example/april.zip';
+    const file = saved(
+      JSON.stringify({ feeds: { source: ['march.zip', url] } }),
+    );
+    expect(await readConfig(file)).toEqual({
+      feeds: [{ source: [join(file, '../march.zip'), url] }],
+    });
+  });
+
   test('takes a credit for places', async () => {
     const places = { source: 'https://transit.example/a', credit: '© Us' };
     const file = saved(JSON.stringify({ places }));
@@ -46,6 +56,8 @@ describe('the config', () => {
     ['{"maps": {"tram": "a.png"}}', /maps.*tram/],
     ['{"modes": {"1": "train"}}', /modes\.1: .*"rail"/],
     ['{"website": "javascript:go()"}', /website: Expected an http/],
+    ['{"feeds": [{"source": []}]}', /feeds\.0\.source: Expected at least one/],
+    ['{"feeds": ["https://a.example/secret",]}', /Unexpected token '\]'$/],
     ['{"name": "A",}', /metro\.json is not UTF-8 JSON/],
   ])('refuses %s', async (text, message) => {
     await expect(readConfig(saved(text))).rejects.toThrow(message);
