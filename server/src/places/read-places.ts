@@ -7,10 +7,15 @@ import { parseDecimal } from '../decimal';
 import { mapPaced } from '../paced';
 import type { Place } from './place-index';
 
+/** Anything else reads as empty. `catch` would be slow on every absent key. */
 const Text = z
-  .union([z.string(), z.number().transform(String)])
-  .transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
-  .catch('');
+  .unknown()
+  .optional()
+  .transform((value) =>
+    typeof value === 'string' || typeof value === 'number'
+      ? `${value}`.replace(/[\s\p{Cc}]+/gu, ' ').trim()
+      : '',
+  );
 
 const Collection = z.object({
   features: z.array(z.unknown(), 'Expected a GeoJSON FeatureCollection'),
