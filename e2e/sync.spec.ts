@@ -69,3 +69,40 @@ test('the gear marks a newer schedule, and screens follow the sync', async ({
   await expect(closingStop).toHaveCount(0);
   await expect(marked).toHaveCount(0);
 });
+
+test.describe('where a sync gives every id another meaning', () => {
+  const feed = ([A = '', B = '', R = '', Q = '']: string, minutes: string) => ({
+    stops: { [A]: { stop_name: 'Alder' }, [B]: { stop_name: 'Birch' } },
+    routes: { [R]: { route_short_name: 4 }, [Q]: { route_short_name: 7 } },
+    trips: [
+      { route_id: R, calls: `${A} 13:${minutes} > ${B} 14:00` },
+      { route_id: Q, calls: `${A} 15:${minutes} > ${B} 16:00` },
+    ],
+  });
+  test.use({ metro: { feeds: [feed('ABRQ', '00')] } });
+
+  test('the browser’s Back still finds each screen beneath', async ({
+    page,
+    app,
+    backend,
+  }) => {
+    const button = (name: string | RegExp) =>
+      page.getByRole('button', { name });
+    await app.install('/line/R');
+    await button(/^Alder/).click();
+    await button(/^Line 4 to Birch, 13:00/).click();
+    backend.publish({ feeds: [feed('BAQR', '05')] });
+    await page.clock.fastForward('01:00:01');
+    await app.resume();
+    await button('Sync').click();
+    await expect(button('Alder, 13:05, Your stop')).toBeVisible();
+
+    await page.goBack();
+    await expect(page).toHaveURL('/schedule/B?mode=bus&line=Q');
+    await expect(button(/^Line 4 to Birch, 13:05/)).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole('heading', { name: 'Line 4' })).toBeVisible();
+    await expect(page.getByText('First trip · 13:05')).toBeVisible();
+    await expect(page).toHaveURL('/line/Q');
+  });
+});

@@ -38,6 +38,13 @@ export class App {
     await this.goOffline(path);
   }
 
+  /** Tells the app that it has come back to the front. */
+  async resume() {
+    await this.page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
+  }
+
   async setOnline(online: boolean) {
     this.network.up = online;
     await this.page.context().setOffline(!online);

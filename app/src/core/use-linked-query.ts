@@ -1,6 +1,6 @@
 import type { Timetable } from '@offline-transit/timetable/queries';
 import { mapValues } from 'es-toolkit/object/mapValues';
-import { useNavigation } from 'expo-router';
+import { useNavigation, useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 import {
   useInstalledMeta,
@@ -23,6 +23,34 @@ export interface Linked<T> {
   idsOf(found: T): Ids;
 }
 
+/** What a link gave in the schedule with this checksum. */
+interface Meaning<T> {
+  link: string;
+  sha256: string;
+  found: T | null;
+}
+
+/** By a route's parameters, which the browser's Back restores as they were. */
+const pastMeanings = new WeakMap<object, Map<string, Meaning<unknown>>>();
+
+/** What the link last meant on this screen, and the way to note a new meaning. */
+function useMeaning<T>(
+  link: string,
+): [Meaning<T> | undefined, (meaning: Meaning<T>) => void] {
+  const { params } = useRoute();
+  const [latest, setLatest] = useState<Meaning<T>>();
+  useEffect(() => {
+    if (!params || latest?.link !== link) return;
+    const own = pastMeanings.get(params) ?? new Map();
+    pastMeanings.set(params, own.set(link, latest));
+  }, [params, link, latest]);
+  if (latest?.link === link) return [latest, setLatest];
+  const past = (params && pastMeanings.get(params)?.get(link)) as typeof latest;
+  // Held here, it outlives a change to another of the parameters.
+  if (past) setLatest(past);
+  return [past, setLatest];
+}
+
 /**
  * Reads what the screen's link names. After a sync it gives the same thing in
  * the new schedule, and rewrites the link to match.
@@ -37,11 +65,10 @@ export function useLinkedQuery<T>(
   const navigation = useNavigation<{ setParams(ids: Ids): void }>();
   const { sha256 } = useInstalledMeta();
   const link = JSON.stringify(ids);
-  const [shown, setShown] = useState({ link, sha256, found: null as T | null });
-  const synced = shown.link === link && shown.sha256 !== sha256;
-  const earlier = synced ? shown.found : null;
+  const [meant, setMeant] = useMeaning<T>(link);
+  const earlier = meant && meant.sha256 !== sha256 ? meant.found : null;
   const query = useTimetableQuery(
-    [...key, link, earlier && shown.sha256],
+    [...key, link, earlier && meant?.sha256],
     (timetable) => (earlier ? rematch(timetable, earlier) : find(timetable)),
   );
 
@@ -53,9 +80,8 @@ export function useLinkedQuery<T>(
           ...(found && idsOf(found)),
         })
       : link;
-  const isNew = found !== shown.found || link !== shown.link;
-  if (found !== undefined && isNew && nextLink === link) {
-    setShown({ link, sha256, found });
+  if (found !== undefined && found !== meant?.found && nextLink === link) {
+    setMeant({ link, sha256, found });
   }
   useEffect(() => {
     if (nextLink !== link) navigation.setParams(JSON.parse(nextLink));

@@ -5,7 +5,8 @@ import { radius, space, themedStyles, useColors } from '@/core/theme';
 import { Text } from './text';
 
 const SHOWN_MS = 6000;
-const ABOVE_TAB_BAR = 64;
+/** Clears the tab bar and the line over it. */
+const ABOVE_FOOT = 110;
 
 /** Shows the latest notice. The root layout mounts it once. */
 export function NoticeHost(): ReactNode {
@@ -33,7 +34,7 @@ export function NoticeHost(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { bottom: ABOVE_TAB_BAR, maxWidth: 520, alignSelf: 'center' },
+  place: { bottom: ABOVE_FOOT, maxWidth: 520, alignSelf: 'center' },
   bar: {
     margin: space.m,
     borderRadius: radius.button,

@@ -4,7 +4,7 @@ import {
   type ListedCoverage,
 } from '@offline-transit/timetable/queries';
 import { addDays, type IsoDate } from '@offline-transit/timetable/time';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
@@ -58,7 +58,7 @@ export function EditionNote({
   const today = useToday();
   if (!editionStart || addDays(editionStart, NEW_FOR_DAYS) < today) return null;
   const date = dayAndMonth(editionStart, 'long');
-  return <Note icon={CalendarSync} text={t('time.newEdition', { date })} />;
+  return <Note icon={Calendar} text={t('time.newEdition', { date })} />;
 }
 
 /** Says whose times are missing or thin, beside those that are shown. */

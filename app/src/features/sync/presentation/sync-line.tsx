@@ -41,6 +41,7 @@ export function SyncLine({ lowest }: { lowest?: boolean }): ReactNode {
   const state = useSyncState();
   const words = lineWords(state, useOutlook());
   if (!words) return null;
+  const action = { ...SYNC, disabled: isBusy(state) };
   const insets = {
     paddingBottom: lowest ? bottom : 0,
     paddingLeft: left,
@@ -52,7 +53,7 @@ export function SyncLine({ lowest }: { lowest?: boolean }): ReactNode {
         <Banner
           {...words}
           text={cramped ? undefined : words.text}
-          action={isBusy(state) ? undefined : SYNC}
+          action={action}
         />
       </Column>
     </View>
