@@ -5,9 +5,15 @@ import { join } from 'node:path';
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { FeedSpec } from '../../../server/test/support/feed';
 
-/** What a backend publishes: the sample, small feeds, or saved ones. */
+/**
+ * What a backend publishes: the sample, small feeds, saved ones, or several
+ * builds into one folder with the clock at `now`.
+ */
 export type Metro =
-  { sample: 'first' | 'revised' } | { feeds: FeedSpec[] } | { paths: string[] };
+  | { sample: 'first' | 'revised' }
+  | { feeds: FeedSpec[] }
+  | { paths: string[] }
+  | { builds: Metro[]; now: string };
 
 export const SAMPLE: Metro = { sample: 'first' };
 

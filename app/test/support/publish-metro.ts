@@ -17,7 +17,13 @@ async function writeFeeds(specs: FeedSpec[]) {
   }));
 }
 
-async function publishMetro(metro: Metro, out: string) {
+async function publishMetro(metro: Metro, out: string, now?: number) {
+  if ('builds' in metro) {
+    for (const build of metro.builds) {
+      await publishMetro(build, out, Date.parse(metro.now) / 1000);
+    }
+    return;
+  }
   if ('sample' in metro) {
     const revised = metro.sample === 'revised';
     return publishSample({ out, today: NOW.slice(0, 10), revised });
@@ -26,7 +32,7 @@ async function publishMetro(metro: Metro, out: string) {
     'paths' in metro
       ? metro.paths.map((source) => ({ source }))
       : await writeFeeds(metro.feeds);
-  return publish({ out, feeds });
+  return publish({ out, feeds, now });
 }
 
 void publishMetro(JSON.parse(readFileSync(0, 'utf8')), process.argv[2]!);

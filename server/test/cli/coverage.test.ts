@@ -9,7 +9,10 @@ const running = (start_date: number, end_date: number) => ({
   services: { S: { start_date, end_date } },
 });
 
-beforeAll(() => publishFeeds(data, running(20260101, 20260131)));
+beforeAll(async () => {
+  await publishFeeds(data, running(20260101, 20260131));
+  await publishFeeds(data, running(20260205, 20260228));
+});
 
 const NIGHT =
   'No times for Test Transit are known after the service of 2026-01-31.';
@@ -17,7 +20,16 @@ const NIGHT =
 test.each([
   ['departures --stop A --date 2026-02-01 --time 00:20', 1, NIGHT],
   ['route --from A --to B --mode bus --date 2026-02-01 --time 00:20', 1, NIGHT],
-  ['departures --stop A --date 2026-02-01', 0, '2026-02-01 is not covered'],
+  [
+    'departures --stop A --date 2026-02-01',
+    0,
+    '2026-02-01 is not covered: the schedule stops after 2026-01-31 and resumes on 2026-02-05.',
+  ],
+  [
+    'departures --stop A --date 2026-02-06',
+    2,
+    'New timetable from 2026-02-05.',
+  ],
 ])('%s lists %i, and says "%s"', async (line, count, message) => {
   const question = `${line} --json --data`.split(' ');
   const { stdout, stderr } = await runCli(...question, data);

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { resetPhone } from '../nearest/fake-location';
+import { moveTo, press } from '../nearest/rider';
+import { NOW } from '../support/metro';
+import { renderApp, resumeAfter } from '../support/render-app';
+import { tap } from '../support/rider';
+
+jest.mock('expo-location', () =>
+  jest.requireActual('../nearest/fake-location'),
+);
+beforeEach(resetPhone);
+
+const edition = (time: string, start_date: number, end_date: number) => ({
+  feeds: [
+    {
+      trips: [`A ${time} > B 14:00`],
+      services: { S: { start_date, end_date } },
+    },
+  ],
+});
+
+// Nothing is published for 24 and 25 October.
+const metro = {
+  builds: [
+    edition('13:00', 20261001, 20261023),
+    edition('13:05', 20261026, 20261231),
+  ],
+  now: NOW,
+};
+const open = (url: string, date = '2026-10-14') =>
+  renderApp(url, { metro, now: `${date}T19:00Z`, online: false });
+const notes = () => screen.queryAllByText('New timetable from 26 October');
+
+test.each(['/schedule/A?', '/line/R?', '/route?from=A&to=B&'])(
+  '%s says that a coming date has a new timetable',
+  async (url) => {
+    await open(`${url}date=2026-12-01`);
+    await screen.findAllByText(/13:05/);
+    expect(notes()).toHaveLength(1);
+    await tap(/^Back to/);
+    await screen.findAllByText(/13:00/);
+    expect(notes()).toHaveLength(0);
+  },
+);
+
+test('Nearest, Station Info and Trip each say so once, for a week', async () => {
+  await open('/stations', '2026-11-02');
+  await press('Nearest');
+  await moveTo({ latitude: 34, longitude: -118 });
+  expect(notes()).toHaveLength(1);
+  for (const name of [/^A, /, /^Line R to B, 13:05/]) {
+    await tap(name);
+    expect(notes()).toHaveLength(1);
+  }
+  await resumeAfter(86_400_000);
+  expect(notes()).toHaveLength(0);
+});
+
+test('a gap is foretold, and its dates say when the schedule resumes', async () => {
+  await open('/schedule/A?date=2026-10-24', '2026-10-16');
+  await screen.findByText(
+    'The downloaded schedule stops after 23 Oct 2026 and resumes on 26 Oct 2026.',
+  );
+  expect(screen.getByTestId('sync-line')).toHaveTextContent(
+    'Schedule has a gap after Fri 23 OctSync',
+  );
+});
