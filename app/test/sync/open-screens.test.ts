@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderApp } from '../support/render-app';
 import { button, syncTo, tap } from '../support/rider';
@@ -82,7 +82,8 @@ describe.each([
     await open('/station/B');
     await tap('Schedule');
     await tap('Whole day', 'radio');
-    await tap(/Line 7/, 'radio');
+    fireEvent.press(screen.getByText('to Cedar'));
+    await tap(/^(Line )?7/);
     await sync();
     await button(/^Line 7 to Cedar, 15:15/);
     await tap('Back');

@@ -1,12 +1,18 @@
+import {
+  serviceDayDepartures,
+  type Departure,
+} from '../departures/service-day';
+import { loadStopCalls, onlyLine } from '../departures/stop-calls';
 import { lineRef, rematchLine, type LineRef } from '../lines/find-line';
 import {
   rematchStation,
   stationRef,
   type StationRef,
 } from '../stations/rematch';
+import { stopsOf } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
-import { MINUTE, type Instant } from '../time/dates';
-import type { Trip } from '../trips/trip';
+import { MINUTE, dayOf, type Instant } from '../time/dates';
+import { findTrip, type Trip } from '../trips/trip';
 import { findLeg } from './find-leg';
 import type { Leg } from './plan';
 
@@ -22,17 +28,13 @@ export interface LegRef {
   arrivalAt: Instant;
 }
 
-export function legRef({
-  trip,
-  from,
-  to,
-}: Pick<Leg, 'trip' | 'from' | 'to'>): LegRef {
+export function legRef({ trip, from, to, departure, arrival }: Leg): LegRef {
   return {
     line: lineRef(trip.line),
     from: stationRef(from.stop.station),
     to: stationRef(to.stop.station),
-    departureAt: from.departure,
-    arrivalAt: to.arrival,
+    departureAt: departure,
+    arrivalAt: arrival,
   };
 }
 
@@ -55,13 +57,39 @@ export async function rematchLeg(
   });
 }
 
-/** Finds another schedule's trip by its ride from the rider's stop to its end. */
+/** Both the next stations and the end count, for circles and short workings. */
+function goSameWay(a: Trip, b: Trip): boolean {
+  const signOf = ({ stopTimes, boardingIndex }: Trip): string =>
+    stopTimes[boardingIndex]!.headsign;
+  const ahead = ({ stopTimes, boardingIndex }: Trip): string[] =>
+    stopTimes.slice(boardingIndex + 1).map(({ stop }) => stop.station.name);
+  const [own, other] = [ahead(a), ahead(b)];
+  return (
+    own.slice(0, 2).some((name) => other.slice(0, 2).includes(name)) &&
+    (signOf(a) === signOf(b) || own.at(-1) === other.at(-1))
+  );
+}
+
+/** Finds another schedule's trip among the departures of the rider's station. */
 export async function rematchTrip(
   timetable: Timetable,
-  trip: Trip,
+  earlier: Trip,
 ): Promise<Trip | undefined> {
-  const [from, ...later] = trip.stopTimes.slice(trip.boardingIndex);
-  const to = later.filter(({ dropOff }) => dropOff !== 'none').at(-1);
-  if (!from || !to) return undefined;
-  return (await rematchLeg(timetable, legRef({ trip, from, to })))?.trip;
+  const { stop, departure } = earlier.stopTimes[earlier.boardingIndex]!;
+  const { serviceDate } = earlier;
+  const line = rematchLine(timetable, lineRef(earlier.line));
+  const ref = stationRef(stop.station);
+  const station = line && (await rematchStation(timetable, ref, line.mode));
+  if (!line || !station) return undefined;
+  const stops = await stopsOf(timetable, station);
+  const calls = await loadStopCalls(timetable, { station, stops });
+  const shift = ({ at }: Departure): number => Math.abs(at - departure);
+  const near = serviceDayDepartures(onlyLine(calls, line), dayOf(serviceDate))
+    .filter((each) => shift(each) <= FURTHEST_MOVE)
+    .sort((a, b) => shift(a) - shift(b));
+  for (const { tripId } of near) {
+    const trip = await findTrip(timetable, tripId, serviceDate);
+    if (trip && goSameWay(earlier, trip)) return trip;
+  }
+  return undefined;
 }
