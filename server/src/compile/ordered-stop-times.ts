@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import type { Place } from '../gtfs/feed-error';
 import type { NoteKind } from '../gtfs/notes';
 import type { GtfsFeed } from '../gtfs/read-feed';
@@ -34,10 +35,7 @@ export function orderedStopTimes(
   const rows = feed.stopTimes(trip);
   const zones = rows.filter(({ departure }) => departure === ON_DEMAND);
   for (const zone of zones) verdicts.note('onDemand', zone, 'departure_time');
-  const fixed = inSequence(
-    rows.filter(({ departure }) => departure !== ON_DEMAND),
-    verdicts,
-  );
+  const fixed = inSequence(zones[0] ? difference(rows, zones) : rows, verdicts);
   const last = fixed.at(-1);
   const goesOn = last && leavesFor(zones, last, Infinity);
   const stopTimes =
@@ -116,16 +114,28 @@ function withRepeatsJoined(
   zones: StopTime[],
   verdicts: Verdicts,
 ): StopTime[] {
-  return stopTimes.filter((stopTime, index) => {
-    const next = stopTimes[index + 1];
-    const { stop } = stopTime.call;
-    if (!stop || next?.call.stop !== stop) return true;
-    if (leavesFor(zones, stopTime, next.sequence)) return true;
-    verdicts.note('repeatedCall', next, 'stop_id');
-    next.dropOff = stopTime.dropOff;
-    if (stopTime.arrival !== BLANK) next.arrival = stopTime.arrival;
-    if (next.departure === BLANK) next.departure = stopTime.departure;
-    next.arrival = Math.min(next.arrival, next.departure);
-    return false;
-  });
+  const joined: StopTime[] = [];
+  let before: StopTime | undefined;
+  for (const stopTime of stopTimes) {
+    const { call, sequence } = stopTime;
+    if (
+      call.stop &&
+      before?.call.stop === call.stop &&
+      !leavesFor(zones, before, sequence)
+    ) {
+      verdicts.note('repeatedCall', stopTime, 'stop_id');
+      arriveAs(joined.pop()!, stopTime);
+    }
+    joined.push(stopTime);
+    before = stopTime;
+  }
+  return joined;
+}
+
+/** Either call may be blank, and then takes the other's time. */
+function arriveAs(first: StopTime, last: StopTime): void {
+  last.dropOff = first.dropOff;
+  if (first.departure === BLANK) return;
+  if (last.departure === BLANK) last.departure = first.departure;
+  last.arrival = Math.min(first.arrival, last.departure);
 }

@@ -1,20 +1,10 @@
-import {
-  HOUR,
-  MINUTE,
-  dayOf,
-  isIsoDate,
-  type Day,
-} from '@offline-transit/timetable/time';
-import { parseDecimal } from '../decimal';
+import type { Day } from '@offline-transit/timetable/time';
 import { BadValue, FeedError, type FeedPlace } from './feed-error';
 import { LIMITS, overLimit } from './limits';
 import type { Fault, NoteKind, Notes } from './notes';
+import { parseDay, parseInteger, parseNumber, parseTime } from './values';
 
-const TIME = /^\d{1,3}:[0-5]\d(:[0-5]\d)?$/;
-const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:[.,]0)?$/;
 const BAD_SPACING = /[\0- \x7f-\xa0]{2,}|[\0-\x1f\x7f-\xa0]/g;
-/** `1,000` may be one or a thousand. */
-const GROUPED_DIGITS = /,\d{3}$/;
 const LARGEST_INTEGER = 2 ** 31 - 1;
 const SHOWN_CHARACTERS = 40;
 
@@ -56,20 +46,15 @@ export class Cell {
     return text && text.replace(BAD_SPACING, ' ').trim().normalize();
   }
 
-  /** NaN where it is blank or no number. It may have a decimal comma. */
+  /** NaN where it is blank or no number. */
   optionalNumber(): number {
-    const text = this.text();
-    const value = parseDecimal(text);
-    return text && Number.isNaN(value)
-      ? parseDecimal(text.replace(',', '.'))
-      : value;
+    return parseNumber(this.text());
   }
 
   /** NaN unless it is a whole number from 0 to `most`. */
   optionalInteger(most = LARGEST_INTEGER): number {
-    const value = this.optionalNumber();
-    const fits = Number.isInteger(value) && value >= 0 && value <= most;
-    return fits && !GROUPED_DIGITS.test(this.text()) ? value : NaN;
+    const value = parseInteger(this.text());
+    return value >= 0 && value <= most ? value : NaN;
   }
 
   integer(most = LARGEST_INTEGER): number {
@@ -94,19 +79,15 @@ export class Cell {
 
   /** Seconds into the service day. */
   time(): number {
-    const text = this.text();
-    if (!TIME.test(text)) this.refuse('a time such as 08:05:00 or 25:30:00');
-    let at = 0;
-    let hours = 0;
-    while (text[at] !== ':') hours = hours * 10 + digit(text, at++);
-    const seconds = text.length > at + 3 ? pairAt(text, at + 4) : 0;
-    return hours * HOUR + pairAt(text, at + 1) * MINUTE + seconds;
+    return (
+      parseTime(this.text()) ??
+      this.refuse('a time such as 08:05:00 or 25:30:00')
+    );
   }
 
   /** Undefined where it is no date. */
   optionalDay(): Day | undefined {
-    const date = DATE.exec(this.text())?.slice(1).join('-');
-    return date && isIsoDate(date) ? dayOf(date) : undefined;
+    return parseDay(this.text());
   }
 
   day(): Day {
@@ -154,12 +135,4 @@ export class Cell {
   refuse(expected: string): never {
     throw new BadValue(this.place(), this.mismatch(expected));
   }
-}
-
-function digit(text: string, at: number): number {
-  return text.charCodeAt(at) - 48;
-}
-
-function pairAt(text: string, at: number): number {
-  return digit(text, at) * 10 + digit(text, at + 1);
 }

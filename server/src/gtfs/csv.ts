@@ -1,9 +1,9 @@
-import Papa, { type ParseResult } from 'papaparse';
+import Papa, { type ParseStepResult, type Parser } from 'papaparse';
 import { LIMITS, overLimit } from './limits';
 import { quoteMender } from './quotes';
 
-/** So few rows at a time are garbage before the collector has to move them. */
-const PIECE_BYTES = 32_768;
+/** A cell that is kept holds its whole piece of text in memory. */
+const PIECE_BYTES = 16_384;
 
 const NOT_UTF8 = 'the text is not UTF-8; save the file as UTF-8';
 
@@ -47,31 +47,22 @@ export async function readCsv(
     }
   }
 
-  /** The rows that these lines complete. */
-  function rowsIn(lines: string): CsvRow[] {
+  /** Passes on the rows that these lines complete. */
+  function parse(lines: string, take: CsvReader['onRow']): void {
     let text = openRow + lines;
     if (text.includes('\r')) text = text.replace(/\r\n?/g, '\n');
     separator ??= separatorIn(text);
     const quoted = text.includes('"');
-    const { data, errors } = (quoted ? parseQuoted : parse)(text, separator);
-    const loose = new Set(errors.map(({ row }) => row));
-    const firstLine = line;
-    // The text ends on a line break, so its last row is empty or unfinished.
-    const rows = data.slice(0, -1).map((cells, index): CsvRow => {
+    openRow = parseRows(text, separator ?? ',', (cells, looseQuote) => {
       if (text.length > rowLength && cells.join().length > rowLength) {
         fail(tooLong, line);
       }
-      const looseQuote = loose.size > 0 && loose.has(index);
-      const row = { cells, line, looseQuote, open: false };
+      take({ cells, line, looseQuote, open: false });
       line += 1 + (quoted ? innerBreaks(cells) : 0);
-      return row;
     });
-    const unread = loose.has(rows.length) ? text.split('\n') : [];
-    openRow = unread.slice(line - firstLine).join('\n');
     if (openRow.length > rowLength) {
       fail(`a quote is not closed, or the row is ${tooLong}`, line);
     }
-    return rows;
   }
 
   function read(piece: Buffer): void {
@@ -80,7 +71,7 @@ export async function readCsv(
     const end =
       pending.lastIndexOf('\n') + 1 ||
       pending.slice(0, -1).lastIndexOf('\r') + 1;
-    for (const row of rowsIn(pending.slice(0, end))) onRow(row);
+    parse(pending.slice(0, end), onRow);
     openLine = pending.slice(end);
     if (openLine.length > rowLength) fail(tooLong, line);
   }
@@ -92,26 +83,42 @@ export async function readCsv(
   }
 
   const cut = decode() === undefined ? NOT_UTF8 : undefined;
-  const rows = rowsIn(`${openLine.replace(/\r$/, '\n')}\n`);
-  const last = openRow
-    ? {
-        cells: parseQuoted(openRow, separator).data[0]!,
-        line,
-        looseQuote: false,
-        cut: 'a quote is not closed',
-      }
-    : { ...rows.pop()!, cut };
-  for (const row of [...rows, { ...last, open: true }]) onRow(row);
+  const open = !openLine.endsWith('\r');
+  parse(`${openLine}\n`, (row) => onRow({ ...row, open, cut }));
+  if (!openRow) return;
+  parse('"\n', (row) => onRow({ ...row, open, cut: 'a quote is not closed' }));
 }
 
-function parse(text: string, delimiter = ','): ParseResult<string[]> {
-  return Papa.parse(text, { delimiter, newline: '\n', fastMode: false });
-}
-
-function parseQuoted(text: string, separator = ','): ParseResult<string[]> {
-  const { isPadded, mended } = quoteMender(separator);
-  const strict = isPadded(text) ? undefined : parse(text, separator);
-  return strict?.errors.length === 0 ? strict : parse(mended(text), separator);
+/**
+ * Text is mended only from its first faulty quote on, since mending is slow.
+ *
+ * @param text Ends on a line break.
+ * @returns The end of it that lies in a row whose quote is still open.
+ */
+function parseRows(
+  text: string,
+  delimiter: string,
+  take: (cells: string[], looseQuote: boolean) => void,
+): string {
+  function pass(lines: string, strict: boolean): string {
+    let read = 0;
+    function step(
+      { data, errors, meta }: ParseStepResult<string[]>,
+      parser: Parser,
+    ): void {
+      if (strict && errors.length > 0) return parser.abort();
+      // The last row is empty or unfinished.
+      if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
+        return;
+      take(data, errors.length > 0);
+      read = meta.cursor;
+    }
+    Papa.parse(lines, { delimiter, newline: '\n', fastMode: false, step });
+    return lines.slice(read);
+  }
+  const { isPadded, mended } = quoteMender(delimiter);
+  const rest = isPadded(text) ? text : pass(text, true);
+  return rest && pass(mended(rest), false);
 }
 
 export function innerBreaks(cells: string[]): number {

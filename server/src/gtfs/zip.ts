@@ -18,6 +18,8 @@ const OPTIONS: ZipReaderConstructorOptions = {
   filenameValidation: 'balanced',
   normalizeFilename: (name) => name.replaceAll('\\', '/'),
   useWebWorkers: false,
+  // Its own inflater takes less time than Node's web stream does.
+  useCompressionStream: false,
 };
 
 class HandleReader extends Reader<FileHandle> {
