@@ -1,7 +1,8 @@
 import {
   RADIANS,
   bearingBetween,
-  type Point,
+  onlyPlaced,
+  type Placeable,
 } from '@offline-transit/timetable/geo';
 import { memoize, sortBy, sumBy, windowed } from 'es-toolkit';
 
@@ -16,7 +17,7 @@ type Direction = 0 | 1;
 /** Trips of one line that pass the same stations. */
 export interface StationSequence {
   /** The same station is the same object. */
-  stations: Point[];
+  stations: Placeable[];
   /** The feed's `direction_id`. */
   direction: Direction | null;
   trips: readonly unknown[];
@@ -25,7 +26,7 @@ export interface StationSequence {
 interface Reference {
   sequence: StationSequence;
   direction: Direction;
-  positions: Map<Point, number>;
+  positions: Map<Placeable, number>;
 }
 
 /**
@@ -66,7 +67,10 @@ function referenceTo(
   sequence: StationSequence,
   direction: Direction,
 ): Reference {
-  const positions = sequence.stations.map((s, i): [Point, number] => [s, i]);
+  const positions = sequence.stations.map((s, i): [Placeable, number] => [
+    s,
+    i,
+  ]);
   return { sequence, direction, positions: new Map(positions.reverse()) };
 }
 
@@ -109,14 +113,18 @@ function agreement(
 
 /** Negative where two sequences head for opposite sides of the map. */
 function alignment(a: StationSequence, b: StationSequence): number {
-  if (isLoop(a) || isLoop(b)) return 0;
-  return Math.cos((bearingOf(a) - bearingOf(b)) * RADIANS);
+  const [own, other] = [bearingOf(a), bearingOf(b)];
+  if (own === undefined || other === undefined) return 0;
+  return Math.cos((own - other) * RADIANS);
 }
 
 function isLoop({ stations }: StationSequence): boolean {
   return stations[0] === stations.at(-1);
 }
 
-function bearingOf({ stations }: StationSequence): number {
-  return bearingBetween(stations[0]!, stations.at(-1)!);
+/** Undefined where it ends at the place where it starts. */
+function bearingOf({ stations }: StationSequence): number | undefined {
+  const placed = onlyPlaced(stations);
+  const [first, last] = [placed[0], placed.at(-1)];
+  return first === last ? undefined : bearingBetween(first!, last!);
 }

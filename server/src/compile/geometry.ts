@@ -7,6 +7,7 @@ import {
   RADIANS,
   bearingBetween,
   metresBetween,
+  onlyPlaced,
 } from '@offline-transit/timetable/geo';
 import { groupBy, memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
@@ -42,14 +43,17 @@ export function drawPatterns(
   const headingsAt = memoize<(stop: GtfsStop) => number[]>(() => []);
 
   for (const pattern of patterns) {
-    const stops = pattern.calls.map(({ stop }) => stop);
-    const flat = finders[pattern.feed]!(pattern.shapeIds, stops);
+    const calls = pattern.calls.filter(({ stop }) => stop.placed);
+    const stops = calls.map(({ stop }) => stop);
+    const flat = stops[0] && finders[pattern.feed]!(pattern.shapeIds, stops);
     if (flat) shaped.add(pattern);
-    const path = packPath((flat ?? FlatShape.through(stops)).points());
+    // Every pattern has a shape, if only of one point that nobody draws.
+    const through = stops[0] ? stops : [pattern.calls[0]!.stop];
+    const path = packPath((flat ?? FlatShape.through(through)).points());
     shapeOf.set(pattern, rowOf(path));
 
     const onShape = flat?.headings(stops);
-    pattern.calls.forEach(({ stop, pickup }, index) => {
+    calls.forEach(({ stop, pickup }, index) => {
       const next = stops[index + 1] ?? stop;
       if (pickup === 1 || metresBetween(stop, next) === 0) return;
       headingsAt(stop).push(onShape?.[index] ?? bearingBetween(stop, next));
@@ -100,7 +104,8 @@ function covering(
   const links = new Set<string>();
   return patterns.filter(({ calls }) => {
     const before = links.size;
-    const stations = calls.map(({ stop }) => stationOf.get(stop)!);
+    const stops = onlyPlaced(calls.map(({ stop }) => stop));
+    const stations = stops.map((stop) => stationOf.get(stop)!);
     for (const link of windowed(stations, 2)) links.add(link.sort().join());
     return links.size > before;
   });

@@ -1,5 +1,5 @@
 import { metresBetween } from '@offline-transit/timetable/geo';
-import { sum, windowed } from 'es-toolkit';
+import { compact, sum, windowed } from 'es-toolkit';
 import { BLANK, type StopTime } from '../gtfs/stop-time-rows';
 
 /** Gives each blank call a time between those around it, by distance. */
@@ -31,17 +31,23 @@ function alongShape(span: StopTime[]): number[] | undefined {
   return usable(windowed(along, 2).map(([from, to]) => to! - from!));
 }
 
-/** An unknown stop within the span takes no time. At an end it has no place. */
+/**
+ * Within the span, an unknown stop takes no time, and stops without a position
+ * share the way evenly. At an end, either leaves nothing to measure from.
+ */
 function inStraightLines(span: StopTime[]): number[] | undefined {
-  let last = span[0]!.call.stop;
-  if (!span.at(-1)!.call.stop) return undefined;
-  return usable(
-    span.slice(1).map(({ call: { stop = last } }) => {
-      const metres = last && stop ? metresBetween(last, stop) : NaN;
-      last = stop;
-      return metres;
-    }),
-  );
+  const stops = span.map(({ call }) => call.stop);
+  if (!stops[0]?.placed || !stops.at(-1)?.placed) return undefined;
+  const lengths: number[] = [];
+  let from = 0;
+  stops.forEach((stop, to) => {
+    if (!stop?.placed) return;
+    const reached = stops.slice(from + 1, to + 1);
+    const share = metresBetween(stops[from]!, stop) / compact(reached).length;
+    for (const each of reached) lengths.push(each ? share : 0);
+    from = to;
+  });
+  return usable(lengths);
 }
 
 function usable(lengths: number[]): number[] | undefined {

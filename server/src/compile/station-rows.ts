@@ -8,12 +8,18 @@ import {
   type StationRow,
   type StopRow,
 } from '@offline-transit/timetable/format';
-import { spherePoint } from '@offline-transit/timetable/geo';
+import { metresBetween, spherePoint } from '@offline-transit/timetable/geo';
 import { memoize, sortBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import type { Geometry } from './geometry';
 import type { Pattern } from './patterns';
 import type { Station } from './stations';
+
+/** Far from every rider, for apps that know nothing of `placed`. */
+const EARTH_CENTRE = { x: 0, y: 0, z: 0 };
+
+/** An entrance that lies further from its station has a false position. */
+const FURTHEST_ENTRANCE_M = 2000;
 
 export interface StationRows {
   station: StationRow[];
@@ -50,11 +56,11 @@ export function stationRows(
       };
     }),
     stop: stations.flatMap(({ stops, name }, station) =>
-      stops.map((stop) => ({
+      stops.map((stop): StopRow => ({
         id: stopIds.get(stop)!,
         station,
         modes: modesOf(linesAt(stop)),
-        ...spherePoint(stop),
+        ...(stop.placed ? spherePoint(stop) : EARTH_CENTRE),
         feed: stop.feed,
         sourceId: stop.id,
         parentId: stop.parent?.id ?? null,
@@ -65,18 +71,19 @@ export function stationRows(
         lat: stop.lat,
         lon: stop.lon,
         wheelchair: stop.wheelchair,
+        placed: stop.placed ? 1 : 0,
       })),
     ),
-    entrance: stations
-      .flatMap(({ parents }) => parents)
-      .flatMap(({ feed, id: parentId, entrances }) =>
-        sortBy(entrances, ['lat', 'lon']).map((at) => ({
-          feed,
-          parentId,
-          ...at,
-        })),
-      ),
+    entrance: stations.flatMap(entranceRows),
   };
+}
+
+function entranceRows(station: Station): EntranceRow[] {
+  return station.parents.flatMap(({ feed, id: parentId, entrances }) =>
+    sortBy(entrances, ['lat', 'lon'])
+      .filter((at) => metresBetween(at, station) <= FURTHEST_ENTRANCE_M)
+      .map((at) => ({ feed, parentId, ...at })),
+  );
 }
 
 function describe(
@@ -95,6 +102,7 @@ function describe(
       null,
     lat,
     lon,
+    placed: station.placed ? 1 : 0,
     wheelchair: unanimous(stops.map(({ wheelchair }) => wheelchair)) ?? 0,
   };
 }

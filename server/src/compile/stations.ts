@@ -1,5 +1,5 @@
 import { qualifiedId, stationId } from '@offline-transit/timetable/format';
-import type { Point } from '@offline-transit/timetable/geo';
+import type { Placeable } from '@offline-transit/timetable/geo';
 import { sortBy } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import type { FeedTrips } from './feed-trips';
@@ -7,7 +7,7 @@ import { naturalKey } from './order';
 import { sharedName } from './station-names';
 import { joinClusters, middleOf, type StopCluster } from './stop-clusters';
 
-export interface Station extends Point {
+export interface Station extends Placeable {
   publicId: string;
   name: string;
   parents: ParentStation[];
@@ -41,11 +41,10 @@ function stationAt(feeds: FeedTrips[], clusters: StopCluster[]): Station {
   const members = clusters.flatMap((cluster) => cluster.stops);
   const stops = sortBy(members, [idOf]);
   const only = parents.length === 1 ? parents[0]! : null;
-  const { lat, lon } = middleOf(only, stops);
   const name = sharedName(
     clusters.map(({ spellings }) => spellings),
     (namers[0] ? namers : clusters).map(({ spellings }) => spellings),
   );
   const publicId = stationId(parents.map(idOf), stops.map(idOf));
-  return { publicId, name, lat, lon, parents, stops };
+  return { publicId, name, ...middleOf(only, stops), parents, stops };
 }

@@ -2,10 +2,11 @@ import {
   METRES_PER_DEGREE,
   closestTo,
   metresBetween,
+  onlyPlaced,
   wrapDegrees,
-  type Point,
+  type Placeable,
 } from '@offline-transit/timetable/geo';
-import { memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
+import { memoize, pick, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import type { FeedTrips } from './feed-trips';
 import { joinedBy } from './order';
@@ -18,7 +19,7 @@ const CLOSE_M = 150;
 const MOST_NEIGHBOURS = 100;
 
 /** A parent station with its stops, or a stop on its own. */
-export interface StopCluster extends Point {
+export interface StopCluster extends Placeable {
   parent: ParentStation | null;
   stops: GtfsStop[];
   spellings: Spelling[];
@@ -31,7 +32,7 @@ export interface StopCluster extends Point {
 export function joinClusters(feeds: FeedTrips[]): StopCluster[][] {
   const clusters = feeds.flatMap(clustersOf);
   const stationOf = new Map(clusters.map((cluster) => [cluster, [cluster]]));
-  for (const [a, b] of namesakes(clusters)) {
+  for (const [a, b] of namesakes(onlyPlaced(clusters))) {
     const [kept, joined] = [stationOf.get(a)!, stationOf.get(b)!];
     if (kept === joined || !canJoin(kept, joined)) continue;
     for (const cluster of joined) {
@@ -57,12 +58,10 @@ function clustersOf({ routePatterns, transfers }: FeedTrips): StopCluster[] {
   const used = sortBy([...adjacent.keys()], ['id']);
   return joinedBy(used, (stop) => (stop.parent ?? stop).id).map((stops) => {
     const { parent, name } = stops[0]!;
-    const { lat, lon } = middleOf(parent, stops);
     return {
       parent,
       stops,
-      lat,
-      lon,
+      ...middleOf(parent, stops),
       spellings: spellingsOf(parent?.name || name),
       adjacent: new Set(stops.flatMap((stop) => [...around(stop)])),
       transfers: parent ? transfers.get(parent) : undefined,
@@ -73,16 +72,21 @@ function clustersOf({ routePatterns, transfers }: FeedTrips): StopCluster[] {
 /** The parent's own position, unless it lies far from all of the stops. */
 export function middleOf(
   parent: ParentStation | null,
-  stops: GtfsStop[],
-): Point {
+  all: GtfsStop[],
+): Placeable {
+  const stops = onlyPlaced(all);
+  const [first] = stops;
+  if (!first) return pick(all[0]!, ['lat', 'lon', 'placed']);
   const own = parent?.position;
-  if (own && metresBetween(own, closestTo(own, stops)!) <= WIDEST_M) return own;
-  const first = stops[0]!;
+  if (own && metresBetween(own, closestTo(own, stops)!) <= WIDEST_M) {
+    return { ...own, placed: true };
+  }
   const north = sumBy(stops, ({ lat }) => lat - first.lat);
   const east = sumBy(stops, ({ lon }) => wrapDegrees(lon - first.lon));
   return {
     lat: first.lat + north / stops.length,
     lon: wrapDegrees(first.lon + east / stops.length),
+    placed: true,
   };
 }
 
@@ -122,9 +126,10 @@ function canShare(a: StopCluster, b: StopCluster, all: StopCluster[]): boolean {
   if (!namesMatch(a.spellings, b.spellings)) return false;
   const apart = a.parent && b.parent && metresBetween(a, b) > CLOSE_M;
   if (apart && !byTransfers(a, b, all)) return false;
-  return b.stops.every((stop) => {
+  const own = onlyPlaced(a.stops);
+  return onlyPlaced(b.stops).every((stop) => {
     const limit = a.adjacent.has(stop) ? CLOSE_M : WIDEST_M;
-    return a.stops.every((own) => metresBetween(own, stop) <= limit);
+    return own.every((each) => metresBetween(each, stop) <= limit);
   });
 }
 

@@ -9,6 +9,7 @@ import { readCalendars } from './calendars';
 import { readFrequencies } from './frequencies';
 import { refuseLongTables } from './long-tables';
 import { Notes } from './notes';
+import { placeStops } from './place-stops';
 import { readRoutes } from './routes';
 import { readShapes, type Shapes } from './shapes';
 import { openSource } from './source';
@@ -63,13 +64,15 @@ export async function readFeed(
       stops,
     );
     doubtLast(unlistedIds);
-    const shapes = await readShapes(reading, byId.values());
+    const trips = [...byId.values()];
+    placeStops(reading, stops.called, trips, stopTimes);
+    const shapes = await readShapes(reading, trips);
     return {
       id,
       digest: hash.digest('hex'),
       info,
       agencies: [...agencies.values()],
-      trips: [...byId.values()],
+      trips,
       stopTimes,
       unlistedTrips: unlistedIds.size,
       shapes,

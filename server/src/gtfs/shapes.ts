@@ -1,7 +1,7 @@
 import type { Point } from '@offline-transit/timetable/geo';
 import type { Place } from './feed-error';
 import { GroupedRows } from './grouped-rows';
-import { positionOf } from './stops';
+import { positionOf } from './locations';
 import { readTable, type Reading } from './table';
 import type { GtfsTrip } from './trips';
 

@@ -1,25 +1,16 @@
-import type { WheelchairCode } from '@offline-transit/timetable/format';
-import type { Point } from '@offline-transit/timetable/geo';
-import type { Cell } from './cell';
-import { FeedError, type FeedPlace } from './feed-error';
-import { keepOnce } from './keep-once';
-import { readTable, type Reading } from './table';
-
-const STOP = 0;
-const STATION = 1;
-const ENTRANCE = 2;
-const BOARDING_AREA = 4;
-
-interface Location {
-  id: string;
-  name: string;
-  code: string;
-  platform: string;
-  type: number;
-  parentId: string;
-  position: Point | null;
-  wheelchair: WheelchairCode;
-}
+import type { Placeable, Point } from '@offline-transit/timetable/geo';
+import { compact } from 'es-toolkit';
+import {
+  BOARDING_AREA,
+  ENTRANCE,
+  STATION,
+  STOP,
+  readLocations,
+  type Listing,
+  type Location,
+} from './locations';
+import type { NoteKind } from './notes';
+import type { Reading } from './table';
 
 export interface ParentStation extends Location {
   feed: number;
@@ -28,20 +19,27 @@ export interface ParentStation extends Location {
 
 /** A stop that trips call at, with what it inherits from its parent. */
 export interface GtfsStop
-  extends Point, Omit<Location, 'type' | 'parentId' | 'position'> {
+  extends Placeable, Omit<Location, 'type' | 'parentId' | 'position'> {
   /** Its feed's index among those built together. */
   feed: number;
   parent: ParentStation | null;
+}
+
+/** A stop before its position is settled; see `placeStops`. */
+export interface CalledStop extends Listing {
+  stop: GtfsStop;
+  /** Its own, its platform's and its parent's, as far as they have one. */
+  positions: Point[];
 }
 
 export interface Stops {
   /**
    * The stop for a call, or undefined for an unknown id. Faults in the rest of
    * the table then cost nothing.
-   *
-   * @throws FeedError where neither the stop nor its parent has a position.
    */
   calledAt(id: string): GtfsStop | undefined;
+  /** All that `calledAt` has given. */
+  called: CalledStop[];
   parentOf(id: string): ParentStation | null;
   ids(): Iterable<string>;
 }
@@ -51,7 +49,8 @@ export async function readStops(
   feed: number,
 ): Promise<Stops> {
   const { notes } = reading;
-  const { locations, unplaced } = await readLocations(reading);
+  const { locations, listings } = await readLocations(reading);
+  const called: CalledStop[] = [];
   const parents = new Map<string, ParentStation>();
   for (const location of locations.values()) {
     if (location.type !== STATION) continue;
@@ -81,16 +80,18 @@ export async function readStops(
     if (!own) return undefined;
     const platform = platformOf(own);
     const parent = parentOf(id);
-    const position = own.position ?? platform?.position ?? parent?.position;
-    if (!position) {
-      throw new FeedError(...unplaced.get(id)!);
-    }
-    if (!parent && (platform ?? own).parentId) {
-      notes.add('badParent', `stop ${id}`);
-    }
-    if (!own.position) notes.add('borrowedPosition', `stop ${id}`);
-    if (!own.name) notes.add('namelessStop', id);
-    return {
+    const listing = listings.get(id)!;
+    const note = (kind: NoteKind, column: string): void =>
+      notes.at(
+        kind,
+        { file: 'stops.txt', line: listing.line, column },
+        `stop ${id}`,
+      );
+    if (!parent && (platform ?? own).parentId)
+      note('badParent', 'parent_station');
+    if (!own.name) note('namelessStop', 'stop_name');
+    const positions = compact([own, platform, parent].map((l) => l?.position));
+    const stop: GtfsStop = {
       id,
       feed,
       name: own.name || platform?.name || parent?.name || own.code || id,
@@ -98,67 +99,13 @@ export async function readStops(
       platform: own.platform || platform?.platform || '',
       wheelchair: own.wheelchair || parent?.wheelchair || 0,
       parent,
-      ...position,
+      lat: positions[0]?.lat ?? 0,
+      lon: positions[0]?.lon ?? 0,
+      placed: positions.length > 0,
     };
+    called.push({ stop, positions, ...listing });
+    return stop;
   }
 
-  return { calledAt, parentOf, ids: () => locations.keys() };
-}
-
-type Unplaced = [place: FeedPlace, reason: string];
-
-async function readLocations(reading: Reading): Promise<{
-  locations: Map<string, Location>;
-  unplaced: Map<string, Unplaced>;
-}> {
-  const locations = new Map<string, Location>();
-  const unplaced = new Map<string, Unplaced>();
-  await readTable(
-    reading,
-    {
-      file: 'stops.txt',
-      essential: true,
-      required: ['stop_id', 'stop_lat', 'stop_lon'],
-      optional: [
-        'stop_name',
-        'stop_code',
-        'platform_code',
-        'location_type',
-        'parent_station',
-        'wheelchair_boarding',
-      ],
-    },
-    (row, line) => {
-      const id = row.stop_id.id();
-      const position = positionOf(row.stop_lat, row.stop_lon);
-      if (!position) {
-        const [column, most] =
-          Math.abs(row.stop_lat.optionalNumber()) <= 90
-            ? (['stop_lon', 180] as const)
-            : (['stop_lat', 90] as const);
-        const reason = row[column].mismatch(`degrees from -${most} to ${most}`);
-        const place = { feed: reading.feed, file: 'stops.txt', line, column };
-        unplaced.set(id, [place, reason]);
-      }
-      keepOnce(locations, row.stop_id, {
-        id,
-        name: row.stop_name.name(),
-        code: row.stop_code.name(),
-        platform: row.platform_code.name(),
-        type: row.location_type.optionalCode(BOARDING_AREA) ?? STOP,
-        parentId: row.parent_station.text(),
-        position,
-        wheelchair: (row.wheelchair_boarding.optionalCode(2) ??
-          0) as WheelchairCode,
-      });
-    },
-  );
-  return { locations, unplaced };
-}
-
-/** Null where either cell is blank, no number or out of range. */
-export function positionOf(latCell: Cell, lonCell: Cell): Point | null {
-  const lat = latCell.optionalNumber();
-  const lon = lonCell.optionalNumber();
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+  return { calledAt, called, parentOf, ids: () => locations.keys() };
 }

@@ -3,7 +3,7 @@ import {
   viewportAround,
   type Size,
 } from '@offline-transit/timetable/drawing';
-import type { Point } from '@offline-transit/timetable/geo';
+import { onlyPlaced, type Point } from '@offline-transit/timetable/geo';
 import {
   stationsWithin,
   stopsOf,
@@ -41,11 +41,12 @@ export async function systemMap(
   timetable: Timetable,
   mode: Mode,
 ): Promise<SystemMap | undefined> {
-  const stations = await Promise.all(
+  const all = await Promise.all(
     (await stationsWithin(timetable, mode)).map((station) =>
       onItsMode(timetable, station, mode),
     ),
   );
+  const stations = onlyPlaced(all);
   if (stations.length === 0) return undefined;
   const strokes = await strokesWithin(timetable, mode);
   const lines = timetable.lines.filter((line) => line.mode === mode);
@@ -127,7 +128,8 @@ async function onItsMode(
 ): Promise<Station> {
   if (station.modes.length === 1) return station;
   const stops = await stopsOf(timetable, station);
-  const own = stops.filter((stop) => stop.modes.includes(mode));
+  const own = onlyPlaced(stops).filter((stop) => stop.modes.includes(mode));
+  if (own.length === 0) return { ...station, placed: false };
   const { center } = viewportAround(own, { width: 1, height: 1 }, 0);
   return { ...station, ...center };
 }

@@ -146,7 +146,7 @@ test('of the lesser faults, only an unknown route or service drops a trip', asyn
   expect(await feed.leaving('A')).toEqual(['01T08:00']);
   expect(feed.notes.split('\n')).toEqual([
     'f1: Bad colours were ignored (1, such as routes.txt, line 2, column route_color: "red").',
-    'f1: Bad parent stations were ignored (1, such as stop A).',
+    'f1: Bad parent stations were ignored (1, such as stops.txt, line 2, column parent_station: stop A).',
     'f1: Bad values in optional columns were ignored (1, such as trips.txt, line 2, column direction_id: "east").',
     'f1: Services with dates and no trips, as under a mistyped id, were ignored (1, such as calendar.txt, line 3, column service_id: service other).',
     'f1: Trips of an unknown route were dropped (1, such as trips.txt, line 3, column route_id: "Q").',
@@ -182,7 +182,7 @@ test('a borrowed position and an unreadable optional file are reported', async (
   });
   expect(feed.notes.split('\n')).toEqual([
     'f1: Optional files whose header names no known column were ignored (1, such as transfers.txt: expected from_stop_id, to_stop_id, transfer_type).',
-    "f1: Stops without a usable position take their parent's (1, such as stop A).",
+    `f1: Stops without a usable position take their parent's (1, such as stops.txt, line 2, column stop_lat: expected degrees from -90 to 90, but found "n/a", at stop A).`,
   ]);
 });
 

@@ -76,7 +76,12 @@ describe('a table that cannot be read without guessing', () => {
       'A,B',
       'line 3, column stop_id: an earlier, different row',
     ],
-    ['stops', /B,B,[\d.]+/g, 'B,B,', 'line 3, column stop_lat'],
+    [
+      'stops',
+      'stop_lat,stop_lon',
+      'stop_lon,stop_lat',
+      'line 2, column stop_lat: latitude and longitude look swapped, and no stop has a position',
+    ],
     ['stops', 'stop_name', 'stop_id', 'names this column twice'],
     [
       'calendar',

@@ -25,6 +25,8 @@ export interface StationRow {
   wheelchair: WheelchairCode;
   /** Indexes into the header's lines, ascending. */
   lines: Packed;
+  /** 0 where none of its stops has a position. */
+  placed: 0 | 1;
 }
 
 /** A stop that at least one trip calls at. */
@@ -32,7 +34,7 @@ export interface StopRow {
   id: number;
   station: number;
   modes: number;
-  /** See `spherePoint`. */
+  /** See `spherePoint`. Without a position all are 0, which ranks it last. */
   x: number;
   y: number;
   z: number;
@@ -50,6 +52,8 @@ export interface StopRow {
   lat: number;
   lon: number;
   wheelchair: WheelchairCode;
+  /** 0 where it has no position. `lat` and `lon` are then a neighbour's. */
+  placed: 0 | 1;
 }
 
 /** The ids that an earlier edition has for a stop, where they differ. */

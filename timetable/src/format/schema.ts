@@ -25,14 +25,15 @@ export const TABLES = {
   id INTEGER PRIMARY KEY, publicId TEXT NOT NULL, modes INTEGER NOT NULL,
   terms TEXT NOT NULL, codes TEXT NOT NULL, name TEXT NOT NULL, code TEXT,
   lat REAL NOT NULL, lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
-  lines TEXT NOT NULL
+  lines TEXT NOT NULL, placed INTEGER NOT NULL DEFAULT 1
 `,
   stop: `
   id INTEGER PRIMARY KEY, station INTEGER NOT NULL, modes INTEGER NOT NULL,
   x INTEGER NOT NULL, y INTEGER NOT NULL, z INTEGER NOT NULL,
   feed INTEGER NOT NULL, sourceId TEXT NOT NULL, parentId TEXT, name TEXT,
   code TEXT, platform TEXT, heading INTEGER, lat REAL NOT NULL,
-  lon REAL NOT NULL, wheelchair INTEGER NOT NULL
+  lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
+  placed INTEGER NOT NULL DEFAULT 1
 `,
   stop_alias: `
   stop INTEGER NOT NULL, feed INTEGER NOT NULL, sourceId TEXT NOT NULL,

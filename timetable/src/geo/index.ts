@@ -11,3 +11,4 @@ export {
   type Bounds,
   type Point,
 } from './distance';
+export { onlyPlaced, type Placeable } from './placed';

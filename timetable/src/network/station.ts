@@ -1,9 +1,9 @@
 import type { Mode } from '../format/modes';
-import type { Point } from '../geo/distance';
+import type { Placeable } from '../geo/placed';
 import type { Line } from './line';
 
 /** A place as a rider means it, with all of its stops. */
-export interface Station extends Point {
+export interface Station extends Placeable {
   /** Its place in this file alone. Never store it. */
   row: number;
   id: string;
@@ -21,7 +21,7 @@ export function linesOf(station: Station, mode: Mode): Line[] {
 }
 
 /** A platform or a pole. */
-export interface Stop extends Point {
+export interface Stop extends Placeable {
   /** Its place in this file alone. Never store it. */
   row: number;
   id: string;

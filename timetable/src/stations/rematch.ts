@@ -3,6 +3,8 @@ import { foldCode } from '../format/search-keys';
 import { metresBetween, type Point } from '../geo/distance';
 import type { Station } from '../network/station';
 import { foldWords } from '../format/fold';
+import { stationsMatching } from '../tables/station-search';
+import { stopsOf } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import { findStation } from './find-stops';
 import { nearestStations } from './nearest';
@@ -18,7 +20,10 @@ export interface StationRef extends Point {
   code: string | null;
 }
 
-export function stationRef({ id, name, code, lat, lon }: Station): StationRef {
+/** One without a position is stored at 0,0, as earlier releases stored it. */
+export function stationRef(station: Station): StationRef {
+  const { id, name, code, placed } = station;
+  const { lat, lon } = placed ? station : { lat: 0, lon: 0 };
   return { id, name, code, lat, lon };
 }
 
@@ -26,31 +31,69 @@ function nameKey(name: string): string {
   return foldWords(name).sort().join(' ');
 }
 
+type Label = Pick<Station, 'name' | 'code'>;
+
+function hasName({ name }: Label, labels: Label[]): boolean {
+  return labels.map((each) => nameKey(each.name)).includes(nameKey(name));
+}
+
+function hasCode({ code }: Label, labels: Label[]): boolean {
+  return labels.some(
+    (each) => code && each.code && foldCode(each.code) === foldCode(code),
+  );
+}
+
 /**
- * Finds a stored station by id, else by name or code, always at the same
- * place. Undefined where the mode no longer serves it.
+ * Finds a stored station by id, else by name or code, at the same place if both
+ * have one. Undefined where the mode no longer serves it.
  */
 export async function rematchStation(
   timetable: Timetable,
   ref: StationRef,
   mode: Mode,
 ): Promise<Station | undefined> {
-  const name = nameKey(ref.name);
-  const code = ref.code && foldCode(ref.code);
   const byId = await findStation(timetable, ref.id);
-  const idHolds =
-    byId?.modes.includes(mode) && metresBetween(ref, byId) <= SAME_PLACE_M;
-  if (byId && idHolds && nameKey(byId.name) === name) return byId;
+  const served = byId?.modes.includes(mode) ? byId : undefined;
+  const inPlace =
+    served?.placed && metresBetween(ref, served) <= SAME_PLACE_M
+      ? served
+      : undefined;
+  if (inPlace && hasName(ref, [inPlace])) return inPlace;
 
   // Renumbering can hand the id to a neighbour, so name and code go first.
   const near = (await nearestStations(timetable, ref, mode, CANDIDATES))
     .filter(({ distanceM }) => distanceM <= SAME_PLACE_M)
     .map(({ station, stops }) => ({ station, labels: [station, ...stops] }));
-  const byName = near.find(({ labels }) =>
-    labels.some((each) => nameKey(each.name) === name),
+  const byName = near.find(({ labels }) => hasName(ref, labels));
+  const byCode = near.find(({ labels }) => hasCode(ref, labels));
+  return (
+    (byName ?? byCode)?.station ??
+    inPlace ??
+    withoutPlace(timetable, ref, mode, served)
   );
-  const byCode = near.find(({ labels }) =>
-    labels.some((each) => each.code && foldCode(each.code) === code),
+}
+
+/** Where either has no position, two of id, name and code have to agree. */
+async function withoutPlace(
+  timetable: Timetable,
+  ref: StationRef,
+  mode: Mode,
+  byId: Station | undefined,
+): Promise<Station | undefined> {
+  const wasPlaced = ref.lat !== 0 || ref.lon !== 0;
+  const mayBeIt = ({ placed }: Station): boolean => !wasPlaced || !placed;
+  if (byId && mayBeIt(byId)) {
+    const labels = [byId, ...(await stopsOf(timetable, byId))];
+    if (hasName(ref, labels) || hasCode(ref, labels)) return byId;
+  }
+  const search = { mode, text: ref.name, limit: CANDIDATES };
+  const namesakes = (await stationsMatching(timetable, search)).filter(
+    (station) => mayBeIt(station) && hasName(ref, [station]),
   );
-  return (byName ?? byCode)?.station ?? (idHolds ? byId : undefined);
+  // To have had no position, and to have none still, is as telling as a code.
+  const unplaced = namesakes.filter(({ placed }) => !wasPlaced && !placed);
+  return (
+    namesakes.find((station) => hasCode(ref, [station])) ??
+    (unplaced.length === 1 ? unplaced[0] : undefined)
+  );
 }

@@ -19,7 +19,7 @@ export async function selectStations(
   params: readonly SqlValue[],
 ): Promise<Station[]> {
   const rows = await sql.all<Omit<StationRow, 'terms' | 'codes'>>(
-    `SELECT id, publicId, modes, name, code, lat, lon, wheelchair, lines
+    `SELECT id, publicId, modes, name, code, lat, lon, wheelchair, lines, placed
      FROM station ${clauses}`,
     params,
   );
@@ -30,6 +30,7 @@ export async function selectStations(
     code: row.code,
     lat: row.lat,
     lon: row.lon,
+    placed: row.placed === 1,
     modes: modesOf(row.modes),
     lines: unpack(row.lines).map((line) => lines[line]!),
     wheelchair: wheelchairOf(row.wheelchair),
@@ -55,7 +56,7 @@ export function stationsWithin(
   const { sql, params } = overlap(['lat', 'lon', 'lat', 'lon'], bounds);
   return selectStations(
     timetable,
-    `WHERE modes & ? AND ${sql}
+    `WHERE placed AND modes & ? AND ${sql}
      ORDER BY ${packedLengthSql('lines')} DESC, id LIMIT ?`,
     [MODE_BITS[mode], ...params, limit],
   );
@@ -68,7 +69,7 @@ export async function networkCorners(
 ): Promise<Point[]> {
   const boxes = await timetable.sql.all<Bounds>(
     `SELECT min(lat) AS south, min(lon) AS west, max(lat) AS north, max(lon) AS east
-     FROM station WHERE modes & ? HAVING count(*) > 0`,
+     FROM station WHERE placed AND modes & ? HAVING count(*) > 0`,
     [MODE_BITS[mode]],
   );
   return boxes.flatMap(({ south, west, north, east }) => [

@@ -16,7 +16,7 @@ async function selectStops(
   const { feeds } = timetable.header;
   const rows = await timetable.sql.all<Omit<StopRow, 'x' | 'y' | 'z'>>(
     `SELECT id, station, modes, feed, sourceId, parentId, name, code, platform,
-       heading, lat, lon, wheelchair FROM stop WHERE ${sql}`,
+       heading, lat, lon, wheelchair, placed FROM stop WHERE ${sql}`,
     params,
   );
   const stationRows = rows.map((row) => row.station);
@@ -34,6 +34,7 @@ async function selectStops(
       heading: row.heading,
       lat: row.lat,
       lon: row.lon,
+      placed: row.placed === 1,
       modes: modesOf(row.modes),
       wheelchair: wheelchairOf(row.wheelchair),
     };
@@ -73,9 +74,9 @@ export function stopsNear(
   const bit = MODE_BITS[mode];
   // The `+ 0.0` keeps the squares from overflowing as integers, and
   // `+station` keeps SQLite from walking an index where a scan is quicker.
-  const sql = `modes & ? AND station IN (
+  const sql = `placed AND modes & ? AND station IN (
        SELECT station FROM stop WHERE modes & ? AND lat BETWEEN ? AND ?
-       GROUP BY +station
+       AND placed GROUP BY +station
        ORDER BY min((x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
          + (z - ? + 0.0) * (z - ?)), station
        LIMIT ?)`;

@@ -1,3 +1,4 @@
+import { onlyPlaced } from '@offline-transit/timetable/geo';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -38,10 +39,12 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
     () => positions.flatMap((position) => position.stops),
     [positions],
   );
+  const frame = useMemo(() => onlyPlaced(stops), [stops]);
   const [choice, setPicked] = useState<(typeof positions)[number]>();
   // A sync replaces the positions, and with them the choice.
   const picked = positions.find((position) => position === choice);
-  const pins = positions.map((position) => ({
+  const pinned = positions.filter((position) => position.stops[0]!.placed);
+  const pins = pinned.map((position) => ({
     key: String(position.number),
     lat: position.stops[0]!.lat,
     lon: position.stops[0]!.lon,
@@ -76,13 +79,15 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
         label={t('stations.schedule')}
         onPress={() => router.push(links.schedule(station.id, { mode }))}
       />
-      <TransitMap
-        mode={mode}
-        frame={stops}
-        pins={pins}
-        interactive={false}
-        style={styles.map}
-      />
+      {frame.length > 0 && (
+        <TransitMap
+          mode={mode}
+          frame={frame}
+          pins={pins}
+          interactive={false}
+          style={styles.map}
+        />
+      )}
       <Directions stops={picked?.stops ?? stops} />
       {!fewLines && <Section title={t('stations.lines')}>{lines}</Section>}
       <StopPositions
@@ -94,7 +99,7 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
       <Section title={t('stations.next')}>
         <NextDepartures stopCalls={stopCalls} />
       </Section>
-      <NearbyPlaces at={station} />
+      {station.placed && <NearbyPlaces at={station} />}
     </ScrollScreen>
   );
 }

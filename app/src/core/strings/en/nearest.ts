@@ -38,6 +38,8 @@ export const nearest = {
     farHelp: 'Its nearest station is {{distance}} away. Drive, or search.',
   },
   go: {
+    unplaced:
+      'The schedule does not say where this stop is, so it has no pin or directions.',
     walk: 'Walk',
     drive: 'Drive',
     walkTo: 'Walk to {{name}}',

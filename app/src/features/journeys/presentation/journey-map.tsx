@@ -16,28 +16,34 @@ export function JourneyMap({
   mode: Mode;
 }): ReactNode {
   const ridden = legs.map(({ trip, stopTimes }) => [trip.id, stopTimes.length]);
-  const { data } = useTimetableQuery(['leg paths', ridden], (timetable) =>
-    Promise.all(
-      legs.map(async (leg) => ({
-        line: leg.trip.line,
-        points: await legPath(timetable, leg),
-      })),
-    ),
+  const { data } = useTimetableQuery(
+    ['leg paths', ridden],
+    async (timetable) => {
+      const paths = await Promise.all(
+        legs.map(async (leg) => ({
+          line: leg.trip.line,
+          points: await legPath(timetable, leg),
+        })),
+      );
+      return paths.filter(({ points }) => points.length > 1);
+    },
   );
   const legPaths = data ?? undefined;
   const pins = useMemo(
     () =>
       legs.flatMap(({ trip, stopTimes, from, to }, legIndex) =>
-        stopTimes.map((stopTime, index) => ({
-          key: `${legIndex} ${index}`,
-          lat: stopTime.stop.lat,
-          lon: stopTime.stop.lon,
-          fill: trip.line.color,
-          label:
-            stopTime === to || (stopTime === from && legIndex === 0)
-              ? stopTime.stop.station.name
-              : undefined,
-        })),
+        stopTimes
+          .filter(({ stop }) => stop.placed)
+          .map((stopTime, index) => ({
+            key: `${legIndex} ${index}`,
+            lat: stopTime.stop.lat,
+            lon: stopTime.stop.lon,
+            fill: trip.line.color,
+            label:
+              stopTime === to || (stopTime === from && legIndex === 0)
+                ? stopTime.stop.station.name
+                : undefined,
+          })),
       ),
     [legs],
   );

@@ -1,9 +1,9 @@
-import { closestTo } from '@offline-transit/timetable/geo';
+import { closestTo, onlyPlaced } from '@offline-transit/timetable/geo';
 import type { Stop } from '@offline-transit/timetable/queries';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { Button, Inline } from '@/core/widgets';
+import { Banner, Button, Inline } from '@/core/widgets';
 import { copyCoordinates, useMapApp } from './map-app';
 import { MapAppSheet } from './map-app-sheet';
 import { TravelButton } from './travel-button';
@@ -14,8 +14,9 @@ export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
   const fix = useLocationStore((state) => state.fix);
   const app = useMapApp((state) => state.app);
   const [choosing, setChoosing] = useState(false);
-  const stop = fix ? closestTo(fix, stops) : stops[0];
-  if (!stop) return null;
+  const placed = onlyPlaced(stops);
+  const stop = fix ? closestTo(fix, placed) : placed[0];
+  if (!stop) return stops[0] && <Banner text={t('nearest.go.unplaced')} />;
   return (
     <View>
       <Inline>

@@ -31,9 +31,8 @@ export interface StopPosition {
 
 export function stopPositions(stopCalls: StopCalls): StopPosition[] {
   const called = new Set(stopCalls.calls.map((call) => call.stop));
-  const byPlace = groupBy(
-    [...called],
-    (s) => `${s.lat} ${s.lon} ${s.platform}`,
+  const byPlace = groupBy([...called], (s) =>
+    s.placed ? `${s.lat} ${s.lon} ${s.platform}` : `row ${s.row}`,
   );
   return Object.values(byPlace).map((stops, at) => ({ number: at + 1, stops }));
 }
