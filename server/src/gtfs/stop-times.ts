@@ -127,6 +127,9 @@ function stopTimeIn(
     throw row.stop_id.error(overLimit(LIMITS.distinctCalls, 'distinct calls'));
   }
   const along = row.shape_dist_traveled.optionalNumber();
+  if (Number.isNaN(along) && row.shape_dist_traveled.text()) {
+    row.shape_dist_traveled.note('badOption');
+  }
   const distance = along >= 0 ? along : BLANK;
   return { call, dropOff, sequence, arrival, departure, distance, line };
 }

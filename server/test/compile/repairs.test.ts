@@ -39,6 +39,11 @@ test.each([
   ['A 23:00 > B 00:00 > C 23:20', '~01T23:10', 'out of order'],
   ['A 08:00 > B 18:10 > C 08:20 > D 08:30', '~01T08:10', 'out of order'],
   ['A 08:00 > B 08:10 > X 08:20', '01T08:10', 'unknown stop'],
+  [
+    'A 08:00 {shape_dist_traveled=0} > B {shape_dist_traveled=1.200,5} > C 08:20 {shape_dist_traveled=4000}',
+    '~01T08:10',
+    'shape_dist_traveled: "1.200,5"',
+  ],
   ['B 08:10 > X 08:20', '01T08:10', 'unknown stop'],
   ['A 08:00 > X 08:10 > B > C 08:20', '~01T08:15', 'unknown stop'],
   [
