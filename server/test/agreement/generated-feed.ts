@@ -27,7 +27,7 @@ export const CLOCK_CHANGES = [
   ['Pacific/Kiritimati', '2028-02-29'],
 ];
 
-const STOPS = 8;
+const STOPS = 9;
 
 const between = (min: number, max: number) =>
   fc.noBias(fc.integer({ min, max }));
@@ -76,6 +76,7 @@ const pattern = fc
     route_id: rarely('bus', 'night', 'tram'),
     direction_id: between(0, 1),
     trip_headsign: rarely('', 'Harbour', 'Inbound'),
+    zone: rarely('', ' > Z {stop_id=, location_id=Z}'),
     runs: fc.array(
       fc.record({
         start,
@@ -85,7 +86,7 @@ const pattern = fc
       { minLength: 1, maxLength: 4 },
     ),
   })
-  .map(({ calls, runs, ...columns }) =>
+  .map(({ calls, zone, runs, ...columns }) =>
     runs.map(({ start, ...run }): TripSpec => {
       let at = start;
       const texts = calls.map(({ stop, ride, dwell, blank, columns }, i) => {
@@ -94,11 +95,11 @@ const pattern = fc
         const timed = !blank || i === 0 || i === calls.length - 1;
         return `s${stop}${timed ? times : ''}${columns}`;
       });
-      return { ...columns, ...run, calls: texts.join(' > ') };
+      return { ...columns, ...run, calls: texts.join(' > ') + zone };
     }),
   );
 
-/** s0 and s1 share a parent, and s2 and s3 a name, each 250 m apart. */
+/** s0 and s1 share a parent, and s2 and s3 a name, each 250 m apart. s8 has no position. */
 function stopsAround(lat: number, lon: number) {
   const at = (north: number, east: number) => ({
     stop_lat: (lat + north).toFixed(6),
@@ -114,6 +115,8 @@ function stopsAround(lat: number, lon: number) {
     s5: at(0.017, -0.02),
     s6: at(-0.011, -0.007),
     s7: at(0.03, 0.0005),
+    s8: { stop_lat: 0, stop_lon: 0 },
+    '': { stop_id: 'unused' },
   };
 }
 

@@ -26,8 +26,10 @@ export async function expectSameNearest(
     const stations = network.stations
       .map(({ key, stops }) => ({
         key,
-        stops: stops.filter((stop) =>
-          network.linesAt(stop).some((line) => line.mode === mode),
+        stops: stops.filter(
+          (stop) =>
+            stop.placed &&
+            network.linesAt(stop).some((line) => line.mode === mode),
         ),
       }))
       .filter(({ stops }) => stops.length > 0);

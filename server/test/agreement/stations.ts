@@ -22,7 +22,9 @@ export function expectSameStops(pair: Pair) {
       id,
       name: stop.name,
       modes: sorted(stop.modes),
-      inPlace: haversine(stop, wanted) < 0.1,
+      inPlace: wanted.placed
+        ? stop.placed && haversine(stop, wanted) < 0.1
+        : !stop.placed,
       missingLines: lines.filter(({ key }) => !listed.includes(key)),
     }).toEqual({
       id,

@@ -20,10 +20,20 @@ function distancesAlong(rows: Row[], calls: PlainCall[]) {
     given.every((value, i) => value >= (given[i - 1] ?? 0)) &&
     given.at(-1)! > given[0];
   if (sound) return given;
-  let metres = 0;
-  return calls.map(
-    ({ stop }, i) => (metres += i && haversine(calls[i - 1].stop, stop)),
-  );
+  const along = calls.map(() => NaN);
+  let last = -1;
+  calls.forEach(({ stop }, i) => {
+    if (!stop.placed) return;
+    along[i] = last < 0 ? 0 : along[last] + haversine(calls[last].stop, stop);
+    last = i;
+  });
+  // A blank call without a position is spaced evenly between those with one.
+  return along.map((metres, i) => {
+    if (!Number.isNaN(metres) || !calls[i].interpolated) return metres;
+    const from = calls.findLastIndex((c, at) => at < i && c.stop.placed);
+    const to = calls.findIndex((c, at) => at > i && c.stop.placed);
+    return along[from] + ((along[to] - along[from]) * (i - from)) / (to - from);
+  });
 }
 
 function fillBlankTimes(rows: Row[], calls: PlainCall[]) {
@@ -51,7 +61,7 @@ export function callsOf(stopTimes: Row[], stops: Map<string, PlainStop>) {
       arrival: arrival!,
       departure: secondsOf(row.departure_time) ?? arrival!,
       interpolated: arrival === undefined,
-      canBoard: i < rows.length - 1 && row.pickup_type !== '1',
+      canBoard: row !== stopTimes.at(-1) && row.pickup_type !== '1',
       canAlight: i > 0 && row.drop_off_type !== '1',
       headsign: row.stop_headsign ?? '',
     };

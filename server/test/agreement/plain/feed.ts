@@ -58,7 +58,7 @@ function dropHeadsignsThatNameTheNextStop(trips: PlainTrip[]) {
       if (headsign === calls[i + 1].stop.name) namingNext++;
     });
   }
-  if (namingNext < signed * 0.9) return;
+  if (signed === 0 || namingNext < signed * 0.9) return;
   for (const { calls } of trips) for (const call of calls) call.headsign = '';
 }
 
@@ -79,7 +79,8 @@ export function readFeed({ path, prefix, through }: FeedSource) {
     );
     const { stopIds = [], rows } = stopTimes.get(id) ?? {};
     const called = stopIds.flatMap((stopId) => stops.get(stopId) ?? []);
-    if (listings.length === 0 || called.length < 2) continue;
+    const leaves = stopIds.slice(0, -1).some((stopId) => stops.has(stopId));
+    if (listings.length === 0 || !leaves) continue;
 
     const line = lines.get(listings[0].route_id)!;
     const directionId = listings[0].direction_id ?? '';

@@ -95,8 +95,9 @@ export function findStations(
   }
 
   const members = membersOf(patterns);
+  const placed = members.filter(({ stops }) => stops.some((s) => s.placed));
   const joinedWith = new Map(members.map((member) => [member, [member]]));
-  for (const [a, b] of namesakesNearestFirst(members)) {
+  for (const [a, b] of namesakesNearestFirst(placed)) {
     const [these, those] = [joinedWith.get(a)!, joinedWith.get(b)!];
     const all = [...these, ...those];
     if (these === those || all.length > MOST_MEMBERS) continue;

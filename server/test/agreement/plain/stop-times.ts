@@ -10,7 +10,7 @@ export interface StopTimes {
 
 const isTimed = (row: Row) => row.arrival_time || row.departure_time;
 
-/** One trip's rows in order, which are none unless both ends have a time. */
+/** One trip's rows in order, which are none unless both fixed ends have a time. */
 function stopTimesOf(ordered: Row[]): StopTimes {
   const visits: Row[][] = [];
   for (const row of ordered) {
@@ -29,7 +29,8 @@ function stopTimesOf(ordered: Row[]): StopTimes {
       drop_off_type: own[0].drop_off_type,
     };
   });
-  return isTimed(rows[0]) && isTimed(rows.at(-1)!)
+  const fixed = rows.filter((row) => row.stop_id);
+  return fixed.length > 0 && isTimed(fixed[0]) && isTimed(fixed.at(-1)!)
     ? { stopIds: rows.map((row) => row.stop_id), rows }
     : { stopIds: [] };
 }

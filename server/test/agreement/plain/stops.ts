@@ -7,6 +7,7 @@ export interface PlainStop {
   parent?: PlainStop;
   lat: number;
   lon: number;
+  placed: boolean;
 }
 
 /** Each row of `stops.txt`, by the feed's own id. */
@@ -21,6 +22,8 @@ export function readStops(feed: string, prefix: string) {
         code: row.stop_code,
         lat: +row.stop_lat,
         lon: +row.stop_lon,
+        placed:
+          Math.abs(+row.stop_lat) <= 90 && !!(+row.stop_lat || +row.stop_lon),
       },
     ]),
   );
@@ -28,7 +31,10 @@ export function readStops(feed: string, prefix: string) {
     rows.filter((row) => row.location_type === '1').map((row) => row.stop_id),
   );
   for (const row of rows.filter((row) => parentIds.has(row.parent_station))) {
-    stops.get(row.stop_id)!.parent = stops.get(row.parent_station);
+    const stop = stops.get(row.stop_id)!;
+    stop.parent = stops.get(row.parent_station)!;
+    const { lat, lon, placed } = stop.placed ? stop : stop.parent;
+    Object.assign(stop, { lat, lon, placed });
   }
   return stops;
 }
