@@ -66,7 +66,8 @@ export class Cell {
 
   /** An enumeration in which blank means 0. */
   code(most: number): number {
-    return this.text() ? this.integer(most) : 0;
+    const text = this.text();
+    return text === '' || text === '0' ? 0 : this.integer(most);
   }
 
   /** An enumeration that no time depends on, so a bad value is only noted. */

@@ -1,6 +1,5 @@
-import Papa, { type ParseStepResult, type Parser } from 'papaparse';
 import { LIMITS, overLimit } from './limits';
-import { quoteMender } from './quotes';
+import { parseRows } from './parse-rows';
 
 /** A cell that is kept holds its whole piece of text in memory. */
 const PIECE_BYTES = 16_384;
@@ -87,38 +86,6 @@ export async function readCsv(
   parse(`${openLine}\n`, (row) => onRow({ ...row, open, cut }));
   if (!openRow) return;
   parse('"\n', (row) => onRow({ ...row, open, cut: 'a quote is not closed' }));
-}
-
-/**
- * Text is mended only from its first faulty quote on, since mending is slow.
- *
- * @param text Ends on a line break.
- * @returns The end of it that lies in a row whose quote is still open.
- */
-function parseRows(
-  text: string,
-  delimiter: string,
-  take: (cells: string[], looseQuote: boolean) => void,
-): string {
-  function pass(lines: string, strict: boolean): string {
-    let read = 0;
-    function step(
-      { data, errors, meta }: ParseStepResult<string[]>,
-      parser: Parser,
-    ): void {
-      if (strict && errors.length > 0) return parser.abort();
-      // The last row is empty or unfinished.
-      if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
-        return;
-      take(data, errors.length > 0);
-      read = meta.cursor;
-    }
-    Papa.parse(lines, { delimiter, newline: '\n', fastMode: false, step });
-    return lines.slice(read);
-  }
-  const { isPadded, mended } = quoteMender(delimiter);
-  const rest = isPadded(text) ? text : pass(text, true);
-  return rest && pass(mended(rest), false);
 }
 
 export function innerBreaks(cells: string[]): number {

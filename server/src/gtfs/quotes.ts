@@ -27,7 +27,7 @@ export const quoteMender = memoize((separator: string): QuoteMender => {
     'g',
   );
   return {
-    isPadded: (text) => text.includes('"') && padded.test(text),
+    isPadded: (text) => padded.test(text),
     mended: (text) =>
       text.replace(cell, (_, whole: string = '', words?: string) =>
         words ? `"${words.replaceAll('"', '""')}"` : whole,

@@ -2,9 +2,10 @@ import { Readable } from 'node:stream';
 import * as fc from 'fast-check';
 import { readCsv } from '../../src/gtfs/csv';
 
-const cell = fc.string({
-  unit: fc.constantFrom('a', 'é', '駅', ',', '"', '\n'),
-});
+const cell = fc.oneof(
+  fc.string({ unit: fc.constantFrom('a', 'é', '駅', ',', '"', '\n') }),
+  fc.string({ unit: fc.constantFrom('a', 'é', '駅'), maxLength: 2 }),
+);
 
 test('rows and their line numbers survive any split into chunks', async () => {
   await fc.assert(
@@ -16,7 +17,11 @@ test('rows and their line numbers survive any split into chunks', async () => {
       fc.integer({ min: 1, max: 20 }),
       async (rows, lineEnd, size) => {
         const texts = rows.map((cells) =>
-          cells.map((text) => `"${text.replaceAll('"', '""')}"`).join(),
+          cells
+            .map((text) =>
+              /[,"\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text,
+            )
+            .join(),
         );
         const bytes = Buffer.from(texts.join('\n').replaceAll('\n', lineEnd));
         const chunks = [];
