@@ -1,5 +1,5 @@
 import { metresBetween } from '@offline-transit/timetable/geo';
-import { compact, sum, windowed } from 'es-toolkit';
+import { mean, range, sum, windowed } from 'es-toolkit';
 import { BLANK, type StopTime } from '../gtfs/stop-time-rows';
 
 /** Gives each blank call a time between those around it, by distance. */
@@ -32,22 +32,25 @@ function alongShape(span: StopTime[]): number[] | undefined {
 }
 
 /**
- * Within the span, an unknown stop takes no time, and stops without a position
- * share the way evenly. At an end, either leaves nothing to measure from.
+ * An unknown stop takes no time within the span, and has no place at an end.
+ * Stops without a position share the way between their neighbours evenly or,
+ * at an end, lie the span's usual distance apart.
  */
 function inStraightLines(span: StopTime[]): number[] | undefined {
   const stops = span.map(({ call }) => call.stop);
-  if (!stops[0]?.placed || !stops.at(-1)?.placed) return undefined;
-  const lengths: number[] = [];
-  let from = 0;
-  stops.forEach((stop, to) => {
-    if (!stop?.placed) return;
-    const reached = stops.slice(from + 1, to + 1);
-    const share = metresBetween(stops[from]!, stop) / compact(reached).length;
-    for (const each of reached) lengths.push(each ? share : 0);
-    from = to;
-  });
-  return usable(lengths);
+  if (!stops[0] || !stops.at(-1)) return undefined;
+  const measured = new Map<number, number>();
+  const placed = stops.flatMap((stop, at) => (stop?.placed ? at : []));
+  for (const [from = 0, to = 0] of windowed(placed, 2)) {
+    const reached = range(from + 1, to + 1).filter((at) => stops[at]);
+    const share = metresBetween(stops[from]!, stops[to]!) / reached.length;
+    for (const at of reached) measured.set(at, share);
+  }
+  const usual = mean([...measured.values()]);
+  const lengths = stops.map((stop, at) =>
+    stop ? (measured.get(at) ?? usual) : 0,
+  );
+  return usable(lengths.slice(1));
 }
 
 function usable(lengths: number[]): number[] | undefined {

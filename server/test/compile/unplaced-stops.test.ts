@@ -142,6 +142,25 @@ test.each<[string, Record<string, Row>, boolean]>([
   expect((await stopOf(rider, 'X')).placed).toBe(isPlaced);
 });
 
+test('a last stop without a position lies the usual distance on', async () => {
+  const rider = await riderOf({
+    trips: ['A 08:00 > B > C > Lost 08:30'],
+    stops: { A: placed(0), B: placed(1000), C: placed(4000), Lost: NOWHERE },
+  });
+  expect([await rider.times('B'), await rider.times('C')]).toEqual([
+    ['08:05'],
+    ['08:20'],
+  ]);
+});
+
+test.each(['A 08:00 > Lost > A 08:20', 'Lost 08:00 > A > Lost 08:20'])(
+  '%s, with nothing to measure, is spaced evenly',
+  async (calls) => {
+    const rider = await riderOf({ trips: [calls], stops: { Lost: NOWHERE } });
+    expect(await rider.times(calls.split(' > ')[1])).toEqual(['08:10']);
+  },
+);
+
 test('where latitude and longitude are alike, a long line is not swapped', async () => {
   const steps = [
     -8, -7, -6, -5, -4, -4, -4, -4, -4, -3, -3, -3, -2, -1, 0, 1, 2, 3, 4, 5,

@@ -1,5 +1,6 @@
 import { secondsOf } from './clock';
 import { haversine } from './geo';
+import { stepsOf } from './lists';
 import type { PlainStop } from './stops';
 import type { Row } from './tables';
 
@@ -13,43 +14,50 @@ export interface PlainCall {
   headsign: string;
 }
 
-/** How far along the trip each call is: as the feed says, if that is sound. */
-function distancesAlong(rows: Row[], calls: PlainCall[]) {
+/** How far along the trip each call is, as the feed says, if that is sound. */
+function givenDistances(rows: Row[]) {
   const given = rows.map((row) => parseFloat(row.shape_dist_traveled));
   const sound =
     given.every((value, i) => value >= (given[i - 1] ?? 0)) &&
     given.at(-1)! > given[0];
-  if (sound) return given;
-  const along = calls.map(() => NaN);
-  let last = -1;
-  calls.forEach(({ stop }, i) => {
-    if (!stop.placed) return;
-    along[i] = last < 0 ? 0 : along[last] + haversine(calls[last].stop, stop);
-    last = i;
-  });
-  // A blank call without a position is spaced evenly between those with one.
+  return sound ? given : undefined;
+}
+
+/** The same in straight lines. Stops without a position are spaced evenly. */
+function straightDistances(stops: PlainStop[]) {
+  const placed = [...stops.keys()].filter((i) => stops[i].placed);
+  const along = stops.map(() => 0);
+  for (const [from, to] of stepsOf(placed)) {
+    along[to] = along[from] + haversine(stops[from], stops[to]);
+  }
   return along.map((metres, i) => {
-    if (!Number.isNaN(metres) || !calls[i].interpolated) return metres;
-    const from = calls.findLastIndex((c, at) => at < i && c.stop.placed);
-    const to = calls.findIndex((c, at) => at > i && c.stop.placed);
+    if (stops[i].placed) return metres;
+    const [from, to] = stepsOf(placed).find(([a, b]) => a < i && i < b) ?? [
+      placed[0],
+      placed.at(-1)!,
+    ];
     return along[from] + ((along[to] - along[from]) * (i - from)) / (to - from);
   });
 }
 
 function fillBlankTimes(rows: Row[], calls: PlainCall[]) {
-  const along = distancesAlong(rows, calls);
-  calls.forEach((call, i) => {
-    if (!call.interpolated) return;
-    const from = calls.findLastIndex((c, at) => at < i && !c.interpolated);
-    const to = calls.findIndex((c, at) => at > i && !c.interpolated);
-    const share =
-      along[to] > along[from]
-        ? (along[i] - along[from]) / (along[to] - along[from])
-        : (i - from) / (to - from);
+  const given = givenDistances(rows);
+  const timed = [...calls.keys()].filter((i) => !calls[i].interpolated);
+  for (const [from, to] of stepsOf(timed)) {
+    const span = calls.slice(from, to + 1);
+    const along =
+      given?.slice(from, to + 1) ??
+      straightDistances(span.map(({ stop }) => stop));
+    const length = along.at(-1)! - along[0];
     const { departure } = calls[from];
-    call.arrival = call.departure =
-      departure + Math.round(share * (calls[to].arrival - departure));
-  });
+    span.forEach((call, i) => {
+      if (!call.interpolated) return;
+      const share =
+        length > 0 ? (along[i] - along[0]) / length : i / (to - from);
+      call.arrival = call.departure =
+        departure + Math.round(share * (calls[to].arrival - departure));
+    });
+  }
 }
 
 export function callsOf(stopTimes: Row[], stops: Map<string, PlainStop>) {
