@@ -12,14 +12,14 @@ export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
   const entrances = groupBy(tables.entrance, parentKey);
   const parentOf = memoize(
     (stop: StopRow): ParentStation => {
-      const { name, code, lat, lon } = tables.station[stop.station]!;
+      const { name, code, lat, lon, placed } = tables.station[stop.station]!;
       const own = entrances[parentKey(stop)] ?? [];
       return {
         id: stop.parentId!,
         feed: stop.feed,
         name,
         code: code ?? '',
-        position: { lat, lon },
+        position: placed ? { lat, lon } : null,
         entrances: own.map((each) => ({ lat: each.lat, lon: each.lon })),
       } as ParentStation;
     },
@@ -36,6 +36,7 @@ export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
       wheelchair: stop.wheelchair,
       lat: stop.lat,
       lon: stop.lon,
+      placed: stop.placed === 1,
       parent: stop.parentId === null ? null : parentOf(stop),
     };
   });

@@ -52,7 +52,8 @@ function pairsOf(earlier: GtfsStop[], later: GtfsStop[]): Pair[] {
   function paired(a: GtfsStop, b: GtfsStop): Pair[] {
     // A departure shows its platform, so each edition has to keep its own.
     if (a.platform && b.platform && a.platform !== b.platform) return [];
-    const metres = metresBetween(a, b);
+    // Without a position, only its id, or its code and name, can tell a stop.
+    const metres = a.placed && b.placed ? metresBetween(a, b) : MOVED_M;
     const id = a.id === b.id;
     const code = a.code !== '' && a.code === b.code;
     const name = nameKey(a.name) === nameKey(b.name);

@@ -26,6 +26,9 @@ export async function compileFeeds(
     read.push({ id, editions: [await readEdition(id, path)] });
   }
   const { bytes, ...result } = compileSchedule(joinEditions(read), options);
+  result.report.notes.unshift(
+    ...read.flatMap(({ editions }) => editions[0].notes.sentences()),
+  );
   writeFileSync(file, bytes);
   return { ...result, feeds, file };
 }
