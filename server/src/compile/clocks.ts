@@ -11,7 +11,7 @@ import {
 } from '@offline-transit/timetable/time';
 import { memoize } from 'es-toolkit';
 import { FeedError } from '../gtfs/feed-error';
-import type { FeedTrips } from './feed-trips';
+import type { JoinedFeed } from './joined-feed';
 
 const YEAR = 366;
 const HORIZON = dayOf('2061-01-01');
@@ -25,7 +25,7 @@ const PROBE_STEP = 6 * DAY;
  * @throws FeedError where two agencies' clocks differ.
  */
 export function clocksOf(
-  feeds: FeedTrips[],
+  feeds: JoinedFeed[],
 ): Pick<Header, 'timezone' | 'offsets'> {
   const firstDay = Math.min(...feeds.map((f) => f.coverage.firstDay));
   const lastDay = Math.max(...feeds.map((f) => f.coverage.lastDay));

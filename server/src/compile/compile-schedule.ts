@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Header } from '@offline-transit/timetable/format';
-import { aliasRows } from './alias-rows';
 import type { CompileOptions, Compiled } from './compile-options';
 import { databaseOf } from './database';
 import { drawPatterns } from './geometry';
@@ -32,14 +31,19 @@ export function compileSchedule(
   const geometry = drawPatterns(feeds, patterns, stations.stationOf);
 
   options.onProgress?.('Writing the database');
-  const stops = stationRows(stations.stations, patterns, lines.lines, geometry);
+  const stops = stationRows(
+    feeds,
+    stations.stations,
+    patterns,
+    lines.lines,
+    geometry,
+  );
   const trips = patternRows(patterns, { ...stations, ...stops, ...geometry });
   const header = headerOf(options, feeds, lines, trips);
   const bytes = databaseOf({
     header: [{ json: JSON.stringify(header) }],
     ...stops,
     ...trips,
-    stop_alias: aliasRows(feeds, stops.stopIds),
     shape: geometry.shapes,
     stroke: geometry.strokes,
   });

@@ -18,7 +18,7 @@ import {
 } from './deduplicator';
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
 import { accountForFaults } from './faulty-trips';
-import type { Services } from './services';
+import { sharedServices } from './services';
 import { tripCountsOf, type TripCount } from './trip-counts';
 
 export interface Trip {
@@ -43,8 +43,9 @@ export interface FeedTrips extends Omit<GtfsFeed, 'trips' | 'stopTimes'> {
 }
 
 /** @throws FeedError where many trips cannot be mended, or none ever runs. */
-export function feedTripsOf(feed: GtfsFeed, services: Services): FeedTrips {
+export function feedTripsOf(feed: GtfsFeed): FeedTrips {
   const { id, digest, info, unlistedTrips, shapes, transfers, notes } = feed;
+  const services = sharedServices();
   const stopTimesOf = deduplicator(feed);
   const byCalls = new Map<Call[], Map<string, RoutePattern>>();
   const runs = new Map<Calendar, number>();

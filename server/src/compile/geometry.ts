@@ -11,7 +11,7 @@ import {
 } from '@offline-transit/timetable/geo';
 import { groupBy, memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
-import type { FeedTrips } from './feed-trips';
+import type { JoinedFeed } from './joined-feed';
 import type { Pattern } from './patterns';
 import { FlatShape } from './flat-shape';
 
@@ -27,7 +27,7 @@ export interface Geometry {
 }
 
 export function drawPatterns(
-  feeds: FeedTrips[],
+  feeds: JoinedFeed[],
   patterns: Pattern[],
   stationOf: Map<GtfsStop, number>,
 ): Geometry {
@@ -76,7 +76,7 @@ export function drawPatterns(
 function shapeFinder({
   shapes,
   notes,
-}: FeedTrips): (ids: string[], stops: GtfsStop[]) => FlatShape | undefined {
+}: JoinedFeed): (ids: string[], stops: GtfsStop[]) => FlatShape | undefined {
   const flatOf = memoize((id: string) => {
     const points = shapes(id);
     return points && FlatShape.through(points);

@@ -21,37 +21,34 @@ export interface Headsigns {
   atCalls: (string | null)[];
 }
 
-/** Settles what one feed's vehicles show, given their last station's name. */
-export function headsignReader(
-  feed: FeedTrips,
-): (routePattern: RoutePattern, lastStation: string) => Headsigns {
-  const fold = memoize((text: string) => foldWords(text).join(''));
-  const trustCalls = !namesNextStops(feed, fold);
+const fold = memoize((text: string) => foldWords(text).join(''));
 
-  return ({ calls, headsign }, lastStation) => {
-    const shown = calls.map((call) => {
-      const text = (trustCalls && call.headsign) || headsign || lastStation;
-      const words = fold(text);
-      const vague = words !== fold(lastStation) && ONLY_A_DIRECTION.test(words);
-      if (!vague) return text;
-      return words ? `${text} to ${lastStation}` : lastStation;
-    });
-    const usual = commonest(shown.slice(0, Math.max(1, shown.length - 1)))!;
-    const ends = (index: number): boolean =>
-      index === calls.length - 1 && calls[index]!.pickup === 1;
-    return {
-      usual,
-      atCalls: shown.map((text, i) =>
-        text === usual || ends(i) ? null : text,
-      ),
-    };
+/** Settles what vehicles show, given their last station's name. */
+export function headsignsOf(
+  { calls, headsign }: RoutePattern,
+  lastStation: string,
+): Headsigns {
+  const shown = calls.map((call) => {
+    const text = call.headsign || headsign || lastStation;
+    const words = fold(text);
+    const vague = words !== fold(lastStation) && ONLY_A_DIRECTION.test(words);
+    if (!vague) return text;
+    return words ? `${text} to ${lastStation}` : lastStation;
+  });
+  const usual = commonest(shown.slice(0, Math.max(1, shown.length - 1)))!;
+  const ends = (index: number): boolean =>
+    index === calls.length - 1 && calls[index]!.pickup === 1;
+  return {
+    usual,
+    atCalls: shown.map((text, i) => (text === usual || ends(i) ? null : text)),
   };
 }
 
-function namesNextStops(
-  { routePatterns, notes }: FeedTrips,
-  fold: (text: string) => string,
-): boolean {
+/** Blanks a feed's stop headsigns where nine in ten only name the next stop. */
+export function dropNextStopHeadsigns({
+  routePatterns,
+  notes,
+}: FeedTrips): void {
   const names = ({ name, parent }: GtfsStop, headsign: string): boolean =>
     [name, parent?.name ?? name].map(fold).includes(fold(headsign));
   let given = 0;
@@ -67,10 +64,10 @@ function namesNextStops(
       example ||= headsign;
     }
   }
-  const misused = given > 0 && matching * 10 >= given * 9;
-  if (misused) {
-    const place = { file: 'stop_times.txt', column: 'stop_headsign' };
-    notes.at('nextStopHeadsign', place, JSON.stringify(example), given);
+  if (given === 0 || matching * 10 < given * 9) return;
+  const place = { file: 'stop_times.txt', column: 'stop_headsign' };
+  notes.at('nextStopHeadsign', place, JSON.stringify(example), given);
+  for (const { calls } of routePatterns) {
+    for (const call of calls) call.headsign = '';
   }
-  return misused;
 }

@@ -1,18 +1,34 @@
-import type { EditionRecord } from '@offline-transit/timetable/format';
+import type { EditionRecord, StopRow } from '@offline-transit/timetable/format';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsStop } from '../gtfs/stops';
+import type { CoveredDates } from './covered-dates';
 import type { FeedTrips } from './feed-trips';
 
-/** How an earlier edition knows a stop. */
-export interface StopAlias extends Pick<GtfsStop, 'id' | 'name' | 'code'> {
-  stop: GtfsStop;
+/** How one edition knows a stop, and for how long. */
+export interface StopAlias
+  extends
+    Pick<GtfsStop, 'id' | 'name' | 'code'>,
+    Pick<StopRow, 'servedFrom' | 'servedUntil'> {
   parentId: string | null;
 }
 
 /** A feed's editions as one feed, in which each runs on its own dates. */
-export interface JoinedFeed extends FeedTrips {
+export interface JoinedFeed extends Pick<
+  FeedTrips,
+  | 'id'
+  | 'info'
+  | 'agencies'
+  | 'routePatterns'
+  | 'shapes'
+  | 'transfers'
+  | 'notes'
+> {
+  coverage: Pick<
+    CoveredDates,
+    'firstDay' | 'lastDay' | 'thinDays' | 'lastFullDay'
+  >;
   editions: EditionRecord[];
-  stopAliases: StopAlias[];
-  /** Each route's ids in all editions. */
+  /** Each stop's, and each route's ids, from the latest edition back. */
+  stopAliases: Map<GtfsStop, StopAlias[]>;
   routeIds: Map<GtfsRoute, Set<string>>;
 }

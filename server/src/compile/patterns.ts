@@ -3,8 +3,9 @@ import { qualifiedId } from '@offline-transit/timetable/format';
 import { groupBy, sortBy, uniq } from 'es-toolkit';
 import type { Call } from './deduplicator';
 import { directionsOf } from './directions';
-import type { FeedTrips, Trip } from './feed-trips';
-import { headsignReader, type Headsigns } from './headsigns';
+import type { Trip } from './feed-trips';
+import { headsignsOf, type Headsigns } from './headsigns';
+import type { JoinedFeed } from './joined-feed';
 import type { Lines } from './lines';
 import type { Stations } from './stations';
 
@@ -25,27 +26,27 @@ export interface Pattern {
 
 /** In order of line and direction, the busiest first. */
 export function joinPatterns(
-  feeds: FeedTrips[],
+  feeds: JoinedFeed[],
   { lines, lineOf }: Lines,
   { stations, stationOf }: Stations,
 ): Pattern[] {
-  const sequences = feeds.flatMap((own, feed) => {
-    const headsignsOf = headsignReader(own);
-    return own.routePatterns.map((each) => {
+  const sequences = feeds.flatMap(({ routePatterns }, feed) =>
+    routePatterns.map((each) => {
       const passed = each.calls.map((c) => stations[stationOf.get(c.stop)!]!);
       const headsigns = headsignsOf(each, passed.at(-1)!.name);
       const line = lineOf.get(each.route)!;
       return { ...each, feed, line, stations: passed, headsigns };
-    });
-  });
+    }),
+  );
 
   const directed = Object.values(groupBy(sequences, ({ line }) => line))
     .flatMap((own) => [...directionsOf(own)])
     .map(([each, direction]) => {
       if (direction !== (each.direction ?? direction)) {
         const { notes } = feeds[each.feed]!;
-        notes.add(
+        notes.at(
           'wrongDirection',
+          { file: 'trips.txt', column: 'direction_id' },
           `route ${each.route.id}`,
           each.trips.length,
         );

@@ -6,12 +6,14 @@ import {
   type EntranceRow,
   type LineRecord,
   type StationRow,
+  type StopAliasRow,
   type StopRow,
 } from '@offline-transit/timetable/format';
 import { metresBetween, spherePoint } from '@offline-transit/timetable/geo';
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize, sortBy, uniqBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import type { Geometry } from './geometry';
+import type { JoinedFeed, StopAlias } from './joined-feed';
 import type { Pattern } from './patterns';
 import type { Station } from './stations';
 
@@ -24,11 +26,13 @@ const FURTHEST_ENTRANCE_M = 2000;
 export interface StationRows {
   station: StationRow[];
   stop: StopRow[];
+  stop_alias: StopAliasRow[];
   entrance: EntranceRow[];
   stopIds: Map<GtfsStop, number>;
 }
 
 export function stationRows(
+  feeds: JoinedFeed[],
   stations: Station[],
   patterns: Pattern[],
   lines: LineRecord[],
@@ -43,13 +47,15 @@ export function stationRows(
   const stopIds = new Map(
     stations.flatMap((s) => s.stops).map((stop, id) => [stop, id]),
   );
+  const aliasesOf = (stop: GtfsStop): StopAlias[] =>
+    feeds[stop.feed]!.stopAliases.get(stop)!;
 
   return {
     stopIds,
     station: stations.map((station, id) => {
       const served = new Set(station.stops.flatMap((s) => [...linesAt(s)]));
       return {
-        ...describe(station),
+        ...describe(station, station.stops.flatMap(aliasesOf)),
         id,
         modes: modesOf(served),
         lines: pack([...served].sort((a, b) => a - b)),
@@ -72,10 +78,31 @@ export function stationRows(
         lon: stop.lon,
         wheelchair: stop.wheelchair,
         placed: stop.placed ? 1 : 0,
+        servedFrom: aliasesOf(stop).at(-1)!.servedFrom,
+        servedUntil: aliasesOf(stop)[0]!.servedUntil,
       })),
+    ),
+    stop_alias: [...stopIds].flatMap(([stop, row]) =>
+      aliasRows(stop, row, aliasesOf(stop)),
     ),
     entrance: stations.flatMap(entranceRows),
   };
+}
+
+function aliasRows(
+  stop: GtfsStop,
+  row: number,
+  aliases: StopAlias[],
+): StopAliasRow[] {
+  // The first is the stop's own.
+  return uniqBy(aliases, ({ id, parentId }) => JSON.stringify([id, parentId]))
+    .slice(1)
+    .map(({ id, parentId }) => ({
+      stop: row,
+      feed: stop.feed,
+      sourceId: id,
+      parentId,
+    }));
 }
 
 function entranceRows(station: Station): EntranceRow[] {
@@ -88,9 +115,10 @@ function entranceRows(station: Station): EntranceRow[] {
 
 function describe(
   station: Station,
+  aliases: StopAlias[],
 ): Omit<StationRow, 'id' | 'modes' | 'lines'> {
   const { publicId, name, lat, lon, parents, stops } = station;
-  const all = [...parents, ...stops];
+  const all = [...parents, ...aliases];
   return {
     publicId,
     terms: searchTerms([...new Set([name, ...all.map((each) => each.name)])]),

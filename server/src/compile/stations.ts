@@ -2,7 +2,7 @@ import { qualifiedId, stationId } from '@offline-transit/timetable/format';
 import type { Placeable } from '@offline-transit/timetable/geo';
 import { sortBy } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
-import type { FeedTrips } from './feed-trips';
+import type { JoinedFeed } from './joined-feed';
 import { naturalKey } from './order';
 import { sharedName } from './station-names';
 import { joinClusters, middleOf, type StopCluster } from './stop-clusters';
@@ -21,7 +21,7 @@ export interface Stations {
   stationOf: Map<GtfsStop, number>;
 }
 
-export function joinStations(feeds: FeedTrips[]): Stations {
+export function joinStations(feeds: JoinedFeed[]): Stations {
   const stations = sortBy(
     joinClusters(feeds).map((clusters) => stationAt(feeds, clusters)),
     [({ name }) => naturalKey(name), 'name', 'publicId'],
@@ -32,7 +32,7 @@ export function joinStations(feeds: FeedTrips[]): Stations {
   return { stations, stationOf };
 }
 
-function stationAt(feeds: FeedTrips[], clusters: StopCluster[]): Station {
+function stationAt(feeds: JoinedFeed[], clusters: StopCluster[]): Station {
   const idOf = ({ feed, id }: GtfsStop | ParentStation): string =>
     qualifiedId(feeds, feed, id);
   const parented = clusters.filter(({ parent }) => parent);

@@ -8,7 +8,7 @@ import {
 } from '@offline-transit/timetable/geo';
 import { memoize, pick, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
-import type { FeedTrips } from './feed-trips';
+import type { JoinedFeed } from './joined-feed';
 import { joinedBy } from './order';
 import { namesMatch, spellingsOf, type Spelling } from './station-names';
 
@@ -29,7 +29,7 @@ export interface StopCluster extends Placeable {
 }
 
 /** Joins clusters into stations, the nearest pairs first. */
-export function joinClusters(feeds: FeedTrips[]): StopCluster[][] {
+export function joinClusters(feeds: JoinedFeed[]): StopCluster[][] {
   const clusters = feeds.flatMap(clustersOf);
   const stationOf = new Map(clusters.map((cluster) => [cluster, [cluster]]));
   for (const [a, b] of namesakes(onlyPlaced(clusters))) {
@@ -43,7 +43,7 @@ export function joinClusters(feeds: FeedTrips[]): StopCluster[][] {
   return [...new Set(stationOf.values())];
 }
 
-function clustersOf({ routePatterns, transfers }: FeedTrips): StopCluster[] {
+function clustersOf({ routePatterns, transfers }: JoinedFeed): StopCluster[] {
   const adjacent = new Map<GtfsStop, Set<GtfsStop>>();
   const around = memoize<(stop: GtfsStop) => Set<GtfsStop>>(() => new Set(), {
     cache: adjacent,

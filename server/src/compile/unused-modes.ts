@@ -1,7 +1,7 @@
 import { qualifiedId, type Mode } from '@offline-transit/timetable/format';
 import { uniq } from 'es-toolkit';
 import type { GtfsRoute } from '../gtfs/routes';
-import type { FeedTrips } from './feed-trips';
+import type { JoinedFeed } from './joined-feed';
 
 interface KeyedRoute {
   route: GtfsRoute;
@@ -10,14 +10,13 @@ interface KeyedRoute {
 
 /** A sentence for each key of `modes` that moves no route, with its likely cause. */
 export function unusedModes(
-  feeds: FeedTrips[],
+  feeds: JoinedFeed[],
   modes: Record<string, Mode>,
 ): string[] {
-  const routes = feeds.flatMap(({ routePatterns }, feed) =>
-    uniq(routePatterns.map(({ route }) => route)).map((route) => ({
-      route,
-      key: qualifiedId(feeds, feed, route.id),
-    })),
+  const routes = feeds.flatMap(({ routeIds }, feed) =>
+    [...routeIds].flatMap(([route, ids]) =>
+      Array.from(ids, (id) => ({ route, key: qualifiedId(feeds, feed, id) })),
+    ),
   );
   const used = new Set([...routes.map(({ key }) => key), ...typeKeys(routes)]);
   return Object.keys(modes)

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { feedTripsOf, type FeedTrips } from '../compile/feed-trips';
-import { sharedServices } from '../compile/services';
+import { dropNextStopHeadsigns } from '../compile/headsigns';
 import { readFeed } from '../gtfs/read-feed';
 import type { GtfsStop } from '../gtfs/stops';
 
@@ -20,8 +20,9 @@ export async function readEdition(
   label: string,
   path: string,
 ): Promise<Edition> {
-  const feed = await readFeed(label, path, 0);
-  return { ...feedTripsOf(feed, sharedServices()), path };
+  const feed = feedTripsOf(await readFeed(label, path));
+  dropNextStopHeadsigns(feed);
+  return { ...feed, path };
 }
 
 /** The stops that its trips call at. */

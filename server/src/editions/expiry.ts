@@ -1,5 +1,5 @@
 import { runsOn } from '@offline-transit/timetable/format';
-import { DAY, type Instant } from '@offline-transit/timetable/time';
+import { DAY, type Day, type Instant } from '@offline-transit/timetable/time';
 import { offsetReader } from '../compile/clocks';
 import type { Edition } from './edition';
 import type { Term } from './succession';
@@ -7,9 +7,15 @@ import type { Term } from './succession';
 /** How long after its last trip an edition stays, whatever arrives. */
 const GRACE = 2 * DAY;
 
-/** Seconds since 1970 on the agency's clocks. */
-function localTime({ agencies }: Edition, now: Instant): number {
-  return now + offsetReader(agencies[0]!.timezone)(now);
+/** When the agency's clocks are so many seconds into a date. */
+export function instantOn(
+  { agencies }: Edition,
+  day: Day,
+  second = 0,
+): Instant {
+  const local = day * DAY + second;
+  const offsetAt = offsetReader(agencies[0]!.timezone);
+  return local - offsetAt(local - offsetAt(local));
 }
 
 /** True once the last of the editions is past its last day of full service. */
@@ -18,10 +24,11 @@ export function hasRunOut(
   now: Instant,
 ): boolean {
   const last = editions.at(-1)!;
-  return localTime(last, now) >= (last.coverage.lastFullDay + 1) * DAY;
+  return now >= instantOn(last, last.coverage.lastFullDay + 1);
 }
 
-export function isOver({ edition, tripDays }: Term, now: Instant): boolean {
+/** When a term's last trip ends. */
+export function endOf({ edition, tripDays }: Term): Instant {
   const day = tripDays.at(-1)!;
   let lastArrival = 0;
   for (const { calls, trips } of edition.routePatterns) {
@@ -30,5 +37,9 @@ export function isOver({ edition, tripDays }: Term, now: Instant): boolean {
       if (end > lastArrival && runsOn(service, day)) lastArrival = end;
     }
   }
-  return localTime(edition, now) >= day * DAY + lastArrival + GRACE;
+  return instantOn(edition, day, lastArrival);
+}
+
+export function isOver(term: Term, now: Instant): boolean {
+  return now >= endOf(term) + GRACE;
 }

@@ -1,6 +1,5 @@
 import { inRuns, joinRuns } from '@offline-transit/timetable/time';
 import { memoize, range, sortBy, uniq } from 'es-toolkit';
-import type { CoveredDates } from '../compile/covered-dates';
 import type { Call, Timing } from '../compile/deduplicator';
 import type { RoutePattern } from '../compile/feed-trips';
 import type { JoinedFeed } from '../compile/joined-feed';
@@ -9,6 +8,7 @@ import { Notes } from '../gtfs/notes';
 import type { Shapes } from '../gtfs/shapes';
 import { alignedDirections } from './aligned-directions';
 import { stopsOf, type Edition } from './edition';
+import { endOf, instantOn } from './expiry';
 import { IdSpace } from './id-space';
 import { JoinedRoutes } from './joined-routes';
 import { JoinedStops } from './joined-stops';
@@ -25,21 +25,18 @@ export function joinEditions(
     const latest = terms.at(-1)!.edition;
     const startDay = latest.info.startDay ?? latest.coverage.firstDay;
     return {
-      ...latest,
       id,
       info: { ...latest.info, startDay },
       agencies: latest.agencies,
       notes: new Notes(id),
       editions: terms.map(({ startDay, days }) => ({ startDay, days })),
-      coverage: { ...latest.coverage, ...joinedDates(terms) },
+      coverage: joinedDates(terms),
       ...joinedNetwork(terms, index, services),
     };
   });
 }
 
-function joinedDates(
-  terms: Term[],
-): Pick<CoveredDates, 'firstDay' | 'lastDay' | 'thinDays' | 'lastFullDay'> {
+function joinedDates(terms: Term[]): JoinedFeed['coverage'] {
   const spans = joinRuns(terms.flatMap(({ days }) => days));
   const [firstDay, lastDay] = [spans[0]![0], spans.at(-1)![1]];
   const thinDays = joinRuns(
@@ -78,7 +75,10 @@ function joinedNetwork(
     const { edition, startDay } = term;
     const own = termTrips(term, services);
     const used = stopsOf({ routePatterns: own });
-    const stopOf = stops.add(used, edition.transfers, startDay);
+    const stopOf = stops.add(used, edition.transfers, startDay, {
+      servedFrom: term === terms[0] ? null : instantOn(edition, startDay),
+      servedUntil: term === terms.at(-1) ? null : endOf(term),
+    });
     const routeOf = routes.add(uniq(own.map(({ route }) => route)), startDay);
     const callsOf = memoize((calls: Call[]) =>
       calls.map((call) => ({ ...call, stop: stopOf.get(call.stop)! })),

@@ -9,9 +9,8 @@ import { MOVED_M, sameStops } from './same-stops';
 
 /** The stops of a feed's editions, each once, as the latest to have it gives it. */
 export class JoinedStops {
-  readonly aliases: StopAlias[] = [];
+  readonly aliases = new Map<GtfsStop, StopAlias[]>();
   readonly transfers: Transfers = new Map();
-  private readonly stops: GtfsStop[] = [];
   private readonly parents = new Map<string, ParentStation>();
   private readonly ids = new IdSpace();
 
@@ -23,8 +22,9 @@ export class JoinedStops {
     own: GtfsStop[],
     transfers: Transfers,
     startDay: Day,
+    served: Pick<StopAlias, 'servedFrom' | 'servedUntil'>,
   ): Map<GtfsStop, GtfsStop> {
-    const joined = sameStops(own, this.stops);
+    const joined = sameStops(own, [...this.aliases.keys()]);
     const parents = new Map<ParentStation, ParentStation>();
     for (const [{ parent }, later] of joined) {
       if (!parent || !later.parent || parents.has(parent)) continue;
@@ -38,18 +38,17 @@ export class JoinedStops {
     for (const each of own) {
       const { id, name, code, parent: ownParent } = each;
       const parent = ownParent && parentOf(ownParent);
-      if (!joined.has(each)) {
-        joined.set(each, this.entered({ ...each, parent }, startDay));
-        this.stops.push(joined.get(each)!);
-      }
-      const stop = joined.get(each)!;
-      this.aliases.push({
-        stop,
+      const stop =
+        joined.get(each) ?? this.entered({ ...each, parent }, startDay);
+      joined.set(each, stop);
+      const alias = {
         id: this.ids.claim(id, stop, startDay),
         parentId: parent && this.ids.claim(ownParent.id, parent, startDay),
         name,
         code,
-      });
+        ...served,
+      };
+      this.aliases.set(stop, [...(this.aliases.get(stop) ?? []), alias]);
     }
     for (const [ownParent, parent] of parents) {
       const linked = [...(transfers.get(ownParent) ?? [])].flatMap(

@@ -36,15 +36,11 @@ export interface GtfsFeed {
 }
 
 /**
- * Reads the zip or folder at `path`, as the feed at `index` of a build.
+ * Reads the zip or folder at `path`.
  *
  * @throws FeedError where it cannot be read without guessing.
  */
-export async function readFeed(
-  id: string,
-  path: string,
-  index: number,
-): Promise<GtfsFeed> {
+export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
   const source = await openSource(id, path);
   const hash = createHash('sha256');
   const reading = { feed: id, source, notes: new Notes(id), hash };
@@ -52,7 +48,7 @@ export async function readFeed(
     await refuseLongTables(id, source);
     const agencies = await readAgencies(reading);
     const routes = await readRoutes(reading, agencies);
-    const stops = await readStops(reading, index);
+    const stops = await readStops(reading);
     const calendars = await readCalendars(reading);
     const { byId, doubtLast } = await readTrips(reading, routes, calendars);
     await readFrequencies(reading, byId);

@@ -20,7 +20,7 @@ export interface ParentStation extends Location {
 /** A stop that trips call at, with what it inherits from its parent. */
 export interface GtfsStop
   extends Placeable, Omit<Location, 'type' | 'parentId' | 'position'> {
-  /** Its feed's index among those built together. */
+  /** Its feed's index among those built together, once they are joined. */
   feed: number;
   parent: ParentStation | null;
 }
@@ -44,17 +44,14 @@ export interface Stops {
   ids(): Iterable<string>;
 }
 
-export async function readStops(
-  reading: Reading,
-  feed: number,
-): Promise<Stops> {
+export async function readStops(reading: Reading): Promise<Stops> {
   const { notes } = reading;
   const { locations, listings } = await readLocations(reading);
   const called: CalledStop[] = [];
   const parents = new Map<string, ParentStation>();
   for (const location of locations.values()) {
     if (location.type !== STATION) continue;
-    parents.set(location.id, { ...location, feed, entrances: [] });
+    parents.set(location.id, { ...location, feed: 0, entrances: [] });
   }
   for (const { type, parentId, position } of locations.values()) {
     if (type !== ENTRANCE || !position) continue;
@@ -93,7 +90,7 @@ export async function readStops(
     const positions = compact([own, platform, parent].map((l) => l?.position));
     const stop: GtfsStop = {
       id,
-      feed,
+      feed: 0,
       name: own.name || platform?.name || parent?.name || own.code || id,
       code: own.code,
       platform: own.platform || platform?.platform || '',

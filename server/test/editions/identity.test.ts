@@ -3,13 +3,15 @@ import {
   findStation,
   lineRef,
   loadLinePatterns,
+  nearestStations,
   rematchLine,
   rematchStation,
   stationRef,
   stationsMatching,
   stopsOf,
 } from '@offline-transit/timetable/queries';
-import { placed } from '../support/feed';
+import { instant } from '../publish/published';
+import { ORIGIN, placed } from '../support/feed';
 import { APRIL, MARCH, operator } from './operator';
 
 const BOTH = ['2026-03-25', '2026-04-05'];
@@ -50,12 +52,13 @@ describe('a stop of both editions', () => {
     expect((await rematchStation(after, favourite, 'bus')).id).toBe('900');
   });
 
-  test('is one under a new name', async () => {
+  test('is one under a new name, and is found by either', async () => {
     const { names } = await twoEditions(
       { stops: { A: stop('Mill', 0) } },
       { stops: { A: stop('Museum', 60) } },
     );
     expect(await names()).toEqual(['B', 'Museum']);
+    expect(await names('mill')).toEqual(['Museum']);
   });
 
   test('keeps its side of the street when the ids change sides', async () => {
@@ -119,6 +122,33 @@ test("an id that is reused across town means each date's own stop", async () => 
   expect(await stopsOf(after, mill)).toMatchObject([{ id: 'A@2026-03-01' }]);
 });
 
+test('a stop of one edition is nearest only while that runs', async () => {
+  const { after } = await twoEditions(
+    { trips: ['Old 24:10 > B 24:20'] },
+    { trips: ['New 09:00 > B 09:10'], stops: { New: placed(100) } },
+  );
+  const nearest = async (moment) => {
+    const at = instant(`2026-${moment}:00-07:00`);
+    const found = await nearestStations(after, ORIGIN, 'bus', { at });
+    return found.map(({ station }) => station.name).join();
+  };
+  expect(await nearest('03-31T23:59')).toBe('Old,B');
+  expect(await nearest('04-01T00:05')).toBe('Old,New,B');
+  expect(await nearest('04-01T00:21')).toBe('New,B');
+});
+
+test("each edition's stop headsigns are judged alone", async () => {
+  const showing = (text) => ({
+    trips: [`A 08:00 {stop_headsign=${text}} > B 08:10 > C 08:20`],
+  });
+  const { schedule } = await twoEditions(showing('B'), showing('Airport'));
+  const days = await Promise.all(BOTH.map((date) => schedule(date)));
+  expect(days.map(({ groups }) => groups[0].group.headsign)).toEqual([
+    'C',
+    'Airport',
+  ]);
+});
+
 describe('a line of both editions', () => {
   const lines = (time, routes) => ({
     trips: Object.keys(routes).map((route_id) => ({
@@ -148,7 +178,7 @@ describe('a line of both editions', () => {
   });
 
   test("takes the operator's mode by either id", async () => {
-    const { after } = await twoEditions(
+    const { after, notes } = await twoEditions(
       lines('08:00', { r1: '4' }),
       lines('09:00', { r2: '4' }),
       {
@@ -156,6 +186,7 @@ describe('a line of both editions', () => {
       },
     );
     expect(after.lines).toMatchObject([{ mode: 'rail' }]);
+    expect(notes).toEqual([]);
   });
 
   test('is what its id means on the date, where ids change hands', async () => {

@@ -1,3 +1,4 @@
+import type { Instant } from '../time/dates';
 import type { Packed } from './packed';
 
 /** GTFS `wheelchair_boarding`: unknown, possible, not possible. */
@@ -54,6 +55,9 @@ export interface StopRow {
   wheelchair: WheelchairCode;
   /** 0 where it has no position. `lat` and `lon` are then a neighbour's. */
   placed: 0 | 1;
+  /** Null unless its feed's first edition, or its last, lacks the stop. */
+  servedFrom: Instant | null;
+  servedUntil: Instant | null;
 }
 
 /** The ids that an earlier edition has for a stop, where they differ. */

@@ -33,7 +33,7 @@ export const TABLES = {
   feed INTEGER NOT NULL, sourceId TEXT NOT NULL, parentId TEXT, name TEXT,
   code TEXT, platform TEXT, heading INTEGER, lat REAL NOT NULL,
   lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
-  placed INTEGER NOT NULL DEFAULT 1
+  placed INTEGER NOT NULL DEFAULT 1, servedFrom INTEGER, servedUntil INTEGER
 `,
   stop_alias: `
   stop INTEGER NOT NULL, feed INTEGER NOT NULL, sourceId TEXT NOT NULL,

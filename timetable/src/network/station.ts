@@ -1,5 +1,6 @@
 import type { Mode } from '../format/modes';
 import type { Placeable } from '../geo/placed';
+import type { Instant } from '../time/dates';
 import type { Line } from './line';
 
 /** A place as a rider means it, with all of its stops. */
@@ -33,6 +34,9 @@ export interface Stop extends Placeable {
   platform: string | null;
   /** Degrees from north in which vehicles leave, where they agree. */
   heading: number | null;
+  /** Finite where an earlier, or a later, edition lacks the stop. */
+  servedFrom: Instant;
+  servedUntil: Instant;
   modes: Mode[];
   wheelchair: boolean | null;
 }

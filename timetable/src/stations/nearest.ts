@@ -10,6 +10,7 @@ import {
 import type { StationStops, Stop } from '../network/station';
 import { entrancesOf, stopsNear } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
+import type { Instant } from '../time/dates';
 
 const NEAREST_COUNT = 5;
 
@@ -43,16 +44,19 @@ function measured(from: Point, stops: Stop[]): NearbyStation {
   };
 }
 
-/** The nearest stations of a mode, however far, nearest first. */
+/**
+ * The nearest stations of a mode, however far, nearest first. With `at`, only
+ * stops that are served by then, and still are, count.
+ */
 export async function nearestStations(
   timetable: Timetable,
   from: Point,
   mode: Mode,
-  count = NEAREST_COUNT,
+  { count = NEAREST_COUNT, at }: { count?: number; at?: Instant } = {},
 ): Promise<NearbyStation[]> {
   const within = async (metres: number): Promise<NearbyStation[]> => {
     const wanted = count + SPARE_CANDIDATES;
-    const stops = await stopsNear(timetable, from, mode, wanted, metres);
+    const stops = await stopsNear(timetable, from, mode, wanted, metres, at);
     return [...new Set(stops.map((stop) => stop.station))]
       .map((station) => stops.filter((stop) => stop.station === station))
       .map((own) => measured(from, own))

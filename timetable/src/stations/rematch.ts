@@ -61,7 +61,9 @@ export async function rematchStation(
   if (inPlace && hasName(ref, [inPlace])) return inPlace;
 
   // Renumbering can hand the id to a neighbour, so name and code go first.
-  const near = (await nearestStations(timetable, ref, mode, CANDIDATES))
+  const near = (
+    await nearestStations(timetable, ref, mode, { count: CANDIDATES })
+  )
     .filter(({ distanceM }) => distanceM <= SAME_PLACE_M)
     .map(({ station, stops }) => ({ station, labels: [station, ...stops] }));
   const byName = near.find(({ labels }) => hasName(ref, labels));

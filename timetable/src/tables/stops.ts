@@ -3,7 +3,8 @@ import { MODE_BITS, type Mode } from '../format/modes';
 import type { EntranceRow, StopRow } from '../format/rows';
 import { METRES_PER_DEGREE, spherePoint, type Point } from '../geo/distance';
 import type { Station, Stop } from '../network/station';
-import { oneOf, where, type Condition } from './sql';
+import type { Instant } from '../time/dates';
+import { joined, oneOf, where, type Condition } from './sql';
 import { modesOf, stationsByRow, wheelchairOf } from './stations';
 import type { Timetable } from './timetable';
 
@@ -16,7 +17,8 @@ async function selectStops(
   const { feeds } = timetable.header;
   const rows = await timetable.sql.all<Omit<StopRow, 'x' | 'y' | 'z'>>(
     `SELECT id, station, modes, feed, sourceId, parentId, name, code, platform,
-       heading, lat, lon, wheelchair, placed FROM stop WHERE ${sql}`,
+       heading, lat, lon, wheelchair, placed, servedFrom, servedUntil
+     FROM stop WHERE ${sql}`,
     params,
   );
   const stationRows = rows.map((row) => row.station);
@@ -35,11 +37,24 @@ async function selectStops(
       lat: row.lat,
       lon: row.lon,
       placed: row.placed === 1,
+      servedFrom: row.servedFrom ?? -Infinity,
+      servedUntil: row.servedUntil ?? Infinity,
       modes: modesOf(row.modes),
       wheelchair: wheelchairOf(row.wheelchair),
     };
   });
 }
+
+/** Leaves out the stops that only another time's edition has. */
+const servedAt = (at: Instant | undefined): Condition =>
+  at === undefined
+    ? where('1')
+    : where(
+        '? BETWEEN ifnull(servedFrom, ?) AND ifnull(servedUntil, ?)',
+        at,
+        at,
+        at,
+      );
 
 /** Every stop of a station, in every mode. */
 export function stopsOf(
@@ -67,20 +82,25 @@ export function stopsNear(
   mode: Mode,
   count: number,
   metres: number,
+  at: Instant | undefined,
 ): Promise<Stop[]> {
   const degrees = metres / METRES_PER_DEGREE;
   const band = [from.lat - degrees, from.lat + degrees];
   const { x, y, z } = spherePoint(from);
-  const bit = MODE_BITS[mode];
+  const usable = joined('AND', [
+    where('placed AND modes & ?', MODE_BITS[mode]),
+    servedAt(at),
+  ]);
   // The `+ 0.0` keeps the squares from overflowing as integers, and
   // `+station` keeps SQLite from walking an index where a scan is quicker.
-  const sql = `placed AND modes & ? AND station IN (
-       SELECT station FROM stop WHERE modes & ? AND lat BETWEEN ? AND ?
-       AND placed GROUP BY +station
+  const sql = `${usable.sql} AND station IN (
+       SELECT station FROM stop WHERE lat BETWEEN ? AND ? AND ${usable.sql}
+       GROUP BY +station
        ORDER BY min((x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
          + (z - ? + 0.0) * (z - ?)), station
        LIMIT ?)`;
-  const params = [bit, bit, ...band, x, x, y, y, z, z, count];
+  const ranking = [x, x, y, y, z, z, count];
+  const params = [...usable.params, ...band, ...usable.params, ...ranking];
   return selectStops(timetable, { sql, params });
 }
 

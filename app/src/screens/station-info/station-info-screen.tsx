@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { currentInstant } from '@/core/domain';
 import { links } from '@/core/links';
 import { TransitMap } from '@/core/map';
 import { lineName } from '@/core/wording';
@@ -34,7 +35,10 @@ export function StationInfoScreen(): ReactNode {
 function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
   const { station } = stopCalls;
   const colors = useColors();
-  const positions = useMemo(() => stopPositions(stopCalls), [stopCalls]);
+  const positions = useMemo(
+    () => stopPositions(stopCalls, currentInstant()),
+    [stopCalls],
+  );
   const stops = useMemo(
     () => positions.flatMap((position) => position.stops),
     [positions],

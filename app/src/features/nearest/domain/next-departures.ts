@@ -9,7 +9,7 @@ import {
   type StopSchedule,
   type Timetable,
 } from '@offline-transit/timetable/queries';
-import { MINUTE } from '@offline-transit/timetable/time';
+import { MINUTE, type Instant } from '@offline-transit/timetable/time';
 
 export interface NearestStations {
   mode: Mode;
@@ -20,8 +20,9 @@ export async function nearestWithCalls(
   timetable: Timetable,
   from: Point,
   mode: Mode,
+  at: Instant,
 ): Promise<NearestStations> {
-  const stations = (await nearestStations(timetable, from, mode)).map(
+  const stations = (await nearestStations(timetable, from, mode, { at })).map(
     async (nearby) => ({
       ...nearby,
       stopCalls: await loadStopCalls(timetable, nearby, mode),

@@ -1,6 +1,8 @@
 import type { Mode } from '@offline-transit/timetable/queries';
 import { useState } from 'react';
 import { useTimetableQuery, type TimetableQuery } from '@/core/database';
+import { currentInstant } from '@/core/domain';
+import { useToday } from '@/core/time';
 import { isAllowed, isRefused, type Fix } from '../domain/location';
 import {
   nearestWithCalls,
@@ -26,9 +28,11 @@ export function useNearest(mode: Mode, wanted: boolean): Nearest {
   if (held && !watching) setHeld(null);
   const from = wanted && (held ?? fix);
   const query = useTimetableQuery(
-    ['nearest', from && [from.lat, from.lon], mode],
+    ['nearest', from && [from.lat, from.lon], mode, useToday()],
     async (timetable) =>
-      from ? nearestWithCalls(timetable, from, mode) : undefined,
+      from
+        ? nearestWithCalls(timetable, from, mode, currentInstant())
+        : undefined,
   );
   return {
     ...location,

@@ -3,6 +3,7 @@ import {
   type Stop,
   type StopCalls,
 } from '@offline-transit/timetable/queries';
+import type { Instant } from '@offline-transit/timetable/time';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -29,9 +30,16 @@ export interface StopPosition {
   stops: Stop[];
 }
 
-export function stopPositions(stopCalls: StopCalls): StopPosition[] {
-  const called = new Set(stopCalls.calls.map((call) => call.stop));
-  const byPlace = groupBy([...called], (s) =>
+/** Those of the running edition, unless it has none at this station. */
+export function stopPositions(
+  stopCalls: StopCalls,
+  now: Instant,
+): StopPosition[] {
+  const called = [...new Set(stopCalls.calls.map((call) => call.stop))];
+  const served = called.filter(
+    (s) => s.servedFrom <= now && now <= s.servedUntil,
+  );
+  const byPlace = groupBy(served[0] ? served : called, (s) =>
     s.placed ? `${s.lat} ${s.lon} ${s.platform}` : `row ${s.row}`,
   );
   return Object.values(byPlace).map((stops, at) => ({ number: at + 1, stops }));
