@@ -3,7 +3,7 @@ import type { Fault } from './notes';
 import { BLANK, type StopTime, type StopTimes } from './stop-time-rows';
 import type { Stops } from './stops';
 import type { Row } from './table';
-import type { GtfsTrip } from './trips';
+import { isRunning, type GtfsTrip } from './trips';
 
 /** The columns in which a cut would move a call to another time or place. */
 type CallColumn =
@@ -27,7 +27,7 @@ export function doubtedCall(
   const surplus =
     row.arrival_time.text().length - row.departure_time.text().length;
   const doubts: Record<CallColumn, () => boolean> = {
-    trip_id: () => beginsAnother(trip.id, evidence.trips.keys()),
+    trip_id: () => isTripDoubted(trip, own, evidence),
     stop_id: () => isLastStopDoubted(trip, evidence),
     stop_sequence: () => others.some((other) => isOutOfTurn(own, other)),
     arrival_time: () => surplus < 0,
@@ -39,7 +39,19 @@ export function doubtedCall(
   return column ? cutIn(row[column]) : null;
 }
 
-/** It is believed where the route's other trips go there, and to no longer id. */
+/** True where a trip with a longer id lacks its rows, or had the row before. */
+function isTripDoubted(
+  trip: GtfsTrip,
+  { line }: StopTime,
+  { trips, stopTimes }: Evidence,
+): boolean {
+  return [...trips.values()]
+    .filter((other) => isRunning(other) && beginsAnother(trip.id, [other.id]))
+    .map((other) => stopTimes(other).at(-1))
+    .some((last) => !last || last.line === line - 1);
+}
+
+/** Goes by the route's other trips or, where none comes this way, by missing rows. */
 function isLastStopDoubted(
   trip: GtfsTrip,
   { trips, stops, stopTimes }: Evidence,
@@ -56,7 +68,10 @@ function isLastStopDoubted(
     .map(stopIdsOf)
     .filter((ids) => before.every((id, index) => id === ids[index]))
     .flatMap((ids) => ids[before.length] ?? []);
-  return !next.includes(last) || beginsAnother(last, next);
+  if (beginsAnother(last, next)) return true;
+  const lacksRows = (each: GtfsTrip): boolean =>
+    isRunning(each) && stopTimes(each).length === 0;
+  return !next.includes(last) && [...trips.values()].some(lacksRows);
 }
 
 /** True where `own` is numbered no later than a call that it may follow. */

@@ -3,7 +3,8 @@ import type { Fault } from './notes';
 
 /*
  * A file that is cut in a row's last cell looks like one saved without a final
- * line break. Such a cell is doubted only where a longer one would make sense.
+ * line break, which is far commoner. So such a cell is doubted only where a longer
+ * one would make sense, and the rest of the feed speaks for it.
  */
 
 /** The fault of a last cell that is doubted. */

@@ -43,7 +43,7 @@ export interface GtfsTrip {
 
 export interface Trips {
   byId: Map<string, GtfsTrip>;
-  /** Drops the trip whose id ends the file, if it begins one of these. */
+  /** Drops the last row's trip, where these show that the file was cut in it. */
   doubtLast(unlistedIds: Set<string>): void;
 }
 
@@ -60,7 +60,7 @@ export async function readTrips(
   const { notes } = reading;
   const byId = new Map<string, GtfsTrip>();
   const used = new Set<Calendar | undefined>();
-  let last: { trip: GtfsTrip; fault: Fault } | undefined;
+  let doubtLast: Trips['doubtLast'] = () => {};
 
   function tripOf(cell: Cell, line: number): GtfsTrip {
     const id = cell.text();
@@ -74,13 +74,22 @@ export async function readTrips(
       fault: id ? null : cell.fault('badRow', cell.mismatch('an id')),
     };
     byId.set(id, trip);
-    if (cell.endsFile()) last = { trip, fault: cutIn(cell) };
     return trip;
   }
 
-  /** Its ids may be the start of others', so it must touch no trip. */
-  function skipCutRow({ kind, place, cause }: Fault): void {
-    notes.at(kind, place, cause);
+  /** @param known The ids that the cell may begin; by default, the unlisted trips'. */
+  function watchEnd(
+    trip: GtfsTrip,
+    cell: Cell,
+    known?: Map<string, unknown>,
+  ): void {
+    if (!cell.endsFile()) return;
+    const [id, fault] = [cell.text(), cutIn(cell)];
+    doubtLast = (unlisted) => {
+      const isCut =
+        unlisted.size > 0 && beginsAnother(id, (known ?? unlisted).keys());
+      if (isCut) trip.fault = fault;
+    };
   }
 
   await readTable(
@@ -90,7 +99,8 @@ export async function readTrips(
       essential: true,
       required: ['trip_id', 'route_id', 'service_id'],
       optional: ['trip_headsign', 'direction_id', 'shape_id'],
-      onCutRow: (_, fault) => skipCutRow(fault),
+      // Its ids may be the start of others', so it must touch no trip.
+      onCutRow: (_, { kind, place, cause }) => notes.at(kind, place, cause),
       onBadRow(row, fault) {
         const trip = tripOf(row.trip_id, fault.place.line!);
         lose(trip, routes.get(row.route_id.text()), fault.place.line);
@@ -99,10 +109,10 @@ export async function readTrips(
     },
     (row, line) => {
       const { trip_id, route_id, service_id } = row;
-      if (mayBeCut(route_id, routes)) return skipCutRow(cutIn(route_id));
-      if (mayBeCut(service_id, calendars)) return skipCutRow(cutIn(service_id));
-
       const trip = tripOf(trip_id, line);
+      watchEnd(trip, trip_id);
+      watchEnd(trip, route_id, routes);
+      watchEnd(trip, service_id, calendars);
       const route = routes.get(route_id.text());
       const calendar = calendars.get(service_id.text());
       used.add(calendar);
@@ -134,17 +144,7 @@ export async function readTrips(
     },
   );
   noteUnusedCalendars(notes, calendars, used);
-
-  function doubtLast(unlistedIds: Set<string>): void {
-    if (last && beginsAnother(last.trip.id, unlistedIds)) {
-      last.trip.fault = last.fault;
-    }
-  }
   return { byId, doubtLast };
-}
-
-function mayBeCut(cell: Cell, known: Map<string, unknown>): boolean {
-  return cell.endsFile() && beginsAnother(cell.text(), known.keys());
 }
 
 function lose(

@@ -24,6 +24,7 @@ const files = feedFiles({
         `123 1${hour}:02:10/1${hour}:02:40 {stop_sequence=130}`,
       ].join(' > '),
     })),
+    { calls: '9 20:00 > 1 20:10', trip_id: 'T' },
   ],
   services: {
     S0: onlyOn('monday'),
@@ -71,15 +72,17 @@ test.each([
     column,
   ]),
 ])(
-  '%s that ends in %s, cut at any byte, gives no wrong time',
+  '%s that ends in %s, cut at any byte before its last trip, gives no wrong time',
   async (file, column) => {
     const folder = writeFolder(files);
     const whole = (await timesIn(folder)).times;
     const text = endingIn(file, column);
     const bytes = Buffer.from(text);
     const firstRows = text.split('\n', file === 'trips.txt' ? 3 : 4).join('\n');
+    const lastRows = text.split('\n').slice(file === 'trips.txt' ? -2 : -3);
+    const lastTrip = bytes.length - Buffer.byteLength(lastRows.join('\n'));
     let reported = 0;
-    for (let end = Buffer.byteLength(firstRows); end < bytes.length; end++) {
+    for (let end = Buffer.byteLength(firstRows); end < lastTrip; end++) {
       writeFileSync(join(folder, file), bytes.subarray(0, end));
       const { times, notes } = await timesIn(folder);
       const wrong = times.filter((time) => !whole.includes(time));
@@ -88,6 +91,9 @@ test.each([
         reported++;
     }
     expect(reported).toBeGreaterThan(10);
+
+    writeFileSync(join(folder, file), text.trimEnd());
+    expect(await timesIn(folder)).toEqual({ times: whole, notes: [] });
   },
 );
 
