@@ -33,6 +33,19 @@ test('a line’s banner opens the list on that line’s advisories', async () =>
   expect(second).toHaveTextContent(/^Detour/);
 });
 
+test('a line’s banner follows the date shown', async () => {
+  serve(
+    advisory('Works', {
+      routeIds: ['green'],
+      activeFrom: '2026-10-17T07:00:00Z',
+    }),
+  );
+  await renderApp('/line/green?date=2026-10-17');
+  await screen.findByText('1 advisory on this line');
+  await tap(/^Back to/);
+  expect(screen.queryByText('1 advisory on this line')).toBeNull();
+});
+
 test('after ten silent seconds the cached list stands, with what has ended marked', async () => {
   await renderApp(SCREEN);
   await screen.findByText('Detour');

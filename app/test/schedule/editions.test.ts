@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { resetPhone } from '../nearest/fake-location';
 import { moveTo, press } from '../nearest/rider';
 import { NOW } from '../support/metro';
-import { renderApp, resumeAfter } from '../support/render-app';
+import { renderApp, reopenApp, resumeAfter } from '../support/render-app';
 import { tap } from '../support/rider';
 
 jest.mock('expo-location', () =>
@@ -65,3 +66,41 @@ test('a gap is foretold, and its dates say when the schedule resumes', async () 
     'Schedule has a gap after Fri 23 OctSync',
   );
 });
+
+test.each([
+  ['2026-10-14', 'Old', 'New'],
+  ['2026-11-02', 'New', 'Old'],
+])(
+  'on %s, Nearest and Station Info offer only the %s stop',
+  async (date, own, other) => {
+    const moved = ({ feeds: [feed] }, name: string, stop_lat: number) => ({
+      feeds: [
+        {
+          ...feed,
+          trips: [`${name} 13:00 > M${name} 13:30 > B 14:00`],
+          stops: {
+            [name]: { stop_lat },
+            [`M${name}`]: { stop_name: 'Mill', stop_lat: stop_lat + 0.01 },
+          },
+        },
+      ],
+    });
+    const [first, second] = metro.builds;
+    const builds = [moved(first, 'Old', 34), moved(second, 'New', 34.001)];
+    await renderApp('/stations', {
+      metro: { builds, now: NOW },
+      now: `${date}T19:00Z`,
+    });
+    await press('Nearest');
+    await moveTo({ latitude: 34, longitude: -118 });
+    expect(screen.queryAllByText(own)).not.toEqual([]);
+    expect(screen.queryAllByText(other)).toEqual([]);
+
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await reopenApp('/station/station:MNew');
+    await tap(/^Walking/);
+    expect(openURL).toHaveBeenLastCalledWith(
+      expect.stringMatching(own === 'Old' ? /=34\.01\D/ : /=34\.011\D/),
+    );
+  },
+);

@@ -1,5 +1,5 @@
 export { adapterSlot } from './adapter-slot';
-export { backend, fetchJson, type Backend } from './backend';
+export { backend, fetchAnswer, fetchJson, type Backend } from './backend';
 export { causeText, logCause, onDevice } from './causes';
 export { currentInstant } from './clock';
 export type { Attempt, Failure } from './failure';

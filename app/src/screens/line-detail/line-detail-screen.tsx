@@ -81,7 +81,7 @@ function LineDetail({
               subtitle={dotted(longNameText(line), line.agency.name)}
               action={<FavoriteStar target={{ kind: 'line', line }} />}
             />
-            <AdvisoryBanner line={line} />
+            <AdvisoryBanner line={line} date={moment.date} />
             <ZoneNote />
             <Segments
               label={t('lines.direction')}

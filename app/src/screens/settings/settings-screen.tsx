@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
-import { openBrowserAsync } from 'expo-web-browser';
 import Globe from 'lucide-react-native/icons/globe';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTimetable } from '@/core/database';
-import { logCause } from '@/core/domain';
-import { copyDetails } from '@/core/failures';
 import { links } from '@/core/links';
-import { showNotice } from '@/core/notice';
+import { openWebPage } from '@/core/open-web-page';
 import { t } from '@/core/strings';
 import {
   Card,
@@ -23,16 +20,6 @@ import { MapDownloads } from '@/features/maps';
 import { SyncSection } from '@/features/sync';
 
 const WEB_ADDRESS = /^https?:\/\//i;
-
-function openWebsite(url: string): void {
-  // In a browser, the site could otherwise steer the app's own tab.
-  openBrowserAsync(url, { windowFeatures: { noopener: true } }).catch(
-    (cause) => {
-      logCause(cause, 'website');
-      showNotice(t('settings.websiteFailed'), copyDetails(cause));
-    },
-  );
-}
 
 export function SettingsScreen(): ReactNode {
   const { name, website, sample, feeds } = useTimetable().header;
@@ -53,7 +40,7 @@ export function SettingsScreen(): ReactNode {
             <Row
               leading={<RoundIcon icon={Globe} />}
               title={t('settings.website')}
-              onPress={() => openWebsite(website)}
+              onPress={() => openWebPage(website)}
             />
           )}
         </View>

@@ -6,8 +6,7 @@ import {
   type Advisory,
 } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
-import { currentInstant, type Attempt } from '@/core/domain';
-import { fetchAnswer } from '@/core/domain/backend';
+import { currentInstant, fetchAnswer, type Attempt } from '@/core/domain';
 
 export interface AdvisoryList {
   advisories: Advisory[];

@@ -12,8 +12,8 @@ import { useAdvisories } from './use-advisories';
 
 interface AdvisoryBannerProps {
   line: Line;
-  /** The date that the screen shows. Today by default. */
-  date?: IsoDate;
+  /** The date that the screen shows. */
+  date: IsoDate;
 }
 
 /** Absent unless an advisory is in force on the line that day. */
@@ -26,8 +26,7 @@ export function AdvisoryBanner({ line, date }: AdvisoryBannerProps): ReactNode {
     () => lineAdvisories(timetable, all ?? [], line),
     [timetable, all, line],
   );
-  const today = timetable.zone.wallTime(now).date;
-  const shown = advisoriesOn(timetable, own, date ?? today, now);
+  const shown = advisoriesOn(timetable, own, date, now);
   if (!shown[0]) return null;
   const { advisory, startsAt } = shown[0];
   return (
