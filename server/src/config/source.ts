@@ -70,7 +70,8 @@ async function open(
   const headers = { 'cache-control': 'max-age=0', ...conditions?.headers };
   const response = await fetch(url, { signal, headers: conditions && headers });
   conditions?.onAnswer(response);
-  if (response.ok || (conditions && response.status === 304)) {
+  const asked = Object.keys(conditions?.headers ?? {}).length > 0;
+  if (response.ok || (asked && response.status === 304)) {
     return response.body ?? [];
   }
   await response.body?.cancel();

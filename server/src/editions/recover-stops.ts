@@ -21,7 +21,8 @@ export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
         code: code ?? '',
         position: placed ? { lat, lon } : null,
         entrances: own.map((each) => ({ lat: each.lat, lon: each.lon })),
-      } as ParentStation;
+        wheelchair: stop.wheelchair,
+      };
     },
     { getCacheKey: parentKey },
   );

@@ -12,7 +12,10 @@ import {
 import type { NoteKind } from './notes';
 import type { Reading } from './table';
 
-export interface ParentStation extends Location {
+export interface ParentStation extends Omit<
+  Location,
+  'type' | 'parentId' | 'platform'
+> {
   feed: number;
   entrances: Point[];
 }

@@ -4,6 +4,7 @@ import type { FeedSource } from '../config/config';
 import { isUrl } from '../config/source';
 import { readEdition, type Edition } from '../editions/edition';
 import type { Delivery } from '../editions/feed-editions';
+import { FeedError } from '../gtfs/feed-error';
 import { download, sweepDownloads } from './download';
 import { feedIds } from './feed-ids';
 import type { Workplace } from './scratch';
@@ -19,7 +20,6 @@ export async function takeDeliveries(
 ): Promise<Delivery[]> {
   const ids = feedIds(feeds);
   const sources = feeds.map(({ source }) => [source].flat());
-  await sweepDownloads(workplace.out, sources.flat());
   const fetched = await Promise.all(
     sources.map((own, feed) =>
       Promise.allSettled(
@@ -44,6 +44,11 @@ export async function takeDeliveries(
       deliveries.push({ id, editions: [], error: error as Error });
     }
   }
+  // A host would go on vouching for a download that arrived damaged.
+  const sound = sources.filter(
+    (_, feed) => !(deliveries[feed]!.error instanceof FeedError),
+  );
+  await sweepDownloads(workplace.out, sound.flat());
   return deliveries;
 }
 

@@ -122,6 +122,21 @@ test("an id that is reused across town means each date's own stop", async () => 
   expect(await stopsOf(after, mill)).toMatchObject([{ id: 'A@2026-03-01' }]);
 });
 
+test("favourites hold when their feed's id changes", async () => {
+  const { buildAll, open } = operator();
+  const tram = { ...MARCH, id: 'tram', trips: ['C 08:00 > D 08:10'] };
+  await buildAll('2026-03-01', { secret: MARCH, tram });
+  const before = await open();
+  await buildAll('2026-03-02', { 'transit.example': MARCH, tram });
+  const after = await open();
+  const station = stationRef(await findStation(before, 'secret:A'));
+  const line = lineRef(findLine(before, 'secret:R'));
+  expect((await rematchStation(after, station, 'bus')).id).toBe(
+    'transit.example:A',
+  );
+  expect(rematchLine(after, line).id).toBe('transit.example:R');
+});
+
 test('a stop of one edition is nearest only while that runs', async () => {
   const { after } = await twoEditions(
     { trips: ['Old 24:10 > B 24:20'] },

@@ -94,6 +94,18 @@ describe('a feed at a URL', () => {
     expect(statuses).toEqual([200, 304, 200, 304, 304]);
   });
 
+  test('is asked for afresh after a damaged download', async () => {
+    const bytes = readFileSync(zipFeed(BUS_ONLY));
+    const bodies = [bytes.subarray(0, 99), bytes];
+    const url = await publisher(({ headers }, response) =>
+      response
+        .writeHead(headers['if-none-match'] ? 304 : 200, { etag: '"1"' })
+        .end(bodies.shift()),
+    );
+    await expect(from(url)).rejects.toThrow('cut off or damaged');
+    expect((await from(url)).status).toBe('published');
+  });
+
   test('leaves its key in no file and no message', async () => {
     const bytes = readFileSync(zipFeed(BUS_ONLY));
     const url = await publisher((_, response) =>
