@@ -38,6 +38,6 @@ test('a build that outgrows its container stops, and leaves the published versio
   expect(stderr.trim().split('\n').at(-1)).toBe(
     'error: The build was stopped: it went over the limit of 180 MB of memory.',
   );
-  expect(readdirSync(out)).toEqual(['db', 'maps']);
+  expect(readdirSync(out)).toEqual(['.editions', 'db', 'maps']);
   expect(contentsOf(out)).toEqual(before);
 });
