@@ -1,7 +1,6 @@
 import { DERIVED_STATION, idsOn, qualifiedId } from '../format/ids';
 import type { Station, StationStops } from '../network/station';
-import { stationsByRow } from '../tables/stations';
-import { stopNamed } from '../tables/stop-ids';
+import { stopNamed, type NamedStop } from '../tables/stop-ids';
 import { stopsOf } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import type { IsoDate } from '../time/dates';
@@ -10,7 +9,7 @@ async function lookUp(
   timetable: Timetable,
   id: string,
   date: IsoDate | undefined,
-): Promise<{ station: Station; stopRow: number | null } | undefined> {
+): Promise<[named: NamedStop, asId: string] | undefined> {
   const { feeds } = timetable.header;
   const derived = id.startsWith(DERIVED_STATION);
   for (const own of derived ? [id, id.slice(DERIVED_STATION.length)] : [id]) {
@@ -18,15 +17,12 @@ async function lookUp(
       const prefix = qualifiedId(feeds, feed, '');
       if (!own.startsWith(prefix)) continue;
       for (const each of idsOn(feeds, own, date)) {
-        const rows = await stopNamed(
+        const named = await stopNamed(
           timetable,
           feed,
           each.slice(prefix.length),
         );
-        if (!rows) continue;
-        const stations = await stationsByRow(timetable, [rows.station]);
-        const stopRow = own === id ? rows.stop : null;
-        return { station: stations.get(rows.station)!, stopRow };
+        if (named) return [named, own === id ? each : id];
       }
     }
   }
@@ -43,7 +39,7 @@ export async function findStation(
   id: string,
   date?: IsoDate,
 ): Promise<Station | undefined> {
-  return (await lookUp(timetable, id, date))?.station;
+  return (await lookUp(timetable, id, date))?.[0].station;
 }
 
 /** A stop's id gives that stop, and a station's all of its stops. */
@@ -54,8 +50,8 @@ export async function findStops(
 ): Promise<StationStops | undefined> {
   const found = await lookUp(timetable, id, date);
   if (!found) return undefined;
-  const { station, stopRow } = found;
+  const [{ station, stopRow }, asId] = found;
   const stops = await stopsOf(timetable, station);
-  const asked = stops.filter(({ row }) => row === stopRow);
+  const asked = stops.filter((s) => s.id === asId || s.row === stopRow);
   return { station, stops: asked.length > 0 ? asked : stops };
 }

@@ -1,25 +1,39 @@
+import type { StopAliasRow } from '../format/rows';
+import type { Station } from '../network/station';
+import { selectStations } from './stations';
 import type { Timetable } from './timetable';
 
-/** The rows that a feed's own id leads to. */
+const NAMED = 'feed = ? AND (sourceId = ? OR parentId = ?)';
+
+/** Where a feed's own id leads. */
 export interface NamedStop {
-  station: number;
-  /** Null where the id is a parent station's. */
-  stop: number | null;
+  station: Station;
+  /** Set where it is an earlier edition's id for one stop. */
+  stopRow?: number;
 }
 
-const among = (table: string, row: string): string =>
-  `SELECT (SELECT station FROM stop WHERE id = named.${row}) AS station,
-     iif(sourceId = ?, ${row}, NULL) AS stop
-   FROM ${table} AS named WHERE feed = ? AND (sourceId = ? OR parentId = ?)`;
-
-/** SQLite reads the aliases only where no stop has the id. */
-const QUERY = `${among('stop', 'id')} UNION ALL ${among('stop_alias', 'stop')} LIMIT 1`;
-
+/** By a stop's id or a parent station's, in any edition. */
 export async function stopNamed(
-  { sql }: Timetable,
+  timetable: Timetable,
   feed: number,
   sourceId: string,
 ): Promise<NamedStop | undefined> {
-  const params = [sourceId, feed, sourceId, sourceId];
-  return (await sql.all<NamedStop>(QUERY, [...params, ...params]))[0];
+  const named = [feed, sourceId, sourceId];
+  const stationOf = (stop: string, params = named): Promise<Station[]> =>
+    selectStations(
+      timetable,
+      `WHERE id = (SELECT station FROM stop WHERE ${stop})`,
+      params,
+    );
+  const [station] = await stationOf(NAMED);
+  if (station) return { station };
+
+  const query = `SELECT * FROM stop_alias WHERE ${NAMED} LIMIT 1`;
+  const [alias] = await timetable.sql.all<StopAliasRow>(query, named);
+  return (
+    alias && {
+      station: (await stationOf('id = ?', [alias.stop]))[0]!,
+      stopRow: alias.sourceId === sourceId ? alias.stop : undefined,
+    }
+  );
 }
