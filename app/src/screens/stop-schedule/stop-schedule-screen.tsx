@@ -4,7 +4,7 @@ import {
   type Line,
 } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
@@ -40,7 +40,8 @@ export function StopScheduleScreen(): ReactNode {
   return <Unanswered title={title} query={query} missing={MISSING_STOP} />;
 }
 
-function StopSchedule({
+// The filter's query settles after the first render, most often on the same line.
+const StopSchedule = memo(function StopSchedule({
   stopCalls,
   mode,
   line,
@@ -96,4 +97,4 @@ function StopSchedule({
       />
     </Screen>
   );
-}
+});

@@ -5,6 +5,7 @@ import {
   type Line,
   type StopCalls,
 } from '@offline-transit/timetable/queries';
+import { useTimetable } from '@/core/database';
 import { useLinkParams } from '@/core/use-link-params';
 import { useLinkedQuery } from '@/core/use-linked-query';
 
@@ -13,7 +14,9 @@ export function useLineFilter(
   stopCalls: StopCalls | undefined,
 ): Line | undefined {
   const { line: id = '' } = useLinkParams();
-  const { data: linked } = useLinkedQuery<Line>(['line-filter'], {
+  // Until the query answers, the screen would show every line.
+  const atOnce = findLine(useTimetable(), id);
+  const { data: linked = atOnce } = useLinkedQuery<Line>(['line-filter'], {
     ids: { line: id },
     find: async (timetable) => findLine(timetable, id),
     rematch: async (timetable, line) => rematchLine(timetable, lineRef(line)),
