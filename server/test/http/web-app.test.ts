@@ -39,12 +39,15 @@ test.each([
   expect(response.headers.get('x-content-type-options')).toBe('nosniff');
 });
 
-test.each(['/_expo/old.js', '/favicon.ico', '/db/other', '/maps/tram.png'])(
-  '%s is not found',
-  async (path) => {
-    expect((await fetch(url + path)).status).toBe(404);
-  },
-);
+test.each([
+  '/_expo/old.js',
+  '/favicon.ico',
+  '/db/other',
+  '/maps/tram.png',
+  '/.editions/index.json',
+])('%s is not found', async (path) => {
+  expect((await fetch(url + path)).status).toBe(404);
+});
 
 test('hashed scripts are compressed and kept; the service worker is not kept', async () => {
   const script = await fetch(`${url}/${SCRIPT}`);
