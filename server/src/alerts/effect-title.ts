@@ -1,5 +1,6 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
+import { joinedBy } from '../compile/order';
 import type { Match } from './selector-match';
 
 const { Effect } = realtime.Alert;
@@ -27,8 +28,8 @@ export function effectTitle(
   matches: readonly Match[],
 ): string {
   // Each service has its own stops, and those with the same share a phrase.
-  const services = groupsOf(matches, (match) => serviceText([match]));
-  const phrases = groupsOf(services, (own) => [
+  const services = joinedBy(matches, (match) => serviceText([match]));
+  const phrases = joinedBy(services, (own) => [
     stopsText(own),
     !!own[0]!.selector.someTrips,
     namesText(own) === '',
@@ -96,8 +97,4 @@ function listText(names: Name[]): string {
   if (all.length <= MOST_NAMES) return LIST.format(all);
   const shown = all.slice(0, MOST_NAMES - 1);
   return LIST.format([...shown, `${all.length - shown.length} more`]);
-}
-
-function groupsOf<T>(items: readonly T[], key: (item: T) => unknown): T[][] {
-  return Object.values(groupBy(items, (item) => JSON.stringify(key(item))));
 }

@@ -32,7 +32,7 @@ export interface TripStopTimes {
 }
 
 /** A key that is equal exactly when the numbers are. */
-function keyOf({ buffer, byteOffset, byteLength }: Int32Array): string {
+export function keyOf({ buffer, byteOffset, byteLength }: Int32Array): string {
   return Buffer.from(buffer, byteOffset, byteLength).toString('latin1');
 }
 

@@ -16,6 +16,9 @@ export function commonest(texts: string[]): string | undefined {
 }
 
 /** In the order met. As JSON, no feed's text is a special key of an object. */
-export function joinedBy<T>(items: T[], keyOf: (item: T) => unknown): T[][] {
+export function joinedBy<T>(
+  items: readonly T[],
+  keyOf: (item: T) => unknown,
+): T[][] {
   return Object.values(groupBy(items, (item) => JSON.stringify([keyOf(item)])));
 }

@@ -1,6 +1,6 @@
 import { inRuns, joinRuns } from '@offline-transit/timetable/time';
 import { memoize, range, sortBy, uniq } from 'es-toolkit';
-import type { Call, Timing } from '../compile/deduplicator';
+import { keyOf, type Call, type Timing } from '../compile/deduplicator';
 import type { RoutePattern } from '../compile/feed-trips';
 import type { JoinedFeed } from '../compile/joined-feed';
 import { sharedServices, type Services } from '../compile/services';
@@ -66,7 +66,7 @@ function joinedNetwork(
   const shapeIds = new IdSpace();
   const shapes = new Map<string, () => ReturnType<Shapes>>();
   const sameTiming = memoize((timing: Timing) => timing, {
-    getCacheKey: (timing) => timing.join(),
+    getCacheKey: keyOf,
   });
   const timingOf = memoize((timing: Timing) => sameTiming(timing));
   let routePatterns: RoutePattern[] = [];

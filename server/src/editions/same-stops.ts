@@ -1,4 +1,4 @@
-import { foldWords } from '@offline-transit/timetable/format';
+import { nameKey } from '@offline-transit/timetable/format';
 import { metresBetween } from '@offline-transit/timetable/geo';
 import { memoize, sortBy, uniq } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
@@ -38,10 +38,10 @@ export function sameStops(
 
 function pairsOf(earlier: GtfsStop[], later: GtfsStop[]): Pair[] {
   if (later.length === 0) return [];
-  const nameKey = memoize((name: string) => foldWords(name).sort().join(' '));
+  const wordsOf = memoize(nameKey);
   const keysOf = ({ id, code, name }: GtfsStop): string[] => [
     `id ${id}`,
-    `name ${nameKey(name)}`,
+    `name ${wordsOf(name)}`,
     ...(code ? [`code ${code}`] : []),
   ];
   const withKey = memoize<(key: string) => GtfsStop[]>(() => []);
@@ -56,7 +56,7 @@ function pairsOf(earlier: GtfsStop[], later: GtfsStop[]): Pair[] {
     const metres = a.placed && b.placed ? metresBetween(a, b) : MOVED_M;
     const id = a.id === b.id;
     const code = a.code !== '' && a.code === b.code;
-    const name = nameKey(a.name) === nameKey(b.name);
+    const name = wordsOf(a.name) === wordsOf(b.name);
     if (metres > (id || (code && name) ? MOVED_M : BESIDE_M)) return [];
     const differences = [metres <= UNMOVED_M, name, id, code]
       .map((equal) => (equal ? 0 : 1))

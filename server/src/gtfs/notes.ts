@@ -78,11 +78,6 @@ export class Notes {
 
   constructor(private readonly feed: string) {}
 
-  /** For what has no place in a file. */
-  add(kind: NoteKind, example: string, count = 1): void {
-    this.at(kind, {}, example, count);
-  }
-
   /** The example that is kept is the first in its file, else the least. */
   at(kind: NoteKind, place: Place, example: string, count = 1): void {
     if (!this.tallies.has(kind)) this.tallies.set(kind, new Map());

@@ -36,3 +36,8 @@ export function foldTokens(text: string): string[][] {
     .map(foldWords)
     .filter((words) => words.length > 0);
 }
+
+/** Equal for names with the same words, in any order. */
+export function nameKey(name: string): string {
+  return foldWords(name).sort().join(' ');
+}

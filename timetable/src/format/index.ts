@@ -1,5 +1,5 @@
 // What the compiler needs to write a schedule file.
-export { foldWords } from './fold';
+export { foldWords, nameKey } from './fold';
 export * from './header';
 export { editionId, qualifiedId, stationId } from './ids';
 export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';

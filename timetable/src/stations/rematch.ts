@@ -2,7 +2,7 @@ import type { Mode } from '../format/modes';
 import { foldCode } from '../format/search-keys';
 import { metresBetween, type Point } from '../geo/distance';
 import type { Station } from '../network/station';
-import { foldWords } from '../format/fold';
+import { nameKey } from '../format/fold';
 import { stationsMatching } from '../tables/station-search';
 import { stopsOf } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
@@ -25,10 +25,6 @@ export function stationRef(station: Station): StationRef {
   const { id, name, code, placed } = station;
   const { lat, lon } = placed ? station : { lat: 0, lon: 0 };
   return { id, name, code, lat, lon };
-}
-
-function nameKey(name: string): string {
-  return foldWords(name).sort().join(' ');
 }
 
 type Label = Pick<Station, 'name' | 'code'>;
