@@ -1,6 +1,7 @@
 // Opening a schedule, and every question that it answers.
 export { coverageOf, servesFully, type Coverage } from './calendar/coverage';
 export { gapAround, type ListedCoverage } from './calendar/listed-coverage';
+export * from './calendar/tonight';
 export { serviceDayDepartures, type Departure } from './departures/service-day';
 export {
   feedsOf,
