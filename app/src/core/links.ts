@@ -6,6 +6,8 @@ export interface ScheduleLink {
   mode: Mode;
   /** A line's id, to start with its filter on. */
   line?: string;
+  /** With `line`: the one of its directions to start with. */
+  direction?: 0 | 1;
   date?: IsoDate;
   /** `HH:MM`. */
   time?: string;
@@ -40,8 +42,12 @@ export const links = {
   line: (id: string): Href => link('/line/[id]', { id }),
   station: (id: string, mode: Mode): Href =>
     link('/station/[id]', { id, mode }),
-  schedule: (id: string, options: ScheduleLink): Href =>
-    link('/schedule/[id]', { id, ...options }),
+  schedule: (id: string, { direction, ...options }: ScheduleLink): Href =>
+    link('/schedule/[id]', {
+      id,
+      ...options,
+      direction: direction?.toString(),
+    }),
   trip: (trip: { tripId: string; serviceDate: IsoDate }): Href =>
     link('/trip/[id]', { id: trip.tripId, date: trip.serviceDate }),
   route: (from: string, to: string): Href => link('/route', { from, to }),

@@ -126,7 +126,7 @@ test('two directions that go the same way from here are one group, with one last
   ]);
 });
 
-test('groups are ordered by next departure, and those that have ended come last', async () => {
+test('groups are in the order of the lines, also once one has ended', async () => {
   const trips = [
     { calls: 'A 06:00 > B 06:10', route_id: '1' },
     { calls: 'A 07:00 > B 07:10', route_id: '2' },
@@ -134,8 +134,8 @@ test('groups are ordered by next departure, and those that have ended come last'
     { calls: 'A 13:00 > B 13:10', route_id: '3' },
   ];
   expect(await groupsAt('A', { trips }, `${WEDNESDAY} 12:00`)).toEqual([
-    '3: B',
-    '2: B',
     '1: B',
+    '2: B',
+    '3: B',
   ]);
 });

@@ -28,8 +28,8 @@ describeShared('Montpellier', () => {
   });
 
   test("at 00:30 on Sunday, tonight's last is 02:26", async () => {
-    const { overnightLast } = await trams(COMEDIE, '2026-01-25 00:30');
-    expect(rider.moment(overnightLast)).toBe('2026-01-25 02:26');
+    const { ends } = await trams(COMEDIE, '2026-01-25 00:30');
+    expect(rider.moment(ends.last)).toBe('2026-01-25 02:26');
   });
 
   test("line 2's 21:32 to Sablassou is not the line's last", async () => {

@@ -45,30 +45,49 @@ export async function loadStopCalls(
       const stop = stops.find(({ row }) => row === call.stopRow)!;
       return Object.assign(call, { group, stop });
     });
-  await tellApart(timetable, calls.filter(canBoard));
+  const leaving = calls.filter(canBoard);
+  await tellApart(timetable, leaving);
+  orderGroups([...groups.values()], leaving);
   const lines = [...new Set(calls.map((call) => call.pattern.line))];
   return { timetable, station, stops, calls, lines };
 }
 
-/** The same calls, of one line alone. */
-export function onlyLine(all: StopCalls, line: Line): StopCalls {
-  const calls = all.calls.filter((call) => call.pattern.line === line);
+/** By line and direction, and then the destination of most trips first. */
+function orderGroups(groups: HeadsignGroup[], leaving: StopCall[]): void {
+  const trips = groups.map(() => 0);
+  for (const { group, pattern } of leaving) {
+    trips[group.order]! += pattern.trips.count;
+  }
+  groups
+    .sort(
+      (a, b) =>
+        directionKey(a) - directionKey(b) || trips[b.order]! - trips[a.order]!,
+    )
+    .forEach((group, order) => (group.order = order));
+}
+
+/** The same calls, of one line alone and perhaps of one direction. */
+export function onlyLine(
+  all: StopCalls,
+  line: Line,
+  direction?: 0 | 1,
+): StopCalls {
+  const calls = all.calls.filter(
+    ({ group }) =>
+      group.line === line && group.direction === (direction ?? group.direction),
+  );
   return { ...all, calls, lines: [line] };
 }
 
-/** Where the vehicles from some stops go, busiest first by line. */
+/** Where the vehicles from these stops go, on any date, in order. */
 export function groupsLeaving(
-  { calls }: StopCalls,
-  stops: readonly Stop[],
+  { calls, stops: all }: StopCalls,
+  stops: readonly Stop[] = all,
 ): HeadsignGroup[] {
-  const trips = new Map<HeadsignGroup, number>();
-  for (const { group, stop, pattern } of calls.filter(canBoard)) {
-    if (!stops.includes(stop)) continue;
-    trips.set(group, (trips.get(group) ?? 0) + pattern.trips.count);
-  }
-  return [...trips.keys()].sort(
-    (a, b) => a.line.row - b.line.row || trips.get(b)! - trips.get(a)!,
-  );
+  const groups = calls
+    .filter((call) => canBoard(call) && stops.includes(call.stop))
+    .map(({ group }) => group);
+  return [...new Set(groups)].sort((a, b) => a.order - b.order);
 }
 
 /** The feeds that the calls come from. */

@@ -45,6 +45,11 @@ export function minutesBetween(from: Instant, to: Instant): number {
   return (startOfMinute(to) - startOfMinute(from)) / MINUTE;
 }
 
+/** The current minute still counts as to come. */
+export function hasLeft(at: Instant, now: Instant): boolean {
+  return minutesBetween(now, at) < 0;
+}
+
 /** "4 min", "1 h 20 min". */
 export function durationText(total: number): string {
   const [hours, minutes] = [Math.floor(total / 60), total % 60];

@@ -1,5 +1,6 @@
 export { Banner, type BannerProps } from './banner';
 export { Button, IconButton, type ButtonProps } from './button';
+export { ClockTime, TimedText } from './clock-time';
 export { DottedStop } from './dotted-stop';
 export { DownloadProgress } from './download-progress';
 export { EmptyState, ReadFailed } from './empty-state';
@@ -15,8 +16,9 @@ export {
   Section,
   useListFoot,
 } from './layout';
-export { LineChip, LineChips, LineIcon } from './line-chip';
+export * from './line-chip';
 export { MODE_ICONS, ModeSwitch } from './mode-switch';
+export { Note } from './note';
 export { NoticeHost } from './notice';
 export { MomentPicker } from './pickers/moment-picker';
 export { Chevron, RoundIcon, Row } from './row';
@@ -25,6 +27,7 @@ export {
   EditionNote,
   NotCovered,
   SYNC,
+  UnusualNote,
   ZoneNote,
 } from './schedule-notes';
 export { SearchCard } from './search-card';
@@ -37,4 +40,4 @@ export { TitleCard, goBack } from './title-card';
 export { WorkBar } from './work-bar';
 export { List } from './list';
 export { Unanswered } from './unanswered';
-export { GroupLabel } from './group-label';
+export * from './group-label';

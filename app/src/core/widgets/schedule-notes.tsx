@@ -2,9 +2,11 @@ import {
   coverageOf,
   type Coverage,
   type ListedCoverage,
+  type UnusualDay,
 } from '@offline-transit/timetable/queries';
 import { addDays, type IsoDate } from '@offline-transit/timetable/time';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
@@ -42,7 +44,7 @@ export function ZoneNote(): ReactNode {
   const deviceOffset = -60 * new Date(now * 1000).getTimezoneOffset();
   if (deviceOffset === format.zone.offsetAt(now)) return null;
   return (
-    <Banner
+    <Note
       icon={Globe}
       text={t('time.zoneNote', { zone: name, clock: format.time(now) })}
     />
@@ -59,6 +61,21 @@ export function EditionNote({
   if (!editionStart || addDays(editionStart, NEW_FOR_DAYS) < today) return null;
   const date = dayAndMonth(editionStart, 'long');
   return <Note icon={Calendar} text={t('time.newEdition', { date })} />;
+}
+
+/** Says that a date's service is not that weekday's usual one. */
+export function UnusualNote({
+  unusual,
+  date,
+}: {
+  unusual: UnusualDay | false | undefined;
+  date: IsoDate;
+}): ReactNode {
+  if (!unusual) return null;
+  const { departures: count, usualDepartures: usual } = unusual;
+  const key = count === usual ? 'time.unusualTimes' : 'time.unusualCount';
+  const text = t(key, { weekday: weekdayText(date), count, usual });
+  return <Note icon={CalendarClock} tone="warning" text={text} />;
 }
 
 /** Says whose times are missing or thin, beside those that are shown. */

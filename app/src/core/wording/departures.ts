@@ -1,6 +1,7 @@
 import type {
   Departure,
   HeadsignGroup,
+  ListedDeparture,
 } from '@offline-transit/timetable/queries';
 import { MINUTE } from '@offline-transit/timetable/time';
 import { destinationText, lineName } from './places';
@@ -41,13 +42,17 @@ export function requestRemark({ pickup }: Departure): Remark | false {
   return !!text && { kind: 'warning', text };
 }
 
-/** A short working is only the first or last to its own destination. */
+/**
+ * A short working is only the first or last to its own destination. A line
+ * that runs all night has no last to warn of.
+ */
 export function endRemark(
   end: 'first' | 'last',
-  departure: Departure,
+  departure: ListedDeparture,
 ): Remark | false {
   return (
-    departure[end] && {
+    departure[end] &&
+    !(end === 'last' && departure.runsOn) && {
       kind: end === 'first' ? 'good' : 'danger',
       text: departure[`${end}OfLine`]
         ? t(`schedule.${end}OfDay`)

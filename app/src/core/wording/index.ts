@@ -1,4 +1,5 @@
 export * from './coverage';
 export * from './departures';
+export * from './ends';
 export * from './places';
 export * from './spans';

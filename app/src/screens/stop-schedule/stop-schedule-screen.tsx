@@ -54,8 +54,8 @@ const StopSchedule = memo(function StopSchedule({
     [stopCalls, line],
   );
   const schedule = useMemo(
-    () => stopSchedule(filtered, moment.at),
-    [filtered, moment.at],
+    () => stopSchedule(filtered, moment.when),
+    [filtered, moment.when],
   );
 
   const top = (

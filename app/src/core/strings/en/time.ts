@@ -8,6 +8,8 @@ export const time = {
   pm: 'PM',
   today: 'Today',
   now: 'Now',
+  fromFirst: 'From first',
+  left: 'left',
   backToNow: 'Back to now',
   backToToday: 'Back to today',
   date: 'Date',
@@ -39,6 +41,8 @@ export const time = {
   lastNight: 'No times are known after {{weekday}}’s service.',
   feedLastNight:
     'No times for {{names}} are known after {{weekday}}’s service.',
+  unusualCount: 'Not a usual {{weekday}}: {{count}} departures, not {{usual}}.',
+  unusualTimes: 'Not a usual {{weekday}}: some times differ.',
   newEdition: 'New timetable from {{date}}',
   thin: 'Little or no service is published for this date by {{names}}. More may run than is shown.',
 } as const;

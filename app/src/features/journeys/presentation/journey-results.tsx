@@ -1,9 +1,4 @@
-import {
-  planJourneys,
-  type Journey,
-  type Mode,
-  type Station,
-} from '@offline-transit/timetable/queries';
+import type { Journey } from '@offline-transit/timetable/queries';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,15 +15,10 @@ import {
   ReadFailed,
   WorkBar,
 } from '@/core/widgets';
+import { planFrom, type JourneyEnds } from '../domain/plan-from';
 import { JourneyRow } from './journey-row';
 
-interface Ends {
-  from: Station;
-  to: Station;
-  mode: Mode;
-}
-
-interface JourneyResultsProps extends Ends {
+interface JourneyResultsProps extends JourneyEnds {
   moment: Moment;
   onChoose(journey: Journey): void;
 }
@@ -52,7 +42,7 @@ export function JourneyResults(props: JourneyResultsProps): ReactNode {
 }
 
 /** Switches to the other mode, where that serves both stations. */
-function otherMode({ from, to, mode }: Ends): Action | undefined {
+function otherMode({ from, to, mode }: JourneyEnds): Action | undefined {
   const other = from.modes.find(
     (each) => each !== mode && to.modes.includes(each),
   );
@@ -71,10 +61,10 @@ function Search({
   moment,
   onChoose,
 }: JourneyResultsProps): ReactNode {
-  const { at, date } = moment;
+  const { when, date } = moment;
   const { data: plan, error } = useTimetableQuery(
-    ['journeys', from.id, to.id, mode, at],
-    (timetable) => planJourneys(timetable, { from, to, mode, leavingAt: at }),
+    ['journeys', from.id, to.id, mode, when],
+    (timetable) => planFrom(timetable, { from, to, mode }, when),
   );
   if (error) return <ReadFailed error={error} />;
   if (!plan) return <WorkBar />;

@@ -22,7 +22,10 @@ export function endsOf(
   date: IsoDate,
 ): End[] {
   const ends = [
-    [t('schedule.lastTonight'), view.overnightLast],
+    [
+      t('schedule.lastTonight'),
+      view.ends.overnight ? view.ends.last : undefined,
+    ],
     [t('schedule.first'), view.serviceDay[0]],
     [t('schedule.last'), view.serviceDay.at(-1)],
   ] as const;

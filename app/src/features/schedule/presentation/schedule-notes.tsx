@@ -8,12 +8,13 @@ import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, type ReactNode } from 'react';
 import { t } from '@/core/strings';
-import { useTimeFormatter, weekdayText, type Moment } from '@/core/time';
+import { useTimeFormatter, type Moment } from '@/core/time';
 import {
   Banner,
   CoverageNotes,
   EditionNote,
   NotCovered,
+  UnusualNote,
   ZoneNote,
 } from '@/core/widgets';
 import { emptyText } from './schedule-words';
@@ -42,19 +43,7 @@ export function ScheduleNotes({
       <ZoneNote />
       <EditionNote coverage={coverage} />
       <CoverageNotes coverage={coverage} />
-      {unusual && (
-        <Banner
-          title={t('schedule.unusual', { weekday: weekdayText(date) })}
-          text={
-            unusual.departures === unusual.usualDepartures
-              ? t('schedule.unusualTimes')
-              : t('schedule.unusualCount', {
-                  count: unusual.departures,
-                  usual: unusual.usualDepartures,
-                })
-          }
-        />
-      )}
+      <UnusualNote unusual={unusual} date={date} />
       <NotCovered coverage={coverage} onDate={moment.setDate} />
       {coverage.covered && empty && (
         <Banner
