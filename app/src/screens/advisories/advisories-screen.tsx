@@ -1,4 +1,3 @@
-import { findLine } from '@offline-transit/timetable/queries';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -34,18 +33,18 @@ import {
 export function AdvisoriesScreen(): ReactNode {
   const { list, busy, failure } = useAdvisories();
   const format = useTimeFormatter();
-  const { line = '' } = useLinkParams();
+  const { first = '' } = useLinkParams();
   const timetable = useTimetable();
   const mode = useMode();
   const now = useNow();
   const listed = useMemo(
     () =>
       listedAdvisories(timetable, list?.advisories ?? [], {
-        line: findLine(timetable, line),
+        first: first.split('\n'),
         mode,
         now,
       }),
-    [timetable, list?.advisories, line, mode, now],
+    [timetable, list?.advisories, first, mode, now],
   );
   const refresh = (): void => void refreshAdvisories();
   return (

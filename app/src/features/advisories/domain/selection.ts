@@ -2,7 +2,6 @@
 import type { Advisory } from '@offline-transit/timetable/contract';
 import {
   MODES,
-  type Line,
   type Mode,
   type Timetable,
 } from '@offline-transit/timetable/queries';
@@ -11,43 +10,33 @@ import {
   type Instant,
   type IsoDate,
 } from '@offline-transit/timetable/time';
+import { difference } from 'es-toolkit/array/difference';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { PHASES, firstInForce, standingAt } from './periods';
-import { concernsMode, namedLines } from './subjects';
+import { concernsMode } from './subjects';
 
-export interface DatedAdvisory {
-  advisory: Advisory;
+export interface Dated {
   /** When it comes into force, or null if it is from the outset. */
   startsAt: Instant | null;
 }
 
 /** Those in force at some time on a date, earliest first. Today begins now. */
-export function advisoriesOn(
+export function advisoriesOn<T extends { advisory: Advisory }>(
   { zone }: Timetable,
-  advisories: readonly Advisory[],
+  all: readonly T[],
   date: IsoDate,
   now: Instant,
-): DatedAdvisory[] {
+): (T & Dated)[] {
   const isToday = zone.wallTime(now).date === date;
   const from = isToday ? now : zone.midnight(dayOf(date));
   const until = zone.midnight(dayOf(date) + 1);
-  const starts = advisories
-    .map((advisory) => ({ advisory, at: firstInForce(advisory, from) }))
+  const starts = all
+    .map((each) => ({ each, at: firstInForce(each.advisory, from) }))
     .filter(({ at }) => at < until);
-  return sortBy(starts, ['at']).map(({ advisory, at }) => ({
-    advisory,
+  return sortBy(starts, ['at']).map(({ each, at }) => ({
+    ...each,
     startsAt: at > from ? at : null,
   }));
-}
-
-export function lineAdvisories(
-  timetable: Timetable,
-  advisories: readonly Advisory[],
-  line: Line,
-): Advisory[] {
-  return advisories.filter((advisory) =>
-    namedLines(timetable, advisory).includes(line),
-  );
 }
 
 export interface ListedAdvisory {
@@ -57,28 +46,30 @@ export interface ListedAdvisory {
 }
 
 /**
- * The line's own, then the rest of its or the rider's mode, then the other
- * mode's. Within each, those in force come first and ended ones last.
+ * Those whose ids are `first`, then the rest of their or the rider's mode, then
+ * the other mode's. Within a mode, those in force lead and ended ones come last.
  */
 export function listedAdvisories(
   timetable: Timetable,
   advisories: readonly Advisory[],
-  { line, now, ...rider }: { line?: Line; mode: Mode; now: Instant },
+  { first, now, ...rider }: { first: string[]; mode: Mode; now: Instant },
 ): ListedAdvisory[] {
-  const { mode } = line ?? rider;
-  const own = line ? lineAdvisories(timetable, advisories, line) : [];
-  const ranked = sortBy(
-    advisories.map((advisory) => ({
+  const own = first.flatMap((id) => advisories.filter((a) => a.id === id));
+  const mode =
+    [rider.mode, ...MODES].find((each) =>
+      own.every((advisory) => concernsMode(timetable, advisory, each)),
+    ) ?? rider.mode;
+  const rest = sortBy(
+    difference(advisories, own).map((advisory) => ({
       advisory,
       otherMode: !concernsMode(timetable, advisory, mode),
-      otherLine: !own.includes(advisory),
       phase: PHASES.indexOf(standingAt(advisory, now).phase),
     })),
-    ['otherMode', 'otherLine', 'phase'],
+    ['otherMode', 'phase'],
   );
-  const opening = ranked.find(({ otherMode }) => otherMode)?.advisory;
+  const opening = rest.find(({ otherMode }) => otherMode)?.advisory;
   const other = MODES.find((each) => each !== mode);
-  return ranked.map(({ advisory }) => ({
+  return [...own, ...rest.map(({ advisory }) => advisory)].map((advisory) => ({
     advisory,
     opensMode: advisory === opening ? other : undefined,
   }));

@@ -19,11 +19,14 @@ import type { IsoDate } from '@offline-transit/timetable/time';
 import { uniq } from 'es-toolkit/array/uniq';
 
 /** An alert's ids are those of the edition that ran when it was read. */
-function dateRead({ zone }: Timetable, { fetchedAt }: Advisory): IsoDate {
+export function dateRead(
+  { zone }: Timetable,
+  { fetchedAt }: Advisory,
+): IsoDate {
   return zone.wallTime(fetchedAt).date;
 }
 
-function subjectLines(
+export function subjectLines(
   timetable: Timetable,
   subject: Subject,
   date: IsoDate,
@@ -89,7 +92,7 @@ export async function namedStations(
   return (await Promise.all(named)).flat();
 }
 
-async function subjectStation(
+export async function subjectStation(
   timetable: Timetable,
   { stopId, station: ref }: Subject,
   date: IsoDate,

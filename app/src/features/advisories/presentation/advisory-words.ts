@@ -1,7 +1,12 @@
 import type { Period } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
-import { t } from '@/core/strings';
+import { dotted, t } from '@/core/strings';
 import { dateText, type TimeFormatter } from '@/core/time';
+import type { Concern } from '../domain/concerns';
+import type { Dated } from '../domain/selection';
+
+/** More names would leave no room for the title. */
+const MOST_NAMES = 3;
 
 function momentText(format: TimeFormatter, at: Instant): string {
   return `${dateText(format.zone.wallTime(at).date)}, ${format.time(at)}`;
@@ -29,4 +34,41 @@ export function againText(
   if (!start) return undefined;
   const from = momentText(format, start);
   return t('advisories.again', { count: later.length, from });
+}
+
+function fewOf(names: readonly string[]): string {
+  const more = names.length - MOST_NAMES;
+  const few = names.slice(0, MOST_NAMES).join(', ');
+  return more > 0 ? `${few} ${t('common.moreLines', { count: more })}` : few;
+}
+
+/** Says what it is about, where that is not plain from the screen. */
+function reachText(
+  { reach, lines, stations }: Concern,
+  stationsShown: number,
+): string | false {
+  if (reach === 'stop') {
+    const names = fewOf(stations.map(({ name }) => name));
+    return stationsShown > 1 && t('advisories.at', { names });
+  }
+  const labels = fewOf(lines.map(({ label }) => label));
+  const named = { count: lines.length, labels };
+  return reach === 'line'
+    ? stationsShown === 1 && t('advisories.lines', named)
+    : stationsShown > 0 && t('advisories.elsewhere', named);
+}
+
+/** "Elsewhere on line 1 · From 22:00 · Stop closed". */
+export function concernText(
+  format: TimeFormatter,
+  concern: Concern & Dated,
+  stationsShown: number,
+): string {
+  const { startsAt, advisory } = concern;
+  return dotted(
+    reachText(concern, stationsShown),
+    startsAt !== null &&
+      t('advisories.startsAt', { time: format.time(startsAt) }),
+    advisory.title,
+  );
 }

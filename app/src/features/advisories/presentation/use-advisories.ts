@@ -33,7 +33,12 @@ export async function refreshAdvisories(): Promise<void> {
 }
 
 /** The last fetched list, which is refreshed on mounting and on resume. */
-export function useAdvisories(): Refresh & { list: AdvisoryList | null } {
+export function useAdvisoryList(): AdvisoryList | null {
   useOnResume(refreshAdvisories);
-  return { ...useRefresh(), ...useCache() };
+  return useCache((state) => state.list);
+}
+
+/** The same, with how its refresh is going. */
+export function useAdvisories(): Refresh & { list: AdvisoryList | null } {
+  return { ...useRefresh(), list: useAdvisoryList() };
 }
