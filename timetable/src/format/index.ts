@@ -3,7 +3,7 @@ export { foldWords, nameKey } from './fold';
 export * from './header';
 export { editionId, qualifiedId, stationId } from './ids';
 export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';
-export { pack, unpack, type Packed } from './packed';
+export * from './packed';
 export { packPath, unpackPath } from './paths';
 export * from './rows';
 export { FIRST_FORMAT, FORMAT_VERSION, INDEXES, TABLES } from './schema';
