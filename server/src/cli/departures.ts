@@ -2,6 +2,7 @@ import {
   findStops,
   loadStopCalls,
   stopSchedule,
+  type Departure,
   type EmptyReason,
   type HeadsignGroup,
 } from '@offline-transit/timetable/queries';
@@ -68,20 +69,34 @@ export async function departures(options: DeparturesOptions): Promise<void> {
         first: each.first,
         last: each.last,
         approximate: each.approximate,
+        tripName: each.tripName,
+        wheelchair: each.wheelchair,
+        pickup: each.pickup,
       })),
     );
   }
   printTable(
-    listed.map(({ at, group, stop, first, last, approximate }) => ({
-      Time: wallText(timetable, at),
-      Line: group.line.label,
-      To: destinationOf(group),
-      Stop: stop.id,
-      Notes: [first && 'first', last && 'last', approximate && 'approximate']
-        .filter(Boolean)
-        .join(', '),
+    listed.map((each) => ({
+      Time: wallText(timetable, each.at),
+      Line: each.group.line.label,
+      To: destinationOf(each.group),
+      Stop: each.stop.id,
+      Notes: notesOn(each).filter(Boolean).join(', '),
     })),
   );
+}
+
+function notesOn(departure: Departure): (string | false | null)[] {
+  const { first, last, approximate, pickup, tripName, wheelchair } = departure;
+  return [
+    first && 'first',
+    last && 'last',
+    approximate && 'approximate',
+    pickup === 'phone' && 'phone ahead',
+    pickup === 'driver' && 'ask the driver',
+    tripName && `trip ${tripName}`,
+    wheelchair !== null && `${wheelchair ? '' : 'no '}wheelchair access`,
+  ];
 }
 
 function destinationOf({ headsign, via, aside }: HeadsignGroup): string {

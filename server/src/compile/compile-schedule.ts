@@ -5,6 +5,7 @@ import type { CompileOptions, Compiled } from './compile-options';
 import { databaseOf } from './database';
 import { drawPatterns } from './geometry';
 import { headerOf } from './header';
+import { withLeads } from './headsign-leads';
 import type { JoinedFeed } from './joined-feed';
 import { joinLines } from './lines';
 import { patternRows } from './pattern-rows';
@@ -28,6 +29,7 @@ export function compileSchedule(
   const lines = joinLines(feeds, options.modes ?? {});
   const stations = joinStations(feeds);
   const patterns = joinPatterns(feeds, lines, stations);
+  lines.lines = withLeads(lines.lines, patterns, stations);
   const geometry = drawPatterns(feeds, patterns, stations.stationOf);
 
   options.onProgress?.('Writing the database');

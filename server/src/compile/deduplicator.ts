@@ -19,7 +19,10 @@ export interface Call {
   headsign: string;
 }
 
-/** Seconds from a trip's start: each call's departure, then each one's dwell. */
+/**
+ * Each call's departure in seconds from the trip's start, then each one's dwell,
+ * then 1 for each whose time is an estimate.
+ */
 export type Timing = Int32Array;
 
 /** A trip's calls and times. Equal calls, and equal timings, are one array. */
@@ -46,7 +49,7 @@ export function deduplicator(
   feed: GtfsFeed,
 ): (trip: GtfsTrip) => TripStopTimes | undefined {
   const { notes } = feed;
-  const scratch = new Int32Array(2 * LIMITS.callsOfTrip);
+  const scratch = new Int32Array(3 * LIMITS.callsOfTrip);
   const shared = memoize((timing: Timing) => timing.slice(), {
     getCacheKey: keyOf,
   });
@@ -103,11 +106,12 @@ export function deduplicator(
       interpolate(all);
     }
     const start = known[0]!.departure;
-    known.forEach(({ arrival, departure }, index) => {
+    known.forEach(({ arrival, departure, estimated }, index) => {
       scratch[index] = departure - start;
       scratch[known.length + index] = departure - arrival;
+      scratch[2 * known.length + index] = +estimated;
     });
-    const timing = shared(scratch.subarray(0, 2 * known.length));
+    const timing = shared(scratch.subarray(0, 3 * known.length));
     return { calls, timing, start, lead: start - all[0]!.departure };
   };
 }

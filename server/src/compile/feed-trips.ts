@@ -8,7 +8,8 @@ import {
   isRunning,
   type Frequency,
   type GtfsTrip,
-  type GtfsTripRow,
+  type TripCourse,
+  type TripDetails,
 } from '../gtfs/trips';
 import {
   deduplicator,
@@ -21,7 +22,7 @@ import { accountForFaults } from './faulty-trips';
 import { sharedServices } from './services';
 import { tripCountsOf, type TripCount } from './trip-counts';
 
-export interface Trip {
+export interface Trip extends TripDetails {
   service: Service;
   start: number;
   timing: Timing;
@@ -30,7 +31,7 @@ export interface Trip {
 }
 
 /** Trips that differ only in their times and days. */
-export interface RoutePattern extends GtfsTripRow {
+export interface RoutePattern extends TripCourse {
   calls: Call[];
   trips: Trip[];
 }
@@ -67,14 +68,14 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
     }
     const byRow = byCalls.get(calls) ?? new Map<string, RoutePattern>();
     byCalls.set(calls, byRow);
-    const rows = sortBy([...trip.tripRows], [([, row]) => keyOf(row)]);
-    for (const [calendar, row] of rows) {
-      const key = keyOf(row);
-      if (!byRow.has(key)) byRow.set(key, { ...row, calls, trips: [] });
+    const rows = sortBy([...trip.tripRows], [([, row]) => keyOf(row.course)]);
+    for (const [calendar, { course, name, wheelchair }] of rows) {
+      const key = keyOf(course);
+      if (!byRow.has(key)) byRow.set(key, { ...course, calls, trips: [] });
       const { trips } = byRow.get(key)!;
       const service = services(calendar);
       for (const [start, headway] of starts) {
-        trips.push({ service, start, timing, headway });
+        trips.push({ service, start, timing, headway, name, wheelchair });
       }
       runs.set(calendar, (runs.get(calendar) ?? 0) + starts.length);
     }
@@ -103,7 +104,7 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
   };
 }
 
-function keyOf({ route, headsign, direction, shapeId }: GtfsTripRow): string {
+function keyOf({ route, headsign, direction, shapeId }: TripCourse): string {
   return JSON.stringify([route.id, headsign, direction, shapeId]);
 }
 

@@ -1,5 +1,6 @@
 import {
   pack,
+  packRepeating,
   type CallRow,
   type Packed,
   type PatternRow,
@@ -62,6 +63,10 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
       starts: pack(trips.map(({ start }) => start)),
       timings: pack(trips.map(({ timing }) => timingIds.get(timing)!)),
       headways: packUnlessZero(trips.map(({ headway }) => headway)),
+      tripNames: trips.some(({ name }) => name)
+        ? trips.map(({ name }) => name).join('\n')
+        : null,
+      tripAccess: packRepeating(trips.map(({ wheelchair }) => wheelchair)),
     });
 
     calls.forEach(({ stop, pickup, dropOff, approximate }, at) => {
@@ -75,6 +80,7 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
         headsign: headsigns.atCalls[at]!,
         departures: pack(timings.map((timing) => timing[at]!)),
         dwells: packUnlessZero(timings.map((t) => t[calls.length + at]!)),
+        estimates: packRepeating(timings.map((t) => t[2 * calls.length + at]!)),
       });
     });
 

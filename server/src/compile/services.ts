@@ -16,9 +16,13 @@ export function sharedServices(): Services {
 }
 
 /** Counts on `removed` holding only dates of the weekly rule. */
-export function everRuns(service: Service): boolean {
+export function dayCountOf(service: Service): number {
   const weekly = sumBy(weeklyStarts(service), (day) => weeksFrom(day, service));
-  return weekly + service.added.length > service.removed.length;
+  return weekly + service.added.length - service.removed.length;
+}
+
+export function everRuns(service: Service): boolean {
+  return dayCountOf(service) > 0;
 }
 
 /** Keeps only the exceptions that change something. */

@@ -10,12 +10,13 @@ import {
   type StopRow,
 } from '@offline-transit/timetable/format';
 import { metresBetween, spherePoint } from '@offline-transit/timetable/geo';
-import { memoize, sortBy, uniqBy } from 'es-toolkit';
+import { memoize, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import type { Geometry } from './geometry';
 import type { JoinedFeed, StopAlias } from './joined-feed';
 import type { Pattern } from './patterns';
 import type { Station } from './stations';
+import { weeklyCalls } from './weekly-calls';
 
 /** Far from every rider, for apps that know nothing of `placed`. */
 const EARTH_CENTRE = { x: 0, y: 0, z: 0 };
@@ -42,6 +43,7 @@ export function stationRows(
   for (const { calls, line } of patterns) {
     for (const { stop } of calls) linesAt(stop).add(line);
   }
+  const callsAt = weeklyCalls(feeds, patterns);
   const modesOf = (served: Iterable<number>): number =>
     [...served].reduce((bits, line) => bits | MODE_BITS[lines[line]!.mode], 0);
   const stopIds = new Map(
@@ -59,6 +61,7 @@ export function stationRows(
         id,
         modes: modesOf(served),
         lines: pack([...served].sort((a, b) => a - b)),
+        calls: Math.round(sumBy(station.stops, (s) => callsAt.get(s)!)),
       };
     }),
     stop: stations.flatMap(({ stops, name }, station) =>
@@ -116,7 +119,7 @@ function entranceRows(station: Station): EntranceRow[] {
 function describe(
   station: Station,
   aliases: StopAlias[],
-): Omit<StationRow, 'id' | 'modes' | 'lines'> {
+): Omit<StationRow, 'id' | 'modes' | 'lines' | 'calls'> {
   const { publicId, name, lat, lon, parents, stops } = station;
   const all = [...parents, ...aliases];
   return {

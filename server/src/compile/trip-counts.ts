@@ -27,7 +27,8 @@ export function tripCountsOf(
     if (dropped) count.dropped++;
   }
   for (const trip of trips) {
-    for (const { route } of trip.tripRows.values()) add(route, !kept.has(trip));
+    for (const { course } of trip.tripRows.values())
+      add(course.route, !kept.has(trip));
     for (const route of trip.lostRows?.values() ?? []) add(route, true);
   }
   return sortBy([...counts.values()], [({ route }) => route?.id ?? '']);

@@ -1,11 +1,14 @@
 import {
+  columnOf,
   qualifiedId,
+  repeatingAt,
   unpack,
   unpackPath,
   type CallRow,
   type Header,
   type PatternRow,
   type Service,
+  type WheelchairCode,
 } from '@offline-transit/timetable/format';
 import { wholeTables } from '@offline-transit/timetable/queries';
 import { memoize } from 'es-toolkit';
@@ -93,21 +96,24 @@ function recoveredRoutes(
 }
 
 function tripsOf(row: PatternRow, calls: CallRow[], all: Service[]): Trip[] {
-  const columns = [
-    ...calls.map(({ departures }) => unpack(departures)),
-    ...calls.map(({ dwells }) => (dwells ? unpack(dwells) : [])),
-  ];
+  const columns = (['departures', 'dwells', 'estimates'] as const).flatMap(
+    (list) => calls.map((call) => columnOf(call[list])),
+  );
   const timingOf = memoize((timing: number) =>
-    Int32Array.from(columns, (column) => column[timing] ?? 0),
+    Int32Array.from(columns, (column) => repeatingAt(column, timing)),
   );
   const [services, ends] = [unpack(row.services), unpack(row.serviceEnds)];
   const timings = unpack(row.timings);
   const headways = row.headways ? unpack(row.headways) : [];
+  const names = row.tripNames?.split('\n') ?? [];
+  const access = columnOf(row.tripAccess);
   return unpack(row.starts).map((start, at) => ({
     service: all[services[ends.findIndex((end) => at < end)]!]!,
     start,
     timing: timingOf(timings[at]!),
     headway: headways[at] ?? 0,
+    name: names[at] ?? '',
+    wheelchair: repeatingAt(access, at) as WheelchairCode,
   }));
 }
 

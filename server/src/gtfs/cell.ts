@@ -1,3 +1,4 @@
+import type { WheelchairCode } from '@offline-transit/timetable/format';
 import type { Day } from '@offline-transit/timetable/time';
 import { BadValue, FeedError, type FeedPlace } from './feed-error';
 import { LIMITS, overLimit } from './limits';
@@ -44,6 +45,18 @@ export class Cell {
       throw this.error(overLimit(LIMITS.nameLength, 'characters in a name'));
     }
     return text && text.replace(BAD_SPACING, ' ').trim().normalize();
+  }
+
+  /** A name that the feed can do without, so one too long is only noted. */
+  optionalName(): string {
+    if (this.text().length <= LIMITS.nameLength) return this.name();
+    this.note('badOption');
+    return '';
+  }
+
+  /** Unknown, as 0, where it is blank or bad. */
+  wheelchair(): WheelchairCode {
+    return (this.optionalCode(2) ?? 0) as WheelchairCode;
   }
 
   /** NaN where it is blank or no number. */

@@ -59,7 +59,7 @@ function isLastStopDoubted(
   const stopIdsOf = (each: GtfsTrip): string[] =>
     stopTimes(each).map(({ call }) => call.stopId);
   const routeOf = ({ tripRows }: GtfsTrip): unknown =>
-    [...tripRows.values()][0]?.route;
+    [...tripRows.values()][0]?.course.route;
   const before = stopIdsOf(trip);
   const last = before.pop()!;
   if (!beginsAnother(last, stops.ids())) return false;

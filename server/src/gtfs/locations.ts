@@ -69,8 +69,7 @@ export async function readLocations(reading: Reading): Promise<{
         type: row.location_type.optionalCode(BOARDING_AREA) ?? STOP,
         parentId: row.parent_station.text(),
         position,
-        wheelchair: (row.wheelchair_boarding.optionalCode(2) ??
-          0) as WheelchairCode,
+        wheelchair: row.wheelchair_boarding.wheelchair(),
       });
     },
   );

@@ -20,7 +20,9 @@ export async function readShapes(
   /** What to say of each shape, should it turn out to have no points. */
   const faults = new Map<string, [Place, cause: string]>();
   for (const { tripRows, line } of trips) {
-    for (const { shapeId } of tripRows.values()) {
+    for (const {
+      course: { shapeId },
+    } of tripRows.values()) {
       if (groups.has(shapeId)) continue;
       groups.set(shapeId, groups.size);
       const place = { file: 'trips.txt', line, column: 'shape_id' };

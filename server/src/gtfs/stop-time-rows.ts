@@ -16,6 +16,8 @@ export interface StopTime {
   sequence: number;
   arrival: number;
   departure: number;
+  /** Its `timepoint` is 0. */
+  estimated: boolean;
   /** Along the shape, in the feed's own unit. */
   distance: number;
   line: number;
@@ -37,14 +39,16 @@ export function stopTimeRows(
 ): { add(trip: GtfsTrip, stopTime: StopTime): void; stopTimes: StopTimes } {
   const rows = new GroupedRows(trips, FIELDS);
   return {
-    add({ index }, { call, sequence, arrival, departure, distance, line }) {
-      float[0] = distance;
+    add({ index }, stopTime) {
+      const { call, estimated, sequence, arrival, departure, line } = stopTime;
+      const kind = call.index * 2 + +estimated;
+      float[0] = stopTime.distance;
       const bits = floatBits[0]!;
-      rows.add(index, [call.index, sequence, arrival, departure, bits, line]);
+      rows.add(index, [kind, sequence, arrival, departure, bits, line]);
     },
     stopTimes: ({ index }) =>
       rows.read(index, (values, at) => {
-        const call = calls[values[at]!]!;
+        const call = calls[values[at]! >> 1]!;
         floatBits[0] = values[at + 4]!;
         return {
           call,
@@ -52,6 +56,7 @@ export function stopTimeRows(
           sequence: values[at + 1]!,
           arrival: values[at + 2]!,
           departure: values[at + 3]!,
+          estimated: (values[at]! & 1) === 1,
           distance: float[0]!,
           line: values[at + 5]!,
         };

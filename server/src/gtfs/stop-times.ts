@@ -27,6 +27,7 @@ const OPTIONAL = [
   'pickup_type',
   'drop_off_type',
   'shape_dist_traveled',
+  'timepoint',
   'start_pickup_drop_off_window',
   'location_id',
   'location_group_id',
@@ -131,7 +132,17 @@ function stopTimeIn(
     row.shape_dist_traveled.note('badOption');
   }
   const distance = along >= 0 ? along : BLANK;
-  return { call, dropOff, sequence, arrival, departure, distance, line };
+  const estimated = row.timepoint.optionalCode(1) === 0;
+  return {
+    call,
+    dropOff,
+    sequence,
+    arrival,
+    departure,
+    estimated,
+    distance,
+    line,
+  };
 }
 
 function isOnDemand(row: StopTimeRow): boolean {

@@ -97,7 +97,8 @@ export async function readStops(reading: Reading): Promise<Stops> {
       name: own.name || platform?.name || parent?.name || own.code || id,
       code: own.code,
       platform: own.platform || platform?.platform || '',
-      wheelchair: own.wheelchair || parent?.wheelchair || 0,
+      wheelchair:
+        own.wheelchair || platform?.wheelchair || parent?.wheelchair || 0,
       parent,
       lat: positions[0]?.lat ?? 0,
       lon: positions[0]?.lon ?? 0,

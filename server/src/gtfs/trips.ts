@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { WheelchairCode } from '@offline-transit/timetable/format';
 import {
   noteUnusedCalendars,
   type Calendar,
@@ -10,12 +11,22 @@ import type { Fault } from './notes';
 import type { GtfsRoute } from './routes';
 import { readTable, type Reading } from './table';
 
-/** One row of trips.txt. */
-export interface GtfsTripRow {
+/** What a row of trips.txt says of the way that a trip takes. */
+export interface TripCourse {
   route: GtfsRoute;
   headsign: string;
   direction: 0 | 1 | null;
   shapeId: string;
+}
+
+/** What it says of the one vehicle. No time depends on it. */
+export interface TripDetails {
+  name: string;
+  wheelchair: WheelchairCode;
+}
+
+export interface GtfsTripRow extends TripDetails {
+  course: TripCourse;
 }
 
 export interface Frequency {
@@ -98,7 +109,13 @@ export async function readTrips(
       file: 'trips.txt',
       essential: true,
       required: ['trip_id', 'route_id', 'service_id'],
-      optional: ['trip_headsign', 'direction_id', 'shape_id'],
+      optional: [
+        'trip_headsign',
+        'direction_id',
+        'shape_id',
+        'trip_short_name',
+        'wheelchair_accessible',
+      ],
       // Its ids may be the start of others', so it must touch no trip.
       onCutRow: (_, { kind, place, cause }) => notes.at(kind, place, cause),
       onBadRow(row, fault) {
@@ -124,20 +141,24 @@ export async function readTrips(
           : route_id.note('unknownRoute');
       }
 
-      const tripRow: GtfsTripRow = {
+      const course: TripCourse = {
         route,
         headsign: row.trip_headsign.name(),
-        direction: row.direction_id.optionalCode(1) as GtfsTripRow['direction'],
+        direction: row.direction_id.optionalCode(1) as TripCourse['direction'],
         shapeId: row.shape_id.text(),
       };
+      const name = row.trip_short_name.optionalName();
+      const wheelchair = row.wheelchair_accessible.wheelchair();
       const earlier = trip.tripRows.get(calendar);
       if (!earlier) {
         if (trip.tripRows.size === 1) trip_id.note('severalServices');
-        trip.tripRows.set(calendar, tripRow);
-      } else if (isDeepStrictEqual(earlier, tripRow)) {
+        trip.tripRows.set(calendar, { course, name, wheelchair });
+      } else if (isDeepStrictEqual(earlier.course, course)) {
         trip_id.note('repeatedRow');
+        if (earlier.name !== name) earlier.name = '';
+        if (earlier.wheelchair !== wheelchair) earlier.wheelchair = 0;
       } else {
-        lose(trip, route, [tripRow, service_id.text()]);
+        lose(trip, route, [course, service_id.text()]);
         const cause = 'an earlier, different row has this id and service';
         trip.fault ??= trip_id.fault('clashingTrip', cause);
       }

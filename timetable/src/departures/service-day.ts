@@ -20,10 +20,14 @@ export interface Departure {
   group: HeadsignGroup;
   stop: Stop;
   pickup: PickDrop;
-  /** The feed gave no time here, or only a frequency. */
+  /** The feed gives no time here, an estimate or only a frequency. */
   approximate: boolean;
   /** Seconds between vehicles where only a frequency is given, else 0. */
   headway: number;
+  /** What riders know the trip by, such as a train's number. */
+  tripName: string | null;
+  /** Whether the vehicle takes a wheelchair; null where the feed does not say. */
+  wheelchair: boolean | null;
   /** Of its group, on its service day. */
   first: boolean;
   last: boolean;
@@ -62,7 +66,8 @@ export function serviceDayDepartures(
   const found: Departure[] = [];
   for (const call of stopCalls.calls) {
     if (!canBoard(call)) continue;
-    for (const trip of call.pattern.trips.runningOn(serviceDay)) {
+    const { trips } = call.pattern;
+    for (const trip of trips.runningOn(serviceDay)) {
       const at = trip.departure(call);
       found.push({
         at,
@@ -74,6 +79,8 @@ export function serviceDayDepartures(
         pickup: call.pickup,
         approximate: isApproximate(trip, call),
         headway: trip.headway,
+        tripName: trips.nameOf(trip),
+        wheelchair: trips.wheelchairOn(trip),
         first: false,
         last: false,
         firstOfLine: false,

@@ -1,6 +1,7 @@
 import { feedsAt } from '../calendar/coverage';
 import type { Feed } from '../format/header';
 import type { Mode } from '../format/modes';
+import { destinationOf } from '../network/destination';
 import type { Line } from '../network/line';
 import { canBoard, directionKey } from '../network/pattern';
 import type { StationStops, Stop } from '../network/station';
@@ -34,12 +35,17 @@ export async function loadStopCalls(
     .sort((a, b) => directionKey(a.pattern) - directionKey(b.pattern))
     .map((call): StopCall => {
       const { line, direction } = call.pattern;
-      const { headsign } = call;
-      const key = `${line.row} ${direction} ${headsign}`;
+      const key = `${line.row} ${direction} ${call.headsign}`;
       let group = groups.get(key);
       if (!group) {
-        const order = groups.size;
-        group = { order, line, direction, headsign, via: null, aside: null };
+        group = {
+          order: groups.size,
+          line,
+          direction,
+          ...destinationOf(call),
+          via: null,
+          aside: null,
+        };
         groups.set(key, group);
       }
       const stop = stops.find(({ row }) => row === call.stopRow)!;

@@ -1,18 +1,18 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { unpack } from '../format/packed';
+import type { Destination } from '../network/destination';
 import type { Line } from '../network/line';
 import type { Call } from '../network/pattern';
 import { stationsByRow } from '../tables/stations';
 import type { Timetable } from '../tables/timetable';
 
 /** A line, a direction and a headsign at one stop. */
-export interface HeadsignGroup {
+export interface HeadsignGroup extends Destination {
   /** Unique at its stop, and ascending with the order of the lines. */
   order: number;
   line: Line;
   direction: 0 | 1;
-  headsign: string;
   /** A station on the way, where another group would read the same. */
   via: string | null;
   /** The agency or long name, where another line would still read the same. */
@@ -31,7 +31,7 @@ type ByGroup = Map<HeadsignGroup, string[]>;
 function lookalikes(calls: readonly GroupCall[]): GroupCall[][] {
   const readings = groupBy(
     calls,
-    ({ group }) => `${group.line.label}\n${group.headsign}`,
+    ({ group }) => `${group.line.label}\n${group.place}\n${group.town}`,
   );
   return Object.values(readings)
     .filter((same) => same.some((call) => call.group !== same[0]!.group))

@@ -54,6 +54,22 @@ export function pack(values: readonly number[]): Packed {
   );
 }
 
+/** For codes that are mostly alike: one stands for all, and null for all 0. */
+export function packRepeating(values: readonly number[]): Packed | null {
+  if (values.some((value) => value !== values[0])) return pack(values);
+  return values[0] ? pack([values[0]]) : null;
+}
+
+/** One value of what `packRepeating` wrote. */
+export function repeatingAt(column: Column | undefined, index: number): number {
+  return column ? column.get(column.length > 1 ? index : 0) : 0;
+}
+
+/** For a list that is null where all of its values are 0. */
+export function columnOf(text: Packed | null): Column | undefined {
+  return text === null ? undefined : new Column(text);
+}
+
 export class Column {
   readonly length: number;
   private readonly width: number;

@@ -1,8 +1,13 @@
 import type { Instant } from '../time/dates';
 import type { Packed } from './packed';
 
-/** GTFS `wheelchair_boarding`: unknown, possible, not possible. */
+export { columnOf, packRepeating, repeatingAt } from './packed';
+
+/** GTFS wheelchair access, of a stop or a trip: unknown, possible, not possible. */
 export type WheelchairCode = 0 | 1 | 2;
+
+export const wheelchairOf = (code: number): boolean | null =>
+  code === 0 ? null : code === 1;
 
 /** GTFS `pickup_type`: regular, none, phone ahead, ask the driver. */
 export type PickDropCode = 0 | 1 | 2 | 3;
@@ -28,6 +33,8 @@ export interface StationRow {
   lines: Packed;
   /** 0 where none of its stops has a position. */
   placed: 0 | 1;
+  /** How busy it is: the vehicles that call in an average week. */
+  calls: number;
 }
 
 /** A stop that at least one trip calls at. */
@@ -105,6 +112,10 @@ export interface PatternRow {
   timings: Packed;
   /** Seconds between inexact frequency trips, else 0. Null if all are 0. */
   headways: Packed | null;
+  /** Each trip's `trip_short_name`, one to a line. Null if none has one. */
+  tripNames: string | null;
+  /** Each trip's `WheelchairCode`; see `packRepeating`. */
+  tripAccess: Packed | null;
 }
 
 /** One position of a pattern. */
@@ -124,6 +135,8 @@ export interface CallRow {
   departures: Packed;
   /** Seconds from arriving to leaving, for each timing. Null if all are 0. */
   dwells: Packed | null;
+  /** 1 for each timing with `timepoint` 0 here; see `packRepeating`. */
+  estimates: Packed | null;
 }
 
 /** A path and its bounds; see `packPath`. Stop to stop where a feed has none. */

@@ -25,7 +25,8 @@ export const TABLES = {
   id INTEGER PRIMARY KEY, publicId TEXT NOT NULL, modes INTEGER NOT NULL,
   terms TEXT NOT NULL, codes TEXT NOT NULL, name TEXT NOT NULL, code TEXT,
   lat REAL NOT NULL, lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
-  lines TEXT NOT NULL, placed INTEGER NOT NULL DEFAULT 1
+  lines TEXT NOT NULL, placed INTEGER NOT NULL DEFAULT 1,
+  calls INTEGER NOT NULL DEFAULT 0
 `,
   stop: `
   id INTEGER PRIMARY KEY, station INTEGER NOT NULL, modes INTEGER NOT NULL,
@@ -48,13 +49,14 @@ export const TABLES = {
   line INTEGER NOT NULL, direction INTEGER NOT NULL, headsign TEXT NOT NULL,
   shape INTEGER NOT NULL, firstCall INTEGER NOT NULL, lastCall INTEGER NOT NULL,
   stations TEXT NOT NULL, services TEXT NOT NULL, serviceEnds TEXT NOT NULL,
-  starts TEXT NOT NULL, timings TEXT NOT NULL, headways TEXT
+  starts TEXT NOT NULL, timings TEXT NOT NULL, headways TEXT,
+  tripNames TEXT DEFAULT NULL, tripAccess TEXT DEFAULT NULL
 `,
   call: `
   id INTEGER PRIMARY KEY, stop INTEGER NOT NULL, pattern INTEGER NOT NULL,
   pickup INTEGER NOT NULL, dropOff INTEGER NOT NULL,
   approximate INTEGER NOT NULL, headsign TEXT, departures TEXT NOT NULL,
-  dwells TEXT
+  dwells TEXT, estimates TEXT DEFAULT NULL
 `,
   shape: `
   id INTEGER PRIMARY KEY, south REAL NOT NULL, west REAL NOT NULL,

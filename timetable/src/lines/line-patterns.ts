@@ -23,6 +23,8 @@ export interface DirectionPattern {
 }
 
 export interface LineDirection {
+  /** The `direction` of its patterns and headsign groups. */
+  id: 0 | 1;
   /** Where most trips end: one name, or one for each main branch. */
   destinations: string[];
   /** A station on the way, for a loop or where both directions end alike. */
@@ -92,6 +94,7 @@ function lineDirection(
   const ordered = slots.map((slot) => stations.get(slot.station)!);
   const names = mainEnds(patterns).map((index) => ordered[index]!.name);
   return {
+    id: ranked[0]!.direction,
     destinations: [...new Set(names)],
     via: null,
     stations: ordered,

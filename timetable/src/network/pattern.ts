@@ -33,9 +33,9 @@ export function canBoard(call: Call): boolean {
   return call.pickup !== 'none';
 }
 
-/** Where the feed gave no time for the call, or only a frequency for the trip. */
+/** Where the feed gives no time for the call, an estimate or only a frequency. */
 export function isApproximate(trip: TripTimes, call: Call): boolean {
-  return call.approximate || trip.headway > 0;
+  return call.approximate || trip.headway > 0 || trip.isEstimated(call);
 }
 
 /**

@@ -15,6 +15,8 @@ export interface Station extends Placeable {
   lines: Line[];
   /** Null where the feed does not say. */
   wheelchair: boolean | null;
+  /** The vehicles that call in an average week; 0 in an older file. */
+  calls: number;
 }
 
 export function linesOf(station: Station, mode: Mode): Line[] {

@@ -1,6 +1,6 @@
 import type { Service } from '../format/header';
-import { Column } from '../format/packed';
-import type { PatternRow } from '../format/rows';
+import { Column, columnOf, repeatingAt } from '../format/packed';
+import { wheelchairOf, type PatternRow } from '../format/rows';
 import { runsOn } from '../format/service';
 import type { Day, Instant } from '../time/dates';
 import type { ServiceDay } from '../time/zone';
@@ -9,6 +9,7 @@ import type { ServiceDay } from '../time/zone';
 export interface CallTimes {
   departures: Column;
   dwells: Column | undefined;
+  estimates: Column | undefined;
 }
 
 /** One trip on one service day. Stored times become instants here alone. */
@@ -31,6 +32,11 @@ export class TripTimes {
   arrival(call: CallTimes): Instant {
     return this.departure(call) - (call.dwells?.get(this.timing) ?? 0);
   }
+
+  /** True where the feed gives the time with `timepoint` 0. */
+  isEstimated(call: CallTimes): boolean {
+    return repeatingAt(call.estimates, this.timing) === 1;
+  }
 }
 
 /** The trips of one pattern, on any date. */
@@ -40,20 +46,34 @@ export class PatternTrips {
   private readonly starts: Column;
   private readonly timings: Column;
   private readonly headways: Column | undefined;
+  private readonly access: Column | undefined;
+  private names: string[] | undefined;
 
   constructor(
     private readonly calendar: readonly Service[],
-    row: PatternRow,
+    private readonly row: PatternRow,
   ) {
     this.services = new Column(row.services);
     this.serviceEnds = new Column(row.serviceEnds);
     this.starts = new Column(row.starts);
     this.timings = new Column(row.timings);
-    this.headways = row.headways ? new Column(row.headways) : undefined;
+    this.headways = columnOf(row.headways);
+    this.access = columnOf(row.tripAccess);
   }
 
   get count(): number {
     return this.starts.length;
+  }
+
+  /** The name that riders know a trip by, such as a train's number. */
+  nameOf({ index }: TripTimes): string | null {
+    this.names ??= this.row.tripNames?.split('\n') ?? [];
+    return this.names[index] || null;
+  }
+
+  /** Whether a trip's vehicle takes a wheelchair; null where unknown. */
+  wheelchairOn({ index }: TripTimes): boolean | null {
+    return wheelchairOf(repeatingAt(this.access, index));
   }
 
   /** Which of its services run on a day; equal for days with the same trips. */

@@ -1,4 +1,4 @@
-import { Column } from '../format/packed';
+import { Column, columnOf } from '../format/packed';
 import type { CallRow, PatternRow } from '../format/rows';
 import type { Line } from '../network/line';
 import { PICK_DROP, type Call } from '../network/pattern';
@@ -41,7 +41,8 @@ async function selectCalls(
       approximate: row.approximate === 1,
       headsign: row.headsign ?? pattern.headsign,
       departures: new Column(row.departures),
-      dwells: row.dwells ? new Column(row.dwells) : undefined,
+      dwells: columnOf(row.dwells),
+      estimates: columnOf(row.estimates),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { MODES, MODE_BITS, type Mode } from '../format/modes';
 import { packedLengthSql, unpack } from '../format/packed';
-import type { StationRow, WheelchairCode } from '../format/rows';
+import { wheelchairOf, type StationRow } from '../format/rows';
 import { WORLD, type Bounds, type Point } from '../geo/distance';
 import type { Station } from '../network/station';
 import { oneOf, overlap, type SqlValue } from './sql';
@@ -9,9 +9,6 @@ import type { Timetable } from './timetable';
 export const modesOf = (bits: number): Mode[] =>
   MODES.filter((mode) => bits & MODE_BITS[mode]);
 
-export const wheelchairOf = (code: WheelchairCode): boolean | null =>
-  code === 0 ? null : code === 1;
-
 /** @param clauses What follows `FROM station`. */
 export async function selectStations(
   { sql, lines }: Timetable,
@@ -19,7 +16,8 @@ export async function selectStations(
   params: readonly SqlValue[],
 ): Promise<Station[]> {
   const rows = await sql.all<Omit<StationRow, 'terms' | 'codes'>>(
-    `SELECT id, publicId, modes, name, code, lat, lon, wheelchair, lines, placed
+    `SELECT id, publicId, modes, name, code, lat, lon, wheelchair, lines, placed,
+       calls
      FROM station ${clauses}`,
     params,
   );
@@ -34,6 +32,7 @@ export async function selectStations(
     modes: modesOf(row.modes),
     lines: unpack(row.lines).map((line) => lines[line]!),
     wheelchair: wheelchairOf(row.wheelchair),
+    calls: row.calls,
   }));
 }
 

@@ -1,11 +1,11 @@
 import { qualifiedId } from '../format/ids';
 import { MODE_BITS, type Mode } from '../format/modes';
-import type { EntranceRow, StopRow } from '../format/rows';
+import { wheelchairOf, type EntranceRow, type StopRow } from '../format/rows';
 import { METRES_PER_DEGREE, spherePoint, type Point } from '../geo/distance';
 import type { Station, Stop } from '../network/station';
 import type { Instant } from '../time/dates';
 import { joined, oneOf, where, type Condition } from './sql';
-import { modesOf, stationsByRow, wheelchairOf } from './stations';
+import { modesOf, stationsByRow } from './stations';
 import type { Timetable } from './timetable';
 
 /** @param known Their station, where the caller has it. */

@@ -1,3 +1,4 @@
+import { destinationOf, type Destination } from '../network/destination';
 import type { Line } from '../network/line';
 import {
   isApproximate,
@@ -13,10 +14,8 @@ import type { Timetable } from '../tables/timetable';
 import { dayOf, isIsoDate, type Instant, type IsoDate } from '../time/dates';
 
 /** One trip's call. */
-export interface StopTime extends Pick<
-  Call,
-  'headsign' | 'pickup' | 'dropOff' | 'approximate'
-> {
+export interface StopTime
+  extends Destination, Pick<Call, 'pickup' | 'dropOff' | 'approximate'> {
   stop: Stop;
   arrival: Instant;
   departure: Instant;
@@ -33,6 +32,10 @@ export interface Trip {
   boardingIndex: number;
   /** Seconds between vehicles where the trip has no exact times, else 0. */
   headway: number;
+  /** What riders know it by, such as a train's number. */
+  name: string | null;
+  /** Whether the vehicle takes a wheelchair; null where the feed does not say. */
+  wheelchair: boolean | null;
 }
 
 /** @param calls All of the trip's pattern's. */
@@ -43,21 +46,24 @@ export async function tripOf(
   boardingIndex: number,
 ): Promise<Trip> {
   const boarding = calls[boardingIndex]!;
+  const { pattern } = boarding;
   const { date, start } = times.serviceDay;
   const stopRows = calls.map((call) => call.stopRow);
   const stops = await stopsByRow(timetable, stopRows);
   return {
     id: tripId(boarding, times.departure(boarding) - start),
     serviceDate: date,
-    line: boarding.pattern.line,
-    pattern: boarding.pattern,
+    line: pattern.line,
+    pattern,
     boardingIndex,
     headway: times.headway,
+    name: pattern.trips.nameOf(times),
+    wheelchair: pattern.trips.wheelchairOn(times),
     stopTimes: calls.map((call) => ({
       stop: stops.get(call.stopRow)!,
       arrival: times.arrival(call),
       departure: times.departure(call),
-      headsign: call.headsign,
+      ...destinationOf(call),
       pickup: call.pickup,
       dropOff: call.dropOff,
       approximate: isApproximate(times, call),

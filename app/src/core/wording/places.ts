@@ -28,12 +28,22 @@ export function withVia(name: string, via: string | null): string {
   return via ? t('common.via', { name, via }) : name;
 }
 
-export function destinationText({
-  headsign,
-  via,
+/** A headsign group, or a stop time. */
+export type Headed = Pick<HeadsignGroup, 'place' | 'town'> &
+  Partial<Pick<HeadsignGroup, 'via' | 'aside'>>;
+
+/** The place that a vehicle goes to, and what is said of it in small text. */
+export function destinationParts({
+  place,
+  via = null,
+  town,
   aside,
-}: HeadsignGroup): string {
-  return dotted(withVia(headsign, via), aside);
+}: Headed): [place: string, detail: string] {
+  return [withVia(place, via), dotted(town, aside)];
+}
+
+export function destinationText(group: Headed): string {
+  return dotted(...destinationParts(group));
 }
 
 /** "Line 1", or a named line's own name. */

@@ -6,7 +6,14 @@ import { platformText, requestText, sideText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { durationText, useTimeFormatter } from '@/core/time';
-import { Banner, Card, Inline, LineChip, Text } from '@/core/widgets';
+import {
+  Banner,
+  Card,
+  Destination,
+  Inline,
+  LineChip,
+  Text,
+} from '@/core/widgets';
 import { cautions, changeMinutes, changeText } from './journey-words';
 
 /** Where and when to get on and off each vehicle. Other days are named. */
@@ -43,9 +50,11 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
     <Card testID="leg">
       <Inline>
         <LineChip line={trip.line} />
-        <Text variant="label" style={styles.beside}>
-          {t('common.to', { headsign: from.headsign })}
-        </Text>
+        <Destination
+          group={{ ...from, place: t('common.to', { headsign: from.place }) }}
+          variant="label"
+          style={styles.beside}
+        />
       </Inline>
       <LegEnd
         time={format.timeFrom(date, departure)}
