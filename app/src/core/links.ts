@@ -54,6 +54,6 @@ export const links = {
   /** Alarm Setup, for the end of a leg. */
   alarm: (leg: Leg): Href => link('/alarm', legParams(leg)),
   settings: '/settings',
-  /** With a line's id, that line's come first. */
-  advisories: (line?: string): Href => link('/settings/advisories', { line }),
+  /** With advisories' ids, one to a line, those come first. */
+  advisories: (first?: string): Href => link('/settings/advisories', { first }),
 } as const;

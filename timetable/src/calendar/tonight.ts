@@ -51,6 +51,13 @@ export function nightEnd(zone: Zone, day: Day): Instant {
   return zone.instantOf({ date: dateOf(day), minutes: NIGHT_MINUTES });
 }
 
+/** True from midnight to the end of the night. */
+export function isNight(zone: Zone, when: When): boolean {
+  return (
+    typeof when === 'number' && zone.wallTime(when).minutes < NIGHT_MINUTES
+  );
+}
+
 /** True where the night that begins a date has no gap of over an hour. */
 export function runsAllNight(
   timetable: Timetable,
@@ -113,17 +120,16 @@ export function tonight<T extends Timed>(
   // A part that did not run last night has only today's ends to give.
   const day = ownOn(running)[0] ? running : today;
   const last = ownOn(day).at(-1);
-  const from = typeof when === 'string' ? undefined : startOfMinute(when);
   const overnight = day < today;
-  const ended = from !== undefined && !!last && last.at < from;
-  const inNight = from !== undefined && from < nightEnd(zone, today);
-  const coming = ownOn(overnight || ended ? day + 1 : day)[0];
+  const ended =
+    typeof when === 'number' && !!last && last.at < startOfMinute(when);
+  const night = isNight(zone, when) ? today : today + 1;
   return {
     day,
-    first: coming,
+    first: ownOn(overnight || ended ? day + 1 : day)[0],
     last,
     overnight,
     ended,
-    allNight: runsAllNight(timetable, inNight ? today : today + 1, ownOn),
+    allNight: runsAllNight(timetable, night, ownOn),
   };
 }

@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import {
   dayOfWhen,
+  isNight,
   nightEnd,
   runsAllNight,
   tonight,
@@ -35,6 +36,8 @@ export interface DayView {
  */
 export interface GroupSchedule extends DayView {
   group: HeadsignGroup;
+  /** The service day before the date's, while it is still that night. */
+  nightBefore: readonly ListedDeparture[];
 }
 
 /** The groups of one line and direction, which share their night. */
@@ -63,6 +66,7 @@ export function directionSchedules(
   const { timetable } = stopCalls;
   const day = dayOfWhen(timetable.zone, when);
   const dawn = nightEnd(timetable.zone, day + 1);
+  const inNight = isNight(timetable.zone, when);
   const ofDirection = split(departuresOn, directionKey);
   const ofGroup = split(departuresOn, ({ order }) => order);
   const listedBy = groupBy(listed, ({ group }) => group.order);
@@ -79,13 +83,16 @@ export function directionSchedules(
       const onward = ownOn(day + 1).filter(
         ({ at }) => at >= from && at < until,
       );
-      const departures = onward[0] ? inTimeOrder([...own, ...onward]) : own;
+      const departures: ListedDeparture[] = onward[0]
+        ? inTimeOrder([...own, ...onward])
+        : own;
       const serviceDay = ownOn(day);
       const ends = tonight(timetable, when, timesOn, ownOn);
-      for (const each of [...own, ...onward, serviceDay.at(-1), ends.last]) {
-        if (each?.last) each.runsOn = runsOn(dayOf(each.serviceDate));
+      const nightBefore = inNight || ends.overnight ? ownOn(day - 1) : [];
+      for (const each of [departures, serviceDay, nightBefore].flat()) {
+        if (each.last) each.runsOn = runsOn(dayOf(each.serviceDate));
       }
-      return { group, departures, serviceDay, ends };
+      return { group, departures, serviceDay, nightBefore, ends };
     });
     return {
       ends: tonight(timetable, when, timesOn),

@@ -4,13 +4,7 @@ import {
   type ListedCoverage,
 } from '../calendar/listed-coverage';
 import { serviceDaysTouching } from '../calendar/service-days';
-import {
-  dayOfWhen,
-  nightEnd,
-  tonight,
-  type TimesOn,
-  type When,
-} from '../calendar/tonight';
+import { dayOfWhen, nightEnd, tonight, type When } from '../calendar/tonight';
 import {
   dateOf,
   startOfMinute,
@@ -24,11 +18,7 @@ import {
   type DayView,
   type GroupSchedule,
 } from './group-schedules';
-import {
-  inTimeOrder,
-  serviceDayDepartures,
-  type Departure,
-} from './service-day';
+import { inTimeOrder, serviceDayDepartures } from './service-day';
 import { feedsOf, type StopCalls } from './stop-calls';
 
 export type { EmptyReason } from './empty-list';
@@ -49,7 +39,6 @@ export interface StopSchedule extends DayView {
   coverage: ListedCoverage;
   /** Why there are no `departures`, and the next one after them. */
   empty: EmptyList | undefined;
-  departuresOn: TimesOn<Departure>;
 }
 
 /**
@@ -101,6 +90,5 @@ export function stopSchedule(stopCalls: StopCalls, when: When): StopSchedule {
     empty: listed[0]
       ? undefined
       : emptyList(stopCalls, departuresOn, { day, from, coverage }),
-    departuresOn,
   };
 }

@@ -42,11 +42,15 @@ export class TimeFormatter {
     return this.time(at) + day;
   }
 
-  /** The same in full words, with which of a repeated hour it is. */
-  spokenFrom(date: IsoDate, at: Instant): string {
+  /** The same in full words: "Sunday 02:26". */
+  dayTime(date: IsoDate, at: Instant): string {
     const sameDay = this.zone.wallTime(at).date === date;
-    const time = sameDay ? this.time(at) : this.dayAndTime(date, at);
-    return spoken(time, this.repetition(at));
+    return sameDay ? this.time(at) : this.dayAndTime(date, at);
+  }
+
+  /** That, with which of a repeated hour it is. */
+  spokenFrom(date: IsoDate, at: Instant): string {
+    return spoken(this.dayTime(date, at), this.repetition(at));
   }
 
   /** "Monday 05:12", with the date too from a week after `date`. */

@@ -1,6 +1,7 @@
 import type {
   Departure,
   HeadsignGroup,
+  Line,
   ListedDeparture,
 } from '@offline-transit/timetable/queries';
 import { MINUTE } from '@offline-transit/timetable/time';
@@ -10,6 +11,8 @@ import { t } from '@/core/strings';
 /** A word or two that marks a row, such as "Last". */
 export interface Remark {
   text: string;
+  /** The same, where there is room for a word. */
+  brief?: string;
   kind?: 'plain' | 'good' | 'warning' | 'danger';
 }
 
@@ -42,6 +45,25 @@ export function requestRemark({ pickup }: Departure): Remark | false {
   return !!text && { kind: 'warning', text };
 }
 
+/** A train's number, and whether the vehicle takes a wheelchair, where known. */
+export function vehicleRemarks(
+  { tripName, wheelchair }: Pick<Departure, 'tripName' | 'wheelchair'>,
+  { mode }: Line,
+): Remark[] {
+  const remarks: Remark[] = [];
+  if (tripName) {
+    const text = t(`schedule.tripName.${mode}`, { name: tripName });
+    remarks.push({ text });
+  }
+  if (wheelchair !== null) {
+    remarks.push({
+      text: t(wheelchair ? 'common.wheelchair' : 'common.noWheelchair'),
+      brief: t(wheelchair ? 'schedule.accessible' : 'schedule.notAccessible'),
+    });
+  }
+  return remarks;
+}
+
 /**
  * A short working is only the first or last to its own destination. A line
  * that runs all night has no last to warn of.
@@ -54,9 +76,10 @@ export function endRemark(
     departure[end] &&
     !(end === 'last' && departure.runsOn) && {
       kind: end === 'first' ? 'good' : 'danger',
+      brief: t(`schedule.${end}`),
       text: departure[`${end}OfLine`]
         ? t(`schedule.${end}OfDay`)
-        : t(`schedule.${end}To`, { headsign: departure.group.headsign }),
+        : t(`schedule.${end}To`, { headsign: departure.group.place }),
     }
   );
 }

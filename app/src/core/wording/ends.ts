@@ -1,6 +1,6 @@
 import type { Ends } from '@offline-transit/timetable/queries';
 import type { Instant, IsoDate } from '@offline-transit/timetable/time';
-import { dotted, t } from '@/core/strings';
+import { dotted, sentences, t } from '@/core/strings';
 import type { TimeFormatter } from '@/core/time';
 import { about } from './departures';
 
@@ -19,14 +19,45 @@ export function endTime(
   return dotted(time, format.repetition(at));
 }
 
+export interface EndWords {
+  at: Instant;
+  text: string;
+}
+
+/** "First 05:03", unless there is no such departure. */
+export function endWords(
+  format: TimeFormatter,
+  key: 'firstAt' | 'lastAt' | 'lastTonightAt' | 'lastLeftAt',
+  end: End | undefined,
+  date: IsoDate,
+): EndWords[] {
+  if (!end) return [];
+  const time = endTime(format, end, date);
+  return [{ at: end.at, text: t(`schedule.${key}`, { time }) }];
+}
+
+/**
+ * At night, or once the day's service is over: tonight's last, then the coming
+ * first. Otherwise none.
+ */
+export function nightWords(
+  format: TimeFormatter,
+  { first, last, ended, overnight, allNight }: Ends<End>,
+  date: IsoDate,
+): EndWords[] {
+  if (allNight || !(ended || overnight)) return [];
+  return [
+    ...endWords(format, ended ? 'lastLeftAt' : 'lastTonightAt', last, date),
+    ...endWords(format, 'firstAt', first, date),
+  ];
+}
+
 /** "Last left at 00:18. First 05:03", once a day's service is over. */
 export function endedText(
   format: TimeFormatter,
-  { first, last, ended, allNight }: Ends<End>,
+  ends: Ends<End>,
   date: IsoDate,
 ): string | false {
-  if (!last || !ended || allNight) return false;
-  const left = t('schedule.lastLeft', { time: endTime(format, last, date) });
-  if (!first) return left;
-  return `${left} ${t('schedule.first')} ${endTime(format, first, date)}`;
+  const words = ends.ended ? nightWords(format, ends, date) : [];
+  return words.length > 0 && sentences(...words.map(({ text }) => text));
 }

@@ -1,7 +1,9 @@
+export type { LineChoice } from './domain/line-filter';
 export type { LinkedStop } from './domain/linked-stop';
 export { DayEnds } from './presentation/day-ends';
 export { LineFilter } from './presentation/line-filter';
 export { NextDepartures } from './presentation/next-departures';
+export { PosterList } from './presentation/poster-list';
 export { ScheduleList } from './presentation/schedule-list';
 export { ScheduleNotes } from './presentation/schedule-notes';
 export { TripStops } from './presentation/trip-stops';

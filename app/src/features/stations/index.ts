@@ -1,3 +1,3 @@
-export { StopPositions, stopPositions } from './presentation/stop-positions';
+export * from './presentation/stop-positions';
 
 export { StationList } from './presentation/station-list';

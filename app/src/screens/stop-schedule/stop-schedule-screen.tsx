@@ -1,41 +1,37 @@
-import {
-  onlyLine,
-  stopSchedule,
-  type Line,
-} from '@offline-transit/timetable/queries';
-import { router } from 'expo-router';
-import { memo, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { onlyLine, stopSchedule } from '@offline-transit/timetable/queries';
+import Rows from 'lucide-react-native/icons/rows-3';
+import Table from 'lucide-react-native/icons/table';
+import { memo, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { space, useCramped } from '@/core/theme';
+import { space, useCramped, useTextScale } from '@/core/theme';
 import { useMoment } from '@/core/time';
 import {
+  Button,
+  Inline,
   MomentPicker,
   Screen,
-  ScreenHead,
-  Segments,
   Unanswered,
 } from '@/core/widgets';
+import { AdvisoryLine } from '@/features/advisories';
 import {
   DayEnds,
   LineFilter,
+  PosterList,
   ScheduleList,
   ScheduleNotes,
   useLineFilter,
   useStopCalls,
+  type LineChoice,
   type LinkedStop,
 } from '@/features/schedule';
 import { MISSING_STOP, StationTitle } from '@/screens/parts/stop-screen';
-
-const VIEWS = [
-  { value: 'next', label: t('schedule.next') },
-  { value: 'day', label: t('schedule.wholeDay') },
-];
+import { useView } from './use-view';
 
 export function StopScheduleScreen(): ReactNode {
   const query = useStopCalls();
-  const line = useLineFilter(query.data?.stopCalls);
-  if (query.data) return <StopSchedule {...query.data} line={line} />;
+  const choice = useLineFilter(query.data?.stopCalls);
+  if (query.data) return <StopSchedule {...query.data} {...choice} />;
   const title = t('stations.schedule');
   return <Unanswered title={title} query={query} missing={MISSING_STOP} />;
 }
@@ -44,57 +40,79 @@ export function StopScheduleScreen(): ReactNode {
 const StopSchedule = memo(function StopSchedule({
   stopCalls,
   mode,
-  line,
-}: LinkedStop & { line: Line | undefined }): ReactNode {
+  ...chosen
+}: LinkedStop & LineChoice): ReactNode {
   const moment = useMoment();
   const cramped = useCramped();
-  const [view, setView] = useState('next');
+  const scale = useTextScale();
+  const view = useView(stopCalls, chosen);
+  const { line, direction, wholeDay } = view;
   const filtered = useMemo(
-    () => (line ? onlyLine(stopCalls, line) : stopCalls),
-    [stopCalls, line],
+    () => (line ? onlyLine(stopCalls, line, direction) : stopCalls),
+    [stopCalls, line, direction],
   );
   const schedule = useMemo(
     () => stopSchedule(filtered, moment.when),
     [filtered, moment.when],
   );
+  const running = schedule.groups.find(({ departures }) => departures[0]);
 
   const top = (
-    <ScreenHead>
+    <View style={[styles.gutter, styles.top]}>
       <StationTitle stopCalls={stopCalls} mode={mode} />
       <MomentPicker moment={moment} />
-      <DayEnds view={schedule} date={schedule.date} />
-    </ScreenHead>
+      <LineFilter
+        stopCalls={stopCalls}
+        choice={view}
+        single={wholeDay}
+        onChoose={view.choose}
+      />
+      <Inline gap={0}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 * scale }}>
+          <DayEnds schedule={schedule} />
+        </View>
+        <Button
+          small
+          kind="link"
+          icon={wholeDay ? Rows : Table}
+          label={t(wholeDay ? 'schedule.next' : 'schedule.wholeDay')}
+          onPress={() => view.toggle(running?.group)}
+          style={styles.toggle}
+        />
+      </Inline>
+    </View>
+  );
+  const head = (
+    <>
+      {cramped && top}
+      <View style={styles.gutter}>
+        <AdvisoryLine
+          lines={filtered.lines}
+          stations={[stopCalls.station]}
+          date={schedule.date}
+        />
+        <ScheduleNotes
+          stopCalls={filtered}
+          schedule={schedule}
+          moment={moment}
+        />
+      </View>
+    </>
   );
   return (
     <Screen>
       {!cramped && top}
-      <ScheduleList
-        schedule={schedule}
-        wholeDay={view === 'day'}
-        head={
-          <>
-            {cramped && top}
-            <View style={{ paddingHorizontal: space.m, gap: space.s }}>
-              <Segments
-                label={t('schedule.view')}
-                options={VIEWS}
-                value={view}
-                onChange={setView}
-              />
-              <LineFilter
-                lines={stopCalls.lines}
-                chosen={line}
-                onChoose={(next) => router.setParams({ line: next?.id })}
-              />
-              <ScheduleNotes
-                stopCalls={filtered}
-                schedule={schedule}
-                moment={moment}
-              />
-            </View>
-          </>
-        }
-      />
+      {wholeDay ? (
+        <PosterList stopCalls={filtered} schedule={schedule} head={head} />
+      ) : (
+        <ScheduleList schedule={schedule} head={head} />
+      )}
     </Screen>
   );
+});
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.m, gap: space.xs },
+  top: { paddingTop: space.s },
+  toggle: { paddingRight: 0 },
 });

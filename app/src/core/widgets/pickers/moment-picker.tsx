@@ -4,14 +4,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { t } from '@/core/strings';
 import {
   TOUCH_TARGET,
   radius,
-  space,
   themedStyles,
   useColors,
+  useTextScale,
 } from '@/core/theme';
 import { dayText, useTimeFormatter, type Moment } from '@/core/time';
 import { IconButton } from '../button';
@@ -19,13 +19,19 @@ import { Inline } from '../layout';
 import { Text } from '../text';
 import { PickerField } from './picker-field';
 
+/** Holds "Wed 28 Jan" or "12:30 PM". */
+const WORDS_WIDTH = 76;
+
 function dateLabel({ date, today }: Moment): string {
   if (date === today) return t('time.today');
   const year = date.slice(0, 4);
   return today.startsWith(year) ? dayText(date) : `${dayText(date)} ${year}`;
 }
 
-/** Steps or picks the date and, unless `dateOnly`, picks the time. */
+/**
+ * Steps or picks the date and, unless `dateOnly`, picks the time. No width
+ * depends on what is picked, so the arrows stay under the rider's thumb.
+ */
 export function MomentPicker({
   moment,
   dateOnly,
@@ -36,13 +42,21 @@ export function MomentPicker({
   const styles = useStyles();
   const colors = useColors();
   const format = useTimeFormatter();
+  const scale = useTextScale();
   const date = dateLabel(moment);
-  const time = moment.isNow ? t('time.now') : format.timeOfDay(moment.minutes);
+  const time = moment.link.time
+    ? format.timeOfDay(moment.minutes)
+    : t(moment.isNow ? 'time.now' : 'time.fromFirst');
   const step = (days: number): void =>
     moment.setDate(addDays(moment.date, days));
+  const words = { flexGrow: 1, flexShrink: 1, flexBasis: WORDS_WIDTH * scale };
+  const beside = (buttons: number): ViewStyle => ({
+    ...words,
+    flexBasis: words.flexBasis + buttons * TOUCH_TARGET,
+  });
   return (
-    <Inline gap={6}>
-      <View style={[styles.pill, styles.date]}>
+    <Inline gap={6} style={styles.picker}>
+      <View style={[styles.pill, beside(2)]}>
         <IconButton
           icon={ChevronLeft}
           label={t('time.previousDay')}
@@ -55,9 +69,9 @@ export function MomentPicker({
           text={date}
           value={moment}
           onChange={(picked) => moment.setDate(picked.date)}
-          style={[styles.field, styles.dateField]}
+          style={[styles.field, words]}
         >
-          <Text variant="label" style={styles.dateText}>
+          <Text variant="label" style={styles.centred}>
             {date}
           </Text>
         </PickerField>
@@ -68,47 +82,50 @@ export function MomentPicker({
           onPress={() => step(1)}
         />
       </View>
-      {!dateOnly && (
-        <PickerField
-          kind="time"
-          label={t('time.time')}
-          text={time}
-          value={moment}
-          onChange={(picked) => moment.setMinutes(picked.minutes)}
-          style={[styles.pill, styles.field, styles.time]}
-        >
-          <Clock size={16} color={colors.secondary} />
-          <Text variant="label" tabular>
-            {time}
-          </Text>
-        </PickerField>
-      )}
-      {!moment.isNow && (
-        <IconButton
-          icon={RotateCcw}
-          label={t(dateOnly ? 'time.backToToday' : 'time.backToNow')}
-          ground="card"
-          onPress={moment.reset}
-        />
-      )}
+      <View style={dateOnly ? styles.reset : [styles.pill, beside(1)]}>
+        {!dateOnly && (
+          <PickerField
+            kind="time"
+            label={t('time.time')}
+            text={time}
+            value={moment}
+            onChange={(picked) => moment.setMinutes(picked.minutes)}
+            style={[styles.field, words]}
+          >
+            {moment.isNow && <Clock size={16} color={colors.secondary} />}
+            <Text variant="label" tabular>
+              {time}
+            </Text>
+          </PickerField>
+        )}
+        {!moment.isNow && (
+          <IconButton
+            icon={RotateCcw}
+            label={t(dateOnly ? 'time.backToToday' : 'time.backToNow')}
+            ground="card"
+            onPress={moment.reset}
+          />
+        )}
+      </View>
     </Inline>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  picker: { alignItems: 'flex-start' },
   pill: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     borderRadius: radius.button,
     backgroundColor: colors.card,
   },
   field: {
     minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
   },
-  date: { flexGrow: 3, maxWidth: '100%' },
-  dateField: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET },
-  dateText: { textAlign: 'center' },
-  time: { flexGrow: 1, gap: 6, paddingHorizontal: space.s + 2 },
+  centred: { textAlign: 'center' },
+  reset: { width: TOUCH_TARGET },
 }));

@@ -1,60 +1,58 @@
 import type {
-  Departure,
   GroupSchedule,
+  ListedDeparture,
   StopSchedule,
 } from '@offline-transit/timetable/queries';
 
 /** Past this many groups, a station opens on its next departures. */
 const MANY_GROUPS = 12;
-const SOONEST_SHOWN = 8;
-const SHOWN_AT_FIRST = 3;
-const SHOWN_ALONE = 10;
-const SHOWN_PER_TAP = 12;
+/** So few groups open unfolded. */
+const FEW_GROUPS = 2;
+const SOONEST_SHOWN = 6;
+const SOONEST_PER_TAP = 12;
+const FOLDED_TIMES = 3;
+const TIMES_PER_TAP = 20;
 
-/** Stands for the mixed list where taps on "Later" are counted by group. */
-const SOONEST = -1;
+/** Stands for the mixed list where taps are counted by group. */
+export const SOONEST = -1;
+
+/** How often each list has been unfolded, by its group's order. */
+export type Unfolded = Readonly<Record<number, number>>;
+
+export interface GroupItem {
+  kind: 'group';
+  schedule: GroupSchedule;
+  /** 0 where it is folded. */
+  unfolded: number;
+  shown: ListedDeparture[];
+}
 
 export type ScheduleItem =
   | { kind: 'section'; title: 'soonest' | 'byLine' }
-  | { kind: 'group'; schedule: GroupSchedule }
-  | { kind: 'departure'; departure: Departure; named: boolean }
-  | { kind: 'later'; list: number; headsign?: string };
+  | GroupItem
+  | { kind: 'departure'; departure: ListedDeparture }
+  | { kind: 'later' };
 
-/** The rows of the Next view. `taps` counts each list's taps on "Later". */
+/** The rows of Stop Schedule. */
 export function scheduleItems(
   { groups, departures }: StopSchedule,
-  taps: Readonly<Record<number, number>>,
+  taps: Unfolded,
 ): ScheduleItem[] {
-  const rows = (
-    all: Departure[],
-    list: number,
-    atFirst: number,
-    headsign?: string,
-  ): ScheduleItem[] => {
-    const count = atFirst + (taps[list] ?? 0) * SHOWN_PER_TAP;
-    const shown = all.slice(0, count).map((departure): ScheduleItem => ({
-      kind: 'departure',
-      departure,
-      named: list === SOONEST,
-    }));
-    return all.length > count
-      ? [...shown, { kind: 'later', list, headsign }]
-      : shown;
-  };
-  const atFirst = groups.length === 1 ? SHOWN_ALONE : SHOWN_AT_FIRST;
-  const grouped = groups.flatMap((schedule): ScheduleItem[] => [
-    { kind: 'group', schedule },
-    ...rows(
-      schedule.departures,
-      schedule.group.order,
-      atFirst,
-      schedule.group.headsign,
-    ),
-  ]);
+  const grouped = groups.map((schedule): GroupItem => {
+    const unfolded =
+      taps[schedule.group.order] ?? Number(groups.length <= FEW_GROUPS);
+    const count = unfolded * TIMES_PER_TAP || FOLDED_TIMES;
+    const shown = schedule.departures.slice(0, count);
+    return { kind: 'group', schedule, unfolded, shown };
+  });
   if (groups.length <= MANY_GROUPS || departures.length === 0) return grouped;
+  const count = SOONEST_SHOWN + (taps[SOONEST] ?? 0) * SOONEST_PER_TAP;
   return [
     { kind: 'section', title: 'soonest' },
-    ...rows(departures, SOONEST, SOONEST_SHOWN),
+    ...departures
+      .slice(0, count)
+      .map((departure): ScheduleItem => ({ kind: 'departure', departure })),
+    ...(departures.length > count ? [{ kind: 'later' } as const] : []),
     { kind: 'section', title: 'byLine' },
     ...grouped,
   ];

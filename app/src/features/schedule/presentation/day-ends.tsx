@@ -1,92 +1,63 @@
-import type { DayView, Departure } from '@offline-transit/timetable/queries';
+import type { DayView, StopSchedule } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { about } from '@/core/wording';
-import { links } from '@/core/links';
-import { dotted, t } from '@/core/strings';
-import { TOUCH_TARGET, radius, themedStyles } from '@/core/theme';
+import { Fragment, type ComponentProps, type ReactNode } from 'react';
+import { t } from '@/core/strings';
 import { useTimeFormatter, type TimeFormatter } from '@/core/time';
-import { Inline, Tap, Text } from '@/core/widgets';
+import { Text, TimedText } from '@/core/widgets';
+import { endWords, nightWords, type EndWords } from '@/core/wording';
 
-interface End {
-  label: string;
-  time: string;
-  departure: Departure;
-}
-
-/** The running night's last, if it is still to come; then the day's ends. */
-export function endsOf(
+/** The date's own first and last, whatever the moment. */
+export function dayWords(
   format: TimeFormatter,
-  view: DayView,
+  { serviceDay }: DayView,
   date: IsoDate,
-): End[] {
-  const ends = [
-    [
-      t('schedule.lastTonight'),
-      view.ends.overnight ? view.ends.last : undefined,
-    ],
-    [t('schedule.first'), view.serviceDay[0]],
-    [t('schedule.last'), view.serviceDay.at(-1)],
-  ] as const;
-  return ends.flatMap(([label, departure]) => {
-    if (!departure) return [];
-    const clock = about(
-      departure.approximate,
-      format.timeFrom(date, departure.at),
-    );
-    return {
-      label,
-      departure,
-      time: dotted(clock, format.repetition(departure.at)),
-    };
-  });
+): EndWords[] {
+  return [
+    ...endWords(format, 'firstAt', serviceDay[0], date),
+    ...endWords(format, 'lastAt', serviceDay.at(-1), date),
+  ];
 }
 
-export function DayEnds({
-  view,
-  date,
-}: {
-  view: DayView;
-  date: IsoDate;
+/** Ends in a row, each grey once it has passed. It goes inside a `Text`. */
+export function EndList({
+  words,
+  joint,
+  ...props
+}: Pick<ComponentProps<typeof Text>, 'variant' | 'tone'> & {
+  words: EndWords[];
+  joint: string;
 }): ReactNode {
-  const styles = useStyles();
-  const ends = endsOf(useTimeFormatter(), view, date);
-  if (ends.length === 0) return null;
+  return words.map(({ at, text }, index) => (
+    <Fragment key={index}>
+      {index > 0 && joint}
+      <TimedText at={at} {...props}>
+        {text.replaceAll(' ', '\u00a0')}
+      </TimedText>
+    </Fragment>
+  ));
+}
+
+/** The first and last of all that the screen lists. */
+export function DayEnds({ schedule }: { schedule: StopSchedule }): ReactNode {
+  const format = useTimeFormatter();
+  const { ends, date, stopsAtNight } = schedule;
+  const night = nightWords(format, ends, date);
+  const words = night[0] ? night : dayWords(format, schedule, date);
+  if (!words[0] && !ends.allNight) return null;
+  const variant = ends.allNight ? 'caption' : 'label';
   return (
-    <Inline gap={6} testID="day-ends">
-      {ends.map(({ label, time, departure }) => (
-        <Tap
-          key={label}
-          aria-label={`${label} ${time}`}
-          onPress={() => router.push(links.trip(departure))}
-          style={styles.end}
-        >
-          <Text variant="secondary" tone="green">
-            {label}
-          </Text>
-          <Text variant="heading" tabular>
-            {time}
-          </Text>
-        </Tap>
-      ))}
-    </Inline>
+    <Text testID="day-ends" variant={variant} tone="secondary">
+      {ends.allNight && (
+        <Text variant="label">
+          {t(stopsAtNight ? 'schedule.someAllNight' : 'schedule.allNight')}
+          {'\n'}
+        </Text>
+      )}
+      <EndList
+        words={words}
+        joint={night[0] ? '. ' : ' · '}
+        variant={variant}
+      />
+    </Text>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  end: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: 6,
-    paddingHorizontal: 10,
-    borderRadius: radius.button,
-    backgroundColor: colors.greenTint,
-  },
-}));

@@ -1,76 +1,43 @@
-import type { Departure } from '@offline-transit/timetable/queries';
-import type { Instant, IsoDate } from '@offline-transit/timetable/time';
+import type { ListedDeparture } from '@offline-transit/timetable/queries';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { about, sideText } from '@/core/wording';
 import { links } from '@/core/links';
-import { spoken } from '@/core/strings';
-import {
-  TOUCH_TARGET,
-  space,
-  themedStyles,
-  timeStep,
-  useColors,
-} from '@/core/theme';
-import { minutesBetween, useTimeFormatter, waitText } from '@/core/time';
-import { Chevron, GroupLabel, Inline, Tag, Tap, Text } from '@/core/widgets';
-import { remarksOf, spokenDeparture } from './schedule-words';
+import { TOUCH_TARGET, space, themedStyles } from '@/core/theme';
+import { useNow, useTimeFormatter } from '@/core/time';
+import { Chevron, ClockTime, GroupLabel, Tap, Text } from '@/core/widgets';
+import { RemarkList } from './remark-list';
+import { endRemarks, remarksOf, spokenDeparture } from './schedule-words';
+import { Wait } from './wait';
 
-/** Further off than this, the clock time says more than a countdown. */
-const COUNTDOWN_MINUTES = 180;
-
-interface DepartureRowProps {
-  departure: Departure;
-  date: IsoDate;
-  now: Instant;
-  /** In a mixed list: with its line and destination. */
-  named?: boolean;
-  /** Where its group leaves from more than one place. */
-  showSide?: boolean;
-}
-
+/** One departure of a list that mixes lines and destinations. */
 export function DepartureRow({
   departure,
   date,
-  now,
-  named,
-  showSide,
-}: DepartureRowProps): ReactNode {
+}: {
+  departure: ListedDeparture;
+  date: IsoDate;
+}): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const format = useTimeFormatter();
   const { at, group } = departure;
-  const minutes = minutesBetween(now, at);
-  const wait =
-    minutes >= 0 && minutes <= COUNTDOWN_MINUTES ? minutes : undefined;
-  const side = showSide && sideText(departure.stop);
-  const repetition = format.repetition(at);
+  const remarks = remarksOf(format, departure, date, true);
   return (
     <Tap
       testID="departure"
-      aria-label={spoken(spokenDeparture(format, departure, date, wait), side)}
+      aria-label={spokenDeparture(format, departure, date, useNow())}
       onPress={() => router.push(links.trip(departure))}
       style={styles.row}
     >
       <View style={styles.words}>
-        {named && <GroupLabel group={group} />}
-        <Inline style={styles.facts}>
-          <Text variant="heading" tabular>
-            {about(departure.approximate, format.timeFrom(date, at))}
-          </Text>
-          {wait !== undefined && (
-            <Text style={{ color: colors.timeScale[timeStep('wait', wait)] }}>
-              {waitText(wait)}
-            </Text>
-          )}
-          {repetition && <Tag kind="warning" text={repetition} />}
-          {remarksOf(departure, date).map((remark) => (
-            <Tag key={remark.text} {...remark} />
-          ))}
-          {!!side && <Text variant="caption">{side}</Text>}
-        </Inline>
+        <GroupLabel group={group} />
+        <Text variant="caption">
+          <ClockTime at={at} date={date} variant="label" />
+          <RemarkList joined remarks={[...endRemarks(departure), ...remarks]} />
+        </Text>
       </View>
+      <Wait at={at} />
       <Chevron />
     </Tap>
   );
@@ -81,10 +48,10 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: space.xs,
     paddingVertical: 6,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },
-  words: { flex: 1, gap: space.xs },
-  facts: { rowGap: 2 },
+  words: { flex: 1, gap: 2 },
 }));

@@ -37,9 +37,6 @@ export function NextDepartures({
             key={departure.serviceDate + departure.tripId}
             departure={departure}
             date={schedule.date}
-            now={now}
-            named
-            showSide
           />
         ))}
       </View>

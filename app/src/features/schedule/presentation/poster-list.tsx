@@ -1,4 +1,8 @@
-import type { StopSchedule } from '@offline-transit/timetable/queries';
+import {
+  groupsLeaving,
+  type StopCalls,
+  type StopSchedule,
+} from '@offline-transit/timetable/queries';
 import { HOUR } from '@offline-transit/timetable/time';
 import {
   useDeferredValue,
@@ -9,51 +13,49 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { t } from '@/core/strings';
-import { TOUCH_TARGET, space, useCramped } from '@/core/theme';
+import { ScrollView, View } from 'react-native';
+import { TOUCH_TARGET, space, themedStyles, useCramped } from '@/core/theme';
 import { useNow, useTimeFormatter } from '@/core/time';
-import { Text, useListFoot } from '@/core/widgets';
-import { spokenGroup } from '@/core/wording';
-import { firstScreenful, posterHours } from '../domain/poster-hours';
-import { GroupChooser } from './group-chooser';
+import { GroupLabel, Text, useListFoot } from '@/core/widgets';
+import { firstScreenful, posterHours } from '../domain/poster';
 import { PosterRow } from './poster-row';
+import { posterSigns } from './poster-signs';
 
-/** One group's whole day, like the poster at the stop, opened at the hour. */
+/** A line and direction's whole day, like the poster at the stop. */
 export function PosterList({
+  stopCalls,
   schedule,
   head,
 }: {
+  stopCalls: StopCalls;
   schedule: StopSchedule;
   head: ReactElement;
 }): ReactNode {
+  const styles = useStyles();
   const { zone } = useTimeFormatter();
   const cramped = useCramped();
   const now = useNow();
   const foot = useListFoot();
   const scroller = useRef<ScrollView>(null);
   const { date, from } = schedule;
-  const [wanted, setWanted] = useState(schedule.groups[0]!.group);
-  const groups = useMemo(
-    () => [...schedule.groups].sort((a, b) => a.group.order - b.group.order),
-    [schedule],
+  const groups = useMemo(() => groupsLeaving(stopCalls), [stopCalls]);
+  const hours = useMemo(() => posterHours(zone, schedule), [zone, schedule]);
+  const signs = useMemo(
+    () =>
+      posterSigns(
+        groups,
+        hours.flatMap((hour) => hour.departures),
+      ),
+    [groups, hours],
   );
-  // A sync makes every group anew.
-  const shown =
-    groups.find(({ group }) => group === wanted) ??
-    groups.find(({ group }) => spokenGroup(group) === spokenGroup(wanted)) ??
-    groups[0]!;
-  const hours = useMemo(
-    () => posterHours(zone, date, shown),
-    [zone, date, shown],
-  );
-  const opening = hours.find(({ start }) => start + HOUR > from);
-  const [openingY, setOpeningY] = useState(0);
-  const [chooserHeight, setChooserHeight] = useState(0);
-  // Where the head scrolls away, the chooser stays over the hours.
-  const y = openingY - (cramped ? chooserHeight : TOUCH_TARGET);
   // A picked time opens the poster afresh; the passing of time does not.
-  const poster = [shown.group.order, date, from === now || from].join();
+  const poster = [groups[0]?.order, date, from === now || from].join();
+  // In a gap of the night, what has just left is as telling as what comes.
+  const opening = hours.filter(({ start }) => start <= from).at(-1) ?? hours[0];
+  const [openingY, setOpeningY] = useState(0);
+  const [titleHeight, setTitleHeight] = useState(0);
+  // Where the head scrolls away, the title stays over the hours.
+  const y = openingY - (cramped ? titleHeight : TOUCH_TARGET);
   useEffect(() => {
     scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
   }, [y, poster]);
@@ -61,32 +63,35 @@ export function PosterList({
   const whole = useDeferredValue(poster, '') === poster;
   const drawn = whole ? hours : firstScreenful(hours, opening);
 
-  const chooser = (
+  const title = hours[0] && (
     <View
-      onLayout={({ nativeEvent }) =>
-        setChooserHeight(nativeEvent.layout.height)
-      }
+      testID="poster-title"
+      onLayout={({ nativeEvent }) => setTitleHeight(nativeEvent.layout.height)}
+      style={styles.title}
     >
-      <GroupChooser
-        groups={groups}
-        shown={shown}
-        date={date}
-        onChoose={setWanted}
-      />
+      <GroupLabel group={groups[0]!} />
     </View>
+  );
+  const key = !!signs.key && (
+    <Text testID="poster-key" variant="caption" style={styles.key}>
+      {signs.key}
+    </Text>
   );
   return (
     <>
       {!cramped && head}
-      {!cramped && chooser}
+      {!cramped && title}
+      {!cramped && key}
       <ScrollView
         ref={scroller}
         key={poster}
+        testID="poster"
         stickyHeaderIndices={[1]}
         contentContainerStyle={foot}
       >
         <View>{cramped && head}</View>
-        <View>{cramped && chooser}</View>
+        <View>{cramped && title}</View>
+        {cramped && key}
         {hours.map((hour) => (
           <View
             key={hour.start}
@@ -100,27 +105,23 @@ export function PosterList({
             <PosterRow
               hour={hour}
               date={date}
-              from={from}
+              signs={signs}
+              current={from >= hour.start && from < hour.start + HOUR}
               draft={!drawn.includes(hour)}
             />
           </View>
         ))}
-        <Text variant="caption" style={styles.key}>
-          {[
-            shown.serviceDay.some((each) => each.approximate) &&
-              t('schedule.approximateKey'),
-            shown.serviceDay.some((each) => each.pickup !== 'regular') &&
-              t('schedule.onRequestKey'),
-          ]
-            .filter(Boolean)
-            .join(' ')}
-        </Text>
       </ScrollView>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   gutter: { marginHorizontal: space.m },
-  key: { padding: space.m },
-});
+  title: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    backgroundColor: colors.ground,
+  },
+  key: { paddingHorizontal: space.m, paddingBottom: space.xs, flexShrink: 0 },
+}));

@@ -1,16 +1,10 @@
-import type { Departure } from '@offline-transit/timetable/queries';
-import {
-  HOUR,
-  MINUTE,
-  twoDigits,
-  type Instant,
-  type IsoDate,
-} from '@offline-transit/timetable/time';
+import type { ListedDeparture } from '@offline-transit/timetable/queries';
+import { MINUTE, type IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { links } from '@/core/links';
-import { dotted } from '@/core/strings';
+import { dotted, t } from '@/core/strings';
 import {
   TOUCH_TARGET,
   radius,
@@ -18,44 +12,56 @@ import {
   themedStyles,
   useTextScale,
 } from '@/core/theme';
-import { useTimeFormatter, weekdayText } from '@/core/time';
-import { Inline, Tap, Text, type Tone } from '@/core/widgets';
-import type { PosterHour } from '../domain/poster-hours';
+import { hasLeft, useNow, useTimeFormatter, weekdayText } from '@/core/time';
+import { Inline, Tap, Text } from '@/core/widgets';
+import type { PosterHour } from '../domain/poster';
+import { minuteWords, type PosterSigns } from './poster-signs';
 import { spokenDeparture } from './schedule-words';
 
-function minuteText(
-  { at, approximate, pickup }: Departure,
-  { start }: PosterHour,
-): string {
-  const minute = twoDigits(Math.floor((at - start) / MINUTE));
-  return `${approximate ? '~' : ''}${minute}${pickup === 'regular' ? '' : '*'}`;
+/** Times to come are bold, so those that have passed differ in more than tone. */
+function lookOf(
+  { firstOfLine, lastOfLine, runsOn }: ListedDeparture,
+  passed: boolean,
+): Pick<ComponentProps<typeof Text>, 'variant' | 'tone'> {
+  if (passed) return { variant: 'body', tone: 'secondary' };
+  if (lastOfLine && !runsOn) return { variant: 'heading', tone: 'danger' };
+  return { variant: 'heading', tone: firstOfLine ? 'green' : 'text' };
 }
 
-function toneOf({ at, first, last }: Departure, from: Instant): Tone {
-  if (last) return 'danger';
-  if (first) return 'green';
-  return at < from ? 'secondary' : 'text';
+function dayNote(
+  { date: own, departures }: PosterHour,
+  date: IsoDate,
+): string | false {
+  const { serviceDate } = departures[0]!;
+  if (departures.every((each) => each.serviceDate < date)) {
+    return t('schedule.briefServiceOf', {
+      weekday: weekdayText(serviceDate, 'short'),
+    });
+  }
+  return own !== date && weekdayText(own, 'short');
 }
 
 /** One hour of the poster: its minutes, each of which opens its trip. */
-export const PosterRow = memo(function PosterRow({
+export function PosterRow({
   hour,
   date,
-  from,
+  signs,
+  current,
   draft,
 }: {
   hour: PosterHour;
   date: IsoDate;
-  from: Instant;
+  signs: PosterSigns;
+  current: boolean;
   /** Only holds the room of its minutes, which is far quicker to draw. */
   draft: boolean;
 }): ReactNode {
   const styles = useStyles();
   const format = useTimeFormatter();
-  const width = (format.is24Hour ? 52 : 68) * useTextScale();
-  const current = from >= hour.start && from < hour.start + HOUR;
+  const now = useNow();
+  const width = 72 * useTextScale();
   const note = dotted(
-    hour.date !== date && weekdayText(hour.date, 'short'),
+    dayNote(hour, date),
     format.repetition(hour.departures[0]!.at),
   );
   return (
@@ -71,23 +77,27 @@ export const PosterRow = memo(function PosterRow({
       </View>
       <Inline gap={0} style={styles.minutes}>
         {hour.departures.map((departure) => {
+          const { at } = departure;
           const key = departure.serviceDate + departure.tripId;
           const minute = (
             <Text
               key={key}
               tabular
-              variant={departure.first || departure.last ? 'heading' : 'body'}
-              tone={toneOf(departure, from)}
+              {...lookOf(departure, hasLeft(at, now))}
               style={draft && [styles.minute, styles.draft]}
             >
-              {minuteText(departure, hour)}
+              {minuteWords(
+                departure,
+                Math.floor((at - hour.start) / MINUTE),
+                signs,
+              )}
             </Text>
           );
           if (draft) return minute;
           return (
             <Tap
               key={key}
-              aria-label={spokenDeparture(format, departure, date)}
+              aria-label={spokenDeparture(format, departure, date, now)}
               onPress={() => router.push(links.trip(departure))}
               style={styles.minute}
             >
@@ -98,7 +108,7 @@ export const PosterRow = memo(function PosterRow({
       </Inline>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   row: {
@@ -113,7 +123,11 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     alignSelf: 'flex-start',
   },
-  minutes: { flex: 1 },
+  minutes: {
+    flex: 1,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
   draft: { opacity: 0 },
   minute: {
     minWidth: TOUCH_TARGET,

@@ -3,78 +3,51 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { useNow } from '@/core/time';
 import { Button, List, Section, Text } from '@/core/widgets';
-import { scheduleItems, type ScheduleItem } from '../domain/schedule-items';
+import {
+  SOONEST,
+  scheduleItems,
+  type ScheduleItem,
+  type Unfolded,
+} from '../domain/schedule-items';
 import { DepartureRow } from './departure-row';
-import { GroupHeading, sidesOf } from './group-heading';
-import { PosterList } from './poster-list';
+import { GroupRow } from './group-row';
 
-interface ScheduleListProps {
-  schedule: StopSchedule;
-  wholeDay: boolean;
-  /** What stands above the times. */
-  head: ReactElement;
-}
-
+/** A stop's departures by line and destination, under `head`. */
 export function ScheduleList({
-  wholeDay,
-  ...props
-}: ScheduleListProps): ReactNode {
-  return wholeDay && props.schedule.groups.length > 0 ? (
-    <PosterList {...props} />
-  ) : (
-    <NextList {...props} />
-  );
-}
-
-function NextList({
   schedule,
   head,
-}: Omit<ScheduleListProps, 'wholeDay'>): ReactNode {
-  const now = useNow();
+}: {
+  schedule: StopSchedule;
+  head: ReactElement;
+}): ReactNode {
   const { date, departures, groups } = schedule;
-  const [taps, setTaps] = useState<Record<number, number>>({});
+  const [taps, setTaps] = useState<Unfolded>({});
   const items = useMemo(() => scheduleItems(schedule, taps), [schedule, taps]);
-  const scattered = useMemo(
-    () =>
-      new Set(
-        groups
-          .filter((each) => sidesOf(each).length > 1)
-          .map(({ group }) => group),
-      ),
-    [groups],
-  );
+  const unfold = (list: number, count: number): void =>
+    setTaps((all) => ({ ...all, [list]: count }));
 
   const draw = (item: ScheduleItem): ReactNode => {
     switch (item.kind) {
       case 'section':
         return <Section title={t(`schedule.${item.title}`)} />;
       case 'group':
-        return <GroupHeading schedule={item.schedule} date={date} />;
-      case 'departure':
         return (
-          <DepartureRow
-            departure={item.departure}
-            named={item.named}
-            showSide={item.named || scattered.has(item.departure.group)}
+          <GroupRow
+            item={item}
             date={date}
-            now={now}
+            onUnfold={(count) => unfold(item.schedule.group.order, count)}
           />
         );
+      case 'departure':
+        return <DepartureRow departure={item.departure} date={date} />;
       case 'later':
         return (
           <Button
             small
             kind="link"
             label={t('schedule.later')}
-            aria-label={
-              item.headsign &&
-              t('schedule.laterTo', { headsign: item.headsign })
-            }
-            onPress={() =>
-              setTaps({ ...taps, [item.list]: (taps[item.list] ?? 0) + 1 })
-            }
+            onPress={() => unfold(SOONEST, (taps[SOONEST] ?? 0) + 1)}
             style={styles.later}
           />
         );

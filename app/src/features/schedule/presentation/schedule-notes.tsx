@@ -37,6 +37,8 @@ export function ScheduleNotes({
     () => coverage.covered && unusualDay(stopCalls, date),
     [stopCalls, date, coverage.covered],
   );
+  // A line that runs all night goes on into the next service day.
+  const running = schedule.groups.some(({ departures }) => departures[0]);
   const next = empty?.next && format.zone.wallTime(empty.next.at);
   return (
     <>
@@ -45,7 +47,7 @@ export function ScheduleNotes({
       <CoverageNotes coverage={coverage} />
       <UnusualNote unusual={unusual} date={date} />
       <NotCovered coverage={coverage} onDate={moment.setDate} />
-      {coverage.covered && empty && (
+      {coverage.covered && empty && !running && (
         <Banner
           icon={Moon}
           title={emptyText(format, schedule, moment.today)}

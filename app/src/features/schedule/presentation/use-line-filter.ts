@@ -1,29 +1,42 @@
 import {
-  findLine,
+  groupsLeaving,
   lineRef,
   rematchLine,
-  type Line,
   type StopCalls,
 } from '@offline-transit/timetable/queries';
 import { useTimetable } from '@/core/database';
 import { useLinkParams } from '@/core/use-link-params';
 import { useLinkedQuery } from '@/core/use-linked-query';
+import {
+  linkedLine,
+  rematchLinkedLine,
+  withWay,
+  type LineChoice,
+  type LinkedLine,
+} from '../domain/line-filter';
 
-/** The one of the stop's lines that the link names, if any. */
-export function useLineFilter(
-  stopCalls: StopCalls | undefined,
-): Line | undefined {
-  const { line: id = '' } = useLinkParams();
-  // Until the query answers, the screen would show every line.
-  const atOnce = findLine(useTimetable(), id);
-  const { data: linked = atOnce } = useLinkedQuery<Line>(['line-filter'], {
-    ids: { line: id },
-    find: async (timetable) => findLine(timetable, id),
-    rematch: async (timetable, line) => rematchLine(timetable, lineRef(line)),
-    idsOf: (line) => ({ line: line.id }),
+/** The link's line and direction, as far as they leave from the stop. */
+export function useLineFilter(stopCalls: StopCalls | undefined): LineChoice {
+  const { line: id = '', direction: side = '' } = useLinkParams();
+  const ids = { line: id, direction: side };
+  // Until the query answers, the link is taken at its word.
+  const atOnce = linkedLine(useTimetable(), ids);
+  const query = useLinkedQuery<LinkedLine>(['line-filter'], {
+    ids,
+    find: (timetable) => withWay(timetable, linkedLine(timetable, ids)),
+    rematch: rematchLinkedLine,
+    idsOf: ({ line, direction }) => ({
+      line: line.id,
+      direction: String(direction ?? ''),
+    }),
   });
-  if (!stopCalls || !linked) return undefined;
+  const { data: linked = atOnce } = query;
+  if (!stopCalls || !linked) return {};
   // Just after a sync, the two may still be of different schedules.
-  const line = rematchLine(stopCalls.timetable, lineRef(linked));
-  return stopCalls.lines.find((each) => each === line);
+  const line = rematchLine(stopCalls.timetable, lineRef(linked.line));
+  if (!line || !stopCalls.lines.includes(line)) return {};
+  const leaving = groupsLeaving(stopCalls).find(
+    (group) => group.line === line && group.direction === linked.direction,
+  );
+  return { line, direction: leaving?.direction };
 }
