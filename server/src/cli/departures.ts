@@ -6,7 +6,7 @@ import {
   type EmptyReason,
   type HeadsignGroup,
 } from '@offline-transit/timetable/queries';
-import { dayOf, type IsoDate } from '@offline-transit/timetable/time';
+import type { IsoDate } from '@offline-transit/timetable/time';
 import { log, printJson, printTable } from './output';
 import {
   logCoverage,
@@ -37,23 +37,13 @@ export async function departures(options: DeparturesOptions): Promise<void> {
     (await findStops(timetable, options.stop, date)) ??
     noSuchStop(timetable, options.stop);
   const stopCalls = await loadStopCalls(timetable, stationStops);
-  const schedule = stopSchedule(
-    stopCalls,
-    zone.instantOf({ date, minutes: time ?? 0 }),
-  );
   const wholeDay = time === undefined;
+  const when = wholeDay ? date : zone.instantOf({ date, minutes: time });
+  const { coverage, empty, ...schedule } = stopSchedule(stopCalls, when);
   const listed = wholeDay ? schedule.serviceDay : schedule.departures;
 
-  // A whole service day lists nothing of the night before.
-  logCoverage({
-    ...schedule.coverage,
-    ...(wholeDay && { lastNight: undefined }),
-  });
+  logCoverage(coverage);
   if (listed.length === 0) {
-    // The day before may leave departures after midnight, which hide the reason.
-    const { empty } = schedule.empty
-      ? schedule
-      : stopSchedule(stopCalls, zone.midnight(dayOf(date) + 1) - 1);
     const next = empty?.next && ` Next: ${wallText(timetable, empty.next.at)}.`;
     log(REASONS[empty?.reason ?? 'no-service'] + (next ?? ''));
   }

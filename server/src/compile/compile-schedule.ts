@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Header } from '@offline-transit/timetable/format';
+import { compact } from 'es-toolkit';
 import type { CompileOptions, Compiled } from './compile-options';
 import { databaseOf } from './database';
 import { drawPatterns } from './geometry';
@@ -12,6 +13,7 @@ import { patternRows } from './pattern-rows';
 import { joinPatterns } from './patterns';
 import { stationRows } from './station-rows';
 import { joinStations } from './stations';
+import { languagesOf } from './translations';
 import { unusedModes } from './unused-modes';
 
 const VERSION_HASH_LENGTH = 8;
@@ -41,7 +43,17 @@ export function compileSchedule(
     geometry,
   );
   const trips = patternRows(patterns, { ...stations, ...stops, ...geometry });
-  const header = headerOf(options, feeds, lines, trips);
+  const languages = languagesOf(
+    compact([
+      ...lines.agencies.map((each) => each.translations),
+      ...lines.lines.flatMap((each) => [each.shortNames, each.longNames]),
+      ...stations.stations.map((each) => each.translations),
+      ...patterns.flatMap((each) =>
+        each.headsignTranslations.map(([, t]) => t),
+      ),
+    ]),
+  );
+  const header = headerOf(options, feeds, lines, trips, languages);
   const bytes = databaseOf({
     header: [{ json: JSON.stringify(header) }],
     ...stops,

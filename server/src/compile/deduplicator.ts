@@ -1,4 +1,7 @@
-import type { PickDropCode } from '@offline-transit/timetable/format';
+import type {
+  PickDropCode,
+  Translations,
+} from '@offline-transit/timetable/format';
 import { memoize } from 'es-toolkit';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
@@ -17,6 +20,8 @@ export interface Call {
   dropOff: PickDropCode;
   approximate: boolean;
   headsign: string;
+  /** Of the headsign, unless that is blank. */
+  translations: Translations;
 }
 
 /**
@@ -78,6 +83,7 @@ export function deduplicator(
       dropOff: index === 0 ? NOT_ALLOWED : each.dropOff,
       approximate: each.departure === BLANK,
       headsign: each === last ? '' : each.call.headsign,
+      translations: each.call.translations,
     }));
     callLists.set(key, calls);
     return calls;

@@ -20,6 +20,7 @@ import {
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
 import { accountForFaults } from './faulty-trips';
 import { sharedServices } from './services';
+import { merged } from './translations';
 import { tripCountsOf, type TripCount } from './trip-counts';
 
 export interface Trip extends TripDetails {
@@ -104,8 +105,15 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
   };
 }
 
-function keyOf({ route, headsign, direction, shapeId }: TripCourse): string {
-  return JSON.stringify([route.id, headsign, direction, shapeId]);
+function keyOf(course: TripCourse): string {
+  const { route, headsign, direction, shapeId, translations } = course;
+  return JSON.stringify([
+    route.id,
+    headsign,
+    direction,
+    shapeId,
+    merged([translations]),
+  ]);
 }
 
 function startsOf(

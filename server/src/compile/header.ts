@@ -19,6 +19,7 @@ export function headerOf(
   feeds: JoinedFeed[],
   { agencies, lines }: Lines,
   { services, latestSecond }: PatternRows,
+  languages: string[],
 ): Header {
   const coverages = feeds.map(({ coverage }) => coverage);
   const published = feeds.map((f) => f.info.startDay ?? f.coverage.firstDay);
@@ -35,6 +36,7 @@ export function headerOf(
     validFrom: dateOf(Math.min(...coverages.map((c) => c.firstDay))),
     validUntil: dateOf(Math.min(...coverages.map((c) => c.lastFullDay))),
     latestSecond,
+    languages,
     feeds: feeds.map(feedRecord),
     agencies,
     lines,

@@ -23,18 +23,25 @@ export interface Headsigns {
 
 const fold = memoize((text: string) => foldWords(text).join(''));
 
+/** A headsign that is blank or only a direction gains the last station's name. */
+export function shownAs(given: string, lastStation: string): string {
+  const words = fold(given);
+  if (!words) return lastStation;
+  const vague = words !== fold(lastStation) && ONLY_A_DIRECTION.test(words);
+  return vague ? towards(given, lastStation) : given;
+}
+
+export const towards = (direction: string, station: string): string =>
+  `${direction} to ${station}`;
+
 /** Settles what vehicles show, given their last station's name. */
 export function headsignsOf(
   { calls, headsign }: RoutePattern,
   lastStation: string,
 ): Headsigns {
-  const shown = calls.map((call) => {
-    const text = call.headsign || headsign || lastStation;
-    const words = fold(text);
-    const vague = words !== fold(lastStation) && ONLY_A_DIRECTION.test(words);
-    if (!vague) return text;
-    return words ? `${text} to ${lastStation}` : lastStation;
-  });
+  const shown = calls.map((call) =>
+    shownAs(call.headsign || headsign, lastStation),
+  );
   const usual = commonest(shown.slice(0, Math.max(1, shown.length - 1)))!;
   const ends = (index: number): boolean =>
     index === calls.length - 1 && calls[index]!.pickup === 1;

@@ -7,7 +7,7 @@ import type { FeedTrips } from './feed-trips';
 /** How one edition knows a stop, and for how long. */
 export interface StopAlias
   extends
-    Pick<GtfsStop, 'id' | 'name' | 'code'>,
+    Pick<GtfsStop, 'id' | 'name' | 'translations' | 'code'>,
     Pick<StopRow, 'servedFrom' | 'servedUntil'> {
   parentId: string | null;
 }

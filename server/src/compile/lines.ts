@@ -9,6 +9,7 @@ import { minBy, sortBy } from 'es-toolkit';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { JoinedFeed } from './joined-feed';
 import { joinedBy, naturalKey } from './order';
+import { merged, ranksOf } from './translations';
 
 /** A short name longer than this is an itinerary. */
 const LONGEST_LABEL = 12;
@@ -69,6 +70,10 @@ export function joinLines(
         ...joined[0]!.names,
         color: painted.color,
         textColor: painted.textColor,
+        shortNames: merged(
+          joined[0]!.names.shortName ? routes.map((r) => r.shortNames) : [],
+        ),
+        longNames: merged(routes.map((r) => r.longNames)),
       };
       const rank = minBy(routes, (r) => r.sortOrder ?? Infinity)!.sortOrder;
       return { line, routes, rank };
@@ -82,13 +87,21 @@ export function joinLines(
     ({ line }) => naturalKey(line.longName),
     ({ line }) => line.id,
   ]);
+  const ranks = ranksOf(
+    sorted.map(({ line, rank: group }) =>
+      line.shortName
+        ? { group, name: line.shortName, translations: line.shortNames }
+        : { group, name: line.longName, translations: line.longNames },
+    ),
+  );
   return {
     agencies: byAgency.map(({ name, own }) => ({
       id: own[0]!.agencyId,
       name,
       url: own.find(({ route }) => route.agency.url)?.route.agency.url ?? null,
+      translations: merged(own.map(({ route }) => route.agency.translations)),
     })),
-    lines: sorted.map(({ line }) => line),
+    lines: sorted.map(({ line }, row) => ({ ...line, ranks: ranks[row] })),
     lineOf: new Map(
       sorted.flatMap(({ routes }, index) => routes.map((r) => [r, index])),
     ),

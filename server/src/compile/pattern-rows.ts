@@ -43,6 +43,7 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
 
   patterns.forEach((pattern, id) => {
     const { key, feed, line, direction, calls, headsigns } = pattern;
+    const translated = pattern.headsignTranslations;
     const timings = uniq(pattern.trips.map(({ timing }) => timing));
     const timingIds = new Map(timings.map((timing, id) => [timing, id]));
     const trips = distinctTrips(pattern.trips, serviceIds, timingIds);
@@ -67,6 +68,7 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
         ? trips.map(({ name }) => name).join('\n')
         : null,
       tripAccess: packRepeating(trips.map(({ wheelchair }) => wheelchair)),
+      headsignTranslations: translated[0] ? JSON.stringify(translated) : null,
     });
 
     calls.forEach(({ stop, pickup, dropOff, approximate }, at) => {

@@ -1,9 +1,13 @@
 import { createHash } from 'node:crypto';
-import { qualifiedId } from '@offline-transit/timetable/format';
+import {
+  qualifiedId,
+  type HeadsignTranslations,
+} from '@offline-transit/timetable/format';
 import { groupBy, sortBy, uniq } from 'es-toolkit';
 import type { Call } from './deduplicator';
 import { directionsOf } from './directions';
 import type { Trip } from './feed-trips';
+import { headsignTranslator } from './headsign-translations';
 import { headsignsOf, type Headsigns } from './headsigns';
 import type { JoinedFeed } from './joined-feed';
 import type { Lines } from './lines';
@@ -19,6 +23,7 @@ export interface Pattern {
   direction: 0 | 1;
   calls: Call[];
   headsigns: Headsigns;
+  headsignTranslations: HeadsignTranslations;
   /** The shapes that its trips name, the most used first. */
   shapeIds: string[];
   trips: Trip[];
@@ -63,6 +68,7 @@ export function joinPatterns(
     ]),
   );
 
+  const translate = headsignTranslator(stations);
   const keys = new Set<string>();
   const patterns = Object.entries(byHash).map(([hash, joined]): Pattern => {
     const short = hash.slice(0, KEY_LENGTH);
@@ -71,7 +77,8 @@ export function joinPatterns(
     const trips = joined.flatMap((each) => each.trips);
     const ranked = sortBy(joined, [(each) => -each.trips.length]);
     const shapeIds = uniq(ranked.flatMap(({ shapeId }) => shapeId || []));
-    return { ...joined[0]!, key, trips, shapeIds };
+    const headsignTranslations = translate(joined);
+    return { ...joined[0]!, key, trips, shapeIds, headsignTranslations };
   });
   return sortBy(patterns, ['line', 'direction', (p) => -p.trips.length, 'key']);
 }

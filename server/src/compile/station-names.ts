@@ -1,5 +1,9 @@
-import { foldWords } from '@offline-transit/timetable/format';
+import {
+  foldWords,
+  type Translations,
+} from '@offline-transit/timetable/format';
 import { commonest } from './order';
+import { languagesOf, translationsBy, type Named } from './translations';
 
 /** A way to write a place's name, and what it shares with all matching ones. */
 export interface Spelling {
@@ -95,4 +99,25 @@ export function sharedName(
   const texts = preferred.flat().flatMap((s) => (s.key === key ? s.text : []));
   const mixed = texts.filter((text) => text !== text.toUpperCase());
   return commonest(mixed) ?? commonest(texts)!;
+}
+
+/**
+ * A station's name in each language that one of its members has: as those of
+ * that very name have it, else the part that the others share.
+ */
+export function sharedTranslations(
+  name: string,
+  members: Named[],
+): Translations | undefined {
+  const languages = languagesOf(members.map((each) => each.translations));
+  return translationsBy(languages, (language) => {
+    const having = members.filter((each) => each.translations[language]);
+    const textOf = ({ translations }: Named): string => translations[language]!;
+    if (having.every((each) => textOf(each) === each.name)) return name;
+    const spellings = having.map(textOf).sort().map(spellingsOf);
+    return (
+      commonest(having.filter((each) => each.name === name).map(textOf)) ??
+      sharedName(spellings, spellings)
+    );
+  });
 }

@@ -10,12 +10,13 @@ import {
   type StopRow,
 } from '@offline-transit/timetable/format';
 import { metresBetween, spherePoint } from '@offline-transit/timetable/geo';
-import { memoize, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { memoize, sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import type { Geometry } from './geometry';
 import type { JoinedFeed, StopAlias } from './joined-feed';
 import type { Pattern } from './patterns';
 import type { Station } from './stations';
+import { jsonOf, merged, ranksOf } from './translations';
 import { weeklyCalls } from './weekly-calls';
 
 /** Far from every rider, for apps that know nothing of `placed`. */
@@ -44,6 +45,7 @@ export function stationRows(
     for (const { stop } of calls) linesAt(stop).add(line);
   }
   const callsAt = weeklyCalls(feeds, patterns);
+  const ranks = ranksOf(stations);
   const modesOf = (served: Iterable<number>): number =>
     [...served].reduce((bits, line) => bits | MODE_BITS[lines[line]!.mode], 0);
   const stopIds = new Map(
@@ -62,6 +64,7 @@ export function stationRows(
         modes: modesOf(served),
         lines: pack([...served].sort((a, b) => a - b)),
         calls: Math.round(sumBy(station.stops, (s) => callsAt.get(s)!)),
+        nameRanks: jsonOf(ranks[id]),
       };
     }),
     stop: stations.flatMap(({ stops, name }, station) =>
@@ -74,6 +77,8 @@ export function stationRows(
         sourceId: stop.id,
         parentId: stop.parent?.id ?? null,
         name: stop.name === name ? null : stop.name,
+        stopTranslations:
+          stop.name === name ? null : jsonOf(merged([stop.translations])),
         code: stop.code || null,
         platform: stop.platform || null,
         heading: headingOf(stop),
@@ -119,14 +124,21 @@ function entranceRows(station: Station): EntranceRow[] {
 function describe(
   station: Station,
   aliases: StopAlias[],
-): Omit<StationRow, 'id' | 'modes' | 'lines' | 'calls'> {
-  const { publicId, name, lat, lon, parents, stops } = station;
+): Omit<StationRow, 'id' | 'modes' | 'lines' | 'calls' | 'nameRanks'> {
+  const { publicId, name, translations, lat, lon, parents, stops } = station;
   const all = [...parents, ...aliases];
+  const translated = [
+    translations ?? {},
+    ...all.map((each) => each.translations),
+  ].flatMap(Object.values<string>);
   return {
     publicId,
-    terms: searchTerms([...new Set([name, ...all.map((each) => each.name)])]),
+    terms: searchTerms(
+      uniq([name, ...all.map((each) => each.name), ...translated.sort()]),
+    ),
     codes: searchCodes(all.map(({ code }) => code)),
     name,
+    nameTranslations: jsonOf(translations),
     code:
       parents.find(({ code }) => code)?.code ||
       unanimous(stops.map(({ code }) => code)) ||

@@ -1,15 +1,20 @@
-import { qualifiedId, stationId } from '@offline-transit/timetable/format';
+import {
+  qualifiedId,
+  stationId,
+  type Translations,
+} from '@offline-transit/timetable/format';
 import type { Placeable } from '@offline-transit/timetable/geo';
 import { sortBy } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
 import type { JoinedFeed } from './joined-feed';
 import { naturalKey } from './order';
-import { sharedName } from './station-names';
+import { sharedName, sharedTranslations } from './station-names';
 import { joinClusters, middleOf, type StopCluster } from './stop-clusters';
 
 export interface Station extends Placeable {
   publicId: string;
   name: string;
+  translations: Translations | undefined;
   parents: ParentStation[];
   stops: GtfsStop[];
 }
@@ -46,5 +51,13 @@ function stationAt(feeds: JoinedFeed[], clusters: StopCluster[]): Station {
     (namers[0] ? namers : clusters).map(({ spellings }) => spellings),
   );
   const publicId = stationId(parents.map(idOf), stops.map(idOf));
-  return { publicId, name, ...middleOf(only, stops), parents, stops };
+  const translations = sharedTranslations(name, [...parents, ...stops]);
+  return {
+    publicId,
+    name,
+    translations,
+    ...middleOf(only, stops),
+    parents,
+    stops,
+  };
 }

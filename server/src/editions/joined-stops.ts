@@ -36,7 +36,7 @@ export class JoinedStops {
     );
 
     for (const each of own) {
-      const { id, name, code, parent: ownParent } = each;
+      const { id, name, translations, code, parent: ownParent } = each;
       const parent = ownParent && parentOf(ownParent);
       const stop =
         joined.get(each) ?? this.entered({ ...each, parent }, startDay);
@@ -45,6 +45,7 @@ export class JoinedStops {
         id: this.ids.claim(id, stop, startDay),
         parentId: parent && this.ids.claim(ownParent.id, parent, startDay),
         name,
+        translations,
         code,
         ...served,
       };

@@ -6,8 +6,10 @@ import {
   unpackPath,
   type CallRow,
   type Header,
+  type HeadsignTranslations,
   type PatternRow,
   type Service,
+  type Translations,
   type WheelchairCode,
 } from '@offline-transit/timetable/format';
 import { wholeTables } from '@offline-transit/timetable/queries';
@@ -42,9 +44,14 @@ export async function recoverEdition(
     .filter((row) => row.feed === feed)
     .map((row): RoutePattern => {
       const calls = tables.call.slice(row.firstCall, row.lastCall + 1);
+      const translated: HeadsignTranslations = JSON.parse(
+        row.headsignTranslations ?? '[]',
+      );
+      const translationsOf = new Map<string | null, Translations>(translated);
       return {
         route: routeOf(row.line),
         headsign: row.headsign,
+        translations: translationsOf.get(row.headsign) ?? {},
         direction: row.direction,
         shapeId: String(row.shape),
         calls: calls.map((call) => ({
@@ -53,6 +60,7 @@ export async function recoverEdition(
           dropOff: call.dropOff,
           approximate: call.approximate === 1,
           headsign: call.headsign ?? '',
+          translations: translationsOf.get(call.headsign) ?? {},
         })),
         trips: tripsOf(row, calls, header.services),
       };
@@ -87,11 +95,17 @@ function recoveredRoutes(
   const prefix = qualifiedId(feeds, feed, '');
   const ownId = (ids: string[]): string =>
     ids.find((id) => id.startsWith(prefix))?.slice(prefix.length) ?? '';
-  const own = agencies.map((each) => ({ ...each, id: ownId([each.id]) }));
+  const own = agencies.map((each) => ({
+    ...each,
+    id: ownId([each.id]),
+    translations: each.translations ?? {},
+  }));
   return memoize((row: number) => {
     const line = lines[row]!;
     const id = ownId(line.routeIds);
-    return { ...line, id, agency: own[line.agency]!, sortOrder: null };
+    const { shortNames = {}, longNames = {} } = line;
+    const agency = own[line.agency]!;
+    return { ...line, id, agency, shortNames, longNames, sortOrder: null };
   });
 }
 

@@ -1,3 +1,4 @@
+import { translationsIn } from '@offline-transit/timetable/format';
 import type { WholeTables } from '@offline-transit/timetable/queries';
 import { groupBy, memoize } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
@@ -12,12 +13,14 @@ export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
   const entrances = groupBy(tables.entrance, parentKey);
   const parentOf = memoize(
     (stop: StopRow): ParentStation => {
-      const { name, code, lat, lon, placed } = tables.station[stop.station]!;
+      const { name, nameTranslations, code, lat, lon, placed } =
+        tables.station[stop.station]!;
       const own = entrances[parentKey(stop)] ?? [];
       return {
         id: stop.parentId!,
         feed: stop.feed,
         name,
+        translations: translationsIn(nameTranslations),
         code: code ?? '',
         position: placed ? { lat, lon } : null,
         entrances: own.map((each) => ({ lat: each.lat, lon: each.lon })),
@@ -28,10 +31,14 @@ export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
   );
   return memoize((row: number) => {
     const stop = tables.stop[row]!;
+    const station = tables.station[stop.station]!;
     return {
       id: stop.sourceId,
       feed: stop.feed,
-      name: stop.name ?? tables.station[stop.station]!.name,
+      name: stop.name ?? station.name,
+      translations: translationsIn(
+        stop.name === null ? station.nameTranslations : stop.stopTranslations,
+      ),
       code: stop.code ?? '',
       platform: stop.platform ?? '',
       wheelchair: stop.wheelchair,

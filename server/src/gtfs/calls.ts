@@ -1,6 +1,10 @@
-import type { PickDropCode } from '@offline-transit/timetable/format';
+import type {
+  PickDropCode,
+  Translations,
+} from '@offline-transit/timetable/format';
 import type { Cell } from './cell';
 import type { GtfsStop, Stops } from './stops';
+import { UNTRANSLATED, type Translator } from './translator';
 
 /** All of a stop time but its times. Equal calls are one object. */
 export interface GtfsCall {
@@ -12,11 +16,14 @@ export interface GtfsCall {
   pickup: PickDropCode;
   dropOff: PickDropCode;
   headsign: string;
+  /** Of the headsign. */
+  translations: Translations;
 }
 
 interface Headsign {
   id: number;
   text: string;
+  translations: Translations;
 }
 
 export class GtfsCalls {
@@ -25,16 +32,22 @@ export class GtfsCalls {
     string,
     { stop: GtfsStop | undefined; kinds: Map<number, GtfsCall> }
   >();
-  /** By the text as written and as tidied, since millions of rows repeat a few. */
-  private readonly headsigns = new Map<string, Headsign>();
+  private readonly headsigns = new Map<string | Translations, Headsign>();
+  /** Millions of rows repeat a few texts, which need tidying only once. */
+  private readonly byWritten = new Map<string, Headsign>();
 
-  constructor(private readonly stops: Stops) {}
+  constructor(
+    private readonly stops: Stops,
+    private readonly translator: Translator,
+  ) {}
 
+  /** @param rowId Given for every row or none; see `callId`. */
   intern(
     stopId: string,
     pickup: PickDropCode,
     dropOff: PickDropCode,
     headsignCell: Cell,
+    rowId: string | undefined,
   ): GtfsCall {
     let atStop = this.byStop.get(stopId);
     if (!atStop) {
@@ -42,27 +55,37 @@ export class GtfsCalls {
       this.byStop.set(stopId, atStop);
     }
     const { stop, kinds } = atStop;
-    const { id, text: headsign } = this.headsignIn(headsignCell);
+    const {
+      id,
+      text: headsign,
+      translations,
+    } = this.headsignIn(headsignCell, rowId);
     const kind = (id * 4 + pickup) * 4 + dropOff;
     let call = kinds.get(kind);
     if (!call) {
       const index = this.all.length;
-      call = { index, stop, stopId, pickup, dropOff, headsign };
+      call = { index, stop, stopId, pickup, dropOff, headsign, translations };
       kinds.set(kind, call);
       this.all.push(call);
     }
     return call;
   }
 
-  private headsignIn(cell: Cell): Headsign {
-    const { headsigns } = this;
+  private headsignIn(cell: Cell, rowId: string | undefined): Headsign {
     const written = cell.text();
-    let headsign = headsigns.get(written);
-    if (!headsign) {
-      const text = cell.name();
-      headsign = headsigns.get(text) ?? { id: headsigns.size, text };
-      headsigns.set(written, headsign).set(text, headsign);
-    }
+    const known = rowId === undefined && this.byWritten.get(written);
+    if (known) return known;
+    const text = cell.name();
+    const translations = this.translator.of('stop_headsign', text, rowId);
+    const { headsigns } = this;
+    const key = translations === UNTRANSLATED ? text : translations;
+    const headsign = headsigns.get(key) ?? {
+      id: headsigns.size,
+      text,
+      translations,
+    };
+    headsigns.set(key, headsign);
+    this.byWritten.set(written, headsign);
     return headsign;
   }
 }

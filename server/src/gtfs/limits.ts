@@ -10,6 +10,7 @@ export const LINE_LIMITS = {
   'stop_times.txt': 40_000_000,
   'stops.txt': 500_000,
   'transfers.txt': 5_000_000,
+  'translations.txt': 2_000_000,
   'trips.txt': 2_000_000,
 } as const;
 

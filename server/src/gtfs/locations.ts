@@ -1,8 +1,12 @@
-import type { WheelchairCode } from '@offline-transit/timetable/format';
+import type {
+  Translations,
+  WheelchairCode,
+} from '@offline-transit/timetable/format';
 import type { Point } from '@offline-transit/timetable/geo';
 import type { Cell } from './cell';
 import { keepOnce } from './keep-once';
-import { readTable, type Reading } from './table';
+import { readTable } from './table';
+import type { Translating } from './translator';
 
 export const STOP = 0;
 export const STATION = 1;
@@ -13,6 +17,7 @@ export const BOARDING_AREA = 4;
 export interface Location {
   id: string;
   name: string;
+  translations: Translations;
   code: string;
   platform: string;
   type: number;
@@ -33,7 +38,7 @@ export const SWAPPED = {
 };
 
 /** Both by id. */
-export async function readLocations(reading: Reading): Promise<{
+export async function readLocations(reading: Translating): Promise<{
   locations: Map<string, Location>;
   listings: Map<string, Listing>;
 }> {
@@ -61,9 +66,11 @@ export async function readLocations(reading: Reading): Promise<{
         ? null
         : whyUnplaced(row.stop_lat, row.stop_lon);
       listings.set(id, { line, unplaced });
+      const name = row.stop_name.name();
       keepOnce(locations, row.stop_id, {
         id,
-        name: row.stop_name.name(),
+        name,
+        translations: reading.translator.of('stop_name', name, id),
         code: row.stop_code.name(),
         platform: row.platform_code.name(),
         type: row.location_type.optionalCode(BOARDING_AREA) ?? STOP,

@@ -22,6 +22,8 @@ export async function refuseLongTables(
   source: Source,
 ): Promise<void> {
   for (const file of TABLE_NAMES) {
+    // Too many translations are only ignored.
+    if (file === 'translations.txt') continue;
     if ((source.size(file) ?? 0) > LINE_LIMITS[file] * SHORT_LINE_BYTES) {
       await countLines(feed, source, file);
     }

@@ -25,6 +25,10 @@ const SENTENCES = {
     'Stops without a usable position keep their times, and are on no map',
   badParent: 'Bad parent stations were ignored',
   badOption: 'Bad values in optional columns were ignored',
+  unreadTranslations: 'Translations that cannot be read were all ignored',
+  badTranslation: 'Bad translations were ignored',
+  unusedTranslation:
+    'Translations of a name or id that the feed lacks were ignored',
   backwardCalendar: 'Calendar rows that end before they start were ignored',
   strayRemoval: 'Dates removed from a service that has none changed nothing',
   unusedService:

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import {
+  languageOf,
   readAgencies,
   readFeedInfo,
   type FeedInfo,
@@ -17,6 +18,8 @@ import type { StopTimes } from './stop-time-rows';
 import { readStopTimes } from './stop-times';
 import { readStops } from './stops';
 import { readTransfers, type Transfers } from './transfers';
+import { readTranslationRows } from './translation-rows';
+import { Translator } from './translator';
 import { readTrips, type GtfsTrip } from './trips';
 
 /** Routes, services and stops are reached through the trips that use them. */
@@ -43,9 +46,11 @@ export interface GtfsFeed {
 export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
   const source = await openSource(id, path);
   const hash = createHash('sha256');
-  const reading = { feed: id, source, notes: new Notes(id), hash };
+  const plain = { feed: id, source, notes: new Notes(id), hash };
   try {
     await refuseLongTables(id, source);
+    const translator = new Translator(await readTranslationRows(plain));
+    const reading = { ...plain, translator };
     const agencies = await readAgencies(reading);
     const routes = await readRoutes(reading, agencies);
     const stops = await readStops(reading);
@@ -63,6 +68,7 @@ export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
     const trips = [...byId.values()];
     placeStops(reading, stops.called, trips, stopTimes);
     const shapes = await readShapes(reading, trips);
+    translator.finish(languageOf(info, agencies), reading.notes);
     return {
       id,
       digest: hash.digest('hex'),

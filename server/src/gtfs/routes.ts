@@ -1,13 +1,17 @@
+import type { Translations } from '@offline-transit/timetable/format';
 import type { GtfsAgency } from './agencies';
 import type { Cell } from './cell';
 import { keepOnce } from './keep-once';
-import { readTable, type Reading } from './table';
+import { readTable } from './table';
+import { UNTRANSLATED, type Translating } from './translator';
 
 export interface GtfsRoute {
   id: string;
-  agency: Pick<GtfsAgency, 'id' | 'name' | 'url'>;
+  agency: Pick<GtfsAgency, 'id' | 'name' | 'url' | 'translations'>;
   shortName: string;
   longName: string;
+  shortNames: Translations;
+  longNames: Translations;
   type: number;
   color: string | null;
   textColor: string | null;
@@ -16,9 +20,10 @@ export interface GtfsRoute {
 
 /** By id. */
 export async function readRoutes(
-  reading: Reading,
+  reading: Translating,
   agencies: Map<string, GtfsAgency>,
 ): Promise<Map<string, GtfsRoute>> {
+  const { translator } = reading;
   const routes = new Map<string, GtfsRoute>();
   const [onlyAgency] = agencies.size === 1 ? agencies.values() : [];
 
@@ -27,7 +32,14 @@ export async function readRoutes(
     const agency = agencies.get(id) ?? (id ? undefined : onlyAgency);
     if (agency) return agency;
     cell.note('unknownAgency');
-    return onlyAgency ?? { id, name: cell.name() || 'Other', url: null };
+    return (
+      onlyAgency ?? {
+        id,
+        name: cell.name() || 'Other',
+        url: null,
+        translations: UNTRANSLATED,
+      }
+    );
   }
 
   function colorOf(cell: Cell): string | null {
@@ -64,6 +76,8 @@ export async function readRoutes(
         agency: agencyOf(row.agency_id),
         shortName,
         longName,
+        shortNames: translator.of('route_short_name', shortName, id),
+        longNames: translator.of('route_long_name', longName, id),
         type: row.route_type.integer(9999),
         color: colorOf(row.route_color),
         textColor: colorOf(row.route_text_color),

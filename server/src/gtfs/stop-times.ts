@@ -11,7 +11,9 @@ import {
   type StopTimes,
 } from './stop-time-rows';
 import type { Stops } from './stops';
-import { readTable, type Reading, type Row } from './table';
+import { readTable, type Row } from './table';
+import { callId } from './translation-rows';
+import type { Translating, Translator } from './translator';
 import { isRunning, type GtfsTrip } from './trips';
 
 const REQUIRED = [
@@ -44,11 +46,12 @@ const KINDS: Record<string, NoteKind> = {
 
 /** Also gives the ids of trips that have stop times and are not among `trips`. */
 export async function readStopTimes(
-  reading: Reading,
+  reading: Translating,
   trips: Map<string, GtfsTrip>,
   stops: Stops,
 ): Promise<{ stopTimes: StopTimes; unlistedIds: Set<string> }> {
-  const calls = new GtfsCalls(stops);
+  const { translator } = reading;
+  const calls = new GtfsCalls(stops, translator);
   const { add, stopTimes } = stopTimeRows(trips.size, calls.all);
   const callCounts = new Int32Array(trips.size);
   const unlistedIds = new Set<string>();
@@ -63,7 +66,7 @@ export async function readStopTimes(
       throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
     }
     try {
-      add(trip, stopTimeIn(row, line, calls));
+      add(trip, stopTimeIn(row, line, calls, translator));
       if (open)
         trip.fault = doubtedCall(row, trip, { trips, stops, stopTimes });
     } catch (error) {
@@ -110,6 +113,7 @@ function stopTimeIn(
   row: StopTimeRow,
   line: number,
   calls: GtfsCalls,
+  { namesCalls }: Translator,
 ): StopTime {
   const sequence = row.stop_sequence.integer();
   const arrives = row.arrival_time.text();
@@ -123,7 +127,8 @@ function stopTimeIn(
   const pickup = row.pickup_type.code(3) as PickDropCode;
   const dropOff = row.drop_off_type.code(3) as PickDropCode;
   const stopId = row.stop_id.text();
-  const call = calls.intern(stopId, pickup, dropOff, row.stop_headsign);
+  const rowId = namesCalls ? callId(row.trip_id.text(), sequence) : undefined;
+  const call = calls.intern(stopId, pickup, dropOff, row.stop_headsign, rowId);
   if (call.index >= LIMITS.distinctCalls) {
     throw row.stop_id.error(overLimit(LIMITS.distinctCalls, 'distinct calls'));
   }

@@ -10,7 +10,7 @@ import {
   type Location,
 } from './locations';
 import type { NoteKind } from './notes';
-import type { Reading } from './table';
+import type { Translating } from './translator';
 
 export interface ParentStation extends Omit<
   Location,
@@ -47,7 +47,7 @@ export interface Stops {
   ids(): Iterable<string>;
 }
 
-export async function readStops(reading: Reading): Promise<Stops> {
+export async function readStops(reading: Translating): Promise<Stops> {
   const { notes } = reading;
   const { locations, listings } = await readLocations(reading);
   const called: CalledStop[] = [];
@@ -91,10 +91,12 @@ export async function readStops(reading: Reading): Promise<Stops> {
       note('badParent', 'parent_station');
     if (!own.name) note('namelessStop', 'stop_name');
     const positions = compact([own, platform, parent].map((l) => l?.position));
+    const namer = [own, platform, parent].find((each) => each?.name) ?? own;
     const stop: GtfsStop = {
       id,
       feed: 0,
-      name: own.name || platform?.name || parent?.name || own.code || id,
+      name: namer.name || own.code || id,
+      translations: namer.translations,
       code: own.code,
       platform: own.platform || platform?.platform || '',
       wheelchair:

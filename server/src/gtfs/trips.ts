@@ -1,5 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { WheelchairCode } from '@offline-transit/timetable/format';
+import type {
+  Translations,
+  WheelchairCode,
+} from '@offline-transit/timetable/format';
 import {
   noteUnusedCalendars,
   type Calendar,
@@ -9,12 +12,15 @@ import type { Cell } from './cell';
 import { beginsAnother, cutIn } from './cut-cells';
 import type { Fault } from './notes';
 import type { GtfsRoute } from './routes';
-import { readTable, type Reading } from './table';
+import { readTable } from './table';
+import type { Translating } from './translator';
 
 /** What a row of trips.txt says of the way that a trip takes. */
 export interface TripCourse {
   route: GtfsRoute;
   headsign: string;
+  /** Of the headsign. */
+  translations: Translations;
   direction: 0 | 1 | null;
   shapeId: string;
 }
@@ -64,11 +70,11 @@ export function isRunning({ tripRows, fault }: GtfsTrip): boolean {
 }
 
 export async function readTrips(
-  reading: Reading,
+  reading: Translating,
   routes: Map<string, GtfsRoute>,
   calendars: Map<string, GtfsCalendar>,
 ): Promise<Trips> {
-  const { notes } = reading;
+  const { notes, translator } = reading;
   const byId = new Map<string, GtfsTrip>();
   const used = new Set<Calendar | undefined>();
   let doubtLast: Trips['doubtLast'] = () => {};
@@ -141,9 +147,11 @@ export async function readTrips(
           : route_id.note('unknownRoute');
       }
 
+      const headsign = row.trip_headsign.name();
       const course: TripCourse = {
         route,
-        headsign: row.trip_headsign.name(),
+        headsign,
+        translations: translator.of('trip_headsign', headsign, trip.id),
         direction: row.direction_id.optionalCode(1) as TripCourse['direction'],
         shapeId: row.shape_id.text(),
       };

@@ -1,3 +1,4 @@
+import { LANGUAGE_TAG } from '@offline-transit/timetable/format';
 import {
   HOUR,
   MINUTE,
@@ -47,6 +48,12 @@ export function parseTime(text: string): number | undefined {
 export function parseDay(text: string): Day | undefined {
   const date = DATE.exec(text)?.slice(1).join('-');
   return date && isIsoDate(date) ? dayOf(date) : undefined;
+}
+
+/** In lower case, since tags match in any. Undefined where it is none. */
+export function parseLanguage(text: string): string | undefined {
+  const tag = text.replaceAll('_', '-').toLowerCase();
+  return LANGUAGE_TAG.test(tag) ? tag : undefined;
 }
 
 function digit(text: string, at: number): number {

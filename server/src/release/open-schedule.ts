@@ -28,14 +28,16 @@ function sqlOver(database: Database.Database): Sql {
 
 /**
  * @param file Its path, or its bytes.
+ * @param languages As `openTimetable` takes them.
  * @throws Where it is missing, damaged or of a later format.
  */
 export async function openScheduleFile(
   file: string | Buffer,
+  languages?: readonly string[],
 ): Promise<OpenSchedule> {
   const database = new Database(file, { readonly: true, fileMustExist: true });
   try {
-    const timetable = await openTimetable(sqlOver(database));
+    const timetable = await openTimetable(sqlOver(database), languages);
     return { timetable, close: () => void database.close() };
   } catch (error) {
     database.close();

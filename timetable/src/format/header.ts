@@ -1,7 +1,9 @@
 import type { Day, IsoDate } from '../time/dates';
 import type { DayRun } from '../time/day-runs';
 import type { ZoneOffset } from '../time/zone';
+import type { HeadsignLead } from './headsigns';
 import type { Mode } from './modes';
+import type { Ranks, Translations } from './translations';
 
 /** The file's one `header` row: all that is small and always needed. */
 export interface Header {
@@ -18,6 +20,8 @@ export interface Header {
   validUntil: IsoDate;
   /** The largest time of any call, in seconds into its service day. */
   latestSecond: number;
+  /** Every language that some name has a translation in. */
+  languages: string[];
   feeds: Feed[];
   agencies: Agency[];
   /** In the order that riders see them. */
@@ -53,6 +57,7 @@ export interface Agency {
   id: string;
   name: string;
   url: string | null;
+  translations?: Translations;
 }
 
 export interface LineRecord {
@@ -73,19 +78,10 @@ export interface LineRecord {
   textColor: string | null;
   /** Absent where all of its headsigns start with their place. */
   leads?: HeadsignLead[];
-}
-
-/** What headsigns put before their place: a town, or else the line's name. */
-export type HeadsignLead = [text: string, town: string | null];
-
-const LEAD = /^(.+?)(?: [-–—|>] |: | to )(.+)$/;
-
-/** A headsign's first part and the rest, where it has several. */
-export function splitHeadsign(
-  headsign: string,
-): [lead: string, rest: string] | undefined {
-  const parts = LEAD.exec(headsign);
-  return parts ? [parts[1]!, parts[2]!] : undefined;
+  shortNames?: Translations;
+  longNames?: Translations;
+  /** By its label. Absent where no line's label has a translation. */
+  ranks?: Ranks;
 }
 
 /** The dates on which some trips run. */

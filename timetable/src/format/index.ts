@@ -1,6 +1,7 @@
 // What the compiler needs to write a schedule file.
 export { foldWords, nameKey } from './fold';
 export * from './header';
+export * from './headsigns';
 export { editionId, qualifiedId, stationId } from './ids';
 export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';
 export * from './packed';
@@ -9,3 +10,4 @@ export * from './rows';
 export { FIRST_FORMAT, FORMAT_VERSION, INDEXES, TABLES } from './schema';
 export { searchCodes, searchTerms } from './search-keys';
 export { runsOn } from './service';
+export * from './translations';

@@ -1,8 +1,6 @@
 import type { Instant } from '../time/dates';
 import type { Packed } from './packed';
 
-export { columnOf, packRepeating, repeatingAt } from './packed';
-
 /** GTFS wheelchair access, of a stop or a trip: unknown, possible, not possible. */
 export type WheelchairCode = 0 | 1 | 2;
 
@@ -35,6 +33,10 @@ export interface StationRow {
   placed: 0 | 1;
   /** How busy it is: the vehicles that call in an average week. */
   calls: number;
+  /** `Translations` as JSON, or null. */
+  nameTranslations: string | null;
+  /** `Ranks` as JSON. Null where no station has a translation. */
+  nameRanks: string | null;
 }
 
 /** A stop that at least one trip calls at. */
@@ -65,6 +67,8 @@ export interface StopRow {
   /** Null unless its feed's first edition, or its last, lacks the stop. */
   servedFrom: Instant | null;
   servedUntil: Instant | null;
+  /** Of `name`, as in `StationRow`. */
+  stopTranslations: string | null;
 }
 
 /** The ids that an earlier edition has for a stop, where they differ. */
@@ -116,6 +120,8 @@ export interface PatternRow {
   tripNames: string | null;
   /** Each trip's `WheelchairCode`; see `packRepeating`. */
   tripAccess: Packed | null;
+  /** `HeadsignTranslations` as JSON, or null. */
+  headsignTranslations: string | null;
 }
 
 /** One position of a pattern. */

@@ -7,7 +7,7 @@ export const FORMAT_VERSION = 1;
 export const FIRST_FORMAT = 1;
 
 /** What a header from before a key was added holds in its place. */
-export const HEADER_DEFAULTS: Partial<Header> = {};
+export const HEADER_DEFAULTS: Partial<Header> = { languages: [] };
 
 /** The same, for each of its feeds. */
 export function feedDefaults({ firstDay, lastDay }: Feed): Partial<Feed> {
@@ -26,7 +26,8 @@ export const TABLES = {
   terms TEXT NOT NULL, codes TEXT NOT NULL, name TEXT NOT NULL, code TEXT,
   lat REAL NOT NULL, lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
   lines TEXT NOT NULL, placed INTEGER NOT NULL DEFAULT 1,
-  calls INTEGER NOT NULL DEFAULT 0
+  calls INTEGER NOT NULL DEFAULT 0, nameTranslations TEXT DEFAULT NULL,
+  nameRanks TEXT DEFAULT NULL
 `,
   stop: `
   id INTEGER PRIMARY KEY, station INTEGER NOT NULL, modes INTEGER NOT NULL,
@@ -34,7 +35,8 @@ export const TABLES = {
   feed INTEGER NOT NULL, sourceId TEXT NOT NULL, parentId TEXT, name TEXT,
   code TEXT, platform TEXT, heading INTEGER, lat REAL NOT NULL,
   lon REAL NOT NULL, wheelchair INTEGER NOT NULL,
-  placed INTEGER NOT NULL DEFAULT 1, servedFrom INTEGER, servedUntil INTEGER
+  placed INTEGER NOT NULL DEFAULT 1, servedFrom INTEGER, servedUntil INTEGER,
+  stopTranslations TEXT DEFAULT NULL
 `,
   stop_alias: `
   stop INTEGER NOT NULL, feed INTEGER NOT NULL, sourceId TEXT NOT NULL,
@@ -50,7 +52,8 @@ export const TABLES = {
   shape INTEGER NOT NULL, firstCall INTEGER NOT NULL, lastCall INTEGER NOT NULL,
   stations TEXT NOT NULL, services TEXT NOT NULL, serviceEnds TEXT NOT NULL,
   starts TEXT NOT NULL, timings TEXT NOT NULL, headways TEXT,
-  tripNames TEXT DEFAULT NULL, tripAccess TEXT DEFAULT NULL
+  tripNames TEXT DEFAULT NULL, tripAccess TEXT DEFAULT NULL,
+  headsignTranslations TEXT DEFAULT NULL
 `,
   call: `
   id INTEGER PRIMARY KEY, stop INTEGER NOT NULL, pattern INTEGER NOT NULL,

@@ -60,9 +60,11 @@ export async function rematchLeg(
 /** Both the next stations and the end count, for circles and short workings. */
 function goSameWay(a: Trip, b: Trip): boolean {
   const signOf = ({ stopTimes, boardingIndex }: Trip): string =>
-    stopTimes[boardingIndex]!.headsign;
+    stopTimes[boardingIndex]!.signedHeadsign;
   const ahead = ({ stopTimes, boardingIndex }: Trip): string[] =>
-    stopTimes.slice(boardingIndex + 1).map(({ stop }) => stop.station.name);
+    stopTimes
+      .slice(boardingIndex + 1)
+      .map(({ stop }) => stop.station.signedName);
   const [own, other] = [ahead(a), ahead(b)];
   return (
     own.slice(0, 2).some((name) => other.slice(0, 2).includes(name)) &&

@@ -1,11 +1,13 @@
 import { foldWords } from '../format/fold';
-import { splitHeadsign } from '../format/header';
+import { splitHeadsign } from '../format/headsigns';
 import type { Call } from './pattern';
 
 /** Where a vehicle says that it goes. */
 export interface Destination {
   /** Whole. */
   headsign: string;
+  /** Whole, and before translation. */
+  signedHeadsign: string;
   /** Without the line's name or the town that it starts with. */
   place: string;
   /** Null also where the place names it. */
@@ -14,12 +16,20 @@ export interface Destination {
 
 const spaced = (text: string): string => ` ${foldWords(text).join(' ')} `;
 
-export function destinationOf({ pattern, headsign }: Call): Destination {
-  const { leads } = pattern.line;
-  const parts = leads && splitHeadsign(headsign);
-  const lead = parts && leads.find(([text]) => text === parts[0]);
-  if (!lead) return { headsign, place: headsign, town: null };
-  const [place, town] = [parts[1], lead[1]];
+export function destinationOf({
+  pattern,
+  headsign: signedHeadsign,
+}: Call): Destination {
+  const { line, shownHeadsigns } = pattern;
+  const headsign = shownHeadsigns?.get(signedHeadsign) ?? signedHeadsign;
+  const whole = { headsign, signedHeadsign, place: headsign, town: null };
+  if (!line.leads) return whole;
+  const [signedLead] = splitHeadsign(signedHeadsign) ?? [];
+  const known = line.leads.find(([text]) => text === signedLead);
+  const parts = splitHeadsign(headsign);
+  if (!known || !parts) return whole;
+  const [lead, place] = parts;
+  const town = known[1] && (lead === signedLead ? known[1] : lead);
   const repeats = town !== null && spaced(place).includes(spaced(town));
-  return { headsign, place, town: repeats ? null : town };
+  return { ...whole, place, town: repeats ? null : town };
 }

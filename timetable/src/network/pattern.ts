@@ -6,11 +6,13 @@ import type { PatternTrips, TripTimes, CallTimes } from './trip-times';
 export interface Pattern extends Omit<PatternRow, 'line'> {
   line: Line;
   trips: PatternTrips;
+  /** By the signed headsign, where the rider reads another. */
+  shownHeadsigns: Map<string, string | undefined> | undefined;
 }
 
 /** One number for a line and a direction, in the order that riders see. */
 export function directionKey(of: Pick<Pattern, 'line' | 'direction'>): number {
-  return of.line.row * 2 + of.direction;
+  return of.line.order * 2 + of.direction;
 }
 
 /** How a rider gets on or off, by GTFS `pickup_type` or `drop_off_type`. */
@@ -26,6 +28,7 @@ export interface Call extends CallTimes {
   dropOff: PickDrop;
   /** The feed gave no time here. */
   approximate: boolean;
+  /** As signed; see `destinationOf`. */
   headsign: string;
 }
 

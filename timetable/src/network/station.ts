@@ -8,7 +8,9 @@ export interface Station extends Placeable {
   /** Its place in this file alone. Never store it. */
   row: number;
   id: string;
+  /** In the rider's language, where the feed has it. */
   name: string;
+  signedName: string;
   code: string | null;
   modes: Mode[];
   /** Of every mode; see `linesOf`. */
@@ -32,6 +34,7 @@ export interface Stop extends Placeable {
   /** The feed's own parent station. */
   parentId: string | null;
   name: string;
+  signedName: string;
   code: string | null;
   platform: string | null;
   /** Degrees from north in which vehicles leave, where they agree. */

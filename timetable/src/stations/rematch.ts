@@ -16,21 +16,34 @@ const CANDIDATES = 25;
 /** What to store of a station so that a later schedule can find it again. */
 export interface StationRef extends Point {
   id: string;
+  /** As the rider read it. */
   name: string;
+  /** What it is matched by. Absent where that is `name`. */
+  signedName?: string;
   code: string | null;
 }
 
 /** One without a position is stored at 0,0, as earlier releases stored it. */
 export function stationRef(station: Station): StationRef {
-  const { id, name, code, placed } = station;
+  const { id, name, signedName, code, placed } = station;
   const { lat, lon } = placed ? station : { lat: 0, lon: 0 };
-  return { id, name, code, lat, lon };
+  return {
+    id,
+    name,
+    ...(signedName !== name && { signedName }),
+    code,
+    lat,
+    lon,
+  };
 }
 
-type Label = Pick<Station, 'name' | 'code'>;
+type Label = Pick<StationRef, 'name' | 'signedName' | 'code'>;
 
-function hasName({ name }: Label, labels: Label[]): boolean {
-  return labels.map((each) => nameKey(each.name)).includes(nameKey(name));
+const signOf = ({ name, signedName }: Label): string => signedName ?? name;
+
+function hasName(label: Label, labels: Label[]): boolean {
+  const key = nameKey(signOf(label));
+  return labels.some((each) => nameKey(signOf(each)) === key);
 }
 
 function hasCode({ code }: Label, labels: Label[]): boolean {
@@ -84,7 +97,7 @@ async function withoutPlace(
     const labels = [byId, ...(await stopsOf(timetable, byId))];
     if (hasName(ref, labels) || hasCode(ref, labels)) return byId;
   }
-  const search = { mode, text: ref.name, limit: CANDIDATES };
+  const search = { mode, text: signOf(ref), limit: CANDIDATES };
   const namesakes = (await stationsMatching(timetable, search)).filter(
     (station) => mayBeIt(station) && hasName(ref, [station]),
   );

@@ -1,7 +1,8 @@
 import { Column, columnOf } from '../format/packed';
 import type { CallRow, PatternRow } from '../format/rows';
+import { inLanguage, type HeadsignTranslations } from '../format/translations';
 import type { Line } from '../network/line';
-import { PICK_DROP, type Call } from '../network/pattern';
+import { PICK_DROP, type Call, type Pattern } from '../network/pattern';
 import type { Station, Stop } from '../network/station';
 import { PatternTrips } from '../network/trip-times';
 import { oneOf, where, type Condition } from './sql';
@@ -9,7 +10,7 @@ import type { Timetable } from './timetable';
 
 /** Each pattern is read once, since the stops along a line all share it. */
 async function loadPatterns(
-  { sql, header, lines, patterns }: Timetable,
+  { sql, header, languages, lines, patterns }: Timetable,
   calls: readonly CallRow[],
 ): Promise<void> {
   const ids = calls.map((c) => c.pattern).filter((id) => !patterns.has(id));
@@ -17,9 +18,22 @@ async function loadPatterns(
   const unread = oneOf('id', ids);
   const query = `SELECT * FROM pattern WHERE ${unread.sql}`;
   for (const row of await sql.all<PatternRow>(query, unread.params)) {
-    const trips = new PatternTrips(header.services, row);
-    patterns.set(row.id, Object.assign(row, { line: lines[row.line]!, trips }));
+    const pattern = Object.assign(row, {
+      line: lines[row.line]!,
+      trips: new PatternTrips(header.services, row),
+      shownHeadsigns: shownHeadsigns(row, languages),
+    });
+    patterns.set(row.id, pattern);
   }
+}
+
+function shownHeadsigns(
+  { headsignTranslations: json }: PatternRow,
+  languages: readonly string[],
+): Pattern['shownHeadsigns'] {
+  if (json === null) return undefined;
+  const all: HeadsignTranslations = JSON.parse(json);
+  return new Map(all.map(([text, own]) => [text, inLanguage(own, languages)]));
 }
 
 /** By pattern, and then by position. */

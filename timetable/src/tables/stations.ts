@@ -1,7 +1,9 @@
 import { MODES, MODE_BITS, type Mode } from '../format/modes';
 import { packedLengthSql, unpack } from '../format/packed';
-import { wheelchairOf, type StationRow } from '../format/rows';
+import { wheelchairOf, type StationRow, type StopRow } from '../format/rows';
+import { SIGNED } from '../format/translations';
 import { WORLD, type Bounds, type Point } from '../geo/distance';
+import { byOrder } from '../network/line';
 import type { Station } from '../network/station';
 import { oneOf, overlap, type SqlValue } from './sql';
 import type { Timetable } from './timetable';
@@ -9,28 +11,51 @@ import type { Timetable } from './timetable';
 export const modesOf = (bits: number): Mode[] =>
   MODES.filter((mode) => bits & MODE_BITS[mode]);
 
+/** SQL for a JSON column's entry in the rider's language, else for `fallback`. */
+export function inLanguageSql(
+  { languages }: Timetable,
+  column: keyof StationRow | keyof StopRow,
+  fallback: string,
+): string {
+  // A language is a `LANGUAGE_TAG`, so it holds no quote.
+  const entries = languages.map((tag) => `${column} ->> '$."${tag}"'`);
+  return entries[0] ? `coalesce(${entries.join()}, ${fallback})` : fallback;
+}
+
+/** SQL that sorts stations by the names shown. */
+export function nameOrderSql(timetable: Timetable): string {
+  const signed = timetable.languages[0]
+    ? `nameRanks ->> '$.${SIGNED}', id`
+    : 'id';
+  return inLanguageSql(timetable, 'nameRanks', signed);
+}
+
 /** @param clauses What follows `FROM station`. */
 export async function selectStations(
-  { sql, lines }: Timetable,
+  timetable: Timetable,
   clauses: string,
   params: readonly SqlValue[],
 ): Promise<Station[]> {
-  const rows = await sql.all<Omit<StationRow, 'terms' | 'codes'>>(
+  const { sql, lines } = timetable;
+  const rows = await sql.all<StationRow & { shown: string }>(
     `SELECT id, publicId, modes, name, code, lat, lon, wheelchair, lines, placed,
-       calls
+       calls, ${inLanguageSql(timetable, 'nameTranslations', 'name')} AS shown
      FROM station ${clauses}`,
     params,
   );
   return rows.map((row) => ({
     row: row.id,
     id: row.publicId,
-    name: row.name,
+    name: row.shown,
+    signedName: row.name,
     code: row.code,
     lat: row.lat,
     lon: row.lon,
     placed: row.placed === 1,
     modes: modesOf(row.modes),
-    lines: unpack(row.lines).map((line) => lines[line]!),
+    lines: unpack(row.lines)
+      .map((line) => lines[line]!)
+      .sort(byOrder),
     wheelchair: wheelchairOf(row.wheelchair),
     calls: row.calls,
   }));

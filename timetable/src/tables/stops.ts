@@ -5,7 +5,7 @@ import { METRES_PER_DEGREE, spherePoint, type Point } from '../geo/distance';
 import type { Station, Stop } from '../network/station';
 import type { Instant } from '../time/dates';
 import { joined, oneOf, where, type Condition } from './sql';
-import { modesOf, stationsByRow } from './stations';
+import { inLanguageSql, modesOf, stationsByRow } from './stations';
 import type { Timetable } from './timetable';
 
 /** @param known Their station, where the caller has it. */
@@ -15,9 +15,10 @@ async function selectStops(
   known?: Station,
 ): Promise<Stop[]> {
   const { feeds } = timetable.header;
-  const rows = await timetable.sql.all<Omit<StopRow, 'x' | 'y' | 'z'>>(
+  const rows = await timetable.sql.all<StopRow & { shown: string | null }>(
     `SELECT id, station, modes, feed, sourceId, parentId, name, code, platform,
-       heading, lat, lon, wheelchair, placed, servedFrom, servedUntil
+       heading, lat, lon, wheelchair, placed, servedFrom, servedUntil,
+       ${inLanguageSql(timetable, 'stopTranslations', 'name')} AS shown
      FROM stop WHERE ${sql}`,
     params,
   );
@@ -30,7 +31,8 @@ async function selectStops(
       id: qualifiedId(feeds, row.feed, row.sourceId),
       station,
       parentId: row.parentId && qualifiedId(feeds, row.feed, row.parentId),
-      name: row.name ?? station.name,
+      name: row.shown ?? station.name,
+      signedName: row.name ?? station.signedName,
       code: row.code,
       platform: row.platform,
       heading: row.heading,

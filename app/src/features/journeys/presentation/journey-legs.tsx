@@ -2,7 +2,12 @@ import type { Journey, Leg, Stop } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { platformText, requestText, sideText } from '@/core/wording';
+import {
+  platformText,
+  requestText,
+  sideText,
+  vehicleRemarks,
+} from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { durationText, useTimeFormatter } from '@/core/time';
@@ -46,6 +51,10 @@ export function JourneyLegs({
 function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
   const format = useTimeFormatter();
   const { trip, from, to, departure, arrival } = leg;
+  const vehicle = vehicleRemarks(
+    { tripName: trip.name, wheelchair: trip.wheelchair },
+    trip.line,
+  ).map(({ text }) => text);
   return (
     <Card testID="leg">
       <Inline>
@@ -56,6 +65,9 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
           style={styles.beside}
         />
       </Inline>
+      {vehicle.length > 0 && (
+        <Text variant="caption">{dotted(...vehicle)}</Text>
+      )}
       <LegEnd
         time={format.timeFrom(date, departure)}
         stop={from.stop}
