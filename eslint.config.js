@@ -36,8 +36,9 @@ const walls = [
     except: [`./${feature}`],
   })),
   ...layered('timetable/src', [
-    ...['time', 'geo', 'format', 'contract', 'drawing', 'network', 'tables'],
-    ...['calendar', 'trips', 'departures', 'lines', 'stations', 'journeys'],
+    ...['time', 'geo', 'format', 'contract', 'drawing', 'search', 'network'],
+    ...['tables', 'calendar', 'trips', 'departures', 'lines', 'stations'],
+    'journeys',
   ]),
   ...layered('server/src', [
     ...['config', 'gtfs', 'compile', 'release', 'editions', 'maps', 'alerts'],

@@ -1,16 +1,21 @@
 import { foldTokens, foldWords } from './fold';
 
+/** Stands as a word between two names. */
+export const NAME_BREAK = '|';
+
 /**
- * What search reads: each word after a space. The first name's words lead, in
- * order. Punctuated words follow again as one, so "johns" finds "John's".
+ * What search reads: the words of each name in order, each after a space.
+ * Punctuated words follow again as one, so that "johns" finds "John's" as it is
+ * typed; a `+` keeps the first of them from counting as a name's start.
  */
 export function searchTerms(names: readonly string[]): string {
-  const leading = foldWords(names[0] ?? '');
-  const others = new Set(
-    names.flatMap(foldTokens).flatMap((words) => [...words, words.join('')]),
-  );
-  for (const word of leading) others.delete(word);
-  return ` ${[...leading, ...others].join(' ')}`;
+  const folded = names.map((name) => foldWords(name).join(' '));
+  const joined = names
+    .flatMap(foldTokens)
+    .flatMap((words) => (words.length > 1 ? words.join('') : []));
+  const rest = joined.length > 0 ? ['+', ...new Set(joined)].join(' ') : '';
+  const parts = new Set([...folded, rest].filter(Boolean));
+  return ` ${[...parts].join(` ${NAME_BREAK} `)}`;
 }
 
 /** A code without case, punctuation or leading zeros. */

@@ -3,7 +3,7 @@ import { idsOn } from '../format/ids';
 import type { Mode } from '../format/modes';
 import { searchTerms } from '../format/search-keys';
 import type { Line } from '../network/line';
-import { foldWords } from '../format/fold';
+import { firstOf, matchesOf } from '../search/matcher';
 import type { Timetable } from '../tables/timetable';
 import type { IsoDate } from '../time/dates';
 
@@ -23,12 +23,15 @@ export function findLine(
 }
 
 /** Folding every name again would be felt at each key press. */
-const termsOf = memoize(
-  (line: Line) => searchTerms([line.label, line.longName, line.agency.name]),
-  { cache: new WeakMap() as Map<Line, string> },
+const entryOf = memoize(
+  (line: Line) => ({
+    line,
+    terms: searchTerms([line.label, line.longName, line.agency.name]),
+  }),
+  { cache: new WeakMap() as Map<Line, { line: Line; terms: string }> },
 );
 
-/** A mode's lines whose names or agency hold the words; exact labels first. */
+/** A mode's lines that `matchesOf` finds by their names or their agency's. */
 export function filterLines(
   timetable: Timetable,
   mode: Mode,
@@ -36,15 +39,7 @@ export function filterLines(
 ): Line[] {
   const lines = timetable.lines.filter((line) => line.mode === mode);
   if (text.trim() === '') return lines;
-  const words = foldWords(text);
-  if (words.length === 0) return [];
-  const found = lines.filter((line) =>
-    words.every((word) => termsOf(line).includes(word)),
-  );
-  const exact = found.filter(
-    (line) => foldWords(line.label).join('') === words.join(''),
-  );
-  return [...new Set([...exact, ...found])];
+  return firstOf(matchesOf(lines.map(entryOf), text)).map(({ line }) => line);
 }
 
 /** What to store of a line so that a later schedule can find it again. */

@@ -1,67 +1,73 @@
+import { foldWords } from '../format/fold';
 import { MODE_BITS, type Mode } from '../format/modes';
+import { packedLengthSql } from '../format/packed';
+import type { StationRow } from '../format/rows';
 import { foldCode } from '../format/search-keys';
 import type { Station } from '../network/station';
-import { foldTokens } from '../format/fold';
-import { joined, where, type Condition } from './sql';
-import { selectStations } from './stations';
+import { firstOf, matchesOf } from '../search/matcher';
+import { selectStations, stationsByRow } from './stations';
 import type { Timetable } from './timetable';
 
-/** Longer than any station's name, and far below SQLite's limits. */
+/** Longer than any station's name. */
 export const MAX_SEARCH_LENGTH = 200;
-
-/** Scripts that are written without spaces between words. */
-const UNSPACED_SCRIPT =
-  /[\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 
 export interface StationSearch {
   mode: Mode;
   /** Blank for all stations, by name. */
   text: string;
-  limit: number;
+  /** All by default. */
+  limit?: number;
   offset?: number;
 }
 
-function contains(column: string, text: string): Condition {
-  return where(`instr(${column}, ?) > 0`, text);
+type Entry = Pick<StationRow, 'id' | 'name' | 'terms' | 'codes'>;
+
+const entriesRead = new WeakMap<Timetable, { [M in Mode]?: Entry[] }>();
+
+/** A mode's stations, the busiest first. An older file has only their lines. */
+async function entriesOf(timetable: Timetable, mode: Mode): Promise<Entry[]> {
+  const known = entriesRead.get(timetable)?.[mode];
+  if (known) return known;
+  // As one row, since each row is slow to cross from SQLite.
+  const [row] = await timetable.sql.all<{ json: string }>(
+    `SELECT json_group_array(
+       json_object('id', id, 'name', name, 'terms', terms, 'codes', codes)
+       ORDER BY calls DESC, ${packedLengthSql('lines')} DESC, id
+     ) AS json FROM station WHERE modes & ?`,
+    [MODE_BITS[mode]],
+  );
+  const entries: Entry[] = JSON.parse(row!.json);
+  entriesRead.set(timetable, {
+    ...entriesRead.get(timetable),
+    [mode]: entries,
+  });
+  return entries;
 }
 
-function startsAWord(word: string): Condition {
-  return contains('terms', UNSPACED_SCRIPT.test(word) ? word : ` ${word}`);
-}
-
-/** `st-roch` may be two words of the name, or one. */
-function tokenMatches(words: string[]): Condition {
-  const whole = startsAWord(words.join(''));
-  return words.length === 1
-    ? whole
-    : joined('OR', [joined('AND', words.map(startsAWord)), whole]);
-}
-
-/** The ways to match, best first. */
-function rankedMatches(text: string): Condition[] {
-  const tokens = foldTokens(text);
-  if (tokens.length === 0) return [contains('name', text)];
-  const words = tokens.flat();
-  const code = foldCode(text);
-  return [
-    contains('codes', ` ${code} `),
-    where('instr(terms, ?) = 1', ` ${words.join(' ')}`),
-    joined('AND', tokens.map(tokenMatches)),
-    contains('codes', ` ${code}`),
-    joined('AND', [
-      ...words.map((word) => contains('terms', word)),
-      where("instr(name, ' ') = 0"),
-    ]),
-  ];
+function* rankedEntries(entries: Entry[], text: string): Generator<Entry[]> {
+  const words = foldWords(text);
+  if (words.length === 0) {
+    return yield entries.filter(({ name }) => name.includes(text));
+  }
+  const code = ` ${foldCode(text)}`;
+  const coded = entries.filter(({ codes }) => codes.includes(code));
+  yield coded.filter(({ codes }) => codes.includes(`${code} `));
+  yield* matchesOf(entries, text);
+  yield coded;
+  yield entries.filter(
+    ({ name, terms }) =>
+      !name.includes(' ') && words.every((word) => terms.includes(word)),
+  );
 }
 
 /**
- * Matches the start of any word, in any order, and codes with or without
- * leading zeros. An exact code comes first, then names that start so.
+ * An exact code comes first, with or without its leading zeros. Then come names
+ * as `matchesOf` ranks them, codes that start so, and names without spaces that
+ * hold the text anywhere. Among equals, the busier station is first.
  */
-export function stationsMatching(
+export async function stationsMatching(
   timetable: Timetable,
-  { mode, text, limit, offset = 0 }: StationSearch,
+  { mode, text, limit = -1, offset = 0 }: StationSearch,
 ): Promise<Station[]> {
   const wanted = text.trim().slice(0, MAX_SEARCH_LENGTH);
   if (wanted === '') {
@@ -71,13 +77,10 @@ export function stationsMatching(
       [MODE_BITS[mode], limit, offset],
     );
   }
-  const matches = rankedMatches(wanted);
-  const any = joined('OR', matches);
-  const ranks = matches.map(({ sql }, rank) => `WHEN ${sql} THEN ${rank}`);
-  return selectStations(
-    timetable,
-    `WHERE modes & ? AND ${any.sql}
-     ORDER BY CASE ${ranks.join(' ')} END, id LIMIT ? OFFSET ?`,
-    [MODE_BITS[mode], ...any.params, ...any.params, limit, offset],
-  );
+  const ranked = rankedEntries(await entriesOf(timetable, mode), wanted);
+  const rows = firstOf(ranked, limit < 0 ? Infinity : offset + limit)
+    .slice(offset)
+    .map(({ id }) => id);
+  const stations = await stationsByRow(timetable, rows);
+  return rows.map((row) => stations.get(row)!);
 }
