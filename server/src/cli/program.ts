@@ -83,6 +83,11 @@ export function createProgram(): Command {
       (await import('./departures')).departures(options),
     );
 
+  query('search', 'list the stations that match a name or a code')
+    .requiredOption('--text <text>', 'as a rider would type it')
+    .addOption(mode())
+    .action(async (options) => (await import('./search')).search(options));
+
   query('nearest', 'list the five nearest stations')
     .requiredOption('--lat <degrees>', 'latitude', values.degrees(90))
     .requiredOption('--lon <degrees>', 'longitude', values.degrees(180))

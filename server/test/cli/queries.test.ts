@@ -17,7 +17,12 @@ beforeAll(() =>
       { calls: 'B 08:15 > C 08:30', route_id: 'Q' },
     ],
     stops: {
-      A: { stop_name: 'Alder', location_type: 1, ...placed(0) },
+      A: {
+        stop_name: 'Alder',
+        stop_code: '07',
+        location_type: 1,
+        ...placed(0),
+      },
       A1: { stop_name: 'Alder', parent_station: 'A', ...placed(81) },
       A2: { stop_name: 'Alder', parent_station: 'A', ...placed(100) },
       B: placed(1000),
@@ -65,6 +70,9 @@ describe('departures', () => {
     first,
     last,
     approximate: false,
+    tripName: null,
+    wheelchair: null,
+    pickup: 'regular',
   });
   const LAST = row('2026-01-24T01:00', 'A1', false, true);
 
@@ -91,6 +99,28 @@ describe('departures', () => {
       'Time              Line  To  Stop  Notes',
       '2026-01-23 08:00  R     B   A1    first',
     ]);
+  });
+});
+
+describe('search', () => {
+  test('forgives as the app does, and gives the code and the lines', async () => {
+    expect(await json('search --text=adler --mode bus')).toEqual([
+      { id: 'A', name: 'Alder', code: '07', lines: ['R'] },
+    ]);
+  });
+
+  test('lists every station for an empty text', async () => {
+    expect(await json('search --text= --mode bus')).toMatchObject([
+      { id: 'A' },
+      { id: 'B', code: null, lines: ['Q', 'R'] },
+      { id: 'C' },
+    ]);
+  });
+
+  test('prints a table', async () => {
+    expect((await run('search --text 7 --mode bus')).stdout).toBe(
+      'Station  Code  Lines  Id\nAlder    07    R      A\n',
+    );
   });
 });
 
@@ -140,6 +170,7 @@ test.each([
   ['departures --stop B --date 2026-01-23 --time 09:00', 'no more departures'],
   ['departures --stop C --date 2026-01-23', 'only arrive'],
   ['departures --stop A --date 2030-01-01', 'not covered'],
+  ['search --text alder --mode rail', 'No rail station matches "alder"'],
   ['nearest --lat 34 --lon -118 --mode rail', 'no rail stations'],
   [
     'route --from C --to A --mode bus --date 2026-01-23 --time 07:00',
@@ -160,6 +191,8 @@ test.each([
   ['departures --stop A --date 2026-02-30', 'YYYY-MM-DD'],
   ['departures --stop A --date 2026-01-23 --time 24:00', '00:00 to 23:59'],
   ['departures --stop A', '--date'],
+  ['search --mode bus', '--text'],
+  ['search --text alder', '--mode'],
   ['nearest --lat= --lon 0 --mode bus', '-90 to 90'],
   ['nearest --lat 0 --lon 0 --mode tram', 'rail, bus'],
   [
