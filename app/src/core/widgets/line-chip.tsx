@@ -10,9 +10,16 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
 import TramFront from 'lucide-react-native/icons/tram-front';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { t } from '@/core/strings';
-import { radius, space, themedStyles } from '@/core/theme';
+import {
+  TOUCH_TARGET,
+  radius,
+  space,
+  themedStyles,
+  typeScale,
+  useTextScale,
+} from '@/core/theme';
 import type { Icon } from './icon';
 import { Inline } from './layout';
 import { RoundIcon } from './row';
@@ -34,6 +41,50 @@ export function LineIcon({ line }: { line: Line }): ReactNode {
   const { fill, text } = lineColors(line);
   return (
     <RoundIcon icon={VEHICLE_ICONS[line.vehicle]} fill={fill} color={text} />
+  );
+}
+
+const LONGEST_ROW = 5;
+
+/** A line's number as its marker holds it, `B44-SBS` in two rows; or none. */
+export function markerRows({ shortName }: Line): string[] {
+  const rows =
+    shortName.length > LONGEST_ROW ? shortName.split(/[ -]+/) : [shortName];
+  const fits =
+    rows.length <= 2 && rows.every((row) => row.length <= LONGEST_ROW);
+  return fits ? rows.filter(Boolean) : [];
+}
+
+/** A line's number on its colour, or its vehicle where it has none that fits. */
+export function LineMarker({ line }: { line: Line }): ReactNode {
+  const styles = useStyles();
+  // It grows at half the rate of the text, which it then just holds.
+  const size = (TOUCH_TARGET * (1 + useTextScale())) / 2;
+  const rows = markerRows(line);
+  const { fill, text } = lineColors(line);
+  const { length } = rows.join(' ');
+  const Glyph = VEHICLE_ICONS[line.vehicle];
+  return (
+    <View
+      style={[
+        styles.marker,
+        { minWidth: size, minHeight: size, backgroundColor: fill },
+      ]}
+    >
+      {rows.length === 0 ? (
+        <Glyph size={size / 2} color={text} />
+      ) : (
+        <Text
+          variant={length <= 2 ? 'heading' : length === 3 ? 'label' : 'tag'}
+          style={[
+            { color: text, textAlign: 'center' },
+            length >= LONGEST_ROW && styles.tight,
+          ]}
+        >
+          {rows.join('\n')}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -79,7 +130,24 @@ export function LineChips({
   );
 }
 
+/** Keeps a white or a black line visible on its own ground. */
+const outline = (text: string): ViewStyle => ({
+  borderWidth: StyleSheet.hairlineWidth,
+  borderColor: `${text}22`,
+});
+
 const useStyles = themedStyles((colors) => ({
+  marker: {
+    ...outline(colors.text),
+    paddingHorizontal: 2,
+    borderRadius: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tight: {
+    fontSize: typeScale.tag.fontSize! * 0.85,
+    lineHeight: typeScale.tag.fontSize,
+  },
   chip: {
     minWidth: 32,
     maxWidth: '100%',
@@ -87,9 +155,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
     borderRadius: radius.chip,
     alignItems: 'center',
-    // Keeps a white or a black line visible on its own ground.
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: `${colors.text}22`,
+    ...outline(colors.text),
   },
   small: {
     minWidth: 24,

@@ -1,13 +1,26 @@
-import { filterLines, type Mode } from '@offline-transit/timetable/queries';
+import {
+  filterLines,
+  type Line,
+  type Mode,
+} from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
 import { lineName, longNameText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
-import { space } from '@/core/theme';
-import { EmptyState, LineIcon, List, Row } from '@/core/widgets';
+import { space, useColors } from '@/core/theme';
+import {
+  EmptyState,
+  LineMarker,
+  List,
+  Row,
+  Text,
+  VEHICLE_ICONS,
+  markerRows,
+} from '@/core/widgets';
 
 export function LineList({
   mode,
@@ -28,26 +41,9 @@ export function LineList({
       key={`${mode} ${text}`}
       data={lines}
       keyExtractor={(line) => line.id}
-      renderItem={({ item: line }) => {
-        const longName = longNameText(line);
-        const agency = severalAgencies && line.agency.name;
-        return (
-          <Row
-            testID="line-row"
-            aria-label={spoken(
-              lineName(line),
-              longName,
-              t(`common.vehicle.${line.vehicle}`),
-              agency,
-            )}
-            leading={<LineIcon line={line} />}
-            title={dotted(line.label, longName)}
-            subtitle={dotted(t(`common.vehicle.${line.vehicle}`), agency)}
-            onPress={() => router.push(links.line(line.id))}
-            style={{ marginHorizontal: space.m }}
-          />
-        );
-      }}
+      renderItem={({ item }) => (
+        <LineRow line={item} withAgency={severalAgencies} />
+      )}
       ListEmptyComponent={
         <EmptyState
           icon={Search}
@@ -61,3 +57,40 @@ export function LineList({
     />
   );
 }
+
+function LineRow({
+  line,
+  withAgency,
+}: {
+  line: Line;
+  withAgency: boolean;
+}): ReactNode {
+  const colors = useColors();
+  const longName = longNameText(line);
+  const vehicle = t(`common.vehicle.${line.vehicle}`);
+  const agency = withAgency && line.agency.name;
+  const numbered = markerRows(line).length > 0;
+  const VehicleIcon = VEHICLE_ICONS[line.vehicle];
+  return (
+    <Row
+      testID="line-row"
+      aria-label={spoken(lineName(line), longName, vehicle, agency)}
+      leading={<LineMarker line={line} />}
+      title={
+        numbered ? longName || lineName(line) : dotted(line.label, longName)
+      }
+      onPress={() => router.push(links.line(line.id))}
+      style={styles.row}
+    >
+      <View style={styles.vehicle}>
+        {numbered && <VehicleIcon size={16} color={colors.secondary} />}
+        <Text variant="secondary">{dotted(vehicle, agency)}</Text>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: space.m },
+  vehicle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -22,6 +22,7 @@ import {
   ReadFailed,
   RoundIcon,
   Row,
+  Text,
   WorkBar,
 } from '@/core/widgets';
 
@@ -101,7 +102,10 @@ function StationRow({
       onPress={() => onPick(station)}
       style={{ marginHorizontal: space.m }}
     >
-      <LineChips lines={lines} />
+      <Inline>
+        <LineChips lines={lines} />
+        {!!station.code && <Text variant="caption">{codeText(station)}</Text>}
+      </Inline>
     </Row>
   );
 }
