@@ -5,19 +5,20 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/core/strings';
 import { fonts, useColors } from '@/core/theme';
 import { SyncLine } from '@/features/sync';
+import { RememberedTab, TAB_NAMES, lastTab } from './last-tab';
 
-const TABS = [
-  ['map', Map],
-  ['lines', Waypoints],
-  ['stations', MapPin],
-  ['route', Route],
-  ['favorites', Star],
-] as const;
+const ICONS = {
+  map: Map,
+  lines: Waypoints,
+  stations: MapPin,
+  route: Route,
+  favorites: Star,
+};
 
 const BAR_HEIGHT = 56;
 
@@ -27,12 +28,14 @@ const TabsFoot = (): ReactNode => useIsFocused() && <SyncLine />;
 export function TabsScreen(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const [opening] = useState(lastTab);
   return (
     <Tabs
-      initialRouteName="lines"
+      initialRouteName={opening}
       backBehavior="history"
       tabBar={(props) => (
         <>
+          <RememberedTab name={props.state.routes[props.state.index]!.name} />
           <TabsFoot />
           <BottomTabBar {...props} />
         </>
@@ -53,21 +56,24 @@ export function TabsScreen(): ReactNode {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      {TABS.map(([name, Glyph]) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title: t(`common.tabs.${name}`),
-            tabBarIcon: ({ focused }) => (
-              <Glyph
-                size={23}
-                color={focused ? colors.green : colors.secondary}
-              />
-            ),
-          }}
-        />
-      ))}
+      {TAB_NAMES.map((name) => {
+        const Glyph = ICONS[name];
+        return (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title: t(`common.tabs.${name}`),
+              tabBarIcon: ({ focused }) => (
+                <Glyph
+                  size={23}
+                  color={focused ? colors.green : colors.secondary}
+                />
+              ),
+            }}
+          />
+        );
+      })}
     </Tabs>
   );
 }
