@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, space, themedStyles, useColors } from '@/core/theme';
 import type { Icon } from './icon';
@@ -8,7 +8,8 @@ import { Text } from './text';
 
 export interface RowProps extends Omit<TapProps, 'children'> {
   leading?: ReactNode;
-  title: string;
+  /** An element is drawn as given. */
+  title: string | ReactElement;
   subtitle?: string;
   /** More lines under the title. */
   children?: ReactNode;
@@ -31,7 +32,11 @@ export function Row({
     <>
       {leading}
       <View style={styles.words}>
-        <Text variant="heading">{title}</Text>
+        {typeof title === 'string' ? (
+          <Text variant="heading">{title}</Text>
+        ) : (
+          title
+        )}
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         {children}
       </View>

@@ -1,5 +1,6 @@
 export * from './coverage';
 export * from './departures';
+export * from './empty-list';
 export * from './ends';
 export * from './places';
 export * from './spans';

@@ -1,28 +1,34 @@
+import type { Instant } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import Spline from 'lucide-react-native/icons/spline';
-import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactNode } from 'react';
-import { Platform, Pressable, View, type ViewStyle } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { links } from '@/core/links';
 import { setMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { TOUCH_TARGET, space, themedStyles, useColors } from '@/core/theme';
-import { IconButton, LineIcon, RoundIcon, Row, Tag } from '@/core/widgets';
+import { LineIcon, RoundIcon, Row, Tag, Tap } from '@/core/widgets';
 import {
   removeFavorite,
   type Favorite,
   type FavoriteTarget,
 } from '@/features/favorites';
+import { RouteTimes, StationTimes } from './favorite-times';
 import { favoriteKind, favoriteName } from './favorite-words';
+import { SwipeToRemove } from './swipe-to-remove';
 
 const ICONS = { station: MapPin, route: Route, line: Spline };
+const TIMES = { station: StationTimes, route: RouteTimes, line: undefined };
 
 // A browser would take a drag on the handle for a scroll.
 const NO_SCROLL = Platform.select({
@@ -31,8 +37,14 @@ const NO_SCROLL = Platform.select({
 
 function open(target: FavoriteTarget): void {
   if (target.kind === 'line') return router.push(links.line(target.line.id));
-  if (target.kind === 'station')
-    return router.push(links.station(target.station.id, target.mode));
+  if (target.kind === 'station') {
+    const { station, mode, line } = target;
+    return router.push(
+      line
+        ? links.schedule(station.id, { mode, line: line.id })
+        : links.station(station.id, mode),
+    );
+  }
   setMode(target.mode);
   router.navigate(links.route(target.from.id, target.to.id));
 }
@@ -42,6 +54,7 @@ export interface FavoriteRowProps {
   target: FavoriteTarget | undefined;
   /** True once rematching has found nothing. */
   gone: boolean;
+  now: Instant;
   onDrag(): void;
   onOptions(): void;
 }
@@ -50,106 +63,90 @@ export function FavoriteRow({
   favorite,
   target,
   gone,
+  now,
   onDrag,
   onOptions,
 }: FavoriteRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const swipeable = useRef<SwipeableMethods>(null);
-  // With a mouse, a swipe ends in a click on the row.
   const swiping = useRef(false);
   const subject = target ?? favorite.ref;
   const name = favoriteName(subject);
   const grey = gone && { fill: colors.control, color: colors.secondary };
+  const Times = !gone && TIMES[subject.kind];
+  const press = (): void => {
+    if (target && !swiping.current) open(target);
+  };
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      rightThreshold={2 * TOUCH_TARGET}
-      onSwipeableOpenStartDrag={() => {
-        swiping.current = true;
-      }}
-      onSwipeableClose={() => {
-        swiping.current = false;
-      }}
-      onSwipeableOpen={() => {
-        // The row is still there if the removal could not be saved.
-        void removeFavorite(favorite).then(() => swipeable.current?.close());
-      }}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.behind}>
-          <Trash size={22} color={colors.danger} />
-        </View>
-      )}
+    <SwipeToRemove
+      swipingRef={swiping}
+      onRemove={() => removeFavorite(favorite)}
     >
       <View testID="favorite" style={[styles.row, gone && styles.gone]}>
-        <Row
-          style={styles.main}
-          title={name}
-          subtitle={favoriteKind(subject)}
-          leading={
-            target?.kind === 'line' ? (
-              <LineIcon line={target.line} />
-            ) : (
-              <RoundIcon icon={ICONS[subject.kind]} {...grey} />
-            )
-          }
-          trailing={false}
-          onPress={
-            target &&
-            (() => {
-              if (!swiping.current) open(target);
-            })
-          }
-        >
-          {gone && (
-            <View style={styles.tag}>
-              <Tag kind="warning" text={t('favorites.gone')} />
-            </View>
-          )}
-        </Row>
-        <IconButton
-          icon={Ellipsis}
-          ground="none"
-          label={t('favorites.options', { name })}
-          onPress={onOptions}
-        />
-        <Pressable
-          testID="drag-handle"
-          accessible={false}
-          aria-hidden
-          tabIndex={-1}
-          onPressIn={onDrag}
-          style={[styles.handle, NO_SCROLL]}
-        >
-          <GripVertical size={20} color={colors.secondary} />
-        </Pressable>
+        <View style={styles.head}>
+          <Row
+            style={styles.main}
+            title={name}
+            subtitle={favoriteKind(subject)}
+            leading={
+              target?.kind === 'line' ? (
+                <LineIcon line={target.line} />
+              ) : (
+                <RoundIcon icon={ICONS[subject.kind]} {...grey} />
+              )
+            }
+            trailing={false}
+            onPress={target && press}
+          >
+            {gone && (
+              <View style={styles.tag}>
+                <Tag kind="warning" text={t('favorites.gone')} />
+              </View>
+            )}
+          </Row>
+          <Tap
+            aria-label={t('favorites.options', { name })}
+            onPress={onOptions}
+            style={styles.control}
+          >
+            <Ellipsis size={18} color={colors.secondary} />
+          </Tap>
+          <Pressable
+            testID="drag-handle"
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            onPressIn={onDrag}
+            style={[styles.control, NO_SCROLL]}
+          >
+            <GripVertical size={18} color={colors.secondary} />
+          </Pressable>
+        </View>
+        {Times && (
+          <View style={styles.times}>
+            <Times favorite={favorite} now={now} onPress={press} />
+          </View>
+        )}
       </View>
-    </Swipeable>
+    </SwipeToRemove>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: space.m,
-    paddingRight: space.s,
     backgroundColor: colors.ground,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
   },
-  main: { flex: 1, borderBottomWidth: 0 },
   gone: { backgroundColor: colors.card },
+  head: { flexDirection: 'row' },
+  main: { flex: 1, borderBottomWidth: 0 },
   tag: { alignItems: 'flex-start' },
-  handle: {
+  control: {
     width: TOUCH_TARGET,
-    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  behind: {
-    width: 3 * TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.dangerTint,
-  },
+  times: { paddingRight: space.m, paddingBottom: space.m, gap: space.xs },
 }));

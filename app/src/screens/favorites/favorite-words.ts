@@ -17,5 +17,10 @@ export function favoriteName(subject: Subject): string {
 
 export function favoriteKind(subject: Subject): string {
   const { mode } = subject.kind === 'line' ? subject.line : subject;
-  return dotted(t(`favorites.kind.${subject.kind}`), t(`common.mode.${mode}`));
+  const filter = subject.kind === 'station' && subject.line;
+  return dotted(
+    t(`favorites.kind.${subject.kind}`),
+    t(`common.mode.${mode}`),
+    filter && t('favorites.onlyLine', { label: filter.label }),
+  );
 }

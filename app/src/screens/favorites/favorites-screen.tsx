@@ -1,16 +1,18 @@
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { copyDetails, failureMessage } from '@/core/failures';
 import { t } from '@/core/strings';
+import { space } from '@/core/theme';
 import {
   EmptyState,
   ReadFailed,
   Screen,
   ScreenHead,
   WorkBar,
+  ZoneNote,
   useListFoot,
 } from '@/core/widgets';
 import {
@@ -21,6 +23,7 @@ import {
 import { TabHeader } from '../parts/tab-header';
 import { FavoriteOptions } from './favorite-options';
 import { FavoriteRow } from './favorite-row';
+import { useShownNow } from './use-shown-now';
 
 /** Leaves sideways moves to the rows' swipe. */
 const DRAG_AFTER_PX = 12;
@@ -28,6 +31,7 @@ const DRAG_AFTER_PX = 12;
 function FavoriteList(): ReactNode {
   const { favorites, failure, targets } = useFavorites();
   const [optionsFor, setOptionsFor] = useState<string>();
+  const now = useShownNow();
   const foot = useListFoot();
   if (failure) {
     return (
@@ -58,7 +62,12 @@ function FavoriteList(): ReactNode {
       {targets.error && <ReadFailed error={targets.error} />}
       <DraggableFlatList
         data={favorites}
-        extraData={found}
+        extraData={[found, now]}
+        ListHeaderComponent={
+          <View style={styles.note}>
+            <ZoneNote />
+          </View>
+        }
         keyExtractor={({ id }) => id}
         activationDistance={DRAG_AFTER_PX}
         onDragEnd={({ from, to }) => void moveFavorite(from, to)}
@@ -69,6 +78,7 @@ function FavoriteList(): ReactNode {
             favorite={item}
             target={found?.get(item.id)}
             gone={!!found?.has(item.id) && !found.get(item.id)}
+            now={now}
             onDrag={drag}
             onOptions={() => setOptionsFor(item.id)}
           />
@@ -96,4 +106,7 @@ export function FavoritesScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  note: { paddingHorizontal: space.m },
+});

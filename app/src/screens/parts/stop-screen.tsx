@@ -1,3 +1,4 @@
+import type { Line } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -35,13 +36,20 @@ export function StopScreen({
 export function StationTitle({
   stopCalls: { station },
   mode,
+  line,
   note,
-}: Omit<LinkedStop, 'id'> & { note?: string | false }): ReactNode {
+}: Omit<LinkedStop, 'id'> & {
+  /** The line filter, which the star keeps. */
+  line?: Line;
+  note?: string | false;
+}): ReactNode {
   return (
     <TitleCard
       title={station.name}
       subtitle={dotted(t(`common.mode.${mode}`), codeText(station), note)}
-      action={<FavoriteStar target={{ kind: 'station', station, mode }} />}
+      action={
+        <FavoriteStar target={{ kind: 'station', station, mode, line }} />
+      }
     />
   );
 }

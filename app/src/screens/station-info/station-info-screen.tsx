@@ -1,6 +1,5 @@
 import { onlyPlaced } from '@offline-transit/timetable/geo';
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { currentInstant } from '@/core/domain';
@@ -9,22 +8,13 @@ import { TransitMap } from '@/core/map';
 import { lineName } from '@/core/wording';
 import { t } from '@/core/strings';
 import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
-import {
-  Button,
-  Inline,
-  LineChip,
-  ScrollScreen,
-  Section,
-  Tap,
-} from '@/core/widgets';
+import { Inline, LineChip, ScrollScreen, Section, Tap } from '@/core/widgets';
 import { Directions } from '@/features/nearest';
 import { NearbyPlaces } from '@/features/places';
-import { NextDepartures, type LinkedStop } from '@/features/schedule';
-import { StopPositions, stopPositions } from '@/features/stations';
+import type { LinkedStop } from '@/features/schedule';
+import { StopPositions, accessText, stopPositions } from '@/features/stations';
 import { StationTitle, StopScreen } from '@/screens/parts/stop-screen';
-
-/** More would push Schedule and the directions off the screen. */
-const MOST_LINES_ON_TOP = 12;
+import { StationDepartures } from './station-departures';
 
 const MUTED_PIN = '#D0D0D6';
 
@@ -55,34 +45,14 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
     text: positions.length > 1 ? String(position.number) : undefined,
     fill: !picked || position === picked ? colors.fill : MUTED_PIN,
   }));
-  const access =
-    station.wheelchair !== null &&
-    t(station.wheelchair ? 'common.wheelchair' : 'common.noWheelchair');
-  const fewLines = stopCalls.lines.length <= MOST_LINES_ON_TOP;
-  const lines = (
-    <Inline gap={0} role="group" aria-label={t('stations.lines')}>
-      {stopCalls.lines.map((line) => (
-        <Tap
-          key={line.id}
-          aria-label={lineName(line)}
-          onPress={() => router.push(links.line(line.id))}
-          style={styles.line}
-        >
-          <LineChip line={line} />
-        </Tap>
-      ))}
-    </Inline>
-  );
   return (
     <ScrollScreen>
-      <StationTitle stopCalls={stopCalls} mode={mode} note={access} />
-      {fewLines && lines}
-      <Button
-        kind="primary"
-        icon={Clock}
-        label={t('stations.schedule')}
-        onPress={() => router.push(links.schedule(station.id, { mode }))}
+      <StationTitle
+        stopCalls={stopCalls}
+        mode={mode}
+        note={accessText(station.wheelchair)}
       />
+      <StationDepartures stopCalls={stopCalls} mode={mode} />
       {frame.length > 0 && (
         <TransitMap
           mode={mode}
@@ -93,16 +63,27 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
         />
       )}
       <Directions stops={picked?.stops ?? stops} />
-      {!fewLines && <Section title={t('stations.lines')}>{lines}</Section>}
+      <Section title={t('stations.lines')}>
+        {' '}
+        <Inline gap={0} role="group" aria-label={t('stations.lines')}>
+          {stopCalls.lines.map((line) => (
+            <Tap
+              key={line.id}
+              aria-label={lineName(line)}
+              onPress={() => router.push(links.line(line.id))}
+              style={styles.line}
+            >
+              <LineChip line={line} />
+            </Tap>
+          ))}
+        </Inline>
+      </Section>
       <StopPositions
         stopCalls={stopCalls}
         positions={positions}
         picked={picked}
         onPick={setPicked}
       />
-      <Section title={t('stations.next')}>
-        <NextDepartures stopCalls={stopCalls} />
-      </Section>
       {station.placed && <NearbyPlaces at={station} />}
     </ScrollScreen>
   );

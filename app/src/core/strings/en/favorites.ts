@@ -12,6 +12,8 @@ export const favorites = {
   emptyTitle: 'No favorites yet',
   empty: 'Star a station or route to keep it here.',
   gone: 'No longer served',
+  noTrip: 'No trip in the next 24 hours, direct or with one change.',
+  onlyLine: 'Line {{label}} only',
   route: '{{from}} to {{to}}',
   kind: { station: 'Station', route: 'Route', line: 'Line' },
   options: 'Move or remove {{name}}',

@@ -11,8 +11,6 @@ export const nearest = {
   then: 'then {{time}}',
   more_one: '+{{count}} destination',
   more_other: '+{{count}} destinations',
-  resumes: 'Service resumes {{when}}',
-  noDepartures: 'No further departures are scheduled here.',
   access: {
     asking: 'Waiting for your permission',
     askingHelp:

@@ -40,8 +40,9 @@ async function subjectConcern(
   const date = dateRead(timetable, advisory);
   const { routeId, agencyId, routeType, stopId } = subject;
   const namesLines = !!(routeId || agencyId) || routeType !== undefined;
-  const named = subjectLines(timetable, subject, date);
-  const lines = shown.lines.filter((line) => named.includes(line));
+  const named = subjectLines(timetable, subject, date).map(({ id }) => id);
+  // Just after a sync, the screen's lines are still the old schedule's.
+  const lines = shown.lines.filter(({ id }) => named.includes(id));
   if (namesLines && !lines[0]) return undefined;
 
   const found =

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimetable, useTimetableQuery } from '@/core/database';
+import { links } from '@/core/links';
 import { spoken, t } from '@/core/strings';
 import { TOUCH_TARGET, useColors, useTextScale } from '@/core/theme';
 import { useNow, useTimeFormatter } from '@/core/time';
@@ -63,9 +64,7 @@ export function AdvisoryLine({
     <Tap
       testID="advisory-line"
       aria-label={spoken(count, text)}
-      onPress={() =>
-        router.push({ pathname: '/settings/advisories', params: { first } })
-      }
+      onPress={() => router.push(links.advisories(first))}
       style={styles.line}
     >
       <TriangleAlert size={15} color={warning} />

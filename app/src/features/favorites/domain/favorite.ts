@@ -12,7 +12,12 @@ import {
 } from '@offline-transit/timetable/queries';
 
 type Subject<S, L> =
-  | { kind: 'station'; station: S; mode: Mode }
+  | {
+      kind: 'station';
+      station: S;
+      mode: Mode;
+      /** Stop Schedule's filter. */ line?: L;
+    }
   | { kind: 'line'; line: L }
   | { kind: 'route'; from: S; to: S; mode: Mode };
 
@@ -31,7 +36,11 @@ export interface Favorite {
 export function refOf(target: FavoriteTarget): FavoriteRef {
   switch (target.kind) {
     case 'station':
-      return { ...target, station: stationRef(target.station) };
+      return {
+        ...target,
+        station: stationRef(target.station),
+        line: target.line && lineRef(target.line),
+      };
     case 'line':
       return { ...target, line: lineRef(target.line) };
     case 'route':
@@ -51,7 +60,10 @@ export async function rematch(
   switch (ref.kind) {
     case 'station': {
       const station = await rematchStation(timetable, ref.station, ref.mode);
-      return station && { ...ref, station };
+      const same = ref.line && rematchLine(timetable, ref.line);
+      // Where its line no longer calls, the whole station stands in.
+      const line = station?.lines.find((each) => each === same);
+      return station && { ...ref, station, line };
     }
     case 'line': {
       const line = rematchLine(timetable, ref.line);

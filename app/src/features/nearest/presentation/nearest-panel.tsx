@@ -1,4 +1,8 @@
-import { coverageOf, feedsOf } from '@offline-transit/timetable/queries';
+import {
+  coverageOf,
+  feedsOf,
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
@@ -20,16 +24,22 @@ import { FixNotes } from './fix-notes';
 import { NearestRow } from './nearest-row';
 import type { Nearest } from './use-nearest';
 
+interface StationsProps {
+  nearest: Nearest;
+  /** What a station's row says above its departures. */
+  Advisory?: (props: { stopCalls: StopCalls }) => ReactNode;
+}
+
 export function NearestPanel({
-  nearest,
   map,
   onClose,
-}: {
-  nearest: Nearest;
+  ...props
+}: StationsProps & {
   /** A map that scrolls with the list, where there is no room behind it. */
   map?: ReactNode;
   onClose(): void;
 }): ReactNode {
+  const { nearest } = props;
   const release = (): void => nearest.hold(false);
   return (
     <ScrollView
@@ -52,16 +62,15 @@ export function NearestPanel({
           onPress={onClose}
         />
       </Inline>
-      {nearest.shown && <Stations nearest={nearest} />}
+      {nearest.shown && <Stations {...props} />}
     </ScrollView>
   );
 }
 
 function Stations({
   nearest: { access, fix, timedOut, query, ask },
-}: {
-  nearest: Nearest;
-}): ReactNode {
+  Advisory,
+}: StationsProps): ReactNode {
   const today = useToday();
   const { data: found, error } = query;
   if (error) return <ReadFailed error={error} />;
@@ -107,6 +116,7 @@ function Stations({
           rank={index + 1}
           mode={mode}
           nearby={nearby}
+          advisory={Advisory && <Advisory stopCalls={nearby.stopCalls} />}
         />
       ))}
     </>

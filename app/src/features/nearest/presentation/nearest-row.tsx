@@ -1,37 +1,41 @@
 import type { Mode } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { links } from '@/core/links';
 import { compassText, distanceText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
+import { TIME_FILLS, space, themedStyles, timeStep } from '@/core/theme';
+import { durationText, spokenDuration, useNow } from '@/core/time';
 import {
-  TIME_FILLS,
-  space,
-  themedStyles,
-  timeStep,
-  useColors,
-} from '@/core/theme';
-import { durationText, spokenDuration } from '@/core/time';
-import { Chevron, IconButton, Inline, Tap, Text } from '@/core/widgets';
-import type { NearestStations } from '../domain/next-departures';
+  Chevron,
+  IconButton,
+  Inline,
+  NextDepartures,
+  Tap,
+  Text,
+} from '@/core/widgets';
+import type { NearestStations } from '../domain/nearest-stations';
+import { Bearing } from './bearing';
 import { MapAppSheet } from './map-app-sheet';
-import { RowDepartures } from './row-departures';
 import { TravelButton } from './travel-button';
-import { useLocationStore } from './use-location';
 
 const BADGE = 32;
+
+/** Enough for both directions of two lines. */
+const MOST_GROUPS = 4;
 
 export function NearestRow({
   rank,
   mode,
   nearby: { station, stop, stopCalls, distanceM, walkMin, bearing },
+  advisory,
 }: {
   rank: number;
   mode: Mode;
   nearby: NearestStations['stations'][number];
+  advisory: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
@@ -68,10 +72,14 @@ export function NearestRow({
         <Chevron />
       </Tap>
       <View style={styles.body}>
-        {/* Screen readers read each departure, and open it by the head. */}
-        <Pressable accessible={false} tabIndex={-1} onPress={open}>
-          <RowDepartures stopCalls={stopCalls} walkMin={walkMin} />
-        </Pressable>
+        {advisory}
+        <NextDepartures
+          stopCalls={stopCalls}
+          now={useNow()}
+          most={MOST_GROUPS}
+          walkMin={walkMin}
+          onPress={open}
+        />
         <Inline>
           <TravelButton
             stop={stop}
@@ -103,27 +111,6 @@ export function NearestRow({
           onClose={() => setChoosing(false)}
         />
       )}
-    </View>
-  );
-}
-
-/** An arrow that follows the compass, or a compass point without one. */
-function Bearing({ bearing }: { bearing: number }): ReactNode {
-  const heading = useLocationStore((state) => state.heading);
-  const colors = useColors();
-  if (heading === null) {
-    return (
-      <Text variant="label" tone="secondary">
-        {compassText(bearing, 'short')}
-      </Text>
-    );
-  }
-  return (
-    <View
-      testID="bearing-arrow"
-      style={{ transform: [{ rotate: `${Math.round(bearing - heading)}deg` }] }}
-    >
-      <ArrowUp size={22} color={colors.text} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { isAllowed, isRefused, type Fix } from '../domain/location';
 import {
   nearestWithCalls,
   type NearestStations,
-} from '../domain/next-departures';
+} from '../domain/nearest-stations';
 import { useLocation, type RiderLocation } from './use-location';
 
 export interface Nearest extends RiderLocation {

@@ -45,6 +45,23 @@ export function stopPositions(
   return Object.values(byPlace).map((stops, at) => ({ number: at + 1, stops }));
 }
 
+/** Unknown is nothing. */
+export function accessText(wheelchair: boolean | null): string | false {
+  return (
+    wheelchair !== null &&
+    t(wheelchair ? 'common.wheelchair' : 'common.noWheelchair')
+  );
+}
+
+/** What the position's stops say, where that is not what its station does. */
+function ownAccessText({ stops }: StopPosition): string | false {
+  const said = new Set(stops.flatMap(({ wheelchair }) => wheelchair ?? []));
+  const [own = null] = said;
+  return (
+    said.size === 1 && own !== stops[0]!.station.wheelchair && accessText(own)
+  );
+}
+
 interface StopPositionsProps {
   stopCalls: StopCalls;
   positions: readonly StopPosition[];
@@ -88,6 +105,7 @@ export function StopPositions({
               subtitle={dotted(
                 side && stop.name !== stop.station.name && stop.name,
                 codeText(stop),
+                ownAccessText(position),
                 groups.length === 0 && t('stations.arrivalsOnly'),
               )}
               trailing={<View />}

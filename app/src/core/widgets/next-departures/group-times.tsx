@@ -1,0 +1,86 @@
+import type { StopSchedule } from '@offline-transit/timetable/queries';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, useColors, useTextScale } from '@/core/theme';
+import { useTimeFormatter } from '@/core/time';
+import { GroupLabel } from '../group-label';
+import { Inline } from '../layout';
+import { Tag } from '../tag';
+import { Text } from '../text';
+import { WaitText } from '../wait-text';
+import { groupWords, type WaitWords } from './group-words';
+import type { NextOfGroup } from './soonest-groups';
+
+export function TooSoonSign(): ReactNode {
+  return <TimerOff size={14 * useTextScale()} color={useColors().secondary} />;
+}
+
+function Time({ text, wait, tooSoon }: WaitWords): ReactNode {
+  if (!tooSoon) return <WaitText minutes={wait}>{text}</WaitText>;
+  return (
+    <View style={styles.missed}>
+      <TooSoonSign />
+      <Text variant="secondary" tabular>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** One line and destination, with the waits for its next departures. */
+export function GroupTimes({
+  schedule,
+  next,
+}: {
+  schedule: StopSchedule;
+  next: NextOfGroup;
+}): ReactNode {
+  const format = useTimeFormatter();
+  const { times, ended, remarks, sentence } = groupWords(
+    format,
+    schedule,
+    next,
+  );
+  return (
+    <View
+      testID="next-group"
+      accessible
+      role="group"
+      aria-label={sentence}
+      style={styles.group}
+    >
+      <Inline gap={space.xs} style={styles.line}>
+        <View style={[styles.name, { flexBasis: 180 * useTextScale() }]}>
+          <GroupLabel group={next.group} />
+        </View>
+        {times[0] && (
+          <Inline gap={space.xs} style={styles.line}>
+            {times.map((time, index) => (
+              <Time key={index} {...time} />
+            ))}
+          </Inline>
+        )}
+      </Inline>
+      {(!!ended || remarks[0]) && (
+        <Inline gap={space.xs} style={styles.line}>
+          {!!ended && (
+            <Text variant="caption" tabular>
+              {ended}
+            </Text>
+          )}
+          {remarks.map((remark, index) => (
+            <Tag key={index} {...remark} />
+          ))}
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 2 },
+  line: { justifyContent: 'flex-end', maxWidth: '100%' },
+  name: { flexGrow: 1, flexShrink: 1 },
+  missed: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

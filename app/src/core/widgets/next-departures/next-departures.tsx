@@ -1,0 +1,86 @@
+import {
+  isNight,
+  stopSchedule,
+  type StopCalls,
+} from '@offline-transit/timetable/queries';
+import type { Instant } from '@offline-transit/timetable/time';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/core/strings';
+import { space } from '@/core/theme';
+import { useTimeFormatter } from '@/core/time';
+import { emptyText } from '@/core/wording';
+import { Inline } from '../layout';
+import { CoverageNotes } from '../schedule-notes';
+import { TapArea } from '../tap-area';
+import { Text } from '../text';
+import { GroupTimes, TooSoonSign } from './group-times';
+import { soonestGroups } from './soonest-groups';
+
+/** Enough for both directions of three lines. */
+const MOST_GROUPS = 6;
+
+export interface NextDeparturesProps {
+  stopCalls: StopCalls;
+  now: Instant;
+  most?: number;
+  /** Marks what leaves before a rider this far away would arrive. */
+  walkMin?: number;
+  /** For a finger. Offer it to screen readers by a button nearby. */
+  onPress(): void;
+}
+
+/** What leaves a station next, for each line and destination, or why nothing. */
+export function NextDepartures({
+  stopCalls,
+  now,
+  most = MOST_GROUPS,
+  walkMin,
+  onPress,
+}: NextDeparturesProps): ReactNode {
+  const format = useTimeFormatter();
+  const schedule = useMemo(
+    () => stopSchedule(stopCalls, now),
+    [stopCalls, now],
+  );
+  const { shown, more } = soonestGroups(schedule, {
+    night: isNight(format.zone, now),
+    most,
+    walkMin,
+  });
+  const anyTooSoon = shown.some(({ times }) => times[0]?.tooSoon);
+  return (
+    <View style={styles.list}>
+      <TapArea onPress={onPress} style={styles.list}>
+        {shown.map((next) => (
+          <GroupTimes key={next.group.order} schedule={schedule} next={next} />
+        ))}
+        {(more > 0 || anyTooSoon) && (
+          <Inline gap={0} style={styles.foot}>
+            <Text variant="caption">
+              {more > 0 ? t('nearest.more', { count: more }) : ''}
+            </Text>
+            {anyTooSoon && (
+              <View aria-hidden style={styles.key}>
+                <TooSoonSign />
+                <Text variant="caption">{t('nearest.tooSoon')}</Text>
+              </View>
+            )}
+          </Inline>
+        )}
+        {!shown.some(({ times }) => times[0]) && (
+          <Text variant="secondary">
+            {emptyText(format, schedule, schedule.date)}
+          </Text>
+        )}
+      </TapArea>
+      <CoverageNotes coverage={schedule.coverage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.s },
+  foot: { justifyContent: 'space-between' },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
+});

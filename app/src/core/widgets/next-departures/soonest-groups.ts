@@ -1,0 +1,92 @@
+import type {
+  GroupSchedule,
+  ListedDeparture,
+  StopSchedule,
+} from '@offline-transit/timetable/queries';
+import { MINUTE, type Instant } from '@offline-transit/timetable/time';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
+/** From here on, the clock time is shorter and plainer than the wait. */
+export const COUNTDOWN_MINUTES = 60;
+
+export interface NextDeparture {
+  departure: ListedDeparture;
+  /** It leaves before the rider's walk would end. */
+  tooSoon: boolean;
+}
+
+export interface NextOfGroup extends Pick<GroupSchedule, 'group' | 'ends'> {
+  /** The next, then the first after it that can be caught, or else the last. */
+  times: NextDeparture[];
+  /** The last of its whole line and direction has left. */
+  over: boolean;
+}
+
+/**
+ * It had its line and direction's last departure, and nothing runs on. By day,
+ * yesterday's last is no news.
+ */
+function closedTheLine({ ends }: GroupSchedule, night: boolean): boolean {
+  const { last, ended, overnight } = ends;
+  return ended && (night || !overnight) && !!last?.lastOfLine && !last.runsOn;
+}
+
+/** Those of one line and direction that have something to say, soonest first. */
+function nextOfDirection(
+  groups: readonly GroupSchedule[],
+  night: boolean,
+  catchFrom: Instant,
+): NextOfGroup[] {
+  const closer = groups.find((each) => closedTheLine(each, night));
+  const all = groups.map(({ group, ends, departures }) => {
+    const over = !!closer && ends.ended;
+    const [next = over ? ends.first : undefined, ...later] = departures;
+    const then = later.find(({ at }) => at > catchFrom) ?? later.at(-1);
+    const times = [next, then]
+      .filter((departure) => departure !== undefined)
+      .map((departure) => ({ departure, tooSoon: departure.at <= catchFrom }));
+    return { group, ends, times, over };
+  });
+  const coming = all.filter(({ times }) => times[0]);
+  return coming[0]
+    ? sortBy(coming, [({ times }) => times[0]!.departure.at])
+    : all.filter(({ group }) => group === closer?.group);
+}
+
+/**
+ * The `most` groups that leave soonest, in their fixed order. Within the hour,
+ * each line and direction gets a place before any gets a second.
+ */
+export function soonestGroups(
+  { groups, from, coverage }: StopSchedule,
+  { night, most, walkMin }: { night: boolean; most: number; walkMin?: number },
+): { shown: NextOfGroup[]; more: number } {
+  // `from` is the start of this minute, so the walk ends a little after this.
+  const catchFrom = walkMin === undefined ? -Infinity : from + walkMin * MINUTE;
+  // Of a date that is not covered, nothing is known but last night's trips.
+  const known = coverage.covered || coverage.lastNight ? groups : [];
+  const directions = groupBy(
+    known,
+    ({ group }) => `${group.line.row} ${group.direction}`,
+  );
+  const ranked = Object.values(directions)
+    .flatMap((each) =>
+      nextOfDirection(each, night, catchFrom).map((next, place) => {
+        const at = next.times[0]?.departure.at ?? Infinity;
+        const distant = at >= from + COUNTDOWN_MINUTES * MINUTE;
+        return { next, distant, second: place > 0, at };
+      }),
+    )
+    // A line that has closed says so once, unless its next are close at hand.
+    .filter(({ next, distant, second }) => !(next.over && distant && second));
+  const shown = sortBy(ranked, ['distant', 'second', 'at'])
+    .slice(0, most)
+    .map(({ next }) => next);
+  const placeOf = ({ group }: NextOfGroup): number =>
+    groups.findIndex((each) => each.group === group);
+  return {
+    shown: sortBy(shown, [placeOf]),
+    more: ranked.length - shown.length,
+  };
+}

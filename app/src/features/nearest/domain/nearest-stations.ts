@@ -1,0 +1,30 @@
+import type { Point } from '@offline-transit/timetable/geo';
+import {
+  loadStopCalls,
+  nearestStations,
+  type Mode,
+  type NearbyStation,
+  type StopCalls,
+  type Timetable,
+} from '@offline-transit/timetable/queries';
+import type { Instant } from '@offline-transit/timetable/time';
+
+export interface NearestStations {
+  mode: Mode;
+  stations: (NearbyStation & { stopCalls: StopCalls })[];
+}
+
+export async function nearestWithCalls(
+  timetable: Timetable,
+  from: Point,
+  mode: Mode,
+  at: Instant,
+): Promise<NearestStations> {
+  const stations = (await nearestStations(timetable, from, mode, { at })).map(
+    async (nearby) => ({
+      ...nearby,
+      stopCalls: await loadStopCalls(timetable, nearby, mode),
+    }),
+  );
+  return { mode, stations: await Promise.all(stations) };
+}

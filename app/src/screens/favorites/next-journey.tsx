@@ -1,0 +1,74 @@
+import type { Journey } from '@offline-transit/timetable/queries';
+import type { Instant } from '@offline-transit/timetable/time';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spoken, t } from '@/core/strings';
+import { space } from '@/core/theme';
+import {
+  minutesBetween,
+  spokenDuration,
+  useTimeFormatter,
+  waitText,
+} from '@/core/time';
+import { Inline, LineChip, Tag, Text, WaitText } from '@/core/widgets';
+import { lineName, spanText } from '@/core/wording';
+import { cautions, changeText } from '@/features/journeys';
+
+/** A journey's lines, its departure and arrival, and the wait for it. */
+export function NextJourney({
+  journey,
+  now,
+}: {
+  journey: Journey;
+  now: Instant;
+}): ReactNode {
+  const format = useTimeFormatter();
+  const { legs, departure, arrival } = journey;
+  const { date } = format.zone.wallTime(now);
+  const wait = minutesBetween(now, departure);
+  const notes = cautions(journey);
+  return (
+    <View
+      testID="next-journey"
+      accessible
+      role="group"
+      aria-label={spoken(
+        t('journeys.spokenSpan', {
+          departure: format.spokenFrom(date, departure),
+          arrival: format.spokenFrom(date, arrival),
+        }),
+        waitText(wait, spokenDuration),
+        ...legs.map(({ trip }) => lineName(trip.line)),
+        changeText(journey),
+        ...notes,
+      )}
+      style={styles.journey}
+    >
+      <Inline gap={space.xs} style={styles.times}>
+        <Inline gap={6} style={styles.trip}>
+          {legs.map(({ trip }) => (
+            <LineChip key={trip.id} line={trip.line} small />
+          ))}
+          <Text variant="plain" tabular>
+            {spanText(format, journey, date)}
+          </Text>
+        </Inline>
+        <WaitText minutes={wait} />
+      </Inline>
+      {(legs[1] || notes[0]) && (
+        <Inline gap={space.xs}>
+          {legs[1] && <Text variant="caption">{changeText(journey)}</Text>}
+          {notes.map((text) => (
+            <Tag key={text} text={text} kind="warning" />
+          ))}
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  journey: { gap: 2 },
+  times: { justifyContent: 'flex-end' },
+  trip: { flexGrow: 1, flexShrink: 1 },
+});
