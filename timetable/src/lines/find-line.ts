@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { idsOn } from '../format/ids';
 import type { Mode } from '../format/modes';
 import { searchTerms } from '../format/search-keys';
-import type { Line } from '../network/line';
+import { byOrder, namesOf, type Line } from '../network/line';
 import { firstOf, matchesOf } from '../search/matcher';
 import type { Timetable } from '../tables/timetable';
 import type { IsoDate } from '../time/dates';
@@ -24,10 +24,7 @@ export function findLine(
 
 /** Folding every name again would be felt at each key press. */
 const entryOf = memoize(
-  (line: Line) => ({
-    line,
-    terms: searchTerms([line.label, line.longName, line.agency.name]),
-  }),
+  (line: Line) => ({ line, terms: searchTerms(namesOf(line)) }),
   { cache: new WeakMap() as Map<Line, { line: Line; terms: string }> },
 );
 
@@ -37,7 +34,9 @@ export function filterLines(
   mode: Mode,
   text: string,
 ): Line[] {
-  const lines = timetable.lines.filter((line) => line.mode === mode);
+  const lines = timetable.lines
+    .filter((line) => line.mode === mode)
+    .sort(byOrder);
   if (text.trim() === '') return lines;
   return firstOf(matchesOf(lines.map(entryOf), text)).map(({ line }) => line);
 }
@@ -49,10 +48,13 @@ export interface LineRef {
   longName: string;
   agencyName: string;
   mode: Mode;
+  /** What it is matched by. Without this, the names above are as signed. */
+  signed?: Line['signed'];
 }
 
-export function lineRef({ id, label, longName, agency, mode }: Line): LineRef {
-  return { id, label, longName, agencyName: agency.name, mode };
+export function lineRef(line: Line): LineRef {
+  const { id, label, longName, agency, mode, signed } = line;
+  return { id, label, longName, agencyName: agency.name, mode, signed };
 }
 
 /**
@@ -63,17 +65,18 @@ export function rematchLine(
   timetable: Timetable,
   ref: LineRef,
 ): Line | undefined {
+  const { label, longName, agencyName } = ref.signed ?? ref;
   const byId = findLine(timetable, ref.id);
-  if (byId?.mode === ref.mode && byId.label === ref.label) return byId;
+  if (byId?.mode === ref.mode && byId.signed.label === label) return byId;
   const namesakes = timetable.lines.filter(
-    (line) =>
-      line.mode === ref.mode &&
-      line.label === ref.label &&
-      line.agency.name === ref.agencyName,
+    ({ mode, signed }) =>
+      mode === ref.mode &&
+      signed.label === label &&
+      signed.agencyName === agencyName,
   );
-  const relabelled = ref.longName !== '' && byId?.longName === ref.longName;
+  const relabelled = longName !== '' && byId?.signed.longName === longName;
   return (
-    namesakes.find((line) => line.longName === ref.longName) ??
+    namesakes.find(({ signed }) => signed.longName === longName) ??
     (namesakes.length === 1 ? namesakes[0] : undefined) ??
     (relabelled ? byId : undefined)
   );

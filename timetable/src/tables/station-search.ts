@@ -2,10 +2,10 @@ import { foldWords } from '../format/fold';
 import { MODE_BITS, type Mode } from '../format/modes';
 import { packedLengthSql } from '../format/packed';
 import type { StationRow } from '../format/rows';
-import { foldCode } from '../format/search-keys';
+import { NAME_BREAK, foldCode } from '../format/search-keys';
 import type { Station } from '../network/station';
 import { firstOf, matchesOf } from '../search/matcher';
-import { selectStations, stationsByRow } from './stations';
+import { nameOrderSql, selectStations, stationsByRow } from './stations';
 import type { Timetable } from './timetable';
 
 /** Longer than any station's name. */
@@ -32,7 +32,8 @@ async function entriesOf(timetable: Timetable, mode: Mode): Promise<Entry[]> {
   const [row] = await timetable.sql.all<{ json: string }>(
     `SELECT json_group_array(
        json_object('id', id, 'name', name, 'terms', terms, 'codes', codes)
-       ORDER BY calls DESC, ${packedLengthSql('lines')} DESC, id
+       ORDER BY calls DESC, ${packedLengthSql('lines')} DESC,
+         ${nameOrderSql(timetable)}
      ) AS json FROM station WHERE modes & ?`,
     [MODE_BITS[mode]],
   );
@@ -54,10 +55,11 @@ function* rankedEntries(entries: Entry[], text: string): Generator<Entry[]> {
   yield coded.filter(({ codes }) => codes.includes(`${code} `));
   yield* matchesOf(entries, text);
   yield coded;
-  yield entries.filter(
-    ({ name, terms }) =>
-      !name.includes(' ') && words.every((word) => terms.includes(word)),
-  );
+  yield entries.filter(({ name, terms }) => {
+    if (name.includes(' ')) return false;
+    const [own] = terms.split(NAME_BREAK, 1);
+    return words.every((word) => own!.includes(word));
+  });
 }
 
 /**
@@ -73,7 +75,7 @@ export async function stationsMatching(
   if (wanted === '') {
     return selectStations(
       timetable,
-      'WHERE modes & ? ORDER BY id LIMIT ? OFFSET ?',
+      `WHERE modes & ? ORDER BY ${nameOrderSql(timetable)} LIMIT ? OFFSET ?`,
       [MODE_BITS[mode], limit, offset],
     );
   }
