@@ -17,7 +17,7 @@ import { links } from '@/core/links';
 import { setMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { TOUCH_TARGET, space, themedStyles, useColors } from '@/core/theme';
-import { LineIcon, RoundIcon, Row, Tag, Tap } from '@/core/widgets';
+import { LineMarker, RoundIcon, Row, Tag, Tap } from '@/core/widgets';
 import {
   removeFavorite,
   type Favorite,
@@ -90,7 +90,7 @@ export function FavoriteRow({
             subtitle={favoriteKind(subject)}
             leading={
               target?.kind === 'line' ? (
-                <LineIcon line={target.line} />
+                <LineMarker line={target.line} />
               ) : (
                 <RoundIcon icon={ICONS[subject.kind]} {...grey} />
               )

@@ -6,7 +6,7 @@ import { currentInstant } from '@/core/domain';
 import { links } from '@/core/links';
 import { TransitMap } from '@/core/map';
 import { lineName } from '@/core/wording';
-import { t } from '@/core/strings';
+import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
 import { Inline, LineChip, ScrollScreen, Section, Tap } from '@/core/widgets';
 import { Directions } from '@/features/nearest';
@@ -50,7 +50,11 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
       <StationTitle
         stopCalls={stopCalls}
         mode={mode}
-        note={accessText(station.wheelchair)}
+        note={dotted(
+          station.signedName !== station.name &&
+            t('nearest.signed', { name: station.signedName }),
+          accessText(station.wheelchair),
+        )}
       />
       <StationDepartures stopCalls={stopCalls} mode={mode} />
       {frame.length > 0 && (

@@ -15,6 +15,7 @@ import {
   useNearest,
 } from '@/features/nearest';
 import { StationList } from '@/features/stations';
+import { StationAdvisory } from '../parts/station-advisory';
 import { TabHeader } from '../parts/tab-header';
 
 const MAP_SHARE = 0.3;
@@ -79,6 +80,7 @@ export function StationsScreen(): ReactNode {
         <NearestPanel
           nearest={nearest}
           map={mapInList && map}
+          Advisory={StationAdvisory}
           onClose={() => setNearestOn(false)}
         />
       ) : (

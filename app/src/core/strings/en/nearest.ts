@@ -11,6 +11,7 @@ export const nearest = {
   then: 'then {{time}}',
   more_one: '+{{count}} destination',
   more_other: '+{{count}} destinations',
+  signed: 'Signed {{name}}',
   access: {
     asking: 'Waiting for your permission',
     askingHelp:

@@ -43,7 +43,7 @@ export function namedLines(timetable: Timetable, advisory: Advisory): Line[] {
   const date = dateRead(timetable, advisory);
   return uniq(
     advisory.subjects.flatMap((each) => subjectLines(timetable, each, date)),
-  ).sort((a, b) => a.row - b.row);
+  ).sort((a, b) => a.order - b.order);
 }
 
 /** The labels of its lines that only the backend's schedule has. */
