@@ -24,15 +24,21 @@ export interface EndWords {
   text: string;
 }
 
-/** "First 05:03", unless there is no such departure. */
+/**
+ * "First 05:03", unless there is no such departure.
+ *
+ * @param marked Whether to say that an approximate time is one.
+ */
 export function endWords(
   format: TimeFormatter,
   key: 'firstAt' | 'lastAt' | 'lastTonightAt' | 'lastLeftAt',
   end: End | undefined,
   date: IsoDate,
+  marked = true,
 ): EndWords[] {
   if (!end) return [];
-  const time = endTime(format, end, date);
+  const approximate = marked && end.approximate;
+  const time = endTime(format, { at: end.at, approximate }, date);
   return [{ at: end.at, text: t(`schedule.${key}`, { time }) }];
 }
 
@@ -44,11 +50,18 @@ export function nightWords(
   format: TimeFormatter,
   { first, last, ended, overnight, allNight }: Ends<End>,
   date: IsoDate,
+  marked?: boolean,
 ): EndWords[] {
   if (allNight || !(ended || overnight)) return [];
   return [
-    ...endWords(format, ended ? 'lastLeftAt' : 'lastTonightAt', last, date),
-    ...endWords(format, 'firstAt', first, date),
+    ...endWords(
+      format,
+      ended ? 'lastLeftAt' : 'lastTonightAt',
+      last,
+      date,
+      marked,
+    ),
+    ...endWords(format, 'firstAt', first, date, marked),
   ];
 }
 

@@ -102,7 +102,7 @@ export function MomentPicker({
           <IconButton
             icon={RotateCcw}
             label={t(dateOnly ? 'time.backToToday' : 'time.backToNow')}
-            ground="card"
+            ground={dateOnly ? 'card' : 'none'}
             onPress={moment.reset}
           />
         )}
@@ -125,6 +125,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    borderRadius: radius.button,
   },
   centred: { textAlign: 'center' },
   reset: { width: TOUCH_TARGET },

@@ -11,10 +11,11 @@ export function dayWords(
   format: TimeFormatter,
   { serviceDay }: DayView,
   date: IsoDate,
+  marked?: boolean,
 ): EndWords[] {
   return [
-    ...endWords(format, 'firstAt', serviceDay[0], date),
-    ...endWords(format, 'lastAt', serviceDay.at(-1), date),
+    ...endWords(format, 'firstAt', serviceDay[0], date, marked),
+    ...endWords(format, 'lastAt', serviceDay.at(-1), date, marked),
   ];
 }
 

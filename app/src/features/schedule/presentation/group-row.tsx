@@ -1,4 +1,3 @@
-import type { GroupSchedule } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -12,11 +11,11 @@ import {
   useColors,
   useTextScale,
 } from '@/core/theme';
-import { useTimeFormatter, weekdayText } from '@/core/time';
-import { Button, Inline, LineChip, Tap, Text, TimedText } from '@/core/widgets';
-import { nightWords, spokenGroup, withVia } from '@/core/wording';
+import { useTimeFormatter } from '@/core/time';
+import { Button, Inline, LineChip, Tap, Text } from '@/core/widgets';
+import { spokenGroup, withVia } from '@/core/wording';
 import type { GroupItem } from '../domain/schedule-items';
-import { EndList, dayWords } from './day-ends';
+import { GroupEnds } from './group-ends';
 import { GroupTime } from './group-time';
 import { RemarkList } from './remark-list';
 import { groupRemarks } from './schedule-words';
@@ -24,7 +23,7 @@ import { Wait } from './wait';
 
 /** A line and destination: its wait, its next times and its last. */
 export function GroupRow({
-  item: { schedule, shown, unfolded },
+  item,
   date,
   onUnfold,
 }: {
@@ -35,9 +34,9 @@ export function GroupRow({
   const styles = useStyles();
   const format = useTimeFormatter();
   const scale = useTextScale();
+  const { schedule, shown, unfolded } = item;
   const { group, departures } = schedule;
   const { shared, own } = groupRemarks(format, group, shown, date, !!unfolded);
-  const day = unfolded ? dayWords(format, schedule, date) : [];
   const Fold = unfolded ? ChevronUp : ChevronDown;
   return (
     <View testID="group" style={styles.group}>
@@ -83,50 +82,16 @@ export function GroupRow({
         <Text
           testID="group-last"
           variant="caption"
-          style={[
-            styles.last,
-            shown[0] && !unfolded ? styles.beside : styles.below,
-            !!shown[0] && !unfolded && { flexBasis: 90 * scale },
-          ]}
+          style={
+            shown[0] && !unfolded
+              ? [styles.beside, { flexBasis: 90 * scale }]
+              : styles.below
+          }
         >
-          <GroupLast schedule={schedule} date={date} unfolded={!!unfolded} />
-          {day[0] && `${weekdayText(date)}: `}
-          <EndList words={day} joint=" · " variant="caption" tone="text" />
+          <GroupEnds item={item} date={date} />
         </Text>
       </Inline>
     </View>
-  );
-}
-
-/** Tonight's last, in the fewest words that cannot mislead. */
-function GroupLast({
-  schedule: { ends, departures },
-  date,
-  unfolded,
-}: {
-  schedule: GroupSchedule;
-  date: IsoDate;
-  unfolded: boolean;
-}): ReactNode {
-  const format = useTimeFormatter();
-  const night = nightWords(format, ends, date);
-  const { last, allNight } = ends;
-  if (!allNight && !night[0]) {
-    return (
-      last &&
-      !unfolded && (
-        <TimedText at={last.at} variant="caption" tone="text">
-          {t('schedule.groupLast', { time: format.time(last.at) })}
-        </TimedText>
-      )
-    );
-  }
-  return (
-    <>
-      {allNight && t('schedule.allNight')}
-      <EndList words={night} joint=". " variant="caption" tone="text" />
-      {unfolded && departures[0] && '\n'}
-    </>
   );
 }
 
@@ -154,7 +119,6 @@ const useStyles = themedStyles((colors) => ({
   times: { alignItems: 'flex-start' },
   indented: { paddingLeft: 32 + space.s },
   later: { paddingHorizontal: 0, alignItems: 'flex-start' },
-  last: { paddingTop: 5, paddingBottom: space.xs },
-  beside: { flexGrow: 1, textAlign: 'right' },
-  below: { width: '100%', paddingTop: 0, paddingBottom: space.s },
+  beside: { flexGrow: 1, paddingVertical: 5, textAlign: 'right' },
+  below: { width: '100%', paddingBottom: space.s },
 }));

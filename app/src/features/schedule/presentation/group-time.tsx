@@ -9,7 +9,7 @@ import { hasLeft, useNow, useTimeFormatter, weekdayText } from '@/core/time';
 import { Tap, Text, TimedText } from '@/core/widgets';
 import type { Remark } from '@/core/wording';
 import { RemarkList } from './remark-list';
-import { endRemarks, spokenDeparture } from './schedule-words';
+import { endRemarks, serviceText, spokenDeparture } from './schedule-words';
 
 /** One of a group's times, over what sets it apart from the others. */
 export function GroupTime({
@@ -25,10 +25,14 @@ export function GroupTime({
   const now = useNow();
   const { at } = departure;
   const own = format.zone.wallTime(at).date;
+  const ends = endRemarks(departure);
   const notes = [
     ...(own === date ? [] : [{ text: weekdayText(own, 'short') }]),
-    ...endRemarks(departure),
-    ...remarks,
+    ...ends,
+    // "Last" already ties it to its night, in half the room.
+    ...remarks.filter(
+      (each) => !ends[0] || each.text !== serviceText(departure),
+    ),
   ].map((note) => (hasLeft(at, now) ? { ...note, kind: undefined } : note));
   return (
     <Tap

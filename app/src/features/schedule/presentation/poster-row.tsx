@@ -78,18 +78,20 @@ export function PosterRow({
       <Inline gap={0} style={styles.minutes}>
         {hour.departures.map((departure) => {
           const { at } = departure;
+          const passed = hasLeft(at, now);
           const key = departure.serviceDate + departure.tripId;
           const minute = (
             <Text
               key={key}
               tabular
-              {...lookOf(departure, hasLeft(at, now))}
+              {...lookOf(departure, passed)}
               style={draft && [styles.minute, styles.draft]}
             >
               {minuteWords(
                 departure,
                 Math.floor((at - hour.start) / MINUTE),
                 signs,
+                passed,
               )}
             </Text>
           );

@@ -48,6 +48,7 @@ export function minuteWords(
   { approximate, pickup, group }: ListedDeparture,
   minute: number,
   signs: PosterSigns,
+  passed: boolean,
 ): ReactNode {
   const letter = signs.letters.get(group);
   return (
@@ -56,7 +57,7 @@ export function minuteWords(
       {twoDigits(minute)}
       {pickup !== 'regular' && '*'}
       {letter && (
-        <Text variant="tag" tone="link">
+        <Text variant="tag" tone={passed ? 'secondary' : 'link'}>
           {letter}
         </Text>
       )}

@@ -37,6 +37,11 @@ export function endRemarks(departure: ListedDeparture): Remark[] {
   return present(endRemark('first', departure), endRemark('last', departure));
 }
 
+/** "Friday’s service". */
+export function serviceText({ serviceDate }: ListedDeparture): string {
+  return t('schedule.serviceOf', { weekday: weekdayText(serviceDate) });
+}
+
 /**
  * What a rider should know of a departure, beyond its time and the day's ends.
  *
@@ -53,7 +58,7 @@ export function remarksOf(
   return present(
     !!repetition && { kind: 'warning', text: repetition },
     serviceDate !== date && {
-      text: t('schedule.serviceOf', { weekday: weekdayText(serviceDate) }),
+      text: serviceText(departure),
       brief: t('schedule.briefServiceOf', {
         weekday: weekdayText(serviceDate, 'short'),
       }),
