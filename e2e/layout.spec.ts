@@ -40,10 +40,10 @@ async function tour(app: App, page: Page) {
   await expectWhole('departure');
   await button(page, 'Schedule').click();
   await expectWhole('day-ends');
-  await page.getByRole('radio', { name: 'Whole day' }).click();
+  await button(page, 'Whole day').click();
   await expectWhole('current-hour');
   await expect(shown(page, 'current-hour')).toBeInViewport();
-  await expect(shown(page, 'group')).toBeInViewport();
+  await expect(shown(page, 'poster-title')).toBeInViewport();
   await shown(page, 'current-hour').getByRole('button').first().click();
   await expectWhole('trip-stop');
   await page.goto('/lines');

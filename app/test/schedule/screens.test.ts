@@ -36,8 +36,8 @@ test('a departure is spoken as a sentence, and opens its trip', async () => {
 
 test('a blank time is approximate, in the whole day too', async () => {
   await renderApp('/schedule/B', { metro, online: false });
-  await find('Last about 01:10 (Thu)');
-  fireEvent.press(screen.getByRole('radio', { name: 'Whole day' }));
+  await screen.findByText('Last about 01:10 (Thu)');
+  fireEvent.press(await find('Whole day'));
   expect(await screen.findByText('~10')).toBeTruthy();
 });
 
@@ -71,7 +71,7 @@ test('a crowded station opens on its next departures, in time order', async () =
 
 test('every minute of a long day opens its trip, also far from the hour', async () => {
   await renderApp('/schedule/central?mode=rail', { online: false });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Whole day' }));
+  fireEvent.press(await find('Whole day'));
   const hours = await screen.findAllByTestId('poster-hour');
   const [dawn, night] = [within(hours[0]), within(hours.at(-1))];
   expect(dawn.getByRole('button', { name: /First/ })).toBeTruthy();

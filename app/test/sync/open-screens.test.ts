@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderApp } from '../support/render-app';
 import { button, syncTo, tap } from '../support/rider';
@@ -81,15 +81,21 @@ describe.each([
   test('Station Info and the whole day above it hold, and again after a second', async () => {
     await open('/station/B');
     await tap('Schedule');
-    await tap('Whole day', 'radio');
-    fireEvent.press(screen.getByText('to Cedar'));
-    await tap(/^(Line )?7/);
+    await tap('Whole day');
+    await tap('Line 7', 'radio');
     await sync();
     await button(/^Line 7 to Cedar, 15:15/);
     await tap('Back');
     await button(/^Line 4 to Cedar, 13:15/);
     await syncTo({ feeds: [OLD] });
     expect(await button(/^Line 4 to Cedar, 13:10/)).toBeVisible();
+  });
+
+  test('a direction stays the one that it was', async () => {
+    await open('/schedule/B?line=R&direction=1');
+    await sync();
+    await button(/^Line 4 to Alder, 14:15/);
+    expect(departures()).toHaveLength(1);
   });
 
   test('one side of the street stays that side', async () => {

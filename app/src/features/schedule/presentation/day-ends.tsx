@@ -32,11 +32,16 @@ export function EndList({
     <Fragment key={index}>
       {index > 0 && joint}
       <TimedText at={at} {...props}>
-        {text.replaceAll(' ', '\u00a0')}
+        {text}
       </TimedText>
     </Fragment>
   ));
 }
+
+const unbroken = ({ at, text }: EndWords): EndWords => ({
+  at,
+  text: text.replaceAll(' ', '\u00a0'),
+});
 
 /** The first and last of all that the screen lists. */
 export function DayEnds({ schedule }: { schedule: StopSchedule }): ReactNode {
@@ -55,7 +60,7 @@ export function DayEnds({ schedule }: { schedule: StopSchedule }): ReactNode {
         </Text>
       )}
       <EndList
-        words={words}
+        words={words.map(unbroken)}
         joint={night[0] ? '. ' : ' · '}
         variant={variant}
       />

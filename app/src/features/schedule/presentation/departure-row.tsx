@@ -22,7 +22,7 @@ export function DepartureRow({
   const styles = useStyles();
   const format = useTimeFormatter();
   const { at, group } = departure;
-  const remarks = remarksOf(format, departure, date, true);
+  const remarks = remarksOf(format, departure, date, false);
   return (
     <Tap
       testID="departure"
@@ -34,7 +34,8 @@ export function DepartureRow({
         <GroupLabel group={group} />
         <Text variant="caption">
           <ClockTime at={at} date={date} variant="label" />
-          <RemarkList joined remarks={[...endRemarks(departure), ...remarks]} />
+          <RemarkList joined remarks={endRemarks(departure)} />
+<RemarkList joined brief remarks={remarks} />
         </Text>
       </View>
       <Wait at={at} />

@@ -84,7 +84,7 @@ export function GroupRow({
           variant="caption"
           style={
             shown[0] && !unfolded
-              ? [styles.beside, { flexBasis: 90 * scale }]
+              ? [styles.beside, { flexBasis: 72 * scale }]
               : styles.below
           }
         >

@@ -25,6 +25,8 @@ export function GroupTime({
   const now = useNow();
   const { at } = departure;
   const own = format.zone.wallTime(at).date;
+  // AM and PM are small, to leave room for the last beside three times.
+  const [clock, half] = format.time(at).split('\u00a0');
   const ends = endRemarks(departure);
   const notes = [
     ...(own === date ? [] : [{ text: weekdayText(own, 'short') }]),
@@ -42,7 +44,8 @@ export function GroupTime({
       style={styles.time}
     >
       <TimedText at={at} variant="label">
-        {format.time(at)}
+        {clock}
+{half && <TimedText at={at} variant="caption" tone="text">{`\u00a0${half}`}</TimedText>}
       </TimedText>
       {notes[0] && (
         <Text variant="caption">
@@ -59,6 +62,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
     paddingTop: space.xs,
-    paddingRight: space.m,
+    paddingRight: 12,
   },
 });

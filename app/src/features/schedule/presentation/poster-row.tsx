@@ -59,7 +59,7 @@ export function PosterRow({
   const styles = useStyles();
   const format = useTimeFormatter();
   const now = useNow();
-  const width = 72 * useTextScale();
+  const width = 24 + 48 * useTextScale();
   const note = dotted(
     dayNote(hour, date),
     format.repetition(hour.departures[0]!.at),
