@@ -25,10 +25,14 @@ test.describe('Montpellier', () => {
     await page.getByRole('button', { name: 'Schedule', exact: true }).click();
     await page.getByLabel('Date', { exact: true }).fill('2026-01-24');
     await page.getByLabel('Time', { exact: true }).fill('04:00');
-    await expect(page.getByTestId('day-ends')).toHaveText('Last left at 02:26. First 05:03');
+    await expect(page.getByTestId('day-ends')).toHaveText(
+      'Last left at 02:26. First 05:03',
+    );
     await button(page, 'Back to now').click();
     await page.getByLabel('Date', { exact: true }).fill('2026-01-24');
-    await expect(page.getByTestId('day-ends')).toHaveText('First 05:03 · Last 02:26 (Sun)');
+    await expect(page.getByTestId('day-ends')).toHaveText(
+      'First 05:03 · Last 02:26 (Sun)',
+    );
     const summary = page.getByText('556 departures in 6 groups');
     await expect(summary).toBeAttached();
   });
@@ -44,7 +48,9 @@ test.describe('the sample metro, offline', () => {
     await app.openOffline('/schedule/central');
     for (let day = 0; day < 3; day++) await button(page, 'Next day').click();
     await expect(page.getByText('Sat 17 Oct')).toBeVisible();
-    await expect(page.getByTestId('day-ends')).toHaveText(/^First\s\d\d:\d\d · Last\s\d\d:\d\d/);
+    await expect(page.getByTestId('day-ends')).toHaveText(
+      /^First\s\d\d:\d\d · Last\s\d\d:\d\d/,
+    );
     await expect(departures(page).first()).toHaveText(/^\d\d:\d\dFirst/);
     await expectAccessible(page);
   });

@@ -80,12 +80,17 @@ test.describe('at Comédie', () => {
   }) => {
     await app.install();
     await openAt(page, '2026-01-25T00:30:00+01:00', COMEDIE);
-    await expect(page.getByTestId('day-ends')).toContainText('Last tonight 02:26');
+    await expect(page.getByTestId('day-ends')).toContainText(
+      'Last tonight 02:26',
+    );
     await expect(group(page, 'Mosson')).toContainText('Saturday’s service');
 
     await openAt(page, '2026-01-23T00:20:00+01:00', COMEDIE);
-    const last = (place: string) => group(page, place).getByTestId('group-last');
-    await expect(last('Gare Sud')).toHaveText('Last left at 00:18. First 05:03');
+    const last = (place: string) =>
+      group(page, place).getByTestId('group-last');
+    await expect(last('Gare Sud')).toHaveText(
+      'Last left at 00:18. First 05:03',
+    );
     await expect(last('Mosson')).toHaveText('Last tonight 01:17. First 05:15');
     expect((await inView(page.getByTestId('group'))).length).toBeGreaterThan(4);
 
@@ -93,7 +98,10 @@ test.describe('at Comédie', () => {
     const night = page.getByTestId('current-hour');
     await expect(night).toHaveText('00Thu night0318');
     await expect(night).toBeInViewport();
-    await expect(night.getByText('18')).toHaveCSS('color', 'rgb(102, 102, 107)');
+    await expect(night.getByText('18')).toHaveCSS(
+      'color',
+      'rgb(102, 102, 107)',
+    );
   });
 
   test('a small hour picked late in the evening is the coming night', async ({
@@ -106,7 +114,7 @@ test.describe('at Comédie', () => {
     await expect(field(page, 'Date')).toHaveValue('2026-01-26');
     await expect(group(page, 'Mosson')).toContainText('Last tonight 01:17');
 
-    await page.goto('/route?from=S5426&to=MOSSON');
+    await page.goto('/route?from=S5426&to=S5563');
     await field(page, 'Time').fill('01:30');
     await expect(page.getByTestId('journey-row').first()).toHaveText(/^05:15/);
   });

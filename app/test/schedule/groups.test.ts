@@ -2,7 +2,11 @@ import { screen, within } from '@testing-library/react-native';
 import { renderApp } from '../support/render-app';
 import { button, tap } from '../support/rider';
 
-const trip = (calls: string, more = {}) => ({ calls, direction_id: 0, ...more });
+const trip = (calls: string, more = {}) => ({
+  calls,
+  direction_id: 0,
+  ...more,
+});
 const hourly = (from: number, until: number, to: string, more = {}) =>
   Array.from({ length: until - from + 1 }, (_, i) =>
     trip(`A ${from + i}:10 > M ${from + i}:15 > ${to} ${from + i}:20`, more),
@@ -12,6 +16,7 @@ const TRIPS = [
   trip('A 12:05 > M 12:10'),
   trip('A 12:40 > M 12:45'),
   ...hourly(10, 20, 'Z', { route_id: 'Q' }),
+  trip('M 09:30 > A 09:35 > Y 09:40', { direction_id: 1 }),
   trip('M 12:30 > A 12:35 > Y 12:40', { direction_id: 1 }),
 ];
 const open = (url: string, trips: object[] = TRIPS) =>
@@ -88,7 +93,7 @@ describe('the whole day', () => {
     await tap('Y', 'radio');
     await tap('Next day');
     expect(screen.getByRole('radio', { name: 'Y' })).toBeChecked();
-    expect(screen.getByTestId('current-hour')).toHaveTextContent('1235');
+    expect(screen.getByTestId('current-hour')).toHaveTextContent('0935');
   });
 
   test('leaves the list unfiltered where the rider chose nothing', async () => {

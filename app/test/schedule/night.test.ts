@@ -94,7 +94,9 @@ test('Route does the same, and marks a trip that has left', async () => {
 });
 
 test('a line that runs all night warns of no last', async () => {
-  const trips = Array.from({ length: 24 }, (_, i) => trip(`${i + 1}:26`, 'B', 0));
+  const trips = Array.from({ length: 24 }, (_, i) =>
+    trip(`${i + 1}:26`, 'B', 0),
+  );
   await open('/schedule/A', '16T00:20', trips);
   await button('Line R to B, 00:26, in 6 minutes, Thursday’s service');
   expect(screen.getByTestId('day-ends')).toHaveTextContent(

@@ -36,7 +36,9 @@ test('a departure is spoken as a sentence, and opens its trip', async () => {
 
 test('a blank time is approximate, in the whole day too', async () => {
   await renderApp('/schedule/B', { metro, online: false });
-  await screen.findByText('Last about 01:10 (Thu)');
+  expect(await screen.findByTestId('day-ends')).toHaveTextContent(
+    /Last about 01:10 \(Thu\)$/,
+  );
   fireEvent.press(await find('Whole day'));
   expect(await screen.findByText('~10')).toBeTruthy();
 });
@@ -74,7 +76,7 @@ test('every minute of a long day opens its trip, also far from the hour', async 
   fireEvent.press(await find('Whole day'));
   const hours = await screen.findAllByTestId('poster-hour');
   const [dawn, night] = [within(hours[0]), within(hours.at(-1))];
-  expect(dawn.getByRole('button', { name: /First/ })).toBeTruthy();
-  fireEvent.press(night.getByRole('button', { name: /Last/ }));
+  expect(dawn.getByRole('button', { name: /First of the day/ })).toBeTruthy();
+  fireEvent.press(night.getByRole('button', { name: /Last of the day/ }));
   await screen.findAllByTestId('trip-stop');
 });

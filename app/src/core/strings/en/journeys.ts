@@ -20,6 +20,7 @@ export const journeys = {
     'The schedule has no trip between these stops, direct or with one change, in the 24 hours from this time. Try another day, or a stop nearby.',
   span: '{{departure}} – {{arrival}}',
   spokenSpan: 'Leaves {{departure}}, arrives {{arrival}}',
+  left: 'Already left',
   direct: 'Direct',
   change: 'Change at {{station}}',
   longWait: 'Long wait: {{duration}}',

@@ -6,11 +6,13 @@ import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
   durationText,
+  hasLeft,
   minutesBetween,
   spokenDuration,
+  useNow,
   useTimeFormatter,
 } from '@/core/time';
-import { Inline, LineChip, Row, Tag } from '@/core/widgets';
+import { Inline, LineChip, Row, Tag, TimedText } from '@/core/widgets';
 import { cautions, changeText } from './journey-words';
 
 export function JourneyRow({
@@ -25,10 +27,12 @@ export function JourneyRow({
   const format = useTimeFormatter();
   const { legs, departure, arrival } = journey;
   const minutes = minutesBetween(departure, arrival);
+  const left = hasLeft(departure, useNow()) && t('journeys.left');
   return (
     <Row
       testID="journey-row"
       aria-label={spoken(
+        left,
         t('journeys.spokenSpan', {
           departure: format.spokenFrom(date, departure),
           arrival: format.spokenFrom(date, arrival),
@@ -38,8 +42,11 @@ export function JourneyRow({
         changeText(journey),
         ...cautions(journey),
       )}
-      title={spanText(format, journey, date)}
+      title={
+        <TimedText at={departure}>{spanText(format, journey, date)}</TimedText>
+      }
       subtitle={dotted(
+        left,
         durationText(minutes),
         changeText(journey),
         format.repetition(departure),

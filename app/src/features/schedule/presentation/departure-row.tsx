@@ -35,7 +35,7 @@ export function DepartureRow({
         <Text variant="caption">
           <ClockTime at={at} date={date} variant="label" />
           <RemarkList joined remarks={endRemarks(departure)} />
-<RemarkList joined brief remarks={remarks} />
+          <RemarkList joined brief remarks={remarks} />
         </Text>
       </View>
       <Wait at={at} />

@@ -31,7 +31,12 @@ export function GroupEnds({
     return (
       <>
         {allNight && t('schedule.allNight')}
-        <EndList words={night} joint={shown[0] && !unfolded ? '.\n' : '. '} variant="caption" tone="text" />
+        <EndList
+          words={night}
+          joint={shown[0] && !unfolded ? '.\n' : '. '}
+          variant="caption"
+          tone="text"
+        />
         {nightly && day[0] && `\n${weekdayText(date)}: `}
         <EndList words={day} joint=" · " variant="caption" tone="text" />
       </>
@@ -41,7 +46,8 @@ export function GroupEnds({
   const warning =
     shown.includes(last) && !hasLeft(last.at, now) && endRemark('last', last);
   if (warning) return <RemarkList remarks={[warning]} />;
-  const time = (marked && last.approximate ? '~' : '') + format.timeFrom(date, last.at);
+  const time =
+    (marked && last.approximate ? '~' : '') + format.timeFrom(date, last.at);
   return (
     <TimedText at={last.at} variant="caption" tone="text">
       {t('schedule.groupLast', { time })}

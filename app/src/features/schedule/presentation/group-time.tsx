@@ -45,7 +45,13 @@ export function GroupTime({
     >
       <TimedText at={at} variant="label">
         {clock}
-{half && <TimedText at={at} variant="caption" tone="text">{`\u00a0${half}`}</TimedText>}
+        {half && (
+          <TimedText
+            at={at}
+            variant="caption"
+            tone="text"
+          >{`\u00a0${half}`}</TimedText>
+        )}
       </TimedText>
       {notes[0] && (
         <Text variant="caption">
