@@ -44,12 +44,12 @@ test.each(['/schedule/A?', '/line/R?', '/route?from=A&to=B&'])(
   },
 );
 
-test('Nearest, Station Info and Trip each say so once, for a week', async () => {
+test('Nearest, Station Info, Stop Schedule and Trip each say so once, for a week', async () => {
   await open('/stations', '2026-11-02');
   await press('Nearest');
   await moveTo({ latitude: 34, longitude: -118 });
   expect(notes()).toHaveLength(1);
-  for (const name of [/^A, /, /^Line R to B, 13:05/]) {
+  for (const name of [/^A, /, 'Schedule', /^Line R to B, 13:05/]) {
     await tap(name);
     expect(notes()).toHaveLength(1);
   }

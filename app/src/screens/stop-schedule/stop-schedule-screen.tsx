@@ -59,7 +59,7 @@ const StopSchedule = memo(function StopSchedule({
 
   const top = (
     <View style={[styles.gutter, styles.top]}>
-      <StationTitle stopCalls={stopCalls} mode={mode} />
+      <StationTitle stopCalls={stopCalls} mode={mode} line={line} />
       <MomentPicker moment={moment} />
       <LineFilter
         stopCalls={stopCalls}

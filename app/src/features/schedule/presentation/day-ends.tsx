@@ -1,9 +1,9 @@
 import type { DayView, StopSchedule } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
-import { Fragment, type ComponentProps, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { t } from '@/core/strings';
 import { useTimeFormatter, type TimeFormatter } from '@/core/time';
-import { Text, TimedText } from '@/core/widgets';
+import { Text, TimedText, type TextProps } from '@/core/widgets';
 import { endWords, nightWords, type EndWords } from '@/core/wording';
 
 /** The date's own first and last, whatever the moment. */
@@ -24,7 +24,7 @@ export function EndList({
   words,
   joint,
   ...props
-}: Pick<ComponentProps<typeof Text>, 'variant' | 'tone'> & {
+}: Pick<TextProps, 'variant' | 'tone'> & {
   words: EndWords[];
   joint: string;
 }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ListedDeparture } from '@offline-transit/timetable/queries';
 import { MINUTE, type IsoDate } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { links } from '@/core/links';
 import { dotted, t } from '@/core/strings';
@@ -13,7 +13,7 @@ import {
   useTextScale,
 } from '@/core/theme';
 import { hasLeft, useNow, useTimeFormatter, weekdayText } from '@/core/time';
-import { Inline, Tap, Text } from '@/core/widgets';
+import { Inline, Tap, Text, type TextProps } from '@/core/widgets';
 import type { PosterHour } from '../domain/poster';
 import { minuteWords, type PosterSigns } from './poster-signs';
 import { spokenDeparture } from './schedule-words';
@@ -22,7 +22,7 @@ import { spokenDeparture } from './schedule-words';
 function lookOf(
   { firstOfLine, lastOfLine, runsOn }: ListedDeparture,
   passed: boolean,
-): Pick<ComponentProps<typeof Text>, 'variant' | 'tone'> {
+): Pick<TextProps, 'variant' | 'tone'> {
   if (passed) return { variant: 'body', tone: 'secondary' };
   if (lastOfLine && !runsOn) return { variant: 'heading', tone: 'danger' };
   return { variant: 'heading', tone: firstOfLine ? 'green' : 'text' };

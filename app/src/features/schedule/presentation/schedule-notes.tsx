@@ -17,7 +17,7 @@ import {
   UnusualNote,
   ZoneNote,
 } from '@/core/widgets';
-import { emptyText } from './schedule-words';
+import { emptyText } from '@/core/wording';
 
 interface ScheduleNotesProps {
   stopCalls: StopCalls;

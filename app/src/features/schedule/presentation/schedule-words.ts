@@ -1,11 +1,9 @@
 import type {
   HeadsignGroup,
   ListedDeparture,
-  StopSchedule,
 } from '@offline-transit/timetable/queries';
 import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import {
-  about,
   endRemark,
   headwayText,
   platformText,
@@ -17,7 +15,6 @@ import {
 } from '@/core/wording';
 import { spoken, t } from '@/core/strings';
 import {
-  dayText,
   hasLeft,
   spokenDuration,
   waitText,
@@ -112,25 +109,4 @@ export function spokenDeparture(
     wait !== undefined && waitText(wait, spokenDuration),
     ...[...endRemarks(departure), ...remarks].map(({ text }) => text),
   );
-}
-
-/** Why a schedule lists nothing, and when the next departure is. */
-export function emptyText(
-  format: TimeFormatter,
-  { empty, date }: StopSchedule,
-  today: IsoDate,
-): string {
-  if (!empty) return '';
-  const reason = {
-    'no-more': t(date === today ? 'schedule.noMoreToday' : 'schedule.noMore'),
-    'no-service': t('schedule.noService', { date: dayText(date, 'long') }),
-    'arrivals-only': t('schedule.arrivalsOnly'),
-    'not-covered': t('schedule.notCovered'),
-  }[empty.reason];
-  if (!empty.next) return reason;
-  const when = about(
-    empty.next.approximate,
-    format.dayAndTime(date, empty.next.at),
-  );
-  return `${reason} ${t('schedule.nextIs', { when })}`;
 }
