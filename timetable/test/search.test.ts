@@ -87,6 +87,7 @@ test.each([
   ['saint', 'Saint Johns Pl', 'St George', '23 St'],
   ['av y', 'Avenue Y', 'Ocean Av/Avenue Y', 'Richmond Av/Yukon Av'],
   ['grand', 'Grand Av', 'Rio Grande', 'Grant Av', 'Pont Brand'],
+  ['elm', 'Elm St/Oak St', 'Ash St/Elm St = Elm St/Ash St', 'Old Elm'],
   ['station', '駅 = Station', 'Station Road'],
 ])('"%s" lists the closer match first', (text, ...names) => {
   expect(found(text, [...names].reverse())).toEqual(names);

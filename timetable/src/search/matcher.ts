@@ -76,6 +76,8 @@ function waysToMatch(typed: string[]): Way[] {
   ];
   return [
     [NAME_START + wholeWords + NAME_END],
+    // A corner's other name, `B/A`, follows those that are shown starting so.
+    ...inOrder('^ '),
     ...inOrder(NAME_START),
     [wordStart + wholeWords + WORD_END],
     ...inOrder(wordStart),

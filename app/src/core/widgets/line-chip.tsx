@@ -111,9 +111,12 @@ export function LineChip({
 export function LineChips({
   lines,
   most = 8,
+  children,
 }: {
   lines: readonly Line[];
   most?: number;
+  /** Follows the chips, and wraps with them. */
+  children?: ReactNode;
 }): ReactNode {
   if (lines.length === 0) return null;
   return (
@@ -126,6 +129,7 @@ export function LineChips({
           {t('common.moreLines', { count: lines.length - most })}
         </Text>
       )}
+      {children}
     </Inline>
   );
 }

@@ -11,7 +11,7 @@ import { useTimetable } from '@/core/database';
 import { links } from '@/core/links';
 import { lineName, longNameText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
-import { space, useColors } from '@/core/theme';
+import { space, useColors, useTextScale } from '@/core/theme';
 import {
   EmptyState,
   LineMarker,
@@ -66,6 +66,7 @@ function LineRow({
   withAgency: boolean;
 }): ReactNode {
   const colors = useColors();
+  const iconSize = 16 * useTextScale();
   const longName = longNameText(line);
   const vehicle = t(`common.vehicle.${line.vehicle}`);
   const agency = withAgency && line.agency.name;
@@ -83,7 +84,11 @@ function LineRow({
       style={styles.row}
     >
       <View style={styles.vehicle}>
-        {numbered && <VehicleIcon size={16} color={colors.secondary} />}
+        {numbered && (
+          <View>
+            <VehicleIcon size={iconSize} color={colors.secondary} />
+          </View>
+        )}
         <Text variant="secondary">{dotted(vehicle, agency)}</Text>
       </View>
     </Row>

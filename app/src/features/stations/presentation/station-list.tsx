@@ -102,10 +102,9 @@ function StationRow({
       onPress={() => onPick(station)}
       style={{ marginHorizontal: space.m }}
     >
-      <Inline>
-        <LineChips lines={lines} />
+      <LineChips lines={lines}>
         {!!station.code && <Text variant="caption">{codeText(station)}</Text>}
-      </Inline>
+      </LineChips>
     </Row>
   );
 }
