@@ -37,9 +37,9 @@ async function tour(app: App, page: Page) {
   await button(page, 'Nearest').click();
   await expectWhole('nearest-row');
   await shown(page, 'nearest-row').first().getByRole('button').first().click();
-  await expectWhole('departure');
+  await expectWhole('next-group');
   await button(page, 'Schedule').click();
-  await expectWhole('day-ends');
+  await expectWhole('group');
   await button(page, 'Whole day').click();
   await expectWhole('current-hour');
   await expect(shown(page, 'current-hour')).toBeInViewport();

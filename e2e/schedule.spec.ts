@@ -224,6 +224,7 @@ test.describe('Okayama', () => {
     metro: realMetro('okayama'),
     now: '2025-07-30T12:00:00+09:00',
     timezoneId: 'Asia/Tokyo',
+    locale: 'ja-JP',
   });
 
   test('a stop whose id holds # and Japanese opens, also from its link', async ({

@@ -105,7 +105,11 @@ const StopSchedule = memo(function StopSchedule({
       {wholeDay ? (
         <PosterList stopCalls={filtered} schedule={schedule} head={head} />
       ) : (
-        <ScheduleList schedule={schedule} head={head} />
+        <ScheduleList
+          key={`${line?.label} ${direction}`}
+          schedule={schedule}
+          head={head}
+        />
       )}
     </Screen>
   );

@@ -106,7 +106,7 @@ function Directions({
 }
 
 const useStyles = themedStyles((colors) => ({
-  options: { gap: 2 },
+  options: { gap: 2, paddingRight: 2 },
   option: {
     minWidth: TOUCH_TARGET + 4,
     minHeight: TOUCH_TARGET,
