@@ -8,7 +8,7 @@ import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
 import { BLANK, type StopTime } from '../gtfs/stop-time-rows';
 import type { GtfsStop } from '../gtfs/stops';
-import type { GtfsTrip } from '../gtfs/trips';
+import type { GtfsTrip } from '../gtfs/trip';
 import { interpolate } from './interpolate';
 import { orderedStopTimes, placeOf } from './ordered-stop-times';
 

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { FeedError } from '../gtfs/feed-error';
 import type { GtfsFeed } from '../gtfs/read-feed';
-import type { GtfsTrip } from '../gtfs/trips';
+import type { GtfsTrip } from '../gtfs/trip';
 
 /** Past both of these, the fault is the feed's rather than a few trips'. */
 const MOST_TRIPS = 5;

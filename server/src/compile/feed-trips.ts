@@ -10,7 +10,7 @@ import {
   type GtfsTrip,
   type TripCourse,
   type TripDetails,
-} from '../gtfs/trips';
+} from '../gtfs/trip';
 import {
   deduplicator,
   type Call,

@@ -3,7 +3,7 @@ import type { Place } from '../gtfs/feed-error';
 import type { NoteKind } from '../gtfs/notes';
 import type { GtfsFeed } from '../gtfs/read-feed';
 import { BLANK, ON_DEMAND, type StopTime } from '../gtfs/stop-time-rows';
-import type { GtfsTrip } from '../gtfs/trips';
+import type { GtfsTrip } from '../gtfs/trip';
 import { mendTimes, type Verdicts } from './mend-times';
 
 export interface OrderedStopTimes {

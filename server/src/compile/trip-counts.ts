@@ -1,6 +1,6 @@
 import { memoize, sortBy } from 'es-toolkit';
 import type { GtfsRoute } from '../gtfs/routes';
-import type { GtfsTrip } from '../gtfs/trips';
+import type { GtfsTrip } from '../gtfs/trip';
 
 /** A trip counts once for each different row that trips.txt has for it. */
 export interface TripCount {

@@ -1,3 +1,4 @@
+import type { Service } from '@offline-transit/timetable/format';
 import { memoize, sumBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import type { JoinedFeed } from './joined-feed';
@@ -16,7 +17,18 @@ export function weeklyCalls(
   const counts = new Map<GtfsStop, number>();
   for (const { feed, calls, trips } of patterns) {
     const { firstDay, lastDay } = feeds[feed]!.coverage;
-    const runs = sumBy(trips, ({ service }) => daysOf(service));
+    // A feed may list one trip several times.
+    const startsOf = new Map<Service, Set<number>>();
+    for (const { service, start } of trips) {
+      startsOf.set(
+        service,
+        (startsOf.get(service) ?? new Set<number>()).add(start),
+      );
+    }
+    const runs = sumBy(
+      [...startsOf],
+      ([days, starts]) => daysOf(days) * starts.size,
+    );
     const weekly = (runs * 7) / (lastDay - firstDay + 1);
     for (const { stop } of calls) {
       counts.set(stop, (counts.get(stop) ?? 0) + weekly);

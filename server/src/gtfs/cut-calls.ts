@@ -3,7 +3,7 @@ import type { Fault } from './notes';
 import { BLANK, type StopTime, type StopTimes } from './stop-time-rows';
 import type { Stops } from './stops';
 import type { Row } from './table';
-import { isRunning, type GtfsTrip } from './trips';
+import { isRunning, type GtfsTrip } from './trip';
 
 /** The columns in which a cut would move a call to another time or place. */
 type CallColumn =

@@ -2,7 +2,7 @@ import { DAY } from '@offline-transit/timetable/time';
 import { LIMITS, overLimit } from './limits';
 import { faultFrom } from './notes';
 import { readTable, type Reading, type Row } from './table';
-import { isRunning, type Frequency, type GtfsTrip } from './trips';
+import { isRunning, type Frequency, type GtfsTrip } from './trip';
 
 const REQUIRED = ['trip_id', 'start_time', 'end_time', 'headway_secs'] as const;
 

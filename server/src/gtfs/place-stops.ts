@@ -10,7 +10,7 @@ import { SWAPPED } from './locations';
 import type { StopTimes } from './stop-time-rows';
 import type { CalledStop, GtfsStop } from './stops';
 import type { Reading } from './table';
-import { isRunning, type GtfsTrip } from './trips';
+import { isRunning, type GtfsTrip } from './trip';
 
 /** A stop is far from others beyond this. */
 const FAR_M = 10_000;

@@ -20,7 +20,8 @@ import { readStops } from './stops';
 import { readTransfers, type Transfers } from './transfers';
 import { readTranslationRows } from './translation-rows';
 import { Translator } from './translator';
-import { readTrips, type GtfsTrip } from './trips';
+import type { GtfsTrip } from './trip';
+import { readTrips } from './trips';
 
 /** Routes, services and stops are reached through the trips that use them. */
 export interface GtfsFeed {

@@ -3,7 +3,7 @@ import type { Place } from './feed-error';
 import { GroupedRows } from './grouped-rows';
 import { positionOf } from './locations';
 import { readTable, type Reading } from './table';
-import type { GtfsTrip } from './trips';
+import type { GtfsTrip } from './trip';
 
 const UNITS_PER_DEGREE = 1e7;
 const FIELDS = 3;

@@ -1,7 +1,7 @@
 import type { PickDropCode } from '@offline-transit/timetable/format';
 import type { GtfsCall } from './calls';
 import { GroupedRows } from './grouped-rows';
-import type { GtfsTrip } from './trips';
+import type { GtfsTrip } from './trip';
 
 /** Stands for a blank time or distance. */
 export const BLANK = -1;

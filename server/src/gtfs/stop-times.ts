@@ -14,7 +14,7 @@ import type { Stops } from './stops';
 import { readTable, type Row } from './table';
 import { callId } from './translation-rows';
 import type { Translating, Translator } from './translator';
-import { isRunning, type GtfsTrip } from './trips';
+import { isRunning, type GtfsTrip } from './trip';
 
 const REQUIRED = [
   'trip_id',

@@ -1,8 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import type {
-  Translations,
-  WheelchairCode,
-} from '@offline-transit/timetable/format';
 import {
   noteUnusedCalendars,
   type Calendar,
@@ -10,63 +6,15 @@ import {
 } from './calendars';
 import type { Cell } from './cell';
 import { beginsAnother, cutIn } from './cut-cells';
-import type { Fault } from './notes';
 import type { GtfsRoute } from './routes';
 import { readTable } from './table';
 import type { Translating } from './translator';
-
-/** What a row of trips.txt says of the way that a trip takes. */
-export interface TripCourse {
-  route: GtfsRoute;
-  headsign: string;
-  /** Of the headsign. */
-  translations: Translations;
-  direction: 0 | 1 | null;
-  shapeId: string;
-}
-
-/** What it says of the one vehicle. No time depends on it. */
-export interface TripDetails {
-  name: string;
-  wheelchair: WheelchairCode;
-}
-
-export interface GtfsTripRow extends TripDetails {
-  course: TripCourse;
-}
-
-export interface Frequency {
-  start: number;
-  headway: number;
-  count: number;
-  exact: boolean;
-}
-
-export interface GtfsTrip {
-  id: string;
-  /** Its position among the feed's trips. */
-  index: number;
-  /** Its first line in trips.txt. */
-  line: number;
-  /** By service. Empty where its route or service is unknown. */
-  tripRows: Map<Calendar, GtfsTripRow>;
-  /** The route of each of its other rows, by the row's content. */
-  lostRows: Map<string, GtfsRoute | undefined> | null;
-  /** Null for a trip that runs once, at its own times. */
-  frequencies: Frequency[] | null;
-  /** What no repair can mend, and so drops the trip. */
-  fault: Fault | null;
-}
+import type { GtfsTrip, TripCourse } from './trip';
 
 export interface Trips {
   byId: Map<string, GtfsTrip>;
   /** Drops the last row's trip, where these show that the file was cut in it. */
   doubtLast(unlistedIds: Set<string>): void;
-}
-
-/** False for a trip that is dropped whatever its other rows hold. */
-export function isRunning({ tripRows, fault }: GtfsTrip): boolean {
-  return tripRows.size > 0 && !fault;
 }
 
 export async function readTrips(
