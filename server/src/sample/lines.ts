@@ -22,6 +22,10 @@ export interface SampleLine {
   /** Where outbound trips end in the last hour. */
   lateTerminus?: SiteId;
   onRequest?: SiteId;
+  /** Its trips are numbered from here, the two directions in turn. */
+  firstNumber?: number;
+  /** Which of its trips take a wheelchair. */
+  access?: 'all' | 'every other';
 }
 
 // prettier-ignore
@@ -38,7 +42,7 @@ export const LINES: SampleLine[] = [
     paths: [['ferry', 'harbor', 'central', 'market', 'juniper', 'hospital', 'university', 'observatory', 'cedar']],
   },
   {
-    id: 'green', shortName: 'G', longName: 'Green Line', type: TRAM, color: '13854A', every: 12, hours: [5.5, 23.5],
+    id: 'green', shortName: 'G', longName: 'Green Line', type: TRAM, color: '13854A', every: 12, hours: [5.5, 23.5], firstNumber: 301, access: 'all',
     paths: [['northwood', 'orchard', 'millpond', 'stadium', 'library', 'market', 'foundry', 'drydock', 'shipyard', 'driftwood']],
   },
   {
@@ -90,7 +94,7 @@ export const LINES: SampleLine[] = [
     paths: [['university', 'rose', 'garden', 'library', 'central', 'foundry', 'southgate', 'willow']],
   },
   {
-    id: 'f', shortName: 'F', longName: 'Bay Ferry', type: FERRY, color: '38BDF8', every: 45, hours: [7, 20],
+    id: 'f', shortName: 'F', longName: 'Bay Ferry', type: FERRY, color: '38BDF8', every: 45, hours: [7, 20], access: 'every other',
     paths: [['ferry', 'gull', 'otter']],
   },
 ];

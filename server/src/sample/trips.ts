@@ -1,4 +1,5 @@
 import { apart } from '@offline-transit/timetable/drawing';
+import type { WheelchairCode } from '@offline-transit/timetable/format';
 import { clockText } from '@offline-transit/timetable/time';
 import { curveThrough } from './curve';
 import { TRAM, type SampleLine } from './lines';
@@ -18,6 +19,11 @@ const EVENING = 20 * 60;
 const ASK_THE_DRIVER = 3;
 
 const timeText = (minutes: number): string => `${clockText(minutes)}:00`;
+
+function accessOf({ access }: SampleLine, turn: number): WheelchairCode {
+  if (!access) return 0;
+  return access === 'all' || turn % 2 === 0 ? 1 : 2;
+}
 
 /** The GTFS tables that follow from running the lines. */
 export class TripTables {
@@ -59,6 +65,10 @@ export class TripTables {
           path[0] === path.at(-1) ? line.longName : path.at(-1)!.name,
         direction_id: direction,
         shape_id: this.shapeOf(line, path),
+        trip_short_name: line.firstNumber
+          ? line.firstNumber + 2 * turn + direction
+          : '',
+        wheelchair_accessible: accessOf(line, turn),
       });
       this.addCalls(tripId, line, path, start);
       if (line.frequency) {

@@ -11,14 +11,7 @@ import {
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { durationText, useTimeFormatter } from '@/core/time';
-import {
-  Banner,
-  Card,
-  Destination,
-  Inline,
-  LineChip,
-  Text,
-} from '@/core/widgets';
+import { Banner, Card, Inline, LineChip, Text } from '@/core/widgets';
 import { cautions, changeMinutes, changeText } from './journey-words';
 
 /** Where and when to get on and off each vehicle. Other days are named. */
@@ -54,20 +47,19 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
   const vehicle = vehicleRemarks(
     { tripName: trip.name, wheelchair: trip.wheelchair },
     trip.line,
-  ).map(({ text }) => text);
+  );
+  const details = dotted(from.town, ...vehicle.map(({ text }) => text));
   return (
     <Card testID="leg">
       <Inline>
         <LineChip line={trip.line} />
-        <Destination
-          group={{ ...from, place: t('common.to', { headsign: from.place }) }}
-          variant="label"
-          style={styles.beside}
-        />
+        <View style={styles.beside}>
+          <Text variant="label">
+            {t('common.to', { headsign: from.place })}
+          </Text>
+          {!!details && <Text variant="caption">{details}</Text>}
+        </View>
       </Inline>
-      {vehicle.length > 0 && (
-        <Text variant="caption">{dotted(...vehicle)}</Text>
-      )}
       <LegEnd
         time={format.timeFrom(date, departure)}
         stop={from.stop}
