@@ -16,6 +16,7 @@ import { lineKey, pickDate, pickTime, type Pair } from './pair';
 import { momentOf, serviceDayStart, wallClock } from './plain/clock';
 import type { PlainTrip } from './plain/feed';
 import { groupBy } from './plain/lists';
+import type { PlainDeparture } from './plain/schedule';
 
 export interface Question {
   stopId: string;
@@ -79,8 +80,35 @@ export async function expectSameDepartures(pair: Pair, question: Question) {
     question,
     faults: [],
   });
+  expectSameVehicles(lists[0].actual, plain.serviceDay(stopIds, date));
   if (listed[0]) await expectSameTrip(pair, stopCalls, listed[0]);
   return listed.length;
+}
+
+const PICKUPS = { 0: 'regular', 2: 'phone', 3: 'driver' };
+
+/** Each departure has the name, access and pickup of a trip that makes it. */
+function expectSameVehicles(
+  actual: readonly Departure[],
+  plain: PlainDeparture[],
+) {
+  const allowed = new Set(
+    plain.map(({ at, stopId, trip, call }) =>
+      [
+        at,
+        stopId,
+        trip.line.key,
+        trip.name,
+        trip.wheelchair,
+        PICKUPS[call.pickupType],
+      ].join(),
+    ),
+  );
+  const shown = actual.map(
+    ({ at, stop, group, tripName, wheelchair, pickup }) =>
+      [at, stop.id, lineKey(group.line), tripName, wheelchair, pickup].join(),
+  );
+  expect(shown.filter((each) => !allowed.has(each))).toEqual([]);
 }
 
 /** The trip behind a departure is one that the feed has, call for call. */
@@ -102,6 +130,8 @@ async function expectSameTrip(
       trip.calls
         .map(({ stop, arrival, departure }, i, all) => [
           stop.id,
+          trip.name,
+          trip.wheelchair,
           i > 0 ? start + shift + arrival : 0,
           i < all.length - 1 ? start + shift + departure : 0,
         ])
@@ -111,6 +141,8 @@ async function expectSameTrip(
     trip!.stopTimes
       .map(({ stop, arrival, departure }, i, all) => [
         stop.id,
+        trip!.name,
+        trip!.wheelchair,
         i > 0 ? arrival : 0,
         i < all.length - 1 ? departure : 0,
       ])

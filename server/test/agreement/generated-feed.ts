@@ -51,10 +51,10 @@ const call = fc.record({
   blank: rarely(false, true),
   columns: rarely(
     '',
-    ' {pickup_type=1}',
-    ' {drop_off_type=1}',
-    ' {pickup_type=3}',
-    ' {stop_headsign=Centre}',
+    'pickup_type=1',
+    'drop_off_type=1',
+    'pickup_type=3',
+    'stop_headsign=Centre',
   ),
 });
 
@@ -80,6 +80,9 @@ const pattern = fc
     runs: fc.array(
       fc.record({
         start,
+        trip_short_name: rarely('', '8841', '12'),
+        wheelchair_accessible: rarely('', '0', '1', '2'),
+        estimatedCall: rarely(-1, 0, 1, 2),
         service_id: fc.constantFrom('S0', 'S1', 'S2'),
         frequencies: fc.option(frequency, { nil: undefined, freq: 2 }),
       }),
@@ -87,13 +90,17 @@ const pattern = fc
     ),
   })
   .map(({ calls, zone, runs, ...columns }) =>
-    runs.map(({ start, ...run }): TripSpec => {
+    runs.map(({ start, estimatedCall, ...run }): TripSpec => {
       let at = start;
       const texts = calls.map(({ stop, ride, dwell, blank, columns }, i) => {
         const arrival = i > 0 ? (at += ride) : at;
         const times = ` ${timeText(arrival)}/${timeText((at += dwell))}`;
         const timed = !blank || i === 0 || i === calls.length - 1;
-        return `s${stop}${timed ? times : ''}${columns}`;
+        const cells = [columns, i === estimatedCall && 'timepoint=0'].filter(
+          Boolean,
+        );
+        const more = cells[0] ? ` {${cells.join(', ')}}` : '';
+        return `s${stop}${timed ? times : ''}${more}`;
       });
       return { ...columns, ...run, calls: texts.join(' > ') + zone };
     }),

@@ -21,6 +21,7 @@ export function expectSameStops(pair: Pair) {
     expect({
       id,
       name: stop.name,
+      wheelchair: stop.wheelchair,
       modes: sorted(stop.modes),
       inPlace: wanted.placed
         ? stop.placed && haversine(stop, wanted) < 0.1
@@ -29,6 +30,7 @@ export function expectSameStops(pair: Pair) {
     }).toEqual({
       id,
       name,
+      wheelchair: wanted.wheelchair,
       modes: sorted(lines.map(({ mode }) => mode)),
       inPlace: true,
       missingLines: [],

@@ -55,7 +55,7 @@ describe('a table under nearly its name', () => {
   });
 
   test('is not seen in other files', async () => {
-    const names = ['translations.txt', 'calendar_attributes.txt', 'stops.bak'];
+    const names = ['attributions.txt', 'calendar_attributes.txt', 'stops.bak'];
     const files = Object.fromEntries(names.map((name) => [name, 'x']));
     expect(await notesOf({ files })).toEqual([]);
   });

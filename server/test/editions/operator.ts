@@ -32,8 +32,8 @@ export const APRIL = edition('09:00', 20260401, 20260430);
 
 /** Builds into one folder again and again, and asks what a rider would. */
 export function operator(out = scratchFolder()) {
-  const open = async () =>
-    (await openScheduleFile(readSchedule(out).bytes)).timetable;
+  const open = async (languages?: string[]) =>
+    (await openScheduleFile(readSchedule(out).bytes, languages)).timetable;
 
   /** @param moment `DATE`, or `DATE HH:MM`. */
   async function schedule(moment: string, stop = 'A') {
@@ -91,7 +91,16 @@ export async function everyDeparture(timetable: Timetable, date: string) {
       for (const each of serviceDayDepartures(calls, dayOf(date))) {
         const { stop, at, group, pickup, approximate, headway, first, last } =
           each;
-        const marks = [pickup, approximate, headway, first, last];
+        const marks = [
+          pickup,
+          approximate,
+          headway,
+          first,
+          last,
+          each.tripName,
+          each.wheelchair,
+          stop.name,
+        ];
         lines.push(
           [stop.id, at, group.line.label, group.headsign, marks].join(),
         );

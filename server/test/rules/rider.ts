@@ -19,8 +19,9 @@ export const WEDNESDAY = '2027-01-06';
 export async function riderOf(
   input: FeedInput | FeedInput[],
   options?: CompileOptions,
+  languages?: string[],
 ) {
-  const opened = await openFeeds(input, options);
+  const opened = await openFeeds(input, options, languages);
   const { timetable } = opened;
   const { zone } = timetable;
 

@@ -7,9 +7,10 @@ const closers: (() => void)[] = [];
 export async function openFeeds(
   input: FeedInput | FeedInput[],
   options?: CompileOptions,
+  languages?: string[],
 ) {
   const compiled = await compileFeeds(input, options);
-  const { timetable, close } = await openScheduleFile(compiled.file);
+  const { timetable, close } = await openScheduleFile(compiled.file, languages);
   closers.push(close);
   return { ...compiled, timetable };
 }

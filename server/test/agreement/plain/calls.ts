@@ -9,6 +9,9 @@ export interface PlainCall {
   arrival: number;
   departure: number;
   interpolated: boolean;
+  /** Its `timepoint` is 0. */
+  estimated: boolean;
+  pickupType: string;
   canBoard: boolean;
   canAlight: boolean;
   headsign: string;
@@ -69,6 +72,8 @@ export function callsOf(stopTimes: Row[], stops: Map<string, PlainStop>) {
       arrival: arrival!,
       departure: secondsOf(row.departure_time) ?? arrival!,
       interpolated: arrival === undefined,
+      estimated: row.timepoint === '0',
+      pickupType: row.pickup_type || '0',
       canBoard: row !== stopTimes.at(-1) && row.pickup_type !== '1',
       canAlight: i > 0 && row.drop_off_type !== '1',
       headsign: row.stop_headsign ?? '',

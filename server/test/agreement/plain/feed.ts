@@ -3,7 +3,7 @@ import { callsOf, type PlainCall } from './calls';
 import { secondsOf } from './clock';
 import { readLines, type PlainLine } from './lines';
 import { readStopTimes } from './stop-times';
-import { readStops, readTransfers, type PlainStop } from './stops';
+import { accessOf, readStops, readTransfers, type PlainStop } from './stops';
 import { groupBy } from './lists';
 import { readRows, type Row } from './tables';
 
@@ -22,6 +22,8 @@ export interface PlainTrip {
   serviceIds: string[];
   pattern: PlainPattern;
   headsign: string;
+  name: string | null;
+  wheelchair: boolean | null;
   calls: PlainCall[];
   /** Each time that the trip is made, as seconds to add to its calls. */
   runs: { shift: number; inexact: boolean }[];
@@ -99,6 +101,8 @@ export function readFeed({ path, prefix, through }: FeedSource) {
       calendar,
       serviceIds: listings.map((row) => row.service_id),
       headsign: listings[0].trip_headsign ?? '',
+      name: listings[0].trip_short_name || null,
+      wheelchair: accessOf(listings[0].wheelchair_accessible),
       calls,
       runs,
     });

@@ -19,6 +19,7 @@ export interface PlainDeparture {
   /** Seconds that a frequency adds to the times of the trip. */
   shift: number;
   trip: PlainTrip;
+  call: PlainCall;
 }
 
 interface Visit {
@@ -99,7 +100,8 @@ export class PlainSchedule {
           serviceDate,
           stopId: call.stop.id,
           boarding,
-          approximate: call.interpolated || run.inexact,
+          approximate: call.interpolated || call.estimated || run.inexact,
+          call,
           shift: run.shift,
           trip,
         })),

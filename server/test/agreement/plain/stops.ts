@@ -8,7 +8,11 @@ export interface PlainStop {
   lat: number;
   lon: number;
   placed: boolean;
+  wheelchair: boolean | null;
 }
+
+export const accessOf = (code?: string) =>
+  code === '1' ? true : code === '2' ? false : null;
 
 /** Each row of `stops.txt`, by the feed's own id. */
 export function readStops(feed: string, prefix: string) {
@@ -20,6 +24,7 @@ export function readStops(feed: string, prefix: string) {
         id: prefix + row.stop_id,
         name: row.stop_name,
         code: row.stop_code,
+        wheelchair: accessOf(row.wheelchair_boarding),
         lat: +row.stop_lat,
         lon: +row.stop_lon,
         placed:
@@ -33,6 +38,7 @@ export function readStops(feed: string, prefix: string) {
   for (const row of rows.filter((row) => parentIds.has(row.parent_station))) {
     const stop = stops.get(row.stop_id)!;
     stop.parent = stops.get(row.parent_station)!;
+    stop.wheelchair ??= stop.parent.wheelchair;
     const { lat, lon, placed } = stop.placed ? stop : stop.parent;
     Object.assign(stop, { lat, lon, placed });
   }
