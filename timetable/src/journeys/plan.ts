@@ -2,7 +2,8 @@ import type { Mode } from '../format/modes';
 import type { Station } from '../network/station';
 import { callsOf } from '../tables/patterns';
 import type { Timetable } from '../tables/timetable';
-import { tripOf, type StopTime, type Trip } from '../trips/trip';
+import { legTo, type Leg } from '../trips/leg';
+import { tripOf } from '../trips/trip';
 import { feedsAt } from '../calendar/coverage';
 import {
   listedCoverage,
@@ -12,6 +13,8 @@ import { DAY, HOUR, startOfMinute, type Instant } from '../time/dates';
 import { ridesWithAChange } from './changes';
 import { directRides } from './direct';
 import { loadWays, type Ride, type Way } from './ways';
+
+export type { Leg };
 
 const MAX_JOURNEYS = 5;
 
@@ -24,16 +27,6 @@ export interface JourneySearch {
   mode: Mode;
   /** The current minute still counts. */
   leavingAt: Instant;
-}
-
-export interface Leg {
-  trip: Trip;
-  /** From where the rider gets on to where they get off. */
-  stopTimes: StopTime[];
-  from: StopTime;
-  to: StopTime;
-  departure: Instant;
-  arrival: Instant;
 }
 
 export interface Journey {
@@ -81,16 +74,15 @@ function topWithADirect(options: Option[]): Option[] {
   return !direct || top.includes(direct) ? top : [...top.slice(0, -1), direct];
 }
 
-export async function toLeg(timetable: Timetable, ride: Ride): Promise<Leg> {
-  const { way, run, board, alight, departure, arrival } = ride;
+export async function toLeg(
+  timetable: Timetable,
+  { way, run, board, alight }: Ride,
+): Promise<Leg> {
   const calls = await callsOf(timetable, way.pattern.key);
-  const trip = await tripOf(timetable, run, calls, board);
-  const stopTimes = trip.stopTimes.slice(board, alight + 1);
-  const [from, to] = [stopTimes[0]!, stopTimes.at(-1)!];
-  return { trip, stopTimes, from, to, departure, arrival };
+  return legTo(await tripOf(timetable, run, calls, board), alight);
 }
 
-export async function loadEnds(
+async function loadEnds(
   timetable: Timetable,
   search: JourneySearch,
 ): Promise<{ leaving: Way[]; reaching: Way[]; from: Instant; direct: Ride[] }> {
