@@ -26,7 +26,7 @@ interface StrokesProps {
 function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
   const { lat, lon } = view.center;
   const { metresPerPixel, width: across, height } = view;
-  const paths = useMemo(() => {
+  const outlines = useMemo(() => {
     const project = projector({
       center: { lat, lon },
       metresPerPixel,
@@ -51,7 +51,7 @@ function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
     }
     return [...byColor];
   }, [strokes, color, lat, lon, metresPerPixel, across, height, width]);
-  return paths.map(([stroke, d]) => (
+  return outlines.map(([stroke, d]) => (
     <Path
       key={stroke}
       d={d}
@@ -66,7 +66,7 @@ function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
 
 export interface DrawingProps extends Pick<
   DrawnMapProps,
-  'mode' | 'legPaths' | 'rider'
+  'mode' | 'paths' | 'rider'
 > {
   view: Viewport;
   strokes: readonly Stroke[];
@@ -78,7 +78,7 @@ export function Drawing({
   view,
   mode,
   strokes,
-  legPaths = [],
+  paths = [],
   marks,
   labels,
   rider,
@@ -92,20 +92,15 @@ export function Drawing({
       style={{ position: 'absolute', left: -OVERSCAN, top: -OVERSCAN }}
     >
       <G transform={`translate(${OVERSCAN} ${OVERSCAN})`}>
-        <G opacity={legPaths.length > 0 ? 0.22 : 1}>
+        <G opacity={paths.length > 0 ? 0.22 : 1}>
           <Strokes
             view={view}
             strokes={strokes}
             width={mode === 'rail' ? 4 : 2.5}
           />
         </G>
-        <Strokes
-          view={view}
-          strokes={legPaths}
-          width={10}
-          color={colors.ground}
-        />
-        <Strokes view={view} strokes={legPaths} width={6} />
+        <Strokes view={view} strokes={paths} width={10} color={colors.ground} />
+        <Strokes view={view} strokes={paths} width={6} />
         {here && !!rider.accuracyM && (
           <Circle
             cx={here.x}

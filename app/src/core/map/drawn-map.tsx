@@ -7,7 +7,7 @@ import { WORLD, type Bounds } from '@offline-transit/timetable/geo';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { CoveredFoot } from './covered-foot';
+import { Covered } from './covered';
 import { Drawing, OVERSCAN } from './drawing';
 import { Land } from './land';
 import { BUTTONS } from './map-buttons';
@@ -32,21 +32,22 @@ const drawnBounds = (view: Viewport): Bounds =>
 
 /** The network drawn from the schedule alone, so it needs no connection. */
 export function DrawnMap(props: DrawnMapProps): ReactNode {
-  const { mode, frame, interactive = true, style } = props;
-  const bottom = use(CoveredFoot);
+  const { mode, frame, paths = [], interactive = true, style } = props;
+  const covered = use(Covered);
+  const { top, bottom } = covered;
   const [size, onLayout] = useSize();
   const [moved, setMoved] = useState<{ from: Viewport; pose: Pose }>();
   const points = useFrame(mode, frame);
   const origin = moved
     ? { ...moved.from, ...size }
-    : fitted(points, size, bottom, interactive);
+    : fitted(points, size, covered, interactive);
   const pose = moved?.pose ?? AT_REST;
   const view = origin && posed(origin, pose);
   const { strokes, stations } = useNetwork(
     mode,
     // The whole network can be read while its view is still being fitted.
     moved || frame?.length ? view && drawnBounds(view) : WORLD,
-    MOST_STATIONS,
+    paths.length > 0 ? 0 : MOST_STATIONS,
   );
   if (!origin || !view) return <Land onLayout={onLayout} style={style} />;
 
@@ -59,7 +60,7 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
   };
   const labels = labelsOf(
     marks,
-    { x: 0, y: 0, width: size.width, height: foot - SCALE_HEIGHT },
+    { x: 0, y: top, width: size.width, height: foot - top - SCALE_HEIGHT },
     [
       ...riderDiscs(view, props).map((disc) => boxAround(disc, disc.radius)),
       ...(interactive ? [buttons] : []),

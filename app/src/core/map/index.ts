@@ -1,5 +1,7 @@
 export { DrawnMap } from './drawn-map';
 export { Land } from './land';
 export { MapLayout } from './map-layout';
+export { PanelHead } from './panel';
+export { PathMap, type PathStop } from './path-map';
 export { TransitMap, useStreets } from './transit-map';
 export { ZoomableImage } from './zoomable-image';

@@ -8,6 +8,10 @@ export type MapPin = Point & {
   text?: string;
   label?: string;
   fill?: string;
+  /** Of a pin without `text`. */
+  radius?: number;
+  /** It shows, and then is named, only where earlier pins leave it room. */
+  minor?: boolean;
   onPress?(): void;
 };
 
@@ -17,7 +21,7 @@ export interface MapProps {
   frame?: readonly Point[];
   pins?: readonly MapPin[];
   /** Drawn bold, over a dimmed network. */
-  legPaths?: readonly Stroke[];
+  paths?: readonly Stroke[];
   interactive?: boolean;
   onStationPress?(station: Station): void;
   style?: StyleProp<ViewStyle>;

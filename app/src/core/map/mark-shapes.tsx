@@ -34,7 +34,7 @@ export function Disc({
         r={radius}
         fill={pin ? (pin.fill ?? colors.fill) : colors.ground}
         stroke={pin?.text ? colors.ground : colors.text}
-        strokeWidth={pin ? 2 : 1.5}
+        strokeWidth={Math.min(2, radius * 0.375)}
       />
       {!!pin?.text && (
         <Text

@@ -18,8 +18,12 @@ import { thinned } from './thinned';
 export const LABEL_SIZE = 12;
 export const RIDER_RADIUS = 7;
 const MOST_STATION_LABELS = 60;
+const PIN_RADIUS = 8;
 const STATION_RADIUS = 4;
 const STATION_SPACING = 14;
+/** The room that a minor pin needs to show, and to be named. */
+const DOT_SPACING = 8;
+const NAME_SPACING = 24;
 
 export interface Mark extends Disc {
   key: string;
@@ -40,23 +44,39 @@ export function pinMarks(
   view: Viewport,
   props: DrawnMapProps,
 ): (Mark & { pin: MapPin })[] {
-  const { pins = [], legPaths = [] } = props;
+  const { pins = [] } = props;
   const project = projector(view);
   const numbered = pins.filter((pin) => pin.text);
   const places = spread(numbered.map(project), riderDiscs(view, props));
-  return pins.map((pin) => {
+  const marks = pins.map((pin) => {
     const spot = project(pin);
     const at = places[numbered.indexOf(pin)] ?? spot;
     return {
       ...at,
       key: `pin ${pin.key}`,
       spot: apart(at, spot) > 0 ? spot : undefined,
-      radius: pin.text ? NUMBERED_RADIUS : legPaths.length > 0 ? 5 : 8,
+      radius: pin.text ? NUMBERED_RADIUS : (pin.radius ?? PIN_RADIUS),
       label: pin.label,
       pin,
       onPress: pin.onPress,
     };
   });
+  return withRoom(marks);
+}
+
+/** Without the minor pins, and their names, that would hide a path. */
+function withRoom<T extends Mark>(marks: readonly T[]): T[] {
+  const shown: T[] = [];
+  for (const mark of marks) {
+    const clearOf = (others: readonly T[], room: number): boolean =>
+      others.every(
+        (other) => other === mark || apart(other, mark) >= other.radius + room,
+      );
+    if (!mark.pin?.minor || clearOf(marks, NAME_SPACING)) shown.push(mark);
+    else if (clearOf(shown, DOT_SPACING))
+      shown.push({ ...mark, label: undefined });
+  }
+  return shown;
 }
 
 /** Every pin, then those stations that have room, the most important first. */
@@ -65,10 +85,10 @@ export function marksOf(
   stations: readonly Station[],
   props: DrawnMapProps,
 ): Mark[] {
-  const { legPaths = [], onStationPress } = props;
+  const { paths = [], onStationPress } = props;
   const project = projector(view);
   const pins = pinMarks(view, props);
-  if (legPaths.length > 0) return pins;
+  if (paths.length > 0) return pins;
   const clear = stations.filter((station) =>
     pins.every(
       (pin) => apart(pin, project(station)) >= pin.radius + STATION_SPACING,

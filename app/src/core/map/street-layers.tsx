@@ -7,7 +7,6 @@ import { themedStyles, useColors } from '@/core/theme';
 import { Text } from '@/core/widgets';
 import type { MapPin, MapProps } from './map-props';
 import { pinMarks } from './marks';
-import { NUMBERED_RADIUS } from './spread';
 import { thinned } from './thinned';
 import { useAppended } from './use-appended';
 import type { Network } from './use-network';
@@ -21,7 +20,16 @@ const latLng = ({ lat, lon }: Point): LatLng => ({
   longitude: lon,
 });
 
-function PinMarker({ pin, at }: { pin: MapPin; at: Point }): ReactNode {
+function PinMarker({
+  pin,
+  radius,
+  at,
+}: {
+  pin: MapPin;
+  radius: number;
+  at: Point;
+}): ReactNode {
+  const side = 2 * radius + 2;
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -36,7 +44,11 @@ function PinMarker({ pin, at }: { pin: MapPin; at: Point }): ReactNode {
         style={[
           styles.pin,
           !!pin.text && styles.numbered,
-          { backgroundColor: pin.fill ?? colors.fill },
+          {
+            width: side,
+            height: side,
+            backgroundColor: pin.fill ?? colors.fill,
+          },
         ]}
       >
         {!!pin.text && (
@@ -58,21 +70,15 @@ export interface StreetLayersProps extends MapProps {
 
 /** The lines, stations and pins that lie on the street map. */
 export function StreetLayers(props: StreetLayersProps): ReactNode {
-  const {
-    network,
-    view,
-    degreesPerPixel,
-    legPaths = [],
-    onStationPress,
-  } = props;
+  const { network, view, degreesPerPixel, paths = [], onStationPress } = props;
   const styles = useStyles();
   const colors = useColors();
-  const routed = legPaths.length > 0;
+  const routed = paths.length > 0;
   const stations = useMemo(
     () => (routed ? [] : thinned(network.stations, SPACING * degreesPerPixel)),
     [routed, network.stations, degreesPerPixel],
   );
-  const strokes = routed ? legPaths : network.strokes.slice(-MOST_STROKES);
+  const strokes = routed ? paths : network.strokes.slice(-MOST_STROKES);
   const pins = pinMarks(view, props);
 
   return useAppended([
@@ -109,26 +115,27 @@ export function StreetLayers(props: StreetLayersProps): ReactNode {
       <PinMarker
         key={mark.key}
         pin={mark.pin}
+        radius={mark.radius}
         at={mark.spot ? pointAt(view, mark) : mark.pin}
       />
     )),
   ]);
 }
 
-const useStyles = themedStyles((colors) => {
-  const disc = { width: 16, height: 16, borderRadius: 14, borderWidth: 2 };
-  return {
-    station: {
-      ...disc,
-      borderColor: colors.text,
-      backgroundColor: colors.ground,
-    },
-    pin: { ...disc, borderColor: colors.ground },
-    numbered: {
-      width: 2 * NUMBERED_RADIUS + 2,
-      height: 2 * NUMBERED_RADIUS + 2,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-  };
-});
+const useStyles = themedStyles((colors) => ({
+  station: {
+    width: 16,
+    height: 16,
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: colors.text,
+    backgroundColor: colors.ground,
+  },
+  pin: { borderRadius: 14, borderWidth: 1, borderColor: colors.text },
+  numbered: {
+    borderWidth: 2,
+    borderColor: colors.ground,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

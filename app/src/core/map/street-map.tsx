@@ -5,7 +5,7 @@ import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
 import { t } from '@/core/strings';
-import { CoveredFoot } from './covered-foot';
+import { Covered } from './covered';
 import { Land } from './land';
 import { MapButtons } from './map-buttons';
 import type { MapProps } from './map-props';
@@ -32,8 +32,9 @@ const edgesOf = (region: Region): Bounds => ({
 
 /** The phone's own map, with stops and lines from the schedule. */
 export function StreetMap(props: MapProps): ReactNode {
-  const { mode, frame, interactive = true, style } = props;
-  const bottom = use(CoveredFoot);
+  const { mode, frame, paths = [], interactive = true, style } = props;
+  const covered = use(Covered);
+  const { bottom } = covered;
   // Android's map misses every change that is made while its screen is away.
   const mounted = useIsFocused() || Platform.OS !== 'android';
   const map = useRef<MapView>(null);
@@ -41,10 +42,12 @@ export function StreetMap(props: MapProps): ReactNode {
   const [ready, setReady] = useState(false);
   const [moved, setMoved] = useState(false);
   const [seen, setSeen] = useState<Region>();
-  const view = fitted(useFrame(mode, frame), size, bottom, interactive);
+  const view = fitted(useFrame(mode, frame), size, covered, interactive);
   const home = view && regionOf(boundsOf(view));
   const region = seen ?? home;
-  const network = useNetwork(mode, region && edgesOf(region), MOST_STATIONS);
+  // Over streets, a path shows without the network.
+  const bounds = region && paths.length === 0 ? edgesOf(region) : undefined;
+  const network = useNetwork(mode, bounds, MOST_STATIONS);
 
   // As text, an equal region does not move the map again.
   const target = ready && !moved && home ? JSON.stringify(home) : null;

@@ -1,12 +1,18 @@
 import type { Size } from '@offline-transit/timetable/drawing';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+import { Covered } from './covered';
 
 const UNTIL_MEASURED: Size = { width: 360, height: 320 };
 
 /** A view's size, and the `onLayout` that measures it. */
-export function useSize(): [Size, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState(UNTIL_MEASURED);
+export function useSize(
+  guess?: Size,
+): [Size, (event: LayoutChangeEvent) => void] {
+  const { bottom } = use(Covered);
+  const [size, setSize] = useState(
+    guess ?? { ...UNTIL_MEASURED, height: UNTIL_MEASURED.height + bottom },
+  );
   return [
     size,
     ({ nativeEvent: { layout } }) => {

@@ -6,7 +6,7 @@ import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
 import { links } from '@/core/links';
 import { MapLayout } from '@/core/map';
 import { dotted, t } from '@/core/strings';
-import { space } from '@/core/theme';
+import { space, useCramped } from '@/core/theme';
 import {
   dayText,
   durationText,
@@ -31,6 +31,7 @@ export function ChosenJourney({
   onBack,
 }: ChosenJourneyProps): ReactNode {
   const format = useTimeFormatter();
+  const cramped = useCramped();
   const { legs, departure, arrival } = journey;
   const { date } = format.zone.wallTime(departure);
   useFocusEffect(
@@ -43,22 +44,28 @@ export function ChosenJourney({
       return () => presses.remove();
     }, [onBack]),
   );
+  const title = (
+    <TitleCard
+      title={t('journeys.span', {
+        departure: format.time(departure),
+        arrival: format.time(arrival),
+      })}
+      subtitle={dotted(
+        dayText(date),
+        durationText(minutesBetween(departure, arrival)),
+        format.repetition(departure),
+      )}
+      onBack={onBack}
+      action={star}
+    />
+  );
   return (
-    <MapLayout map={<JourneyMap journey={journey} mode={mode} />}>
+    <MapLayout
+      map={<JourneyMap journey={journey} mode={mode} />}
+      title={!cramped && title}
+    >
       <ScrollView contentContainerStyle={styles.content}>
-        <TitleCard
-          title={t('journeys.span', {
-            departure: format.time(departure),
-            arrival: format.time(arrival),
-          })}
-          subtitle={dotted(
-            dayText(date),
-            durationText(minutesBetween(departure, arrival)),
-            format.repetition(departure),
-          )}
-          onBack={onBack}
-          action={star}
-        />
+        {cramped && title}
         <Button
           kind="primary"
           icon={AlarmClock}
@@ -73,5 +80,5 @@ export function ChosenJourney({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.m, gap: space.s },
+  content: { padding: space.m, paddingTop: 0, gap: space.s },
 });

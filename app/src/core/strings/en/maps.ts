@@ -15,5 +15,11 @@ export const maps = {
   delete: 'Delete',
   actionOn: '{{action}}: {{name}}',
   section: 'Offline maps',
+  // What a tap on the handle does at each rest.
+  panel: {
+    low: 'Raise the panel halfway',
+    half: 'Raise the panel over the map',
+    high: 'Lower the panel to show the map',
+  },
   streetsOffline: 'Streets need a connection. Lines and stops work offline.',
 } as const;

@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+
+export interface Edges {
+  top: number;
+  bottom: number;
+}
+
+/** How much of a map the status bar and the panel cover. */
+export const Covered = createContext<Edges>({ top: 0, bottom: 0 });
