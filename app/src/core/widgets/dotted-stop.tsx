@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { space, themedStyles, useColors } from '@/core/theme';
+import { radius, space, themedStyles, useColors } from '@/core/theme';
 import type { Icon } from './icon';
 import { Chevron, RoundIcon } from './row';
 import { Tap, type TapProps } from './tap';
 import { Text } from './text';
 
-const MARKER = 36;
+const MARKER = 32;
 
 export interface DottedStopProps extends TapProps {
   marker: { icon: Icon; fill: string; color: string };
   /** Whether dots lead on to the next stop. */
   joined: boolean;
   /** Stands beside the dots, such as "+ 4 min". */
-  between?: string;
+  between?: string | false;
   highlighted?: boolean;
+  /** A button beside it. Give false on a row that has none, for no chevron. */
+  action?: ReactNode;
 }
 
 /** One stop of a dotted list. */
@@ -24,6 +26,7 @@ export function DottedStop({
   joined,
   between,
   highlighted,
+  action,
   children,
   ...props
 }: DottedStopProps): ReactNode {
@@ -31,16 +34,16 @@ export function DottedStop({
   const colors = useColors();
   return (
     <View style={styles.stop}>
-      <Tap
-        {...props}
-        style={[styles.target, highlighted && styles.highlighted]}
-      >
-        <View style={styles.marker}>
-          <RoundIcon {...marker} size={MARKER} />
-        </View>
-        <View style={styles.words}>{children}</View>
-        <Chevron />
-      </Tap>
+      <View style={[styles.row, highlighted && styles.highlighted]}>
+        <Tap {...props} style={styles.target}>
+          <View style={styles.marker}>
+            <RoundIcon {...marker} size={MARKER} />
+          </View>
+          <View style={styles.words}>{children}</View>
+          {action === undefined && <Chevron />}
+        </Tap>
+        {action}
+      </View>
       <View aria-hidden style={styles.gap}>
         {!!between && (
           <Text variant="caption" tabular>
@@ -71,17 +74,22 @@ export function DottedStop({
 
 const useStyles = themedStyles((colors) => ({
   stop: { marginHorizontal: space.s },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+  },
   target: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
     padding: 6,
-    borderRadius: 12,
   },
   highlighted: { backgroundColor: colors.card },
   marker: { alignSelf: 'flex-start' },
   words: { flex: 1, gap: 2 },
-  gap: { minHeight: space.m, paddingLeft: 6 + MARKER + space.m },
+  gap: { minHeight: space.s + 2, paddingLeft: 6 + MARKER + space.m },
   dots: {
     position: 'absolute',
     left: 6,

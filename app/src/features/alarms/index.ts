@@ -1,3 +1,4 @@
 export { AlarmBanner } from './presentation/alarm-banner';
+export { AlarmButton } from './presentation/alarm-button';
 export { AlarmForm } from './presentation/alarm-form';
 export { useAlarmUpkeep } from './presentation/alarm-store';

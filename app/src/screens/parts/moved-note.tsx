@@ -10,5 +10,5 @@ export function MovedNote({ at }: { at: Instant }): ReactNode {
   const [opened] = useState(at);
   if (startOfMinute(opened) === startOfMinute(at)) return null;
   const times = { was: format.time(opened), is: format.time(at) };
-  return <Banner kind="warning" text={t('schedule.trip.moved', times)} />;
+  return <Banner kind="warning" text={t('trip.moved', times)} />;
 }

@@ -1,5 +1,6 @@
 export const alarms = {
   title: 'Arrival alarm',
+  setFor: 'Set arrival alarm for {{station}} at {{time}}',
   arrives: 'Arrives at {{station}} at {{time}}',
   timeOn: '{{time}} on {{day}}',
   lead: '{{duration}} before arrival',

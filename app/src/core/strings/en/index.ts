@@ -13,3 +13,4 @@ export { settings } from './settings';
 export { stations } from './stations';
 export { sync } from './sync';
 export { time } from './time';
+export { trip } from './trip';

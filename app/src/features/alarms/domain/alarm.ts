@@ -52,6 +52,11 @@ export function ringsAt({ arrivalAt, leadMin }: Timing): Instant {
   return arrivalAt - leadMin * MINUTE;
 }
 
+/** True while even the shortest lead is still to come. */
+export function canRingFor(arrivalAt: Instant, now: Instant): boolean {
+  return ringsAt({ arrivalAt, leadMin: LEAD_MINUTES.least }) > now;
+}
+
 export function isActive(alarm: Alarm, now: Instant): boolean {
   return alarm.state === 'scheduled' && ringsAt(alarm) > now;
 }
