@@ -15,7 +15,7 @@ export * from './departures/unusual-day';
 export * from './departures/via';
 export { MODES, type Mode } from './format/modes';
 export { findLeg } from './journeys/find-leg';
-export * from './journeys/plan';
+export { planJourneys, type Journey, type Leg } from './journeys/plan';
 export * from './journeys/rematch';
 export * from './lines/find-line';
 export * from './lines/line-day';

@@ -58,7 +58,7 @@ export async function expectSameLineEnds(pair: Pair, random: Random) {
     const ends = linePatterns.directions
       .map((direction) => lineDay(linePatterns, direction, date))
       .flatMap(({ first, last }) => (first && last ? [first, last] : []))
-      .map((trip) => trip.departure);
+      .map((trip) => trip.at);
     const span = (times: number[]) => [Math.min(...times), Math.max(...times)];
     expect([line.label, date, span(ends)]).toEqual([
       line.label,

@@ -239,8 +239,8 @@ describe("a line's detail", () => {
     );
     expect(
       [first!, last!].map(
-        ({ from, to, departure, arrival }) =>
-          `${from.name} ${rider.clock(departure)} > ${to.name} ${rider.clock(arrival)}`,
+        ({ from, to, at, arrival }) =>
+          `${from.name} ${rider.clock(at)} > ${to.name} ${rider.clock(arrival)}`,
       ),
     ).toEqual(['B 05:00 > C 05:10', 'A 00:30 > B 00:40']);
   });

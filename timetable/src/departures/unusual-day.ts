@@ -1,7 +1,9 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import { servesFully } from '../calendar/coverage';
-import { canBoard } from '../network/pattern';
+import type { Feed } from '../format/header';
+import { canBoard, type Call } from '../network/pattern';
+import type { Timetable } from '../tables/timetable';
 import { dayOf, type Day, type IsoDate } from '../time/dates';
 import { feedsOf, type StopCalls } from './stop-calls';
 
@@ -13,21 +15,26 @@ export interface UnusualDay {
   usualDepartures: number;
 }
 
+/** The calls whose departures are compared: a stop's, or a line's first ones. */
+interface Boardings {
+  timetable: Timetable;
+  feeds: readonly Feed[];
+  /** Departures with the same `slot` and time are one. */
+  boardings: { call: Call; slot: number }[];
+}
+
 interface DayPrint {
   count: number;
   /** Equal for days with the same departures. */
   key: string;
 }
 
-function dayPrint(stopCalls: StopCalls, day: Day): DayPrint {
-  const { zone, header } = stopCalls.timetable;
+function dayPrint({ timetable, boardings }: Boardings, day: Day): DayPrint {
+  const { zone, header } = timetable;
   const serviceDay = zone.serviceDay(day);
   const seen = new Set<number>();
   let sum = 0;
-  for (const call of stopCalls.calls) {
-    if (!canBoard(call)) continue;
-    const place = call.group.order * stopCalls.stops.length;
-    const slot = place + stopCalls.stops.indexOf(call.stop);
+  for (const { call, slot } of boardings) {
     for (const trip of call.pattern.trips.runningOn(serviceDay)) {
       const second = trip.departure(call) - serviceDay.start;
       const { size } = seen;
@@ -40,26 +47,25 @@ function dayPrint(stopCalls: StopCalls, day: Day): DayPrint {
 }
 
 /**
- * How a date's service at a stop differs from what most of that weekday's
- * neighbours have. Undefined where it does not, or nothing is usual.
+ * How a date's departures differ from what most of that weekday's neighbours
+ * have. Undefined where they do not, or nothing is usual.
  */
-export function unusualDay(
-  stopCalls: StopCalls,
+export function unusualDepartures(
+  of: Boardings,
   date: IsoDate,
 ): UnusualDay | undefined {
   const day = dayOf(date);
-  const feeds = feedsOf(stopCalls);
   // Most weeks run the same services, and so need no second look.
-  const printOf = memoize((each: Day) => dayPrint(stopCalls, each), {
+  const printOf = memoize((each: Day) => dayPrint(of, each), {
     getCacheKey: (each) =>
-      stopCalls.calls
-        .map(({ pattern }) => pattern.trips.servicesOn(each))
+      of.boardings
+        .map(({ call }) => call.pattern.trips.servicesOn(each))
         .join(';'),
   });
   const others: DayPrint[] = [];
   for (let week = -WEEKS_EACH_WAY; week <= WEEKS_EACH_WAY; week++) {
     const other = day + week * 7;
-    if (week !== 0 && feeds.every((feed) => servesFully(feed, other))) {
+    if (week !== 0 && of.feeds.every((feed) => servesFully(feed, other))) {
       others.push(printOf(other));
     }
   }
@@ -70,4 +76,18 @@ export function unusualDay(
   return usual === own
     ? undefined
     : { departures: own.count, usualDepartures: usual.count };
+}
+
+/** `unusualDepartures` at a stop. */
+export function unusualDay(
+  stopCalls: StopCalls,
+  date: IsoDate,
+): UnusualDay | undefined {
+  const { timetable, stops, calls } = stopCalls;
+  const boardings = calls.filter(canBoard).map((call) => ({
+    call,
+    slot: call.group.order * stops.length + stops.indexOf(call.stop),
+  }));
+  const feeds = feedsOf(stopCalls);
+  return unusualDepartures({ timetable, feeds, boardings }, date);
 }

@@ -1,115 +1,120 @@
+import { memoize } from 'es-toolkit/function/memoize';
+import {
+  listedCoverage,
+  type ListedCoverage,
+} from '../calendar/listed-coverage';
+import { dayOfWhen, tonight, type Ends, type When } from '../calendar/tonight';
+import { unusualDepartures, type UnusualDay } from '../departures/unusual-day';
 import { isApproximate, tripId } from '../network/pattern';
 import type { Station } from '../network/station';
-import { coverageOf, type Coverage } from '../calendar/coverage';
-import { dayOf, type Instant, type IsoDate } from '../time/dates';
-import type {
-  DirectionPattern,
-  LineDirection,
-  LinePatterns,
-} from './line-patterns';
+import {
+  dateOf,
+  startOfMinute,
+  type Day,
+  type Instant,
+  type IsoDate,
+} from '../time/dates';
+import type { ServiceDay } from '../time/zone';
+import { linkStations, type LinkedStation } from './branches';
+import type { LineDirection, LinePatterns } from './line-patterns';
+
+export { branchPaths, branchesOf } from './branches';
 
 export interface TripSummary {
   tripId: string;
   serviceDate: IsoDate;
+  /** An index into the header's feeds. */
+  feed: number;
   from: Station;
   to: Station;
-  departure: Instant;
+  /** When it leaves `from`. */
+  at: Instant;
   arrival: Instant;
   approximate: boolean;
+  /** The indexes into its direction's `stations` that it calls at. */
+  path: number[];
 }
 
-export interface LineStop {
-  station: Station;
-  /** The share of the date's trips that call here, from 0 to 1. */
+export interface LineStop extends LinkedStation {
+  /** Of the date's trips and `remaining`, the share that call here. */
   share: number;
-  /** Some trip goes from here straight to the next stop of the list. */
-  leadsToNext: boolean;
-  /** Where the stop above is on another branch: the one that trips come from. */
-  branchesFrom: Station | null;
-  /** Where the stop below is on another branch: the one that trips go on to. */
-  continuesTo: Station | null;
 }
 
 export interface LineDay {
-  coverage: Coverage;
+  coverage: ListedCoverage;
+  /** Of the date's own trips and `remaining`. */
   tripCount: number;
+  /** The date's own, whichever day is running. */
   first: TripSummary | undefined;
   last: TripSummary | undefined;
+  ends: Ends<TripSummary>;
+  /** The trips of the night before that are still to leave. */
+  remaining: TripSummary[];
+  unusual: UnusualDay | undefined;
   stops: LineStop[];
 }
 
-/** One direction of a line on one service day. */
-export function lineDay(
-  linePatterns: LinePatterns,
-  direction: LineDirection,
-  date: IsoDate,
-): LineDay {
-  const serviceDay = linePatterns.timetable.zone.serviceDay(dayOf(date));
-  const calling = direction.stations.map(() => 0);
-  const trips: TripSummary[] = [];
-  for (const pattern of direction.patterns) {
-    const { boarding, path } = pattern;
-    if (!boarding) continue;
-    const running = pattern.trips.runningOn(serviceDay);
-    for (const index of path) calling[index]! += running.length;
-    for (const trip of running) {
-      const departure = trip.departure(boarding);
-      trips.push({
-        tripId: tripId(boarding, departure - serviceDay.start),
-        serviceDate: date,
-        from: direction.stations[path[boarding.position]!]!,
-        to: direction.stations[path.at(-1)!]!,
-        departure,
-        arrival: trip.arrival(pattern.end),
+/** In time order. */
+function tripsOf(
+  { patterns, stations }: LineDirection,
+  serviceDay: ServiceDay,
+): TripSummary[] {
+  return patterns
+    .flatMap(({ trips, boarding, end, path }) => {
+      if (!boarding) return [];
+      return trips.runningOn(serviceDay).map((trip) => ({
+        tripId: tripId(boarding, trip.departure(boarding) - serviceDay.start),
+        serviceDate: serviceDay.date,
+        feed: boarding.pattern.feed,
+        from: stations[path[boarding.position]!]!,
+        to: stations[path.at(-1)!]!,
+        at: trip.departure(boarding),
+        arrival: trip.arrival(end),
         approximate: isApproximate(trip, boarding),
-      });
-    }
-  }
-  trips.sort((a, b) => a.departure - b.departure || a.arrival - b.arrival);
+        path,
+      }));
+    })
+    .sort((a, b) => a.at - b.at || a.arrival - b.arrival);
+}
+
+/** One direction of a line on a date, with the night that runs into it. */
+export function lineDay(
+  { timetable, feeds }: LinePatterns,
+  direction: LineDirection,
+  when: When,
+): LineDay {
+  const { zone, header } = timetable;
+  const tripsOn = memoize((day: Day) =>
+    tripsOf(direction, zone.serviceDay(day)),
+  );
+  const day = dayOfWhen(zone, when);
+  const date = dateOf(day);
+  const own = tripsOn(day);
+  const ends = tonight(timetable, when, tripsOn);
+  const remaining =
+    ends.overnight && typeof when !== 'string'
+      ? tripsOn(ends.day).filter(({ at }) => at >= startOfMinute(when))
+      : [];
+  const coverage = listedCoverage(header, feeds, date, remaining);
+  const trips = [...remaining, ...own];
+  const calling = direction.stations.map(() => 0);
+  for (const { path } of trips) for (const index of path) calling[index]!++;
+  const boardings = direction.patterns.flatMap(({ boarding }, slot) =>
+    boarding ? { call: boarding, slot } : [],
+  );
   return {
-    coverage: coverageOf(linePatterns.feeds, date),
+    coverage,
     tripCount: trips.length,
-    first: trips[0],
-    last: trips.at(-1),
-    stops: linkStops(direction).map((stop, index) => ({
+    first: own[0],
+    last: own.at(-1),
+    ends,
+    remaining,
+    unusual: coverage.covered
+      ? unusualDepartures({ timetable, feeds, boardings }, date)
+      : undefined,
+    stops: linkStations(direction).map((stop, index) => ({
       ...stop,
-      share: trips.length === 0 ? 0 : calling[index]! / trips.length,
+      share: calling[index]! / (trips.length || 1),
     })),
   };
-}
-
-function linkStops({
-  stations,
-  patterns,
-}: LineDirection): Omit<LineStop, 'share'>[] {
-  const after = neighbours(patterns, 1);
-  const before = neighbours(patterns, -1);
-  const elsewhere = (
-    links: number[] | undefined,
-    adjacent: number,
-  ): Station | null =>
-    links && !links.includes(adjacent) ? stations[links[0]!]! : null;
-  return stations.map((station, index) => ({
-    station,
-    leadsToNext: after.get(index)?.includes(index + 1) ?? false,
-    branchesFrom: elsewhere(before.get(index), index - 1),
-    continuesTo: elsewhere(after.get(index), index + 1),
-  }));
-}
-
-/** For each stop, those one step on or back, the busiest pattern's first. */
-function neighbours(
-  patterns: readonly DirectionPattern[],
-  step: 1 | -1,
-): Map<number, number[]> {
-  const links = new Map<number, number[]>();
-  for (const { path } of patterns) {
-    path.forEach((index, at) => {
-      const other = path[at + step];
-      const known = links.get(index) ?? [];
-      if (other === undefined || known.includes(other)) return;
-      links.set(index, [...known, other]);
-    });
-  }
-  return links;
 }

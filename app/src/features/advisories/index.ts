@@ -1,5 +1,4 @@
 export { listedAdvisories } from './domain/selection';
-export { AdvisoryBanner } from './presentation/advisory-banner';
 export { AdvisoryCard } from './presentation/advisory-card';
 export { AdvisoryLine } from './presentation/advisory-line';
 export { lastUpdatedText } from './presentation/advisory-words';

@@ -7,8 +7,9 @@ import { router } from 'expo-router';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useMemo, useState, type ReactNode } from 'react';
 import { links } from '@/core/links';
-import { lineName, longNameText, withVia } from '@/core/wording';
-import { dotted, t } from '@/core/strings';
+import { MapLayout, PanelHead } from '@/core/map';
+import { t } from '@/core/strings';
+import { useCramped } from '@/core/theme';
 import { useMoment } from '@/core/time';
 import {
   CoverageNotes,
@@ -16,17 +17,23 @@ import {
   List,
   MomentPicker,
   NotCovered,
-  Screen,
-  ScreenHead,
-  Section,
   Segments,
-  ZoneNote,
   TitleCard,
   Unanswered,
+  UnusualNote,
+  ZoneNote,
 } from '@/core/widgets';
-import { AdvisoryBanner } from '@/features/advisories';
+import { lineName, longNameText, withVia } from '@/core/wording';
+import { AdvisoryLine } from '@/features/advisories';
 import { FavoriteStar } from '@/features/favorites';
-import { LineStopRow, TripEnds, useLinePatterns } from '@/features/lines';
+import {
+  LineMap,
+  LineStopRow,
+  TripEnds,
+  useLinePatterns,
+} from '@/features/lines';
+
+const MAP_SHARE = 0.26;
 
 const MISSING_LINE = {
   icon: Waypoints,
@@ -58,62 +65,73 @@ function LineDetail({
 }): ReactNode {
   const { line, directions } = linePatterns;
   const moment = useMoment();
+  const cramped = useCramped();
   const labels = directions.map(directionText);
   const [chosen, setChosen] = useState({ index: 0, label: labels[0] });
   // A sync may number the directions the other way round.
   const index = [chosen.index, 0, 1].find((at) => labels[at] === chosen.label);
   const direction = directions[index ?? chosen.index] ?? directions[0]!;
   const day = useMemo(
-    () => lineDay(linePatterns, direction, moment.date),
-    [linePatterns, direction, moment.date],
+    () => lineDay(linePatterns, direction, moment.when),
+    [linePatterns, direction, moment.when],
   );
-  const coverage = { ...day.coverage, date: moment.date };
-  // Another day's schedule opens at its start, not at the present time.
-  const when = moment.isNow ? {} : { date: moment.date, time: '00:00' };
+  const { coverage } = day;
+  const title = (
+    <TitleCard
+      title={lineName(line)}
+      subtitle={longNameText(line) || line.agency.name}
+      action={<FavoriteStar target={{ kind: 'line', line }} />}
+    />
+  );
+  // All that changes with the date lies below its arrows.
+  const head = (
+    <PanelHead>
+      {cramped && title}
+      <Segments
+        label={t('lines.direction')}
+        options={labels.map((label, value) => ({ value, label }))}
+        value={directions.indexOf(direction)}
+        onChange={(at) => setChosen({ index: at, label: labels[at] })}
+      />
+      <MomentPicker moment={moment} dateOnly />
+      <AdvisoryLine
+        lines={[line]}
+        stations={direction.stations}
+        date={moment.date}
+      />
+      <ZoneNote />
+      <EditionNote coverage={coverage} />
+      <UnusualNote unusual={day.unusual} date={moment.date} />
+      <CoverageNotes coverage={coverage} />
+      <NotCovered coverage={coverage} onDate={moment.setDate} />
+      <TripEnds day={day} />
+    </PanelHead>
+  );
+  const choice = {
+    mode: line.mode,
+    line: line.id,
+    direction: direction.id,
+    ...moment.link,
+  };
   return (
-    <Screen>
+    <MapLayout
+      mapShare={MAP_SHARE}
+      map={<LineMap line={line} direction={direction} />}
+      title={!cramped && title}
+    >
       <List
+        testID="line-stops"
         data={day.stops}
-        ListHeaderComponent={
-          <ScreenHead>
-            <TitleCard
-              title={lineName(line)}
-              subtitle={dotted(longNameText(line), line.agency.name)}
-              action={<FavoriteStar target={{ kind: 'line', line }} />}
-            />
-            <AdvisoryBanner line={line} date={moment.date} />
-            <ZoneNote />
-            <Segments
-              label={t('lines.direction')}
-              options={labels.map((label, value) => ({ value, label }))}
-              value={directions.indexOf(direction)}
-              onChange={(at) => setChosen({ index: at, label: labels[at] })}
-            />
-            <MomentPicker moment={moment} dateOnly />
-            <EditionNote coverage={coverage} />
-            <CoverageNotes coverage={coverage} />
-            <NotCovered coverage={coverage} onDate={moment.setDate} />
-            {coverage.covered && <TripEnds day={day} date={moment.date} />}
-            <Section title={t('lines.stops', { count: day.stops.length })} />
-          </ScreenHead>
-        }
+        ListHeaderComponent={head}
         renderItem={({ item: stop }) => (
           <LineStopRow
             line={line}
             stop={stop}
             running={day.tripCount > 0}
-            onPress={() =>
-              router.push(
-                links.schedule(stop.station.id, {
-                  mode: line.mode,
-                  line: line.id,
-                  ...when,
-                }),
-              )
-            }
+            onPress={() => router.push(links.schedule(stop.station.id, choice))}
           />
         )}
       />
-    </Screen>
+    </MapLayout>
   );
 }

@@ -6,12 +6,16 @@ import {
 } from '@offline-transit/timetable/queries';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { dotted, spoken, t } from '@/core/strings';
-import { DottedStop, LineChips, Text } from '@/core/widgets';
+import { DottedStop, Inline, LineChips, Text } from '@/core/widgets';
 import { lineName } from '@/core/wording';
 
 /** Under this share of the day's trips, a stop says that only some call. */
 const MOST_TRIPS = 0.6;
+/** Lines with names for labels would fill a row, so few of them show. */
+const LONGEST_NUMBER = 5;
+const MOST_NAMED = 2;
 
 interface LineStopRowProps {
   line: Line;
@@ -31,6 +35,7 @@ export function LineStopRow({
   const changes = linesOf(stop.station, line.mode).filter(
     (each) => each !== line,
   );
+  const named = changes.some(({ label }) => label.length > LONGEST_NUMBER);
   const note = dotted(
     stop.branchesFrom &&
       t('lines.branchFrom', { name: stop.branchesFrom.name }),
@@ -52,9 +57,18 @@ export function LineStopRow({
       joined={stop.leadsToNext}
       onPress={onPress}
     >
-      <Text variant="heading">{stop.station.name}</Text>
+      <Inline style={styles.words}>
+        <Text variant="heading">{stop.station.name}</Text>
+        <View style={styles.chips}>
+          <LineChips lines={changes} most={named ? MOST_NAMED : undefined} />
+        </View>
+      </Inline>
       {!!note && <Text variant="caption">{note}</Text>}
-      <LineChips lines={changes} />
     </DottedStop>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { rowGap: 2 },
+  chips: { maxWidth: '100%' },
+});
