@@ -88,6 +88,7 @@ test.each([
   ['av y', 'Avenue Y', 'Ocean Av/Avenue Y', 'Richmond Av/Yukon Av'],
   ['grand', 'Grand Av', 'Rio Grande', 'Grant Av', 'Pont Brand'],
   ['elm', 'Elm St/Oak St', 'Ash St/Elm St = Elm St/Ash St', 'Old Elm'],
+  ['2a', '2A', '2'],
   ['station', '駅 = Station', 'Station Road'],
 ])('"%s" lists the closer match first', (text, ...names) => {
   expect(found(text, [...names].reverse())).toEqual(names);

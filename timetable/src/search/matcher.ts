@@ -62,25 +62,28 @@ function joinedStarts(words: string[]): string[] {
 /** A way to match: patterns that all have to be in the terms. */
 type Way = string[];
 
-/** The ways to match, best first. The last takes in all the others. */
+/**
+ * The ways to match, best first: in each place, the letters typed come before
+ * their other forms. The last way takes in all the others.
+ */
 function waysToMatch(typed: string[]): Way[] {
   const words = meantWords(typed);
   const [literal, usual] = [typed.map(asTyped), words.map(asUsual)];
-  const inOrder = (start: string): Way[] =>
-    [literal, usual].map((each) => [start + each.join(NEXT_WORD)]);
-  const [wordStart, wholeWords] = [startOf(words[0]!), usual.join(SPACE)];
+  const inOrder = (start: string, between: string, end = ''): Way[] =>
+    [literal, usual].map((each) => [start + each.join(between) + end]);
+  const wordStart = startOf(words[0]!);
   const starts = joinedStarts(words);
   const forgiving = (patterns: string[]): Way[] => [
     [NAME_START + patterns.join(`(?:${NEXT_WORD})?`)],
     patterns.map((pattern, index) => starts[index] + pattern),
   ];
   return [
-    [NAME_START + wholeWords + NAME_END],
+    ...inOrder(NAME_START, SPACE, NAME_END),
     // A corner's other name, `B/A`, follows those that are shown starting so.
-    ...inOrder('^ '),
-    ...inOrder(NAME_START),
-    [wordStart + wholeWords + WORD_END],
-    ...inOrder(wordStart),
+    ...inOrder('^ ', NEXT_WORD),
+    ...inOrder(NAME_START, NEXT_WORD),
+    [wordStart + usual.join(SPACE) + WORD_END],
+    ...inOrder(wordStart, NEXT_WORD),
     typed.map((word, index) => startOf(word) + literal[index]),
     words.map((word, index) => startOf(word) + usual[index]),
     ...forgiving(words.map(loosely)),

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math/range';
 import { formsOf, formsOfBegun, fullWordsFrom, isFigures } from './equivalents';
 import { ORDINAL_ENDINGS } from './ordinals';
 
@@ -100,13 +101,11 @@ function slips(word: string): string[] {
   const letters = [...word].map(eitherKana);
   if (letters.length === SHORTEST_WITH_A_SLIP - 1) {
     // A whole word that only a missing inner letter makes too short.
-    return letters.slice(1).map((_, index) => {
-      const [head, tail] = [
-        letters.slice(0, index + 1),
-        letters.slice(index + 1),
-      ];
-      return [...head, LETTER, ...tail, WORD_END].join('');
-    });
+    return range(1, letters.length).map((gap) =>
+      [...letters.slice(0, gap), LETTER, ...letters.slice(gap), WORD_END].join(
+        '',
+      ),
+    );
   }
   if (letters.length < SHORTEST_WITH_A_SLIP) return [];
   if (letters.length > LONGEST_WITH_A_SLIP) return [];

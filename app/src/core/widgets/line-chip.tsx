@@ -66,6 +66,7 @@ export function LineMarker({ line }: { line: Line }): ReactNode {
   const Glyph = VEHICLE_ICONS[line.vehicle];
   return (
     <View
+      testID="line-marker"
       style={[
         styles.marker,
         { minWidth: size, minHeight: size, backgroundColor: fill },
