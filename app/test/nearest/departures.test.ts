@@ -65,6 +65,6 @@ test('counts the destinations that a row leaves out', async () => {
 
 test('says when service resumes', async () => {
   await standAtA('13:00');
-  screen.getByText('Last left at 12:04. First 08:00 (Thu)');
+  screen.getByLabelText('Line R to C, Last left at 12:04. First 08:00 (Thu)');
   screen.getByText(/^Arrivals only/);
 });

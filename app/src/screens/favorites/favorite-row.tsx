@@ -6,17 +6,17 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import Spline from 'lucide-react-native/icons/spline';
 import { useRef, type ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, Pressable, View, type ViewStyle } from 'react-native';
 import { links } from '@/core/links';
 import { setMode } from '@/core/mode';
 import { t } from '@/core/strings';
-import { TOUCH_TARGET, space, themedStyles, useColors } from '@/core/theme';
+import {
+  TOUCH_TARGET,
+  space,
+  themedStyles,
+  useColors,
+  useCramped,
+} from '@/core/theme';
 import { LineMarker, RoundIcon, Row, Tag, Tap } from '@/core/widgets';
 import {
   removeFavorite,
@@ -69,6 +69,7 @@ export function FavoriteRow({
 }: FavoriteRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const cramped = useCramped();
   const swiping = useRef(false);
   const subject = target ?? favorite.ref;
   const name = favoriteName(subject);
@@ -89,11 +90,12 @@ export function FavoriteRow({
             title={name}
             subtitle={favoriteKind(subject)}
             leading={
-              target?.kind === 'line' ? (
+              !cramped &&
+              (target?.kind === 'line' ? (
                 <LineMarker line={target.line} />
               ) : (
                 <RoundIcon icon={ICONS[subject.kind]} {...grey} />
-              )
+              ))
             }
             trailing={false}
             onPress={target && press}
@@ -136,8 +138,8 @@ const useStyles = themedStyles((colors) => ({
   row: {
     paddingLeft: space.m,
     backgroundColor: colors.ground,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.hairline,
+    borderBottomWidth: space.xs,
+    borderColor: colors.card,
   },
   gone: { backgroundColor: colors.card },
   head: { flexDirection: 'row' },

@@ -1,4 +1,7 @@
-import type { StopSchedule } from '@offline-transit/timetable/queries';
+import type {
+  HeadsignGroup,
+  StopSchedule,
+} from '@offline-transit/timetable/queries';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,23 +12,42 @@ import { Inline } from '../layout';
 import { Tag } from '../tag';
 import { Text } from '../text';
 import { WaitText } from '../wait-text';
-import { groupWords, type WaitWords } from './group-words';
+import { groupWords, type TimeWords } from './group-words';
 import type { NextOfGroup } from './soonest-groups';
 
 export function TooSoonSign(): ReactNode {
   return <TimerOff size={14 * useTextScale()} color={useColors().secondary} />;
 }
 
-function Time({ text, wait, tooSoon }: WaitWords): ReactNode {
-  if (!tooSoon) return <WaitText minutes={wait}>{text}</WaitText>;
+function Time({ text, wait, tooSoon }: TimeWords): ReactNode {
+  if (tooSoon) {
+    return (
+      <View style={styles.missed}>
+        <TooSoonSign />
+        <Text variant="secondary" tabular>
+          {text}
+        </Text>
+      </View>
+    );
+  }
+  if (wait !== undefined) return <WaitText minutes={wait}>{text}</WaitText>;
   return (
-    <View style={styles.missed}>
-      <TooSoonSign />
-      <Text variant="secondary" tabular>
-        {text}
-      </Text>
-    </View>
+    <Text variant="label" tabular>
+      {text}
+    </Text>
   );
+}
+
+/** Without its town, unless another of the stop's has a place of that name. */
+function shortened(
+  group: HeadsignGroup,
+  { groups }: StopSchedule,
+): HeadsignGroup {
+  const needed = groups.some(
+    (other) =>
+      other.group.place === group.place && other.group.town !== group.town,
+  );
+  return needed ? group : { ...group, town: null };
 }
 
 /** One line and destination, with the waits for its next departures. */
@@ -37,7 +59,8 @@ export function GroupTimes({
   next: NextOfGroup;
 }): ReactNode {
   const format = useTimeFormatter();
-  const { times, ended, remarks, sentence } = groupWords(
+  const textScale = useTextScale();
+  const { times, lastLeft, remarks, sentence } = groupWords(
     format,
     schedule,
     next,
@@ -51,22 +74,20 @@ export function GroupTimes({
       style={styles.group}
     >
       <Inline gap={space.xs} style={styles.line}>
-        <View style={[styles.name, { flexBasis: 180 * useTextScale() }]}>
-          <GroupLabel group={next.group} />
+        <View style={[styles.name, { flexBasis: 180 * textScale }]}>
+          <GroupLabel group={shortened(next.group, schedule)} />
         </View>
-        {times[0] && (
-          <Inline gap={space.xs} style={styles.line}>
-            {times.map((time, index) => (
-              <Time key={index} {...time} />
-            ))}
-          </Inline>
-        )}
+        <Inline gap={space.xs * textScale} style={styles.line}>
+          {times.map((time, index) => (
+            <Time key={index} {...time} />
+          ))}
+        </Inline>
       </Inline>
-      {(!!ended || remarks[0]) && (
+      {(!!lastLeft || remarks[0]) && (
         <Inline gap={space.xs} style={styles.line}>
-          {!!ended && (
+          {!!lastLeft && (
             <Text variant="caption" tabular>
-              {ended}
+              {lastLeft}
             </Text>
           )}
           {remarks.map((remark, index) => (

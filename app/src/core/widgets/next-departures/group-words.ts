@@ -12,23 +12,24 @@ import {
   endRemark,
   endedText,
   headwayText,
+  nightWords,
   requestRemark,
   spokenGroup,
   type Remark,
 } from '@/core/wording';
 import { COUNTDOWN_MINUTES, type NextOfGroup } from './soonest-groups';
 
-export interface WaitWords {
+export interface TimeWords {
   text: string;
-  /** In minutes. */
-  wait: number;
-  tooSoon: boolean;
+  /** In minutes, where it is counted down. */
+  wait?: number;
+  tooSoon?: boolean;
 }
 
 interface GroupWords {
-  times: WaitWords[];
-  /** "Last left at 00:18. First 05:03". */
-  ended: string | false;
+  times: TimeWords[];
+  /** "Last left at 00:18". */
+  lastLeft?: string;
   remarks: Remark[];
   sentence: string;
 }
@@ -39,15 +40,28 @@ function countdownText(wait: number, nextWait = Infinity): string {
   return nextWait < COUNTDOWN_MINUTES ? String(wait) : durationText(wait);
 }
 
-export function groupWords(
+function closedWords(
+  format: TimeFormatter,
+  { date }: StopSchedule,
+  { group, ends }: NextOfGroup,
+): GroupWords {
+  const [last, ...first] = nightWords(format, ends, date);
+  return {
+    times: first,
+    lastLeft: last?.text,
+    remarks: [],
+    sentence: spoken(spokenGroup(group), endedText(format, ends, date)),
+  };
+}
+
+function runningWords(
   format: TimeFormatter,
   { date, from }: StopSchedule,
-  { group, ends, over, times: all }: NextOfGroup,
+  { group, times: listed }: NextOfGroup,
 ): GroupWords {
-  const ended = over && endedText(format, ends, date);
-  const waits = all.map(({ departure }) => minutesBetween(from, departure.at));
-  // That names the first, so only a countdown would add anything.
-  const listed = ended && waits[0]! >= COUNTDOWN_MINUTES ? [] : all;
+  const waits = listed.map(({ departure }) =>
+    minutesBetween(from, departure.at),
+  );
   const rough = listed.some(({ departure }) => departure.approximate);
   const times = listed.map(({ departure, tooSoon }, index) => {
     const { at, approximate } = departure;
@@ -59,7 +73,7 @@ export function groupWords(
       requestRemark(departure),
     ].filter((remark) => remark !== false);
     return {
-      wait,
+      wait: counted ? wait : undefined,
       tooSoon,
       text: [
         rough && index === 0 ? '~' : '',
@@ -82,17 +96,23 @@ export function groupWords(
   const [next, then] = times;
   return {
     times,
-    ended,
     remarks: [
       ...times.flatMap(({ remarks }) => remarks),
       ...(every ? [{ text: every }] : []),
     ],
     sentence: spoken(
       spokenGroup(group),
-      ended,
       next?.sentence,
       then && t('nearest.then', { time: then.sentence }),
       every,
     ),
   };
+}
+
+export function groupWords(
+  format: TimeFormatter,
+  schedule: StopSchedule,
+  next: NextOfGroup,
+): GroupWords {
+  return (next.closed ? closedWords : runningWords)(format, schedule, next);
 }

@@ -4,10 +4,10 @@ import {
   type StopCalls,
 } from '@offline-transit/timetable/queries';
 import type { Instant } from '@offline-transit/timetable/time';
-import { useMemo, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { space } from '@/core/theme';
+import { space, themedStyles } from '@/core/theme';
 import { useTimeFormatter } from '@/core/time';
 import { emptyText } from '@/core/wording';
 import { Inline } from '../layout';
@@ -38,6 +38,7 @@ export function NextDepartures({
   walkMin,
   onPress,
 }: NextDeparturesProps): ReactNode {
+  const styles = useStyles();
   const format = useTimeFormatter();
   const schedule = useMemo(
     () => stopSchedule(stopCalls, now),
@@ -52,8 +53,11 @@ export function NextDepartures({
   return (
     <View style={styles.list}>
       <TapArea onPress={onPress} style={styles.list}>
-        {shown.map((next) => (
-          <GroupTimes key={next.group.order} schedule={schedule} next={next} />
+        {shown.map((next, index) => (
+          <Fragment key={next.group.order}>
+            {index > 0 && <View style={styles.divider} />}
+            <GroupTimes schedule={schedule} next={next} />
+          </Fragment>
         ))}
         {(more > 0 || anyTooSoon) && (
           <Inline gap={0} style={styles.foot}>
@@ -79,8 +83,12 @@ export function NextDepartures({
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: space.s },
+const useStyles = themedStyles((colors) => ({
+  list: { gap: space.xs },
+  divider: {
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.hairline,
+  },
   foot: { justifyContent: 'space-between' },
   key: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
-});
+}));

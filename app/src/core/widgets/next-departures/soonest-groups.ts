@@ -19,8 +19,8 @@ export interface NextDeparture {
 export interface NextOfGroup extends Pick<GroupSchedule, 'group' | 'ends'> {
   /** The next, then the first after it that can be caught, or else the last. */
   times: NextDeparture[];
-  /** The last of its whole line and direction has left. */
-  over: boolean;
+  /** Its line and direction's last has left, and its first is not yet near. */
+  closed: boolean;
 }
 
 /**
@@ -32,26 +32,39 @@ function closedTheLine({ ends }: GroupSchedule, night: boolean): boolean {
   return ended && (night || !overnight) && !!last?.lastOfLine && !last.runsOn;
 }
 
+interface Rider {
+  night: boolean;
+  /** What leaves up to this instant is too soon. */
+  arrival: Instant;
+  /** What leaves before this instant is counted down. */
+  horizon: Instant;
+}
+
+const nextAt = ({ times }: Pick<NextOfGroup, 'times'>): Instant =>
+  times[0]?.departure.at ?? Infinity;
+
 /** Those of one line and direction that have something to say, soonest first. */
 function nextOfDirection(
   groups: readonly GroupSchedule[],
-  night: boolean,
-  catchFrom: Instant,
+  { night, arrival, horizon }: Rider,
 ): NextOfGroup[] {
   const closer = groups.find((each) => closedTheLine(each, night));
   const all = groups.map(({ group, ends, departures }) => {
     const over = !!closer && ends.ended;
     const [next = over ? ends.first : undefined, ...later] = departures;
-    const then = later.find(({ at }) => at > catchFrom) ?? later.at(-1);
+    const then = later.find(({ at }) => at > arrival) ?? later.at(-1);
     const times = [next, then]
       .filter((departure) => departure !== undefined)
-      .map((departure) => ({ departure, tooSoon: departure.at <= catchFrom }));
-    return { group, ends, times, over };
+      .map((departure) => ({ departure, tooSoon: departure.at <= arrival }));
+    return { group, ends, times, closed: over && nextAt({ times }) >= horizon };
   });
-  const coming = all.filter(({ times }) => times[0]);
-  return coming[0]
-    ? sortBy(coming, [({ times }) => times[0]!.departure.at])
-    : all.filter(({ group }) => group === closer?.group);
+  const coming = sortBy(
+    all.filter(({ times }) => times[0]),
+    [nextAt],
+  );
+  if (!coming[0]) return all.filter(({ group }) => group === closer?.group);
+  // A line that has closed says so once.
+  return coming.filter(({ closed }, place) => place === 0 || !closed);
 }
 
 /**
@@ -63,23 +76,20 @@ export function soonestGroups(
   { night, most, walkMin }: { night: boolean; most: number; walkMin?: number },
 ): { shown: NextOfGroup[]; more: number } {
   // `from` is the start of this minute, so the walk ends a little after this.
-  const catchFrom = walkMin === undefined ? -Infinity : from + walkMin * MINUTE;
+  const arrival = from + (walkMin ?? -Infinity) * MINUTE;
+  const horizon = from + COUNTDOWN_MINUTES * MINUTE;
   // Of a date that is not covered, nothing is known but last night's trips.
   const known = coverage.covered || coverage.lastNight ? groups : [];
   const directions = groupBy(
     known,
     ({ group }) => `${group.line.row} ${group.direction}`,
   );
-  const ranked = Object.values(directions)
-    .flatMap((each) =>
-      nextOfDirection(each, night, catchFrom).map((next, place) => {
-        const at = next.times[0]?.departure.at ?? Infinity;
-        const distant = at >= from + COUNTDOWN_MINUTES * MINUTE;
-        return { next, distant, second: place > 0, at };
-      }),
-    )
-    // A line that has closed says so once, unless its next are close at hand.
-    .filter(({ next, distant, second }) => !(next.over && distant && second));
+  const ranked = Object.values(directions).flatMap((each) =>
+    nextOfDirection(each, { night, arrival, horizon }).map((next, place) => {
+      const at = nextAt(next);
+      return { next, distant: at >= horizon, second: place > 0, at };
+    }),
+  );
   const shown = sortBy(ranked, ['distant', 'second', 'at'])
     .slice(0, most)
     .map(({ next }) => next);
