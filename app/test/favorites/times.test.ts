@@ -101,7 +101,7 @@ describe('a station starred with a line filter', () => {
   test('shows that line alone, and reopens on it', async () => {
     const app = await starred(['/schedule/A?line=2']);
     expect(await groups()).toHaveLength(1);
-    await tap(/^A.*Line 2 only/);
+    await tap('Station · Bus · Line 2 only');
     expect(app.getPathnameWithParams()).toBe('/schedule/A?mode=bus&line=2');
   });
 

@@ -5,6 +5,5 @@ export { LineFilter } from './presentation/line-filter';
 export { PosterList } from './presentation/poster-list';
 export { ScheduleList } from './presentation/schedule-list';
 export { ScheduleNotes } from './presentation/schedule-notes';
-export { TripStops } from './presentation/trip-stops';
 export { useLineFilter } from './presentation/use-line-filter';
 export { useStopCalls } from './presentation/use-stop-calls';

@@ -68,7 +68,6 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
       )}
       <Directions stops={picked?.stops ?? stops} />
       <Section title={t('stations.lines')}>
-        {' '}
         <Inline gap={0} role="group" aria-label={t('stations.lines')}>
           {stopCalls.lines.map((line) => (
             <Tap

@@ -4,6 +4,7 @@ import {
   onlyLine,
   planJourneys,
   stopsOf,
+  type JourneyPlan,
   type StopCalls,
   type Timetable,
 } from '@offline-transit/timetable/queries';
@@ -28,7 +29,7 @@ export async function favoritePlan(
   timetable: Timetable,
   ref: FavoriteRef,
   leavingAt: Instant,
-): Promise<Awaited<ReturnType<typeof planJourneys>> | undefined> {
+): Promise<JourneyPlan | undefined> {
   const target = await rematch(timetable, ref);
   if (target?.kind !== 'route') return undefined;
   return planJourneys(timetable, { ...target, leavingAt });

@@ -1,4 +1,7 @@
-import type { StopCalls } from '@offline-transit/timetable/queries';
+import type {
+  JourneyPlan,
+  StopCalls,
+} from '@offline-transit/timetable/queries';
 import { HOUR, type Instant } from '@offline-transit/timetable/time';
 import { useState } from 'react';
 import {
@@ -16,8 +19,6 @@ export function useFavoriteCalls({ ref }: Favorite): TimetableQuery<StopCalls> {
   );
 }
 
-type Plan = NonNullable<Awaited<ReturnType<typeof favoritePlan>>>;
-
 /**
  * Plans again only once its first journey has left, the date has changed or,
  * with no journey, after an hour, since a plan looks one day ahead.
@@ -25,7 +26,7 @@ type Plan = NonNullable<Awaited<ReturnType<typeof favoritePlan>>>;
 export function useFavoritePlan(
   { ref }: Favorite,
   now: Instant,
-): TimetableQuery<Plan> {
+): TimetableQuery<JourneyPlan> {
   const { zone } = useTimetable();
   const [asked, setAsked] = useState(now);
   const query = useTimetableQuery(['favorite plan', ref, asked], (timetable) =>
