@@ -33,7 +33,9 @@ test.each(RELEASES)(
     restore(release);
     const offline = { installed: false, online: false };
     await renderApp('/schedule/central?mode=rail', offline);
-    await screen.findByRole('button', { name: 'First 05:16' });
+    expect(await screen.findByTestId('day-ends')).toHaveTextContent(
+      /^First\s05:16/,
+    );
 
     const { sql, header } = openSchedule()!.timetable;
     expect(header).toMatchObject({ format: 1, addedKey: [] });

@@ -10,7 +10,7 @@ test.each(RELEASES)('what release %s stored opens whole', async (release) => {
   await renderApp('/favorites', { installed: false, online: false });
   await screen.findByText('Central');
   expect(screen.getByText(/^Central.*Airport$/)).toBeTruthy();
-  expect(screen.getByText(/Red Line|Line R/)).toBeTruthy();
+  expect(screen.getByText('R · Red Line')).toBeTruthy();
   expect(screen.queryByText(/No longer served/)).toBeNull();
   expect(useAlarmStore.getState().alarms).toMatchObject([
     { state: 'scheduled', leadMin: 5 },
@@ -19,7 +19,9 @@ test.each(RELEASES)('what release %s stored opens whole', async (release) => {
   await reopenApp('/lines');
   await screen.findByRole('radio', { name: 'Bus', checked: true });
   await reopenApp('/schedule/central?mode=rail');
-  await screen.findByRole('button', { name: 'First 05:16' });
+  expect(await screen.findByTestId('day-ends')).toHaveTextContent(
+    /^First\s05:16/,
+  );
 });
 
 test('the advisories and the map app that 0.1.1 stored are kept', async () => {
