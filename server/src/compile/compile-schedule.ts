@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Header } from '@offline-transit/timetable/format';
-import { compact } from 'es-toolkit';
 import type { CompileOptions, Compiled } from './compile-options';
 import { databaseOf } from './database';
 import { drawPatterns } from './geometry';
-import { headerOf } from './header';
+import { headerOf, languagesIn } from './header';
 import { withLeads } from './headsign-leads';
 import type { JoinedFeed } from './joined-feed';
 import { joinLines } from './lines';
@@ -13,7 +12,6 @@ import { patternRows } from './pattern-rows';
 import { joinPatterns } from './patterns';
 import { stationRows } from './station-rows';
 import { joinStations } from './stations';
-import { languagesOf } from './translations';
 import { unusedModes } from './unused-modes';
 
 const VERSION_HASH_LENGTH = 8;
@@ -28,10 +26,13 @@ export function compileSchedule(
   options: CompileOptions,
 ): Compiled {
   options.onProgress?.('Joining lines and stations');
-  const lines = joinLines(feeds, options.modes ?? {});
+  const joined = joinLines(feeds, options.modes ?? {});
   const stations = joinStations(feeds);
-  const patterns = joinPatterns(feeds, lines, stations);
-  lines.lines = withLeads(lines.lines, patterns, stations);
+  const patterns = joinPatterns(feeds, joined, stations);
+  const lines = {
+    ...joined,
+    lines: withLeads(joined.lines, patterns, stations),
+  };
   const geometry = drawPatterns(feeds, patterns, stations.stationOf);
 
   options.onProgress?.('Writing the database');
@@ -43,16 +44,7 @@ export function compileSchedule(
     geometry,
   );
   const trips = patternRows(patterns, { ...stations, ...stops, ...geometry });
-  const languages = languagesOf(
-    compact([
-      ...lines.agencies.map((each) => each.translations),
-      ...lines.lines.flatMap((each) => [each.shortNames, each.longNames]),
-      ...stations.stations.map((each) => each.translations),
-      ...patterns.flatMap((each) =>
-        each.headsignTranslations.map(([, t]) => t),
-      ),
-    ]),
-  );
+  const languages = languagesIn(lines, stations, patterns);
   const header = headerOf(options, feeds, lines, trips, languages);
   const bytes = databaseOf({
     header: [{ json: JSON.stringify(header) }],

@@ -4,11 +4,15 @@ import {
   type Header,
 } from '@offline-transit/timetable/format';
 import { dateOf } from '@offline-transit/timetable/time';
+import { compact } from 'es-toolkit';
 import { clocksOf } from './clocks';
 import type { CompileOptions } from './compile-options';
 import type { JoinedFeed } from './joined-feed';
 import type { Lines } from './lines';
 import type { PatternRows } from './pattern-rows';
+import type { Pattern } from './patterns';
+import type { Stations } from './stations';
+import { languagesOf } from './translations';
 
 /** A name lists this many agencies, and counts the rest. */
 const MOST_NAMES = 3;
@@ -42,6 +46,22 @@ export function headerOf(
     lines,
     services,
   };
+}
+
+/** Every language that some name has a translation in. */
+export function languagesIn(
+  { agencies, lines }: Lines,
+  { stations }: Stations,
+  patterns: Pattern[],
+): string[] {
+  const headsigns = patterns.flatMap((each) => each.headsignTranslations);
+  return languagesOf(
+    compact([
+      ...[...agencies, ...stations].map((each) => each.translations),
+      ...lines.flatMap((each) => [each.shortNames, each.longNames]),
+      ...headsigns.map(([, translations]) => translations),
+    ]),
+  );
 }
 
 function feedRecord(feed: JoinedFeed): Feed {
