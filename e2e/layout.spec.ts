@@ -66,8 +66,8 @@ test('at 200% text, no text is cut off', async ({ app, page, context }) => {
   const browser = await context.newCDPSession(page);
   await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await tour(app, page);
-  const title = page.getByRole('heading', { name: /^\d+ stops$/ });
-  await expect(title).toHaveCSS('font-size', '30px');
+  const name = shown(page, 'line-stop').first().locator('[dir=auto]').first();
+  await expect(name).toHaveCSS('font-size', '34px');
 });
 
 test.describe('in a wide window', () => {

@@ -108,6 +108,20 @@ test('a short working shares its line’s night', async () => {
   ]);
 });
 
+test('one that only ran yesterday is listed if it ran that night', async () => {
+  const tuesday = (trip: object) => ({ ...trip, service_id: 'T' });
+  const rider = await riderOf({
+    trips: [
+      out('06:00'),
+      out('24:40'),
+      ...[out('08:00', 'C'), out('24:10', 'D')].map(tuesday),
+    ],
+    services: { T: onlyOn('tuesday') },
+  });
+  const { groups } = await rider.schedule('A', `${WEDNESDAY} 00:20`);
+  expect(groups.map(({ group }) => group.headsign)).toEqual(['B', 'D']);
+});
+
 test('groups keep their order all day: the usual destination first', async () => {
   const rider = await riderOf({
     trips: [back('06:00'), out('07:00', 'C'), out('08:00'), out('09:00')],

@@ -11,10 +11,13 @@ import {
   type When,
 } from '../calendar/tonight';
 import { directionKey } from '../network/pattern';
-import { dayOf, type Day, type Instant } from '../time/dates';
+import { HOUR, dayOf, type Day, type Instant } from '../time/dates';
 import { inTimeOrder, type Departure } from './service-day';
 import { groupsLeaving, type StopCalls } from './stop-calls';
 import type { HeadsignGroup } from './via';
+
+/** How long before midnight a night's first times are. */
+const LATE_EVENING = 2 * HOUR;
 
 export interface ListedDeparture extends Departure {
   /** On a `last` one: its line and direction runs on through that night. */
@@ -36,7 +39,7 @@ export interface DayView {
  */
 export interface GroupSchedule extends DayView {
   group: HeadsignGroup;
-  /** The service day before the date's, while it is still that night. */
+  /** While it is still that night: the day before's, from its late evening. */
   nightBefore: readonly ListedDeparture[];
 }
 
@@ -57,7 +60,14 @@ function split(
   return (group) => (day) => partsOn(day)[keyOf(group)] ?? [];
 }
 
-/** In the groups' fixed order, without those that have nothing to say. */
+/** Not so a short working that only ran in the daytime of the day before. */
+function matters(schedule: GroupSchedule): boolean {
+  const { departures, serviceDay, nightBefore, ends } = schedule;
+  const runs = departures[0] ?? serviceDay[0] ?? nightBefore[0];
+  return !!runs || !!ends.last?.lastOfLine;
+}
+
+/** In the groups' fixed order. */
 export function directionSchedules(
   stopCalls: StopCalls,
   departuresOn: TimesOn<Departure>,
@@ -66,6 +76,7 @@ export function directionSchedules(
   const { timetable } = stopCalls;
   const day = dayOfWhen(timetable.zone, when);
   const dawn = nightEnd(timetable.zone, day + 1);
+  const evening = timetable.zone.midnight(day) - LATE_EVENING;
   const inNight = isNight(timetable.zone, when);
   const ofDirection = split(departuresOn, directionKey);
   const ofGroup = split(departuresOn, ({ order }) => order);
@@ -88,17 +99,16 @@ export function directionSchedules(
         : own;
       const serviceDay = ownOn(day);
       const ends = tonight(timetable, when, timesOn, ownOn);
-      const nightBefore = inNight || ends.overnight ? ownOn(day - 1) : [];
-      for (const each of [departures, serviceDay, nightBefore].flat()) {
+      const dayBefore = inNight || ends.overnight ? ownOn(day - 1) : [];
+      const nightBefore = dayBefore.filter(({ at }) => at >= evening);
+      for (const each of [departures, serviceDay, dayBefore].flat()) {
         if (each.last) each.runsOn = runsOn(dayOf(each.serviceDate));
       }
       return { group, departures, serviceDay, nightBefore, ends };
     });
     return {
       ends: tonight(timetable, when, timesOn),
-      groups: schedules.filter(
-        ({ departures, ends }) => departures[0] ?? ends.last,
-      ),
+      groups: schedules.filter(matters),
     };
   };
   return Object.values(groupBy(groupsLeaving(stopCalls), directionKey))

@@ -44,15 +44,4 @@ export const schedule = {
   notCovered: 'The downloaded schedule does not cover today.',
   nextIs: 'Next: {{when}}',
   showNext: 'Show the next',
-  trip: {
-    notFound: 'This trip is not in the schedule',
-    notFoundHelp: 'It may have changed with the last sync.',
-    moved: 'A sync changed this trip: {{was}} is now {{is}}.',
-    gap: '+ {{duration}}',
-    yourStop: 'Your stop',
-    arrives: 'arrives {{time}}',
-    dropOffOnly: 'Drop-off only',
-    pickupOnly: 'Pick-up only',
-    noStop: 'Does not stop',
-  },
 } as const;

@@ -4,17 +4,13 @@ import type {
   StopSchedule,
 } from '@offline-transit/timetable/queries';
 import {
-  HOUR,
   MINUTE,
-  dayOf,
   type Instant,
   type IsoDate,
   type Zone,
 } from '@offline-transit/timetable/time';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-/** At night, the poster reaches this far back from midnight. */
-const EVENING = 2 * HOUR;
 const DEPARTURES_IN_VIEW = 60;
 const LETTERS = 'abcdefghijkmnpqrstuvwxyz';
 
@@ -29,13 +25,12 @@ export interface PosterHour {
 /** A line and direction's service day by hour, after the running night. */
 export function posterHours(
   zone: Zone,
-  { date, groups }: StopSchedule,
+  { groups }: StopSchedule,
 ): PosterHour[] {
-  const since = zone.midnight(dayOf(date)) - EVENING;
   const all = groups.flatMap(({ departures, serviceDay, nightBefore }) => [
     ...departures,
     ...serviceDay,
-    ...nightBefore.filter(({ at }) => at >= since),
+    ...nightBefore,
   ]);
   const once = uniqBy(all, (d) => `${d.at} ${d.group.order} ${d.stop.row}`);
   const hours: PosterHour[] = [];
