@@ -70,7 +70,8 @@ describe.each([
     await tap('Back');
     await button(/^Line 4 to Cedar, 13:15/);
     expect(screen.getByRole('radio', { name: 'Line 4' })).toBeChecked();
-    expect(departures()).toHaveLength(2);
+    expect(screen.getByRole('radio', { name: 'Cedar' })).toBeChecked();
+    expect(departures()).toHaveLength(1);
 
     await tap('Back');
     await title('Line 4');
@@ -86,9 +87,11 @@ describe.each([
     await sync();
     await button(/^Line 7 to Cedar, 15:15/);
     await tap('Back');
-    await button(/^Line 4 to Cedar, 13:15/);
+    await screen.findByLabelText(/^Line 4 to Cedar, 13:15/);
     await syncTo({ feeds: [OLD] });
-    expect(await button(/^Line 4 to Cedar, 13:10/)).toBeVisible();
+    expect(
+      await screen.findByLabelText(/^Line 4 to Cedar, 13:10/),
+    ).toBeVisible();
   });
 
   test('a direction stays the one that it was', async () => {
