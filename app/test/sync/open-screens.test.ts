@@ -75,7 +75,7 @@ describe.each([
 
     await tap('Back');
     await title('Line 4');
-    screen.getByText('First trip · 13:05');
+    expect(screen.getByTestId('own-ends')).toHaveTextContent(/First 13:05/);
     expect(app.getPathname()).toBe(`/line/${ids[4]}`);
   });
 
