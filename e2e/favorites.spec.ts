@@ -76,18 +76,22 @@ test('the order changes by dragging or by buttons, and is kept', async ({
   );
   await button(page, /^Move or remove .*Airport/).click();
   await button(page, 'Move up').click();
-  await expect(rows(page)).toHaveText([/Central/, /Airport/, /Red/]);
+  await expect(rows(page)).toHaveText([/^Central/, /^Airport/, /Red/]);
 
-  await slide(page.getByTestId('drag-handle').first(), 0, 160);
-  await expect(rows(page)).toHaveText([/Airport/, /Red/, /Central/]);
+  const [top, bottom] = await Promise.all(
+    [rows(page).first(), rows(page).last()].map((row) => row.boundingBox()),
+  );
+  const past = bottom!.y + bottom!.height - (top!.y + top!.height);
+  await slide(page.getByTestId('drag-handle').first(), 0, past);
+  await expect(rows(page)).toHaveText([/^Airport/, /Red/, /^Central/]);
 
   await button(page, /^Move or remove .*Red/).click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
-  await expect(rows(page)).toHaveText([/Airport/, /Central/]);
+  await expect(rows(page)).toHaveText([/^Airport/, /^Central/]);
   await button(page, 'Undo').click();
   await expect(rows(page)).toHaveCount(3);
   await page.reload();
-  await expect(rows(page)).toHaveText([/Airport/, /Red/, /Central/]);
+  await expect(rows(page)).toHaveText([/^Airport/, /Red/, /^Central/]);
 });
 
 test('a saved route reopens with its stops and mode', async ({ app, page }) => {

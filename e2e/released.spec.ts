@@ -69,9 +69,6 @@ async function restore(
   await app.setOnline(false);
 }
 
-const firstDeparture = (page: Page) =>
-  page.getByRole('button', { name: 'First 05:16' });
-
 for (const release of RELEASES) {
   test(`what release ${release} stored opens whole, offline`, async ({
     page,
@@ -88,7 +85,7 @@ for (const release of RELEASES) {
     await page.goto('/lines');
     await expect(page.getByRole('radio', { name: 'Bus' })).toBeChecked();
     await page.goto('/schedule/central?mode=rail');
-    await expect(firstDeparture(page)).toBeVisible();
+    await expect(page.getByTestId('day-ends')).toHaveText(/^First\s05:16/);
   });
 }
 
@@ -116,8 +113,12 @@ test('a schedule from before a table and a column were added opens offline', asy
 }) => {
   const older = storedAfter('DROP TABLE stroke; ALTER TABLE call DROP dwells');
   await restore(page, app, older);
-  await page.goto('/schedule/central?mode=rail');
-  await firstDeparture(page).click();
+  await page.goto('/schedule/central?mode=rail&date=2026-10-14&time=05:00');
+  await page
+    .getByTestId('departure')
+    .filter({ hasText: '05:16' })
+    .first()
+    .click();
   await expect(
     page.getByTestId('trip-stop').filter({ hasText: 'Your stop' }),
   ).toContainText('05:16');
