@@ -4,6 +4,7 @@ import * as times from '@/features/favorites/domain/favorite-times';
 import { backend } from '../support/fakes/backend';
 import { advance, renderApp, reopenApp } from '../support/render-app';
 import { syncTo, tap } from '../support/rider';
+import { showTab } from '../tabs/rider';
 
 const MINUTE = 60_000;
 
@@ -58,10 +59,10 @@ test('nothing is planned while the tab is hidden', async () => {
   const plan = jest.spyOn(times, 'favoritePlan');
   await starred(['/route?from=A&to=B']);
   await journey();
-  await tap(/^Lines/);
+  await showTab(/^Lines/);
   await advance(30 * MINUTE);
   expect(plan).toHaveBeenCalledTimes(1);
-  await tap(/^Favorites/);
+  await showTab(/^Favorites/);
   expect(await journey()).toHaveTextContent(/Thu 15 Oct, 12:05 – 12:15/);
 });
 

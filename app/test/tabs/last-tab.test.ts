@@ -4,10 +4,11 @@ import { device } from '../support/fakes/device';
 import { restore } from '../support/phone';
 import { renderApp, reopenApp } from '../support/render-app';
 import { tap } from '../support/rider';
+import { showTab } from './rider';
 
 async function leaveOnFavorites() {
   await renderApp('/');
-  await tap(/^Favorites/);
+  await showTab(/^Favorites/);
   await screen.findByText('No favorites yet');
 }
 
