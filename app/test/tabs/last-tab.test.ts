@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { device } from '../support/fakes/device';
 import { restore } from '../support/phone';
@@ -21,6 +21,13 @@ test('the app reopens on the tab last used, and never draws Lines', async () => 
   // A tab that has been drawn once stays mounted.
   const hidden = { includeHiddenElements: true };
   expect(screen.queryByText(/Red Line/, hidden)).toBeNull();
+});
+
+test('a look at Route from Favorites does not count', async () => {
+  await leaveOnFavorites();
+  await act(async () => router.navigate('/route?from=central&to=airport'));
+  await screen.findAllByTestId('journey-row');
+  expect((await reopenApp('/')).getPathname()).toBe('/favorites');
 });
 
 test('a link opens what it names, over the tab last used', async () => {

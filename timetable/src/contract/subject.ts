@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { Agency, Header, LineRecord } from '../format/header';
+import type { Header, LineRecord } from '../format/header';
 import { qualifiedId } from '../format/ids';
 import { MODES } from '../format/modes';
 
@@ -38,7 +38,9 @@ export const SUBJECT = z.partial(
 );
 export type Subject = z.infer<typeof SUBJECT>;
 
-type AgencyLine = Pick<LineRecord, 'routeIds' | 'type'> & { agency: Agency };
+type AgencyLine = Pick<LineRecord, 'routeIds' | 'type'> & {
+  signed: { agencyName: string };
+};
 
 /** The lines of a schedule that a subject names by agency or route type. */
 export function linesByAgencyOrType<Line extends AgencyLine>(
@@ -55,7 +57,7 @@ export function linesByAgencyOrType<Line extends AgencyLine>(
   const prefix = at < 0 ? '' : qualifiedId(feeds, at, '');
   return lines.filter(
     (line) =>
-      (!agencyId || line.agency === agency) &&
+      (!agencyId || line.signed.agencyName === agency?.name) &&
       (routeType === undefined || line.type === routeType) &&
       line.routeIds.some((id) => id.startsWith(prefix)),
   );

@@ -2,7 +2,6 @@ import type { Journey } from '@offline-transit/timetable/queries';
 import type { Instant } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
   minutesBetween,
@@ -11,8 +10,8 @@ import {
   waitText,
 } from '@/core/time';
 import { Inline, LineChip, Tag, Text, WaitText } from '@/core/widgets';
-import { lineName, spanText } from '@/core/wording';
-import { cautions, changeText } from '@/features/journeys';
+import { spanText } from '@/core/wording';
+import { cautions, changeText, spokenJourney } from '@/features/journeys';
 
 /** A journey's lines, its departure and arrival, and the wait for it. */
 export function NextJourney({
@@ -23,7 +22,7 @@ export function NextJourney({
   now: Instant;
 }): ReactNode {
   const format = useTimeFormatter();
-  const { legs, departure, arrival } = journey;
+  const { legs, departure } = journey;
   const { date } = format.zone.wallTime(now);
   const wait = minutesBetween(now, departure);
   const notes = cautions(journey);
@@ -32,15 +31,11 @@ export function NextJourney({
       testID="next-journey"
       accessible
       role="group"
-      aria-label={spoken(
-        t('journeys.spokenSpan', {
-          departure: format.spokenFrom(date, departure),
-          arrival: format.spokenFrom(date, arrival),
-        }),
+      aria-label={spokenJourney(
+        format,
+        journey,
+        date,
         waitText(wait, spokenDuration),
-        ...legs.map(({ trip }) => lineName(trip.line)),
-        changeText(journey),
-        ...notes,
       )}
       style={styles.journey}
     >
@@ -58,8 +53,8 @@ export function NextJourney({
       {(legs[1] || notes[0]) && (
         <Inline gap={space.xs}>
           {legs[1] && <Text variant="caption">{changeText(journey)}</Text>}
-          {notes.map((text) => (
-            <Tag key={text} text={text} kind="warning" />
+          {notes.map((remark) => (
+            <Tag key={remark.text} {...remark} />
           ))}
         </Inline>
       )}

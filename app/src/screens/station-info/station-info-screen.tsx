@@ -52,7 +52,7 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
         mode={mode}
         note={dotted(
           station.signedName !== station.name &&
-            t('nearest.signed', { name: station.signedName }),
+            t('stations.signed', { name: station.signedName }),
           accessText(station.wheelchair),
         )}
       />

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { settingsStore } from '@/core/settings';
 
 export const TAB_NAMES = [
@@ -19,8 +19,16 @@ export function lastTab(): TabName {
   return TAB_NAMES.find((name) => name === stored.getState().name) ?? FIRST_TAB;
 }
 
-/** Saves the tab that is showing, however the rider came to it. */
-export function RememberedTab({ name }: { name: string }): null {
-  useEffect(() => void stored.setState({ name }), [name]);
+export function rememberTab(name: string): void {
+  void stored.setState({ name });
+}
+
+/**
+ * Saves the tab that the app was opened on. After that only a tap on a tab
+ * counts, so a look at a saved route does not cost a commuter Favorites.
+ */
+export function OpeningTab({ name }: { name: string }): null {
+  const [opening] = useState(name);
+  useEffect(() => rememberTab(opening), [opening]);
   return null;
 }

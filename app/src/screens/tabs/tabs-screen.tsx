@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/core/strings';
 import { fonts, useColors } from '@/core/theme';
 import { SyncLine } from '@/features/sync';
-import { RememberedTab, TAB_NAMES, lastTab } from './last-tab';
+import { OpeningTab, TAB_NAMES, lastTab, rememberTab } from './last-tab';
 
 const ICONS = {
   map: Map,
@@ -33,9 +33,12 @@ export function TabsScreen(): ReactNode {
     <Tabs
       initialRouteName={opening}
       backBehavior="history"
+      screenListeners={({ route }) => ({
+        tabPress: () => rememberTab(route.name),
+      })}
       tabBar={(props) => (
         <>
-          <RememberedTab name={props.state.routes[props.state.index]!.name} />
+          <OpeningTab name={props.state.routes[props.state.index]!.name} />
           <TabsFoot />
           <BottomTabBar {...props} />
         </>

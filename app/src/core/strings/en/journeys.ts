@@ -24,6 +24,5 @@ export const journeys = {
   direct: 'Direct',
   change: 'Change at {{station}}',
   longWait: 'Long wait: {{duration}}',
-  approximate: 'Approximate times',
   setAlarm: 'Set arrival alarm',
 } as const;

@@ -11,7 +11,6 @@ export const nearest = {
   then: 'then {{time}}',
   more_one: '+{{count}} destination',
   more_other: '+{{count}} destinations',
-  signed: 'Signed {{name}}',
   access: {
     asking: 'Waiting for your permission',
     askingHelp:

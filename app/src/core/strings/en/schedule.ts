@@ -1,7 +1,6 @@
 export const schedule = {
   first: 'First',
   last: 'Last',
-  lastTonight: 'Last tonight',
   firstAt: 'First {{time}}',
   lastAt: 'Last {{time}}',
   lastTonightAt: 'Last tonight {{time}}',

@@ -8,6 +8,7 @@ export const stations = {
   browse: 'Browse stations',
   schedule: 'Schedule',
   lines: 'Lines',
+  signed: 'Signed {{name}}',
   next: 'Next departures',
   points: 'Where to board',
   pointsHelp: 'Pick one to get directions to it.',

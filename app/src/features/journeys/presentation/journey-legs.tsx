@@ -1,5 +1,5 @@
 import type { Journey, Leg, Stop } from '@offline-transit/timetable/queries';
-import type { IsoDate } from '@offline-transit/timetable/time';
+import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -10,8 +10,8 @@ import {
 } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { durationText, useTimeFormatter } from '@/core/time';
-import { Banner, Card, Inline, LineChip, Text } from '@/core/widgets';
+import { durationText } from '@/core/time';
+import { Card, ClockTime, Inline, LineChip, Tag, Text } from '@/core/widgets';
 import { cautions, changeMinutes, changeText } from './journey-words';
 
 /** Where and when to get on and off each vehicle. Other days are named. */
@@ -27,7 +27,13 @@ export function JourneyLegs({
   const duration = durationText(changeMinutes(journey));
   return (
     <>
-      {notes.length > 0 && <Banner kind="warning" text={dotted(...notes)} />}
+      {notes[0] && (
+        <Inline gap={space.xs}>
+          {notes.map((remark) => (
+            <Tag key={remark.text} {...remark} />
+          ))}
+        </Inline>
+      )}
       {first && <LegCard leg={first} date={date} />}
       {second && (
         <>
@@ -42,7 +48,6 @@ export function JourneyLegs({
 }
 
 function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
-  const format = useTimeFormatter();
   const { trip, from, to, departure, arrival } = leg;
   const vehicle = vehicleRemarks(
     { tripName: trip.name, wheelchair: trip.wheelchair },
@@ -61,12 +66,14 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
         </View>
       </Inline>
       <LegEnd
-        time={format.timeFrom(date, departure)}
+        at={departure}
+        date={date}
         stop={from.stop}
         note={dotted(sideText(from.stop), requestText(from.pickup))}
       />
       <LegEnd
-        time={format.timeFrom(date, arrival)}
+        at={arrival}
+        date={date}
         stop={to.stop}
         note={dotted(platformText(to.stop), requestText(to.dropOff))}
       />
@@ -75,19 +82,19 @@ function LegCard({ leg, date }: { leg: Leg; date: IsoDate }): ReactNode {
 }
 
 function LegEnd({
-  time,
+  at,
+  date,
   stop,
   note,
 }: {
-  time: string;
+  at: Instant;
+  date: IsoDate;
   stop: Stop;
   note: string;
 }): ReactNode {
   return (
     <View style={styles.call}>
-      <Text variant="heading" tabular>
-        {time}
-      </Text>
+      <ClockTime at={at} date={date} />
       <View style={styles.beside}>
         <Text>{stop.station.name}</Text>
         {!!note && <Text variant="caption">{note}</Text>}

@@ -1,7 +1,7 @@
 import type { Journey } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
-import { lineName, spanText } from '@/core/wording';
+import { spanText } from '@/core/wording';
 import { dotted, spoken, t } from '@/core/strings';
 import { space } from '@/core/theme';
 import {
@@ -13,7 +13,7 @@ import {
   useTimeFormatter,
 } from '@/core/time';
 import { Inline, LineChip, Row, Tag, TimedText } from '@/core/widgets';
-import { cautions, changeText } from './journey-words';
+import { cautions, changeText, spokenJourney } from './journey-words';
 
 export function JourneyRow({
   journey,
@@ -33,14 +33,7 @@ export function JourneyRow({
       testID="journey-row"
       aria-label={spoken(
         left,
-        t('journeys.spokenSpan', {
-          departure: format.spokenFrom(date, departure),
-          arrival: format.spokenFrom(date, arrival),
-        }),
-        spokenDuration(minutes),
-        ...legs.map(({ trip }) => lineName(trip.line)),
-        changeText(journey),
-        ...cautions(journey),
+        spokenJourney(format, journey, date, spokenDuration(minutes)),
       )}
       title={
         <TimedText at={departure}>{spanText(format, journey, date)}</TimedText>
@@ -57,8 +50,8 @@ export function JourneyRow({
         {legs.map(({ trip }) => (
           <LineChip key={trip.id} line={trip.line} small />
         ))}
-        {cautions(journey).map((text) => (
-          <Tag key={text} text={text} kind="warning" />
+        {cautions(journey).map((remark) => (
+          <Tag key={remark.text} {...remark} />
         ))}
       </Inline>
     </Row>
