@@ -59,7 +59,7 @@ test('Trip draws its whole path, and marks the rider’s stop', async () => {
   await tap(/^Line R to X, 13:20/);
   expect(await drawn()).toEqual({
     paths: ['#AA0000'],
-    stops: ['A', 'B · Your stop', 'X'],
+    stops: ['A', 'X', 'Your stop'],
   });
 });
 

@@ -1,7 +1,7 @@
 import { legPath, type Trip } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { PathMap, type PathStop } from '@/core/map';
-import { dotted, t } from '@/core/strings';
+import { t } from '@/core/strings';
 
 /** The whole of a trip's path, with the rider's stop marked. */
 export function TripMap({ trip }: { trip: Trip }): ReactNode {
@@ -9,10 +9,7 @@ export function TripMap({ trip }: { trip: Trip }): ReactNode {
   const stops = stopTimes.map(({ stop }, index): PathStop => {
     const end = index === 0 || index === stopTimes.length - 1;
     const role = index === boardingIndex ? 'rider' : end ? 'end' : 'passing';
-    const name = dotted(
-      stop.station.name,
-      role === 'rider' && t('trip.yourStop'),
-    );
+    const name = role === 'rider' ? t('trip.yourStop') : stop.station.name;
     return { place: stop, name, line, role };
   });
   return (

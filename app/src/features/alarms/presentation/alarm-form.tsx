@@ -11,7 +11,7 @@ import {
   Button,
   Card,
   IconButton,
-  LineIcon,
+  LineMarker,
   Row,
   Text,
 } from '@/core/widgets';
@@ -52,7 +52,7 @@ export function AlarmForm({
   return (
     <>
       <Row
-        leading={<LineIcon line={leg.trip.line} />}
+        leading={<LineMarker line={leg.trip.line} />}
         title={arrivalText(format, today, wanted)}
         subtitle={lineName(leg.trip.line)}
       />

@@ -25,9 +25,9 @@ export function TripEnds({ day }: { day: LineDay }): ReactNode {
   const { ends, coverage } = day;
   const { date, covered, lastNight } = coverage;
   if (!covered && !lastNight) return null;
-  const night = nightWords(format, ends, date).map(({ text }, index) => ({
+  const night = nightWords(format, ends, date).map(({ at, text }) => ({
     text,
-    trip: [ends.last, ends.first][index]!,
+    trip: [ends.last, ends.first].find((trip) => trip?.at === at)!,
   }));
   const byDay = night.length === 0 && !ends.allNight;
   const own = (['first', 'last'] as const).flatMap((end) => {
