@@ -14,7 +14,9 @@ export interface LegSearch extends Omit<JourneySearch, 'mode'> {
 
 /** A trip that calls twice at a station gives a ride for each call. */
 function everyRide(way: Way, reaching: readonly Way[]): Ride[] {
-  const ends = reaching.find(({ pattern }) => pattern === way.pattern)?.calls;
+  const ends = reaching.find(
+    ({ pattern }) => pattern.id === way.pattern.id,
+  )?.calls;
   return way.calls.flatMap((call) =>
     (ends ?? [])
       .filter((end) => end.position > call.position)
