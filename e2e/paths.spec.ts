@@ -121,4 +121,22 @@ test.describe('in New York', () => {
     await expect(ends).not.toContainText(/Last (tonight|left)/);
     await expectWhole(shown(page, 'line-stop'), 4);
   });
+
+  test('a covered list draws no more rows, and Back finds its place', async ({
+    app,
+    page,
+  }) => {
+    await app.install('/line/A');
+    const rows = page.getByTestId('line-stop');
+    const stop = rows.filter({ hasText: 'Broadway Junction' });
+    await rows.first().hover();
+    await page.mouse.wheel(0, 1500);
+    await stop.hover();
+    const before = await boxOf(stop);
+    await stop.click();
+    await expect(shown(page, 'departure').first()).toBeVisible();
+    expect(await rows.count()).toBeLessThan(40);
+    await button(page, /^Back$/).click();
+    await expect.poll(() => boxOf(stop)).toEqual(before);
+  });
 });

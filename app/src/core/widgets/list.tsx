@@ -1,20 +1,25 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Activity, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useListFoot } from './layout';
 
 /** A long list that draws only the rows in view. */
 export function List<Item>(props: FlashListProps<Item>): ReactNode {
+  // A browser measures a covered list's rows as empty, and would draw them all.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // A phone's keyboard lies over the last rows. A browser makes room.
-      automaticallyAdjustKeyboardInsets
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      // New results start at the top, not beside a row that they kept.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useListFoot()}
-      {...props}
-    />
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        // A phone's keyboard lies over the last rows. A browser makes room.
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        // New results start at the top, not beside a row that they kept.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={useListFoot()}
+        {...props}
+      />
+    </Activity>
   );
 }
