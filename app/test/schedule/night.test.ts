@@ -36,6 +36,17 @@ test('each direction gives tonight’s last beside the coming first', async () =
   await button('Line R to Z, 00:47, in 27 minutes, Thursday’s service');
 });
 
+test('by day, a line that has yet to start also gives the date’s last', async () => {
+  await open(
+    '/schedule/A',
+    '16T12:00',
+    ['16:00', '18:30'].map((time) => trip(time, 'B', 0)),
+  );
+  expect(screen.getByTestId('day-ends')).toHaveTextContent(
+    'Last left at 18:30 (Thu). First 16:00. Last 18:30',
+  );
+});
+
 test('the whole day has the running night, with what has gone in grey', async () => {
   await open('/schedule/A?view=day&line=R&direction=0', '16T00:10');
   await button(/^Line R to B, Thursday 23:48, left/);

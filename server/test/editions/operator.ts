@@ -81,7 +81,11 @@ export function operator(out = scratchFolder()) {
 }
 
 /** A service day's departures from all stops, as sorted lines of text. */
-export async function everyDeparture(timetable: Timetable, date: string) {
+export async function everyDeparture(
+  timetable: Timetable,
+  date: string,
+  { stopNames = true } = {},
+) {
   const lines: string[] = [];
   for (const mode of MODES) {
     const all = { mode, text: '', limit: -1 };
@@ -99,7 +103,7 @@ export async function everyDeparture(timetable: Timetable, date: string) {
           last,
           each.tripName,
           each.wheelchair,
-          stop.name,
+          stopNames && stop.name,
         ];
         lines.push(
           [stop.id, at, group.line.label, group.headsign, marks].join(),

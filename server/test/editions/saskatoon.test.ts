@@ -24,15 +24,19 @@ describeShared("Saskatoon's two editions, built in turn on 5 December", () => {
   }, 180_000);
 
   test('give each date the departures of its edition alone', async () => {
+    // A stop of both editions has the newer one's spelling.
+    const times = { stopNames: false };
     for (const [date, alone] of Object.entries({
       '2026-12-30': autumn,
       '2027-01-02': autumn,
       '2027-01-03': winter,
       '2027-01-04': winter,
     })) {
-      const expected = await everyDeparture(alone.timetable, date);
+      const expected = await everyDeparture(alone.timetable, date, times);
       expect(expected.length).toBeGreaterThan(10_000);
-      expect(await everyDeparture(both.timetable, date)).toEqual(expected);
+      expect(await everyDeparture(both.timetable, date, times)).toEqual(
+        expected,
+      );
     }
   });
 

@@ -36,6 +36,8 @@ export interface Ends<T> {
   last: T | undefined;
   /** The running day is an earlier one than the date's. */
   overnight: boolean;
+  /** Overnight, but past 05:00: the date's own first is a late one. */
+  byDay: boolean;
   /** `last` has left. */
   ended: boolean;
   /** Of the night that the moment lies in, or else the coming one. */
@@ -123,13 +125,14 @@ export function tonight<T extends Timed>(
   const overnight = day < today;
   const ended =
     typeof when === 'number' && !!last && last.at < startOfMinute(when);
-  const night = isNight(zone, when) ? today : today + 1;
+  const inNight = isNight(zone, when);
   return {
     day,
     first: ownOn(overnight || ended ? day + 1 : day)[0],
     last,
     overnight,
+    byDay: overnight && !inNight,
     ended,
-    allNight: runsAllNight(timetable, night, ownOn),
+    allNight: runsAllNight(timetable, inNight ? today : today + 1, ownOn),
   };
 }

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit/function/memoize';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { idsOn } from '../format/ids';
 import type { Mode } from '../format/modes';
 import { searchTerms } from '../format/search-keys';
@@ -54,7 +55,8 @@ export interface LineRef {
 
 export function lineRef(line: Line): LineRef {
   const { id, label, longName, agency, mode, signed } = line;
-  return { id, label, longName, agencyName: agency.name, mode, signed };
+  const names = { label, longName, agencyName: agency.name };
+  return { id, ...names, mode, ...(!isEqual(names, signed) && { signed }) };
 }
 
 /**

@@ -18,8 +18,6 @@ import type { ServiceDay } from '../time/zone';
 import { linkStations, type LinkedStation } from './branches';
 import type { LineDirection, LinePatterns } from './line-patterns';
 
-export { branchPaths, branchesOf } from './branches';
-
 export interface TripSummary {
   tripId: string;
   serviceDate: IsoDate;

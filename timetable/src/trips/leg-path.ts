@@ -7,8 +7,6 @@ import { shapeOf } from '../tables/shapes';
 import type { Timetable } from '../tables/timetable';
 import type { Leg } from './leg';
 
-export { legTo } from './leg';
-
 /**
  * A pattern's shape between the placed stops of some of its calls.
  * @param stops Where each of its calls is.

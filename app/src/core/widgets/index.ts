@@ -16,7 +16,13 @@ export {
   Section,
   useListFoot,
 } from './layout';
-export * from './line-chip';
+export {
+  LineChip,
+  LineChips,
+  LineMarker,
+  VEHICLE_ICONS,
+  markerRows,
+} from './line-chip';
 export { MODE_ICONS, ModeSwitch } from './mode-switch';
 export { NextDepartures } from './next-departures/next-departures';
 export { Note } from './note';
@@ -43,4 +49,4 @@ export { WaitText } from './wait-text';
 export { WorkBar } from './work-bar';
 export { List } from './list';
 export { Unanswered } from './unanswered';
-export * from './group-label';
+export { GroupLabel } from './group-label';

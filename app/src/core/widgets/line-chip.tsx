@@ -22,7 +22,6 @@ import {
 } from '@/core/theme';
 import type { Icon } from './icon';
 import { Inline } from './layout';
-import { RoundIcon } from './row';
 import { Text } from './text';
 
 export const VEHICLE_ICONS: Record<Vehicle, Icon> = {
@@ -35,14 +34,6 @@ export const VEHICLE_ICONS: Record<Vehicle, Icon> = {
   taxi: CarTaxiFront,
   plane: Plane,
 };
-
-/** A line's true vehicle, on its own colour. */
-export function LineIcon({ line }: { line: Line }): ReactNode {
-  const { fill, text } = lineColors(line);
-  return (
-    <RoundIcon icon={VEHICLE_ICONS[line.vehicle]} fill={fill} color={text} />
-  );
-}
 
 const LONGEST_ROW = 5;
 

@@ -1,3 +1,6 @@
-export * from './presentation/stop-positions';
-
 export { StationList } from './presentation/station-list';
+export {
+  StopPositions,
+  accessText,
+  stopPositions,
+} from './presentation/stop-positions';

@@ -1,5 +1,4 @@
 import {
-  isNight,
   stopSchedule,
   type StopCalls,
 } from '@offline-transit/timetable/queries';
@@ -44,11 +43,7 @@ export function NextDepartures({
     () => stopSchedule(stopCalls, now),
     [stopCalls, now],
   );
-  const { shown, more } = soonestGroups(schedule, {
-    night: isNight(format.zone, now),
-    most,
-    walkMin,
-  });
+  const { shown, more } = soonestGroups(schedule, { most, walkMin });
   const anyTooSoon = shown.some(({ times }) => times[0]?.tooSoon);
   return (
     <View style={styles.list}>

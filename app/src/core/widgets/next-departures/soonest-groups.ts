@@ -27,13 +27,12 @@ export interface NextOfGroup extends Pick<GroupSchedule, 'group' | 'ends'> {
  * It had its line and direction's last departure, and nothing runs on. By day,
  * yesterday's last is no news.
  */
-function closedTheLine({ ends }: GroupSchedule, night: boolean): boolean {
-  const { last, ended, overnight } = ends;
-  return ended && (night || !overnight) && !!last?.lastOfLine && !last.runsOn;
+function closedTheLine({ ends }: GroupSchedule): boolean {
+  const { last, ended, byDay } = ends;
+  return ended && !byDay && !!last?.lastOfLine && !last.runsOn;
 }
 
 interface Rider {
-  night: boolean;
   /** What leaves up to this instant is too soon. */
   arrival: Instant;
   /** What leaves before this instant is counted down. */
@@ -46,9 +45,9 @@ const nextAt = ({ times }: Pick<NextOfGroup, 'times'>): Instant =>
 /** Those of one line and direction that have something to say, soonest first. */
 function nextOfDirection(
   groups: readonly GroupSchedule[],
-  { night, arrival, horizon }: Rider,
+  { arrival, horizon }: Rider,
 ): NextOfGroup[] {
-  const closer = groups.find((each) => closedTheLine(each, night));
+  const closer = groups.find(closedTheLine);
   const all = groups.map(({ group, ends, departures }) => {
     const over = !!closer && ends.ended;
     const [next = over ? ends.first : undefined, ...later] = departures;
@@ -73,7 +72,7 @@ function nextOfDirection(
  */
 export function soonestGroups(
   { groups, from, coverage }: StopSchedule,
-  { night, most, walkMin }: { night: boolean; most: number; walkMin?: number },
+  { most, walkMin }: { most: number; walkMin?: number },
 ): { shown: NextOfGroup[]; more: number } {
   // `from` is the start of this minute, so the walk ends a little after this.
   const arrival = from + (walkMin ?? -Infinity) * MINUTE;
@@ -85,7 +84,7 @@ export function soonestGroups(
     ({ group }) => `${group.line.row} ${group.direction}`,
   );
   const ranked = Object.values(directions).flatMap((each) =>
-    nextOfDirection(each, { night, arrival, horizon }).map((next, place) => {
+    nextOfDirection(each, { arrival, horizon }).map((next, place) => {
       const at = nextAt(next);
       return { next, distant: at >= horizon, second: place > 0, at };
     }),

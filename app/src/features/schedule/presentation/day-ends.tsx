@@ -19,6 +19,18 @@ export function dayWords(
   ];
 }
 
+/** Tonight's last and the coming first, and by day the date's own last too. */
+export function tonightWords(
+  format: TimeFormatter,
+  view: DayView,
+  date: IsoDate,
+  marked?: boolean,
+): EndWords[] {
+  const night = nightWords(format, view.ends, date, marked);
+  if (!night[0] || !view.ends.byDay) return night;
+  return [...night, ...dayWords(format, view, date, marked).slice(1)];
+}
+
 /** Ends in a row, each grey once it has passed. It goes inside a `Text`. */
 export function EndList({
   words,
@@ -47,7 +59,7 @@ const unbroken = ({ at, text }: EndWords): EndWords => ({
 export function DayEnds({ schedule }: { schedule: StopSchedule }): ReactNode {
   const format = useTimeFormatter();
   const { ends, date, stopsAtNight } = schedule;
-  const night = nightWords(format, ends, date);
+  const night = tonightWords(format, schedule, date);
   const words = night[0] ? night : dayWords(format, schedule, date);
   if (!words[0] && !ends.allNight) return null;
   const variant = ends.allNight ? 'caption' : 'label';

@@ -5,7 +5,7 @@ import { hasLeft, useNow, useTimeFormatter, weekdayText } from '@/core/time';
 import { TimedText } from '@/core/widgets';
 import { endRemark, nightWords } from '@/core/wording';
 import type { GroupItem } from '../domain/schedule-items';
-import { EndList, dayWords } from './day-ends';
+import { EndList, dayWords, tonightWords } from './day-ends';
 import { RemarkList } from './remark-list';
 
 /**
@@ -24,7 +24,9 @@ export function GroupEnds({
   const { last, allNight } = schedule.ends;
   // Where all its times are approximate, the group has said so once.
   const marked = !shown[0] || shown.some(({ approximate }) => !approximate);
-  const night = nightWords(format, schedule.ends, date, marked);
+  const night = unfolded
+    ? nightWords(format, schedule.ends, date, marked)
+    : tonightWords(format, schedule, date, marked);
   const day = unfolded ? dayWords(format, schedule, date, marked) : [];
   const nightly = allNight || night.length > 0;
   if (nightly || unfolded) {
