@@ -40,7 +40,9 @@ test('one sync in December gives Saskatoon’s old times, and then its new', asy
     await page.clock.setSystemTime(`${date}T12:00:00-06:00`);
     await app.goOffline('/favorites');
     await button(/^Boychuk \/ Arnason/).click();
-    await expect(button(/^Line 18 to University/).first()).toContainText(time);
+    await expect(
+      page.getByRole('group', { name: /^Line 18 to University/ }).first(),
+    ).toHaveAccessibleName(new RegExp(`^[^,]+, (about )?${time}`));
     await expect(page.getByText(NOTE)).toHaveCount(notes);
     await expect(page.getByTestId('sync-line')).toHaveCount(0);
     await button('Back').click();

@@ -98,11 +98,11 @@ test.describe('where a sync gives every id another meaning', () => {
     await expect(button('Alder, 13:05, Your stop')).toBeVisible();
 
     await page.goBack();
-    await expect(page).toHaveURL('/schedule/B?mode=bus&line=Q');
+    await expect(page).toHaveURL('/schedule/B?mode=bus&line=Q&direction=0');
     await expect(button(/^Line 4 to Birch, 13:05/)).toBeVisible();
     await page.goBack();
     await expect(page.getByRole('heading', { name: 'Line 4' })).toBeVisible();
-    await expect(page.getByText('First trip · 13:05')).toBeVisible();
+    await expect(page.getByTestId('own-ends')).toContainText('First 13:05');
     await expect(page).toHaveURL('/line/Q');
   });
 });

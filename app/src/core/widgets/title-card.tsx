@@ -14,7 +14,7 @@ export function goBack(): void {
 }
 
 /** A long name takes a smaller size, so that it stays within two lines. */
-const LONG_TITLE = 16;
+const LONG_TITLE = 14;
 const SMALLER = 0.76;
 
 export interface TitleCardProps {
