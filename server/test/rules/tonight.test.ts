@@ -152,6 +152,19 @@ describe('all night', () => {
     expect(await allNight(trips, `${WEDNESDAY} 00:10`)).toBe(false);
   });
 
+  test.each([
+    ['runs on until morning', 5 * 60, true],
+    ['stops again', 3 * 60, false],
+  ])(
+    'where the next service day takes over and %s',
+    async (_, until, runsOn) => {
+      const trips = [...every(20, 140, until), out('25:40'), out('26:00')];
+      const rider = await riderOf({ trips });
+      const { ends } = await rider.schedule('A', `${WEDNESDAY} 00:20`);
+      expect(ends).toMatchObject({ allNight: false, last: { runsOn } });
+    },
+  );
+
   test('only the night that is running, or else coming, counts', async () => {
     const trips = [
       ...every(30, 360, 23 * 60),

@@ -60,14 +60,18 @@ export function isNight(zone: Zone, when: When): boolean {
   );
 }
 
-/** True where the night that begins a date has no gap of over an hour. */
+/**
+ * True where the night that begins a date has no gap of over an hour.
+ *
+ * @param since Looks only from this instant on.
+ */
 export function runsAllNight(
   timetable: Timetable,
   night: Day,
   timesOn: TimesOn<Timed>,
+  since: Instant = timetable.zone.midnight(night),
 ): boolean {
-  const { zone } = timetable;
-  const [from, until] = [zone.midnight(night), nightEnd(zone, night)];
+  const [from, until] = [startOfMinute(since), nightEnd(timetable.zone, night)];
   const times = [from, until];
   for (const { day } of serviceDaysTouching(timetable, from, until)) {
     for (const { at } of timesOn(day)) {
@@ -78,6 +82,21 @@ export function runsAllNight(
   return times
     .sort((a, b) => a - b)
     .every((at, i) => at - (times[i - 1] ?? at) <= LONGEST_NIGHT_GAP);
+}
+
+/**
+ * True where the next service day takes over from a day's last departure, with
+ * no gap of over an hour from there to the end of the night.
+ */
+export function handsOver(
+  timetable: Timetable,
+  day: Day,
+  timesOn: TimesOn<Timed>,
+): boolean {
+  const last = timesOn(day).at(-1);
+  const next = last && timesOn(day + 1).find(({ at }) => at > last.at);
+  if (!next || next.at - last.at > LONGEST_NIGHT_GAP) return false;
+  return runsAllNight(timetable, day + 1, timesOn, last.at);
 }
 
 /**

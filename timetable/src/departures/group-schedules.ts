@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import {
   dayOfWhen,
+  handsOver,
   isNight,
   nightEnd,
   runsAllNight,
@@ -20,7 +21,7 @@ import type { HeadsignGroup } from './via';
 const LATE_EVENING = 2 * HOUR;
 
 export interface ListedDeparture extends Departure {
-  /** On a `last` one: its line and direction runs on through that night. */
+  /** On a `last` one: its line and direction runs on to the end of that night. */
   runsOn?: boolean;
 }
 
@@ -84,13 +85,16 @@ export function directionSchedules(
 
   const directionOf = (groups: HeadsignGroup[]): DirectionSchedule => {
     const timesOn = ofDirection(groups[0]!);
-    const runsOn = memoize((each: Day) =>
+    const allNight = memoize((each: Day) =>
       runsAllNight(timetable, each + 1, timesOn),
     );
+    const runsOn = ({ serviceDate, lastOfLine }: Departure): boolean =>
+      allNight(dayOf(serviceDate)) ||
+      (lastOfLine && handsOver(timetable, dayOf(serviceDate), timesOn));
     const schedules = groups.map((group): GroupSchedule => {
       const ownOn = ofGroup(group);
       const own: ListedDeparture[] = listedBy[group.order] ?? [];
-      const until = runsOn(day) ? dawn : (own.at(-1)?.at ?? from);
+      const until = allNight(day) ? dawn : (own.at(-1)?.at ?? from);
       const onward = ownOn(day + 1).filter(
         ({ at }) => at >= from && at < until,
       );
@@ -102,7 +106,7 @@ export function directionSchedules(
       const dayBefore = inNight || ends.overnight ? ownOn(day - 1) : [];
       const nightBefore = dayBefore.filter(({ at }) => at >= evening);
       for (const each of [departures, serviceDay, dayBefore].flat()) {
-        if (each.last) each.runsOn = runsOn(dayOf(each.serviceDate));
+        if (each.last) each.runsOn = runsOn(each);
       }
       return { group, departures, serviceDay, nightBefore, ends };
     });

@@ -66,7 +66,7 @@ export function vehicleRemarks(
 
 /**
  * A short working is only the first or last to its own destination. A line
- * that runs all night has no last to warn of.
+ * that runs on until morning has no last to warn of.
  */
 export function endRemark(
   end: 'first' | 'last',

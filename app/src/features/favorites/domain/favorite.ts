@@ -16,7 +16,8 @@ type Subject<S, L> =
       kind: 'station';
       station: S;
       mode: Mode;
-      /** Stop Schedule's filter. */ line?: L;
+      /** Stop Schedule's filter. */
+      line?: L;
     }
   | { kind: 'line'; line: L }
   | { kind: 'route'; from: S; to: S; mode: Mode };
