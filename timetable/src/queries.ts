@@ -15,7 +15,12 @@ export { unusualDay, type UnusualDay } from './departures/unusual-day';
 export type { HeadsignGroup } from './departures/via';
 export { MODES, type Mode } from './format/modes';
 export { findLeg } from './journeys/find-leg';
-export { planJourneys, type Journey, type Leg } from './journeys/plan';
+export {
+  planJourneys,
+  type Journey,
+  type JourneyPlan,
+  type Leg,
+} from './journeys/plan';
 export * from './journeys/rematch';
 export { branchPaths, branchesOf } from './lines/branches';
 export * from './lines/find-line';

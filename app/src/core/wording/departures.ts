@@ -5,7 +5,7 @@ import type {
   ListedDeparture,
 } from '@offline-transit/timetable/queries';
 import { MINUTE } from '@offline-transit/timetable/time';
-import { destinationText, lineName } from './places';
+import { accessText, destinationText, lineName } from './places';
 import { t } from '@/core/strings';
 
 /** A word or two that marks a row, such as "Last". */
@@ -55,9 +55,10 @@ export function vehicleRemarks(
     const text = t(`schedule.tripName.${mode}`, { name: tripName });
     remarks.push({ text });
   }
-  if (wheelchair !== null) {
+  const access = accessText(wheelchair);
+  if (access) {
     remarks.push({
-      text: t(wheelchair ? 'common.wheelchair' : 'common.noWheelchair'),
+      text: access,
       brief: t(wheelchair ? 'schedule.accessible' : 'schedule.notAccessible'),
     });
   }

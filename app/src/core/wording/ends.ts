@@ -1,6 +1,6 @@
 import type { Ends } from '@offline-transit/timetable/queries';
 import type { Instant, IsoDate } from '@offline-transit/timetable/time';
-import { dotted, sentences, t } from '@/core/strings';
+import { dotted, t } from '@/core/strings';
 import type { TimeFormatter } from '@/core/time';
 import { about } from './departures';
 
@@ -63,14 +63,4 @@ export function nightWords(
     ),
     ...endWords(format, 'firstAt', first, date, marked),
   ];
-}
-
-/** "Last left at 00:18. First 05:03", once a day's service is over. */
-export function endedText(
-  format: TimeFormatter,
-  ends: Ends<End>,
-  date: IsoDate,
-): string | false {
-  const words = ends.ended ? nightWords(format, ends, date) : [];
-  return words.length > 0 && sentences(...words.map(({ text }) => text));
 }

@@ -76,3 +76,11 @@ export function sideText(stop: Stop): string | null {
 export function codeText({ code }: { code: string | null }): string | null {
   return code && t('common.stopCode', { code });
 }
+
+/** Of a stop or a vehicle. Unknown is nothing. */
+export function accessText(wheelchair: boolean | null): string | false {
+  return (
+    wheelchair !== null &&
+    t(wheelchair ? 'common.wheelchair' : 'common.noWheelchair')
+  );
+}

@@ -1,6 +1,2 @@
 export { StationList } from './presentation/station-list';
-export {
-  StopPositions,
-  accessText,
-  stopPositions,
-} from './presentation/stop-positions';
+export { StopPositions, stopPositions } from './presentation/stop-positions';

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { currentInstant } from '@/core/domain';
 import { links } from '@/core/links';
 import { TransitMap } from '@/core/map';
-import { lineName } from '@/core/wording';
+import { accessText, lineName } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, useColors } from '@/core/theme';
 import { Inline, LineChip, ScrollScreen, Section, Tap } from '@/core/widgets';
 import { Directions } from '@/features/nearest';
 import { NearbyPlaces } from '@/features/places';
 import type { LinkedStop } from '@/features/schedule';
-import { StopPositions, accessText, stopPositions } from '@/features/stations';
+import { StopPositions, stopPositions } from '@/features/stations';
 import { StationTitle, StopScreen } from '@/screens/parts/stop-screen';
 import { StationDepartures } from './station-departures';
 

@@ -1,6 +1,6 @@
 import type { Stop, Trip } from '@offline-transit/timetable/queries';
 import { t } from '@/core/strings';
-import { requestText } from '@/core/wording';
+import { accessText, requestText } from '@/core/wording';
 
 /** What limits getting on or off at a stop, beyond being an end of the trip. */
 export function restrictionText(
@@ -29,9 +29,8 @@ export function stopAccess(
   { wheelchair }: Stop,
 ): StopAccess {
   const alike = stopTimes.filter(({ stop }) => stop.wheelchair === wheelchair);
-  const key = wheelchair ? 'common.wheelchair' : 'common.noWheelchair';
   return {
-    text: wheelchair !== null && t(key),
+    text: accessText(wheelchair),
     count: alike.length,
     usual: alike.length > stopTimes.length / 2,
   };

@@ -1,5 +1,5 @@
 import type { StopSchedule } from '@offline-transit/timetable/queries';
-import { dotted, spoken, t } from '@/core/strings';
+import { dotted, sentences, spoken, t } from '@/core/strings';
 import {
   durationText,
   minutesBetween,
@@ -10,7 +10,6 @@ import {
 import {
   about,
   endRemark,
-  endedText,
   headwayText,
   nightWords,
   requestRemark,
@@ -45,12 +44,16 @@ function closedWords(
   { date }: StopSchedule,
   { group, ends }: NextOfGroup,
 ): GroupWords {
-  const [last, ...first] = nightWords(format, ends, date);
+  const words = nightWords(format, ends, date);
+  const [last, ...first] = words;
   return {
     times: first,
     lastLeft: last?.text,
     remarks: [],
-    sentence: spoken(spokenGroup(group), endedText(format, ends, date)),
+    sentence: spoken(
+      spokenGroup(group),
+      sentences(...words.map(({ text }) => text)),
+    ),
   };
 }
 

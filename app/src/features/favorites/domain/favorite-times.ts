@@ -4,6 +4,7 @@ import {
   onlyLine,
   planJourneys,
   stopsOf,
+  type JourneyPlan,
   type StopCalls,
   type Timetable,
 } from '@offline-transit/timetable/queries';
@@ -22,8 +23,6 @@ export async function favoriteCalls(
   const calls = await loadStopCalls(timetable, { station, stops }, mode);
   return line ? onlyLine(calls, line) : calls;
 }
-
-export type JourneyPlan = Awaited<ReturnType<typeof planJourneys>>;
 
 /** The journeys of a saved route. */
 export async function favoritePlan(

@@ -1,4 +1,7 @@
-import type { StopCalls } from '@offline-transit/timetable/queries';
+import type {
+  JourneyPlan,
+  StopCalls,
+} from '@offline-transit/timetable/queries';
 import { HOUR, type Instant } from '@offline-transit/timetable/time';
 import { useState } from 'react';
 import {
@@ -8,11 +11,7 @@ import {
 } from '@/core/database';
 import { hasLeft } from '@/core/time';
 import type { Favorite } from '../domain/favorite';
-import {
-  favoriteCalls,
-  favoritePlan,
-  type JourneyPlan,
-} from '../domain/favorite-times';
+import { favoriteCalls, favoritePlan } from '../domain/favorite-times';
 
 export function useFavoriteCalls({ ref }: Favorite): TimetableQuery<StopCalls> {
   return useTimetableQuery(['favorite calls', ref], (timetable) =>

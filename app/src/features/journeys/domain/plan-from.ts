@@ -3,6 +3,7 @@ import {
   planJourneys,
   stopSchedule,
   stopsOf,
+  type JourneyPlan,
   type Mode,
   type Station,
   type Timetable,
@@ -20,7 +21,7 @@ export async function planFrom(
   timetable: Timetable,
   ends: JourneyEnds,
   when: When,
-): ReturnType<typeof planJourneys> {
+): Promise<JourneyPlan> {
   if (typeof when === 'number') {
     return planJourneys(timetable, { ...ends, leavingAt: when });
   }

@@ -9,7 +9,7 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { codeText, sideText } from '@/core/wording';
+import { accessText, codeText, sideText } from '@/core/wording';
 import { dotted, t } from '@/core/strings';
 import { useColors } from '@/core/theme';
 import {
@@ -43,14 +43,6 @@ export function stopPositions(
     s.placed ? `${s.lat} ${s.lon} ${s.platform}` : `row ${s.row}`,
   );
   return Object.values(byPlace).map((stops, at) => ({ number: at + 1, stops }));
-}
-
-/** Unknown is nothing. */
-export function accessText(wheelchair: boolean | null): string | false {
-  return (
-    wheelchair !== null &&
-    t(wheelchair ? 'common.wheelchair' : 'common.noWheelchair')
-  );
 }
 
 /** What the position's stops say, where that is not what its station does. */
