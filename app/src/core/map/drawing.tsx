@@ -1,68 +1,17 @@
 import {
   projector,
-  svgPath,
   type PlacedLabel,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { Stroke } from '@offline-transit/timetable/queries';
-import { useMemo, type ReactNode } from 'react';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import Svg, { Circle, G } from 'react-native-svg';
 import { useColors } from '@/core/theme';
 import type { DrawnMapProps } from './map-props';
 import { Disc, Label, Stem } from './mark-shapes';
 import { RIDER_RADIUS, type Mark } from './marks';
-
-/** Drawn beyond each edge, so that a drag does not uncover bare ground. */
-export const OVERSCAN = 140;
-
-interface StrokesProps {
-  view: Viewport;
-  strokes: readonly Stroke[];
-  width: number;
-  color?: string;
-}
-
-/** One path for each colour, since a city's buses have thousands of strokes. */
-function Strokes({ view, strokes, width, color }: StrokesProps): ReactNode {
-  const { lat, lon } = view.center;
-  const { metresPerPixel, width: across, height } = view;
-  const outlines = useMemo(() => {
-    const project = projector({
-      center: { lat, lon },
-      metresPerPixel,
-      width: across,
-      height,
-    });
-    const edge = OVERSCAN + width;
-    const shown = {
-      x: -edge,
-      y: -edge,
-      width: across + 2 * edge,
-      height: height + 2 * edge,
-    };
-    const byColor = new Map<string, string>();
-    for (const { line, points } of strokes) {
-      if (points.length < 2) continue;
-      const fill = color ?? line.color;
-      byColor.set(
-        fill,
-        (byColor.get(fill) ?? '') + svgPath(points, project, shown),
-      );
-    }
-    return [...byColor];
-  }, [strokes, color, lat, lon, metresPerPixel, across, height, width]);
-  return outlines.map(([stroke, d]) => (
-    <Path
-      key={stroke}
-      d={d}
-      fill="none"
-      stroke={stroke}
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  ));
-}
+import { Strokes } from './strokes';
+import { OVERSCAN } from './views';
 
 export interface DrawingProps extends Pick<
   DrawnMapProps,

@@ -8,7 +8,7 @@ import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { Covered } from './covered';
-import { Drawing, OVERSCAN } from './drawing';
+import { Drawing } from './drawing';
 import { Land } from './land';
 import { BUTTONS } from './map-buttons';
 import type { DrawnMapProps } from './map-props';
@@ -18,7 +18,7 @@ import { AT_REST, type Pose } from './pose';
 import { SCALE_HEIGHT, ScaleBar } from './scale-bar';
 import { useFrame, useNetwork } from './use-network';
 import { useSize } from './use-size';
-import { fitted, posed } from './views';
+import { OVERSCAN, fitted, posed } from './views';
 
 const MOST_STATIONS = 300;
 const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };

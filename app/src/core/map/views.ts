@@ -11,6 +11,9 @@ import type { Pose } from './pose';
 import { SCALE_HEIGHT } from './scale-bar';
 import { NUMBERED_RADIUS } from './spread';
 
+/** Drawn beyond each edge, so that a drag does not uncover bare ground. */
+export const OVERSCAN = 140;
+
 const PADDING = 44;
 const CLOSEST_FIT_METRES_PER_PIXEL = 1.5;
 
