@@ -38,15 +38,15 @@ const walls = [
   ...layered('timetable/src', [
     ...['time', 'geo', 'format', 'contract', 'drawing', 'search', 'network'],
     ...['tables', 'calendar', 'trips', 'departures', 'lines', 'stations'],
-    'journeys',
+    ...['journeys', 'streets'],
   ]),
   ...layered('server/src', [
-    ...['config', 'gtfs', 'compile', 'release', 'editions', 'maps', 'alerts'],
-    ...['places', 'publish', 'sample', 'http', 'cli'],
+    ...['config', 'gtfs', 'compile', 'osm', 'streets', 'release', 'editions'],
+    ...['maps', 'alerts', 'places', 'publish', 'sample', 'http', 'cli'],
   ]),
   ...layered('app/src/core', [
     ...['domain', 'download', 'database', 'failures', 'settings', 'time'],
-    ...['wording', 'widgets', 'map', 'data'],
+    ...['location', 'wording', 'widgets', 'map', 'data'],
   ]),
   {
     target: './app/src/!(bootstrap)/**/*',
@@ -66,7 +66,7 @@ const SQL = {
 };
 
 /** The libraries that run on Hermes, in browsers and in Node alike. */
-const PORTABLE = 'es-toolkit/.+|zod/mini|rbush|neverthrow';
+const PORTABLE = 'es-toolkit/.+|zod/mini|rbush|flatqueue|neverthrow';
 
 const forbid = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
