@@ -47,7 +47,7 @@ test('offline, the drawn map takes its place and says why', async () => {
 test('only Android needs a key for its streets', async () => {
   await openStops({ hasMapsKey: false });
   expect(
-    screen.getByTestId(Platform.OS === 'android' ? 'drawn-map' : 'street-map'),
+    screen.getByTestId(Platform.OS === 'android' ? 'drawn-map' : 'online-map'),
   ).toBeTruthy();
 });
 
@@ -55,10 +55,10 @@ test('no map is drawn until the system says whether it is online', async () => {
   Constants.expoConfig!.extra = { hasMapsKey: true };
   await renderApp('/map');
   fireEvent.press(screen.getByText(/^(Street|Stop) map$/));
-  expect(screen.queryByTestId(/^(drawn|street)-map$/)).toBeNull();
+  expect(screen.queryByTestId(/^(drawn|online)-map$/)).toBeNull();
   await advance();
   await advance();
-  expect(screen.getByTestId('street-map')).toBeTruthy();
+  expect(screen.getByTestId('online-map')).toBeTruthy();
 });
 
 test('what comes on the street map goes after all that stays', async () => {

@@ -3,5 +3,5 @@ export { Land } from './land';
 export { MapLayout } from './map-layout';
 export { PanelHead } from './panel';
 export { PathMap, type PathStop } from './path-map';
-export { TransitMap, useStreets } from './transit-map';
+export { TransitMap, useOnlineMap } from './transit-map';
 export { ZoomableImage } from './zoomable-image';

@@ -12,6 +12,8 @@ export type MapPin = Point & {
   radius?: number;
   /** It shows, and then is named, only where earlier pins leave it room. */
   minor?: boolean;
+  /** It is larger than the rest, and is named first. */
+  chosen?: boolean;
   onPress?(): void;
 };
 
@@ -29,4 +31,5 @@ export interface MapProps {
 
 export interface DrawnMapProps extends MapProps {
   rider?: Point & { accuracyM: number | null };
+  walk?: { path: readonly Point[]; straight: boolean };
 }

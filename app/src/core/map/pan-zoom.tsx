@@ -1,7 +1,11 @@
 import type { Pixel, Size } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -42,7 +46,7 @@ export function PanZoom({
     onSettle?.(next);
   };
   const surface = useWheel(
-    (factor, focus) => pose.set(zoomed(pose.get(), factor, focus, limits)),
+    (factor, at) => pose.set(zoomed(pose.get(), factor, at, limits)),
     settle,
   );
 
@@ -53,10 +57,21 @@ export function PanZoom({
       pose.set(shifted(pose.get(), { x, y }, limits));
     })
     .onEnd(() => scheduleOnRN(settle));
+  // A pinch's own focus counts from the window in a browser, not from the view.
+  const focus = useSharedValue({ x: 0, y: 0 });
+  const follow = ({ allTouches: [a, b] }: GestureTouchEvent): void => {
+    'worklet';
+    if (!a || !b) return;
+    focus.set({
+      x: (a.x + b.x - size.width) / 2,
+      y: (a.y + b.y - size.height) / 2,
+    });
+  };
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      const focus = { x: focalX - size.width / 2, y: focalY - size.height / 2 };
-      pose.set(zoomed(pose.get(), scaleChange, focus, limits));
+    .onTouchesDown(follow)
+    .onTouchesMove(follow)
+    .onChange(({ scaleChange }) => {
+      pose.set(zoomed(pose.get(), scaleChange, focus.get(), limits));
     })
     .onEnd(() => scheduleOnRN(settle));
   const tap = Gesture.Tap()

@@ -5,10 +5,11 @@ import { Platform } from 'react-native';
 import { DrawnMap } from './drawn-map';
 import { Land } from './land';
 import type { MapProps } from './map-props';
-import { StreetMap } from './street-map';
+import { OnlineMap } from './online-map';
 
-/** Whether streets can be shown. Google's map crashes without its key. */
-export function useStreets(): 'shown' | 'offline' | 'unknown' | 'unsupported' {
+/** Whether the phone's own map can show. Google's crashes without its key. */
+export function useOnlineMap():
+  'shown' | 'offline' | 'unknown' | 'unsupported' {
   const { isConnected, isInternetReachable } = useNetworkState();
   if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasMapsKey) {
     return 'unsupported';
@@ -18,12 +19,12 @@ export function useStreets(): 'shown' | 'offline' | 'unknown' | 'unsupported' {
   return isConnected && isInternetReachable !== false ? 'shown' : 'offline';
 }
 
-/** The network over streets where they can be loaded, else on plain ground. */
+/** The network on the phone's own map where that can load, else drawn. */
 export function TransitMap(props: MapProps): ReactNode {
-  const streets = useStreets();
-  if (streets === 'unknown') return <Land style={props.style} />;
-  return streets === 'shown' ? (
-    <StreetMap {...props} />
+  const online = useOnlineMap();
+  if (online === 'unknown') return <Land style={props.style} />;
+  return online === 'shown' ? (
+    <OnlineMap {...props} />
   ) : (
     <DrawnMap {...props} />
   );

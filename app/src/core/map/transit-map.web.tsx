@@ -1,6 +1,6 @@
 // react-native-maps has no web build.
 export { DrawnMap as TransitMap } from './drawn-map';
 
-export function useStreets(): 'unsupported' {
+export function useOnlineMap(): 'unsupported' {
   return 'unsupported';
 }

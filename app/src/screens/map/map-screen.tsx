@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { links } from '@/core/links';
-import { TransitMap, useStreets } from '@/core/map';
+import { TransitMap, useOnlineMap } from '@/core/map';
 import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { Banner, Column, Ground, ScreenHead, Segments } from '@/core/widgets';
@@ -11,7 +11,7 @@ import { TabHeader } from '../parts/tab-header';
 /** Unlike other screens it has no column: the map takes the whole window. */
 export function MapScreen(): ReactNode {
   const mode = useMode();
-  const streets = useStreets();
+  const streets = useOnlineMap();
   const [kind, setKind] = useState<'system' | 'street'>('system');
   return (
     <Ground>

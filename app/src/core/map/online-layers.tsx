@@ -61,15 +61,15 @@ function PinMarker({
   );
 }
 
-export interface StreetLayersProps extends MapProps {
+export interface OnlineLayersProps extends MapProps {
   network: Network;
   /** Its scale is the map's; its centre need only be near. */
   view: Viewport;
   degreesPerPixel: number;
 }
 
-/** The lines, stations and pins that lie on the street map. */
-export function StreetLayers(props: StreetLayersProps): ReactNode {
+/** The lines, stations and pins that lie on the phone's own map. */
+export function OnlineLayers(props: OnlineLayersProps): ReactNode {
   const { network, view, degreesPerPixel, paths = [], onStationPress } = props;
   const styles = useStyles();
   const colors = useColors();

@@ -9,7 +9,7 @@ import { Covered } from './covered';
 import { Land } from './land';
 import { MapButtons } from './map-buttons';
 import type { MapProps } from './map-props';
-import { StreetLayers } from './street-layers';
+import { OnlineLayers } from './online-layers';
 import { useFrame, useNetwork } from './use-network';
 import { useSize } from './use-size';
 import { fitted } from './views';
@@ -31,7 +31,7 @@ const edgesOf = (region: Region): Bounds => ({
 });
 
 /** The phone's own map, with stops and lines from the schedule. */
-export function StreetMap(props: MapProps): ReactNode {
+export function OnlineMap(props: MapProps): ReactNode {
   const { mode, frame, paths = [], interactive = true, style } = props;
   const covered = use(Covered);
   const { bottom } = covered;
@@ -71,7 +71,7 @@ export function StreetMap(props: MapProps): ReactNode {
     (view.metresPerPixel * region.longitudeDelta) / home.longitudeDelta;
 
   return (
-    <Land testID="street-map" onLayout={onLayout} style={style}>
+    <Land testID="online-map" onLayout={onLayout} style={style}>
       <MapView
         ref={map}
         accessibilityLabel={t('common.map.label')}
@@ -90,7 +90,7 @@ export function StreetMap(props: MapProps): ReactNode {
           if (isGesture) setMoved(true);
         }}
       >
-        <StreetLayers
+        <OnlineLayers
           {...props}
           network={network}
           view={{ ...view, metresPerPixel }}
