@@ -1,5 +1,5 @@
 import { Dimensions, Linking, Platform } from 'react-native';
-import { deviceLocation } from '@/features/nearest/data/device-location';
+import { deviceLocation } from '@/core/data/device-location';
 import { phone, resetPhone } from '../nearest/fake-location';
 import { relaunch } from '../support/phone';
 

@@ -1,19 +1,18 @@
 import { findStops } from '@offline-transit/timetable/queries';
 import { handOff, linkOpener } from '@/features/nearest/domain/hand-off';
-import { locationSource } from '@/features/nearest/domain/location';
+import { locationSource } from '@/core/location/domain/location';
 import {
   askAccess,
+  riderFix,
+  sharedWatch,
   watchFix,
-} from '@/features/nearest/domain/location-workflows';
+} from '@/core/location/domain/location-workflows';
 import { openFeeds } from '../../../server/test/support/open';
 import { holder, log } from './fakes';
 
 describe('locating', () => {
-  const sensors = { fix: undefined, heading: undefined };
-  const watching = (name) => (hear) => {
-    sensors[name] = hear;
-    return () => (sensors[name] = undefined);
-  };
+  const gps = new Set();
+  const report = (fix) => gps.forEach((hear) => hear(fix));
   const at = (lat: number) => ({
     lat,
     lon: 0,
@@ -25,31 +24,48 @@ describe('locating', () => {
     jest.useFakeTimers();
     locationSource.set({
       askAccess: () => Promise.reject(new Error('No provider')),
-      watchFix: watching('fix'),
-      watchHeading: watching('heading'),
+      watchFix: (hear) => {
+        gps.add(hear);
+        return () => gps.delete(hear);
+      },
     });
   });
   afterEach(() => jest.useRealTimers());
 
   test('times out, still takes a late fix, and ignores jitter', () => {
-    const state = holder({ fix: null });
+    const state = holder({ latest: null });
     const stop = watchFix(state);
     jest.advanceTimersByTime(20_000);
-    expect(state.getState()).toEqual({ fix: null, timedOut: true });
-    [at(1), at(1.00004)].forEach(sensors.fix);
-    sensors.heading(93);
-    expect(state.getState()).toMatchObject({ fix: { lat: 1 }, heading: 95 });
+    expect(state.getState()).toEqual({ latest: null, timedOut: true });
+    const first = at(1);
+    [first, at(1.00004)].forEach(report);
+    expect(state.getState().latest).toBe(first);
+    jest.advanceTimersByTime(20_000);
+    report(at(1.00004));
+    expect(state.getState().latest).toEqual(at(1));
 
     stop();
-    expect(sensors).toEqual({});
-    expect(state.getState()).toMatchObject({ timedOut: false, heading: null });
+    expect(gps.size).toBe(0);
+    expect(state.getState().timedOut).toBe(false);
   });
 
-  test('forgets a fix that is half an hour old', () => {
-    const state = holder({ fix: at(1) });
+  test('gives no fix that is half an hour old, or no longer allowed', () => {
+    const state = { access: 'granted', latest: at(1) };
+    expect(riderFix(state)).toBe(state.latest);
+    expect(riderFix({ ...state, access: 'blocked' })).toBeNull();
     jest.advanceTimersByTime(30 * 60_000);
-    watchFix(state)();
-    expect(state.getState().fix).toBeNull();
+    expect(riderFix(state)).toBeNull();
+  });
+
+  test('runs one watch, until its last user leaves', () => {
+    const watch = sharedWatch(() => watchFix(holder({})));
+    const [one, other] = [watch.join(), watch.join()];
+    watch.restart();
+    one();
+    expect(gps.size).toBe(1);
+    other();
+    watch.restart();
+    expect(gps.size).toBe(0);
   });
 
   test('takes a system that cannot be asked as switched off, and logs why', async () => {

@@ -109,8 +109,9 @@ test('follows the rider, but not on jitter or under a finger', async () => {
   expect(firstWalk()).not.toBe(before);
 });
 
-test('runs the sensors only while the list is in view', async () => {
-  const watches = () => phone.positionWatches.size + phone.headingWatches.size;
+test('runs the sensors only for a screen in view', async () => {
+  const watches = () =>
+    phone.positionWatches.size + Math.sign(phone.headingWatches.size);
   const app = await tapNearest();
   await moveTo();
   expect(watches()).toBe(2);
@@ -120,6 +121,8 @@ test('runs the sensors only while the list is in view', async () => {
   expect(watches()).toBe(2);
   await press(/^Central.* walk/);
   expect(app.getPathname()).toBe('/station/central');
+  expect(phone.headingWatches.size).toBe(0);
+  await press('Schedule');
   expect(watches()).toBe(0);
 });
 

@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { links } from '@/core/links';
+import { locateRider } from '@/core/location';
 import { MapLayout } from '@/core/map';
 import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
@@ -41,7 +42,7 @@ export function StationsScreen(): ReactNode {
     Keyboard.dismiss();
     setText('');
     setNearestOn(true);
-    nearest.ask();
+    locateRider();
   };
   return (
     <MapLayout

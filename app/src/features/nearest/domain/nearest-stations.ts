@@ -9,6 +9,8 @@ import {
 } from '@offline-transit/timetable/queries';
 import type { Instant } from '@offline-transit/timetable/time';
 
+export const FAR_AWAY_M = 10_000;
+
 export interface NearestStations {
   mode: Mode;
   stations: (NearbyStation & { stopCalls: StopCalls })[];

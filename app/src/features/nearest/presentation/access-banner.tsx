@@ -1,9 +1,9 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
+import { locationSource } from '@/core/location';
 import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import { Banner, Button, Inline } from '@/core/widgets';
-import { locationSource } from '../domain/location';
 import type { Nearest } from './use-nearest';
 
 /** Absent in a browser, whose settings a page cannot open. */

@@ -1,14 +1,14 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHeading } from '@/core/location';
 import { useColors } from '@/core/theme';
 import { Text } from '@/core/widgets';
 import { compassText } from '@/core/wording';
-import { useLocationStore } from './use-location';
 
 /** An arrow that follows the compass, or a compass point without one. */
 export function Bearing({ bearing }: { bearing: number }): ReactNode {
-  const heading = useLocationStore((state) => state.heading);
+  const heading = useHeading();
   const colors = useColors();
   if (heading === null) {
     return (

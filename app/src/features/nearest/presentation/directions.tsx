@@ -2,16 +2,16 @@ import { closestTo, onlyPlaced } from '@offline-transit/timetable/geo';
 import type { Stop } from '@offline-transit/timetable/queries';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRider } from '@/core/location';
 import { t } from '@/core/strings';
 import { Banner, Button, Inline } from '@/core/widgets';
 import { copyCoordinates, useMapApp } from './map-app';
 import { MapAppSheet } from './map-app-sheet';
 import { TravelButton } from './travel-button';
-import { useLocationStore } from './use-location';
 
-/** Directions to the stop nearest to the rider's last fix, else the first. */
+/** Directions to the stop nearest to the rider, else the first. */
 export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
-  const fix = useLocationStore((state) => state.fix);
+  const fix = useRider();
   const app = useMapApp((state) => state.app);
   const [choosing, setChoosing] = useState(false);
   const placed = onlyPlaced(stops);

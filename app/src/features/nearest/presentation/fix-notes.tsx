@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
+import type { Access, Fix } from '@/core/location';
 import { distanceText } from '@/core/wording';
 import { t } from '@/core/strings';
 import { durationText, useNow } from '@/core/time';
 import { Banner } from '@/core/widgets';
-import {
-  FAR_AWAY_M,
-  OLD_FIX_MINUTES,
-  WEAK_ACCURACY_M,
-  type Access,
-  type Fix,
-} from '../domain/location';
+import { FAR_AWAY_M } from '../domain/nearest-stations';
 import { settingsAction } from './access-banner';
+
+/** From this age a fix is shown with a warning. */
+const OLD_FIX_MINUTES = 2;
+const WEAK_ACCURACY_M = 150;
 
 /** Each reason to doubt the list. */
 export function FixNotes({

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { links } from '@/core/links';
 import { DrawnMap, Land } from '@/core/map';
 import { TIME_FILLS, timeStep } from '@/core/theme';
-import { FAR_AWAY_M } from '../domain/location';
+import { FAR_AWAY_M } from '../domain/nearest-stations';
 import type { Nearest } from './use-nearest';
 
 /** The rider and the nearest stations, numbered as in the list. */

@@ -7,6 +7,7 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { locateRider } from '@/core/location';
 import { t } from '@/core/strings';
 import { radius, space } from '@/core/theme';
 import { useToday } from '@/core/time';
@@ -68,7 +69,7 @@ export function NearestPanel({
 }
 
 function Stations({
-  nearest: { access, fix, timedOut, query, ask },
+  nearest: { access, fix, timedOut, query },
   Advisory,
 }: StationsProps): ReactNode {
   const today = useToday();
@@ -80,7 +81,7 @@ function Stations({
         icon={LocateOff}
         title={t('nearest.fix.timedOut')}
         text={t('nearest.fix.timedOutHelp')}
-        actions={[{ label: t('common.retry'), onPress: ask }]}
+        actions={[{ label: t('common.retry'), onPress: locateRider }]}
       />
     );
   }

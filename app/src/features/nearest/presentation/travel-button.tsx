@@ -3,12 +3,12 @@ import Car from 'lucide-react-native/icons/car';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTimetable } from '@/core/database';
+import { currentFix } from '@/core/location';
 import { showNotice } from '@/core/notice';
 import { t } from '@/core/strings';
 import { Button, type ButtonProps } from '@/core/widgets';
 import { handOff, type Travel } from '../domain/hand-off';
 import { copyCoordinates, useMapApp } from './map-app';
-import { useLocationStore } from './use-location';
 
 /** Starts directions in the rider's map app, or says that none opened. */
 export function TravelButton({
@@ -18,7 +18,7 @@ export function TravelButton({
 }: ButtonProps & { stop: Stop; travel: Travel }): ReactNode {
   const timetable = useTimetable();
   async function start(): Promise<void> {
-    const from = useLocationStore.getState().fix ?? undefined;
+    const from = currentFix() ?? undefined;
     const { app } = useMapApp.getState();
     const opened = await handOff(timetable, stop, { app, travel, from });
     if (opened.isOk()) return;

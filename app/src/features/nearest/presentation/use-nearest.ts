@@ -2,13 +2,19 @@ import type { Mode } from '@offline-transit/timetable/queries';
 import { useState } from 'react';
 import { useTimetableQuery, type TimetableQuery } from '@/core/database';
 import { currentInstant } from '@/core/domain';
+import {
+  isAllowed,
+  isRefused,
+  useInView,
+  useLocation,
+  type Fix,
+  type RiderLocation,
+} from '@/core/location';
 import { useToday } from '@/core/time';
-import { isAllowed, isRefused, type Fix } from '../domain/location';
 import {
   nearestWithCalls,
   type NearestStations,
 } from '../domain/nearest-stations';
-import { useLocation, type RiderLocation } from './use-location';
 
 export interface Nearest extends RiderLocation {
   refused: boolean;
@@ -22,10 +28,11 @@ export interface Nearest extends RiderLocation {
 
 export function useNearest(mode: Mode, wanted: boolean): Nearest {
   const location = useLocation(wanted);
-  const { access, fix, watching } = location;
+  const { access, fix } = location;
+  const inView = useInView();
   const [held, setHeld] = useState<Fix | null>(null);
   // A touch that leaves the screen may never report its end.
-  if (held && !watching) setHeld(null);
+  if (held && !(wanted && inView)) setHeld(null);
   const from = wanted && (held ?? fix);
   const query = useTimetableQuery(
     ['nearest', from && [from.lat, from.lon], mode, useToday()],

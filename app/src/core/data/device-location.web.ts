@@ -2,7 +2,7 @@ import {
   FIX_TIMEOUT_MS,
   type Access,
   type DeviceLocation,
-} from '../domain/location';
+} from '@/core/location/domain/location';
 
 // Not expo-location: its web watch drops errors and accepts a fix of any age.
 const FRESH = { enableHighAccuracy: true, maximumAge: 10_000 };

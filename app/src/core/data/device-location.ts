@@ -9,7 +9,7 @@ import {
   type DeviceLocation,
   type Fix,
   type Unwatch,
-} from '../domain/location';
+} from '@/core/location/domain/location';
 
 /** What either platform gives while it cannot tell true north. */
 const NO_HEADING = -1;

@@ -29,12 +29,10 @@ export interface DeviceLocation {
 export const locationSource = adapterSlot<DeviceLocation>('location');
 
 export const FIX_TIMEOUT_MS = 20_000;
-/** From this age a fix is shown with a warning. */
-export const OLD_FIX_MINUTES = 2;
 /** Past this age a fix says nothing of where the rider is. */
 const USELESS_FIX_MS = 30 * 60_000;
-export const WEAK_ACCURACY_M = 150;
-export const FAR_AWAY_M = 10_000;
+/** For how long a fix that only confirms the shown one is no news. */
+const SAME_FIX_MS = 20_000;
 
 const JITTER_M = { least: 8, most: 40 };
 
@@ -46,7 +44,7 @@ export function isRefused(access: Access): boolean {
   return access === 'denied' || access === 'blocked';
 }
 
-const isUsable = (fix: Fix | null): fix is Fix =>
+export const isUsable = (fix: Fix | null): fix is Fix =>
   !!fix && Date.now() - fix.takenMs < USELESS_FIX_MS;
 
 /** The newer usable fix, kept at the shown place where the move is only jitter. */
@@ -56,7 +54,10 @@ export function steadied(shown: Fix | null, next: Fix | null): Fix | null {
   if (next.takenMs < shown.takenMs && shown.takenMs <= Date.now()) return shown;
   const { least, most } = JITTER_M;
   const jitter = Math.min(most, Math.max(least, (next.accuracyM ?? 0) / 2));
-  return metresBetween(shown, next) < jitter
-    ? { ...next, lat: shown.lat, lon: shown.lon }
-    : next;
+  if (metresBetween(shown, next) >= jitter) return next;
+  // The same object spares every map a redraw while the rider stands still.
+  const same =
+    Math.abs(next.takenMs - shown.takenMs) < SAME_FIX_MS &&
+    Math.abs((next.accuracyM ?? 0) - (shown.accuracyM ?? 0)) < least;
+  return same ? shown : { ...next, lat: shown.lat, lon: shown.lon };
 }
