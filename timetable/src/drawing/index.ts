@@ -1,10 +1,12 @@
 // What the app and the system maps share of drawing a map.
 export {
+  LEADING,
   Obstacles,
   boxAround,
   labelBoxes,
   placeLabels,
   textWidth,
+  wrapped,
   type LabelRequest,
   type PlacedLabel,
 } from './labels';

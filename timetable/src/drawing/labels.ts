@@ -30,6 +30,25 @@ export function textWidth(text: string, fontSize: number): number {
   return ems * fontSize;
 }
 
+/** In font sizes, from one line of a label to the next. */
+export const LEADING = 1.3;
+
+/** Breaks a name that is wider than `most` into lines of about one length. */
+export function wrapped(text: string, fontSize: number, most: number): string {
+  const count = Math.ceil(textWidth(text, fontSize) / most);
+  if (count <= 1) return text;
+  const aim = text.length / count;
+  const lines = [''];
+  // Scripts without spaces break after any sign.
+  for (const word of text.match(/[^ /\u2e80-\uffff-]*(?:[ /-]+|.|$)/gu)!) {
+    const line = lines.at(-1)!;
+    const full = line && line.length + word.length / 2 > aim;
+    if (full && word && lines.length < count) lines.push(word);
+    else lines[lines.length - 1] = line + word;
+  }
+  return lines.map((line) => line.trim()).join('\n');
+}
+
 function extentOf({ x, y, width, height }: Box): BBox {
   return { minX: x, minY: y, maxX: x + width, maxY: y + height };
 }
@@ -62,7 +81,9 @@ export function labelBoxes(
   fontSize: number,
   frame: Box,
 ): LabelBox[] {
-  const [width, height] = [textWidth(text, fontSize), fontSize * 1.3];
+  const lines = text.split('\n');
+  const width = Math.max(...lines.map((line) => textWidth(line, fontSize)));
+  const height = lines.length * fontSize * LEADING;
   const box = (
     anchor: LabelBox['anchor'],
     anchorX: number,
