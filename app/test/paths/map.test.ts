@@ -31,7 +31,7 @@ async function open(url: string, width = 390) {
 }
 
 async function drawn() {
-  await screen.findByTestId('street-map');
+  await screen.findByTestId('online-map');
   fireEvent(screen.getByLabelText('Map of lines and stations'), 'mapReady');
   await advance();
   const props = (type: typeof Marker | typeof Polyline) =>
