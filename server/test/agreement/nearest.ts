@@ -27,9 +27,7 @@ export async function expectSameNearest(
       .map(({ key, stops }) => ({
         key,
         stops: stops.filter(
-          (stop) =>
-            stop.placed &&
-            network.linesAt(stop).some((line) => line.mode === mode),
+          (stop) => stop.placed && network.hasDepartures(stop, mode),
         ),
       }))
       .filter(({ stops }) => stops.length > 0);

@@ -147,9 +147,9 @@ test('a stop of one edition is nearest only while that runs', async () => {
     const found = await nearestStations(after, ORIGIN, 'bus', { at });
     return found.map(({ station }) => station.name).join();
   };
-  expect(await nearest('03-31T23:59')).toBe('Old,B');
-  expect(await nearest('04-01T00:05')).toBe('Old,New,B');
-  expect(await nearest('04-01T00:21')).toBe('New,B');
+  expect(await nearest('03-31T23:59')).toBe('Old');
+  expect(await nearest('04-01T00:05')).toBe('Old,New');
+  expect(await nearest('04-01T00:21')).toBe('New');
 });
 
 test("each edition's stop headsigns are judged alone", async () => {

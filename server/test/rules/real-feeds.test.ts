@@ -90,6 +90,12 @@ describeShared('Montpellier', () => {
     ]);
     expect([found[0].distanceM, found[4].distanceM]).toEqual([24, 362]);
   });
+
+  test('a bus terminus is measured to the pole with departures', async () => {
+    const from = { lat: 43.6345, lon: 3.922 };
+    const [first] = await nearestStations(rider.timetable, from, 'bus');
+    expect(first.distanceM).toBe(133);
+  });
 });
 
 describeShared('other real feeds', () => {

@@ -43,7 +43,14 @@ export interface Stop extends Placeable {
   servedFrom: Instant;
   servedUntil: Instant;
   modes: Mode[];
+  /** Those of `modes` in which it has departures. */
+  boardingModes: Mode[];
   wheelchair: boolean | null;
+}
+
+/** The stops that have departures in a mode. */
+export function boardingStops(stops: readonly Stop[], mode: Mode): Stop[] {
+  return stops.filter((stop) => stop.boardingModes.includes(mode));
 }
 
 /** A station with some or all of its stops. */

@@ -7,22 +7,30 @@ import {
   walkMinutes,
   type Point,
 } from '../geo/distance';
-import type { StationStops, Stop } from '../network/station';
-import { entrancesOf, stopsNear } from '../tables/stops';
+import {
+  boardingStops,
+  type Station,
+  type StationStops,
+  type Stop,
+} from '../network/station';
+import { entrancesOf, stopsNear, type StopsNear } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
-import type { Instant } from '../time/dates';
 
 const NEAREST_COUNT = 5;
 
 /** A few more than are wanted let haversine settle SQLite's ties. */
 const SPARE_CANDIDATES = 3;
 
-/** In town the five lie within this, so the rest of a metro goes unranked. */
-const USUAL_REACH_M = 1500;
+/** Ever wider searches. In town the first does, and the rest goes unranked. */
+const REACHES = [
+  { metres: 1500, among: 100 },
+  { metres: Math.PI * EARTH_RADIUS_M, among: 100 },
+  { metres: Math.PI * EARTH_RADIUS_M, among: -1 },
+];
 
 /** A station with its stops of one mode, as seen from a position. */
 export interface NearbyStation extends StationStops {
-  /** The one that was measured. */
+  /** The one that was measured: the nearest with departures. */
   stop: Stop;
   /** Whole metres, in a straight line. */
   distanceM: number;
@@ -31,55 +39,81 @@ export interface NearbyStation extends StationStops {
   bearing: number;
 }
 
-function measured(from: Point, stops: Stop[]): NearbyStation {
-  const stop = closestTo(from, stops)!;
-  const metres = metresBetween(from, stop);
-  return {
-    station: stop.station,
-    stops,
-    stop,
-    distanceM: Math.round(metres),
-    walkMin: walkMinutes(metres),
-    bearing: bearingBetween(from, stop),
-  };
+/** The stops' stations by their nearest `counted` stop, nearest first. */
+function measured(
+  from: Point,
+  stops: Stop[],
+  counted: Stop[],
+  count: number,
+): NearbyStation[] {
+  const seen = new Set<Station>();
+  return counted
+    .map((stop) => ({ stop, metres: metresBetween(from, stop) }))
+    .sort((a, b) => a.metres - b.metres)
+    .filter(({ stop }) => !seen.has(stop.station) && seen.add(stop.station))
+    .slice(0, count)
+    .map(({ stop, metres }) => ({
+      station: stop.station,
+      stops: stops.filter(({ station }) => station === stop.station),
+      stop,
+      distanceM: Math.round(metres),
+      walkMin: walkMinutes(metres),
+      bearing: bearingBetween(from, stop),
+    }));
 }
 
 /**
- * The nearest stations of a mode, however far, nearest first. With `at`, only
- * stops that are served by then, and still are, count.
+ * The nearest stations with departures in a mode, however far, nearest first.
+ * With `at`, only stops that are served by then, and still are, count.
  */
 export async function nearestStations(
   timetable: Timetable,
   from: Point,
   mode: Mode,
-  { count = NEAREST_COUNT, at }: { count?: number; at?: Instant } = {},
+  {
+    count = NEAREST_COUNT,
+    at,
+    arrivals,
+  }: Partial<Pick<StopsNear, 'count' | 'at' | 'arrivals'>> = {},
 ): Promise<NearbyStation[]> {
-  const within = async (metres: number): Promise<NearbyStation[]> => {
-    const wanted = count + SPARE_CANDIDATES;
-    const stops = await stopsNear(timetable, from, mode, wanted, metres, at);
-    return [...new Set(stops.map((stop) => stop.station))]
-      .map((station) => stops.filter((stop) => stop.station === station))
-      .map((own) => measured(from, own))
-      .sort((a, b) => metresBetween(from, a.stop) - metresBetween(from, b.stop))
-      .slice(0, count);
-  };
-  const near = await within(USUAL_REACH_M);
-  const last = near[count - 1];
-  return last && last.distanceM < USUAL_REACH_M
-    ? near
-    : within(Math.PI * EARTH_RADIUS_M);
+  const wanted = { from, mode, at, arrivals, count: count + SPARE_CANDIDATES };
+  let near: NearbyStation[] = [];
+  for (const reach of REACHES) {
+    const stops = await stopsNear(timetable, { ...wanted, ...reach });
+    near = measured(
+      from,
+      stops,
+      arrivals ? stops : boardingStops(stops, mode),
+      count,
+    );
+    if ((near[count - 1]?.distanceM ?? Infinity) < reach.metres) break;
+  }
+  return near;
 }
 
 /**
- * Where to send a rider on foot: the entrance to this stop's station that is
- * nearest to `from`, or the stop itself where the feed has none.
+ * Where a walk to a stop may end: for rail at its station's entrances, where the
+ * feed has them, and otherwise at the stop itself.
+ *
+ * @param mode The rider's, which decides at a stop of both.
  */
+export async function walkingTargets(
+  timetable: Timetable,
+  stop: Stop,
+  mode: Mode = 'rail',
+): Promise<Point[]> {
+  const byRail = mode === 'rail' && stop.modes.includes(mode);
+  const entrances = byRail ? await entrancesOf(timetable, stop) : [];
+  const targets: Point[] = entrances[0] ? entrances : [stop];
+  return targets.map(({ lat, lon }) => ({ lat, lon }));
+}
+
+/** The one of `walkingTargets` that is nearest to `from`. */
 export async function walkingTarget(
   timetable: Timetable,
   stop: Stop,
   from: Point = stop,
+  mode?: Mode,
 ): Promise<Point> {
-  const entrances = await entrancesOf(timetable, stop);
-  const { lat, lon } = closestTo(from, entrances) ?? stop;
-  return { lat, lon };
+  return closestTo(from, await walkingTargets(timetable, stop, mode))!;
 }

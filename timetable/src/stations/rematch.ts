@@ -70,9 +70,8 @@ export async function rematchStation(
   if (inPlace && hasName(ref, [inPlace])) return inPlace;
 
   // Renumbering can hand the id to a neighbour, so name and code go first.
-  const near = (
-    await nearestStations(timetable, ref, mode, { count: CANDIDATES })
-  )
+  const candidates = { count: CANDIDATES, arrivals: true };
+  const near = (await nearestStations(timetable, ref, mode, candidates))
     .filter(({ distanceM }) => distanceM <= SAME_PLACE_M)
     .map(({ station, stops }) => ({ station, labels: [station, ...stops] }));
   const byName = near.find(({ labels }) => hasName(ref, labels));

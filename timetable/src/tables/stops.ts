@@ -4,9 +4,12 @@ import { wheelchairOf, type EntranceRow, type StopRow } from '../format/rows';
 import { METRES_PER_DEGREE, spherePoint, type Point } from '../geo/distance';
 import type { Station, Stop } from '../network/station';
 import type { Instant } from '../time/dates';
+import { boardingSql } from './boarding';
 import { joined, oneOf, where, type Condition } from './sql';
 import { inLanguageSql, modesOf, stationsByRow } from './stations';
 import type { Timetable } from './timetable';
+
+type SelectedStop = StopRow & { shown: string | null; boardingModes: number };
 
 /** @param known Their station, where the caller has it. */
 async function selectStops(
@@ -15,9 +18,10 @@ async function selectStops(
   known?: Station,
 ): Promise<Stop[]> {
   const { feeds } = timetable.header;
-  const rows = await timetable.sql.all<StopRow & { shown: string | null }>(
+  const rows = await timetable.sql.all<SelectedStop>(
     `SELECT id, station, modes, feed, sourceId, parentId, name, code, platform,
        heading, lat, lon, wheelchair, placed, servedFrom, servedUntil,
+       ${boardingSql(timetable).bits} AS boardingModes,
        ${inLanguageSql(timetable, 'stopTranslations', 'name')} AS shown
      FROM stop WHERE ${sql}`,
     params,
@@ -42,6 +46,7 @@ async function selectStops(
       servedFrom: row.servedFrom ?? -Infinity,
       servedUntil: row.servedUntil ?? Infinity,
       modes: modesOf(row.modes),
+      boardingModes: modesOf(row.boardingModes),
       wheelchair: wheelchairOf(row.wheelchair),
     };
   });
@@ -74,17 +79,26 @@ export async function stopsByRow(
   return new Map(stops.map((stop) => [stop.row, stop]));
 }
 
+export interface StopsNear {
+  from: Point;
+  mode: Mode;
+  count: number;
+  /** How far north and south to look. */
+  metres: number;
+  /** How many of the nearest stops to look among; -1 for all. */
+  among: number;
+  at?: Instant;
+  /** Measures to stops without departures too. */
+  arrivals?: boolean;
+}
+
 /**
- * A mode's stops at the `count` nearest stations, of those that lie within so
- * many metres north or south. SQLite ranks them to within millimetres.
+ * A mode's stops at the `count` stations that have the nearest stops with
+ * departures. SQLite ranks them to within millimetres.
  */
 export function stopsNear(
   timetable: Timetable,
-  from: Point,
-  mode: Mode,
-  count: number,
-  metres: number,
-  at: Instant | undefined,
+  { from, mode, count, metres, among, at, arrivals }: StopsNear,
 ): Promise<Stop[]> {
   const degrees = metres / METRES_PER_DEGREE;
   const band = [from.lat - degrees, from.lat + degrees];
@@ -93,15 +107,17 @@ export function stopsNear(
     where('placed AND modes & ?', MODE_BITS[mode]),
     servedAt(at),
   ]);
-  // The `+ 0.0` keeps the squares from overflowing as integers, and
-  // `+station` keeps SQLite from walking an index where a scan is quicker.
+  // The `+ 0.0` keeps the squares from overflowing as integers. The inner LIMIT
+  // keeps the ranking apart, so calls are read only until there are enough.
   const sql = `${usable.sql} AND station IN (
-       SELECT station FROM stop WHERE lat BETWEEN ? AND ? AND ${usable.sql}
-       GROUP BY +station
-       ORDER BY min((x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
-         + (z - ? + 0.0) * (z - ?)), station
-       LIMIT ?)`;
-  const ranking = [x, x, y, y, z, z, count];
+       SELECT DISTINCT station FROM (
+         SELECT id, station, modes FROM stop
+         WHERE lat BETWEEN ? AND ? AND ${usable.sql}
+         ORDER BY (x - ? + 0.0) * (x - ?) + (y - ? + 0.0) * (y - ?)
+           + (z - ? + 0.0) * (z - ?), station
+         LIMIT ?) AS stop
+       WHERE ${arrivals ? 1 : boardingSql(timetable)[mode]} LIMIT ?)`;
+  const ranking = [x, x, y, y, z, z, among, count];
   const params = [...usable.params, ...band, ...usable.params, ...ranking];
   return selectStops(timetable, { sql, params });
 }

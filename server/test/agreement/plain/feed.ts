@@ -13,6 +13,8 @@ export interface PlainPattern {
   /** Empty where the feed gives none. */
   directionId: string;
   stops: PlainStop[];
+  /** Those at which any of its trips picks up. */
+  pickupIds: Set<string>;
   tripCount: number;
 }
 
@@ -79,7 +81,7 @@ export function readFeed({ path, prefix, through }: FeedSource) {
       (row) =>
         lines.has(row.route_id) && calendar.serviceIds.has(row.service_id),
     );
-    const { stopIds = [], rows } = stopTimes.get(id) ?? {};
+    const { stopIds = [], noPickup = [], rows } = stopTimes.get(id) ?? {};
     const called = stopIds.flatMap((stopId) => stops.get(stopId) ?? []);
     const leaves = stopIds.slice(0, -1).some((stopId) => stops.has(stopId));
     if (listings.length === 0 || !leaves) continue;
@@ -88,9 +90,18 @@ export function readFeed({ path, prefix, through }: FeedSource) {
     const directionId = listings[0].direction_id ?? '';
     const key = [line.key, directionId, ...stopIds].join('\n');
     if (!patterns.has(key)) {
-      patterns.set(key, { line, directionId, stops: called, tripCount: 0 });
+      patterns.set(key, {
+        line,
+        directionId,
+        stops: called,
+        pickupIds: new Set(),
+        tripCount: 0,
+      });
     }
     const pattern = patterns.get(key)!;
+    stopIds.slice(0, -1).forEach((stopId, i) => {
+      if (!noPickup.includes(i)) pattern.pickupIds.add(prefix + stopId);
+    });
     const calls = rows && callsOf(rows, stops);
     const runs = runsOf(calls?.[0].departure ?? 0, frequencies.get(id));
     pattern.tripCount += runs.length * listings.length;

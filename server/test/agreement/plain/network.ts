@@ -49,6 +49,14 @@ export class PlainNetwork {
     return this.patternsByStop.get(stop)!.map(({ pattern }) => pattern.line);
   }
 
+  hasDepartures(stop: PlainStop, mode: string) {
+    return this.patternsByStop
+      .get(stop)!
+      .some(
+        ({ pattern: p }) => p.line.mode === mode && p.pickupIds.has(stop.id),
+      );
+  }
+
   /** The same list for all patterns that are settled against one another. */
   numberingsOf(pattern: PlainPattern) {
     return this.numberings.get(pattern)!;

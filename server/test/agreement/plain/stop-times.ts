@@ -4,11 +4,17 @@ import { parseRows, readRows, readText, type Row } from './tables';
 export interface StopTimes {
   /** The stops that a trip calls at, in order. */
   stopIds: string[];
+  /** The positions among them at which the feed forbids each. */
+  noPickup: number[];
+  noDropOff: number[];
   /** Absent for a trip that the sample leaves out. */
   rows?: Row[];
 }
 
 const isTimed = (row: Row) => row.arrival_time || row.departure_time;
+
+const forbidding = (types: (string | undefined)[]) =>
+  [...types.keys()].filter((i) => types[i] === '1');
 
 /** One trip's rows in order, which are none unless both fixed ends have a time. */
 function stopTimesOf(ordered: Row[]): StopTimes {
@@ -30,9 +36,14 @@ function stopTimesOf(ordered: Row[]): StopTimes {
     };
   });
   const fixed = rows.filter((row) => row.stop_id);
-  return fixed.length > 0 && isTimed(fixed[0]) && isTimed(fixed.at(-1)!)
-    ? { stopIds: rows.map((row) => row.stop_id), rows }
-    : { stopIds: [] };
+  const timed = fixed.length > 0 && isTimed(fixed[0]) && isTimed(fixed.at(-1)!);
+  const kept = timed ? rows : [];
+  return {
+    stopIds: kept.map((row) => row.stop_id),
+    noPickup: forbidding(kept.map((row) => row.pickup_type)),
+    noDropOff: forbidding(kept.map((row) => row.drop_off_type)),
+    rows: kept,
+  };
 }
 
 function readWhole(feed: string) {
@@ -51,11 +62,14 @@ function readSample(feed: string, through: Set<string>) {
   if (text.includes('"')) throw new Error('Quoted cells need a full reading');
   const [header, ...lines] = text.trim().split(/\r?\n/);
   const columns = header.split(',');
-  const [tripIdOf, stopIdOf, sequenceOf] = [
+  const [tripIdOf, stopIdOf, sequenceOf, pickupOf, dropOffOf] = [
     'trip_id',
     'stop_id',
     'stop_sequence',
+    'pickup_type',
+    'drop_off_type',
   ].map((name) => {
+    if (!columns.includes(name)) return () => '';
     const cell = new RegExp(`^(?:[^,]*,){${columns.indexOf(name)}}([^,]*)`);
     return (line: string) => cell.exec(line)![1].trim();
   });
@@ -65,12 +79,14 @@ function readSample(feed: string, through: Set<string>) {
         .map((line) => ({ line, sequence: +sequenceOf(line) }))
         .sort((a, b) => a.sequence - b.sequence)
         .map(({ line }) => line);
-      const stopIds = ordered
-        .map(stopIdOf)
-        .filter((stopId, i, all) => stopId !== all[i - 1]);
-      return stopIds.some((stopId) => through.has(stopId))
-        ? [id, stopTimesOf(parseRows([header, ...ordered].join('\n')))]
-        : [id, { stopIds }];
+      const stopIds = ordered.map(stopIdOf);
+      const repeats = stopIds.some((stopId, i) => stopId === stopIds[i - 1]);
+      if (repeats || stopIds.some((stopId) => through.has(stopId))) {
+        return [id, stopTimesOf(parseRows([header, ...ordered].join('\n')))];
+      }
+      const noPickup = forbidding(ordered.map(pickupOf));
+      const noDropOff = forbidding(ordered.map(dropOffOf));
+      return [id, { stopIds, noPickup, noDropOff }];
     }),
   );
 }
