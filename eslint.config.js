@@ -131,7 +131,11 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['timetable/src/tables/*', 'app/src/core/database/*'],
+    files: [
+      'timetable/src/tables/*',
+      'timetable/src/streets/street-file.ts',
+      'app/src/core/database/*',
+    ],
     rules: { 'no-restricted-syntax': ['error', LINK_PARAMS] },
   },
   {

@@ -1,0 +1,7 @@
+// The street file: its format, what a view draws of it, and walks along it.
+export * from './format';
+export * from './grid';
+export { LineWriter } from './lines';
+export { openStreets, type Streets } from './street-file';
+export { streetTiles, type StreetTile } from './street-tiles';
+export { MAX_WALK_M, walkBetween, walkToStop, type Walk } from './walk';
