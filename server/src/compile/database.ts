@@ -7,22 +7,45 @@ import Database from 'better-sqlite3';
 
 const PAGE_SIZE = 4096;
 
-type Table = keyof typeof TABLES;
+interface Layout<Table extends string> {
+  version: number;
+  pageSize: number;
+  /** Each table's columns. */
+  tables: Record<Table, string>;
+  indexes?: string;
+}
 
 /** The bytes of a schedule file that holds these rows, by table. */
-export function databaseOf(tables: Record<Table, object[]>): Buffer {
+export function databaseOf(
+  rows: Record<keyof typeof TABLES, object[]>,
+): Buffer {
+  return sqliteBytes(
+    {
+      version: FORMAT_VERSION,
+      pageSize: PAGE_SIZE,
+      tables: TABLES,
+      indexes: INDEXES,
+    },
+    rows,
+  );
+}
+
+export function sqliteBytes<Table extends string>(
+  { version, pageSize, tables, indexes = '' }: Layout<Table>,
+  rows: Record<Table, object[]>,
+): Buffer {
   const db = new Database(':memory:');
   try {
-    db.pragma(`page_size = ${PAGE_SIZE}`);
-    db.pragma(`user_version = ${FORMAT_VERSION}`);
-    for (const [table, columns] of Object.entries(TABLES)) {
+    db.pragma(`page_size = ${pageSize}`);
+    db.pragma(`user_version = ${version}`);
+    for (const [table, columns] of Object.entries(tables)) {
       db.exec(`CREATE TABLE ${table} (${columns})`);
     }
     db.transaction(() => {
-      for (const table of Object.keys(TABLES) as Table[])
-        insert(db, table, tables[table]);
+      for (const table of Object.keys(tables) as Table[])
+        insert(db, table, rows[table]);
     })();
-    db.exec(INDEXES);
+    db.exec(indexes);
     db.exec('VACUUM');
     return db.serialize();
   } finally {

@@ -38,7 +38,7 @@ export interface TileRow {
 export const AREA_KINDS = ['park', 'water'] as const;
 export type AreaKind = (typeof AREA_KINDS)[number];
 
-export const WAY_KINDS = [
+const STORED_KINDS = [
   'river',
   'motorway',
   'major',
@@ -47,10 +47,14 @@ export const WAY_KINDS = [
   'service',
   'path',
   'steps',
+  'sidewalk',
 ] as const;
-export type WayKind = (typeof WAY_KINDS)[number];
+export type StoredKind = (typeof STORED_KINDS)[number];
 
-const TUNNEL = WAY_KINDS.length;
+/** Sidewalks, crossings, platforms and corridors are walked, but not drawn. */
+export type WayKind = Exclude<StoredKind, 'sidewalk'>;
+
+const TUNNEL = STORED_KINDS.length;
 const FOOT_NETWORK = 2 * TUNNEL;
 
 /**
@@ -58,13 +62,16 @@ const FOOT_NETWORK = 2 * TUNNEL;
  *   each other, and 0 for a way that no walk uses.
  */
 export const wayStyle = (
-  kind: WayKind,
+  kind: StoredKind,
   tunnel: boolean,
   footNetwork: number,
 ): number =>
-  WAY_KINDS.indexOf(kind) + (tunnel ? TUNNEL : 0) + footNetwork * FOOT_NETWORK;
+  STORED_KINDS.indexOf(kind) +
+  (tunnel ? TUNNEL : 0) +
+  footNetwork * FOOT_NETWORK;
 
-export const kindOf = (style: number): WayKind => WAY_KINDS[style % TUNNEL]!;
+export const kindOf = (style: number): StoredKind =>
+  STORED_KINDS[style % TUNNEL]!;
 
 export const isTunnel = (style: number): boolean =>
   style % FOOT_NETWORK >= TUNNEL;

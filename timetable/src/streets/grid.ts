@@ -1,4 +1,4 @@
-import type { Pixel } from '../drawing/plane';
+import type { Pixel, Size } from '../drawing/plane';
 import {
   METRES_PER_DEGREE,
   RADIANS,
@@ -68,6 +68,9 @@ export function pointOf(grid: Grid, { x, y }: Pixel): Point {
     lon: grid.origin.lon + x * grid.degreesPerUnit.lon,
   };
 }
+
+export const isOnGrid = ({ width, height }: Size, { x, y }: Pixel): boolean =>
+  x > 0 && y > 0 && x < width && y < height;
 
 export const extentAround = ({ x, y }: Pixel, reach: number): Extent => ({
   minX: x - reach,

@@ -2,6 +2,7 @@
 export * from './format';
 export * from './grid';
 export { LineWriter } from './lines';
+export { MAX_SNAP_M } from './snap';
 export { openStreets, type Streets } from './street-file';
 export { streetTiles, type StreetTile } from './street-tiles';
 export { MAX_WALK_M, walkBetween, walkToStop, type Walk } from './walk';

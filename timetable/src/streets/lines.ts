@@ -35,6 +35,10 @@ export class LineWriter {
     this.lines.push(numbers.map(digitsOf).join(''));
   }
 
+  get isEmpty(): boolean {
+    return this.lines.length === 0;
+  }
+
   get text(): string {
     return this.lines.join('');
   }

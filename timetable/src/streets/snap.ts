@@ -4,8 +4,11 @@ import { TILE_UNITS, UNIT_M, extentAround, tilesOver } from './grid';
 import type { StoredTile, Streets } from './street-file';
 import { crossesWater } from './water-crossing';
 
+/** An end that is further from every way is off the map. */
+export const MAX_SNAP_M = 300;
+
 /** Most ends lie by a way, so the nearer reach is tried first. */
-const REACHES = [30, 300].map((metres) => metres / UNIT_M);
+const REACHES = [30, MAX_SNAP_M].map((metres) => metres / UNIT_M);
 
 /** This near, an end is on the way, even on a bridge. */
 const ON_THE_WAY = 10 / UNIT_M;

@@ -30,8 +30,8 @@ export interface StreetTile {
   /** x runs east and y south, linear in degrees. */
   degreesPerUnit: Point;
   /**
-   * In drawing order. Rings are x, y, x, y…, and even-odd within one area.
-   * They reach a little past the tile, so that no seam shows.
+   * In drawing order. Rings are x, y, x, y…, outer ones clockwise and holes
+   * against. They reach a little past the tile, so that no seam shows.
    */
   areas: { kind: AreaKind; rings: number[][] }[];
   ways: { kind: WayKind; name?: string; points: number[]; tunnel?: boolean }[];
@@ -65,12 +65,12 @@ const drawnTile = perTile((tile: StoredTile, grid: Grid): StreetTile => {
       lon: grid.degreesPerUnit.lon * scale,
     },
     areas,
-    ways: mapLines(tile.ways(), (style, name, points) => ({
-      kind: kindOf(style),
-      name: name ? names[name - 1] : undefined,
-      points,
-      tunnel: isTunnel(style),
-    })),
+    ways: mapLines(tile.ways(), (style, name, points) => {
+      const kind = kindOf(style);
+      if (kind === 'sidewalk') return [];
+      const tunnel = isTunnel(style);
+      return { kind, name: name ? names[name - 1] : undefined, points, tunnel };
+    }).flat(),
     districts: mapLines(tile.districts(), (rank, name, [x, y]) => ({
       name: names[name - 1]!,
       rank,

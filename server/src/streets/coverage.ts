@@ -1,0 +1,121 @@
+// How much of an extract the street map covers.
+import type { Pixel } from '@offline-transit/timetable/drawing';
+import {
+  METRES_PER_DEGREE,
+  RADIANS,
+  wrapDegrees,
+  type Bounds,
+  type Point,
+} from '@offline-transit/timetable/geo';
+import {
+  UNIT_M,
+  extentAround,
+  type Extent,
+} from '@offline-transit/timetable/streets';
+import RBush from 'rbush';
+
+/** Around the stops, the map takes in this share of their span, or more. */
+const MARGIN_SHARE = 0.25;
+const LEAST_MARGIN_M = 5000;
+
+/** Past the last street of a small extract, so that its sea has room. */
+const SHORE_MARGIN_M = 1500;
+
+export const SMALL_WAY_REACH_M = 1500;
+
+/** How far from a stop each of the finer levels has tiles. */
+const LEVEL_REACH_M = [5000, 20_000];
+
+const MAX_LATITUDE = 85;
+
+/** The same longitude, within half a turn of the bounds' middle. */
+function lonBy({ west, east }: Bounds, lon: number): number {
+  const middle = (west + east) / 2;
+  return middle + wrapDegrees(lon - middle);
+}
+
+export function isWithin(bounds: Bounds, { lat, lon }: Point): boolean {
+  if (!(lat >= bounds.south && lat <= bounds.north)) return false;
+  const near = lonBy(bounds, lon);
+  return near >= bounds.west && near <= bounds.east;
+}
+
+function boundsAround(points: Iterable<Point>): Bounds | undefined {
+  let bounds: Bounds | undefined;
+  for (const { lat, lon } of points) {
+    bounds ??= { south: lat, north: lat, west: lon, east: lon };
+    const near = lonBy(bounds, lon);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.west = Math.min(bounds.west, near);
+    bounds.east = Math.max(bounds.east, near);
+  }
+  return bounds;
+}
+
+function widened(bounds: Bounds, metres: number, share = 0): Bounds {
+  const { south, west, north, east } = bounds;
+  const narrowing = Math.cos(((south + north) / 2) * RADIANS);
+  const span = Math.max(north - south, (east - west) * narrowing);
+  const lat = Math.max(metres / METRES_PER_DEGREE, span * share);
+  const lon = Math.min(lat / narrowing, (360 - (east - west)) / 2);
+  return {
+    south: Math.max(south - lat, -MAX_LATITUDE),
+    north: Math.min(north + lat, MAX_LATITUDE),
+    west: west - lon,
+    east: east + lon,
+  };
+}
+
+/** What to read of an extract, for at least one stop. */
+export const networkBounds = (stops: readonly Point[]): Bounds =>
+  widened(boundsAround(stops)!, LEAST_MARGIN_M, MARGIN_SHARE);
+
+/** The part of `network` in which the extract has streets, if any. */
+export function mapBounds(
+  network: Bounds,
+  streetPoints: Iterable<Point>,
+): Bounds | undefined {
+  const found = boundsAround(streetPoints);
+  if (!found) return undefined;
+  const { south, west, north, east } = widened(found, SHORE_MARGIN_M);
+  const turn = lonBy(network, found.west) - found.west;
+  return {
+    south: Math.max(south, network.south),
+    north: Math.min(north, network.north),
+    west: Math.max(west + turn, network.west),
+    east: Math.min(east + turn, network.east),
+  };
+}
+
+/** Says what lies near the stops. All is in units of level 0. */
+export class StopReach {
+  private readonly stops = new RBush<Extent>();
+
+  constructor(stops: readonly Pixel[]) {
+    this.stops.load(stops.map((stop) => extentAround(stop, 0)));
+  }
+
+  keepsSmallWaysAt(point: Pixel): boolean {
+    const reach = SMALL_WAY_REACH_M / UNIT_M;
+    return (
+      this.stops.collides(extentAround(point, reach * Math.SQRT1_2)) ||
+      this.stops
+        .search(extentAround(point, reach))
+        .some(
+          ({ minX, minY }) =>
+            Math.hypot(minX - point.x, minY - point.y) <= reach,
+        )
+    );
+  }
+
+  keepsTilesIn(level: number, { minX, minY, maxX, maxY }: Extent): boolean {
+    const reach = (LEVEL_REACH_M[level] ?? Infinity) / UNIT_M;
+    return this.stops.collides({
+      minX: minX - reach,
+      minY: minY - reach,
+      maxX: maxX + reach,
+      maxY: maxY + reach,
+    });
+  }
+}

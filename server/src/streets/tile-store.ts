@@ -1,0 +1,139 @@
+import {
+  AREA_KINDS,
+  LineWriter,
+  TILE_UNITS,
+  tileId,
+  unitsAt,
+  type AreaKind,
+  type Grid,
+  type TilePlace,
+  type TileRow,
+} from '@offline-transit/timetable/streets';
+import type { StopReach } from './coverage';
+import type { Piece } from './cut-line';
+
+/** How far a simplified line may stray, in the units of its level. */
+export const TOLERANCE = 1.2;
+
+/** A tile of level 0 shares its names with the tile of level 1 over it. */
+const LEAST_NAME_LEVEL = 1;
+
+interface Draft {
+  nameList: number;
+  ways: LineWriter;
+  areas: LineWriter;
+  districts: LineWriter;
+}
+
+/** A piece's points from its tile's corner, with none repeated. */
+function flat({ column, row, points }: Piece): number[] {
+  const values: number[] = [];
+  for (const point of points) {
+    const x = Math.round(point.x) - column * TILE_UNITS;
+    const y = Math.round(point.y) - row * TILE_UNITS;
+    if (x !== values.at(-2) || y !== values.at(-1)) values.push(x, y);
+  }
+  return values;
+}
+
+/** Collects what each tile holds. Pieces are in the units of their level. */
+export class TileStore {
+  /** Undefined for a tile that is too far from the stops. */
+  private readonly drafts = new Map<number, Draft | undefined>();
+  private readonly nameLists = new Map<number, Map<string, number>>();
+
+  constructor(
+    readonly grid: Grid,
+    private readonly reach: StopReach,
+  ) {}
+
+  addWay(level: number, style: number, name: string, piece: Piece): void {
+    const points = flat(piece);
+    const draft = points.length > 2 && this.draftAt({ level, ...piece });
+    if (draft) draft.ways.add(style, this.numberOf(draft, name), points);
+  }
+
+  /** @param rings All in one tile. */
+  addArea(level: number, kind: AreaKind, rings: Piece[]): void {
+    const draft = this.draftAt({ level, ...rings[0]! });
+    rings.forEach((ring, at) =>
+      draft?.areas.add(AREA_KINDS.indexOf(kind), at === 0 ? 1 : 0, flat(ring)),
+    );
+  }
+
+  addDistrict(level: number, rank: number, name: string, piece: Piece): void {
+    const draft = this.draftAt({ level, ...piece });
+    draft?.districts.add(rank, this.numberOf(draft, name), flat(piece));
+  }
+
+  /** Whether any of the tiles from one corner to the other is stored. */
+  keeps(first: TilePlace, last = first): boolean {
+    const side = TILE_UNITS * unitsAt(first.level);
+    return this.reach.keepsTilesIn(first.level, {
+      minX: first.column * side,
+      minY: first.row * side,
+      maxX: (last.column + 1) * side,
+      maxY: (last.row + 1) * side,
+    });
+  }
+
+  hasWaysIn(place: TilePlace): boolean {
+    return this.drafts.get(tileId(this.grid, place))?.ways.isEmpty === false;
+  }
+
+  rows(): { tile: TileRow[]; name_list: { id: number; json: string }[] } {
+    return {
+      tile: [...this.drafts].flatMap(([id, draft]) =>
+        draft
+          ? {
+              id,
+              nameList: draft.nameList,
+              ways: draft.ways.text,
+              areas: draft.areas.text,
+              districts: draft.districts.text,
+            }
+          : [],
+      ),
+      name_list: [...this.nameLists].map(([id, names]) => ({
+        id,
+        json: JSON.stringify([...names.keys()]),
+      })),
+    };
+  }
+
+  private draftAt(place: TilePlace): Draft | undefined {
+    const { level, column, row } = place;
+    const side = TILE_UNITS * unitsAt(level);
+    const { width, height } = this.grid;
+    const beyond = column * side > width || row * side > height;
+    if (beyond || column < 0 || row < 0) return undefined;
+    const id = tileId(this.grid, place);
+    if (!this.drafts.has(id)) {
+      this.drafts.set(id, this.keeps(place) ? this.draft(place) : undefined);
+    }
+    return this.drafts.get(id);
+  }
+
+  private draft({ level, column, row }: TilePlace): Draft {
+    const nameLevel = Math.max(level, LEAST_NAME_LEVEL);
+    const across = unitsAt(nameLevel - level);
+    const nameList = tileId(this.grid, {
+      level: nameLevel,
+      column: Math.floor(column / across),
+      row: Math.floor(row / across),
+    });
+    if (!this.nameLists.has(nameList)) this.nameLists.set(nameList, new Map());
+    return {
+      nameList,
+      ways: new LineWriter(),
+      areas: new LineWriter(),
+      districts: new LineWriter(),
+    };
+  }
+
+  private numberOf({ nameList }: Draft, name: string): number {
+    if (!name) return 0;
+    const names = this.nameLists.get(nameList)!;
+    return names.get(name) ?? names.set(name, names.size + 1).size;
+  }
+}
