@@ -42,11 +42,11 @@ test.describe('in Montpellier', () => {
     await app.openOffline('/stations');
     await nearest(page).click();
     await expect(rows(page)).toHaveText([
-      /^1Comédie24 m · 1 min walk/,
+      /^1Comédie24 m1 min walk/,
       /^2Gare Saint-Roch\d/,
       /^3Observatoire\d/,
       /^4Du Guesclin\d/,
-      /^5Gare Saint-Roch - République362 m · 5 min walk/,
+      /^5Gare Saint-Roch - République\d*362 m5 min walk/,
     ]);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
@@ -99,7 +99,7 @@ test.describe('on a walk', () => {
     await nearest(page).click();
     const first = rows(page).first();
     const metres = async () =>
-      Number(/(\d+) m ·/.exec(await first.innerText())![1]);
+      Number(/(\d+) m\n/.exec(await first.innerText())![1]);
     for (const latitude of [40.7927, 40.7917, 40.7907]) {
       const before = await metres();
       await context.setGeolocation({ latitude, longitude: -124.1013 });

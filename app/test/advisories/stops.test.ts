@@ -69,6 +69,15 @@ test('Nearest says it of the closed stop alone', async () => {
   await open('/stations', about('Closed', { routeId: '1', stopId: 'B' }));
   await press('Nearest');
   await moveTo({ latitude: 34, longitude: -118 });
-  expect(spokenLines()).toEqual(['Advisory, Closed']);
+  expect(rows()[0]).not.toHaveTextContent(/Closed/);
   expect(rows()[1]).toHaveTextContent(/^2B.*Closed/);
+  screen.getByRole('button', { name: /^B, .*Closed/ });
+});
+
+test('Nearest says a line’s advisory at the unfolded station', async () => {
+  await open('/stations', about('Works', { routeId: '1' }));
+  await press('Nearest');
+  await moveTo({ latitude: 34, longitude: -118 });
+  expect(rows()[0]).toHaveTextContent(/Line 1 · Works/);
+  expect(rows()[1]).not.toHaveTextContent(/Works/);
 });

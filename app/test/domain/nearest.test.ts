@@ -90,6 +90,7 @@ test('a hand-off tries each link, and logs no position', async () => {
   const opened = await handOff(timetable, stop, {
     app: 'navigation',
     travel: 'walking',
+    mode: 'bus',
   });
   expect(tried).toEqual([
     'google.navigation:q=34.125,-118.25&mode=w',

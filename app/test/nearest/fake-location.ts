@@ -14,6 +14,10 @@ const newPhone = () => ({
 export const phone = newPhone();
 export const resetPhone = () => void Object.assign(phone, newPhone());
 
+/** As on a phone where the rider said yes on an earlier day. */
+export const allowLocation = () =>
+  void Object.assign(phone.permission, phone.answer);
+
 async function watch(watches: Set<Listener>, listener: Listener) {
   watches.add(listener);
   return { remove: () => watches.delete(listener) };

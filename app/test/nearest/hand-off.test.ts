@@ -1,8 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
-import { advance, renderApp, reopenApp } from '../support/render-app';
-import { resetPhone } from './fake-location';
+import {
+  advance,
+  renderApp,
+  reopenApp,
+  resumeAfter,
+} from '../support/render-app';
+import { allowLocation, resetPhone } from './fake-location';
 import { moveTo, press } from './rider';
 
 jest.mock('expo-location', () => jest.requireActual('./fake-location'));
@@ -19,7 +24,7 @@ beforeEach(() => {
 });
 
 const ios = Platform.OS === 'ios';
-const STATION = '/station/A?mode=bus';
+const STATION = '/station/A?mode=rail';
 const PLATFORM = '40.79,-124.1';
 const ENTRANCE = '40.7905,-124.1';
 const at = (lat: number) => ({
@@ -32,9 +37,25 @@ const stops = {
   A: { ...at(40.79), parent_station: 'hall' },
   south: { ...at(40.7898), location_type: 2, parent_station: 'hall' },
   north: { ...at(40.7905), location_type: 2, parent_station: 'hall' },
+  arrivals: { ...at(40.7908), parent_station: 'hall' },
+  bay1: { ...at(40.7902), parent_station: 'hall', platform_code: '1' },
+  bay2: { ...at(40.7896), parent_station: 'hall', platform_code: '2' },
   B: { ...at(40.7), stop_name: 'End' },
 };
-const metro = { feeds: [{ stops, trips: ['A 13:00 > B 13:20'] }] };
+const metro = {
+  feeds: [
+    {
+      stops,
+      routes: { R: { route_type: 1 }, bus: { route_type: 3 } },
+      trips: [
+        'A 13:00 > B 13:20',
+        { calls: 'B 12:30 > arrivals 12:50', route_id: 'bus' },
+        { calls: 'bay1 13:00 > B 13:20', route_id: 'bus' },
+        { calls: 'bay2 13:10 > B 13:30', route_id: 'bus' },
+      ],
+    },
+  ],
+};
 const link = (place: string, mode: string) =>
   ios
     ? `https://maps.apple.com/?daddr=${place}&dirflg=${mode}`
@@ -47,6 +68,33 @@ test('a row opens the platform’s map app with the travel mode', async () => {
   await press(/^Walk to Hall/);
   await press(/^Drive to Hall/);
   expect(opened()).toEqual([link(ENTRANCE, 'w'), link(PLATFORM, 'd')]);
+});
+
+test('a picked bus bay gets the bay, not the rail entrance', async () => {
+  await renderApp('/station/hall?mode=bus', { metro });
+  fireEvent.press(await screen.findByRole('radio', { name: /Platform 2/ }));
+  await press('Walking directions');
+  expect(opened()).toEqual([link('40.7896,-124.1', 'w')]);
+});
+
+test('with none picked, the nearest bay with departures', async () => {
+  allowLocation();
+  await renderApp('/station/hall?mode=bus', { metro });
+  await screen.findByText('Walking directions');
+  await moveTo();
+  await press('Walking directions');
+  expect(opened()).toEqual([link('40.7902,-124.1', 'w')]);
+});
+
+test('a fix that has grown too old chooses no entrance', async () => {
+  allowLocation();
+  await renderApp(STATION, { metro });
+  await screen.findByText('Walking directions');
+  await moveTo();
+  await press('Walking directions');
+  await resumeAfter(31 * 60_000);
+  await press('Walking directions');
+  expect(opened()).toEqual([link(ENTRANCE, 'w'), link('40.7898,-124.1', 'w')]);
 });
 
 test('says when nothing opens, and copies the coordinates', async () => {

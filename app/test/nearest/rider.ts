@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { advance, renderApp } from '../support/render-app';
 import { phone } from './fake-location';
 
@@ -29,3 +29,15 @@ export async function tapNearest(now?: string) {
 }
 
 export const rows = () => screen.queryAllByTestId('nearest-row');
+
+/** Taps the row at `index`. */
+export async function choose(index: number) {
+  fireEvent.press(within(rows()[index]!).getAllByRole('button')[0]!);
+  await advance();
+}
+
+/** The name of the station that is unfolded. */
+export const unfolded = () =>
+  screen
+    .getByRole('button', { expanded: true })
+    .props.accessibilityLabel.split(',')[0];

@@ -7,6 +7,7 @@ export {
   closestTo,
   metresBetween,
   spherePoint,
+  walkMinutes,
   wrapDegrees,
   type Bounds,
   type Point,

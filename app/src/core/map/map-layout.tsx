@@ -1,8 +1,9 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_WINDOW, space, useCramped, useTextScale } from '@/core/theme';
-import { Ground, ScreenHead } from '@/core/widgets';
+import { useStateFor } from '@/core/use-state-for';
+import { Ground } from '@/core/widgets';
 import { Covered } from './covered';
 import { Panel, PanelHead } from './panel';
 import { restTops, type Rest } from './rests';
@@ -12,78 +13,102 @@ const COLUMN_WIDTH = 400;
 const CRAMPED_SHARE = 0.65;
 /** What the low rest leaves in view of the panel's list. */
 const LEAST_LIST = 110;
+/** What a long list leaves of the map: enough for five pins. */
+const LEAST_MAP = 160;
+const NOTHING = { width: 0, height: 0 };
 
 export interface MapLayoutProps {
-  /** Above the map. Without one, the map reaches under the status bar. */
+  /** Floats over the top of the map. */
   header?: ReactNode;
   map: ReactNode;
+  /** A row of small buttons, either side of the panel's handle. */
+  buttons?: ReactNode;
   /** The top of the panel, which does not scroll. Where cramped, put it in the list. */
   title?: ReactNode;
   children: ReactNode;
   /** Of the height below the header, on opening. On phones, 0 hides the map. */
   mapShare?: number;
+  /** Where given, the panel opens just far enough to show this much list. */
+  listHeight?: number;
+  /** A new value returns the panel to its opening rest. */
+  opening?: number;
 }
 
 /** A map behind a panel that moves; in a wide window, beside a column. */
 export function MapLayout({
   header,
   map,
+  buttons,
   title,
   children,
   mapShare = 0.4,
+  listHeight,
+  opening,
 }: MapLayoutProps): ReactNode {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const cramped = useCramped();
   const [{ height }, onLayout] = useSize(window);
-  const [headHeight, setHeadHeight] = useState(0);
-  const [rest, setRest] = useState<Rest>('half');
+  const [{ height: headerHeight }, onHeaderLayout] = useSize(NOTHING);
+  const [{ height: headHeight }, onHeadLayout] = useSize(NOTHING);
+  const [rest, setRest] = useStateFor<Rest>(opening, 'half');
   const wide = window.width >= WIDE_WINDOW;
   const stacked = !wide && mapShare > 0;
-  const bare = stacked && !header;
-  const top = bare ? insets.top : 0;
   const tops = restTops({
     height,
-    clear: top + space.s,
+    clear: header ? 0 : space.s,
     least: headHeight + LEAST_LIST * useTextScale() + insets.bottom,
-    mapShare: mapShare * (useCramped() ? CRAMPED_SHARE : 1),
+    mapShare: listHeight
+      ? Math.max(LEAST_MAP, height - headHeight - listHeight) / height
+      : mapShare * (cramped ? CRAMPED_SHARE : 1),
   });
+  const top = insets.top + (stacked ? headerHeight : 0);
   // The high rest hides the map, which stays as it was framed.
-  const bottom = height - tops[rest === 'low' ? 2 : 1]!;
+  const bottom = stacked ? height - tops[rest === 'low' ? 2 : 1]! : 0;
   const covered = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const shownMap = <Covered value={covered}>{map}</Covered>;
+  // The header and the panel keep their place in the tree, and so their focus.
   return (
-    <Ground style={[styles.ground, bare && styles.bare]}>
+    <Ground style={styles.ground}>
       <View
-        style={wide ? [styles.column, !header && styles.inset] : styles.fill}
+        style={[
+          wide ? styles.column : styles.fill,
+          { paddingTop: insets.top + (wide && !header ? space.m : 0) },
+        ]}
       >
-        {header && <ScreenHead>{header}</ScreenHead>}
-        <View style={styles.fill} onLayout={onLayout}>
-          {stacked && (
-            <View style={StyleSheet.absoluteFill}>
-              <Covered value={covered}>{map}</Covered>
-            </View>
-          )}
+        {stacked && <View style={StyleSheet.absoluteFill}>{shownMap}</View>}
+        {header && (
+          <View onLayout={onHeaderLayout} style={styles.header}>
+            {header}
+          </View>
+        )}
+        <View onLayout={onLayout} style={styles.room}>
           <Panel
             tops={stacked ? tops : undefined}
             rest={rest}
             onRest={setRest}
+            buttons={buttons}
             head={title && <PanelHead>{title}</PanelHead>}
-            onHeadLayout={({ nativeEvent }) =>
-              setHeadHeight(nativeEvent.layout.height)
-            }
+            onHeadLayout={onHeadLayout}
           >
             {children}
           </Panel>
         </View>
       </View>
-      {wide && <View style={styles.fill}>{map}</View>}
+      {wide && <View style={styles.fill}>{shownMap}</View>}
     </Ground>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { flexDirection: 'row' },
-  bare: { paddingTop: 0 },
+  ground: { flexDirection: 'row', paddingTop: 0 },
   fill: { flex: 1 },
   column: { width: COLUMN_WIDTH },
-  inset: { paddingTop: space.m },
+  header: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  room: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -9,8 +9,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { t } from '@/core/strings';
-import { TOUCH_TARGET, radius, space, themedStyles } from '@/core/theme';
-import { Tap } from '@/core/widgets';
+import {
+  LARGE_TEXT_SCALE,
+  TOUCH_TARGET,
+  radius,
+  space,
+  themedStyles,
+  useTextScale,
+} from '@/core/theme';
+import { Inline, Tap } from '@/core/widgets';
 import { RESTS, restReached, type Rest } from './rests';
 
 const HANDLE_HEIGHT = 20;
@@ -24,6 +31,7 @@ export interface PanelProps {
   tops?: number[];
   rest: Rest;
   onRest(rest: Rest): void;
+  buttons?: ReactNode;
   /** Stays in view, and drags the panel as the handle does. */
   head?: ReactNode;
   onHeadLayout(event: LayoutChangeEvent): void;
@@ -35,6 +43,7 @@ export function Panel({
   tops,
   rest,
   onRest,
+  buttons,
   head,
   onHeadLayout,
   children,
@@ -43,6 +52,8 @@ export function Panel({
   const index = RESTS.indexOf(rest);
   // Counted in rests, so that it holds when the window changes.
   const position = useSharedValue(index);
+  useEffect(() => position.set(withTiming(index)), [position, index]);
+  const flanking = useTextScale() <= LARGE_TEXT_SCALE && !!tops;
   const dragged = useSharedValue(false);
   const edges = tops ?? INDEXES.map(() => 0);
   const settle = (at: number): void => {
@@ -88,6 +99,11 @@ export function Panel({
               <View style={styles.bar} />
             </Tap>
           )}
+          {buttons && (
+            <Inline style={[styles.buttons, flanking && styles.flanking]}>
+              {buttons}
+            </Inline>
+          )}
           {head}
         </View>
       </GestureDetector>
@@ -109,6 +125,8 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.1)',
   },
   head: { paddingHorizontal: space.m, paddingBottom: space.s, gap: space.s },
+  buttons: { paddingHorizontal: space.m, justifyContent: 'space-between' },
+  flanking: { marginTop: -HANDLE_HEIGHT },
   grip: { zIndex: 1 },
   // Its target reaches over what lies below, and so takes no room from it.
   handle: {

@@ -7,6 +7,9 @@ export const radius = { chip: 8, card: 12, button: 14, panel: 30 } as const;
 
 export const TOUCH_TARGET = 44;
 
+/** Past this, text is never cut short, and what shared a line is stacked. */
+export const LARGE_TEXT_SCALE = 1.2;
+
 /** From this width a map's panel is a column beside it. */
 export const WIDE_WINDOW = 900;
 

@@ -14,6 +14,8 @@ const TONES = {
   primary: 'onFill',
   secondary: 'text',
   link: 'link',
+  /** A main action that has been taken, and can be again. */
+  quiet: 'green',
   danger: 'danger',
 } satisfies Record<string, Tone>;
 
@@ -104,6 +106,7 @@ const useStyles = themedStyles((colors) => ({
   secondary: { backgroundColor: colors.card },
   danger: { backgroundColor: colors.dangerTint },
   link: { paddingHorizontal: space.s },
+  quiet: { paddingHorizontal: space.s },
   label: { textAlign: 'center' },
   round: {
     width: TOUCH_TARGET,

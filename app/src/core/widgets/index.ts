@@ -1,5 +1,10 @@
 export { Banner, type BannerProps } from './banner';
-export { Button, IconButton, type ButtonProps } from './button';
+export {
+  Button,
+  IconButton,
+  type ButtonProps,
+  type IconButtonProps,
+} from './button';
 export { ClockTime, TimedText } from './clock-time';
 export { DottedStop } from './dotted-stop';
 export { DownloadProgress } from './download-progress';
@@ -23,7 +28,7 @@ export {
   VEHICLE_ICONS,
   markerRows,
 } from './line-chip';
-export { MODE_ICONS, ModeSwitch } from './mode-switch';
+export { MODE_ICONS, ModeSwitch, otherModeAction } from './mode-switch';
 export { NextDepartures } from './next-departures/next-departures';
 export { Note } from './note';
 export { NoticeHost } from './notice';

@@ -9,15 +9,22 @@ export function Note({
   icon: Glyph,
   tone = 'secondary',
   text,
+  numberOfLines,
 }: {
   icon: Icon;
   tone?: 'secondary' | 'warning';
   text: string;
+  numberOfLines?: number;
 }): ReactNode {
   return (
     <View style={styles.note}>
       <Glyph size={15} color={useColors()[tone]} />
-      <Text variant="caption" tone={tone} style={styles.words}>
+      <Text
+        variant="caption"
+        tone={tone}
+        numberOfLines={numberOfLines}
+        style={styles.words}
+      >
         {text}
       </Text>
     </View>

@@ -19,6 +19,8 @@ export interface SearchCardProps {
   value: string;
   onChange(text: string): void;
   autoFocus?: boolean;
+  /** Lies at the card's end. */
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function SearchCard({
   value,
   onChange,
   autoFocus,
+  children,
   style,
 }: SearchCardProps): ReactNode {
   const styles = useStyles();
@@ -60,6 +63,7 @@ export function SearchCard({
           onPress={() => onChange('')}
         />
       )}
+      {children}
     </View>
   );
 }
@@ -69,9 +73,8 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
     paddingLeft: space.m,
-    paddingRight: 2,
+    paddingRight: 3,
     borderRadius: radius.button,
     borderWidth: 2,
     borderColor: colors.hairline,
@@ -83,6 +86,7 @@ const useStyles = themedStyles((colors) => ({
     fontSize: typeScale.body.fontSize,
     flex: 1,
     minWidth: 0,
+    marginLeft: space.s,
     alignSelf: 'stretch',
     color: colors.text,
     // The card's border shows the focus instead.

@@ -6,3 +6,4 @@ export {
   refreshAdvisories,
   useAdvisories,
 } from './presentation/use-advisories';
+export { useAdvisoryText } from './presentation/use-advisories-about';

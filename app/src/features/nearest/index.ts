@@ -1,5 +1,7 @@
 export { AccessBanner } from './presentation/access-banner';
 export { Directions } from './presentation/directions';
+export { NearestButtons } from './presentation/nearest-buttons';
+export { NearestList, USUAL_LIST_HEIGHT } from './presentation/nearest-list';
 export { NearestMap } from './presentation/nearest-map';
-export { NearestPanel } from './presentation/nearest-panel';
+export { NearestRow, type NearestRowProps } from './presentation/nearest-row';
 export { useNearest } from './presentation/use-nearest';

@@ -5,13 +5,17 @@ import { View } from 'react-native';
 import { links } from '@/core/links';
 import { t } from '@/core/strings';
 import { space, themedStyles } from '@/core/theme';
-import { IconButton, ModeSwitch, Text } from '@/core/widgets';
+import {
+  IconButton,
+  ModeSwitch,
+  Text,
+  type IconButtonProps,
+} from '@/core/widgets';
 import { useUpdateAvailable } from '@/features/sync';
 
 /** The top of a tab: the mode switch, or a title in its place, and the gear. */
 export function TabHeader({ title }: { title?: string }): ReactNode {
   const styles = useStyles();
-  const updateAvailable = useUpdateAvailable();
   return (
     <View style={styles.header}>
       {title ? (
@@ -21,17 +25,28 @@ export function TabHeader({ title }: { title?: string }): ReactNode {
       ) : (
         <ModeSwitch style={styles.main} />
       )}
-      <View>
-        <IconButton
-          icon={Settings}
-          label={t(
-            updateAvailable ? 'common.settingsWithUpdate' : 'common.settings',
-          )}
-          ground="card"
-          onPress={() => router.push(links.settings)}
-        />
-        {updateAvailable && <View style={styles.mark} />}
-      </View>
+      <SettingsButton ground="card" />
+    </View>
+  );
+}
+
+/** The gear, marked while a newer schedule waits. */
+export function SettingsButton(
+  look: Pick<IconButtonProps, 'ground' | 'style'>,
+): ReactNode {
+  const styles = useStyles();
+  const updateAvailable = useUpdateAvailable();
+  return (
+    <View>
+      <IconButton
+        icon={Settings}
+        label={t(
+          updateAvailable ? 'common.settingsWithUpdate' : 'common.settings',
+        )}
+        onPress={() => router.push(links.settings)}
+        {...look}
+      />
+      {updateAvailable && <View style={styles.mark} />}
     </View>
   );
 }

@@ -66,7 +66,7 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
           style={styles.map}
         />
       )}
-      <Directions stops={picked?.stops ?? stops} />
+      <Directions stops={picked?.stops ?? stops} mode={mode} />
       <Section title={t('stations.lines')}>
         <Inline gap={0} role="group" aria-label={t('stations.lines')}>
           {stopCalls.lines.map((line) => (

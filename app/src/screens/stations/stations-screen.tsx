@@ -1,88 +1,59 @@
 import { router } from 'expo-router';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { links } from '@/core/links';
-import { locateRider } from '@/core/location';
 import { MapLayout } from '@/core/map';
 import { useMode } from '@/core/mode';
-import { t } from '@/core/strings';
-import { WIDE_WINDOW, useCramped, useTextScale } from '@/core/theme';
-import { Button, Inline, SearchCard } from '@/core/widgets';
+import { WIDE_WINDOW } from '@/core/theme';
+import { useStateFor } from '@/core/use-state-for';
 import {
   AccessBanner,
+  NearestButtons,
+  NearestList,
   NearestMap,
-  NearestPanel,
+  USUAL_LIST_HEIGHT,
   useNearest,
 } from '@/features/nearest';
 import { StationList } from '@/features/stations';
-import { StationAdvisory } from '../parts/station-advisory';
-import { TabHeader } from '../parts/tab-header';
-
-const MAP_SHARE = 0.3;
+import { AdvisedRow } from './advised-row';
+import { SearchHeader } from './search-header';
 
 export function StationsScreen(): ReactNode {
   const mode = useMode();
   const [text, setText] = useState('');
-  const [nearestOn, setNearestOn] = useState(false);
-  const wanted = nearestOn && text === '';
-  const nearest = useNearest(mode, wanted);
-  const textScale = useTextScale();
-  const narrow = useWindowDimensions().width < WIDE_WINDOW;
-  const mapInList = useCramped() && narrow;
-  const map = (
-    <NearestMap
-      mode={mode}
-      nearest={nearest}
-      interactive={!mapInList}
-      standing={!narrow}
-    />
-  );
+  const nearest = useNearest(mode, text !== '');
+  const { opening, mapped } = nearest;
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  // It only grows, so that the panel and the map keep still between choices.
+  const [listHeight, setListHeight] = useStateFor(opening, USUAL_LIST_HEIGHT);
   const findNearest = (): void => {
     Keyboard.dismiss();
     setText('');
-    setNearestOn(true);
-    locateRider();
+    nearest.open();
   };
   return (
     <MapLayout
-      mapShare={nearest.shown && !mapInList ? MAP_SHARE : 0}
-      map={map}
+      opening={opening}
+      mapShare={mapped ? undefined : 0}
+      listHeight={listHeight}
+      map={<NearestMap mode={mode} nearest={nearest} standing={wide} />}
       header={
-        <>
-          <TabHeader />
-          <Inline>
-            <SearchCard
-              label={t('nearest.search')}
-              value={text}
-              onChange={setText}
-              style={{ flexGrow: 100, flexBasis: 160 * textScale }}
-            />
-            <Button
-              kind="primary"
-              icon={mapInList ? undefined : LocateFixed}
-              label={t('nearest.button')}
-              disabled={nearest.refused}
-              onPress={findNearest}
-              style={styles.nearest}
-            />
-          </Inline>
-          {text === '' && (
-            <AccessBanner
-              nearest={nearest}
-              wanted={wanted}
-              onAsk={findNearest}
-            />
-          )}
-        </>
+        <SearchHeader
+          text={text}
+          onChange={setText}
+          overMap={mapped && !wide}
+        />
       }
+      buttons={<NearestButtons nearest={nearest} onFind={findNearest} />}
     >
-      {nearest.shown || (wanted && nearest.refused) ? (
-        <NearestPanel
+      {text === '' && <AccessBanner nearest={nearest} onAsk={findNearest} />}
+      {nearest.shown ? (
+        <NearestList
+          key={opening}
+          mode={mode}
           nearest={nearest}
-          map={mapInList && map}
-          Advisory={StationAdvisory}
-          onClose={() => setNearestOn(false)}
+          Row={AdvisedRow}
+          onHeight={(height) => height > listHeight && setListHeight(height)}
         />
       ) : (
         <StationList
@@ -94,7 +65,3 @@ export function StationsScreen(): ReactNode {
     </MapLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  nearest: { flexGrow: 1, minHeight: 54 },
-});

@@ -19,7 +19,7 @@ export function TooSoonSign(): ReactNode {
   return <TimerOff size={14 * useTextScale()} color={useColors().secondary} />;
 }
 
-function Time({ text, wait, tooSoon }: TimeWords): ReactNode {
+export function Time({ text, wait, tooSoon }: TimeWords): ReactNode {
   if (tooSoon) {
     return (
       <View style={styles.missed}>
@@ -39,7 +39,7 @@ function Time({ text, wait, tooSoon }: TimeWords): ReactNode {
 }
 
 /** Without its town, unless another of the stop's has a place of that name. */
-function shortened(
+export function shortened(
   group: HeadsignGroup,
   { groups }: StopSchedule,
 ): HeadsignGroup {
@@ -50,14 +50,13 @@ function shortened(
   return needed ? group : { ...group, town: null };
 }
 
-/** One line and destination, with the waits for its next departures. */
-export function GroupTimes({
-  schedule,
-  next,
-}: {
+export interface GroupTimesProps {
   schedule: StopSchedule;
   next: NextOfGroup;
-}): ReactNode {
+}
+
+/** One line and destination, with the waits for its next departures. */
+export function GroupTimes({ schedule, next }: GroupTimesProps): ReactNode {
   const format = useTimeFormatter();
   const textScale = useTextScale();
   const { times, lastLeft, remarks, sentence } = groupWords(

@@ -23,13 +23,18 @@ export interface TimeWords {
   /** In minutes, where it is counted down. */
   wait?: number;
   tooSoon?: boolean;
+  /** Its remarks in a word, to stand right before it. */
+  marks?: Remark[];
 }
 
 interface GroupWords {
   times: TimeWords[];
   /** "Last left at 00:18". */
   lastLeft?: string;
+  /** Those of each time, which they name, and then `every`. */
   remarks: Remark[];
+  /** "about every 10 min". */
+  every?: string | false;
   sentence: string;
 }
 
@@ -83,6 +88,10 @@ function runningWords(
         counted ? countdownText(wait, nextWait) : clock,
         nextWait === undefined ? '' : ',',
       ].join(''),
+      marks: remarks.map(({ kind, brief, text }) => ({
+        kind,
+        text: brief ?? text,
+      })),
       remarks: remarks.map((remark) => ({
         ...remark,
         text: dotted(clock, remark.text),
@@ -103,6 +112,7 @@ function runningWords(
       ...times.flatMap(({ remarks }) => remarks),
       ...(every ? [{ text: every }] : []),
     ],
+    every,
     sentence: spoken(
       spokenGroup(group),
       next?.sentence,

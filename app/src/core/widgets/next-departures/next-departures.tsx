@@ -13,6 +13,7 @@ import { Inline } from '../layout';
 import { CoverageNotes } from '../schedule-notes';
 import { TapArea } from '../tap-area';
 import { Text } from '../text';
+import { CompactGroupTimes } from './compact-group-times';
 import { GroupTimes, TooSoonSign } from './group-times';
 import { soonestGroups } from './soonest-groups';
 
@@ -25,6 +26,8 @@ export interface NextDeparturesProps {
   most?: number;
   /** Marks what leaves before a rider this far away would arrive. */
   walkMin?: number;
+  /** One line of text for each group. */
+  compact?: boolean;
   /** For a finger. Offer it to screen readers by a button nearby. */
   onPress(): void;
 }
@@ -35,6 +38,7 @@ export function NextDepartures({
   now,
   most = MOST_GROUPS,
   walkMin,
+  compact,
   onPress,
 }: NextDeparturesProps): ReactNode {
   const styles = useStyles();
@@ -45,13 +49,14 @@ export function NextDepartures({
   );
   const { shown, more } = soonestGroups(schedule, { most, walkMin });
   const anyTooSoon = shown.some(({ times }) => times[0]?.tooSoon);
+  const Group = compact ? CompactGroupTimes : GroupTimes;
   return (
     <View style={styles.list}>
-      <TapArea onPress={onPress} style={styles.list}>
+      <TapArea onPress={onPress} style={compact ? styles.compact : styles.list}>
         {shown.map((next, index) => (
           <Fragment key={next.group.order}>
-            {index > 0 && <View style={styles.divider} />}
-            <GroupTimes schedule={schedule} next={next} />
+            {index > 0 && !compact && <View style={styles.divider} />}
+            <Group schedule={schedule} next={next} />
           </Fragment>
         ))}
         {(more > 0 || anyTooSoon) && (
@@ -80,6 +85,7 @@ export function NextDepartures({
 
 const useStyles = themedStyles((colors) => ({
   list: { gap: space.xs },
+  compact: { gap: 2 },
   divider: {
     height: StyleSheet.hairlineWidth,
     backgroundColor: colors.hairline,

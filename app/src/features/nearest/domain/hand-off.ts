@@ -1,6 +1,7 @@
 import type { Point } from '@offline-transit/timetable/geo';
 import {
   walkingTarget,
+  type Mode,
   type Stop,
   type Timetable,
 } from '@offline-transit/timetable/queries';
@@ -44,17 +45,22 @@ function directionLinks(app: MapApp, to: Point, travel: Travel): string[] {
 }
 
 /**
- * Starts directions in a map app. On foot they lead to the entrance nearest to
- * `from`. Where no app opens, the error is the place that they would lead to.
+ * Starts directions in a map app. On foot to a train they lead to the entrance
+ * nearest to `from`. Where no app opens, the error is where they would lead.
  */
 export async function handOff(
   timetable: Timetable,
   stop: Stop,
-  { app, travel, from }: { app: MapApp; travel: Travel; from?: Point },
+  {
+    app,
+    travel,
+    mode,
+    from,
+  }: { app: MapApp; travel: Travel; mode: Mode; from?: Point },
 ): Promise<Result<void, Point>> {
   const entrance =
     travel === 'walking' &&
-    (await walkingTarget(timetable, stop, from).catch(logCause));
+    (await walkingTarget(timetable, stop, from, mode).catch(logCause));
   const target = entrance || stop;
   for (const url of directionLinks(app, target, travel)) {
     try {

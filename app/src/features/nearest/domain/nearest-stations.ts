@@ -11,9 +11,14 @@ import type { Instant } from '@offline-transit/timetable/time';
 
 export const FAR_AWAY_M = 10_000;
 
+export interface NearestStation extends NearbyStation {
+  stopCalls: StopCalls;
+}
+
 export interface NearestStations {
+  from: Point;
   mode: Mode;
-  stations: (NearbyStation & { stopCalls: StopCalls })[];
+  stations: NearestStation[];
 }
 
 export async function nearestWithCalls(
@@ -28,5 +33,5 @@ export async function nearestWithCalls(
       stopCalls: await loadStopCalls(timetable, nearby, mode),
     }),
   );
-  return { mode, stations: await Promise.all(stations) };
+  return { from, mode, stations: await Promise.all(stations) };
 }

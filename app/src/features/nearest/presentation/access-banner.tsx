@@ -1,9 +1,9 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { locationSource } from '@/core/location';
+import { isRefused, locationSource } from '@/core/location';
 import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
-import { Banner, Button, Inline } from '@/core/widgets';
+import { Banner, Button, Inline, ScreenHead } from '@/core/widgets';
 import type { Nearest } from './use-nearest';
 
 /** Absent in a browser, whose settings a page cannot open. */
@@ -19,20 +19,21 @@ export function settingsAction(page: 'app' | 'location'): Action | undefined {
 
 /** Says what keeps the app from the rider's location, and how to mend it. */
 export function AccessBanner({
-  nearest: { access, refused },
-  wanted,
+  nearest: { access, wanted },
   onAsk,
 }: {
   nearest: Nearest;
-  wanted: boolean;
   onAsk(): void;
 }): ReactNode {
+  const refused = isRefused(access);
   if (wanted && access === 'unasked') {
     return (
-      <Banner
-        title={t('nearest.access.asking')}
-        text={t('nearest.access.askingHelp')}
-      />
+      <ScreenHead>
+        <Banner
+          title={t('nearest.access.asking')}
+          text={t('nearest.access.askingHelp')}
+        />
+      </ScreenHead>
     );
   }
   if (!refused && !(wanted && access === 'services-off')) return null;
@@ -40,7 +41,7 @@ export function AccessBanner({
   const settings = settingsAction(refused ? 'app' : 'location');
   const how = settings ? 'inSettings' : 'inBrowser';
   return (
-    <>
+    <ScreenHead>
       <Banner
         kind="warning"
         icon={LocateOff}
@@ -57,6 +58,6 @@ export function AccessBanner({
           />
         </Inline>
       )}
-    </>
+    </ScreenHead>
   );
 }

@@ -1,5 +1,9 @@
 import { closestTo, onlyPlaced } from '@offline-transit/timetable/geo';
-import type { Stop } from '@offline-transit/timetable/queries';
+import {
+  boardingStops,
+  type Mode,
+  type Stop,
+} from '@offline-transit/timetable/queries';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRider } from '@/core/location';
@@ -9,19 +13,28 @@ import { copyCoordinates, useMapApp } from './map-app';
 import { MapAppSheet } from './map-app-sheet';
 import { TravelButton } from './travel-button';
 
-/** Directions to the stop nearest to the rider, else the first. */
-export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
+/** To the stop nearest to the rider, else the first. Those with departures lead. */
+export function Directions({
+  stops,
+  mode,
+}: {
+  stops: readonly Stop[];
+  mode: Mode;
+}): ReactNode {
   const fix = useRider();
   const app = useMapApp((state) => state.app);
   const [choosing, setChoosing] = useState(false);
   const placed = onlyPlaced(stops);
-  const stop = fix ? closestTo(fix, placed) : placed[0];
+  const boarding = boardingStops(placed, mode);
+  const choices = boarding[0] ? boarding : placed;
+  const stop = fix ? closestTo(fix, choices) : choices[0];
   if (!stop) return stops[0] && <Banner text={t('nearest.go.unplaced')} />;
   return (
     <View>
       <Inline>
         <TravelButton
           stop={stop}
+          mode={mode}
           travel="walking"
           kind="primary"
           label={t('nearest.go.walking')}
@@ -29,6 +42,7 @@ export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
         />
         <TravelButton
           stop={stop}
+          mode={mode}
           travel="driving"
           label={t('nearest.go.driving')}
           style={styles.travel}
@@ -49,11 +63,7 @@ export function Directions({ stops }: { stops: readonly Stop[] }): ReactNode {
         />
       </Inline>
       {choosing && (
-        <MapAppSheet
-          title={t('nearest.go.mapApp')}
-          point={stop}
-          onClose={() => setChoosing(false)}
-        />
+        <MapAppSheet point={stop} onClose={() => setChoosing(false)} />
       )}
     </View>
   );

@@ -6,17 +6,15 @@ import { Button, Section, Segments, Sheet } from '@/core/widgets';
 import { MAP_APPS, copyCoordinates, useMapApp } from './map-app';
 
 export function MapAppSheet({
-  title,
   point,
   onClose,
 }: {
-  title: string;
   point: Point;
   onClose(): void;
 }): ReactNode {
   const chosen = useMapApp((state) => state.app);
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={t('nearest.go.mapApp')} onClose={onClose}>
       <Section title={t('nearest.go.opensIn')}>
         <Segments
           label={t('nearest.go.mapApp')}

@@ -7,16 +7,14 @@ import { TIME_FILLS, timeStep } from '@/core/theme';
 import { FAR_AWAY_M } from '../domain/nearest-stations';
 import type { Nearest } from './use-nearest';
 
-/** The rider and the nearest stations, numbered as in the list. */
+/** The rider, the stations numbered as in the list, and the chosen one's walk. */
 export function NearestMap({
   mode,
-  nearest: { fix, query, shown, timedOut },
-  interactive,
+  nearest: { opening, query, timedOut, chosen, walk, choose, fix },
   standing,
 }: {
   mode: Mode;
   nearest: Nearest;
-  interactive: boolean;
   /** Whether the map also shows before the rider asks. */
   standing: boolean;
 }): ReactNode {
@@ -24,7 +22,6 @@ export function NearestMap({
   // To draw the whole network meanwhile would hold up the answer.
   if (!found && !timedOut && !standing) return <Land />;
   const stations = found?.stations ?? [];
-  const open = (id: string): void => router.push(links.station(id, mode));
   const pins = stations.map(({ station, stop, walkMin }, index) => ({
     key: station.id,
     lat: stop.lat,
@@ -32,19 +29,21 @@ export function NearestMap({
     text: String(index + 1),
     label: station.name,
     fill: TIME_FILLS[timeStep('walk', walkMin)],
-    onPress: () => open(station.id),
+    chosen: station === chosen?.station,
+    onPress: () => choose(station.id),
   }));
   // With a distant rider in the frame, the stations would merge into one dot.
-  const near = fix && stations[0] && stations[0].distanceM <= FAR_AWAY_M;
-  const frame = near ? [fix, ...pins] : pins;
+  const near = found && stations[0] && stations[0].distanceM <= FAR_AWAY_M;
+  const frame = near ? [found.from, ...pins, ...(walk?.path ?? [])] : pins;
   return (
     <DrawnMap
-      mode={mode}
+      key={`${opening} ${found?.mode}`}
+      mode={found?.mode ?? mode}
       frame={frame.length > 0 ? frame : undefined}
       pins={pins}
-      interactive={interactive}
-      rider={shown && fix ? fix : undefined}
-      onStationPress={(station) => open(station.id)}
+      walk={walk}
+      rider={fix ?? undefined}
+      onStationPress={({ id }) => router.push(links.station(id, mode))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { Stop } from '@offline-transit/timetable/queries';
+import type { Mode, Stop } from '@offline-transit/timetable/queries';
 import Car from 'lucide-react-native/icons/car';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
@@ -13,14 +13,15 @@ import { copyCoordinates, useMapApp } from './map-app';
 /** Starts directions in the rider's map app, or says that none opened. */
 export function TravelButton({
   stop,
+  mode,
   travel,
   ...props
-}: ButtonProps & { stop: Stop; travel: Travel }): ReactNode {
+}: ButtonProps & { stop: Stop; mode: Mode; travel: Travel }): ReactNode {
   const timetable = useTimetable();
   async function start(): Promise<void> {
     const from = currentFix() ?? undefined;
     const { app } = useMapApp.getState();
-    const opened = await handOff(timetable, stop, { app, travel, from });
+    const opened = await handOff(timetable, stop, { app, travel, mode, from });
     if (opened.isOk()) return;
     showNotice(t('nearest.go.notOpened'), {
       label: t('nearest.go.copy'),

@@ -6,12 +6,12 @@ import {
 } from '@offline-transit/timetable/queries';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTimetableQuery } from '@/core/database';
-import { setMode } from '@/core/mode';
 import { codeText, lineName } from '@/core/wording';
 import { spoken, t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
+import { useStateFor } from '@/core/use-state-for';
 import {
   Chevron,
   EmptyState,
@@ -24,6 +24,7 @@ import {
   Row,
   Text,
   WorkBar,
+  otherModeAction,
 } from '@/core/widgets';
 
 const FIRST_PAGE = 60;
@@ -40,9 +41,7 @@ export function StationList({
   text,
   onPick,
 }: StationListProps): ReactNode {
-  const search = `${mode} ${text}`;
-  const [extended, setExtended] = useState({ search, limit: FIRST_PAGE });
-  const limit = extended.search === search ? extended.limit : FIRST_PAGE;
+  const [limit, setLimit] = useStateFor(`${mode} ${text}`, FIRST_PAGE);
   const { data: found, error } = useTimetableQuery(
     ['stations', mode, text, limit],
     async (timetable) => {
@@ -63,8 +62,7 @@ export function StationList({
       )}
       onEndReachedThreshold={2}
       onEndReached={() => {
-        if (found.stations.length === limit)
-          setExtended({ search, limit: limit * 2 });
+        if (found.stations.length === limit) setLimit(limit * 2);
       }}
       ListEmptyComponent={
         <NoStations mode={found.mode} text={found.text.trim()} />
@@ -113,19 +111,13 @@ function NoStations({
   mode,
   text,
 }: Omit<StationListProps, 'onPick'>): ReactNode {
-  const other = mode === 'rail' ? 'bus' : 'rail';
   const words = { mode: t(`common.mode.${mode}`).toLowerCase(), text };
   return (
     <EmptyState
       icon={Search}
       title={text ? t('stations.noMatch', words) : t('stations.none', words)}
       text={text && t('stations.noMatchHelp')}
-      actions={[
-        {
-          label: t('stations.switchMode', { mode: t(`common.mode.${other}`) }),
-          onPress: () => setMode(other),
-        },
-      ]}
+      actions={[otherModeAction(mode)]}
     />
   );
 }

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+
+/** State that starts again from `initial` whenever `key` changes. */
+export function useStateFor<T>(
+  key: unknown,
+  initial: T,
+): [T, (value: T) => void] {
+  const [held, setHeld] = useState({ key, value: initial });
+  return [
+    held.key === key ? held.value : initial,
+    (value) => setHeld({ key, value }),
+  ];
+}

@@ -1,0 +1,141 @@
+import {
+  coverageOf,
+  feedsOf,
+  type Mode,
+} from '@offline-transit/timetable/queries';
+import Locate from 'lucide-react-native/icons/locate';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isAllowed, locateRider } from '@/core/location';
+import { t } from '@/core/strings';
+import { space } from '@/core/theme';
+import { useToday } from '@/core/time';
+import {
+  EditionNote,
+  EmptyState,
+  MODE_ICONS,
+  ReadFailed,
+  ZoneNote,
+  otherModeAction,
+} from '@/core/widgets';
+import { FixNotes } from './fix-notes';
+import type { NearestRowProps } from './nearest-row';
+import type { Nearest } from './use-nearest';
+
+/** Of five stations, one of them unfolded with two departures. */
+export const USUAL_LIST_HEIGHT = 330;
+
+interface StationsProps {
+  mode: Mode;
+  nearest: Nearest;
+  /** `NearestRow`, with what other features add to it. */
+  Row(props: NearestRowProps): ReactNode;
+}
+
+export function NearestList({
+  onHeight,
+  ...props
+}: StationsProps & { onHeight(height: number): void }): ReactNode {
+  const { nearest } = props;
+  const list = useRef<ScrollView>(null);
+  const release = (): void => nearest.hold(false);
+  return (
+    <ScrollView
+      ref={list}
+      testID="nearest-list"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onContentSizeChange={(_, height) => onHeight(Math.ceil(height))}
+      onTouchStart={() => nearest.hold(true)}
+      onTouchEnd={release}
+      onTouchCancel={release}
+      onScrollEndDrag={release}
+    >
+      <Stations {...props} onReveal={(y) => list.current?.scrollTo({ y })} />
+    </ScrollView>
+  );
+}
+
+function Stations({
+  mode,
+  nearest: { access, fix, timedOut, none, query, chosen, walk, choose },
+  Row,
+  onReveal,
+}: StationsProps & { onReveal(y: number): void }): ReactNode {
+  const today = useToday();
+  const revealed = useRef<string>(undefined);
+  const { data: found, error } = query;
+  if (none) {
+    const name = t(`common.mode.${mode}`).toLowerCase();
+    return (
+      <EmptyState
+        icon={MODE_ICONS[mode]}
+        title={t('stations.none', { mode: name })}
+        actions={[otherModeAction(mode)]}
+      />
+    );
+  }
+  if (!isAllowed(access)) return null;
+  if (error) return <ReadFailed error={error} />;
+  if (timedOut) {
+    return (
+      <EmptyState
+        icon={LocateOff}
+        title={t('nearest.fix.timedOut')}
+        text={t('nearest.fix.timedOutHelp')}
+        actions={[{ label: t('common.retry'), onPress: locateRider }]}
+      />
+    );
+  }
+  if (!fix || !found || !chosen) {
+    return (
+      <EmptyState
+        icon={Locate}
+        title={t('nearest.fix.searching')}
+        text={t('nearest.fix.searchingHelp')}
+      />
+    );
+  }
+  const { stations } = found;
+  const feeds = stations.flatMap(({ stopCalls }) => feedsOf(stopCalls));
+  // Where the list scrolls, a station that unfolds comes into view, once.
+  const reveal = (y: number): void => {
+    if (revealed.current === chosen.station.id) return;
+    revealed.current = chosen.station.id;
+    onReveal(chosen === stations[0] ? 0 : y);
+  };
+  return (
+    <>
+      <View style={styles.notes}>
+        <FixNotes access={access} fix={fix} nearestM={stations[0]!.distanceM} />
+        <ZoneNote />
+        <EditionNote coverage={coverageOf(feeds, today)} />
+      </View>
+      {stations.map((nearby, index) => (
+        <View
+          key={nearby.station.id}
+          testID="nearest-row"
+          onLayout={({ nativeEvent: { layout } }) =>
+            nearby === chosen && reveal(layout.y)
+          }
+        >
+          <Row
+            rank={index + 1}
+            mode={found.mode}
+            nearby={nearby}
+            unfolded={nearby === chosen}
+            divided={index > 0 && stations[index - 1] !== chosen}
+            walk={walk}
+            onChoose={() => choose(nearby.station.id)}
+          />
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.s, paddingBottom: space.xs },
+  notes: { paddingHorizontal: space.s },
+});
