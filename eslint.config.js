@@ -41,8 +41,9 @@ const walls = [
     ...['journeys', 'streets'],
   ]),
   ...layered('server/src', [
-    ...['config', 'gtfs', 'compile', 'osm', 'streets', 'release', 'editions'],
-    ...['maps', 'alerts', 'places', 'publish', 'sample', 'http', 'cli'],
+    ...['config', 'gtfs', 'lanes', 'compile', 'osm', 'streets', 'release'],
+    ...['editions', 'maps', 'alerts', 'places', 'publish', 'sample', 'http'],
+    'cli',
   ]),
   ...layered('app/src/core', [
     ...['domain', 'download', 'database', 'failures', 'settings', 'time'],

@@ -32,8 +32,8 @@ import { seaOf } from './sea';
 import { TileStore } from './tile-store';
 import { addDrawnWays, addWalkedWays } from './way-tiles';
 
-/** Tiles are a few kilobytes each, and small pages waste least around them. */
-const PAGE_SIZE = 1024;
+/** Most tiles are under a kilobyte, and small pages waste least around them. */
+const PAGE_SIZE = 512;
 
 /** Enough streets to tell a flood by. */
 const SAMPLED_WAYS = 500;

@@ -24,8 +24,11 @@ const HIGHWAYS = table<Class>(
   ['trunk_link primary_link', ['major', 1]],
   ['secondary', ['secondary', 2]],
   ['secondary_link tertiary tertiary_link', ['secondary', 1]],
-  ['residential unclassified living_street road pedestrian', ['street', 1]],
-  ['service busway', ['service', 0]],
+  [
+    'residential unclassified living_street road pedestrian busway',
+    ['street', 1],
+  ],
+  ['service', ['service', 0]],
   ['footway path cycleway bridleway track', PATH],
   ['steps', ['steps', 0]],
   ['corridor elevator platform', SIDEWALK],
@@ -69,6 +72,10 @@ export interface WayUse {
 
 const isSet = (value: string | undefined): boolean => !!value && value !== 'no';
 
+/** On one line, whatever was typed. */
+export const nameOf = ({ name = '' }: Tags): string =>
+  name.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
 function classOf(tags: Tags): Class | undefined {
   if (tags.railway === 'platform') return SIDEWALK;
   const street = HIGHWAYS.get(tags.highway);
@@ -85,13 +92,16 @@ export function wayUseOf(tags: Tags): WayUse | undefined {
   const [kind, lastLevel] = classOf(tags) ?? [];
   if (!kind) return undefined;
   const tunnel = isSet(tags.tunnel) && tags.tunnel !== 'building_passage';
-  if (kind === 'river' && tunnel) return undefined;
+  const walkable = kind !== 'river' && mayWalk(tags);
+  // A culvert, a private drive and a garden path would only mislead.
+  if (kind === 'river' ? tunnel : lastLevel === 0 && !walkable)
+    return undefined;
   return {
     kind,
     lastLevel: lastLevel!,
-    name: kind === 'sidewalk' ? '' : (tags.name ?? ''),
+    name: kind === 'sidewalk' ? '' : nameOf(tags),
     tunnel,
-    walkable: kind !== 'river' && mayWalk(tags),
+    walkable,
   };
 }
 
@@ -101,7 +111,7 @@ export function areaKindOf(tags: Tags): AreaKind | undefined {
 }
 
 export const districtRankOf = (tags: Tags): number | undefined =>
-  tags.name ? DISTRICT_RANKS.get(tags.place) : undefined;
+  nameOf(tags) ? DISTRICT_RANKS.get(tags.place) : undefined;
 
 /** Whether it is kept only near stops. */
 export const isSmall = ({ kind, lastLevel }: WayUse): boolean =>

@@ -5,7 +5,13 @@ import type { OsmRelation } from '../osm/elements';
 import { IdSet } from '../osm/id-set';
 import type { ReadPass } from '../osm/read-pbf';
 import { isWithin } from './coverage';
-import { areaKindOf, districtRankOf, wayUseOf, type WayUse } from './features';
+import {
+  areaKindOf,
+  districtRankOf,
+  nameOf,
+  wayUseOf,
+  type WayUse,
+} from './features';
 import { blocksWalking } from './foot-access';
 import { runsOf, type Run } from './runs';
 
@@ -149,7 +155,7 @@ export async function readExtract(
     const rank = tags && districtRankOf(tags);
     if (rank === undefined) return;
     const { lat, lon } = element;
-    districts.push({ name: tags!.name!, rank, lat, lon });
+    districts.push({ name: nameOf(tags!), rank, lat, lon });
   });
   within.seal();
   const shapes = await readShapes(pass, within, relations);

@@ -1,29 +1,22 @@
 import {
   AREA_KINDS,
-  LineWriter,
   TILE_UNITS,
   tileId,
   unitsAt,
   type AreaKind,
   type Grid,
   type TilePlace,
-  type TileRow,
 } from '@offline-transit/timetable/streets';
+import { compact } from 'es-toolkit';
 import type { StopReach } from './coverage';
 import type { Piece } from './cut-line';
+import { tileRows, type Draft } from './tile-rows';
 
 /** How far a simplified line may stray, in the units of its level. */
-export const TOLERANCE = 1.2;
+export const TOLERANCE = 1;
 
 /** A tile of level 0 shares its names with the tile of level 1 over it. */
 const LEAST_NAME_LEVEL = 1;
-
-interface Draft {
-  nameList: number;
-  ways: LineWriter;
-  areas: LineWriter;
-  districts: LineWriter;
-}
 
 /** A piece's points from its tile's corner, with none repeated. */
 function flat({ column, row, points }: Piece): number[] {
@@ -40,7 +33,6 @@ function flat({ column, row, points }: Piece): number[] {
 export class TileStore {
   /** Undefined for a tile that is too far from the stops. */
   private readonly drafts = new Map<number, Draft | undefined>();
-  private readonly nameLists = new Map<number, Map<string, number>>();
 
   constructor(
     readonly grid: Grid,
@@ -50,20 +42,24 @@ export class TileStore {
   addWay(level: number, style: number, name: string, piece: Piece): void {
     const points = flat(piece);
     const draft = points.length > 2 && this.draftAt({ level, ...piece });
-    if (draft) draft.ways.add(style, this.numberOf(draft, name), points);
+    if (draft) draft.ways.push({ style, name, points });
   }
 
   /** @param rings All in one tile. */
   addArea(level: number, kind: AreaKind, rings: Piece[]): void {
     const draft = this.draftAt({ level, ...rings[0]! });
     rings.forEach((ring, at) =>
-      draft?.areas.add(AREA_KINDS.indexOf(kind), at === 0 ? 1 : 0, flat(ring)),
+      draft?.areas.push({
+        style: AREA_KINDS.indexOf(kind),
+        name: at === 0 ? 1 : 0,
+        points: flat(ring),
+      }),
     );
   }
 
   addDistrict(level: number, rank: number, name: string, piece: Piece): void {
     const draft = this.draftAt({ level, ...piece });
-    draft?.districts.add(rank, this.numberOf(draft, name), flat(piece));
+    draft?.districts.push({ style: rank, name, points: flat(piece) });
   }
 
   /** Whether any of the tiles from one corner to the other is stored. */
@@ -78,27 +74,11 @@ export class TileStore {
   }
 
   hasWaysIn(place: TilePlace): boolean {
-    return this.drafts.get(tileId(this.grid, place))?.ways.isEmpty === false;
+    return !!this.drafts.get(tileId(this.grid, place))?.ways.length;
   }
 
-  rows(): { tile: TileRow[]; name_list: { id: number; json: string }[] } {
-    return {
-      tile: [...this.drafts].flatMap(([id, draft]) =>
-        draft
-          ? {
-              id,
-              nameList: draft.nameList,
-              ways: draft.ways.text,
-              areas: draft.areas.text,
-              districts: draft.districts.text,
-            }
-          : [],
-      ),
-      name_list: [...this.nameLists].map(([id, names]) => ({
-        id,
-        json: JSON.stringify([...names.keys()]),
-      })),
-    };
+  rows(): ReturnType<typeof tileRows> {
+    return tileRows(compact([...this.drafts.values()]));
   }
 
   private draftAt(place: TilePlace): Draft | undefined {
@@ -122,18 +102,7 @@ export class TileStore {
       column: Math.floor(column / across),
       row: Math.floor(row / across),
     });
-    if (!this.nameLists.has(nameList)) this.nameLists.set(nameList, new Map());
-    return {
-      nameList,
-      ways: new LineWriter(),
-      areas: new LineWriter(),
-      districts: new LineWriter(),
-    };
-  }
-
-  private numberOf({ nameList }: Draft, name: string): number {
-    if (!name) return 0;
-    const names = this.nameLists.get(nameList)!;
-    return names.get(name) ?? names.set(name, names.size + 1).size;
+    const id = tileId(this.grid, { level, column, row });
+    return { id, nameList, ways: [], areas: [], districts: [] };
   }
 }

@@ -8,7 +8,7 @@ export const STREETS_FORMAT = 1;
 /** Lines are text because expo-sqlite's web build returns wrong BLOBs. */
 export const STREET_TABLES = {
   street_header: 'json TEXT NOT NULL',
-  name_list: 'id INTEGER PRIMARY KEY, json TEXT NOT NULL',
+  name_list: 'id INTEGER PRIMARY KEY, names TEXT NOT NULL',
   tile: `
   id INTEGER PRIMARY KEY, nameList INTEGER NOT NULL, ways TEXT NOT NULL,
   areas TEXT NOT NULL, districts TEXT NOT NULL
@@ -22,7 +22,13 @@ export interface StreetHeader {
   grid: Grid;
 }
 
-/** Each of the three texts is what `LineWriter` wrote. */
+export interface NameListRow {
+  id: number;
+  /** As `writeNames` writes them. */
+  names: string;
+}
+
+/** Its three texts are as `writeLines` writes them. */
 export interface TileRow {
   id: number;
   /** The row of `name_list` that its lines' names count into, from 1. */

@@ -8,10 +8,10 @@ import {
 } from '../geo/distance';
 
 /** A unit of level 0, the finest. */
-export const UNIT_M = 0.5;
+export const UNIT_M = 2 / 3;
 
 /** A tile's side, in the units of its own level. */
-export const TILE_UNITS = 1024;
+export const TILE_UNITS = 768;
 
 export const LEVEL_COUNT = 5;
 

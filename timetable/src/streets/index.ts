@@ -1,7 +1,8 @@
 // The street file: its format, what a view draws of it, and walks along it.
 export * from './format';
 export * from './grid';
-export { LineWriter } from './lines';
+export { writeLines, type Line } from './lines';
+export { writeNames } from './name-list';
 export { MAX_SNAP_M } from './snap';
 export { openStreets, type Streets } from './street-file';
 export { streetTiles, type StreetTile } from './street-tiles';

@@ -3,6 +3,7 @@ import { oneOf, type Sql } from '../tables/sql';
 import { STREETS_FORMAT, type StreetHeader, type TileRow } from './format';
 import { tileId, type TilePlace } from './grid';
 import { readLines, type Lines } from './lines';
+import { readNames } from './name-list';
 
 /** Several views' worth, and some megabytes at most. */
 const CACHED_TILES = 200;
@@ -27,7 +28,7 @@ type NamedRow = TileRow & { names: string };
 const storedTile = (place: TilePlace, row: NamedRow): StoredTile => ({
   ...place,
   id: row.id,
-  names: once(() => JSON.parse(row.names) as string[]),
+  names: once(() => readNames(row.names)),
   ways: once(() => readLines(row.ways)),
   areas: once(() => readLines(row.areas)),
   districts: once(() => readLines(row.districts)),
@@ -39,7 +40,7 @@ async function readRows(
 ): Promise<Map<number, NamedRow>> {
   const wanted = oneOf('tile.id', ids);
   const rows = await sql.all<NamedRow>(
-    `SELECT tile.*, json AS names FROM tile
+    `SELECT tile.*, names FROM tile
      JOIN name_list ON name_list.id = nameList WHERE ${wanted.sql}`,
     wanted.params,
   );
