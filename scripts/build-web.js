@@ -53,7 +53,7 @@ async function addServiceWorker(folder) {
     skipWaiting: true,
     clientsClaim: true,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(db|maps)\//],
+    navigateFallbackDenylist: [/^\/(db|maps|streets)\//],
   });
   // A warning means that some file would be missing offline.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));

@@ -30,12 +30,17 @@ export async function build(options: BuildOptions): Promise<void> {
   });
   if (options.json) return printJson(outcome);
 
-  const { status, meta, report } = outcome;
+  const { status, meta, report, streets } = outcome;
   const count = (n: number): string => n.toLocaleString('en');
   const { lines, stations, trips, stopTimes } = report.counts;
   print(`${VERBS[status]} ${meta.name}, version ${meta.version}`);
   print(`  Valid   ${meta.validFrom} to ${meta.validUntil}`);
   print(`  Size    ${count(meta.sizeBytes)} bytes`);
+  if (streets) {
+    print(
+      `  Streets ${count(streets.meta.sizeBytes)} bytes, ${streets.status}`,
+    );
+  }
   if (status === 'kept') return;
   print(
     `  Holds   ${count(lines)} lines, ${count(stations)} stations, ` +

@@ -26,8 +26,9 @@ function capInMegabytes(): number {
  */
 export async function buildWithinMemory(job: BuildJob): Promise<Outcome> {
   const cap = capInMegabytes();
+  const hint = job.streets ? ' A smaller street extract may fit.' : '';
   const tooLarge = new Error(
-    `The build was stopped: it went ${overLimit(cap, 'MB of memory')}.`,
+    `The build was stopped: it went ${overLimit(cap, 'MB of memory')}.${hint}`,
   );
   const thread = new Worker(process.argv[1]!, {
     workerData: job,

@@ -11,6 +11,12 @@ const gtfs = (): Option =>
     'a GTFS zip, folder or URL; repeat it for several feeds',
   ).argParser(values.repeated);
 
+const streets = (): Option =>
+  new Option(
+    '--streets <file>',
+    'an OpenStreetMap extract (.osm.pbf) or its URL, for the street map',
+  ).argParser(values.text);
+
 const config = (): Option =>
   new Option('--config <file>', 'a JSON file of settings').argParser(
     values.text,
@@ -42,6 +48,8 @@ export function createProgram(): Command {
 
   command('build', 'compile feeds and publish them into a folder')
     .addOption(gtfs())
+    .addOption(streets().conflicts('sample'))
+    .option('--no-streets', 'withdraw the published street map')
     .addOption(
       new Option('--sample', 'build the fictional sample metro').conflicts(
         'gtfs',
@@ -60,6 +68,7 @@ export function createProgram(): Command {
     'run the backend and the web app; by default, the sample metro',
   )
     .addOption(gtfs().conflicts('data'))
+    .addOption(streets().conflicts('data'))
     .option('--data <dir>', 'serve a folder made by build', values.text)
     .option('--port <n>', '0 takes any free port', values.port, DEFAULT_PORT)
     .option(

@@ -3,9 +3,10 @@ import {
   type ListedCoverage,
   type Timetable,
 } from '@offline-transit/timetable/queries';
+import type { Streets } from '@offline-transit/timetable/streets';
 import { clockText, type Instant } from '@offline-transit/timetable/time';
-import { openScheduleFile } from '../release/open-schedule';
-import { readSchedule } from '../release/release';
+import { openScheduleFile, openStreetsFile } from '../release/open-schedule';
+import { readSchedule, readStreetFile } from '../release/release';
 import { log, type OutputOptions } from './output';
 
 export interface QueryOptions extends OutputOptions {
@@ -15,6 +16,12 @@ export interface QueryOptions extends OutputOptions {
 /** The timetable in a folder made by `build`, open until the process ends. */
 export async function openData(dir: string): Promise<Timetable> {
   return (await openScheduleFile(readSchedule(dir).bytes)).timetable;
+}
+
+/** The same folder's street map, or null where it has none. */
+export async function openStreetsData(dir: string): Promise<Streets | null> {
+  const file = readStreetFile(dir);
+  return file && (await openStreetsFile(file.bytes)).streets;
 }
 
 export function noSuchStop(

@@ -26,6 +26,9 @@ export async function serve(options: ServeOptions): Promise<void> {
   }
   const config = await readSettings(options);
   const feeds = options.data ? undefined : config.feeds;
+  if (options.streets && !feeds) {
+    throw new Error('--streets needs --gtfs, or "feeds" in the config.');
+  }
   const givenDir = options.data ?? config.out;
   const dataDir =
     givenDir ?? (feeds ? lastingFolder(feeds) : temporaryFolder());
@@ -35,6 +38,7 @@ export async function serve(options: ServeOptions): Promise<void> {
       `--out=${dataDir}`,
       ...(options.config ? [`--config=${options.config}`] : []),
       ...(options.gtfs ?? []).map((feed) => `--gtfs=${feed}`),
+      ...(options.streets ? [`--streets=${options.streets}`] : []),
       ...(feeds ? [] : ['--sample']),
     ]);
 

@@ -26,6 +26,11 @@ export interface Config {
   name?: string;
   website?: string;
   feeds?: FeedSource[];
+  /**
+   * An OpenStreetMap extract: a PBF file or its http(s) URL. Without one the
+   * published street map stays, and false withdraws it.
+   */
+  streets?: string | false;
   /** The folder to publish into. */
   out?: string;
   /** The operator's own PNG images. */

@@ -33,6 +33,10 @@ export function readConfig(file: string): Promise<Config> {
         feeds: sourceList(
           z.strictObject({ id: feedId.optional(), source: editions }),
         ),
+        streets: z.union(
+          [source, z.literal(false)],
+          'Expected a path, a URL or false',
+        ),
         out: path,
         maps: z.partialRecord(mode, source),
         modes: z.record(text, mode),

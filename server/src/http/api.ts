@@ -5,10 +5,9 @@ import {
 import { MODES } from '@offline-transit/timetable/format';
 import type { FastifyInstance } from 'fastify';
 import type { PreparedAdvisories } from '../alerts/prepare-advisories';
-import { mapsMeta } from '../release/map-image';
 import { parseDegrees } from '../decimal';
 import type { PlaceIndex } from '../places/place-index';
-import type { Release } from '../release/release';
+import { mapIndex, type Release } from '../release/release';
 import { sendAdvisories } from './send-advisories';
 import { sendAsset } from './send-asset';
 
@@ -19,6 +18,9 @@ export interface ApiSources {
   /** Undefined while places are configured but have never been read. */
   places(): Promise<PlaceIndex | undefined>;
 }
+
+const SQLITE = 'application/vnd.sqlite3';
+const NO_STREETS = { error: 'There is no street map' };
 
 const EXPOSED_HEADERS = `ETag, Content-Range, Accept-Ranges, ${UPDATED_AT_HEADER}, ${UNREAD_SOURCES_HEADER}`;
 
@@ -46,10 +48,23 @@ export function addApi(api: FastifyInstance, sources: ApiSources): void {
   api.get('/db/meta', () => sources.release().schedule.meta);
 
   api.get('/db/latest.sqlite', (_request, reply) =>
-    sendAsset(reply, sources.release().schedule, 'application/vnd.sqlite3'),
+    sendAsset(reply, sources.release().schedule, SQLITE),
   );
 
-  api.get('/maps/meta', () => mapsMeta(sources.release().maps));
+  api.get(
+    '/streets/meta',
+    (_request, reply) =>
+      sources.release().streets?.meta ?? reply.code(404).send(NO_STREETS),
+  );
+
+  api.get('/streets/latest.sqlite', (_request, reply) => {
+    const { streets } = sources.release();
+    return streets
+      ? sendAsset(reply, streets, SQLITE)
+      : reply.code(404).send(NO_STREETS);
+  });
+
+  api.get('/maps/meta', () => mapIndex(sources.release()));
 
   for (const mode of MODES) {
     api.get(`/maps/${mode}.png`, (_request, reply) => {

@@ -7,7 +7,7 @@ import type { FastifyInstance } from 'fastify';
 const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.[\w.]+$/;
 
 /** Where a missing file is missing, and no screen of the app. */
-const NOT_A_SCREEN = /^\/(\.|(db|maps|assets|_expo)\/|[^/]*\.[^/]*$)/;
+const NOT_A_SCREEN = /^\/(\.|(db|maps|streets|assets|_expo)\/|[^/]*\.[^/]*$)/;
 
 /** Serves the web export, with its page standing for every screen's address. */
 export async function addWebApp(

@@ -5,7 +5,7 @@ import { isUrl } from '../config/source';
 import { readEdition, type Edition } from '../editions/edition';
 import type { Delivery } from '../editions/feed-editions';
 import { FeedError } from '../gtfs/feed-error';
-import { download, sweepDownloads } from './download';
+import { download, forgetDownload } from './download';
 import { feedIds } from './feed-ids';
 import type { Workplace } from './scratch';
 
@@ -42,13 +42,10 @@ export async function takeDeliveries(
       deliveries.push({ id, editions });
     } catch (error) {
       deliveries.push({ id, editions: [], error: error as Error });
+      if (!(error instanceof FeedError)) continue;
+      for (const url of sources[feed]!) await forgetDownload(workplace, url);
     }
   }
-  // A host would go on vouching for a download that arrived damaged.
-  const sound = sources.filter(
-    (_, feed) => !(deliveries[feed]!.error instanceof FeedError),
-  );
-  await sweepDownloads(workplace.out, sound.flat());
   return deliveries;
 }
 

@@ -10,12 +10,12 @@ import {
 } from 'node:fs/promises';
 import { dirname, join, parse } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { readSource, sourceLabel } from '../config/source';
+import { readSource, sourceLabel, type SourceLimits } from '../config/source';
 import { assetOf } from '../release/asset';
 import { storeIn } from '../release/edition-store';
 import type { Workplace } from './scratch';
 
-const LIMITS = { megabytes: 1000, seconds: 900 };
+const FEED_LIMITS = { megabytes: 1000, seconds: 900 };
 
 /** Each header of an answer that lets the next request ask for changes only. */
 const CONDITIONS = {
@@ -38,6 +38,7 @@ export async function download(
   { out, log }: Workplace,
   url: string,
   path: string,
+  limits: SourceLimits = FEED_LIMITS,
 ): Promise<void> {
   const kept = join(downloadsIn(out), nameOf(url));
   const headers = await readFile(`${kept}.json`, 'utf8')
@@ -46,7 +47,7 @@ export async function download(
   let answer!: Response;
   log(`Downloading from ${sourceLabel(url)}`);
   await pipeline(
-    readSource(url, LIMITS, { headers, onAnswer: (own) => (answer = own) }),
+    readSource(url, limits, { headers, onAnswer: (own) => (answer = own) }),
     createWriteStream(path),
   );
   if (answer.status === 304) return copyFile(kept, path);
@@ -63,6 +64,15 @@ export async function download(
     `${kept}.json`,
     JSON.stringify(Object.fromEntries(conditions)),
   );
+}
+
+/** For a download that arrived damaged, which its host would go on vouching for. */
+export async function forgetDownload(
+  { out }: Workplace,
+  url: string,
+): Promise<void> {
+  const kept = join(downloadsIn(out), nameOf(url));
+  for (const file of [`${kept}.json`, kept]) await rm(file, { force: true });
 }
 
 /** Removes what was kept of any other URL. */

@@ -4,17 +4,21 @@ import { attempt } from 'es-toolkit';
 import type { BuildReport } from '../compile/compile-options';
 import { compileSchedule } from '../compile/compile-schedule';
 import type { Config, FeedSource } from '../config/config';
+import { isUrl } from '../config/source';
 import type { Delivery } from '../editions/feed-editions';
 import { joinEditions } from '../editions/join-editions';
 import { updateFeeds, type Hold } from '../editions/update-feeds';
 import { makeMaps } from '../maps/make-maps';
 import { finishCommit, publishedStamp } from '../release/journal';
+import { assetOf } from '../release/asset';
 import { commitRelease, readSchedule, scheduleOf } from '../release/release';
 import { takeDeliveries } from './deliveries';
+import { sweepDownloads } from './download';
 import { deliveryNotes, warningsOf } from './messages';
 import { publishedFeeds } from './published-feeds';
 import { withScratch, type Workplace } from './scratch';
 import { stageEditions } from './stage-editions';
+import { updateStreets, type StreetsOutcome } from './update-streets';
 
 export interface PublishOptions extends Config {
   feeds: FeedSource[];
@@ -34,6 +38,8 @@ export interface Outcome {
   /** The schedule that the folder now holds. */
   meta: DbMeta;
   report: BuildReport;
+  /** Null where the folder now holds no street map. */
+  streets: StreetsOutcome | null;
 }
 
 /**
@@ -43,17 +49,21 @@ export interface Outcome {
  * keeps no other waiting.
  */
 export function publish(options: PublishOptions): Promise<Outcome> {
-  const { out, log = () => {} } = options;
+  const { out, feeds, streets, log = () => {} } = options;
   return withScratch(out, async (scratch) => {
     const workplace = { out, scratch, log };
-    const deliveries = await takeDeliveries(workplace, options.feeds);
+    const deliveries = await takeDeliveries(workplace, feeds);
+    const sources = feeds.flatMap(({ source }) => source);
+    await sweepDownloads(out, sources.concat(streets || []));
     const errors = deliveries.flatMap(({ error }) => error ?? []);
     for (const { message } of errors.slice(1)) log(`error: ${message}`);
     const outcome =
       errors.length < deliveries.length &&
       (await publishDeliveries(workplace, deliveries, options));
     if (errors[0] || !outcome) throw errors[0];
-    return outcome;
+    const { streetsError, ...published } = outcome;
+    if (streetsError) throw streetsError;
+    return published;
   });
 }
 
@@ -62,7 +72,7 @@ async function publishDeliveries(
   workplace: Workplace,
   deliveries: Delivery[],
   options: PublishOptions,
-): Promise<Outcome | undefined> {
+): Promise<(Outcome & { streetsError?: Error }) | undefined> {
   const { out, scratch, log } = workplace;
   const { now = Date.now() / 1000, sample, force } = options;
   finishCommit(out);
@@ -87,20 +97,43 @@ async function publishDeliveries(
   report.notes.unshift(...deliveryNotes(deliveries, update));
   for (const note of report.notes) log(`Note: ${note}`);
   const kept = held.length > 0 && !update.changed;
-  const schedule = (kept && earlier) || scheduleOf(bytes, meta);
+  const schedule = (kept && earlier) || scheduleOf({ ...assetOf(bytes), meta });
   for (const text of warningsOf(held, schedule, now)) log(`Warning: ${text}`);
 
-  if (schedule !== earlier) {
+  const streets = await updateStreets(workplace, schedule, options);
+  if (streets.error) {
+    // A host's fault must not keep new times from riders.
+    if (!earlier || !isUrl(options.streets || '')) throw streets.error;
+    if (deliveries.some(({ error }) => error))
+      log(`error: ${streets.error.message}`);
+  }
+
+  if (schedule !== earlier || streets.changed) {
     log('Making the map images');
-    const maps = await makeMaps(bytes, options.maps);
-    const editions = await stageEditions(workplace, sample ? [] : feeds);
+    const maps = await makeMaps(schedule.bytes, options.maps);
+    const editions =
+      schedule === earlier
+        ? undefined
+        : await stageEditions(workplace, sample ? [] : feeds);
     // Another build has published meanwhile, and its editions must not be lost.
     if (publishedStamp(out) !== stamp) {
       return publishDeliveries(workplace, deliveries, options);
     }
-    commitRelease(out, scratch, { schedule, maps }, editions);
+    commitRelease(
+      out,
+      scratch,
+      { schedule, maps, streets: streets.file },
+      editions,
+    );
   }
   const same = earlier?.sha256 === meta.sha256;
   const status = kept ? 'kept' : same ? 'unchanged' : 'published';
-  return { status, held, meta: schedule.meta, report };
+  return {
+    status,
+    held,
+    meta: schedule.meta,
+    report,
+    streets: streets.outcome,
+    streetsError: streets.error,
+  };
 }

@@ -19,6 +19,8 @@ export const EDITION_INDEX = '.editions/index.json';
 
 /** In the order that they move: each `meta` after the files it describes. */
 const PUBLISHED_PATHS = [
+  'streets/latest.sqlite',
+  'streets/meta',
   'maps/rail.png',
   'maps/bus.png',
   'maps/meta',

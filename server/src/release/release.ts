@@ -1,5 +1,9 @@
 import { join } from 'node:path';
-import type { DbMeta } from '@offline-transit/timetable/contract';
+import type {
+  DbMeta,
+  MapsMeta,
+  StreetsMeta,
+} from '@offline-transit/timetable/contract';
 import {
   MODES,
   type Header,
@@ -13,7 +17,8 @@ import {
   type MapImage,
   type MapImages,
 } from './map-image';
-import { assetOf, jsonBytes, type Asset } from './asset';
+import { assetOf, jsonBytes } from './asset';
+import { readDescribed, type Described } from './described-file';
 import {
   storeEditions,
   sweepEditions,
@@ -23,31 +28,34 @@ import {
   EDITION_INDEX,
   REMOVED,
   commitFiles,
-  publishedStamp,
   readPublished,
   type PublishedPath,
 } from './journal';
 
-export interface Schedule extends Asset {
-  meta: DbMeta;
+export interface Schedule extends Described<DbMeta> {
   header: Header;
 }
+
+export type StreetFile = Described<
+  StreetsMeta & {
+    sample: boolean;
+    /** A digest of all that went into the file. */
+    madeFrom: string;
+  }
+>;
 
 /** One whole version of all that `build` publishes. */
 export interface Release {
   schedule: Schedule;
   maps: MapImages;
+  streets: StreetFile | null;
 }
 
-export function scheduleOf(bytes: Buffer, meta: DbMeta): Schedule {
-  const asset = assetOf(bytes);
-  if (asset.sha256 !== meta.sha256) {
-    throw new Error('db/latest.sqlite does not match db/meta');
-  }
-  const database = new Database(bytes);
+export function scheduleOf(file: Described<DbMeta>): Schedule {
+  const database = new Database(file.bytes);
   try {
     const rows = database.prepare<[], { json: string }>(HEADER_QUERY).all();
-    return { ...asset, meta, header: headerFrom(rows) };
+    return { ...file, header: headerFrom(rows) };
   } finally {
     database.close();
   }
@@ -58,25 +66,25 @@ export function scheduleOf(bytes: Buffer, meta: DbMeta): Schedule {
  * @throws Error where it holds none, or a damaged one.
  */
 export function readSchedule(dir: string): Schedule {
-  const stamp = publishedStamp(dir);
-  const meta = readPublished(dir, 'db/meta');
-  const bytes = readPublished(dir, 'db/latest.sqlite');
-  if (!meta || !bytes) {
-    throw new Error(`${dir} holds no schedule. Make one with "build --out".`);
-  }
-  try {
-    return scheduleOf(bytes, JSON.parse(meta.toString()) as DbMeta);
-  } catch (error) {
-    // A build may have finished between the two reads.
-    if (publishedStamp(dir) !== stamp) return readSchedule(dir);
-    const cause = (error as Error).message;
-    throw new Error(`${dir} is damaged (${cause}). Build it again.`, {
-      cause: error,
-    });
-  }
+  const file = readDescribed<DbMeta>(dir, 'db');
+  if (file) return scheduleOf(file);
+  throw new Error(`${dir} holds no schedule. Make one with "build --out".`);
 }
 
-/** @throws Error as `readSchedule` does, or for a damaged map image. */
+/** @throws Error for a damaged street map. A folder need not have one. */
+export const readStreetFile = (dir: string): StreetFile | null =>
+  readDescribed(dir, 'streets');
+
+/** What `/maps/meta` says: the app learns of every map from it. */
+export function mapIndex({ schedule, maps, streets }: Release): MapsMeta {
+  return {
+    ...mapsMeta(maps),
+    ...(schedule.meta.sample && { sample: true }),
+    ...(streets && { streets: true }),
+  };
+}
+
+/** @throws Error as `readSchedule` does, or for a damaged map. */
 export function readRelease(dir: string): Release {
   const map = (mode: Mode): MapImage | null => {
     const path = `maps/${mode}.png` as const;
@@ -86,26 +94,36 @@ export function readRelease(dir: string): Release {
   return {
     schedule: readSchedule(dir),
     maps: { rail: map('rail'), bus: map('bus') },
+    streets: readStreetFile(dir),
   };
 }
 
+/** @param editions Absent where the schedule is the one already published. */
 export function commitRelease(
   dir: string,
   scratch: string,
-  { schedule, maps }: Release,
-  { feeds, folder }: StagedEditions,
+  release: Release,
+  editions: StagedEditions | undefined,
 ): void {
+  const { schedule, maps, streets } = release;
   const files = new Map<PublishedPath, Buffer>([
     ['db/latest.sqlite', schedule.bytes],
     ['db/meta', jsonBytes(schedule.meta)],
-    [EDITION_INDEX, jsonBytes({ sha256: schedule.sha256, feeds })],
-    ['maps/meta', jsonBytes(mapsMeta(maps))],
+    ['maps/meta', jsonBytes(mapIndex(release))],
   ]);
   for (const mode of MODES) {
     const path = `maps/${mode}.png` as const;
     if (maps[mode]) files.set(path, maps[mode].bytes);
     else if (isOwnImage(dir, path)) files.set(path, REMOVED);
   }
+  if (streets || readPublished(dir, 'streets/meta')) {
+    files.set('streets/latest.sqlite', streets?.bytes ?? REMOVED);
+    files.set('streets/meta', streets ? jsonBytes(streets.meta) : REMOVED);
+  }
+  if (!editions) return commitFiles(dir, scratch, files);
+
+  const { feeds, folder } = editions;
+  files.set(EDITION_INDEX, jsonBytes({ sha256: schedule.sha256, feeds }));
   storeEditions(dir, folder);
   commitFiles(dir, scratch, files);
   sweepEditions(dir);

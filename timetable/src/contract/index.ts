@@ -39,8 +39,16 @@ export type MapMeta = z.infer<typeof mapMeta>;
 export const MAPS_META = z.object({
   rail: z.nullable(mapMeta),
   bus: z.nullable(mapMeta),
+  /** True where the maps are the fictional sample metro's. */
+  sample: z.optional(z.boolean()),
+  /** True where `/streets/meta` describes a street map. */
+  streets: z.optional(z.boolean()),
 });
 export type MapsMeta = z.infer<typeof MAPS_META>;
+
+/** `GET /streets/meta`, in every format of the street file, later ones too. */
+export const STREETS_META = z.object({ format: z.int(), ...announcedFile });
+export type StreetsMeta = z.infer<typeof STREETS_META>;
 
 /** `GET /places`, nearest first. */
 export const PLACES = z.array(
