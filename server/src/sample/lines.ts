@@ -2,7 +2,7 @@ import type { SiteId } from './sites';
 
 export const TRAM = 0;
 const BUS = 3;
-const FERRY = 4;
+export const FERRY = 4;
 
 export interface SampleLine {
   id: string;
