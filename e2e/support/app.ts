@@ -8,14 +8,26 @@ export class App {
     private network: Network,
   ) {}
 
-  /** Opens the app for the first time, downloads the schedule, and shows `path`. */
-  async install(path = '/') {
+  /**
+   * Opens the app for the first time, downloads the schedule and any street map,
+   * and shows `path`. With `streets` false, it unticks the street map.
+   */
+  async install(path = '/', { streets = true } = {}) {
     const download = this.page.getByRole('button', {
       name: 'Download schedule database',
     });
     await this.page.goto(path);
+    const index = await fetch(`${this.network.url}/maps/meta`);
+    if ((await index.json()).streets) {
+      await this.page.getByRole('checkbox').setChecked(streets);
+    }
     await download.click();
     await expect(this.page.getByTestId('first-run')).toBeHidden();
+    await expect
+      .poll(() =>
+        this.page.evaluate(() => localStorage['settings/map-assets'] ?? ''),
+      )
+      .not.toContain('"streetsWanted":true');
   }
 
   /** Waits until the browser has stored the app itself. */

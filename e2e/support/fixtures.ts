@@ -31,7 +31,7 @@ interface Fixtures {
 /** The browser's own note of a backend call that found no network. */
 const isLostCall = (message: ConsoleMessage) =>
   message.text().startsWith('Failed to load resource: net::') &&
-  /^https?:\/\/[^/]+\/(db\/|maps\/|advisories|places)/.test(
+  /^https?:\/\/[^/]+\/(db\/|maps\/|streets\/|advisories|places)/.test(
     message.location().url,
   );
 

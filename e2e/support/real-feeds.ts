@@ -6,17 +6,23 @@ import type { Metro } from '../../app/test/support/metro';
 export const sharedPath = (path: string) =>
   resolve(__dirname, '../../../shared', path);
 
-/**
- * The real feeds whose path starts so, such as `montpellier` or `nyc/`, as one
- * metro. Where they are absent it has no paths, and its tests are skipped.
- */
-export function realMetro(prefix: string): Metro {
-  const folder = sharedPath('feeds');
-  if (!existsSync(folder)) return { paths: [] };
-  const paths = readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((path) => path.startsWith(prefix) && path.endsWith('.zip'))
+function filesIn(name: string, prefix: string, extension: string) {
+  const folder = sharedPath(name);
+  if (!existsSync(folder)) return [];
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((path) => path.startsWith(prefix) && path.endsWith(extension))
     .sort()
     .map((path) => join(folder, path));
+}
+
+/**
+ * The real feeds whose path starts so, such as `montpellier` or `nyc/`, as one
+ * metro, with the street extract that starts so too. Where the feeds are absent
+ * it has no paths, and its tests are skipped.
+ */
+export function realMetro(prefix: string): Metro {
+  if (!existsSync(sharedPath('feeds'))) return { paths: [] };
+  const paths = filesIn('feeds', prefix, '.zip');
   if (paths.length === 0) throw new Error(`No feed starts with ${prefix}`);
-  return { paths };
+  return { paths, streets: filesIn('streets', prefix, '.pbf')[0] };
 }

@@ -13,6 +13,8 @@ import { alarmScheduler } from '@/features/alarms/domain/alarm-scheduler';
 import { alarmRecords } from '@/features/alarms/domain/alarm-workflows';
 import { storedFavorites } from '@/features/favorites/data/stored-favorites';
 import { favoriteRecords } from '@/features/favorites/domain/favorite-changes';
+import { deviceStreets } from '@/features/maps/data/device-streets';
+import { streetsDevice } from '@/features/maps/domain/street-file';
 import { deviceLinks } from '@/features/nearest/data/device-links';
 import { linkOpener } from '@/features/nearest/domain/hand-off';
 import { backendPlaces } from '@/features/places/data/backend-places';
@@ -34,5 +36,6 @@ export function wireAdapters(): void {
   scheduleDevice.set(deviceSchedules);
   sha256.set((bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes));
   sqlite.set(deviceSqlite);
+  streetsDevice.set(deviceStreets);
   syncRequest.set(syncSchedule);
 }

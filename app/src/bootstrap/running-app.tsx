@@ -3,6 +3,7 @@ import { Stack, useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { newQueryClient } from '@/bootstrap/query-client';
 import { AlarmBanner, useAlarmUpkeep } from '@/features/alarms';
+import { MapUpkeep } from '@/features/maps';
 import { SyncLine, SyncUpkeep } from '@/features/sync';
 
 /** The tabs have the line above their bar, and Settings says more than it. */
@@ -21,6 +22,7 @@ export function RunningApp(): ReactNode {
       <AlarmBanner />
       <Stack screenOptions={{ headerShown: false }} />
       <StackFoot />
+      <MapUpkeep />
     </QueryClientProvider>
   );
 }

@@ -54,7 +54,13 @@ describe('a schedule that does not open', () => {
 
 test('a map stays until a newer one is whole', async () => {
   const [assets, work] = [holder({}), holder({ rail: {} })];
-  const { downloadMap, deleteMap } = mapWorkflows(assets, holder({}), work);
+  const { downloadMap, deleteMap } = mapWorkflows({
+    assets,
+    work,
+    published: holder({}),
+    schedules: holder({ schedule: null }),
+    streets: holder({ open: null }),
+  });
   function offer(text: string, sent = text) {
     const rail = { ...announced(text), width: 1, height: 1 };
     Object.assign(served, {

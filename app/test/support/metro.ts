@@ -7,12 +7,13 @@ import type { FeedSpec } from '../../../server/test/support/feed';
 
 /**
  * What a backend publishes: the sample, small feeds, saved ones, or several
- * builds into one folder with the clock at `now`.
+ * builds into one folder with the clock at `now`. `streets` is the path of an
+ * OpenStreetMap extract; the sample has its own.
  */
 export type Metro =
   | { sample: 'first' | 'revised' }
-  | { feeds: FeedSpec[] }
-  | { paths: string[] }
+  | { feeds: FeedSpec[]; streets?: string }
+  | { paths: string[]; streets?: string }
   | { builds: Metro[]; now: string };
 
 export const SAMPLE: Metro = { sample: 'first' };

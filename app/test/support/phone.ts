@@ -2,7 +2,8 @@
 import { cpSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { launch, useLaunch } from '@/bootstrap/launch';
-import { useScheduleStore } from '@/core/database';
+import { useScheduleStore, useStreetsStore } from '@/core/database';
+import { downloadMap } from '@/features/maps/presentation/map-state';
 import { syncSchedule, useSyncState } from '@/features/sync';
 import { storedBy } from '../released/releases';
 import { backend } from './fakes/backend';
@@ -34,6 +35,12 @@ export async function install(metro: Metro) {
   backend.requests = [];
 }
 
+export async function installStreets() {
+  await downloadMap('streets');
+  expect(openStreetMap()).not.toBeNull();
+  backend.requests = [];
+}
+
 /** Gives the phone what a release left on one. */
 export function restore(release: string) {
   const { documents, storage } = storedBy(release);
@@ -42,6 +49,8 @@ export function restore(release: string) {
 }
 
 export const openSchedule = () => useScheduleStore.getState().schedule;
+
+export const openStreetMap = () => useStreetsStore.getState().open;
 
 export const downloadPath = (name = '') =>
   join(device.documents, 'downloads', name);

@@ -32,7 +32,7 @@ async function publishMetro(metro: Metro, out: string, now?: number) {
     'paths' in metro
       ? metro.paths.map((source) => ({ source }))
       : await writeFeeds(metro.feeds);
-  return publish({ out, feeds, now });
+  return publish({ out, feeds, now, streets: metro.streets });
 }
 
 void publishMetro(JSON.parse(readFileSync(0, 'utf8')), process.argv[2]!);

@@ -5,13 +5,15 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { useLaunch } from '@/bootstrap/launch';
 import { backend } from './fakes/backend';
 import { SAMPLE, type Metro } from './metro';
-import { install, quit } from './phone';
+import { install, installStreets, quit } from './phone';
 
 interface Options {
   /** What the backend publishes. */
   metro?: Metro;
   /** False leaves the phone without a schedule. */
   installed?: boolean;
+  /** True gives the phone the street map too. */
+  streets?: boolean;
   /** An ISO 8601 instant. */
   now?: string;
   online?: boolean;
@@ -69,6 +71,7 @@ export async function renderApp(url: string, options: Options = {}) {
   if (now) jest.setSystemTime(new Date(now));
   backend.metro = metro;
   if (installed) await install(metro);
+  if (options.streets) await installStreets();
   backend.online = online;
   return start(url);
 }

@@ -1,3 +1,4 @@
 export { recordStore } from './record-store';
 export * from './schedule-store';
 export { withUserDatabase } from './user-database';
+export * from './streets-store';

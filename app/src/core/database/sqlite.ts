@@ -1,5 +1,6 @@
+import type { Sql } from '@offline-transit/timetable/queries';
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { adapterSlot } from '@/core/domain';
+import { adapterSlot, logCause } from '@/core/domain';
 import type { Bytes } from '../download/file-store';
 
 export interface Sqlite {
@@ -10,3 +11,23 @@ export interface Sqlite {
 }
 
 export const sqlite = adapterSlot<Sqlite>('SQLite');
+
+/** Opens a downloaded file with `open`, and closes it again if that throws. */
+export async function connectDownload<Opened>(
+  name: string,
+  bytes: Bytes,
+  open: (sql: Sql) => Promise<Opened>,
+): Promise<Opened & { close(): Promise<void> }> {
+  const database = await sqlite.get().openDownload(name, bytes);
+  const close = (): Promise<void> => database.closeAsync().catch(logCause);
+  try {
+    const opened = await open({
+      all: (query, params = []) => database.getAllAsync(query, [...params]),
+      exec: (script) => database.execAsync(script),
+    });
+    return { ...opened, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,5 +1,5 @@
 import { ResultAsync } from 'neverthrow';
-import type { Attempt } from './failure';
+import type { Attempt, DeviceFault } from './failure';
 
 /** Bounds a chain of causes that leads back to itself. */
 const MOST_CAUSES = 5;
@@ -29,7 +29,7 @@ export function logCause(cause: unknown, during = 'unexpected'): void {
 /** Runs work on the device. Whatever it throws is logged, and is the cause. */
 export function onDevice<T>(
   work: () => Promise<T>,
-  kind: 'storage' | 'unreadableSchedule' = 'storage',
+  kind: DeviceFault = 'storage',
 ): Attempt<T> {
   return ResultAsync.fromThrowable(work, (cause) => {
     logCause(cause, kind);

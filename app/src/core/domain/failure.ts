@@ -24,8 +24,12 @@ export type Failure = {
     | { kind: 'backendTooOld' }
     /** The schedule's file is whole, yet SQLite could not read it. */
     | { kind: 'unreadableSchedule' }
+    /** The stored street map is lost, damaged or of another format. */
+    | { kind: 'unreadableMap' }
     /** The browser grants no storage, as on a plain http address. */
     | { kind: 'unsupportedBrowser' }
   );
+
+export type DeviceFault = 'storage' | 'unreadableSchedule' | 'unreadableMap';
 
 export type Attempt<T = void> = ResultAsync<T, Failure>;

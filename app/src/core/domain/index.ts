@@ -2,7 +2,7 @@ export { adapterSlot } from './adapter-slot';
 export { backend, fetchAnswer, fetchJson, type Backend } from './backend';
 export { causeText, logCause, onDevice } from './causes';
 export { currentInstant } from './clock';
-export type { Attempt, Failure } from './failure';
+export type { Attempt, DeviceFault, Failure } from './failure';
 export { sameStation } from './same-station';
 export type * from './storage';
 export { syncRequest } from './sync-request';

@@ -1,5 +1,6 @@
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Timetable } from '@offline-transit/timetable/queries';
+import type { Streets } from '@offline-transit/timetable/streets';
 import type { Attempt } from './failure';
 
 /** Where a workflow leaves its results. In the app it is a zustand store. */
@@ -21,6 +22,17 @@ export interface Schedules {
   schedule: OpenSchedule | null;
   /** Stays open, so that a screen half-way through its queries finishes them. */
   replaced?: OpenSchedule | null;
+}
+
+export interface StreetMap {
+  streets: Streets;
+  sha256: string;
+  /** Never fails. */
+  close(): Promise<void>;
+}
+
+export interface StreetMaps {
+  open: StreetMap | null;
 }
 
 /** One transaction's view of the rider's records of one kind. */

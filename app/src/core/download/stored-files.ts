@@ -1,4 +1,4 @@
-import { onDevice, type Attempt } from '@/core/domain';
+import { onDevice, type Attempt, type DeviceFault } from '@/core/domain';
 import { fileStore, sha256, type Bytes } from './file-store';
 
 /** One version of a file that the backend publishes. */
@@ -36,6 +36,21 @@ export async function readVerified(
     byte.toString(16).padStart(2, '0'),
   ).join('');
   return hex === expected.sha256 ? bytes : null;
+}
+
+/**
+ * Opens a stored database, or gives null where it is missing or damaged. Fails
+ * with `storage`, or with `fault` where `connect` throws.
+ */
+export function openVerified<Opened>(
+  file: RemoteFile,
+  connect: (name: string, bytes: Bytes) => Promise<Opened>,
+  fault: DeviceFault,
+): Attempt<Opened | null> {
+  const name = storedName(file);
+  return onDevice(() => readVerified(name, file)).andThen((bytes) =>
+    onDevice(async () => bytes && connect(name, bytes), fault),
+  );
 }
 
 /** Deletes a family's files, whole or partial, bar those that `keep` picks. */

@@ -4,6 +4,7 @@ export { SyncLine } from './presentation/sync-line';
 export { SyncSection } from './presentation/sync-section';
 export {
   syncSchedule,
+  useOffer,
   useSyncState,
   useUpdateAvailable,
 } from './presentation/sync-state';

@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { Banner, Screen, Text, useListFoot } from '@/core/widgets';
-import { FirstDownload } from '@/features/sync';
+import { StreetsOffer } from '@/features/maps';
+import { FirstDownload, useOffer } from '@/features/sync';
 import { NetworkArt } from './network-art';
 
 /** Stands in for every route until there is a schedule. */
@@ -12,6 +13,7 @@ export function FirstRunScreen({
 }: {
   scheduleLost: boolean;
 }): ReactNode {
+  const offer = useOffer();
   return (
     <Screen>
       <ScrollView
@@ -33,7 +35,9 @@ export function FirstRunScreen({
               text={t('sync.firstRun.lostHelp')}
             />
           )}
-          <FirstDownload />
+          <FirstDownload>
+            <StreetsOffer schedule={offer?.meta} />
+          </FirstDownload>
         </View>
       </ScrollView>
     </Screen>
@@ -51,6 +55,6 @@ const styles = StyleSheet.create({
     gap: space.l,
   },
   words: { gap: space.s },
-  // As tall as the card and its button, so the page holds still as they load.
-  download: { minHeight: 170, gap: space.m, justifyContent: 'flex-end' },
+  // As tall as the cards and their button, so the page holds still as they load.
+  download: { minHeight: 270, gap: space.m, justifyContent: 'flex-end' },
 });

@@ -15,6 +15,7 @@ export const failures = {
     'The published schedule is in a format that is too old for this app. Try again later.',
   unreadableSchedule:
     'The schedule could not be opened. Restart the app and try again.',
+  unreadableMap: 'The saved map can no longer be read. Download it again.',
   unsupportedBrowser:
     'Schedules cannot be stored here. Open the https address in an up-to-date browser.',
   copy: 'Copy details',

@@ -1,4 +1,3 @@
-import type { Mode } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { t } from '@/core/strings';
@@ -7,14 +6,12 @@ import type { MapState } from './map-state';
 
 /** A download's progress, or why it failed. */
 export function DownloadStatus({
-  mode,
-  state: { busy, progress, failure },
+  state: { id, busy, progress, failure },
 }: {
-  mode: Mode;
   state: MapState;
 }): ReactNode {
   if (progress)
-    return <DownloadProgress label={t(`maps.name.${mode}`)} {...progress} />;
+    return <DownloadProgress label={t(`maps.name.${id}`)} {...progress} />;
   if (busy) return <ActivityIndicator aria-label={t('common.loading')} />;
   return failure && <FailureBanner failure={failure} />;
 }

@@ -1,8 +1,11 @@
-import { MODES, type Mode } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted, sizeText, t } from '@/core/strings';
+import { TOUCH_TARGET } from '@/core/theme';
+import { useTapPause } from '@/core/use-tap-pause';
 import { Button, Card, Inline, Section, Text } from '@/core/widgets';
+import { MAP_IDS } from '../domain/map-workflows';
+import type { MapId } from '../domain/published-maps';
 import { DownloadStatus } from './download-status';
 import {
   deleteMap,
@@ -12,7 +15,17 @@ import {
   type MapState,
 } from './map-state';
 
-function summary({ saved, published, outdated }: MapState): string {
+const VERBS = {
+  download: { act: downloadMap, kind: 'primary' },
+  update: { act: downloadMap, kind: 'primary' },
+  cancel: { act: deleteMap, kind: 'link' },
+  delete: { act: deleteMap, kind: 'danger' },
+} as const;
+
+function summary(state: MapState): string {
+  const { saved, published, outdated, waiting, progress } = state;
+  if (progress) return t('maps.downloading');
+  if (waiting) return t('maps.waiting');
   if (saved) {
     return dotted(
       t('maps.downloaded'),
@@ -28,17 +41,24 @@ function summary({ saved, published, outdated }: MapState): string {
   );
 }
 
-function MapDownload({ mode }: { mode: Mode }): ReactNode {
-  const state = useMapState(mode);
-  const { saved, published, outdated, busy } = state;
-  const name = t(`maps.name.${mode}`);
-  const button = (verb: 'download' | 'update' | 'delete'): ReactNode => (
+function MapDownload({ id }: { id: MapId }): ReactNode {
+  const state = useMapState(id);
+  const [paused, pause] = useTapPause();
+  const { saved, published, outdated, waiting, busy } = state;
+  // Many operators publish no street map, which is nothing to tell riders.
+  if (id === 'streets' && published === null && !saved) return null;
+
+  const name = t(`maps.name.${id}`);
+  const button = (verb: keyof typeof VERBS): ReactNode => (
     <Button
       small
-      kind={verb === 'delete' ? 'danger' : 'primary'}
+      kind={VERBS[verb].kind}
       label={t(`maps.${verb}`)}
       aria-label={t('maps.actionOn', { action: t(`maps.${verb}`), name })}
-      onPress={() => void (verb === 'delete' ? deleteMap : downloadMap)(mode)}
+      onPress={() => {
+        pause();
+        void VERBS[verb].act(id);
+      }}
     />
   );
   return (
@@ -48,32 +68,32 @@ function MapDownload({ mode }: { mode: Mode }): ReactNode {
           <Text variant="heading">{name}</Text>
           <Text variant="secondary">{summary(state)}</Text>
         </View>
-        {!busy && (
+        {!busy && !paused && (
           <Inline style={styles.buttons}>
             {saved === null && published !== null && button('download')}
             {outdated && button('update')}
-            {saved && button('delete')}
+            {saved ? button('delete') : waiting && button('cancel')}
           </Inline>
         )}
       </Inline>
-      <DownloadStatus mode={mode} state={state} />
+      <DownloadStatus state={state} />
     </Card>
   );
 }
 
-/** The part of Settings that downloads, updates and deletes system maps. */
+/** The part of Settings that downloads, updates and deletes maps. */
 export function MapDownloads(): ReactNode {
   usePublishedCheck();
   return (
     <Section title={t('maps.section')}>
-      {MODES.map((mode) => (
-        <MapDownload key={mode} mode={mode} />
+      {MAP_IDS.map((id) => (
+        <MapDownload key={id} id={id} />
       ))}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2, minHeight: TOUCH_TARGET },
   buttons: { maxWidth: '100%' },
 });

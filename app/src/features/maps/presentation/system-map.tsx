@@ -30,7 +30,7 @@ export function SystemMap({ mode }: { mode: Mode }): ReactNode {
           text={t(published === null ? 'maps.unpublished' : 'maps.absent')}
           actions={[published !== null && !busy && { label, onPress }]}
         />
-        <DownloadStatus mode={mode} state={state} />
+        <DownloadStatus state={state} />
       </ScrollView>
     );
   }
@@ -44,7 +44,7 @@ export function SystemMap({ mode }: { mode: Mode }): ReactNode {
               action={{ label: t('maps.update'), onPress }}
             />
           )}
-          <DownloadStatus mode={mode} state={state} />
+          <DownloadStatus state={state} />
         </View>
       )}
       <ZoomableImage

@@ -1,8 +1,7 @@
 import { openTimetable } from '@offline-transit/timetable/queries';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
-import { sqlite } from '@/core/database/sqlite';
-import { logCause } from '@/core/domain';
+import { connectDownload } from '@/core/database/sqlite';
 import type { ScheduleDevice } from '../domain/schedule-file';
 
 const RECORD = 'installed-schedule';
@@ -13,21 +12,11 @@ const APP_LANGUAGE = 'en';
 export const deviceSchedules: ScheduleDevice = {
   readRecord: () => AsyncStorage.getItem(RECORD),
   writeRecord: (text) => AsyncStorage.setItem(RECORD, text),
-  async connect(name, bytes) {
-    const database = await sqlite.get().openDownload(name, bytes);
-    const close = (): Promise<void> => database.closeAsync().catch(logCause);
-    try {
-      const timetable = await openTimetable(
-        {
-          all: (query, params = []) => database.getAllAsync(query, [...params]),
-          exec: (script) => database.execAsync(script),
-        },
-        [...getLocales().map(({ languageTag }) => languageTag), APP_LANGUAGE],
-      );
-      return { timetable, close };
-    } catch (error) {
-      await close();
-      throw error;
-    }
-  },
+  connect: (name, bytes) =>
+    connectDownload(name, bytes, async (sql) => ({
+      timetable: await openTimetable(sql, [
+        ...getLocales().map(({ languageTag }) => languageTag),
+        APP_LANGUAGE,
+      ]),
+    })),
 };

@@ -6,19 +6,18 @@ import {
 import { err, ok, type Result } from 'neverthrow';
 import {
   adapterSlot,
-  onDevice,
   type Attempt,
   type Failure,
   type OpenSchedule,
 } from '@/core/domain';
 import {
   isPartial,
-  readVerified,
+  openVerified,
   removeStored,
   storedName,
+  type Bytes,
   type RemoteFile,
 } from '@/core/download';
-import type { Bytes } from '@/core/download/file-store';
 
 export interface ScheduleDevice {
   /** The record of what is installed; null before the first download. */
@@ -58,14 +57,9 @@ export function readableMeta(meta: {
  * SQLite would not notice a flipped digit, and the rider would get a wrong time.
  */
 export function openSchedule(meta: DbMeta): Attempt<OpenSchedule | null> {
-  const name = storedName(scheduleFile(meta));
-  const device = scheduleDevice.get();
-  return onDevice(() => readVerified(name, scheduleFile(meta))).andThen(
-    (bytes) =>
-      onDevice(
-        async () => bytes && { meta, ...(await device.connect(name, bytes)) },
-        'unreadableSchedule',
-      ),
+  const { connect } = scheduleDevice.get();
+  return openVerified(scheduleFile(meta), connect, 'unreadableSchedule').map(
+    (opened) => opened && { meta, ...opened },
   );
 }
 

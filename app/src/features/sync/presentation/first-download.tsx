@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import type { Failure } from '@/core/domain';
 import { sizeText, t } from '@/core/strings';
+import { useTapPause } from '@/core/use-tap-pause';
 import {
   Banner,
   Button,
@@ -29,8 +30,10 @@ function Trouble({ failure }: { failure: Failure }): ReactNode {
 
 function NextStep(): ReactNode {
   const state = useSyncState();
+  const [paused, pause] = useTapPause();
   switch (state.status) {
     case 'checked':
+      if (paused) return <WorkBar />;
       return (
         <Button
           kind="primary"
@@ -41,20 +44,33 @@ function NextStep(): ReactNode {
       );
     case 'downloading':
       return <DownloadProgress label={t('sync.downloading')} {...state} />;
-    case 'failed':
+    case 'failed': {
+      const { label, onPress } = tryAgain(state.action);
       return (
         <>
           <Trouble failure={state.failure} />
-          <Button kind="primary" {...tryAgain(state.action)} />
+          <Button
+            kind="primary"
+            label={label}
+            onPress={() => {
+              pause();
+              onPress();
+            }}
+          />
         </>
       );
+    }
     default:
       return <WorkBar />;
   }
 }
 
-/** Asks the backend what it publishes, and offers to download it. */
-export function FirstDownload(): ReactNode {
+/** Asks the backend what it publishes, and offers to download it with `children`. */
+export function FirstDownload({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
   const meta = useOffer()?.meta;
   useEffect(() => void checkForUpdate(), []);
   return (
@@ -65,6 +81,7 @@ export function FirstDownload(): ReactNode {
           facts={[t('sync.firstRun.size', { size: sizeText(meta.sizeBytes) })]}
         />
       )}
+      {children}
       <NextStep />
     </>
   );

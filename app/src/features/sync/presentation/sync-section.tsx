@@ -55,26 +55,27 @@ export function SyncSection(): ReactNode {
         ]}
       />
       {warning && <Banner {...warning} />}
+      <Inline>
+        <Button
+          small
+          disabled={downloading}
+          label={t('sync.check')}
+          icon={RefreshCw}
+          onPress={() => void checkForUpdate()}
+          style={styles.action}
+        />
+        <Button
+          small
+          kind={outlook.newer ? 'primary' : 'secondary'}
+          disabled={downloading}
+          label={t('sync.sync')}
+          icon={Download}
+          onPress={() => void syncSchedule()}
+          style={styles.action}
+        />
+      </Inline>
+      {/* Below the buttons, so that none moves from beneath a finger. */}
       <SyncStatus outlook={outlook} />
-      {!downloading && (
-        <Inline>
-          <Button
-            small
-            label={t('sync.check')}
-            icon={RefreshCw}
-            onPress={() => void checkForUpdate()}
-            style={styles.action}
-          />
-          <Button
-            small
-            kind={outlook.newer ? 'primary' : 'secondary'}
-            label={t('sync.sync')}
-            icon={Download}
-            onPress={() => void syncSchedule()}
-            style={styles.action}
-          />
-        </Inline>
-      )}
     </Section>
   );
 }

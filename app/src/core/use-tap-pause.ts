@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+/** Longer than any system's double tap. */
+const PAUSE_MS = 700;
+
+/**
+ * For a button whose work puts another in its place. Call `pause` on its tap,
+ * and show no other while `paused`, or a second tap would press that one.
+ */
+export function useTapPause(): [paused: boolean, pause: () => void] {
+  const [paused, setPaused] = useState(false);
+  useEffect(() => {
+    if (!paused) return;
+    const timer = setTimeout(() => setPaused(false), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [paused]);
+  return [paused, () => setPaused(true)];
+}
