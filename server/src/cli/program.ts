@@ -45,6 +45,10 @@ export function createProgram(): Command {
       'a folder made by build',
       values.text,
     );
+  const queryAt = (name: string, summary: string): Command =>
+    query(name, summary)
+      .requiredOption('--lat <degrees>', 'latitude', values.degrees(90))
+      .requiredOption('--lon <degrees>', 'longitude', values.degrees(180));
 
   command('build', 'compile feeds and publish them into a folder')
     .addOption(gtfs())
@@ -97,11 +101,13 @@ export function createProgram(): Command {
     .addOption(mode())
     .action(async (options) => (await import('./search')).search(options));
 
-  query('nearest', 'list the five nearest stations')
-    .requiredOption('--lat <degrees>', 'latitude', values.degrees(90))
-    .requiredOption('--lon <degrees>', 'longitude', values.degrees(180))
+  queryAt('nearest', 'list the five nearest stations')
     .addOption(mode())
     .action(async (options) => (await import('./nearest')).nearest(options));
+
+  queryAt('walk', 'find the path on foot to a station or one of its stops')
+    .requiredOption('--to <id>', 'a station or one of its stops')
+    .action(async (options) => (await import('./walk')).walk(options));
 
   query('route', 'list up to five trips, direct or with one change')
     .requiredOption('--from <id>', 'any id of the first station')

@@ -40,7 +40,7 @@ export function isWithin(bounds: Bounds, { lat, lon }: Point): boolean {
   return near >= bounds.west && near <= bounds.east;
 }
 
-function boundsAround(points: Iterable<Point>): Bounds | undefined {
+export function boundsAround(points: Iterable<Point>): Bounds | undefined {
   let bounds: Bounds | undefined;
   for (const { lat, lon } of points) {
     bounds ??= { south: lat, north: lat, west: lon, east: lon };

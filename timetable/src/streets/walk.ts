@@ -1,7 +1,14 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { apart } from '../drawing/plane';
-import { metresBetween, wrapDegrees, type Point } from '../geo/distance';
+import type { Mode } from '../format/modes';
+import {
+  closestTo,
+  metresBetween,
+  wrapDegrees,
+  type Point,
+} from '../geo/distance';
 import type { Stop } from '../network/station';
-import { walkingTarget } from '../stations/nearest';
+import { walkingTargets } from '../stations/nearest';
 import type { Timetable } from '../tables/timetable';
 import { UNIT_M, extentOf, pointOf, tilesOver, unitsOf } from './grid';
 import { shortestPath } from './path-search';
@@ -69,16 +76,24 @@ export async function walkBetween(
 }
 
 /**
- * The walk to a stop, or to the entrance that directions would lead to.
+ * The walk to a stop or its entrances, or to the nearest of several stops.
  * Without streets or a path it is the straight line, and says so.
+ * @param mode As `walkingTargets` takes it.
  */
 export async function walkToStop(
   timetable: Timetable,
   streets: Streets | null,
   from: Point,
-  stop: Stop,
+  stop: Stop | Stop[],
+  mode?: Mode,
 ): Promise<Walk & { straight: boolean }> {
-  const target = await walkingTarget(timetable, stop, from);
-  const walk = streets && (await walkBetween(streets, from, [target]));
-  return { ...(walk ?? walkAlong([from, target])), straight: !walk };
+  const each = [stop].flat().map((one) => walkingTargets(timetable, one, mode));
+  // A station's platforms share its entrances.
+  const targets = uniqBy(
+    (await Promise.all(each)).flat(),
+    ({ lat, lon }) => `${lat} ${lon}`,
+  );
+  const walk = streets && (await walkBetween(streets, from, targets));
+  if (walk) return { ...walk, straight: false };
+  return { ...walkAlong([from, closestTo(from, targets)!]), straight: true };
 }
