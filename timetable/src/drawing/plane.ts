@@ -22,6 +22,13 @@ export interface Size {
 
 export type Box = Pixel & Size;
 
+/** Whether the pixel lies in the box, at least `margin` from its edges. */
+export const holds = (box: Box, { x, y }: Pixel, margin = 0): boolean =>
+  x >= box.x + margin &&
+  y >= box.y + margin &&
+  x <= box.x + box.width - margin &&
+  y <= box.y + box.height - margin;
+
 /** What a north-up picture of the ground shows. */
 export interface Viewport extends Size {
   center: Point;

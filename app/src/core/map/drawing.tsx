@@ -1,39 +1,45 @@
 import {
-  projector,
-  type PlacedLabel,
+  boxAround,
+  type Box,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { Stroke } from '@offline-transit/timetable/queries';
+import type { StreetTile } from '@offline-transit/timetable/streets';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
+import type { Fix } from '@/core/location';
 import { useColors } from '@/core/theme';
 import type { DrawnMapProps } from './map-props';
-import { Disc, Label, Stem } from './mark-shapes';
-import { RIDER_RADIUS, type Mark } from './marks';
+import type { MarkLabel } from './mark-labels';
+import { Label, Pin, StationDots, Stem } from './mark-shapes';
+import type { Mark } from './marks';
+import { RiderDot, WalkPath } from './rider-shapes';
+import { StreetGround } from './streets/street-ground';
+import { StreetLabels } from './streets/street-labels';
 import { Strokes } from './strokes';
 import { OVERSCAN } from './views';
 
 export interface DrawingProps extends Pick<
   DrawnMapProps,
-  'mode' | 'paths' | 'rider'
+  'mode' | 'paths' | 'walk'
 > {
   view: Viewport;
+  /** Where names may go, and what lies over it. */
+  open: Box;
+  overlays: readonly Box[];
+  tiles: readonly StreetTile[];
   strokes: readonly Stroke[];
   marks: readonly Mark[];
-  labels: readonly PlacedLabel<Mark>[];
+  labels: readonly MarkLabel[];
+  rider: Fix | null;
 }
 
-export function Drawing({
-  view,
-  mode,
-  strokes,
-  paths = [],
-  marks,
-  labels,
-  rider,
-}: DrawingProps): ReactNode {
+export function Drawing(props: DrawingProps): ReactNode {
+  const { view, mode, tiles, strokes, marks, labels, rider, walk } = props;
+  const { paths = [] } = props;
   const colors = useColors();
-  const here = rider && projector(view)(rider);
+  const [pins, stations] = partition(marks, (mark) => !!mark.pin);
   return (
     <Svg
       width={view.width + 2 * OVERSCAN}
@@ -41,7 +47,24 @@ export function Drawing({
       style={{ position: 'absolute', left: -OVERSCAN, top: -OVERSCAN }}
     >
       <G transform={`translate(${OVERSCAN} ${OVERSCAN})`}>
-        <G opacity={paths.length > 0 ? 0.22 : 1}>
+        <StreetGround tiles={tiles} view={view} />
+        {tiles.length > 0 && (
+          <StreetLabels
+            tiles={tiles}
+            view={view}
+            frame={props.open}
+            boxes={[
+              ...props.overlays,
+              ...labels,
+              ...marks.map((mark) => boxAround(mark, mark.radius)),
+            ]}
+            lines={[
+              ...[...strokes, ...paths].map(({ points }) => points),
+              walk?.path ?? [],
+            ]}
+          />
+        )}
+        <G testID="map-lines" opacity={paths.length > 0 ? 0.22 : 1}>
           <Strokes
             view={view}
             strokes={strokes}
@@ -50,34 +73,18 @@ export function Drawing({
         </G>
         <Strokes view={view} strokes={paths} width={10} color={colors.ground} />
         <Strokes view={view} strokes={paths} width={6} />
-        {here && !!rider.accuracyM && (
-          <Circle
-            cx={here.x}
-            cy={here.y}
-            r={rider.accuracyM / view.metresPerPixel}
-            fill={colors.link}
-            opacity={0.14}
-          />
-        )}
-        {marks.map((mark) => (
+        <StationDots marks={stations} />
+        {walk && <WalkPath view={view} walk={walk} />}
+        {pins.map((mark) => (
           <Stem key={mark.key} mark={mark} />
         ))}
-        {[...marks].reverse().map((mark) => (
-          <Disc key={mark.key} mark={mark} />
+        {pins.reverse().map((mark) => (
+          <Pin key={mark.key} mark={mark} />
         ))}
         {labels.map((label) => (
           <Label key={label.item.key} label={label} />
         ))}
-        {here && (
-          <Circle
-            cx={here.x}
-            cy={here.y}
-            r={RIDER_RADIUS}
-            fill={colors.link}
-            stroke={colors.ground}
-            strokeWidth={3}
-          />
-        )}
+        {rider && <RiderDot view={view} rider={rider} />}
       </G>
     </Svg>
   );

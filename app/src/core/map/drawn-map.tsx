@@ -1,26 +1,34 @@
 import {
   boundsOf,
   boxAround,
+  projector,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import { WORLD, type Bounds } from '@offline-transit/timetable/geo';
 import { use, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useRider } from '@/core/location';
 import { t } from '@/core/strings';
 import { Covered } from './covered';
 import { Drawing } from './drawing';
 import { Land } from './land';
-import { BUTTONS } from './map-buttons';
+import { buttonsIn } from './map-buttons';
+import { MapKey } from './map-key';
 import type { DrawnMapProps } from './map-props';
-import { labelsOf, markAt, marksOf, riderDiscs } from './marks';
+import { labelsOf, markAt } from './mark-labels';
+import { marksOf } from './marks';
+import { NoStops } from './no-stops';
 import { PanZoom } from './pan-zoom';
 import { AT_REST, type Pose } from './pose';
-import { SCALE_HEIGHT, ScaleBar } from './scale-bar';
-import { useFrame, useNetwork } from './use-network';
+import { RIDER_RADIUS } from './rider-shapes';
+import { useStreetTiles } from './streets/use-street-tiles';
+import { useFrame } from './use-frame';
+import { useNetwork } from './use-network';
 import { useSize } from './use-size';
-import { OVERSCAN, fitted, posed } from './views';
+import { OVERSCAN, fitted, openPart, posed } from './views';
 
 const MOST_STATIONS = 300;
+const STATION_SPACING = 18;
 const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };
 
 const drawnBounds = (view: Viewport): Bounds =>
@@ -30,11 +38,11 @@ const drawnBounds = (view: Viewport): Bounds =>
     height: view.height + 2 * OVERSCAN,
   });
 
-/** The network drawn from the schedule alone, so it needs no connection. */
+/** The network over the downloaded streets, if any. It needs no connection. */
 export function DrawnMap(props: DrawnMapProps): ReactNode {
   const { mode, frame, paths = [], interactive = true, style } = props;
   const covered = use(Covered);
-  const { top, bottom } = covered;
+  const rider = useRider();
   const [size, onLayout] = useSize();
   const [moved, setMoved] = useState<{ from: Viewport; pose: Pose }>();
   const points = useFrame(mode, frame);
@@ -43,36 +51,35 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
     : fitted(points, size, covered, interactive);
   const pose = moved?.pose ?? AT_REST;
   const view = origin && posed(origin, pose);
+  const bounds = view && drawnBounds(view);
   const { strokes, stations } = useNetwork(
     mode,
     // The whole network can be read while its view is still being fitted.
-    moved || frame?.length ? view && drawnBounds(view) : WORLD,
+    moved || frame?.length ? bounds : WORLD,
     paths.length > 0 ? 0 : MOST_STATIONS,
   );
+  const tiles = useStreetTiles(bounds, view?.metresPerPixel);
+  if (points?.length === 0) return <NoStops mode={mode} style={style} />;
   if (!origin || !view) return <Land onLayout={onLayout} style={style} />;
 
-  const marks = marksOf(view, stations, props);
-  const foot = size.height - bottom;
-  const buttons = {
-    ...BUTTONS,
-    x: size.width - BUTTONS.width,
-    y: foot - BUTTONS.height,
-  };
-  const labels = labelsOf(
-    marks,
-    { x: 0, y: top, width: size.width, height: foot - top - SCALE_HEIGHT },
-    [
-      ...riderDiscs(view, props).map((disc) => boxAround(disc, disc.radius)),
-      ...(interactive ? [buttons] : []),
-    ],
-  );
+  const open = openPart(size, covered);
+  const dots = rider
+    ? [{ ...projector(view)(rider), radius: RIDER_RADIUS }]
+    : [];
+  const overlays = [
+    ...dots.map((dot) => boxAround(dot, dot.radius)),
+    ...(interactive ? [buttonsIn(open, !!moved)] : []),
+  ];
+  const marks = marksOf(view, stations, props, {
+    stations: STATION_SPACING,
+    obstacles: dots,
+    frame: openPart(size, covered, interactive),
+  });
+  const labels = labelsOf(marks, open, overlays);
   const drawing = (
     <Drawing
       {...props}
-      view={view}
-      strokes={strokes}
-      marks={marks}
-      labels={labels}
+      {...{ view, open, overlays, tiles, strokes, marks, labels, rider }}
     />
   );
   // The drawing already shows the settled pose, so this takes it out again.
@@ -96,15 +103,16 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
               ),
               maxScale: origin.metresPerPixel / METRES_PER_PIXEL.closest,
             }}
-            bottomInset={bottom}
             onSettle={(next) =>
               setMoved(
                 next === AT_REST ? undefined : { from: origin, pose: next },
               )
             }
-            onTap={(at) => markAt(marks, at)?.onPress?.()}
+            onTap={(at) => markAt(marks, labels, at)?.onPress?.()}
           >
-            <View style={[styles.fill, { transform: undone }]}>{drawing}</View>
+            <View style={[styles.fill, styles.kept, { transform: undone }]}>
+              {drawing}
+            </View>
           </PanZoom>
         ) : (
           <View
@@ -117,9 +125,13 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
           </View>
         )}
       </View>
-      <ScaleBar metresPerPixel={view.metresPerPixel} bottom={bottom} />
+      <MapKey metresPerPixel={view.metresPerPixel} credit={tiles.length > 0} />
     </Land>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A browser then keeps the picture through a drag, as phones do.
+  kept: Platform.OS === 'web' ? ({ willChange: 'transform' } as ViewStyle) : {},
+});

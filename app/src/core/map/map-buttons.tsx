@@ -1,55 +1,67 @@
+import type { Box } from '@offline-transit/timetable/drawing';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { t } from '@/core/strings';
-import { TOUCH_TARGET, space } from '@/core/theme';
+import { TOUCH_TARGET, radius, space, themedStyles } from '@/core/theme';
 import { IconButton } from '@/core/widgets';
+import { Covered } from './covered';
+import { KEY_HEIGHT } from './map-key';
 
-/** The corner of the map that the buttons take. */
-export const BUTTONS = {
-  width: 3 * TOUCH_TARGET + 2 * space.s + space.m,
-  height: TOUCH_TARGET + space.s,
-};
+/** The strip at the map's right edge that the buttons stand in. */
+export const BUTTONS_WIDTH = TOUCH_TARGET + space.s;
 
-export interface MapButtonsProps {
-  /** What an overlay covers of the map's foot. */
-  bottom?: number;
-  onZoom(factor: number): void;
-  onRecenter(): void;
+/** The corner that the buttons take of a map's open part. */
+export function buttonsIn(open: Box, moved: boolean): Box {
+  const height = (moved ? 3 : 2) * TOUCH_TARGET + space.xs;
+  return {
+    x: open.x + open.width - BUTTONS_WIDTH,
+    y: open.y + open.height - height,
+    width: BUTTONS_WIDTH,
+    height,
+  };
 }
 
-export function MapButtons({
-  bottom = 0,
-  onZoom,
-  onRecenter,
-}: MapButtonsProps): ReactNode {
-  const buttons = [
-    { icon: Minus, label: t('common.map.zoomOut'), onPress: () => onZoom(0.5) },
-    { icon: Plus, label: t('common.map.zoomIn'), onPress: () => onZoom(2) },
-    { icon: LocateFixed, label: t('common.map.recenter'), onPress: onRecenter },
-  ];
+export interface MapButtonsProps {
+  onZoom(factor: number): void;
+  /** Absent while the map is known to be as it opened. */
+  onRecenter?(): void;
+}
+
+export function MapButtons({ onZoom, onRecenter }: MapButtonsProps): ReactNode {
+  const styles = useStyles();
+  const { bottom } = use(Covered);
   return (
-    <View style={[styles.row, { bottom: bottom + space.s }]}>
-      {buttons.map((button) => (
+    <View style={[styles.column, { bottom: bottom + KEY_HEIGHT + space.xs }]}>
+      {onRecenter && (
         <IconButton
-          key={button.label}
-          {...button}
-          ground="raised"
-          style={styles.button}
+          icon={LocateFixed}
+          label={t('common.map.recenter')}
+          onPress={onRecenter}
         />
-      ))}
+      )}
+      <IconButton
+        icon={Plus}
+        label={t('common.map.zoomIn')}
+        onPress={() => onZoom(2)}
+      />
+      <IconButton
+        icon={Minus}
+        label={t('common.map.zoomOut')}
+        onPress={() => onZoom(0.5)}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
+const useStyles = themedStyles((colors) => ({
+  column: {
     position: 'absolute',
-    right: space.m,
-    flexDirection: 'row',
-    gap: space.s,
+    right: space.s,
+    borderRadius: radius.button,
+    backgroundColor: colors.raised,
+    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.22)',
   },
-  button: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.22)' },
-});
+}));

@@ -3,6 +3,7 @@ import type { Mode, Station, Stroke } from '@offline-transit/timetable/queries';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type MapPin = Point & {
+  /** A station's id where it stands for one, whose own dot then stays away. */
   key: string;
   /** A character or two inside the pin, such as "1". */
   text?: string;
@@ -29,7 +30,12 @@ export interface MapProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface MapWalk {
+  path: readonly Point[];
+  /** No way along the streets is known. */
+  straight: boolean;
+}
+
 export interface DrawnMapProps extends MapProps {
-  rider?: Point & { accuracyM: number | null };
-  walk?: { path: readonly Point[]; straight: boolean };
+  walk?: MapWalk;
 }

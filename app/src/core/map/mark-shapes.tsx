@@ -1,8 +1,10 @@
-import type { PlacedLabel } from '@offline-transit/timetable/drawing';
+import { LEADING } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
-import { Circle, Path, Text } from 'react-native-svg';
+import { Circle, G, Path, Text } from 'react-native-svg';
 import { fonts, useColors } from '@/core/theme';
-import { LABEL_SIZE, type Mark } from './marks';
+import { Lettering } from './lettering';
+import { LABEL_SIZE, type MarkLabel } from './mark-labels';
+import type { Mark } from './marks';
 
 /** Ties a pin that made room to the place that it stands for. */
 export function Stem({ mark: { x, y, spot } }: { mark: Mark }): ReactNode {
@@ -20,61 +22,74 @@ export function Stem({ mark: { x, y, spot } }: { mark: Mark }): ReactNode {
   );
 }
 
-export function Disc({
+/** One path, since a city shows hundreds. */
+export function StationDots({ marks }: { marks: readonly Mark[] }): ReactNode {
+  const colors = useColors();
+  const rings = marks.map(({ x, y, radius: r }) => {
+    const half = `a${r} ${r} 0 0 0`;
+    return `M${Math.round(x) - r} ${Math.round(y)}${half} ${2 * r} 0${half} ${-2 * r} 0`;
+  });
+  return (
+    rings.length > 0 && (
+      <Path
+        testID="map-stations"
+        d={rings.join('')}
+        fill={colors.ground}
+        stroke={colors.text}
+        strokeWidth={1.5}
+      />
+    )
+  );
+}
+
+export function Pin({
   mark: { x, y, radius, pin },
 }: {
   mark: Mark;
 }): ReactNode {
   const colors = useColors();
+  const { text, fill = colors.fill, chosen } = pin!;
+  const size = Math.round(radius * 1.1);
   return (
-    <>
+    <G testID="map-pin">
       <Circle
         cx={x}
         cy={y}
         r={radius}
-        fill={pin ? (pin.fill ?? colors.fill) : colors.ground}
-        stroke={pin?.text ? colors.ground : colors.text}
-        strokeWidth={Math.min(2, radius * 0.375)}
+        fill={fill}
+        stroke={text && !chosen ? colors.ground : colors.text}
+        strokeWidth={Math.min(chosen ? 2.5 : 2, radius * 0.375)}
       />
-      {!!pin?.text && (
+      {!!text && (
         <Text
           x={x}
-          y={y + 4.5}
+          y={y + size * 0.35}
           textAnchor="middle"
-          fontSize={13}
+          fontSize={size}
           fontFamily={fonts.semibold}
           fill={colors.onFill}
         >
-          {pin.text}
+          {text}
         </Text>
       )}
-    </>
+    </G>
   );
 }
 
-export function Label({ label }: { label: PlacedLabel<Mark> }): ReactNode {
+export function Label({ label }: { label: MarkLabel }): ReactNode {
   const colors = useColors();
   const { item, y, text, anchor, anchorX } = label;
-  const common = {
-    x: anchorX,
-    y: y + LABEL_SIZE,
-    textAnchor: anchor,
-    fontSize: LABEL_SIZE,
-    fontFamily: item.pin ? fonts.semibold : fonts.regular,
-  };
-  return (
-    <>
-      <Text
-        {...common}
-        stroke={colors.land}
-        strokeWidth={3}
-        strokeLinejoin="round"
-      >
-        {text}
-      </Text>
-      <Text {...common} fill={colors.text}>
-        {text}
-      </Text>
-    </>
-  );
+  return text.split('\n').map((line, index) => (
+    <Lettering
+      key={index}
+      x={anchorX}
+      y={y + LABEL_SIZE * (1 + index * LEADING)}
+      textAnchor={anchor}
+      fontSize={LABEL_SIZE}
+      fontFamily={item.pin ? fonts.semibold : fonts.regular}
+      fill={colors.text}
+    >
+      {line}
+    </Lettering>
+  ));
 }

@@ -1,32 +1,29 @@
 import {
   apart,
   boundsOf,
-  boxAround,
-  placeLabels,
   projector,
   type Box,
   type Pixel,
-  type PlacedLabel,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
+import type { Point } from '@offline-transit/timetable/geo';
 import type { Station } from '@offline-transit/timetable/queries';
-import { TOUCH_TARGET } from '@/core/theme';
-import type { DrawnMapProps, MapPin } from './map-props';
+import type { MapPin, MapProps } from './map-props';
 import { NUMBERED_RADIUS, spread, type Disc } from './spread';
 import { thinned } from './thinned';
 
-export const LABEL_SIZE = 12;
-export const RIDER_RADIUS = 7;
-const MOST_STATION_LABELS = 60;
 const PIN_RADIUS = 8;
+const CHOSEN_GROWTH = 3;
 const STATION_RADIUS = 4;
-const STATION_SPACING = 14;
 /** The room that a minor pin needs to show, and to be named. */
 const DOT_SPACING = 8;
 const NAME_SPACING = 24;
+/** From this scale every station shows, even two at one spot. */
+const UNTHINNED_METRES_PER_PIXEL = 0.5;
 
 export interface Mark extends Disc {
   key: string;
+  place: Point;
   /** Where it belongs, if it had to make room. */
   spot?: Pixel;
   label?: string;
@@ -35,33 +32,39 @@ export interface Mark extends Disc {
   onPress?(): void;
 }
 
-/** The rider's dot, if there is one, for pins and names to keep clear of. */
-export const riderDiscs = (view: Viewport, { rider }: DrawnMapProps): Disc[] =>
-  rider ? [{ ...projector(view)(rider), radius: RIDER_RADIUS }] : [];
+export interface Spacing {
+  /** Pixels between stations. */
+  stations: number;
+  /** What numbered pins make room for, besides each other. */
+  obstacles?: readonly Disc[];
+  /** Where they may go for it. */
+  frame?: Box;
+}
 
-/** The pins. Numbered ones make room for each other and for the rider. */
-export function pinMarks(
+function pinMarks(
   view: Viewport,
-  props: DrawnMapProps,
-): (Mark & { pin: MapPin })[] {
-  const { pins = [] } = props;
+  pins: readonly MapPin[],
+  { obstacles = [], frame }: Spacing,
+): Mark[] {
   const project = projector(view);
   const numbered = pins.filter((pin) => pin.text);
-  const places = spread(numbered.map(project), riderDiscs(view, props));
+  const places = spread(numbered.map(project), obstacles, frame);
   const marks = pins.map((pin) => {
     const spot = project(pin);
     const at = places[numbered.indexOf(pin)] ?? spot;
+    const radius = pin.text ? NUMBERED_RADIUS : (pin.radius ?? PIN_RADIUS);
     return {
       ...at,
       key: `pin ${pin.key}`,
+      place: pin,
       spot: apart(at, spot) > 0 ? spot : undefined,
-      radius: pin.text ? NUMBERED_RADIUS : (pin.radius ?? PIN_RADIUS),
+      radius: radius + (pin.chosen ? CHOSEN_GROWTH : 0),
       label: pin.label,
       pin,
       onPress: pin.onPress,
     };
   });
-  return withRoom(marks);
+  return withRoom(marks).sort((a, b) => +!a.pin.chosen - +!b.pin.chosen);
 }
 
 /** Without the minor pins, and their names, that would hide a path. */
@@ -83,52 +86,31 @@ function withRoom<T extends Mark>(marks: readonly T[]): T[] {
 export function marksOf(
   view: Viewport,
   stations: readonly Station[],
-  props: DrawnMapProps,
+  { pins = [], paths = [], onStationPress }: MapProps,
+  spacing: Spacing,
 ): Mark[] {
-  const { paths = [], onStationPress } = props;
   const project = projector(view);
-  const pins = pinMarks(view, props);
-  if (paths.length > 0) return pins;
-  const clear = stations.filter((station) =>
-    pins.every(
-      (pin) => apart(pin, project(station)) >= pin.radius + STATION_SPACING,
-    ),
+  const pinned = pinMarks(view, pins, spacing);
+  if (paths.length > 0) return pinned;
+  const clear = stations.filter(
+    (station) =>
+      pins.every(({ key }) => key !== station.id) &&
+      pinned.every(
+        (pin) => apart(pin, project(station)) >= pin.radius + spacing.stations,
+      ),
   );
-  const { west, east } = boundsOf({
-    ...view,
-    width: STATION_RADIUS + STATION_SPACING,
-  });
-  const dots = thinned(clear, east - west).map((station) => ({
+  const { west, east } = boundsOf({ ...view, width: spacing.stations });
+  const shown =
+    view.metresPerPixel > UNTHINNED_METRES_PER_PIXEL
+      ? thinned(clear, east - west)
+      : clear;
+  const dots = shown.map((station) => ({
     ...project(station),
     key: `station ${station.id}`,
+    place: station,
     radius: STATION_RADIUS,
     label: station.name,
     onPress: onStationPress && (() => onStationPress(station)),
   }));
-  return [...pins, ...dots];
-}
-
-/** The names that fit in `frame`. None shows twice. */
-export function labelsOf(
-  marks: readonly Mark[],
-  frame: Box,
-  covered: readonly Box[],
-): PlacedLabel<Mark>[] {
-  const names = new Set<string>();
-  const requests = marks.flatMap((mark) => {
-    if (!mark.label || names.has(mark.label)) return [];
-    names.add(mark.label);
-    return { item: mark, text: mark.label, at: mark, gap: mark.radius + 4 };
-  });
-  return placeLabels(requests, LABEL_SIZE, frame, [
-    ...covered,
-    ...marks.map((mark) => boxAround(mark, mark.radius)),
-  ]).filter(({ item }, index) => item.pin || index < MOST_STATION_LABELS);
-}
-
-/** The nearest pressable mark under a finger. */
-export function markAt(marks: readonly Mark[], at: Pixel): Mark | undefined {
-  return marks
-    .filter((mark) => mark.onPress && apart(mark, at) <= TOUCH_TARGET / 2)
-    .sort((a, b) => apart(a, at) - apart(b, at))[0];
+  return [...pinned, ...dots];
 }

@@ -4,15 +4,18 @@ import { useIsFocused } from 'expo-router';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
+import { useRider } from '@/core/location';
 import { t } from '@/core/strings';
 import { Covered } from './covered';
 import { Land } from './land';
 import { MapButtons } from './map-buttons';
 import type { MapProps } from './map-props';
+import { NoStops } from './no-stops';
 import { OnlineLayers } from './online-layers';
-import { useFrame, useNetwork } from './use-network';
+import { useFrame } from './use-frame';
+import { useNetwork } from './use-network';
 import { useSize } from './use-size';
-import { fitted } from './views';
+import { fitted, openPart } from './views';
 
 const MOST_STATIONS = 1500;
 
@@ -34,7 +37,7 @@ const edgesOf = (region: Region): Bounds => ({
 export function OnlineMap(props: MapProps): ReactNode {
   const { mode, frame, paths = [], interactive = true, style } = props;
   const covered = use(Covered);
-  const { bottom } = covered;
+  const rider = useRider();
   // Android's map misses every change that is made while its screen is away.
   const mounted = useIsFocused() || Platform.OS !== 'android';
   const map = useRef<MapView>(null);
@@ -42,7 +45,8 @@ export function OnlineMap(props: MapProps): ReactNode {
   const [ready, setReady] = useState(false);
   const [moved, setMoved] = useState(false);
   const [seen, setSeen] = useState<Region>();
-  const view = fitted(useFrame(mode, frame), size, covered, interactive);
+  const points = useFrame(mode, frame);
+  const view = fitted(points, size, covered, interactive);
   const home = view && regionOf(boundsOf(view));
   const region = seen ?? home;
   // Over streets, a path shows without the network.
@@ -55,6 +59,7 @@ export function OnlineMap(props: MapProps): ReactNode {
     if (target) map.current?.animateToRegion(JSON.parse(target) as Region);
   }, [target]);
 
+  if (points?.length === 0) return <NoStops mode={mode} style={style} />;
   if (!view || !home || !region || !mounted) {
     return <Land onLayout={onLayout} style={style} />;
   }
@@ -67,6 +72,11 @@ export function OnlineMap(props: MapProps): ReactNode {
       longitudeDelta: Math.min(180, region.longitudeDelta / factor),
     });
   };
+  const recenter = (): void => {
+    setMoved(false);
+    map.current?.animateToRegion(home);
+  };
+  const center = { lat: region.latitude, lon: region.longitude };
   const metresPerPixel =
     (view.metresPerPixel * region.longitudeDelta) / home.longitudeDelta;
 
@@ -82,6 +92,8 @@ export function OnlineMap(props: MapProps): ReactNode {
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
+        showsUserLocation={!!rider}
+        showsMyLocationButton={false}
         moveOnMarkerPress={false}
         onMapReady={() => setReady(true)}
         onPanDrag={() => setMoved(interactive)}
@@ -93,20 +105,11 @@ export function OnlineMap(props: MapProps): ReactNode {
         <OnlineLayers
           {...props}
           network={network}
-          view={{ ...view, metresPerPixel }}
-          degreesPerPixel={region.longitudeDelta / size.width}
+          view={{ ...view, center, metresPerPixel }}
+          open={openPart(size, covered, interactive)}
         />
       </MapView>
-      {interactive && (
-        <MapButtons
-          bottom={bottom}
-          onZoom={zoom}
-          onRecenter={() => {
-            setMoved(false);
-            map.current?.animateToRegion(home);
-          }}
-        />
-      )}
+      {interactive && <MapButtons onZoom={zoom} onRecenter={recenter} />}
     </Land>
   );
 }

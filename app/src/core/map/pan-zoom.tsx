@@ -1,5 +1,5 @@
 import type { Pixel, Size } from '@offline-transit/timetable/drawing';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Gesture,
@@ -22,7 +22,6 @@ export interface PanZoomProps {
   label: string;
   size: Size;
   limits: PoseLimits;
-  bottomInset?: number;
   /** Called after each move; with `AT_REST` itself after recentring. */
   onSettle?(pose: Pose): void;
   onTap?(at: Pixel): void;
@@ -34,16 +33,20 @@ export function PanZoom({
   label,
   size,
   limits,
-  bottomInset,
   onSettle,
   onTap,
   children,
 }: PanZoomProps): ReactNode {
   const pose = useSharedValue(AT_REST);
-  const settle = (): void => onSettle?.(pose.get());
+  const [away, setAway] = useState(false);
+  const settleAt = (next: Pose): void => {
+    setAway(next !== AT_REST);
+    onSettle?.(next);
+  };
+  const settle = (): void => settleAt(pose.get());
   const jumpTo = (next: Pose): void => {
     pose.set(next);
-    onSettle?.(next);
+    settleAt(next);
   };
   const surface = useWheel(
     (factor, at) => pose.set(zoomed(pose.get(), factor, at, limits)),
@@ -102,11 +105,10 @@ export function PanZoom({
         </View>
       </GestureDetector>
       <MapButtons
-        bottom={bottomInset}
         onZoom={(factor) =>
           jumpTo(zoomed(pose.get(), factor, { x: 0, y: 0 }, limits))
         }
-        onRecenter={() => jumpTo(AT_REST)}
+        onRecenter={away ? () => jumpTo(AT_REST) : undefined}
       />
     </View>
   );

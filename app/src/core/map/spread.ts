@@ -1,4 +1,9 @@
-import { apart, type Pixel } from '@offline-transit/timetable/drawing';
+import {
+  apart,
+  holds,
+  type Box,
+  type Pixel,
+} from '@offline-transit/timetable/drawing';
 
 export const NUMBERED_RADIUS = 12;
 
@@ -24,10 +29,12 @@ const SHIFTS = Array.from(
 /**
  * Where to draw numbered pins so that each can be read. A pin with room stays
  * on its spot, and the others take the nearest room, where there is any.
+ * None leaves `frame` for it.
  */
 export function spread(
   spots: readonly Pixel[],
   obstacles: readonly Disc[],
+  frame?: Box,
 ): Pixel[] {
   const taken = [...obstacles];
   const claim = (at: Pixel): boolean => {
@@ -41,6 +48,11 @@ export function spread(
   return spots.map((spot, index) => {
     if (stays[index]) return spot;
     const around = SHIFTS.map(({ x, y }) => ({ x: spot.x + x, y: spot.y + y }));
-    return around.find(claim) ?? spot;
+    const stayIn = frame && holds(frame, spot) ? frame : undefined;
+    return (
+      around.find(
+        (at) => (!stayIn || holds(stayIn, at, NUMBERED_RADIUS)) && claim(at),
+      ) ?? spot
+    );
   });
 }

@@ -1,6 +1,5 @@
-import type { Bounds, Point } from '@offline-transit/timetable/geo';
+import type { Bounds } from '@offline-transit/timetable/geo';
 import {
-  networkCorners,
   stationsWithin,
   strokesWithin,
   type Mode,
@@ -15,19 +14,6 @@ export interface Network {
 }
 
 const NOTHING: Network = { strokes: [], stations: [] };
-
-/** The points to fit: `frame`, or without one the mode's whole network. */
-export function useFrame(
-  mode: Mode,
-  frame: readonly Point[] = [],
-): readonly Point[] {
-  const given = frame.length > 0;
-  const { data } = useTimetableQuery(
-    ['corners', mode, given],
-    async (timetable) => (given ? [] : networkCorners(timetable, mode)),
-  );
-  return given ? frame : (data ?? []);
-}
 
 /** The lines in the bounds, and up to `limit` of the busiest stations. */
 export function useNetwork(

@@ -1,20 +1,22 @@
 import {
   pointAt,
   viewportAround,
+  type Box,
   type Size,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { Point } from '@offline-transit/timetable/geo';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { Edges } from './covered';
-import { BUTTONS } from './map-buttons';
+import { BUTTONS_WIDTH } from './map-buttons';
+import { KEY_HEIGHT } from './map-key';
 import type { Pose } from './pose';
-import { SCALE_HEIGHT } from './scale-bar';
-import { NUMBERED_RADIUS } from './spread';
 
 /** Drawn beyond each edge, so that a drag does not uncover bare ground. */
 export const OVERSCAN = 140;
 
-const PADDING = 44;
+/** The least has room for the chosen pin. */
+const PADDING = { least: 17, most: 30 };
 const CLOSEST_FIT_METRES_PER_PIXEL = 1.5;
 
 /** What a view shows once its picture has taken the pose. */
@@ -30,24 +32,42 @@ export function posed(view: Viewport, { x, y, scale }: Pose): Viewport {
   };
 }
 
+/** The part of a map that nothing lies over, but for the buttons unless asked. */
+export function openPart(
+  { width, height }: Size,
+  { top, bottom }: Edges,
+  besideButtons = false,
+): Box {
+  return {
+    x: 0,
+    y: top,
+    width: width - (besideButtons ? BUTTONS_WIDTH : 0),
+    height: height - top - bottom - KEY_HEIGHT,
+  };
+}
+
 /** The view that holds the points clear of all that lies over the map. */
 export function fitted(
-  points: readonly Point[],
+  points: readonly Point[] | undefined,
   size: Size,
-  { top, bottom }: Edges,
+  covered: Edges,
   hasButtons: boolean,
 ): Viewport | undefined {
-  if (points.length === 0) return undefined;
-  const padding = Math.min(PADDING, (size.height - top - bottom) / 7);
-  // The scale bar is lower, so leave room too for a pin that is pushed down.
-  const overlay = hasButtons ? BUTTONS.height : SCALE_HEIGHT + NUMBERED_RADIUS;
-  const foot = bottom + Math.max(0, overlay + NUMBERED_RADIUS - padding);
-  const clear = { width: size.width, height: size.height - top - foot };
+  if (!points?.length) return undefined;
+  const open = openPart(size, covered, hasButtons);
+  const padding = clamp(open.height / 9, PADDING.least, PADDING.most);
   const view = viewportAround(
     points,
-    clear,
+    open,
     padding,
     CLOSEST_FIT_METRES_PER_PIXEL,
   );
-  return posed({ ...view, ...size }, { x: 0, y: (top - foot) / 2, scale: 1 });
+  return posed(
+    { ...view, ...size },
+    {
+      x: (open.width - size.width) / 2,
+      y: open.y + (open.height - size.height) / 2,
+      scale: 1,
+    },
+  );
 }

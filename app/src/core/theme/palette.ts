@@ -18,6 +18,17 @@ export interface Palette {
   danger: string;
   dangerTint: string;
   land: string;
+  /** What lies on the land. It stays quiet, so that the lines stand out. */
+  map: {
+    water: string;
+    park: string;
+    road: string;
+    motorway: string;
+    kerb: string;
+    path: string;
+    name: string;
+    waterName: string;
+  };
   /** Text for a short to a long wait or walk. */
   timeScale: readonly [string, string, string, string];
 }
@@ -43,6 +54,16 @@ export const LIGHT: Palette = {
   danger: '#B3261E',
   dangerTint: '#FDE9E7',
   land: '#F6F4EE',
+  map: {
+    water: '#C9E2EA',
+    park: '#DEECD3',
+    road: '#FFFFFF',
+    motorway: '#FCF0D2',
+    kerb: '#E0DCD1',
+    path: '#D6D0C2',
+    name: '#666A72',
+    waterName: '#356C80',
+  },
   timeScale: ['#1B7A34', '#5F7000', '#9A5600', '#B3261E'],
 };
 
@@ -64,6 +85,16 @@ export const DARK: Palette = {
   danger: '#FF9C92',
   dangerTint: '#3D1714',
   land: '#1B1D21',
+  map: {
+    water: '#142B3A',
+    park: '#1B2A21',
+    road: '#34373E',
+    motorway: '#454440',
+    kerb: '#292C32',
+    path: '#3A3D44',
+    name: '#989CA6',
+    waterName: '#7FAEC6',
+  },
   timeScale: ['#6FD886', '#CFDF62', '#FFBE45', '#FF9C92'],
 };
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useStreets } from '@/core/database';
 import { links } from '@/core/links';
 import { TransitMap, useOnlineMap } from '@/core/map';
 import { useMode } from '@/core/mode';
@@ -11,7 +12,8 @@ import { TabHeader } from '../parts/tab-header';
 /** Unlike other screens it has no column: the map takes the whole window. */
 export function MapScreen(): ReactNode {
   const mode = useMode();
-  const streets = useOnlineMap();
+  const online = useOnlineMap();
+  const hasStreets = !!useStreets();
   const [kind, setKind] = useState<'system' | 'street'>('system');
   return (
     <Ground>
@@ -25,14 +27,16 @@ export function MapScreen(): ReactNode {
               {
                 value: 'street',
                 label: t(
-                  streets === 'unsupported' ? 'maps.stops' : 'maps.street',
+                  online === 'unsupported' && !hasStreets
+                    ? 'maps.stops'
+                    : 'maps.street',
                 ),
               },
             ]}
             value={kind}
             onChange={setKind}
           />
-          {kind === 'street' && streets === 'offline' && (
+          {kind === 'street' && online === 'offline' && !hasStreets && (
             <Banner text={t('maps.streetsOffline')} />
           )}
         </ScreenHead>

@@ -53,5 +53,7 @@ export const common = {
     zoomOut: 'Zoom out',
     recenter: 'Recentre the map',
     north: 'N',
+    credit: '© OpenStreetMap contributors',
+    noStops: { rail: 'No rail stops to show', bus: 'No bus stops to show' },
   },
 } as const;

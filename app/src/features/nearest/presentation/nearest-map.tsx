@@ -10,7 +10,7 @@ import type { Nearest } from './use-nearest';
 /** The rider, the stations numbered as in the list, and the chosen one's walk. */
 export function NearestMap({
   mode,
-  nearest: { opening, query, timedOut, chosen, walk, choose, fix },
+  nearest: { opening, query, timedOut, chosen, walk, choose },
   standing,
 }: {
   mode: Mode;
@@ -42,7 +42,6 @@ export function NearestMap({
       frame={frame.length > 0 ? frame : undefined}
       pins={pins}
       walk={walk}
-      rider={fix ?? undefined}
       onStationPress={({ id }) => router.push(links.station(id, mode))}
     />
   );
