@@ -12,13 +12,15 @@ import type { GtfsTrip } from '../gtfs/trip';
 import { interpolate } from './interpolate';
 import { orderedStopTimes, placeOf } from './ordered-stop-times';
 
-const NOT_ALLOWED = 1;
+export const NOT_ALLOWED = 1;
 
 export interface Call {
   stop: GtfsStop;
   pickup: PickDropCode;
   dropOff: PickDropCode;
   approximate: boolean;
+  /** The last call, unless the trip goes on from it on demand or to an unknown stop. */
+  terminus: boolean;
   headsign: string;
   /** Of the headsign, unless that is blank. */
   translations: Translations;
@@ -82,6 +84,7 @@ export function deduplicator(
       pickup: each === last ? NOT_ALLOWED : each.call.pickup,
       dropOff: index === 0 ? NOT_ALLOWED : each.dropOff,
       approximate: each.departure === BLANK,
+      terminus: each === last,
       headsign: each === last ? '' : each.call.headsign,
       translations: each.call.translations,
     }));

@@ -12,10 +12,16 @@ export interface Spelling {
 }
 
 const COMPASS = 'north|south|east|west';
-const DIRECTION = `(?:${COMPASS}|in|out)[ -]?bound|[nsew]/?b|${COMPASS}|nord|sud|est|ouest|ost|süd|norte|sur|aller|retour`;
+const DIRECTION = `(?:${COMPASS}|in|out)[ -]?bound|[nsew]/?b|${COMPASS}|nord|sud|est|ouest|ost|süd|norte|sur|este|oeste|oriente|poniente|aller|retour`;
 const BAY_WORD =
-  'bay|platform|stand|stance|stop|gate|track|dock|berth|quai|voie|gleis|(?:bus|bahn)?steig|bstg|perron|spoor|and[eé]n|binario|plataforma|laituri|läge';
-const BAY = `(?:${BAY_WORD})[ .#]+(?:[a-z]{0,2}\\d{1,3}[a-z]?|[a-z]{1,2})`;
+  'bay|platform|stand|stance|stop|gate|ramp|track|dock|berth|quai|voie|gleis|(?:bus|bahn)?steig|bstg|perron|spoor|and[eé]n|binario|plataforma|laituri|läge';
+/** These also end names, as in "Park Lane A", so they need more than a space. */
+const WEAK_BAY_WORD = 'lane|door|box';
+/** "Bay St" and "Dock Rd" are streets. */
+const BAY_LETTERS = '(?!st|av|rd|dr|pl|ln|ct|bl|py|sq|de)[a-z]{1,2}';
+const LINE_NUMBERS = '(?:[ ,&/–-]+[a-z]{0,3}\\d{1,3}[a-z+]?){0,8}';
+const BAY_LABEL = `[ .#]+(?:[a-z]{0,2}\\d{1,3}[a-z]?|${BAY_LETTERS})${LINE_NUMBERS}`;
+const BAY = `(?:${BAY_WORD})${BAY_LABEL}`;
 const MARK = `${DIRECTION}|${BAY}|[a-z]`;
 const OPEN = '[(\\[（〔［]';
 const CLOSE = '[)\\]）〕］]';
@@ -26,6 +32,7 @@ const ENDING = new RegExp(
     '(?:_\\d{1,4}){1,8}',
     `${OPEN}(?:${MARK}|[a-z]?\\p{Nd}{1,2}|[ａ-ｚ]|上り|下り)${CLOSE}`,
     `(?<=[ ,:–-])(?:${MARK})`,
+    `(?<=[/|,:–-] ?)(?:${BAY_WORD}|${WEAK_BAY_WORD})${BAY_LABEL}`,
     `${OPEN}?(?:\\p{Nd}{1,2}番?|[a-zａ-ｚ])(?:のりば|乗り場|乗場)${CLOSE}?`,
   ].join('|')})$`,
   'iu',
@@ -59,11 +66,12 @@ export function spellingsOf(name: string): Spelling[] {
 function withoutEnding(name: string): string | undefined {
   const ending = ENDING.exec(name);
   if (!ending) return undefined;
-  const stem = name.slice(0, ending.index).replace(/[\s,:–-]+$/, '');
+  const before = name.slice(0, ending.index).replace(/[\s,:–-]+$/, '');
   const bare = /^\p{L}+$/u.test(ending[0]);
-  if (bare && (STREET_FOLLOWS.test(stem) || STREET_ALONE.test(stem))) {
+  if (bare && (STREET_FOLLOWS.test(before) || STREET_ALONE.test(before))) {
     return undefined;
   }
+  const stem = before.replace(/\s*[/|&@]$/, '');
   return foldWords(stem).length > 0 ? stem : undefined;
 }
 

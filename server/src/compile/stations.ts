@@ -6,10 +6,11 @@ import {
 import type { Placeable } from '@offline-transit/timetable/geo';
 import { sortBy } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
+import { joinClusters } from './join-clusters';
 import type { JoinedFeed } from './joined-feed';
 import { naturalKey } from './order';
 import { sharedName, sharedTranslations } from './station-names';
-import { joinClusters, middleOf, type StopCluster } from './stop-clusters';
+import { middleOf, type StopCluster } from './stop-clusters';
 
 export interface Station extends Placeable {
   publicId: string;

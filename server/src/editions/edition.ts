@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { feedTripsOf, type FeedTrips } from '../compile/feed-trips';
 import { dropNextStopHeadsigns } from '../compile/headsigns';
+import { dropPassingPoints } from '../compile/passing-points';
 import { readFeed } from '../gtfs/read-feed';
 import type { GtfsStop } from '../gtfs/stops';
 
@@ -22,6 +23,7 @@ export async function readEdition(
 ): Promise<Edition> {
   const feed = feedTripsOf(await readFeed(label, path));
   dropNextStopHeadsigns(feed);
+  dropPassingPoints(feed);
   return { ...feed, path };
 }
 

@@ -16,13 +16,14 @@ import { wholeTables } from '@offline-transit/timetable/queries';
 import { memoize } from 'es-toolkit';
 import { coveredDatesOf } from '../compile/covered-dates';
 import type { RoutePattern, Trip } from '../compile/feed-trips';
+import { dropPassingPoints } from '../compile/passing-points';
 import { sharedServices } from '../compile/services';
 import type { Calendar } from '../gtfs/calendars';
 import { Notes } from '../gtfs/notes';
 import type { GtfsRoute } from '../gtfs/routes';
 import { openScheduleFile } from '../release/open-schedule';
 import type { Edition } from './edition';
-import { recoveredStops } from './recover-stops';
+import { recoveredStops, recoveredTransfers } from './recover-stops';
 
 /**
  * Reads a feed back from a schedule file, as one edition. A folder that keeps no
@@ -59,6 +60,7 @@ export async function recoverEdition(
           pickup: call.pickup,
           dropOff: call.dropOff,
           approximate: call.approximate === 1,
+          terminus: call.id === row.lastCall && call.pickup === 1,
           headsign: call.headsign ?? '',
           translations: translationsOf.get(call.headsign) ?? {},
         })),
@@ -66,7 +68,7 @@ export async function recoverEdition(
       };
     });
   const { agency } = routePatterns[0]!.route;
-  return {
+  const edition: Edition = {
     id,
     path,
     digest,
@@ -82,9 +84,12 @@ export async function recoverEdition(
     })),
     unlistedTrips: 0,
     shapes: (shapeId) => unpackPath(tables.shape[Number(shapeId)]!),
-    transfers: new Map(),
+    transfers: recoveredTransfers(tables, stopOf),
     notes: new Notes(id),
   };
+  // An earlier release's file has them still.
+  dropPassingPoints(edition);
+  return edition;
 }
 
 /** One route for each line. */

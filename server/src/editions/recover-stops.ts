@@ -2,6 +2,7 @@ import { translationsIn } from '@offline-transit/timetable/format';
 import type { WholeTables } from '@offline-transit/timetable/queries';
 import { groupBy, memoize } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
+import type { Transfers } from '../gtfs/transfers';
 
 type StopRow = WholeTables['stop'][number];
 
@@ -48,4 +49,20 @@ export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
       parent: stop.parentId === null ? null : parentOf(stop),
     };
   });
+}
+
+/** Links the parents of each station, so that they join again however long it is. */
+export function recoveredTransfers(
+  { stop: rows }: WholeTables,
+  stopOf: (row: number) => GtfsStop,
+): Transfers {
+  const stations = Object.values(groupBy(rows, ({ station }) => station));
+  return new Map(
+    stations.flatMap((stops) => {
+      const parents = new Set(
+        stops.flatMap(({ id }) => stopOf(id).parent ?? []),
+      );
+      return Array.from(parents, (parent) => [parent, parents] as const);
+    }),
+  );
 }

@@ -41,6 +41,7 @@ const SENTENCES = {
   unknownStop: 'Calls at an unknown stop were dropped',
   onDemand: 'On-demand calls without a fixed stop or time were dropped',
   shortTrip: 'Trips with fewer than two calls were left out',
+  passingPoint: 'Points where no trip picks up or sets down were left out',
   repeatedCall: 'Calls in a row at one stop were joined',
   sharedSequence: 'Calls that share a stop_sequence were ordered by time',
   blankTime: 'Blank times were interpolated and marked approximate',

@@ -27,7 +27,9 @@ export const CLOCK_CHANGES = [
   ['Pacific/Kiritimati', '2028-02-29'],
 ];
 
-const STOPS = 9;
+const STOPS = 10;
+/** Trips pass it, but nobody gets on or off. */
+const YARD = 9;
 
 const between = (min: number, max: number) =>
   fc.noBias(fc.integer({ min, max }));
@@ -96,7 +98,8 @@ const pattern = fc
         const arrival = i > 0 ? (at += ride) : at;
         const times = ` ${timeText(arrival)}/${timeText((at += dwell))}`;
         const timed = !blank || i === 0 || i === calls.length - 1;
-        const cells = [columns, i === estimatedCall && 'timepoint=0'].filter(
+        const own = stop === YARD ? 'pickup_type=1, drop_off_type=1' : columns;
+        const cells = [own, i === estimatedCall && 'timepoint=0'].filter(
           Boolean,
         );
         const more = cells[0] ? ` {${cells.join(', ')}}` : '';
@@ -123,6 +126,7 @@ function stopsAround(lat: number, lon: number) {
     s6: at(-0.011, -0.007),
     s7: at(0.03, 0.0005),
     s8: { stop_lat: 0, stop_lon: 0 },
+    s9: at(-0.015, 0.002),
     '': { stop_id: 'unused' },
   };
 }

@@ -6,9 +6,11 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { findStops } from '@offline-transit/timetable/queries';
 import { dayOf } from '@offline-transit/timetable/time';
 import { RELEASES, storedBy } from '../../../app/test/released/releases';
 import { writeSampleFeed } from '../../src/sample/write-sample-feed';
+import { placed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
 import { APRIL, MARCH, edition, everyDeparture, operator } from './operator';
 
@@ -91,4 +93,31 @@ describe.each([
     const broken = flawed(APRIL, 'A 09:00 > B 09:10', 'A 09:30');
     expect((await metro.build('2026-03-22', broken)).status).toBe('kept');
   });
+});
+
+test('a recovered edition keeps a long station whole', async () => {
+  const platform = (parent_station: string, north: number) => ({
+    parent_station,
+    ...placed(north),
+  });
+  const hall = (north: number) => ({
+    stop_name: 'Hall',
+    location_type: 1,
+    ...placed(north),
+  });
+  const metro = operator();
+  await metro.build('2026-03-01', {
+    ...MARCH,
+    trips: ['west 08:00 > B 08:10', 'east 08:00 > B 08:10'],
+    stops: {
+      P: hall(0),
+      Q: hall(400),
+      west: platform('P', 0),
+      east: platform('Q', 400),
+    },
+    files: { 'transfers.txt': [{ from_stop_id: 'P', to_stop_id: 'Q' }] },
+  });
+  rmSync(join(metro.out, '.editions'), { recursive: true });
+  await metro.build('2026-03-22', APRIL, { force: true });
+  expect((await findStops(await metro.open(), 'Q')).stops).toHaveLength(2);
 });

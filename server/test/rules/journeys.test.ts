@@ -34,7 +34,7 @@ test('a rider leaves at the departure time and arrives at the arrival time', asy
 
 test.each([
   ['runs the other way', ['Z 08:00 > A 08:30']],
-  ['does not pick up', ['A 08:00 {pickup_type=1} > Z 08:30']],
+  ['does not pick up', ['X 07:50 > A 08:00 {pickup_type=1} > Z 08:30']],
   ['does not set down', ['A 08:00 > Z 08:30 {drop_off_type=1} > Y 08:40']],
   [
     'does not set down at the change',

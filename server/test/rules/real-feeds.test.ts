@@ -1,9 +1,21 @@
 import {
   filterLines,
+  findStops,
   nearestStations,
+  type Mode,
 } from '@offline-transit/timetable/queries';
 import { describeShared, sharedFeeds } from '../support/shared-data';
 import { riderOf, type Rider } from './rider';
+
+async function nearestNames(
+  { timetable }: Rider,
+  lat: number,
+  lon: number,
+  mode: Mode,
+) {
+  const found = await nearestStations(timetable, { lat, lon }, mode);
+  return found.map(({ station }) => station.name);
+}
 
 describeShared('Montpellier', () => {
   const COMEDIE = 'S5426';
@@ -96,6 +108,46 @@ describeShared('Montpellier', () => {
     const [first] = await nearestStations(rider.timetable, from, 'bus');
     expect(first.distanceM).toBe(133);
   });
+
+  test('Camp du Soleil, a parent on each side of the road, shows once', async () => {
+    const names = await nearestNames(rider, 43.7494, 3.9603, 'bus');
+    expect(names.filter((name) => name === 'Camp du Soleil')).toHaveLength(1);
+  });
+});
+
+describeShared('New York', () => {
+  test('by rail, no yard is a station, and Grand Central-42 St is one', async () => {
+    const rider = await riderOf([
+      ...sharedFeeds('nyc/nyc-2026-mnr'),
+      ...sharedFeeds('nyc/nyc-2026-subway'),
+    ]);
+    expect(await nearestNames(rider, 40.8365, -73.9295, 'rail')).not.toContain(
+      'Highbridge Yard',
+    );
+    expect(await rider.names('highbridge', 'rail')).toEqual([]);
+    expect(await rider.names('grand central 42', 'rail')).toEqual([
+      'Grand Central-42 St',
+    ]);
+    expect(await rider.names('wall st', 'rail')).toEqual([
+      'Wall St',
+      'Wall St',
+    ]);
+  }, 120_000);
+
+  test('by bus, the ferry terminal shows once, and no expressway at all', async () => {
+    const rider = await riderOf(sharedFeeds('nyc/nyc-2026-bus-si'));
+    const [ferry, ...others] = await nearestNames(
+      rider,
+      40.6437,
+      -74.0736,
+      'bus',
+    );
+    expect(ferry).toBe('SAINT GEORGE FERRY');
+    expect(others.join()).not.toMatch(/RAMP/);
+    const { id } = await rider.station('202538');
+    expect((await findStops(rider.timetable, id)).stops).toHaveLength(18);
+    expect(await rider.names('gowanus exp')).toEqual([]);
+  }, 120_000);
 });
 
 describeShared('other real feeds', () => {
@@ -105,6 +157,11 @@ describeShared('other real feeds', () => {
   ])('%s has %d lines', async (feed, count) => {
     const { timetable } = await riderOf(sharedFeeds(feed));
     expect(timetable.lines).toHaveLength(count);
+  });
+
+  test("Mexico City's Metro Politécnico is one station, east and west", async () => {
+    const { station } = await riderOf(sharedFeeds('mexico'));
+    expect(await station('18182')).toEqual(await station('18186'));
   });
 
   test("Okayama's tram has no weekday trips after 22 August, and says so", async () => {

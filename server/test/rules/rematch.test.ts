@@ -117,3 +117,36 @@ describe('a saved line, after a sync', () => {
     expect(rematchLine(await network(routes), ref)?.id).toBe(id);
   });
 });
+
+test('a station that is now part of a longer one opens that, saved or linked', async () => {
+  const hall = (north: number) => ({
+    stop_name: 'Hall',
+    location_type: 1,
+    ...placed(north),
+  });
+  const spec = {
+    trips: ['a 08:00 > Z 08:10', 'b 08:00 > Z 08:10'],
+    stops: {
+      P: hall(0),
+      Q: hall(900),
+      a: { parent_station: 'P', ...placed(0) },
+      b: { parent_station: 'Q', ...placed(900) },
+    },
+  };
+  const saved = stationRef(await (await riderOf(spec)).station('Q'));
+  const files = { 'transfers.txt': [{ from_stop_id: 'P', to_stop_id: 'Q' }] };
+  const { timetable, station } = await riderOf({ ...spec, files });
+  expect((await rematchStation(timetable, saved, 'bus')).id).toBe('P');
+  expect((await station(saved.id)).id).toBe('P');
+});
+
+test('a saved station where trips only arrive is found under a new id', async () => {
+  const ending = (id: string) =>
+    riderOf({
+      trips: [`A 08:00 > ${id} 08:10`],
+      stops: { [id]: { stop_name: 'End' } },
+    });
+  const saved = stationRef(await (await ending('100')).station('100'));
+  const { timetable } = await ending('900');
+  expect((await rematchStation(timetable, saved, 'bus')).id).toBe('900');
+});

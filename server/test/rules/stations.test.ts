@@ -48,6 +48,17 @@ test.each([
   ['Transit Center Bay 1', 'Transit Center - Bay 12', 'ab'],
   ['Town Hall A', 'Town Hall B', 'ab'],
   ['Town Hall_1', 'Town Hall_2', 'ab'],
+  ['METRO (ORIENTE)', 'METRO (PONIENTE)', 'ab'],
+  ['FERRY/RAMP C S46 & S96', 'FERRY/RAMP D', 'ab'],
+  ['Plaza / Lane 1', 'Plaza/Bay 3', 'ab'],
+  ['Airport - Gate 2 12, 14', 'Airport', 'ab'],
+  ['Park Lane A', 'Park Lane', 'ab'],
+  ['86 ST/BAY 20 ST', '86 ST/BAY 22 ST', 'a b'],
+  ['BAY RIDGE AV/6 AV', 'BAY RIDGE AV/7 AV', 'a b'],
+  ['FRONT ST/DOCK ST', 'FRONT ST/BAY ST', 'a b'],
+  ['Front St & Dock St', 'Front St & Bay Rd', 'a b'],
+  ['TREMONT AV/LANE AV', 'TREMONT AV', 'a b'],
+  ['Airport/Terminal B', 'Airport/Gate B', 'a b'],
   ['Av J', 'Av K', 'a b'],
   ['Ocean Pkwy/Avenue J', 'Ocean Pkwy/Avenue K', 'a b'],
   ['Main & 1st', 'Main & 2nd', 'a b'],
@@ -56,6 +67,15 @@ test.each([
 ])('"%s" beside "%s" groups as "%s"', async (first, second, groups) => {
   const spec = separately({ a: named(first, 0), b: named(second, 40) });
   expect(await grouping('ab', spec)).toBe(groups);
+});
+
+test('a station of bays goes by their shared name, and each keeps its label', async () => {
+  const labels = ['FERRY/RAMP A', 'FERRY/RAMP B', 'FERRY/RAMP B S51 & S81'];
+  const [a, b, c] = labels.map((label, i) => named(label, i * 40));
+  const { timetable, station } = await riderOf(separately({ a, b, c }));
+  const ferry = await findStops(timetable, (await station('c')).id);
+  expect(ferry.station.name).toBe('FERRY');
+  expect(ferry.stops.map(({ name }) => name)).toEqual(labels);
 });
 
 test('every pair in a station is within 300 m, so no chain forms', async () => {
@@ -82,6 +102,11 @@ test.each([
 );
 
 describe('parent stations', () => {
+  const transfer = (from_stop_id: string, to_stop_id: string) => ({
+    from_stop_id,
+    to_stop_id,
+    transfer_type: 2,
+  });
   const twoParents = (metres: number) =>
     separately({
       P: parent('Canal St', 0),
@@ -108,11 +133,40 @@ describe('parent stations', () => {
     expect(await grouping('ab', twoParents(200))).toBe('a b');
   });
 
-  test('of one name also join through a transfer', async () => {
-    const transfer = { from_stop_id: 'P', to_stop_id: 'Q', transfer_type: 2 };
-    const spec = { ...twoParents(200), files: { 'transfers.txt': [transfer] } };
-    expect(await grouping('ab', spec)).toBe('ab');
+  test.each([200, 400, 1500])(
+    'of one name that a transfer links are one, at %d m',
+    async (metres) => {
+      const files = { 'transfers.txt': [transfer('P', 'Q')] };
+      expect(await grouping('ab', { ...twoParents(metres), files })).toBe('ab');
+    },
+  );
+
+  test('that are linked join before a bus stop at one end can part them', async () => {
+    const spec = separately({
+      ...twoParents(400).stops,
+      c: named('Canal St', -20),
+    });
+    const files = { 'transfers.txt': [transfer('P', 'Q')] };
+    expect(await grouping('abc', { ...spec, files })).toBe('ab c');
   });
+
+  test.each([
+    ['one way each', ['a 08:00 > Z 09:00', 'Z 08:00 > b 09:00'], 200, 'ab'],
+    ['one way each', ['a 08:00 > Z 09:00', 'Z 08:00 > b 09:00'], 310, 'a b'],
+    [
+      'both ways',
+      ['Z 08:00 > a > Z 09:00', 'Z 08:00 > b > Z 09:00'],
+      200,
+      'a b',
+    ],
+  ])(
+    'of one name, served %s as in %j and %d m apart, group as "%s"',
+    async (_, trips, metres, groups) => {
+      expect(await grouping('ab', { ...twoParents(metres), trips })).toBe(
+        groups,
+      );
+    },
+  );
 
   test('have entrances and nodes that are never stations, and may lack a place', async () => {
     const inside = { parent_station: 'P' };

@@ -2,6 +2,7 @@ import { readCalendar, type Calendar } from './calendar';
 import { callsOf, type PlainCall } from './calls';
 import { secondsOf } from './clock';
 import { readLines, type PlainLine } from './lines';
+import { haltsOf, passingPointsOf } from './passing-points';
 import { readStopTimes } from './stop-times';
 import { accessOf, readStops, readTransfers, type PlainStop } from './stops';
 import { groupBy } from './lists';
@@ -74,21 +75,31 @@ export function readFeed({ path, prefix, through }: FeedSource) {
   const frequencies = byTrip(readRows(path, 'frequencies.txt'));
   const stopTimes = readStopTimes(path, through);
 
+  const listed = byTrip(
+    readRows(path, 'trips.txt').filter(
+      (row) =>
+        lines.has(row.route_id) &&
+        calendar.serviceIds.has(row.service_id) &&
+        stopTimes.has(row.trip_id),
+    ),
+  );
+  const passed = passingPointsOf(
+    [...listed.keys()].map((id) => stopTimes.get(id)!),
+    stops,
+  );
+
   const patterns = new Map<string, PlainPattern>();
   const trips: PlainTrip[] = [];
-  for (const [id, all] of byTrip(readRows(path, 'trips.txt'))) {
-    const listings = all.filter(
-      (row) =>
-        lines.has(row.route_id) && calendar.serviceIds.has(row.service_id),
-    );
-    const { stopIds = [], noPickup = [], rows } = stopTimes.get(id) ?? {};
-    const called = stopIds.flatMap((stopId) => stops.get(stopId) ?? []);
-    const leaves = stopIds.slice(0, -1).some((stopId) => stops.has(stopId));
-    if (listings.length === 0 || !leaves) continue;
+  for (const [id, listings] of listed) {
+    const own = stopTimes.get(id)!;
+    const halts = haltsOf(own, stops, passed);
+    if (halts.every(({ ends }) => ends)) continue;
 
+    const called = halts.map(({ stopId }) => stops.get(stopId)!);
     const line = lines.get(listings[0].route_id)!;
     const directionId = listings[0].direction_id ?? '';
-    const key = [line.key, directionId, ...stopIds].join('\n');
+    const ids = own.stopIds.filter((stopId) => !passed.has(stopId));
+    const key = [line.key, directionId, ...ids].join('\n');
     if (!patterns.has(key)) {
       patterns.set(key, {
         line,
@@ -99,11 +110,13 @@ export function readFeed({ path, prefix, through }: FeedSource) {
       });
     }
     const pattern = patterns.get(key)!;
-    stopIds.slice(0, -1).forEach((stopId, i) => {
-      if (!noPickup.includes(i)) pattern.pickupIds.add(prefix + stopId);
+    halts.forEach(({ canBoard }, i) => {
+      if (canBoard) pattern.pickupIds.add(called[i].id);
     });
-    const calls = rows && callsOf(rows, stops);
-    const runs = runsOf(calls?.[0].departure ?? 0, frequencies.get(id));
+    const { calls, start = 0 } = own.rows
+      ? callsOf(own.rows, halts, stops)
+      : {};
+    const runs = runsOf(start, frequencies.get(id));
     pattern.tripCount += runs.length * listings.length;
     if (!calls) continue;
     trips.push({

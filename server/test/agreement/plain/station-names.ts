@@ -1,9 +1,10 @@
 const DIRECTION =
-  '(north|south|east|west)(bound)?|(in|out)bound|[nsew]b|nord|sud|est|ouest|norte|sur';
-const BAY = '(bay|platform|stand|gate|quai|and[eé]n) ([a-z]?\\d+|[a-z])';
+  '(north|south|east|west)(bound)?|(in|out)bound|[nsew]b|nord|sud|est|ouest|norte|sur|este|oeste|oriente|poniente';
+const NUMBER_AND_LINES = '([a-z]?\\d+|[a-z])(( & |, | )[a-z]*\\d+)*';
+const BAY = `(bay|platform|stand|gate|ramp|quai|and[eé]n) ${NUMBER_AND_LINES}`;
 const LABEL = `(${DIRECTION}|${BAY}|[a-z])`;
 const TRAILING_LABEL = new RegExp(
-  `[ ,-]+${LABEL}$| ?\\(${LABEL}\\)$|(_\\d+)+$`,
+  ` ?/ ?(${BAY}|lane ${NUMBER_AND_LINES})$|[ ,-]+${LABEL}$| ?\\(${LABEL}\\)$|(_\\d+)+$`,
   'i',
 );
 

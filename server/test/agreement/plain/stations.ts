@@ -80,28 +80,51 @@ export function findStations(
   transfers: PlainStop[][],
 ) {
   const hasTransfer = linkedBy(transfers);
-  const calledInARow = linkedBy(
-    patterns.flatMap(({ stops }) => stepsOf(stops)),
-  );
+  const steps = patterns.flatMap(({ stops }) => stepsOf(stops));
+  const calledInARow = linkedBy(steps);
+  const sameName = (a: Member, b: Member) =>
+    a.nameKeys.some((key) => b.nameKeys.includes(key));
+  const linked = (a: Member, b: Member) =>
+    a.isParent && b.isParent && hasTransfer(a, b);
 
-  function belongTogether(a: Member, b: Member) {
+  /** Whether a trip leaves `from` for a place from which one comes to `to`. */
+  function leadsBack(from: Member, to: Member) {
+    const next = steps
+      .filter(([start]) => placeOf(start) === from.place)
+      .map(([, end]) => placeOf(end).name);
+    return steps.some(
+      ([start, end]) =>
+        placeOf(end) === to.place && next.includes(placeOf(start).name),
+    );
+  }
+  const twoSides = (a: Member, b: Member) =>
+    (leadsBack(a, b) || leadsBack(b, a)) &&
+    [a, b].every((each) => !leadsBack(each, each));
+
+  function areClose(a: Member, b: Member) {
     const limit = calledInARow(a, b) ? 150 : 300;
     const twoParents = a.isParent && b.isParent;
     return (
-      a.nameKeys.some((key) => b.nameKeys.includes(key)) &&
       a.stops.every((x) => b.stops.every((y) => haversine(x, y) <= limit)) &&
-      (!twoParents || metresApart(a, b) <= 150 || hasTransfer(a, b))
+      (!twoParents || metresApart(a, b) <= 150 || twoSides(a, b))
     );
   }
 
   const members = membersOf(patterns);
   const placed = members.filter(({ stops }) => stops.some((s) => s.placed));
   const joinedWith = new Map(members.map((member) => [member, [member]]));
-  for (const [a, b] of namesakesNearestFirst(placed)) {
+  const namesakes = namesakesNearestFirst(placed);
+  for (const [a, b] of namesakes.filter(([x, y]) => linked(x, y))) {
+    const all = [...new Set([...joinedWith.get(a)!, ...joinedWith.get(b)!])];
+    for (const member of all) joinedWith.set(member, all);
+  }
+  for (const [a, b] of namesakes) {
     const [these, those] = [joinedWith.get(a)!, joinedWith.get(b)!];
     const all = [...these, ...those];
     if (these === those || all.length > MOST_MEMBERS) continue;
-    if (these.every((x) => those.every((y) => belongTogether(x, y)))) {
+    if (
+      these.every((x) => those.every((y) => sameName(x, y) && areClose(x, y)))
+    ) {
       for (const member of all) joinedWith.set(member, all);
     }
   }
