@@ -33,7 +33,7 @@ export function compileSchedule(
     ...joined,
     lines: withLeads(joined.lines, patterns, stations),
   };
-  const geometry = drawPatterns(feeds, patterns, stations.stationOf);
+  const geometry = drawPatterns(feeds, patterns, lines.lines, stations.stationOf);
 
   options.onProgress?.('Writing the database');
   const stops = stationRows(
@@ -52,6 +52,7 @@ export function compileSchedule(
     ...trips,
     shape: geometry.shapes,
     stroke: geometry.strokes,
+    lane: geometry.lanes,
   });
 
   return {

@@ -1,5 +1,8 @@
 import {
+  MODES,
   packPath,
+  type LaneRow,
+  type LineRecord,
   type ShapeRow,
   type StrokeRow,
 } from '@offline-transit/timetable/format';
@@ -7,13 +10,15 @@ import {
   RADIANS,
   bearingBetween,
   metresBetween,
-  onlyPlaced,
+  type Point,
 } from '@offline-transit/timetable/geo';
-import { groupBy, memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import type { JoinedFeed } from './joined-feed';
 import type { Pattern } from './patterns';
 import { FlatShape } from './flat-shape';
+import { laneRows } from './lane-rows';
+import { strokesOf } from './strokes';
 
 /** Headings agree where all lie within this many degrees of their mean. */
 const HEADING_SPREAD = 50;
@@ -22,6 +27,7 @@ export interface Geometry {
   shapes: ShapeRow[];
   shapeOf: Map<Pattern, number>;
   strokes: StrokeRow[];
+  lanes: LaneRow[];
   /** Null where vehicles leave in different directions. */
   headingOf(stop: GtfsStop): number | null;
 }
@@ -29,6 +35,7 @@ export interface Geometry {
 export function drawPatterns(
   feeds: JoinedFeed[],
   patterns: Pattern[],
+  lines: LineRecord[],
   stationOf: Map<GtfsStop, number>,
 ): Geometry {
   const finders = feeds.map(shapeFinder);
@@ -39,18 +46,18 @@ export function drawPatterns(
     { getCacheKey: JSON.stringify },
   );
   const shapeOf = new Map<Pattern, number>();
-  const shaped = new Set<Pattern>();
+  const pointsOf = new Map<Pattern, Point[]>();
   const headingsAt = memoize<(stop: GtfsStop) => number[]>(() => []);
 
   for (const pattern of patterns) {
     const calls = pattern.calls.filter(({ stop }) => stop.placed);
     const stops = calls.map(({ stop }) => stop);
     const flat = stops[0] && finders[pattern.feed]!(pattern.shapeIds, stops);
-    if (flat) shaped.add(pattern);
     // Every pattern has a shape, if only of one point that nobody draws.
     const through = stops[0] ? stops : [pattern.calls[0]!.stop];
-    const path = packPath((flat ?? FlatShape.through(through)).points());
-    shapeOf.set(pattern, rowOf(path));
+    const points = (flat ?? FlatShape.through(through)).points();
+    pointsOf.set(pattern, points);
+    shapeOf.set(pattern, rowOf(packPath(points)));
 
     const onShape = flat?.headings(stops);
     calls.forEach(({ stop, pickup }, index) => {
@@ -60,16 +67,20 @@ export function drawPatterns(
     });
   }
 
-  const best = sortBy(patterns, [
-    (p) => !shaped.has(p),
-    (p) => -p.calls.length,
-  ]);
-  const byLine = Object.values(groupBy(best, ({ line }) => line));
-  const strokes = byLine.flatMap((own) => {
-    const drawn = covering(own, stationOf).map((p) => shapeOf.get(p)!);
-    return uniq(drawn).map((shape) => ({ line: own[0]!.line, shape }));
-  });
-  return { shapes, shapeOf, strokes, headingOf: (s) => agreed(headingsAt(s)) };
+  const paths = MODES.flatMap((mode) =>
+    strokesOf(
+      patterns.filter(({ line }) => lines[line]!.mode === mode),
+      (pattern) => pointsOf.get(pattern)!,
+      stationOf,
+    ),
+  );
+  return {
+    strokes: paths.map(({ line, points }) => ({ line, shape: rowOf(packPath(points)) })),
+    lanes: laneRows(paths, lines),
+    shapes,
+    shapeOf,
+    headingOf: (stop) => agreed(headingsAt(stop)),
+  };
 }
 
 /** Finds the first of the named shapes that passes the stops. */
@@ -94,21 +105,6 @@ function shapeFinder({
     }
     return undefined;
   };
-}
-
-/** The patterns that each add a link between stations to those before them. */
-function covering(
-  patterns: Pattern[],
-  stationOf: Map<GtfsStop, number>,
-): Pattern[] {
-  const links = new Set<string>();
-  return patterns.filter(({ calls }) => {
-    const before = links.size;
-    const stops = onlyPlaced(calls.map(({ stop }) => stop));
-    const stations = stops.map((stop) => stationOf.get(stop)!);
-    for (const link of windowed(stations, 2)) links.add(link.sort().join());
-    return links.size > before;
-  });
 }
 
 function agreed(headings: number[]): number | null {

@@ -10,7 +10,7 @@ export {
   type LabelRequest,
   type PlacedLabel,
 } from './labels';
-export { contrast, lineColors } from './line-colors';
+export { contrast, fallbackColors, lineColors, visibleOn } from './line-colors';
 export * from './plane';
 export { matchStops, passesNear } from './shape-matching';
-export { svgPath } from './svg-path';
+export { inLane, svgPath } from './svg-path';

@@ -32,6 +32,24 @@ export function contrast(a: string, b: string): number {
   return Math.max(ratio, 1 / ratio);
 }
 
+/** Yellow reaches more than this on pale ground only by turning olive. */
+const LEAST_CONTRAST = { onPale: 1.5, onDark: 3 };
+
+/** The colour, darkened or lightened just enough to be seen on the ground. */
+export function visibleOn(ground: string, color: string): string {
+  const isPale = contrast(ground, '#000000') > contrast(ground, '#FFFFFF');
+  const least = isPale ? LEAST_CONTRAST.onPale : LEAST_CONTRAST.onDark;
+  let shown = color;
+  for (let share = 0.05; contrast(shown, ground) < least; share += 0.05) {
+    shown = color.replace(/\w\w/g, (channel) => {
+      const value = parseInt(channel, 16);
+      const mixed = Math.round(value + ((isPale ? 0 : 255) - value) * share);
+      return mixed.toString(16).padStart(2, '0');
+    });
+  }
+  return shown;
+}
+
 function hashOf(text: string): number {
   let hash = 0;
   for (let i = 0; i < text.length; i++) {

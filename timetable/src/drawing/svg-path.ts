@@ -1,11 +1,10 @@
-import type { Point } from '../geo/distance';
 import type { Box, Pixel } from './plane';
 
 /** The width of the thinnest line, which hides any smaller step. */
 const SMALLEST_STEP = 2.5;
 
 /** Long fractions would take most of a large map's time to write out. */
-const rounded = (value: number): number => Math.round(value * 2) / 2;
+const rounded = (value: number): number => Math.round(value * 4) / 4;
 
 /** A bit for each side of the box that the pixel lies beyond. */
 function sidesBeyond({ x, y }: Pixel, box: Box): number {
@@ -15,10 +14,24 @@ function sidesBeyond({ x, y }: Pixel, box: Box): number {
   );
 }
 
+/** Moves each projected point over to its lane, which is `width` wide. */
+export function inLane<T>(
+  project: (point: T) => Pixel,
+  shifts: readonly Pixel[],
+  width: number,
+): (point: T, index: number) => Pixel {
+  if (shifts.length === 0) return project;
+  return (point, index) => {
+    const { x, y } = project(point);
+    const shift = shifts[index]!;
+    return { x: x + shift.x * width, y: y + shift.y * width };
+  };
+}
+
 /** An SVG path through the points, less steps too small or outside `shown`. */
-export function svgPath(
-  points: readonly Point[],
-  project: (point: Point) => Pixel,
+export function svgPath<T>(
+  points: readonly T[],
+  project: (point: T, index: number) => Pixel,
   shown?: Box,
 ): string {
   const pixels = points.map(project);

@@ -3,6 +3,7 @@ export { foldWords, nameKey } from './fold';
 export * from './header';
 export * from './headsigns';
 export { editionId, qualifiedId, stationId } from './ids';
+export { packLane } from './lanes';
 export { MODES, MODE_BITS, modeOf, type Mode, type Vehicle } from './modes';
 export * from './packed';
 export { packPath, unpackPath } from './paths';

@@ -161,3 +161,13 @@ export interface StrokeRow {
   line: number;
   shape: number;
 }
+
+/** Part of one colour's lines, beside the others on its track. In drawing order. */
+export interface LaneRow extends Omit<ShapeRow, 'id'> {
+  /** See `laneLevelAt`. */
+  level: number;
+  /** The first of the mode's lines that has the colour. */
+  line: number;
+  /** East and south for each point, in twelfths of a lane. Null where all are 0. */
+  shifts: Packed | null;
+}

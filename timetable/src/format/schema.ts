@@ -67,6 +67,11 @@ export const TABLES = {
   lons TEXT NOT NULL
 `,
   stroke: 'line INTEGER NOT NULL, shape INTEGER NOT NULL',
+  lane: `
+  level INTEGER NOT NULL, line INTEGER NOT NULL, south REAL NOT NULL,
+  west REAL NOT NULL, north REAL NOT NULL, east REAL NOT NULL,
+  lats TEXT NOT NULL, lons TEXT NOT NULL, shifts TEXT
+`,
 };
 
 /** Created after the rows are in, which packs their pages full. */
