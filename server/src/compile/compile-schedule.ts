@@ -33,7 +33,12 @@ export function compileSchedule(
     ...joined,
     lines: withLeads(joined.lines, patterns, stations),
   };
-  const geometry = drawPatterns(feeds, patterns, lines.lines, stations.stationOf);
+  const geometry = drawPatterns(
+    feeds,
+    patterns,
+    lines.lines,
+    stations.stationOf,
+  );
 
   options.onProgress?.('Writing the database');
   const stops = stationRows(

@@ -75,7 +75,10 @@ export function drawPatterns(
     ),
   );
   return {
-    strokes: paths.map(({ line, points }) => ({ line, shape: rowOf(packPath(points)) })),
+    strokes: paths.map(({ line, points }) => ({
+      line,
+      shape: rowOf(packPath(points)),
+    })),
     lanes: laneRows(paths, lines),
     shapes,
     shapeOf,

@@ -37,7 +37,9 @@ export function laneRows(strokes: LinePath[], lines: LineRecord[]): LaneRow[] {
       color: colors[line]!,
       path: points.map(projector(view)),
     }));
-    const lineOf = new Map(own.toReversed().map(({ line }) => [colors[line], line]));
+    const lineOf = new Map(
+      own.toReversed().map(({ line }) => [colors[line], line]),
+    );
     return LEVELS.flatMap(({ reach, widest, lanes }, level) =>
       lanesOf(tracks, {
         mostLanes: lanes[mode],

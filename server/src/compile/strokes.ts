@@ -39,7 +39,9 @@ export function strokesOf(
     const [points, stops] = [shapeOf(pattern), stopsOf(pattern)];
     const shaped =
       stops.length > 0 &&
-      points.some((at) => stops.every((s) => metresBetween(at, s) > AT_A_STOP_M));
+      points.some((at) =>
+        stops.every((s) => metresBetween(at, s) > AT_A_STOP_M),
+      );
     const hops = windowed(placesOf(pattern), 2) as Hop[];
     return { line: pattern.line, points, shaped, hops };
   });
@@ -48,7 +50,8 @@ export function strokesOf(
   return Object.values(groupBy(best, ({ line }) => line)).flatMap((own) => {
     const drawn = new Set<string>();
     const isNew = (hop: Hop): boolean =>
-      hop[0] !== hop[1] && drawn.size < drawn.add(keyOf(hop.toSorted(byRow))).size;
+      hop[0] !== hop[1] &&
+      drawn.size < drawn.add(keyOf(hop.toSorted(byRow))).size;
     return own.flatMap(({ line, points, shaped, hops }) => {
       if (shaped) return hops.filter(isNew).length > 0 ? { line, points } : [];
       const paths: Place[][] = [];
@@ -100,7 +103,8 @@ function passedBetween([from, to]: Hop): Hop[] {
     for (const next of place.neighbours) {
       const step = metresBetween(place, next);
       const metres = way.metres + step;
-      if (step >= direct || metres >= (ways.get(next)?.metres ?? Infinity)) continue;
+      if (step >= direct || metres >= (ways.get(next)?.metres ?? Infinity))
+        continue;
       if (metres + metresBetween(next, to) > LONGEST_DETOUR * direct) continue;
       ways.set(next, { metres, places: [...way.places, next] });
       open.add(next);

@@ -16,7 +16,12 @@ export function curveBetween(
   const turn = Math.abs(turnOf(start, span)) + Math.abs(turnOf(span, end));
   const steps = Math.ceil(turn / sharpestTurn);
   const handle = HANDLE * apart(from!, to!);
-  const hull = [from!, plus(from!, start, handle), plus(to!, end, -handle), to!];
+  const hull = [
+    from!,
+    plus(from!, start, handle),
+    plus(to!, end, -handle),
+    to!,
+  ];
   return range(1, Math.max(1, steps)).map((step) => along(hull, step / steps));
 }
 

@@ -91,4 +91,3 @@ function middles(style: Bundling): (pass: Pass) => Pixel[] {
   return ({ stretch, forward }) =>
     forward ? forwards(stretch) : forwards(stretch).toReversed();
 }
-

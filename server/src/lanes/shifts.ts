@@ -21,14 +21,18 @@ export function shiftsOf(path: readonly Offset[], widest: number): Pixel[] {
   const headings = path.slice(1).map((to, i) => headingOf(path[i]!, to));
   const shifts = path.map(({ offset }, index) => {
     const after = headings[index] ?? headings[index - 1]!;
-    const mean = headingOf({ x: 0, y: 0 }, plus(headings[index - 1] ?? after, after));
+    const mean = headingOf(
+      { x: 0, y: 0 },
+      plus(headings[index - 1] ?? after, after),
+    );
     const length = offset / Math.max(1 / LONGEST_MITRE, dot(mean, after));
     return { x: -mean.y * length, y: mean.x * length };
   });
   for (let round = 0; round < EASINGS; round++) {
     headings.forEach((heading, index) => {
       const [from, to] = [shifts[index]!, shifts[index + 1]!];
-      const room = (MOST_SHRINK * apart(path[index]!, path[index + 1]!)) / widest;
+      const room =
+        (MOST_SHRINK * apart(path[index]!, path[index + 1]!)) / widest;
       const excess = dot(from, heading) - dot(to, heading) - room;
       if (excess <= 0) return;
       shifts[index] = plus(from, heading, -excess / 2);

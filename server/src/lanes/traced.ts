@@ -61,7 +61,8 @@ export function traced(
         onward(pass.reverse).add(from.reverse);
         draw(turn(from, pass));
       }
-      if (shows(pass) && !drawn.has(pass.stretch)) draw(inLane(pass, middleOf(pass)));
+      if (shows(pass) && !drawn.has(pass.stretch))
+        draw(inLane(pass, middleOf(pass)));
       drawn.add(pass.stretch);
     });
     const tail = stub(run.at(-1)!);

@@ -17,8 +17,8 @@ function sidesBeyond({ x, y }: Pixel, box: Box): number {
 /** Moves each projected point over to its lane, which is `width` wide. */
 export function inLane<T>(
   project: (point: T) => Pixel,
-  shifts: readonly Pixel[],
   width: number,
+  shifts: readonly Pixel[] = [],
 ): (point: T, index: number) => Pixel {
   if (shifts.length === 0) return project;
   return (point, index) => {

@@ -1,4 +1,3 @@
-import type { Pixel } from '../drawing/plane';
 import type { Point } from '../geo/distance';
 import { Column, pack } from './packed';
 import { packPath, unpackPath } from './paths';
@@ -16,7 +15,7 @@ export function laneLevelAt(metresPerPixel: number): number {
 export interface LanePath {
   points: Point[];
   /** For each point, the way to its lane, in lanes' widths. */
-  shifts: Pixel[];
+  shifts: { x: number; y: number }[];
 }
 
 type PackedLane = Omit<LaneRow, 'level' | 'line'>;
@@ -30,7 +29,7 @@ export function packLane({ points, shifts }: LanePath): PackedLane {
 
 /** A lane that is alone all along its track has no shifts. */
 export function unpackLane(row: Omit<PackedLane, 'north' | 'east'>): LanePath {
-  const shifts: Pixel[] = [];
+  const shifts: LanePath['shifts'] = [];
   const steps = row.shifts === null ? undefined : new Column(row.shifts);
   for (let i = 0; steps && i < steps.length; i += 2) {
     shifts.push({

@@ -58,7 +58,9 @@ export async function lanesWithin(
      WHERE level = ? AND ${sql} ORDER BY rowid`,
     [laneLevelAt(metresPerPixel), ...params],
   );
-  const [any] = rows[0] ? rows : await timetable.sql.all('SELECT 1 FROM lane LIMIT 1');
+  const [any] = rows[0]
+    ? rows
+    : await timetable.sql.all('SELECT 1 FROM lane LIMIT 1');
   if (!any) return strokesWithin(timetable, mode, bounds);
   return rows.map((row) => {
     const { points, shifts } = unpackLane(row);

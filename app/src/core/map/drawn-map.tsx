@@ -4,7 +4,7 @@ import {
   projector,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
-import { WORLD, type Bounds } from '@offline-transit/timetable/geo';
+import type { Bounds } from '@offline-transit/timetable/geo';
 import { use, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useRider } from '@/core/location';
@@ -54,9 +54,9 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
   const bounds = view && drawnBounds(view);
   const { strokes, stations } = useNetwork(
     mode,
-    // The whole network can be read while its view is still being fitted.
-    moved || frame?.length ? bounds : WORLD,
+    bounds,
     paths.length > 0 ? 0 : MOST_STATIONS,
+    view?.metresPerPixel,
   );
   const tiles = useStreetTiles(bounds, view?.metresPerPixel);
   if (points?.length === 0) return <NoStops mode={mode} style={style} />;

@@ -1,5 +1,8 @@
 import {
+  inLane,
   pointAt,
+  projector,
+  visibleOn,
   type Box,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
@@ -31,6 +34,7 @@ export function OnlineLayers(props: OnlineLayersProps): ReactNode {
   const colors = useColors();
   const routed = paths.length > 0;
   const strokes = routed ? paths : network.strokes.slice(-MOST_STROKES);
+  const width = routed ? 6 : 3;
   const marks = marksOf(view, network.stations, props, {
     stations: STATION_SPACING,
   });
@@ -38,12 +42,14 @@ export function OnlineLayers(props: OnlineLayersProps): ReactNode {
     mark.spot ? pointAt(view, mark) : mark.place;
 
   return useAppended([
-    ...strokes.map(({ line, points }, index) => (
+    ...strokes.map(({ line, points, shifts }, index) => (
       <Polyline
         key={`line ${line.id} ${index}`}
-        coordinates={points.map(latLng)}
-        strokeColor={line.color}
-        strokeWidth={routed ? 6 : 3}
+        coordinates={points
+          .map(inLane(projector(view), width, shifts))
+          .map((at) => latLng(pointAt(view, at)))}
+        strokeColor={visibleOn(colors.land, line.color)}
+        strokeWidth={width}
       />
     )),
     ...marks

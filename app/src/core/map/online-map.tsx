@@ -51,7 +51,10 @@ export function OnlineMap(props: MapProps): ReactNode {
   const region = seen ?? home;
   // Over streets, a path shows without the network.
   const bounds = region && paths.length === 0 ? edgesOf(region) : undefined;
-  const network = useNetwork(mode, bounds, MOST_STATIONS);
+  const zoomedOut =
+    home && region ? region.longitudeDelta / home.longitudeDelta : 1;
+  const metresPerPixel = (view?.metresPerPixel ?? 0) * zoomedOut;
+  const network = useNetwork(mode, bounds, MOST_STATIONS, metresPerPixel);
 
   // As text, an equal region does not move the map again.
   const target = ready && !moved && home ? JSON.stringify(home) : null;
@@ -77,8 +80,6 @@ export function OnlineMap(props: MapProps): ReactNode {
     map.current?.animateToRegion(home);
   };
   const center = { lat: region.latitude, lon: region.longitude };
-  const metresPerPixel =
-    (view.metresPerPixel * region.longitudeDelta) / home.longitudeDelta;
 
   return (
     <Land testID="online-map" onLayout={onLayout} style={style}>

@@ -1,16 +1,20 @@
 import {
+  inLane,
   projector,
   svgPath,
+  visibleOn,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { Stroke } from '@offline-transit/timetable/queries';
 import { useMemo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
+import { useColors } from '@/core/theme';
 import { OVERSCAN } from './views';
 
 interface StrokesProps {
   view: Viewport;
   strokes: readonly Stroke[];
+  /** Also how far apart lines lie that share a track. */
   width: number;
   color?: string;
 }
@@ -22,6 +26,7 @@ export function Strokes({
   width,
   color,
 }: StrokesProps): ReactNode {
+  const { land } = useColors();
   const { lat, lon } = view.center;
   const { metresPerPixel, width: across, height } = view;
   const outlines = useMemo(() => {
@@ -39,13 +44,11 @@ export function Strokes({
       height: height + 2 * edge,
     };
     const byColor = new Map<string, string>();
-    for (const { line, points } of strokes) {
+    for (const { line, points, shifts } of strokes) {
       if (points.length < 2) continue;
       const fill = color ?? line.color;
-      byColor.set(
-        fill,
-        (byColor.get(fill) ?? '') + svgPath(points, project, shown),
-      );
+      const path = svgPath(points, inLane(project, width, shifts), shown);
+      byColor.set(fill, (byColor.get(fill) ?? '') + path);
     }
     return [...byColor];
   }, [strokes, color, lat, lon, metresPerPixel, across, height, width]);
@@ -54,7 +57,7 @@ export function Strokes({
       key={stroke}
       d={d}
       fill="none"
-      stroke={stroke}
+      stroke={color ?? visibleOn(land, stroke)}
       strokeWidth={width}
       strokeLinecap="round"
       strokeLinejoin="round"

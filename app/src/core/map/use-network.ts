@@ -1,7 +1,7 @@
 import type { Bounds } from '@offline-transit/timetable/geo';
 import {
+  lanesWithin,
   stationsWithin,
-  strokesWithin,
   type Mode,
   type Station,
   type Stroke,
@@ -15,18 +15,19 @@ export interface Network {
 
 const NOTHING: Network = { strokes: [], stations: [] };
 
-/** The lines in the bounds, and up to `limit` of the busiest stations. */
+/** The lines in the bounds, side by side, and up to `limit` of the busiest stations. */
 export function useNetwork(
   mode: Mode,
   bounds: Bounds | undefined,
   limit: number,
+  metresPerPixel: number | undefined,
 ): Network {
   const { data } = useTimetableQuery(
-    ['network', mode, bounds, limit],
+    ['network', mode, bounds, limit, metresPerPixel],
     async (timetable) => {
-      if (!bounds) return NOTHING;
+      if (!bounds || !metresPerPixel) return NOTHING;
       const [strokes, stations] = await Promise.all([
-        strokesWithin(timetable, mode, bounds),
+        lanesWithin(timetable, mode, bounds, metresPerPixel),
         stationsWithin(timetable, mode, bounds, limit),
       ]);
       return { strokes, stations };
