@@ -14,7 +14,7 @@ const CRAMPED_SHARE = 0.65;
 /** What the low rest leaves in view of the panel's list. */
 const LEAST_LIST = 110;
 /** What a long list leaves of the map: enough for five pins. */
-const LEAST_MAP = 160;
+const LEAST_MAP = 150;
 const NOTHING = { width: 0, height: 0 };
 
 export interface MapLayoutProps {

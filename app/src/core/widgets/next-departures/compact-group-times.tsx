@@ -1,7 +1,8 @@
+import type { Instant } from '@offline-transit/timetable/time';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LARGE_TEXT_SCALE, space, useTextScale } from '@/core/theme';
-import { useTimeFormatter } from '@/core/time';
+import { minutesBetween, useTimeFormatter } from '@/core/time';
 import { destinationText } from '@/core/wording';
 import { Inline } from '../layout';
 import { LineChip } from '../line-chip';
@@ -9,9 +10,18 @@ import { Tag } from '../tag';
 import { Text } from '../text';
 import { Time, shortened, type GroupTimesProps } from './group-times';
 import { groupWords } from './group-words';
+import { COUNTDOWN_MINUTES, type NextOfGroup } from './soonest-groups';
 
 /** With less room than this, a destination sends its times to the next line. */
-const LEAST_NAME_WIDTH = 100;
+const LEAST_NAME_WIDTH = 80;
+
+/** Without a second time that is far off, where the first can be caught. */
+function shortlisted(next: NextOfGroup, from: Instant): NextOfGroup {
+  const [first, then] = next.times;
+  if (!first || !then || first.tooSoon) return next;
+  const near = minutesBetween(from, then.departure.at) < COUNTDOWN_MINUTES;
+  return near ? next : { ...next, times: [first] };
+}
 
 /** `GroupTimes` on one line. A long destination is cut, unless text is large. */
 export function CompactGroupTimes({
@@ -23,7 +33,7 @@ export function CompactGroupTimes({
   const { times, lastLeft, every, sentence } = groupWords(
     format,
     schedule,
-    next,
+    shortlisted(next, schedule.from),
   );
   return (
     <View

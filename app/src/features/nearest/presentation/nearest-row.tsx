@@ -86,6 +86,7 @@ export function NearestRow({
 const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: space.s },
   unfolded: {
+    marginVertical: 2,
     paddingBottom: space.s,
     borderRadius: radius.button + space.xs,
     backgroundColor: colors.card,

@@ -1,15 +1,13 @@
-import { metresBetween, type Point } from '@offline-transit/timetable/geo';
-import { walkingTarget } from '@offline-transit/timetable/queries';
-import { useTimetableQuery } from '@/core/database';
+import { walkMinutes } from '@offline-transit/timetable/geo';
+import { walkToStop, type Walk } from '@offline-transit/timetable/streets';
+import { useStreetsQuery, useTimetable } from '@/core/database';
 import {
   FAR_AWAY_M,
   type NearestStation,
   type NearestStations,
 } from '../domain/nearest-stations';
 
-export interface StopWalk {
-  distanceM: number;
-  path: Point[];
+export interface StopWalk extends Walk {
   straight: boolean;
   /** Of a path. A straight line's are the station's own. */
   walkMin?: number;
@@ -20,17 +18,20 @@ export function useWalk(
   found: NearestStations | null | undefined,
   to: NearestStation | undefined,
 ): StopWalk | undefined {
-  const stop = to && to.distanceM <= FAR_AWAY_M ? to.stop : undefined;
-  const { data } = useTimetableQuery(
-    ['walk', found?.from, found?.mode, stop?.id],
-    async (timetable) => {
+  const timetable = useTimetable();
+  // Just after a sync, the stations are still those of the earlier timetable.
+  const current = to?.stopCalls.timetable === timetable;
+  const stop = current && to.distanceM <= FAR_AWAY_M ? to.stop : undefined;
+  const { data } = useStreetsQuery(
+    ['walk', found?.from.lat, found?.from.lon, found?.mode, stop?.id],
+    async (streets) => {
       if (!found || !stop) return undefined;
       const { from, mode } = found;
-      const end = await walkingTarget(timetable, stop, from, mode);
-      const distanceM = metresBetween(from, end);
-      return { stop, walk: { distanceM, path: [from, end], straight: true } };
+      const walk = await walkToStop(timetable, streets, from, stop, mode);
+      const walkMin = walk.straight ? undefined : walkMinutes(walk.distanceM);
+      return { ...walk, walkMin, stop };
     },
   );
   // The last answer stays while the next is found, and may be another stop's.
-  return data?.stop.id === stop?.id ? data?.walk : undefined;
+  return data && data.stop === stop ? data : undefined;
 }
