@@ -97,7 +97,9 @@ describe('a download that is cut', () => {
   beforeEach(async () => {
     cutOnce({ cutAfter: HALF });
     await firstRun();
-    await screen.findByText(/^The street map is not ready.*interrupted/);
+    await screen.findByText(/^The street map is not ready.*by itself/);
+    await advance(100);
+    expect(openStreetMap()).toBeNull();
   });
 
   test.each([
@@ -114,7 +116,7 @@ describe('a download that is cut', () => {
   test('waits in Settings, where it can be called off', async () => {
     backend.online = false;
     await reopenApp('/settings');
-    await screen.findByText(/^Paused/);
+    await screen.findByText('Will go on by itself');
     await tap('Cancel: Street map');
     backend.online = true;
     await advance(120_000);

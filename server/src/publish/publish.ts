@@ -9,8 +9,8 @@ import type { Delivery } from '../editions/feed-editions';
 import { joinEditions } from '../editions/join-editions';
 import { updateFeeds, type Hold } from '../editions/update-feeds';
 import { makeMaps } from '../maps/make-maps';
-import { finishCommit, publishedStamp } from '../release/journal';
 import { assetOf } from '../release/asset';
+import { finishCommit, publishedStamp } from '../release/journal';
 import { commitRelease, readSchedule, scheduleOf } from '../release/release';
 import { takeDeliveries } from './deliveries';
 import { sweepDownloads } from './download';
@@ -46,7 +46,7 @@ export interface Outcome {
  * Publishes the feeds' next editions into a folder that may be being served.
  *
  * @throws FeedError or Error. A feed that fails keeps what it has published, and
- * keeps no other waiting.
+ * keeps no other waiting. So does an extract at a URL; a bad local one stops all.
  */
 export function publish(options: PublishOptions): Promise<Outcome> {
   const { out, feeds, streets, log = () => {} } = options;
@@ -55,24 +55,29 @@ export function publish(options: PublishOptions): Promise<Outcome> {
     const deliveries = await takeDeliveries(workplace, feeds);
     const sources = feeds.flatMap(({ source }) => source);
     await sweepDownloads(out, sources.concat(streets || []));
-    const errors = deliveries.flatMap(({ error }) => error ?? []);
-    for (const { message } of errors.slice(1)) log(`error: ${message}`);
+    const errors: Error[] = [];
+    const putOff = (error: Error): void => {
+      if (errors.push(error) > 1) log(`error: ${error.message}`);
+    };
+    for (const { error } of deliveries) if (error) putOff(error);
     const outcome =
       errors.length < deliveries.length &&
-      (await publishDeliveries(workplace, deliveries, options));
+      (await publishDeliveries(workplace, deliveries, options, putOff));
     if (errors[0] || !outcome) throw errors[0];
-    const { streetsError, ...published } = outcome;
-    if (streetsError) throw streetsError;
-    return published;
+    return outcome;
   });
 }
 
-/** Undefined where a feed has failed that was never published. */
+/**
+ * Undefined where a feed has failed that was never published.
+ * @param putOff Takes an error that is to fail the build once it has published.
+ */
 async function publishDeliveries(
   workplace: Workplace,
   deliveries: Delivery[],
   options: PublishOptions,
-): Promise<(Outcome & { streetsError?: Error }) | undefined> {
+  putOff: (error: Error) => void,
+): Promise<Outcome | undefined> {
   const { out, scratch, log } = workplace;
   const { now = Date.now() / 1000, sample, force } = options;
   finishCommit(out);
@@ -100,13 +105,9 @@ async function publishDeliveries(
   const schedule = (kept && earlier) || scheduleOf({ ...assetOf(bytes), meta });
   for (const text of warningsOf(held, schedule, now)) log(`Warning: ${text}`);
 
-  const streets = await updateStreets(workplace, schedule, options);
-  if (streets.error) {
-    // A host's fault must not keep new times from riders.
-    if (!earlier || !isUrl(options.streets || '')) throw streets.error;
-    if (deliveries.some(({ error }) => error))
-      log(`error: ${streets.error.message}`);
-  }
+  // A host's fault must not keep new times from riders.
+  const onError = earlier && isUrl(options.streets || '') ? putOff : undefined;
+  const streets = await updateStreets(workplace, schedule, options, onError);
 
   if (schedule !== earlier || streets.changed) {
     log('Making the map images');
@@ -117,14 +118,10 @@ async function publishDeliveries(
         : await stageEditions(workplace, sample ? [] : feeds);
     // Another build has published meanwhile, and its editions must not be lost.
     if (publishedStamp(out) !== stamp) {
-      return publishDeliveries(workplace, deliveries, options);
+      return publishDeliveries(workplace, deliveries, options, putOff);
     }
-    commitRelease(
-      out,
-      scratch,
-      { schedule, maps, streets: streets.file },
-      editions,
-    );
+    const release = { schedule, maps, streets: streets.file };
+    commitRelease(out, scratch, release, editions);
   }
   const same = earlier?.sha256 === meta.sha256;
   const status = kept ? 'kept' : same ? 'unchanged' : 'published';
@@ -134,6 +131,5 @@ async function publishDeliveries(
     meta: schedule.meta,
     report,
     streets: streets.outcome,
-    streetsError: streets.error,
   };
 }

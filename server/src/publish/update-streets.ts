@@ -13,7 +13,7 @@ import { compileExtract } from './compile-extract';
 import type { Workplace } from './scratch';
 
 export interface StreetsOutcome {
-  /** `kept`: no extract was given, and the published street map stays. */
+  /** `kept`: there was no extract, and the published street map stays. */
   status: 'published' | 'unchanged' | 'kept';
   meta: StreetFile['meta'];
 }
@@ -23,8 +23,6 @@ interface StreetsUpdate {
   outcome: StreetsOutcome | null;
   /** False where the folder's street map is to stay just as it is. */
   changed: boolean;
-  /** Why the extract came to nothing. The rest is then as without one. */
-  error?: Error;
 }
 
 async function stopsIn({ bytes }: Schedule): Promise<Point[]> {
@@ -52,11 +50,15 @@ async function objectionTo(
 /**
  * The street map to publish with a schedule: the extract's, else the published
  * one while it still fits. Riders lose none without a warning.
+ *
+ * @param onError Takes the extract's error in place of a throw. All is then as
+ * without an extract.
  */
 export async function updateStreets(
   workplace: Workplace,
   schedule: Schedule,
   { streets: source, force }: Config & { force?: boolean },
+  onError?: (error: Error) => void,
 ): Promise<StreetsUpdate> {
   const [damage, published] = attempt(() => readStreetFile(workplace.out));
   const none = { file: null, outcome: null, changed: !!damage || !!published };
@@ -89,6 +91,8 @@ export async function updateStreets(
     const outcome = { status, meta: file.meta } as const;
     return { file, outcome, changed: file !== published };
   } catch (error) {
-    return { ...(await withoutExtract()), error: error as Error };
+    if (!onError) throw error;
+    onError(error as Error);
+    return withoutExtract();
   }
 }

@@ -14,7 +14,10 @@ import { downloadMap, keepMaps, useAssets, useWork } from './map-state';
 const RETRY_MS = 60_000;
 
 /** Says once why there are no streets, wherever Settings does not. */
-function useFailureNotice(failure: Failure | undefined): void {
+function useFailureNotice(
+  failure: Failure | undefined,
+  waiting: boolean,
+): void {
   const inSettings = usePathname() === links.settings;
   const told = useRef<Failure['kind']>(undefined);
   useEffect(() => {
@@ -22,31 +25,33 @@ function useFailureNotice(failure: Failure | undefined): void {
     if (!failure || ['offline', told.current].includes(failure.kind)) return;
     told.current = failure.kind;
     if (inSettings) return;
-    showNotice(sentences(t('maps.noStreets'), failureMessage(failure)), {
+    const why = waiting ? t('maps.goesOn') : failureMessage(failure);
+    showNotice(sentences(t('maps.noStreets'), why), {
       label: t('common.retry'),
       onPress() {
         told.current = undefined;
         void downloadMap('streets');
       },
     });
-  }, [failure, inSettings]);
+  }, [failure, waiting, inSettings]);
 }
 
 /** Opens the street map behind the first screen, and sees its download through. */
 export function MapUpkeep(): null {
   const { sample } = useInstalledMeta();
   const { isConnected, isInternetReachable } = useNetworkState();
+  const offline = isConnected === false || isInternetReachable === false;
   const wanted = useAssets((assets) => assets.streetsWanted);
   const failure = useWork((work) => work.streets.failure);
   useOnResume(keepMaps);
   useEffect(() => {
-    if (isConnected !== false) void keepMaps();
-  }, [sample, isConnected, isInternetReachable]);
+    if (!offline) void keepMaps();
+  }, [sample, offline]);
   useEffect(() => {
     if (!wanted || !failure) return;
     const timer = setTimeout(keepMaps, RETRY_MS);
     return () => clearTimeout(timer);
   }, [wanted, failure]);
-  useFailureNotice(failure);
+  useFailureNotice(failure, wanted);
   return null;
 }
