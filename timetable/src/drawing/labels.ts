@@ -97,6 +97,10 @@ export function labelBoxes(
     box('end', at.x - gap, at.y - height / 2),
     box('middle', at.x, at.y + gap),
     box('middle', at.x, at.y - gap - height),
+    ...[at.y + gap, at.y - gap - height].flatMap((y) => [
+      box('start', at.x - gap / 2, y),
+      box('end', at.x + gap / 2, y),
+    ]),
   ].filter(
     ({ x, y }) =>
       x >= frame.x &&

@@ -8,6 +8,7 @@ import type { StreetTile } from '@offline-transit/timetable/streets';
 import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import Svg, { G } from 'react-native-svg';
+import { useStreets } from '@/core/database';
 import type { Fix } from '@/core/location';
 import { useColors } from '@/core/theme';
 import type { DrawnMapProps } from './map-props';
@@ -15,6 +16,7 @@ import type { MarkLabel } from './mark-labels';
 import { Label, Pin, StationDots, Stem } from './mark-shapes';
 import type { Mark } from './marks';
 import { RiderDot, WalkPath } from './rider-shapes';
+import { MapEdge } from './streets/map-edge';
 import { StreetGround } from './streets/street-ground';
 import { StreetLabels } from './streets/street-labels';
 import { Strokes } from './strokes';
@@ -39,6 +41,9 @@ export function Drawing(props: DrawingProps): ReactNode {
   const { view, mode, tiles, strokes, marks, labels, rider, walk } = props;
   const { paths = [] } = props;
   const colors = useColors();
+  const streets = useStreets()?.streets;
+  // The network steps back from what the map is about.
+  const opacity = paths.length > 0 ? 0.22 : walk ? 0.5 : 1;
   const [pins, stations] = partition(marks, (mark) => !!mark.pin);
   return (
     <Svg
@@ -48,6 +53,14 @@ export function Drawing(props: DrawingProps): ReactNode {
     >
       <G transform={`translate(${OVERSCAN} ${OVERSCAN})`}>
         <StreetGround tiles={tiles} view={view} />
+        {streets && <MapEdge bounds={streets.bounds} view={view} />}
+        <G testID="map-lines" opacity={opacity}>
+          <Strokes
+            view={view}
+            strokes={strokes}
+            width={mode === 'rail' ? 4 : 2.5}
+          />
+        </G>
         {tiles.length > 0 && (
           <StreetLabels
             tiles={tiles}
@@ -59,18 +72,12 @@ export function Drawing(props: DrawingProps): ReactNode {
               ...marks.map((mark) => boxAround(mark, mark.radius)),
             ]}
             lines={[
-              ...[...strokes, ...paths].map(({ points }) => points),
+              // Names may cross a network that has stepped back.
+              ...(opacity < 1 ? paths : strokes).map(({ points }) => points),
               walk?.path ?? [],
             ]}
           />
         )}
-        <G testID="map-lines" opacity={paths.length > 0 ? 0.22 : 1}>
-          <Strokes
-            view={view}
-            strokes={strokes}
-            width={mode === 'rail' ? 4 : 2.5}
-          />
-        </G>
         <Strokes view={view} strokes={paths} width={10} color={colors.ground} />
         <Strokes view={view} strokes={paths} width={6} />
         <StationDots marks={stations} />

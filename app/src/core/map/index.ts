@@ -1,4 +1,5 @@
 export { DrawnMap } from './drawn-map';
+export { FullMap } from './full-map';
 export { Land } from './land';
 export { MapLayout } from './map-layout';
 export { PanelHead } from './panel';

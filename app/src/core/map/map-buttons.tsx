@@ -5,7 +5,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/core/strings';
-import { TOUCH_TARGET, radius, space, themedStyles } from '@/core/theme';
+import {
+  LIFTED,
+  TOUCH_TARGET,
+  radius,
+  space,
+  themedStyles,
+} from '@/core/theme';
 import { IconButton } from '@/core/widgets';
 import { Covered } from './covered';
 import { KEY_HEIGHT } from './map-key';
@@ -37,17 +43,20 @@ export function MapButtons({ onZoom, onRecenter }: MapButtonsProps): ReactNode {
     <View style={[styles.column, { bottom: bottom + KEY_HEIGHT + space.xs }]}>
       {onRecenter && (
         <IconButton
+          ground="none"
           icon={LocateFixed}
           label={t('common.map.recenter')}
           onPress={onRecenter}
         />
       )}
       <IconButton
+        ground="none"
         icon={Plus}
         label={t('common.map.zoomIn')}
         onPress={() => onZoom(2)}
       />
       <IconButton
+        ground="none"
         icon={Minus}
         label={t('common.map.zoomOut')}
         onPress={() => onZoom(0.5)}
@@ -62,6 +71,6 @@ const useStyles = themedStyles((colors) => ({
     right: space.s,
     borderRadius: radius.button,
     backgroundColor: colors.raised,
-    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.22)',
+    ...LIFTED,
   },
 }));

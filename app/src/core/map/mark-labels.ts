@@ -13,7 +13,7 @@ import { TOUCH_TARGET } from '@/core/theme';
 import type { Mark } from './marks';
 
 export const LABEL_SIZE = 12;
-const WIDEST_LABEL = 140;
+const WIDEST_LABEL = 115;
 const MOST_STATION_LABELS = 40;
 
 export type MarkLabel = PlacedLabel<Mark>;

@@ -5,6 +5,9 @@ export const space = { xs: 4, s: 8, m: 14, l: 24, xl: 32 } as const;
 
 export const radius = { chip: 8, card: 12, button: 14, panel: 30 } as const;
 
+/** A control that floats over a map. */
+export const LIFTED = { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.18)' } as const;
+
 export const TOUCH_TARGET = 44;
 
 /** Past this, text is never cut short, and what shared a line is stacked. */

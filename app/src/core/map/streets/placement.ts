@@ -22,3 +22,18 @@ export function placementOf(
   });
   return { ...at, scale: { x: next.x - at.x, y: next.y - at.y } };
 }
+
+/** @param points x, y, x, y… in a tile's units. */
+export function pixelsOf(
+  points: readonly number[],
+  { x, y, scale }: Placement,
+): Pixel[] {
+  const pixels: Pixel[] = [];
+  for (let at = 0; at < points.length; at += 2) {
+    pixels.push({
+      x: x + points[at]! * scale.x,
+      y: y + points[at + 1]! * scale.y,
+    });
+  }
+  return pixels;
+}

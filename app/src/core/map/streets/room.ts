@@ -3,78 +3,71 @@ import type { Box, Pixel } from '@offline-transit/timetable/drawing';
 const CELL = 4;
 
 /**
- * What is still free of a frame, as a grid. Slanted names and winding lines fit
- * cells better than boxes.
+ * Where in a frame the middle of a letter may still go, as a grid. Winding
+ * names and lines fit cells better than boxes.
  */
 export class Room {
   private readonly columns: number;
+  private readonly rows: number;
   private readonly taken: Uint8Array;
 
-  constructor(private readonly frame: Box) {
-    this.columns = Math.ceil(frame.width / CELL);
-    const rows = Math.max(0, Math.ceil(frame.height / CELL));
-    this.taken = new Uint8Array(this.columns * rows);
+  /** @param margin From a letter's middle to its edge. */
+  constructor(
+    private readonly frame: Box,
+    private readonly margin: number,
+  ) {
+    this.columns = Math.floor(frame.width / CELL);
+    this.rows = Math.max(0, Math.floor(frame.height / CELL));
+    this.taken = new Uint8Array(this.columns * this.rows);
   }
 
-  /** -1 outside the frame. */
-  private cellAt(x: number, y: number): number {
-    const { frame } = this;
-    const across = x - frame.x;
-    const down = y - frame.y;
-    return across >= 0 &&
-      down >= 0 &&
-      across < frame.width &&
-      down < frame.height
-      ? ((down / CELL) | 0) * this.columns + ((across / CELL) | 0)
-      : -1;
-  }
-
-  /** The cells under a band from one pixel to another. */
-  private band(from: Pixel, to: Pixel, width: number): number[] {
-    const length = Math.hypot(to.x - from.x, to.y - from.y) || 1;
-    const [dx, dy] = [(to.x - from.x) / length, (to.y - from.y) / length];
-    const step = length / Math.ceil(length / CELL);
-    const cells: number[] = [];
-    for (let aside = -width / 2; aside <= width / 2; aside += CELL) {
-      for (let along = 0; along < length + step / 2; along += step) {
-        const x = from.x + along * dx - aside * dy;
-        cells.push(this.cellAt(x, from.y + along * dy + aside * dx));
-      }
-    }
-    return cells;
-  }
-
-  take(from: Pixel, to: Pixel, width: number): void {
-    for (const cell of this.band(from, to, width)) {
-      if (cell >= 0) this.taken[cell] = 1;
+  private take(left: number, top: number, right: number, foot: number): void {
+    const { frame, margin, columns } = this;
+    const from = Math.max(0, Math.round((left - margin - frame.x) / CELL));
+    const to = Math.min(columns, Math.round((right + margin - frame.x) / CELL));
+    const end = Math.min(this.rows, (foot + margin - frame.y) / CELL - 0.5);
+    let row = Math.max(0, Math.round((top - margin - frame.y) / CELL));
+    for (; row < end && from < to; row++) {
+      this.taken.fill(1, row * columns + from, row * columns + to);
     }
   }
 
   takeBox({ x, y, width, height }: Box): void {
-    const middle = y + height / 2;
-    this.take({ x, y: middle }, { x: x + width, y: middle }, height);
+    this.take(x, y, x + width, y + height);
   }
 
-  takeLine(line: readonly Pixel[], width: number): void {
-    const { x, y } = this.frame;
-    const [right, foot] = [x + this.frame.width, y + this.frame.height];
+  /** @param reach Half of the line's width. */
+  takeLine(line: readonly Pixel[], reach: number): void {
+    const { x: left, y: top, width, height } = this.frame;
+    const step = reach + this.margin;
     let from = line[0]!;
     for (const to of line) {
       const unseen =
-        (from.x < x && to.x < x) ||
-        (from.y < y && to.y < y) ||
-        (from.x > right && to.x > right) ||
-        (from.y > foot && to.y > foot);
-      if (!unseen) this.take(from, to, width);
+        (from.x < left && to.x < left) ||
+        (from.y < top && to.y < top) ||
+        (from.x > left + width && to.x > left + width) ||
+        (from.y > top + height && to.y > top + height);
+      const [dx, dy] = [to.x - from.x, to.y - from.y];
+      const steps = unseen ? 0 : Math.ceil(Math.hypot(dx, dy) / step);
+      for (let at = 0; steps > 0 && at <= steps; at++) {
+        const x = from.x + (dx * at) / steps;
+        const y = from.y + (dy * at) / steps;
+        this.take(x - reach, y - reach, x + reach, y + reach);
+      }
       from = to;
     }
   }
 
-  isFree(from: Pixel, to: Pixel, width: number): boolean {
+  isFree({ x, y }: Pixel): boolean {
+    const column = Math.floor((x - this.frame.x) / CELL);
+    const row = Math.floor((y - this.frame.y) / CELL);
+    // The outermost cells would cut a letter off.
     return (
-      // Most are refused here, before their cells are worked out.
-      [from, to].every(({ x, y }) => this.taken[this.cellAt(x, y)] === 0) &&
-      this.band(from, to, width).every((cell) => this.taken[cell] === 0)
+      column > 0 &&
+      row > 0 &&
+      column < this.columns - 1 &&
+      row < this.rows - 1 &&
+      this.taken[row * this.columns + column] === 0
     );
   }
 }

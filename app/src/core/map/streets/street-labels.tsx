@@ -5,14 +5,15 @@ import {
 } from '@offline-transit/timetable/drawing';
 import type { Point } from '@offline-transit/timetable/geo';
 import type { StreetTile } from '@offline-transit/timetable/streets';
-import type { ReactNode } from 'react';
-import { G } from 'react-native-svg';
+import { useId, type ReactNode } from 'react';
+import { Defs, G, Path, TextPath } from 'react-native-svg';
 import { fonts, useColors } from '@/core/theme';
 import { Lettering } from '../lettering';
+import { beside } from './courses';
 import { Room } from './room';
 import { DISTRICT_SPACING, NAME_SIZE, streetNames } from './street-names';
 
-const LINE_WIDTH = 4;
+const LINE_REACH = 2;
 
 export interface StreetLabelsProps {
   tiles: readonly StreetTile[];
@@ -31,26 +32,35 @@ export function StreetLabels({
   lines,
 }: StreetLabelsProps): ReactNode {
   const { map } = useColors();
+  const id = useId();
   const project = projector(view);
-  const room = new Room(frame);
+  const room = new Room(frame, NAME_SIZE / 2);
   for (const box of boxes) room.takeBox(box);
-  for (const line of lines) room.takeLine(line.map(project), LINE_WIDTH);
-  return (
-    <G testID="map-street-names">
-      {streetNames(tiles, view, room).map(({ text, kind, x, y, degrees }) => (
+  for (const line of lines) room.takeLine(line.map(project), LINE_REACH);
+  const names = streetNames(tiles, view, room).map((name, index) => {
+    const baseline = beside(name.course, NAME_SIZE * 0.35)
+      .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
+      .join(' ');
+    const isDistrict = name.kind === 'district';
+    return (
+      // Phones lay text along a path once, so a name that has moved is a new one.
+      <G key={`${name.text} ${baseline}`}>
+        <Defs>
+          <Path id={`${id}${index}`} d={`M${baseline}`} />
+        </Defs>
         <Lettering
-          key={text}
-          transform={`translate(${x} ${y}) rotate(${degrees})`}
-          y={NAME_SIZE * 0.35}
           textAnchor="middle"
           fontSize={NAME_SIZE}
-          fontFamily={kind === 'district' ? fonts.semibold : fonts.regular}
-          letterSpacing={kind === 'district' ? DISTRICT_SPACING : 0}
-          fill={kind === 'river' ? map.waterName : map.name}
+          fontFamily={isDistrict ? fonts.semibold : fonts.regular}
+          letterSpacing={isDistrict ? DISTRICT_SPACING : 0}
+          fill={name.kind === 'river' ? map.waterName : map.name}
         >
-          {text}
+          <TextPath href={`#${id}${index}`} startOffset="50%">
+            {name.text}
+          </TextPath>
         </Lettering>
-      ))}
-    </G>
-  );
+      </G>
+    );
+  });
+  return <G testID="map-street-names">{names}</G>;
 }

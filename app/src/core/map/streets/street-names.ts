@@ -4,17 +4,16 @@ import {
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { StreetTile, WayKind } from '@offline-transit/timetable/streets';
-import { placementOf, type Placement } from './placement';
+import { beside, courseOf, partFor, type Course } from './courses';
+import { pixelsOf, placementOf, type Placement } from './placement';
 import type { Room } from './room';
-import { stretchesOf, type Stretch } from './stretches';
 
 export const NAME_SIZE = 11;
 export const DISTRICT_SPACING = 1;
-const NAME_HEIGHT = 8;
-/** Kept free about a name, so that names never crowd. */
-const CLAIMED_HEIGHT = 32;
-/** On its street, or else beside it, where a line runs along. */
-const SHIFTS = [0, -13, 13];
+/** Kept free either side of a name, so that names never crowd. */
+const CLEARANCE = 9;
+/** A name goes on its street or, where a line runs along that, beside it. */
+const SHIFTS = [0, -12, 12, -18, 18];
 const MOST_NAMES = 20;
 
 /** In the order that they get room, with the metres a pixel up to which they do. */
@@ -29,86 +28,89 @@ const NAMED: [WayKind, number][] = [
   ['steps', 1],
 ];
 
-/** The metres a pixel between which a district is named, from a city down. */
-const DISTRICT_SCALES: [number, number][] = [
+/** The metres a pixel between which a district is named, by its rank. */
+const DISTRICT_SCALES = [
   [20, Infinity],
   [8, 150],
-  [2, 40],
-];
+  [2.5, 40],
+  [1.5, 8],
+] as const;
 
-export interface StreetName extends Pixel {
+export interface StreetName {
   text: string;
   kind: 'district' | 'river' | 'street';
-  /** Clockwise, about its middle. */
-  degrees: number;
+  /** Through the middle of its letters. */
+  course: Course;
 }
 
 interface Wanted extends Pick<StreetName, 'text' | 'kind'> {
-  places(): Iterable<Stretch>;
+  line: Pixel[];
+  length: number;
 }
 
-const pixelOf = ({ x, y, scale }: Placement, at: Pixel): Pixel => ({
-  x: x + at.x * scale.x,
-  y: y + at.y * scale.y,
-});
+type PlacedTile = StreetTile & { at: Placement };
 
-function* placesAlong(
+function districtsOf(tiles: PlacedTile[], scale: number): Wanted[] {
+  return DISTRICT_SCALES.flatMap(([least, most], rank) =>
+    tiles.flatMap(({ districts, at }) =>
+      districts
+        .filter((each) => each.rank === rank && scale >= least && scale <= most)
+        .map((district): Wanted => {
+          const text = district.name.toUpperCase();
+          const length =
+            textWidth(text, NAME_SIZE) + DISTRICT_SPACING * text.length;
+          const { x, y } = pixelsOf([district.x, district.y], at)[0]!;
+          // It may slide until it only just covers its place.
+          const line = [-length, length].map((by) => ({ x: x + by, y }));
+          return { text, kind: 'district', line, length };
+        }),
+    ),
+  );
+}
+
+/** Whether the way has a part in the view, and is long enough for its name. */
+function mayHold(
   points: readonly number[],
-  placement: Placement,
-  text: string,
-): Generator<Stretch> {
-  const line: Pixel[] = [];
+  { x, y, scale }: Placement,
+  view: Viewport,
+  length: number,
+): boolean {
+  let [left, top, right, foot] = [Infinity, Infinity, -Infinity, -Infinity];
   for (let at = 0; at < points.length; at += 2) {
-    line.push(pixelOf(placement, { x: points[at]!, y: points[at + 1]! }));
+    const across = x + points[at]! * scale.x;
+    const down = y + points[at + 1]! * scale.y;
+    if (across < left) left = across;
+    if (across > right) right = across;
+    if (down < top) top = down;
+    if (down > foot) foot = down;
   }
-  const length = textWidth(text, NAME_SIZE);
-  const stretches = [...stretchesOf(line, length)];
-  for (const shift of SHIFTS) {
-    for (const [from, to] of stretches) {
-      const dx = ((from.y - to.y) * shift) / length;
-      const dy = ((to.x - from.x) * shift) / length;
-      yield [
-        { x: from.x + dx, y: from.y + dy },
-        { x: to.x + dx, y: to.y + dy },
-      ];
-    }
-  }
+  const width = Math.min(right, view.width) - Math.max(left, 0);
+  const height = Math.min(foot, view.height) - Math.max(top, 0);
+  return width >= 0 && height >= 0 && width + height >= length;
 }
 
 function* wanted(
   tiles: readonly StreetTile[],
   view: Viewport,
+  isNamed: (text: string) => boolean,
 ): Generator<Wanted> {
-  const { metresPerPixel } = view;
   const placed = tiles.map((tile) => ({
     ...tile,
     at: placementOf(tile, view),
   }));
-  const districts = placed
-    .flatMap(({ districts, at }) =>
-      districts.map((district) => ({ ...district, ...pixelOf(at, district) })),
-    )
-    .sort((a, b) => a.rank - b.rank);
-  for (const { name, rank, x, y } of districts) {
-    const [least, most] = DISTRICT_SCALES[rank] ?? DISTRICT_SCALES.at(-1)!;
-    if (metresPerPixel < least || metresPerPixel > most) continue;
-    const text = name.toUpperCase();
-    const half =
-      (textWidth(text, NAME_SIZE) + DISTRICT_SPACING * text.length) / 2;
-    const places = (): Stretch[] =>
-      [0, -14, 14, -28, 28].map((shift) => [
-        { x: x - half, y: y + shift },
-        { x: x + half, y: y + shift },
-      ]);
-    yield { text, kind: 'district', places };
-  }
+  yield* districtsOf(placed, view.metresPerPixel);
   for (const [named, most] of NAMED) {
-    if (metresPerPixel > most) continue;
+    if (view.metresPerPixel > most) continue;
     const kind = named === 'river' ? 'river' : 'street';
     for (const { ways, at } of placed) {
-      for (const { name: text, tunnel, points, ...way } of ways) {
-        if (way.kind !== named || !text || tunnel) continue;
-        yield { text, kind, places: () => placesAlong(points, at, text) };
+      for (const way of ways) {
+        const text = way.name;
+        if (way.kind !== named || !text || way.tunnel || isNamed(text))
+          continue;
+        const length = textWidth(text, NAME_SIZE);
+        if (mayHold(way.points, at, view, length)) {
+          yield { text, kind, line: pixelsOf(way.points, at), length };
+        }
       }
     }
   }
@@ -121,19 +123,20 @@ export function streetNames(
   room: Room,
 ): StreetName[] {
   const names = new Map<string, StreetName>();
-  for (const { text, kind, places } of wanted(tiles, view)) {
+  const isFree = (at: Pixel): boolean => room.isFree(at);
+  const all = wanted(tiles, view, (text) => names.has(text));
+  for (const { text, kind, line, length } of all) {
     if (names.size === MOST_NAMES) break;
-    if (names.has(text)) continue;
-    for (const [from, to] of places()) {
-      if (!room.isFree(from, to, NAME_HEIGHT)) continue;
-      room.take(from, to, CLAIMED_HEIGHT);
-      names.set(text, {
-        text,
-        kind,
-        x: (from.x + to.x) / 2,
-        y: (from.y + to.y) / 2,
-        degrees: (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI,
-      });
+    const along = courseOf(line);
+    for (const shift of SHIFTS) {
+      const course = partFor(
+        shift ? beside(along, shift) : along,
+        length,
+        isFree,
+      );
+      if (!course) continue;
+      room.takeLine(course, CLEARANCE);
+      names.set(text, { text, kind, course });
       break;
     }
   }
