@@ -5,10 +5,11 @@ import {
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { Bounds } from '@offline-transit/timetable/geo';
-import { use, useState, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useRider } from '@/core/location';
 import { t } from '@/core/strings';
+import { useStateFor } from '@/core/use-state-for';
 import { Covered } from './covered';
 import { Drawing } from './drawing';
 import { Land } from './land';
@@ -31,6 +32,11 @@ const MOST_STATIONS = 300;
 const STATION_SPACING = 18;
 const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };
 
+interface Move {
+  from: Viewport;
+  pose: Pose;
+}
+
 const drawnBounds = (view: Viewport): Bounds =>
   boundsOf({
     ...view,
@@ -40,11 +46,11 @@ const drawnBounds = (view: Viewport): Bounds =>
 
 /** The network over the downloaded streets, if any. It needs no connection. */
 export function DrawnMap(props: DrawnMapProps): ReactNode {
-  const { mode, frame, paths = [], interactive = true, style } = props;
+  const { mode, frame, framing, paths = [], interactive = true, style } = props;
   const covered = use(Covered);
   const rider = useRider();
   const [size, onLayout] = useSize();
-  const [moved, setMoved] = useState<{ from: Viewport; pose: Pose }>();
+  const [moved, setMoved] = useStateFor<Move | undefined>(framing, undefined);
   const points = useFrame(mode, frame);
   const origin = moved
     ? { ...moved.from, ...size }
@@ -103,11 +109,8 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
               ),
               maxScale: origin.metresPerPixel / METRES_PER_PIXEL.closest,
             }}
-            onSettle={(next) =>
-              setMoved(
-                next === AT_REST ? undefined : { from: origin, pose: next },
-              )
-            }
+            framing={framing}
+            onSettle={(next) => setMoved(next && { from: origin, pose: next })}
             onTap={(at) => markAt(marks, labels, at)?.onPress?.()}
           >
             <View style={[styles.fill, styles.kept, { transform: undone }]}>

@@ -38,4 +38,6 @@ export interface MapWalk {
 
 export interface DrawnMapProps extends MapProps {
   walk?: MapWalk;
+  /** A new value drops the rider's pan and zoom, as Recentre does. */
+  framing?: string;
 }

@@ -1,5 +1,5 @@
 import type { Pixel, Size } from '@offline-transit/timetable/drawing';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Gesture,
@@ -11,6 +11,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStateFor } from '@/core/use-state-for';
 import { MapButtons } from './map-buttons';
 import { AT_REST, shifted, zoomed, type Pose, type PoseLimits } from './pose';
 import { useWheel } from './use-wheel';
@@ -22,8 +23,11 @@ export interface PanZoomProps {
   label: string;
   size: Size;
   limits: PoseLimits;
-  /** Called after each move; with `AT_REST` itself after recentring. */
-  onSettle?(pose: Pose): void;
+  /** Where it opens, and returns to on Recentre or a new `framing`. */
+  home?: Pose;
+  framing?: unknown;
+  /** Called after each move, and without a pose on Recentre. */
+  onSettle?(pose?: Pose): void;
   onTap?(at: Pixel): void;
   children: ReactNode;
 }
@@ -33,14 +37,20 @@ export function PanZoom({
   label,
   size,
   limits,
+  home = AT_REST,
+  framing,
   onSettle,
   onTap,
   children,
 }: PanZoomProps): ReactNode {
-  const pose = useSharedValue(AT_REST);
-  const [away, setAway] = useState(false);
-  const settleAt = (next: Pose): void => {
-    setAway(next !== AT_REST);
+  const pose = useSharedValue(home);
+  const [away, setAway] = useStateFor(framing, false);
+  const { x, y, scale } = home;
+  useLayoutEffect(() => {
+    if (!away) pose.set({ x, y, scale });
+  }, [pose, away, x, y, scale]);
+  const settleAt = (next?: Pose): void => {
+    setAway(!!next);
     onSettle?.(next);
   };
   const settle = (): void => settleAt(pose.get());
@@ -108,7 +118,7 @@ export function PanZoom({
         onZoom={(factor) =>
           jumpTo(zoomed(pose.get(), factor, { x: 0, y: 0 }, limits))
         }
-        onRecenter={away ? () => jumpTo(AT_REST) : undefined}
+        onRecenter={away ? () => settleAt() : undefined}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { visibleOn } from '@offline-transit/timetable/drawing';
 import type {
   Line,
   Mode,
@@ -53,9 +54,11 @@ export function PathMap({
       label: name,
       minor: role === 'passing',
       radius: RADII[role],
-      fill: { rider: colors.fill, end: line.color, passing: colors.ground }[
-        role
-      ],
+      fill: {
+        rider: colors.fill,
+        end: visibleOn(colors.land, line.color),
+        passing: colors.ground,
+      }[role],
     }),
   );
   const frame = [...pins, ...paths.flatMap(({ points }) => points)];

@@ -8,8 +8,9 @@ export interface Pose extends Pixel {
 export interface PoseLimits {
   minScale: number;
   maxScale: number;
-  /** How far the picture may shift at a scale of 1. */
+  /** How far the picture may shift at a scale of 1, less `slack` at any scale. */
   reach?: Pixel;
+  slack?: Pixel;
 }
 
 export const AT_REST: Pose = { x: 0, y: 0, scale: 1 };
@@ -19,10 +20,20 @@ function within(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
-export function shifted(pose: Pose, by: Pixel, { reach }: PoseLimits): Pose {
+export function shifted(
+  pose: Pose,
+  by: Pixel,
+  { reach, slack }: PoseLimits,
+): Pose {
   'worklet';
-  const mostX = (reach?.x ?? Infinity) * pose.scale;
-  const mostY = (reach?.y ?? Infinity) * pose.scale;
+  const mostX = Math.max(
+    0,
+    (reach?.x ?? Infinity) * pose.scale - (slack?.x ?? 0),
+  );
+  const mostY = Math.max(
+    0,
+    (reach?.y ?? Infinity) * pose.scale - (slack?.y ?? 0),
+  );
   return {
     x: within(pose.x + by.x, -mostX, mostX),
     y: within(pose.y + by.y, -mostY, mostY),

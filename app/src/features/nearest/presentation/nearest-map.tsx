@@ -37,7 +37,7 @@ export function NearestMap({
   const frame = near ? [found.from, ...pins, ...(walk?.path ?? [])] : pins;
   return (
     <DrawnMap
-      key={`${opening} ${found?.mode}`}
+      framing={`${opening} ${found?.mode} ${chosen?.station.id}`}
       mode={found?.mode ?? mode}
       frame={frame.length > 0 ? frame : undefined}
       pins={pins}
