@@ -13,7 +13,6 @@ const NAMES: Record<string, string> = {
   '4 millpond': '20th Street', '7 main15': '15th Street', '7 brick': '15th Street',
 };
 
-const MAJOR = ['1', '2', '3', '4', '20x'];
 const NAMED_FOR_ITS_STREET = / (Street|Road|Avenue|Lane|Way|Drive|Circle)$/;
 
 /** A road under each leg of the lines. Where several share a leg, it follows a bus. */
@@ -35,7 +34,7 @@ export function avenues(): Street[] {
         );
         legs.set(key, {
           name: own?.name ?? NAMES[`${id} ${to.id}`] ?? NAMES[id],
-          highway: MAJOR.includes(id) ? 'primary' : 'secondary',
+          highway: 'primary',
           line: curve.slice(leg * steps, (leg + 1) * steps + 1),
           whole: true,
         });

@@ -63,7 +63,7 @@ export function byways(): Street[] {
     ),
     ...FOOTWAYS.map(([name, line]) => whole(path(name, line))),
     ...COUNTRY_ROADS.map(([name, line]) =>
-      whole({ name, highway: 'tertiary', line }),
+      whole({ name, highway: 'primary', line }),
     ),
     ...ISLANDS.slice(0, 2).map(([name, shore]) =>
       whole({

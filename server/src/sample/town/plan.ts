@@ -18,6 +18,8 @@ const STEP_KM = 0.04;
 /** The share of blocks that are joined to the next, and that are a green. */
 const JOINED_BLOCKS = 0.1;
 const GREENS = 0.025;
+/** Every so many streets is a through road, which a wider view still shows. */
+const THROUGH_EVERY = 4;
 
 /** The stretches of a line that `allows` takes, each a step too long at both ends. */
 function stretches(
@@ -89,13 +91,15 @@ export function planDistricts(avenues: Street[]): {
       for (const row of blocks(axis)) {
         const line = steps.map((n) => (axis ? corner(n, row) : corner(row, n)));
         const own = axis ? undefined : crossName(district, row);
+        const through = row % THROUGH_EVERY === 0;
         const isKept = (n: number): boolean =>
+          through ||
           !!own ||
           n % 1 === 0 ||
           chance(index, axis, row, Math.floor(n)) > JOINED_BLOCKS;
         lay(
           line,
-          'residential',
+          through ? 'secondary' : 'residential',
           own ?? streetName(streets.length),
           (spot, at) => isKept(steps[at]!) && owns(spot),
         );
@@ -123,7 +127,7 @@ export function planDistricts(avenues: Street[]): {
       const line = range(-60, 61).map((n) => between(middle, aside!, n));
       lay(
         line,
-        'tertiary',
+        'secondary',
         streetName(streets.length),
         (spot) => isWithin(district, spot) || isWithin(other, spot),
       );
