@@ -2,7 +2,7 @@ import { findStation } from '@offline-transit/timetable/queries';
 import {
   deleteFavorite,
   favoriteRecords,
-  restoreFavorite,
+  restoreFavorites,
   saveOrder,
   saveTarget,
 } from '@/features/favorites/domain/favorite-changes';
@@ -25,9 +25,9 @@ test('favorites are saved once, and keep the rider’s order', async () => {
   const [a, b, c] = (await star('C')).saved;
   expect(await star('A')).toEqual({ outcome: a, saved: [a, b, c] });
 
-  expect(ids(await deleteFavorite(b))).toEqual(['A', 'C']);
-  expect(ids(await restoreFavorite(b))).toEqual(['A', 'B', 'C']);
-  await deleteFavorite(b);
+  expect(ids(await deleteFavorite(timetable, b))).toEqual(['A', 'C']);
+  expect(ids(await restoreFavorites([b]))).toEqual(['A', 'B', 'C']);
+  await deleteFavorite(timetable, b);
   // An order that was made before the removal does not bring it back.
   expect(ids(await saveOrder([c, b, a]))).toEqual(['C', 'A']);
 });

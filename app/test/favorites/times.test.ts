@@ -102,7 +102,7 @@ describe('a station starred with a line filter', () => {
   test('shows that line alone, and reopens on it', async () => {
     const app = await starred(['/schedule/A?line=2']);
     expect(await groups()).toHaveLength(1);
-    await tap('Station · Bus · Line 2 only');
+    await tap('A, Station · Bus · Line 2 only');
     expect(app.getPathnameWithParams()).toBe('/schedule/A?mode=bus&line=2');
   });
 

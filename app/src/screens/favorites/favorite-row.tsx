@@ -1,15 +1,12 @@
 import type { Instant } from '@offline-transit/timetable/time';
-import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import Spline from 'lucide-react-native/icons/spline';
 import { useRef, type ReactNode } from 'react';
 import { Platform, Pressable, View, type ViewStyle } from 'react-native';
-import { links } from '@/core/links';
-import { setMode } from '@/core/mode';
-import { t } from '@/core/strings';
+import { useTimetable } from '@/core/database';
+import { spoken, t } from '@/core/strings';
 import {
   TOUCH_TARGET,
   space,
@@ -17,17 +14,27 @@ import {
   useColors,
   useCramped,
 } from '@/core/theme';
-import { LineMarker, RoundIcon, Row, Tag, Tap } from '@/core/widgets';
+import {
+  LineChips,
+  LineMarker,
+  MODE_ICONS,
+  RoundIcon,
+  Row,
+  Tag,
+  Tap,
+  Text,
+} from '@/core/widgets';
 import {
   removeFavorite,
   type Favorite,
   type FavoriteTarget,
 } from '@/features/favorites';
 import { RouteTimes, StationTimes } from './favorite-times';
-import { favoriteKind, favoriteName } from './favorite-words';
+import type { FavoriteWords } from './favorite-words';
+import { openFavorite } from './open-favorite';
 import { SwipeToRemove } from './swipe-to-remove';
 
-const ICONS = { station: MapPin, route: Route, line: Spline };
+const ICONS = { ...MODE_ICONS, route: Route, line: Spline };
 const TIMES = { station: StationTimes, route: RouteTimes, line: undefined };
 
 // A browser would take a drag on the handle for a scroll.
@@ -35,23 +42,10 @@ const NO_SCROLL = Platform.select({
   web: { touchAction: 'none' } as ViewStyle,
 });
 
-function open(target: FavoriteTarget): void {
-  if (target.kind === 'line') return router.push(links.line(target.line.id));
-  if (target.kind === 'station') {
-    const { station, mode, line } = target;
-    return router.push(
-      line
-        ? links.schedule(station.id, { mode, line: line.id })
-        : links.station(station.id, mode),
-    );
-  }
-  setMode(target.mode);
-  router.navigate(links.route(target.from.id, target.to.id));
-}
-
 export interface FavoriteRowProps {
   favorite: Favorite;
   target: FavoriteTarget | undefined;
+  words: FavoriteWords;
   /** True once rematching has found nothing. */
   gone: boolean;
   now: Instant;
@@ -62,44 +56,59 @@ export interface FavoriteRowProps {
 export function FavoriteRow({
   favorite,
   target,
+  words,
   gone,
   now,
   onDrag,
   onOptions,
 }: FavoriteRowProps): ReactNode {
+  const timetable = useTimetable();
   const styles = useStyles();
   const colors = useColors();
   const cramped = useCramped();
   const swiping = useRef(false);
   const subject = target ?? favorite.ref;
-  const name = favoriteName(subject);
+  const name = spoken(words.name, words.details);
   const grey = gone && { fill: colors.control, color: colors.secondary };
   const Times = !gone && TIMES[subject.kind];
   const press = (): void => {
-    if (target && !swiping.current) open(target);
+    if (target && !swiping.current) openFavorite(target);
   };
   return (
     <SwipeToRemove
       swipingRef={swiping}
-      onRemove={() => removeFavorite(favorite)}
+      onRemove={() => removeFavorite(timetable, favorite)}
     >
       <View testID="favorite" style={[styles.row, gone && styles.gone]}>
         <View style={styles.head}>
           <Row
             style={styles.main}
-            title={name}
-            subtitle={favoriteKind(subject)}
+            aria-label={name}
+            title={words.name}
+            subtitle={words.kind}
             leading={
               !cramped &&
               (target?.kind === 'line' ? (
                 <LineMarker line={target.line} />
               ) : (
-                <RoundIcon icon={ICONS[subject.kind]} {...grey} />
+                <RoundIcon
+                  icon={
+                    ICONS[
+                      subject.kind === 'station' ? subject.mode : subject.kind
+                    ]
+                  }
+                  {...grey}
+                />
               ))
             }
             trailing={false}
             onPress={target && press}
           >
+            {words.marks.map(({ lines, text }, at) => (
+              <LineChips key={at} lines={lines} most={Infinity}>
+                {!!text && <Text variant="caption">{text}</Text>}
+              </LineChips>
+            ))}
             {gone && (
               <View style={styles.tag}>
                 <Tag kind="warning" text={t('favorites.gone')} />

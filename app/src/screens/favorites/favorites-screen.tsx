@@ -23,6 +23,7 @@ import {
 import { TabHeader } from '../parts/tab-header';
 import { FavoriteOptions } from './favorite-options';
 import { FavoriteRow } from './favorite-row';
+import { favoriteWords } from './favorite-words';
 import { useShownNow } from './use-shown-now';
 
 /** Leaves sideways moves to the rows' swipe. */
@@ -70,13 +71,14 @@ function FavoriteList(): ReactNode {
         }
         keyExtractor={({ id }) => id}
         activationDistance={DRAG_AFTER_PX}
-        onDragEnd={({ from, to }) => void moveFavorite(from, to)}
+        onDragEnd={({ from, to }) => void moveFavorite(favorites, from, to)}
         containerStyle={styles.list}
         contentContainerStyle={foot}
         renderItem={({ item, drag }) => (
           <FavoriteRow
             favorite={item}
             target={found?.get(item.id)}
+            words={favoriteWords(item, favorites, found)}
             gone={!!found?.has(item.id) && !found.get(item.id)}
             now={now}
             onDrag={drag}
@@ -87,6 +89,7 @@ function FavoriteList(): ReactNode {
       {optionsFor && (
         <FavoriteOptions
           favorites={favorites}
+          targets={found}
           id={optionsFor}
           onClose={() => setOptionsFor(undefined)}
         />

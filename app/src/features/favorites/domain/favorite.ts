@@ -1,5 +1,6 @@
 import {
   lineRef,
+  linesOf,
   rematchLine,
   rematchStation,
   stationRef,
@@ -10,6 +11,7 @@ import {
   type StationRef,
   type Timetable,
 } from '@offline-transit/timetable/queries';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 type Subject<S, L> =
   | {
@@ -78,16 +80,44 @@ export async function rematch(
   }
 }
 
+/** Equal for targets that open the same times. A to B differs from B to A. */
 function identity(target: FavoriteTarget): string {
-  if (target.kind === 'station') return target.station.id;
-  if (target.kind === 'line') return target.line.id;
-  return JSON.stringify([target.from.id, target.to.id]);
+  switch (target.kind) {
+    case 'station': {
+      const { station, mode, line } = target;
+      // A station's only line filters nothing.
+      const filter = linesOf(station, mode).length > 1 ? line?.id : undefined;
+      return JSON.stringify([target.kind, mode, station.id, filter]);
+    }
+    case 'line':
+      return JSON.stringify([target.kind, target.line.id]);
+    case 'route': {
+      const { from, to, mode } = target;
+      return JSON.stringify([target.kind, mode, from.id, to.id]);
+    }
+  }
 }
 
-/** The same kind and stops. A to B differs from B to A. */
 export function isSame(
   a: FavoriteTarget,
   b: FavoriteTarget | undefined,
 ): boolean {
-  return a.kind === b?.kind && identity(a) === identity(b);
+  return !!b && identity(a) === identity(b);
+}
+
+/** By a favorite's id, what it is in the open schedule, if served. */
+export type Targets = Map<string, FavoriteTarget | undefined>;
+
+/**
+ * Of favorites that a schedule has made one, as by joining their stations, the
+ * first stands for all. The rest stay stored, since another may part them again.
+ */
+export function withoutTwins(
+  favorites: readonly Favorite[],
+  targets: Targets | null | undefined,
+): Favorite[] {
+  return uniqBy(favorites, ({ id }) => {
+    const target = targets?.get(id);
+    return target ? identity(target) : id;
+  });
 }

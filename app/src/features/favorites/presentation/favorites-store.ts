@@ -1,5 +1,6 @@
 import type { Timetable } from '@offline-transit/timetable/queries';
-import { useEffect } from 'react';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { useTimetableQuery, type TimetableQuery } from '@/core/database';
 import type { Failure } from '@/core/domain';
@@ -8,13 +9,15 @@ import { showNotice } from '@/core/notice';
 import { t } from '@/core/strings';
 import {
   rematch,
+  withoutTwins,
   type Favorite,
   type FavoriteTarget,
+  type Targets,
 } from '../domain/favorite';
 import {
   deleteFavorite,
   readFavorites,
-  restoreFavorite,
+  restoreFavorites,
   saveOrder,
   saveTarget,
   type Changed,
@@ -34,10 +37,8 @@ export const loadFavorites = (): Promise<void> =>
     (failure) => useSaved.setState({ failure }),
   );
 
-/** The favorites, and by id what each is in the open schedule, if served. */
-export function useFavorites(): Saved & {
-  targets: TimetableQuery<Map<string, FavoriteTarget | undefined>>;
-} {
+/** The favorites to list, and what each is in the open schedule. */
+export function useFavorites(): Saved & { targets: TimetableQuery<Targets> } {
   const { favorites, failure } = useSaved();
   useEffect(() => {
     if (!useSaved.getState().favorites) void loadFavorites();
@@ -51,7 +52,11 @@ export function useFavorites(): Saved & {
       return new Map(await Promise.all(pairs));
     },
   );
-  return { favorites, failure, targets };
+  const listed = useMemo(
+    () => favorites && withoutTwins(favorites, targets.data),
+    [favorites, targets.data],
+  );
+  return { favorites: listed, failure, targets };
 }
 
 /** Shows the new list, or else tells the rider why not. */
@@ -72,40 +77,41 @@ function show<T>(
   );
 }
 
-/** The same stops are saved once, so a star in the other mode says which opens. */
-function duplicateText(target: FavoriteTarget, { ref }: Favorite): string {
-  return 'mode' in ref && 'mode' in target && ref.mode !== target.mode
-    ? t('favorites.alreadySavedFor', { mode: t(`common.mode.${ref.mode}`) })
-    : t('favorites.alreadySaved');
-}
-
 export function addFavorite(
   timetable: Timetable,
   target: FavoriteTarget,
 ): Promise<void> {
   return show(saveTarget(timetable, target), (duplicate) => {
     if (!duplicate) return showNotice(t('favorites.saved'));
-    showNotice(duplicateText(target, duplicate), {
+    showNotice(t('favorites.alreadySaved'), {
       label: t('favorites.remove'),
-      onPress: () => void removeFavorite(duplicate),
+      onPress: () => void removeFavorite(timetable, duplicate),
     });
   });
 }
 
-export function removeFavorite(favorite: Favorite): Promise<void> {
-  return show(deleteFavorite(favorite), () =>
+export function removeFavorite(
+  timetable: Timetable,
+  favorite: Favorite,
+): Promise<void> {
+  return show(deleteFavorite(timetable, favorite), (deleted) =>
     showNotice(t('favorites.removed'), {
       label: t('favorites.undo'),
-      onPress: () => void show(restoreFavorite(favorite)),
+      onPress: () => void show(restoreFavorites(deleted)),
     }),
   );
 }
 
 /** Shows the new order at once, so that a dropped row does not spring back. */
-export async function moveFavorite(from: number, to: number): Promise<void> {
+export async function moveFavorite(
+  listed: readonly Favorite[],
+  from: number,
+  to: number,
+): Promise<void> {
   const before = useSaved.getState().favorites;
   if (!before || from === to) return;
-  const moved = [...before];
+  // Twins go last, so the one that is listed stays so.
+  const moved = unionBy(listed, before, ({ id }) => id);
   moved.splice(to, 0, ...moved.splice(from, 1));
   useSaved.setState({ favorites: moved });
   await show(saveOrder(moved));
