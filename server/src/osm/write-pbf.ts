@@ -77,7 +77,8 @@ function dataBlock(elements: OsmElement[]): Uint8Array {
     }
   });
   const table = message((pbf) => {
-    for (const text of strings.keys()) pbf.writeStringField(1, text);
+    for (const text of strings.keys())
+      pbf.writeBytesField(1, Buffer.from(text));
   });
   return message((pbf) => {
     pbf.writeBytesField(1, table);

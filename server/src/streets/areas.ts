@@ -2,7 +2,7 @@ import type { Pixel } from '@offline-transit/timetable/drawing';
 import { extentOf } from '@offline-transit/timetable/streets';
 import { joinAcrossGaps } from './gaps';
 import type { Nodes } from './nodes';
-import type { Outline } from './read-extract';
+import type { Outline } from './extract';
 import { covers, wound, type Area, type Ring } from './rings';
 import { isClosed, type Run } from './runs';
 

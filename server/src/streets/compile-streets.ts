@@ -1,48 +1,22 @@
 import type { Bounds, Point } from '@offline-transit/timetable/geo';
 import {
-  AREA_KINDS,
-  LEVEL_COUNT,
-  MAX_SNAP_M,
   STREETS_FORMAT,
   STREET_TABLES,
-  UNIT_M,
-  extentAround,
   gridOver,
-  isOnGrid,
-  tilesOver,
-  unitsAt,
-  unitsOf,
-  type Grid,
   type StreetHeader,
 } from '@offline-transit/timetable/streets';
-import { partition } from 'es-toolkit';
 import { sqliteBytes } from '../compile/database';
 import { ExtractError } from '../osm/extract-error';
 import { readPbf } from '../osm/read-pbf';
-import { addArea } from './area-tiles';
-import { areaOf, floods } from './areas';
-import { StopReach, isWithin, mapBounds, networkBounds } from './coverage';
-import { cutLine } from './cut-line';
-import { isSmall } from './features';
-import { splitAtBarriers } from './foot-networks';
-import { Nodes } from './nodes';
-import { readExtract, type Extract, type Way } from './read-extract';
-import { runsOf } from './runs';
-import { seaOf } from './sea';
-import { TileStore } from './tile-store';
-import { addDrawnWays, addWalkedWays } from './way-tiles';
+import { isWithin, mapBounds, networkBounds } from './coverage';
+import type { Extract } from './extract';
+import { readExtract } from './read-extract';
+import { tileExtract, type Tiled } from './tile-extract';
 
 /** Most tiles are under a kilobyte, and small pages waste least around them. */
 const PAGE_SIZE = 512;
 
-/** Enough streets to tell a flood by. */
-const SAMPLED_WAYS = 500;
-
-export interface StreetsReport {
-  /** The streets, paths and rivers kept. */
-  ways: number;
-  /** Stops with no street around them. */
-  stopsOffMap: number;
+export interface StreetsReport extends Pick<Tiled, 'ways' | 'stopsOffMap'> {
   warnings: string[];
 }
 
@@ -52,35 +26,6 @@ function* streetPoints(extract: Extract, bounds: Bounds): Generator<Point> {
       const point = { lat: extract.lats[node]!, lon: extract.lons[node]! };
       if (isWithin(bounds, point)) yield point;
     }
-  }
-}
-
-function keptWays(
-  { ways, barriers }: Extract,
-  nodes: Nodes,
-  grid: Grid,
-  reach: StopReach,
-): Way[] {
-  return ways.flatMap((way) => {
-    const keeps = (node: number): boolean =>
-      isSmall(way.use)
-        ? reach.keepsSmallWaysAt(nodes.at(node))
-        : isOnGrid(grid, nodes.at(node));
-    return runsOf(way.nodes, (from, to) => keeps(from) || keeps(to)).flatMap(
-      (run) => splitAtBarriers({ use: way.use, nodes: run }, barriers, nodes),
-    );
-  });
-}
-
-function addDistricts(store: TileStore, level: number, extract: Extract): void {
-  const scale = unitsAt(level);
-  for (const { name, rank, ...point } of extract.districts) {
-    const { x, y } = unitsOf(store.grid, point);
-    if (rank + level > LEVEL_COUNT - 1 || !isOnGrid(store.grid, { x, y })) {
-      continue;
-    }
-    const [piece] = cutLine([{ x: x / scale, y: y / scale }]);
-    store.addDistrict(level, rank, name, piece!);
   }
 }
 
@@ -101,7 +46,7 @@ export async function compileStreets(
   if (!stops[0]) throw new ExtractError(name, 'has no stop to be cut around.');
   const network = networkBounds(stops);
   const extract = await readPbf(path, name, (pass) =>
-    readExtract(pass, network),
+    readExtract(pass, stops, network),
   );
   const elsewhere = (): never => {
     const { somewhere } = extract;
@@ -115,45 +60,16 @@ export async function compileStreets(
   const bounds =
     mapBounds(network, streetPoints(extract, network)) ?? elsewhere();
   const grid = gridOver(bounds);
-  const nodes = new Nodes(extract, grid);
-  const stopPlaces = stops.map((stop) => unitsOf(grid, stop));
-  const reach = new StopReach(stopPlaces);
-  const ways = keptWays(extract, nodes, grid, reach);
-
-  const every = Math.ceil(ways.length / SAMPLED_WAYS);
-  const sample = ways
-    .filter(({ use }, at) => at % every === 0 && use.kind !== 'river')
-    .map((way) => nodes.at(way.nodes[0]!));
-  const [flooding, areas] = partition(
-    [
-      seaOf(extract.coasts, nodes, grid),
-      ...extract.outlines.map((outline) => areaOf(outline, nodes)),
-    ],
-    (area) => floods(area, sample),
+  const { store, ways, stopsOffMap, lacksWater } = tileExtract(
+    extract,
+    stops,
+    grid,
   );
-  const store = new TileStore(grid, reach);
-  addWalkedWays(store, ways, nodes);
-  for (let level = 0; level < LEVEL_COUNT; level++) {
-    if (level > 0) addDrawnWays(store, level, ways, nodes);
-    for (const kind of AREA_KINDS) {
-      for (const area of areas) {
-        if (area.kind === kind) addArea(store, level, area);
-      }
-    }
-    addDistricts(store, level, extract);
-  }
-
-  const stopsOffMap = stopPlaces.filter(
-    (stop) =>
-      !tilesOver(grid, 0, extentAround(stop, MAX_SNAP_M / UNIT_M)).some(
-        (tile) => store.hasWaysIn(tile),
-      ),
-  ).length;
   if (stopsOffMap === stops.length) elsewhere();
   const warnings = [
     stopsOffMap > 0 &&
       `${stopsOffMap} of ${stops.length} stops lie outside the street extract.`,
-    flooding.length > 0 &&
+    lacksWater &&
       'Some water is left out, as the street extract lacks too much of its shore.',
   ].filter((warning) => warning !== false);
 
@@ -162,5 +78,5 @@ export async function compileStreets(
     { version: STREETS_FORMAT, pageSize: PAGE_SIZE, tables: STREET_TABLES },
     { street_header: [{ json: JSON.stringify(header) }], ...store.rows() },
   );
-  return { bytes, report: { ways: ways.length, stopsOffMap, warnings } };
+  return { bytes, report: { ways, stopsOffMap, warnings } };
 }

@@ -10,6 +10,10 @@ import {
 import {
   UNIT_M,
   extentAround,
+  gridOver,
+  tileId,
+  tilesOver,
+  unitsOf,
   type Extent,
 } from '@offline-transit/timetable/streets';
 import RBush from 'rbush';
@@ -21,7 +25,7 @@ const LEAST_MARGIN_M = 5000;
 /** Past the last street of a small extract, so that its sea has room. */
 const SHORE_MARGIN_M = 1500;
 
-export const SMALL_WAY_REACH_M = 1500;
+const SMALL_WAY_REACH_M = 1500;
 
 /** How far from a stop each of the finer levels has tiles. */
 const LEVEL_REACH_M = [5000, 20_000];
@@ -86,6 +90,25 @@ export function mapBounds(
     west: Math.max(west + turn, network.west),
     east: Math.min(east + turn, network.east),
   };
+}
+
+/**
+ * A quick test for the nodes of a whole region. It passes all that lies within
+ * reach of a stop, and a kilometre or two more.
+ */
+export function roughlyNear(
+  stops: readonly Point[],
+  network: Bounds,
+): (point: Point) => boolean {
+  const grid = gridOver(network);
+  const cellsAround = (point: Point, metres: number): number[] =>
+    tilesOver(grid, 1, extentAround(unitsOf(grid, point), metres / UNIT_M)).map(
+      (place) => tileId(grid, place),
+    );
+  const cells = new Set(
+    stops.flatMap((stop) => cellsAround(stop, 1.2 * SMALL_WAY_REACH_M)),
+  );
+  return (point) => cells.has(cellsAround(point, 0)[0]!);
 }
 
 /** Says what lies near the stops. All is in units of level 0. */

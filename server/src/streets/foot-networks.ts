@@ -1,7 +1,7 @@
 import { apart } from '@offline-transit/timetable/drawing';
 import { UNIT_M } from '@offline-transit/timetable/streets';
 import type { Nodes } from './nodes';
-import type { Way } from './read-extract';
+import type { Way } from './extract';
 
 /** Ways that lead nowhere else and are shorter than this, all told, are a scrap. */
 const SCRAP_M = 1000;

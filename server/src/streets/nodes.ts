@@ -1,6 +1,6 @@
 import type { Pixel } from '@offline-transit/timetable/drawing';
 import { unitsOf, type Grid } from '@offline-transit/timetable/streets';
-import type { Extract } from './read-extract';
+import type { Extract } from './extract';
 
 /** Where an extract's nodes lie on the grid, in whole units of level 0. */
 export class Nodes {

@@ -1,61 +1,37 @@
 import type { Bounds, Point } from '@offline-transit/timetable/geo';
-import type { AreaKind } from '@offline-transit/timetable/streets';
 import { memoize } from 'es-toolkit';
 import type { OsmRelation } from '../osm/elements';
 import { IdSet } from '../osm/id-set';
 import type { ReadPass } from '../osm/read-pbf';
-import { isWithin } from './coverage';
+import { isWithin, roughlyNear } from './coverage';
+import type { District, Extract, Shapes } from './extract';
 import {
   areaKindOf,
   districtRankOf,
+  isSmall,
   nameOf,
   wayUseOf,
   type WayUse,
 } from './features';
-import { blocksWalking } from './foot-access';
-import { runsOf, type Run } from './runs';
+import { placeNodes } from './place-nodes';
+import type { Run } from './runs';
 
-export interface Way {
-  use: WayUse;
-  nodes: Run;
+/** The nodes within the bounds. */
+interface NodeIds {
+  nearStops: IdSet;
+  others: IdSet;
 }
-
-export interface Outline {
-  kind: AreaKind;
-  outer: Run[];
-  inner: Run[];
-}
-
-export interface District extends Point {
-  name: string;
-  rank: number;
-}
-
-/** What touches the bounds. A way is split where it lacks a node. */
-export interface Extract {
-  lats: Float64Array;
-  lons: Float64Array;
-  /** The nodes that a pedestrian cannot pass. */
-  barriers: Set<number>;
-  ways: Way[];
-  outlines: Outline[];
-  coasts: Run[];
-  districts: District[];
-  /** Its first node, wherever that lies. */
-  somewhere: Point | undefined;
-}
-
-/** The same, while its runs still hold ids. */
-type Shapes = Pick<Extract, 'ways' | 'outlines' | 'coasts'>;
 
 async function readShapes(
   pass: ReadPass,
-  within: IdSet,
+  { nearStops, others }: NodeIds,
   relations: OsmRelation[],
 ): Promise<Shapes> {
   const shapes: Shapes = { ways: [], outlines: [], coasts: [] };
+  const isNear = (ids: Run): boolean =>
+    ids.some((id) => nearStops.indexOf(id) >= 0);
   const touches = (ids: Run): boolean =>
-    ids.some((id) => within.indexOf(id) >= 0);
+    isNear(ids) || ids.some((id) => others.indexOf(id) >= 0);
   const shared = memoize((use: WayUse) => use, { getCacheKey: JSON.stringify });
   const members = new Map<number, Run>(
     relations.flatMap(({ members }) => members.map(({ ref }) => [ref, []])),
@@ -67,9 +43,10 @@ async function readShapes(
     if (tags.natural === 'coastline') shapes.coasts.push(refs);
     const use = wayUseOf(tags);
     const kind = refs[0] === refs.at(-1) && areaKindOf(tags);
-    if (!(use || kind) || !touches(refs)) return;
-    if (use) shapes.ways.push({ use: shared(use), nodes: refs });
-    if (kind) shapes.outlines.push({ kind, outer: [refs], inner: [] });
+    if (use && (isSmall(use) ? isNear : touches)(refs))
+      shapes.ways.push({ use: shared(use), nodes: refs });
+    if (kind && touches(refs))
+      shapes.outlines.push({ kind, outer: [refs], inner: [] });
   });
   for (const { tags = {}, members: parts } of relations) {
     const [outer, inner] = [false, true].map((hole) =>
@@ -89,57 +66,17 @@ async function readShapes(
   return shapes;
 }
 
-async function placeNodes(
-  pass: ReadPass,
-  { ways, outlines, coasts }: Shapes,
-): Promise<Omit<Extract, 'districts' | 'somewhere'>> {
-  const ids = new IdSet();
-  const want = (run: Run): void => run.forEach((id) => ids.add(id));
-  for (const { nodes } of ways) want(nodes);
-  for (const { outer, inner } of outlines) [...outer, ...inner].forEach(want);
-  coasts.forEach(want);
-  ids.seal();
-
-  const lats = new Float64Array(ids.size).fill(NaN);
-  const lons = new Float64Array(ids.size).fill(NaN);
-  const barriers = new Set<number>();
-  await pass('node', (node) => {
-    if (node.type !== 'node') return;
-    const index = ids.indexOf(node.id);
-    if (index < 0) return;
-    [lats[index], lons[index]] = [node.lat, node.lon];
-    if (node.tags && blocksWalking(node.tags)) barriers.add(index);
-  });
-  const placed = (run: Run): Run[] =>
-    runsOf(
-      run.filter((id, at) => id !== run[at - 1]).map((id) => ids.indexOf(id)),
-      (from, to) => !Number.isNaN(lats[from]! + lats[to]!),
-    );
-  return {
-    lats,
-    lons,
-    barriers,
-    ways: ways.flatMap(({ use, nodes }) =>
-      placed(nodes).map((run) => ({ use, nodes: run })),
-    ),
-    outlines: outlines.map(({ kind, outer, inner }) => ({
-      kind,
-      outer: outer.flatMap(placed),
-      inner: inner.flatMap(placed),
-    })),
-    coasts: coasts.flatMap(placed),
-  };
-}
-
 /**
  * Reads nodes and ways twice, so that their order does not matter and memory
  * goes by what lies within the bounds, not by the extract's size.
  */
 export async function readExtract(
   pass: ReadPass,
+  stops: readonly Point[],
   bounds: Bounds,
 ): Promise<Extract> {
-  const within = new IdSet();
+  const ids = { nearStops: new IdSet(), others: new IdSet() };
+  const isNear = roughlyNear(stops, bounds);
   const districts: District[] = [];
   const relations: OsmRelation[] = [];
   let somewhere: Point | undefined;
@@ -151,13 +88,14 @@ export async function readExtract(
     if (element.type !== 'node') return;
     somewhere ??= element;
     if (!isWithin(bounds, element)) return;
-    within.add(element.id);
+    (isNear(element) ? ids.nearStops : ids.others).add(element.id);
     const rank = tags && districtRankOf(tags);
     if (rank === undefined) return;
     const { lat, lon } = element;
     districts.push({ name: nameOf(tags!), rank, lat, lon });
   });
-  within.seal();
-  const shapes = await readShapes(pass, within, relations);
+  ids.nearStops.seal();
+  ids.others.seal();
+  const shapes = await readShapes(pass, ids, relations);
   return { ...(await placeNodes(pass, shapes)), districts, somewhere };
 }

@@ -26,7 +26,8 @@ function flat({ column, row, points }: Piece): number[] {
     const y = Math.round(point.y) - row * TILE_UNITS;
     if (x !== values.at(-2) || y !== values.at(-1)) values.push(x, y);
   }
-  return values;
+  // A copy has no spare room, and millions of these are held.
+  return values.slice();
 }
 
 /** Collects what each tile holds. Pieces are in the units of their level. */

@@ -4,7 +4,7 @@ import simplify from 'simplify-js';
 import { cutLine } from './cut-line';
 import { footNetworks } from './foot-networks';
 import type { Nodes } from './nodes';
-import type { Way } from './read-extract';
+import type { Way } from './extract';
 import { joinRuns, type Run } from './runs';
 import { Spots } from './spots';
 import { TOLERANCE, type TileStore } from './tile-store';

@@ -85,3 +85,12 @@ export function readLines(text: string): Lines {
   }
   return lines;
 }
+
+export function mapLines<T>(
+  { styles, names, starts, points }: Lines,
+  make: (style: number, name: number, points: number[]) => T,
+): T[] {
+  return styles.map((style, at) =>
+    make(style, names[at]!, points.slice(starts[at], starts[at + 1])),
+  );
+}

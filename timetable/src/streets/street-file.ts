@@ -1,6 +1,12 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
 import { oneOf, type Sql } from '../tables/sql';
-import { STREETS_FORMAT, type StreetHeader, type TileRow } from './format';
+import {
+  STREETS_FORMAT,
+  type NameListRow,
+  type StreetHeader,
+  type TileRow,
+} from './format';
 import { tileId, type TilePlace } from './grid';
 import { readLines, type Lines } from './lines';
 import { readNames } from './name-list';
@@ -23,12 +29,12 @@ export interface Streets extends StreetHeader {
   tilesAt(places: readonly TilePlace[]): Promise<StoredTile[]>;
 }
 
-type NamedRow = TileRow & { names: string };
+type NamedRow = TileRow & Pick<StoredTile, 'names'>;
 
 const storedTile = (place: TilePlace, row: NamedRow): StoredTile => ({
   ...place,
   id: row.id,
-  names: once(() => readNames(row.names)),
+  names: row.names,
   ways: once(() => readLines(row.ways)),
   areas: once(() => readLines(row.areas)),
   districts: once(() => readLines(row.districts)),
@@ -39,12 +45,15 @@ async function readRows(
   ids: number[],
 ): Promise<Map<number, NamedRow>> {
   const wanted = oneOf('tile.id', ids);
-  const rows = await sql.all<NamedRow>(
+  const rows = await sql.all<TileRow & NameListRow>(
     `SELECT tile.*, names FROM tile
      JOIN name_list ON name_list.id = nameList WHERE ${wanted.sql}`,
     wanted.params,
   );
-  return new Map(rows.map((row) => [row.id, row]));
+  const shared = memoize((text: string) => once(() => readNames(text)));
+  return new Map(
+    rows.map((row) => [row.id, { ...row, names: shared(row.names) }]),
+  );
 }
 
 /** @throws Where the database is no street file, or one of another format. */

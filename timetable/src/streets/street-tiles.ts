@@ -16,7 +16,7 @@ import {
   unitsOf,
   type Grid,
 } from './grid';
-import type { Lines } from './lines';
+import { mapLines } from './lines';
 import { perTile, type StoredTile, type Streets } from './street-file';
 
 /** A level serves until its tiles are this small, so a phone shows about 20. */
@@ -37,15 +37,6 @@ export interface StreetTile {
   ways: { kind: WayKind; name?: string; points: number[]; tunnel?: boolean }[];
   /** Rank 0 is a city, 1 a town, 2 a suburb or village, 3 a neighbourhood. */
   districts: { name: string; rank: number; x: number; y: number }[];
-}
-
-function mapLines<T>(
-  { styles, names, starts, points }: Lines,
-  make: (style: number, name: number, points: number[]) => T,
-): T[] {
-  return styles.map((style, at) =>
-    make(style, names[at]!, points.slice(starts[at], starts[at + 1])),
-  );
 }
 
 const drawnTile = perTile((tile: StoredTile, grid: Grid): StreetTile => {

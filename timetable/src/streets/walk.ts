@@ -65,8 +65,8 @@ export async function walkBetween(
   );
   if (ends.length === 0) return undefined;
 
-  const straight = Math.min(...ends.map((end) => apart(start, end)));
-  const limit = 2 * straight + MAX_DETOUR_M / UNIT_M;
+  const straight = metresBetween(from, closestTo(from, targets)!);
+  const limit = (2 * straight + MAX_DETOUR_M) / UNIT_M - start.distance;
   const found = await shortestPath(streets, start, ends, limit);
   if (!found) return undefined;
   const turns = found.points

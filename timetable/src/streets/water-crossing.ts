@@ -1,61 +1,61 @@
 import type { Pixel } from '../drawing/plane';
-import { AREA_KINDS, isTunnel, kindOf } from './format';
+import { AREA_KINDS, kindOf } from './format';
 import { TILE_UNITS } from './grid';
-import type { Lines } from './lines';
-import type { StoredTile } from './street-file';
+import { mapLines } from './lines';
+import { perTile, type StoredTile } from './street-file';
 
-/** How often the line from `a` to `b` cuts some of a tile's lines, inside it. */
-function cuts(
-  { styles, starts, points }: Lines,
-  counts: (style: number) => boolean,
-  closed: boolean,
-  [a, b]: Pixel[],
-): number {
-  const [east, south] = [b!.x - a!.x, b!.y - a!.y];
-  const sideOf = (at: number): number =>
-    east * (points[at + 1]! - a!.y) - south * (points[at]! - a!.x);
+/** Passing one shore is no crossing: a fix or a ferry's stop may lie off the bank. */
+const SHORES_OF_A_CROSSING = 2;
+
+/** A tile's shores, and its rivers, which stand for both of theirs. */
+const waterLinesOf = perTile((tile: StoredTile) =>
+  [
+    ...mapLines(tile.ways(), (style, _, points) =>
+      kindOf(style) === 'river' ? { points, shores: SHORES_OF_A_CROSSING } : [],
+    ),
+    ...mapLines(tile.areas(), (style, _, ring) =>
+      AREA_KINDS[style] === 'water'
+        ? { points: [...ring, ring[0]!, ring[1]!], shores: 1 }
+        : [],
+    ),
+  ].flat(),
+);
+
+/** How often the line from `a` to `b` cuts a tile's line, inside that tile. */
+function cuts(points: number[], a: Pixel, b: Pixel): number {
+  const [east, south] = [b.x - a.x, b.y - a.y];
   let count = 0;
-  styles.forEach((style, line) => {
-    if (!counts(style)) return;
-    const [start, end] = [starts[line]!, starts[line + 1]!];
-    let from = closed ? end - 2 : start;
-    for (let to = start; to < end; from = to, to += 2) {
-      const [before, after] = [sideOf(from), sideOf(to)];
-      if (before > 0 === after > 0) continue;
-      const share = before / (before - after);
-      const x = points[from]! + share * (points[to]! - points[from]!);
-      const y =
-        points[from + 1]! + share * (points[to + 1]! - points[from + 1]!);
-      const between = (x - a!.x) * (x - b!.x) + (y - a!.y) * (y - b!.y) < 0;
-      const inTile = Math.min(x, y) >= 0 && Math.max(x, y) < TILE_UNITS;
-      if (between && inTile) count++;
+  let before = 0;
+  for (let at = 0; at < points.length; at += 2) {
+    const side = east * (points[at + 1]! - a.y) - south * (points[at]! - a.x);
+    if (at > 0 && before > 0 !== side > 0) {
+      const back = side / (side - before);
+      const x = points[at]! + back * (points[at - 2]! - points[at]!);
+      const y = points[at + 1]! + back * (points[at - 1]! - points[at + 1]!);
+      const between = (x - a.x) * (x - b.x) + (y - a.y) * (y - b.y) < 0;
+      if (between && Math.min(x, y) >= 0 && Math.max(x, y) < TILE_UNITS)
+        count++;
     }
-  });
+    before = side;
+  }
   return count;
 }
 
-const isRiver = (style: number): boolean =>
-  kindOf(style) === 'river' && !isTunnel(style);
-
-const isWater = (style: number): boolean => AREA_KINDS[style] === 'water';
-
-/**
- * Whether a straight line crosses a river, or two shores. One shore is no
- * crossing, since a fix or a ferry's stop may lie just off the bank.
- */
+/** Whether a straight line goes over a river, or to the far side of any water. */
 export function crossesWater(
   tiles: readonly StoredTile[],
   from: Pixel,
   to: Pixel,
 ): boolean {
-  let shores = 0;
+  let passed = 0;
   for (const tile of tiles) {
-    const ends = [from, to].map(({ x, y }) => ({
+    const inTile = ({ x, y }: Pixel): Pixel => ({
       x: x - tile.column * TILE_UNITS,
       y: y - tile.row * TILE_UNITS,
-    }));
-    if (cuts(tile.ways(), isRiver, false, ends) > 0) return true;
-    shores += cuts(tile.areas(), isWater, true, ends);
+    });
+    for (const { points, shores } of waterLinesOf(tile)) {
+      passed += shores * cuts(points, inTile(from), inTile(to));
+    }
   }
-  return shores > 1;
+  return passed >= SHORES_OF_A_CROSSING;
 }
