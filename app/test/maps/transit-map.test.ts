@@ -38,6 +38,15 @@ test('online, stops lie on the street map and open their station', async () => {
   expect(app.getPathname()).toBe('/station/central');
 });
 
+test('online, a stop’s name stands beside it', async () => {
+  await openStops({});
+  fireEvent(screen.getByLabelText('Map of lines and stations'), 'mapReady');
+  await advance();
+  expect(
+    screen.getByText('Central', { includeHiddenElements: true }),
+  ).toBeTruthy();
+});
+
 test('offline, the drawn map takes its place and says why', async () => {
   await openStops({ online: false });
   expect(screen.getByTestId('drawn-map')).toBeTruthy();
