@@ -69,6 +69,9 @@ test('all five show, with an advisory and a phone’s insets', async ({
   app,
   page,
 }) => {
+  await page
+    .context()
+    .setGeolocation({ latitude: 40.781, longitude: -124.097 });
   await addInsets(page);
   await openNearest(app, page);
   await expect(rows(page).first()).toContainText('Elevator out of service');

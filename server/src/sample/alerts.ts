@@ -29,7 +29,10 @@ function sampleAlerts(now: Instant): AlertBatch {
         id: 'elevator',
         title: 'Elevator out of service at Foundry',
         body: 'The north elevator is being replaced. For step-free access, use the ramp at the south entrance.',
-        selectors: [{ routeId: 'red' }, { routeId: 'green' }],
+        selectors: [
+          { routeId: 'red', stopId: 'foundry' },
+          { routeId: 'green', stopId: 'foundry' },
+        ],
         periods: [{ start: inDays(-3), end: inDays(10) }],
       },
       {

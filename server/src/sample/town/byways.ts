@@ -4,10 +4,10 @@ import {
   COAST,
   COUNTRY_ROADS,
   FOOTWAYS,
-  ISLANDS,
   LAKES,
   MAINLAND,
   PARKS,
+  SETTLED_ISLANDS,
   WATERWAYS,
 } from './land';
 import { between, encloses, leftOf, type Outline } from './outlines';
@@ -65,7 +65,7 @@ export function byways(): Street[] {
     ...COUNTRY_ROADS.map(([name, line]) =>
       whole({ name, highway: 'primary', line }),
     ),
-    ...ISLANDS.slice(0, 2).map(([name, shore]) =>
+    ...SETTLED_ISLANDS.map(([name, shore]) =>
       whole({
         name: `${name} Road`,
         highway: 'residential',

@@ -10,6 +10,7 @@ import {
   LAKES,
   MOTORWAY,
   PARKS,
+  SETTLED_ISLANDS,
   WATERWAYS,
   banksOf,
 } from './land';
@@ -61,7 +62,7 @@ export function townElements(): OsmElement[] {
   // Beside its site, whose own name and marker lie there.
   for (const { corner, name } of DISTRICTS)
     label(corner(1.5, 1.5), 'suburb', name);
-  for (const [name, shore] of ISLANDS.slice(0, 2))
+  for (const [name, shore] of SETTLED_ISLANDS)
     label(between(shore[0]!, shore[16]!, 0.5), 'suburb', name);
   return [...nodes.values(), ...ways];
 }
