@@ -7,6 +7,8 @@ import {
 import { screen } from '@testing-library/react-native';
 import { omit } from 'es-toolkit';
 import { deviceStreets } from '@/features/maps/data/device-streets';
+import { writePbf } from '../../../server/src/osm/write-pbf';
+import { Town, saved } from '../../../server/test/streets/town';
 import { backend, json, silence } from '../support/fakes/backend';
 import { device } from '../support/fakes/device';
 import { openConnectionCount } from '../support/fakes/expo-sqlite';
@@ -184,6 +186,21 @@ test('a reader may finish with a deleted street map, which is then closed', asyn
   expect(await streetTiles(streets, streets.bounds, 50)).not.toEqual([]);
   await advance(60_000);
   expect(openConnectionCount()).toBe(connections - 1);
+});
+
+test('a newer street map replaces the open one only once it is whole', async () => {
+  const streets = saved(writePbf(new Town().way('10,0 10,1000').elements));
+  const wider = saved(writePbf(new Town().way('20,0 20,1000').elements));
+  await renderApp('/lines', { metro: { ...REAL, streets }, streets: true });
+  backend.metro = { ...REAL, streets: wider };
+  await reopenApp('/settings');
+  const old = openStreetMap()!;
+  cutOnce({ cutAfter: 1000 });
+  await tap('Update: Street map');
+  expect(openStreetMap()).toBe(old);
+  await tap('Update: Street map');
+  expect(openStreetMap()!.sha256).not.toBe(old.sha256);
+  expect(streetFiles()).toHaveLength(1);
 });
 
 test('a rider of 0.1.1 keeps a system map, and finds the street map in Settings', async () => {

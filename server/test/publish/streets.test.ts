@@ -5,7 +5,8 @@ import { writePbf } from '../../src/osm/write-pbf';
 import { publishSample } from '../../src/sample/publish-sample';
 import { runCli } from '../cli/run-cli';
 import { backend, bytesOf, getJson, publisher } from '../http/loopback';
-import { placed, point, writeFeed } from '../support/feed';
+import { STREET, Town, saved } from '../streets/town';
+import { placed, writeFeed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
 import { contentsOf, publishFeeds } from './published';
 
@@ -16,15 +17,11 @@ const FAR = { ...FEED, stops: { A: placed(300_000), B: placed(301_000) } };
 
 /** An extract with one street, which runs north past the stops. */
 function extract(name = 'High Street', north = 0) {
-  const path = join(scratchFolder(), 'city.osm.pbf');
-  const tags = { highway: 'residential', name };
-  const pbf = writePbf([
-    { type: 'node', id: 1, ...point(north, 10) },
-    { type: 'node', id: 2, ...point(north + 1000, 10) },
-    { type: 'way', id: 1, refs: [1, 2], tags },
-  ]);
-  writeFileSync(path, pbf);
-  return path;
+  const town = new Town().way(`10,${north} 10,${north + 1000}`, {
+    ...STREET,
+    name,
+  });
+  return saved(writePbf(town.elements));
 }
 
 let out: string;
