@@ -101,6 +101,8 @@ test('a pin chooses, the panel drags, and Nearest starts from the top', async ({
   await drag(100, 90, rest - 10);
   await drag(195, (await panelTop(page)) + 10, 700);
   await expect.poll(() => panelTop(page)).toBeGreaterThan(550);
+  await expect(rows(page).first()).not.toBeInViewport({ ratio: 0.5 });
+  await expect(unfolded(page)).toBeInViewport({ ratio: 1 });
 
   await button(page, 'Nearest').click();
   await expect(unfolded(page)).toHaveAccessibleName(/^Central/);

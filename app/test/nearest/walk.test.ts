@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import * as streetQueries from '@offline-transit/timetable/streets';
+import { walkToStop } from '@offline-transit/timetable/streets';
 import { screen } from '@testing-library/react-native';
 import { writePbf } from '../../../server/src/osm/write-pbf';
 import { placed, point } from '../../../server/test/support/feed';
@@ -44,6 +44,8 @@ async function standAt({ lat, lon }, downloaded = true) {
   await advance();
 }
 
+const holdNextWalk = () =>
+  jest.mocked(walkToStop).mockReturnValueOnce(new Promise(() => {}));
 const summary = () => screen.getByTestId('walk-summary');
 const FIRST_CAUGHT = /12:05, in 5 minutes, then 12:20/;
 
@@ -65,11 +67,16 @@ test('so it is for a rider who is off the street map', async () => {
   expect(summary()).toHaveTextContent(/^Straight line/);
 });
 
+test('the walk stays while the next is found from a new fix', async () => {
+  await standAt(point(0));
+  holdNextWalk();
+  await moveTo({ latitude: 34, longitude: point(0, 20).lon });
+  expect(rows()[0]).toHaveTextContent(/^1A201 m.* m on foot/);
+});
+
 test('a station waits for no walk, and never shows another’s', async () => {
   await standAt(point(0));
-  jest
-    .mocked(streetQueries.walkToStop)
-    .mockReturnValueOnce(new Promise(() => {}));
+  holdNextWalk();
   await choose(1);
   screen.getByRole('button', { name: 'Walk to B' });
   screen.getByLabelText(/12:10, in 10 minutes, then/);

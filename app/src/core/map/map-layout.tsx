@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { WIDE_WINDOW, space, useCramped, useTextScale } from '@/core/theme';
+import { space, useCramped, useTextScale } from '@/core/theme';
 import { useStateFor } from '@/core/use-state-for';
-import { Ground } from '@/core/widgets';
+import { Ground, useWide } from '@/core/widgets';
 import { Covered } from './covered';
 import { Panel, PanelHead } from './panel';
 import { restTops, type Rest } from './rests';
@@ -45,14 +45,13 @@ export function MapLayout({
   listHeight,
   opening,
 }: MapLayoutProps): ReactNode {
-  const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const cramped = useCramped();
-  const [{ height }, onLayout] = useSize(window);
+  const [{ height }, onLayout] = useSize(useWindowDimensions());
   const [{ height: headerHeight }, onHeaderLayout] = useSize(NOTHING);
   const [{ height: headHeight }, onHeadLayout] = useSize(NOTHING);
   const [rest, setRest] = useStateFor<Rest>(opening, 'half');
-  const wide = window.width >= WIDE_WINDOW;
+  const wide = useWide();
   const stacked = !wide && mapShare > 0;
   const tops = restTops({
     height,

@@ -20,6 +20,7 @@ export {
   ScrollScreen,
   Section,
   useListFoot,
+  useWide,
 } from './layout';
 export {
   LineChip,

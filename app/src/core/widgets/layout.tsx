@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import {
+  ScrollView,
+  View,
+  useWindowDimensions,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, themedStyles } from '@/core/theme';
+import { WIDE_WINDOW, radius, space, themedStyles } from '@/core/theme';
 import { Text } from './text';
 
 const COLUMN_WIDTH = 720;
+
+/** Whether a map's panel is a column beside it. */
+export const useWide = (): boolean =>
+  useWindowDimensions().width >= WIDE_WINDOW;
 
 /** A screen's ground, clear of the status bar and the notch. */
 export function Ground({ style, ...props }: ViewProps): ReactNode {

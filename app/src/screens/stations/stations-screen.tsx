@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 import { links } from '@/core/links';
 import { MapLayout } from '@/core/map';
 import { useMode } from '@/core/mode';
-import { WIDE_WINDOW } from '@/core/theme';
 import { useStateFor } from '@/core/use-state-for';
+import { useWide } from '@/core/widgets';
 import {
   AccessBanner,
   NearestButtons,
@@ -23,7 +23,7 @@ export function StationsScreen(): ReactNode {
   const [text, setText] = useState('');
   const nearest = useNearest(mode, text !== '');
   const { opening, mapped } = nearest;
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const wide = useWide();
   // It only grows, so that the panel and the map keep still between choices.
   const [listHeight, setListHeight] = useStateFor(opening, USUAL_LIST_HEIGHT);
   const findNearest = (): void => {

@@ -5,7 +5,7 @@ import {
 } from '@offline-transit/timetable/queries';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isAllowed, locateRider } from '@/core/location';
 import { t } from '@/core/strings';
@@ -21,6 +21,7 @@ import {
 } from '@/core/widgets';
 import { FixNotes } from './fix-notes';
 import type { NearestRowProps } from './nearest-row';
+import { useChosenInView, type ChosenInView } from './use-chosen-in-view';
 import type { Nearest } from './use-nearest';
 
 /** Of five stations, one of them unfolded with two departures. */
@@ -38,7 +39,7 @@ export function NearestList({
   ...props
 }: StationsProps & { onHeight(height: number): void }): ReactNode {
   const { nearest } = props;
-  const list = useRef<ScrollView>(null);
+  const { list, onListLayout, onChosenAt } = useChosenInView();
   const release = (): void => nearest.hold(false);
   return (
     <ScrollView
@@ -46,13 +47,14 @@ export function NearestList({
       testID="nearest-list"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      onLayout={onListLayout}
       onContentSizeChange={(_, height) => onHeight(Math.ceil(height))}
       onTouchStart={() => nearest.hold(true)}
       onTouchEnd={release}
       onTouchCancel={release}
       onScrollEndDrag={release}
     >
-      <Stations {...props} onReveal={(y) => list.current?.scrollTo({ y })} />
+      <Stations {...props} onChosenAt={onChosenAt} />
     </ScrollView>
   );
 }
@@ -61,10 +63,9 @@ function Stations({
   mode,
   nearest: { access, fix, timedOut, none, query, chosen, walk, choose },
   Row,
-  onReveal,
-}: StationsProps & { onReveal(y: number): void }): ReactNode {
+  onChosenAt,
+}: StationsProps & Pick<ChosenInView, 'onChosenAt'>): ReactNode {
   const today = useToday();
-  const revealed = useRef<string>(undefined);
   const { data: found, error } = query;
   if (none) {
     const name = t(`common.mode.${mode}`).toLowerCase();
@@ -99,12 +100,6 @@ function Stations({
   }
   const { stations } = found;
   const feeds = stations.flatMap(({ stopCalls }) => feedsOf(stopCalls));
-  // Where the list scrolls, a station that unfolds comes into view, once.
-  const reveal = (y: number): void => {
-    if (revealed.current === chosen.station.id) return;
-    revealed.current = chosen.station.id;
-    onReveal(chosen === stations[0] ? 0 : y);
-  };
   return (
     <>
       <View style={styles.notes}>
@@ -117,7 +112,9 @@ function Stations({
           key={nearby.station.id}
           testID="nearest-row"
           onLayout={({ nativeEvent: { layout } }) =>
-            nearby === chosen && reveal(layout.y)
+            nearby === chosen &&
+            // The first keeps the notes above it in view.
+            onChosenAt(nearby.station.id, index && layout.y)
           }
         >
           <Row

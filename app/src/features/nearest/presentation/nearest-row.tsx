@@ -6,14 +6,14 @@ import { links } from '@/core/links';
 import { t } from '@/core/strings';
 import { radius, space, themedStyles } from '@/core/theme';
 import { useNow } from '@/core/time';
-import { Inline, NextDepartures } from '@/core/widgets';
+import { Inline, NextDepartures, useWide } from '@/core/widgets';
 import type { NearestStation } from '../domain/nearest-stations';
 import { RowHead } from './row-head';
 import { TravelButton } from './travel-button';
 import type { StopWalk } from './use-walk';
 import { WalkSummary } from './walk-summary';
 
-/** Enough for both directions of two lines. */
+/** Under a map: enough for both directions of two lines. */
 const MOST_GROUPS = 4;
 
 export interface NearestRowProps {
@@ -39,6 +39,7 @@ export function NearestRow({
   ...head
 }: NearestRowProps): ReactNode {
   const styles = useStyles();
+  const wide = useWide();
   const now = useNow();
   const { unfolded, nearby } = head;
   const { station, stop, stopCalls, walkMin, bearing } = nearby;
@@ -54,7 +55,7 @@ export function NearestRow({
             compact
             stopCalls={stopCalls}
             now={now}
-            most={MOST_GROUPS}
+            most={wide ? undefined : MOST_GROUPS}
             walkMin={walk?.walkMin ?? walkMin}
             onPress={open}
           />
@@ -87,6 +88,7 @@ const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: space.s },
   unfolded: {
     marginVertical: 2,
+    paddingTop: 2,
     paddingBottom: space.s,
     borderRadius: radius.button + space.xs,
     backgroundColor: colors.card,

@@ -13,13 +13,13 @@ import {
   useTextScale,
 } from '@/core/theme';
 import { durationText, spokenDuration } from '@/core/time';
-import { Chevron, LineChips, Note, Tap, Text } from '@/core/widgets';
+import { Chevron, LineChips, Note, Tap, Text, useWide } from '@/core/widgets';
 import { compassText, distanceText, lineName } from '@/core/wording';
 import type { NearestStation } from '../domain/nearest-stations';
 
 const BADGE = 24;
 /** One line of markers, counted in letters, and what each adds to its label. */
-const MARKERS = { room: 24, padding: 2 };
+const MARKERS = { room: 18, padding: 2 };
 
 /** How many of the lines' markers fit in a row. */
 function fitting(lines: readonly Line[]): number {
@@ -45,6 +45,7 @@ export function RowHead({
 }): ReactNode {
   const { timeScale } = useColors();
   const textScale = useTextScale();
+  const wide = useWide();
   const step = timeStep('walk', walkMin);
   const { lines } = stopCalls;
   const size = BADGE * textScale;
@@ -62,7 +63,7 @@ export function RowHead({
         ...(unfolded ? [] : lines.map(lineName)),
       )}
       onPress={onPress}
-      style={styles.head}
+      style={[styles.head, (wide || large) && styles.airy]}
     >
       <View
         style={[
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingVertical: 3,
   },
+  airy: { paddingVertical: 10 },
   badge: { borderRadius: 99, alignItems: 'center', justifyContent: 'center' },
   fill: { flex: 1 },
   beside: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },

@@ -29,9 +29,9 @@ export function useWalk(
       const { from, mode } = found;
       const walk = await walkToStop(timetable, streets, from, stop, mode);
       const walkMin = walk.straight ? undefined : walkMinutes(walk.distanceM);
-      return { ...walk, walkMin, stop };
+      return { ...walk, walkMin, stopId: stop.id };
     },
   );
   // The last answer stays while the next is found, and may be another stop's.
-  return data && data.stop === stop ? data : undefined;
+  return data && data.stopId === stop?.id ? data : undefined;
 }
