@@ -65,8 +65,19 @@ test('counts the destinations that a row leaves out', async () => {
   expect(rows()[0]).toHaveTextContent(/\+2 destinations/);
 });
 
+test('at night, closed lines leave room for the other stations', async () => {
+  await standAtA('13:00', {
+    trips: [...'1234'].map((route_id) => ({
+      calls: 'A 08:00 > B 08:10',
+      route_id,
+    })),
+  });
+  expect(screen.getAllByTestId('next-group')).toHaveLength(2);
+  expect(rows()[0]).toHaveTextContent(/\+2 destinations/);
+});
+
 test('says when service resumes', async () => {
   await standAtA('13:00');
   screen.getByLabelText('Line R to C, Last left at 12:04. First 08:00 (Thu)');
-  expect(rows()[0]).toHaveTextContent(/Last left at 12:04First 08:00/);
+  expect(rows()[0]).toHaveTextContent(/Last left 12:04First 08:00/);
 });

@@ -11,9 +11,15 @@ import { Text } from './text';
 
 const COLUMN_WIDTH = 720;
 
+/** A phone held sideways, which has no height for a panel over a map. */
+const SIDEWAYS = { leastWidth: 700, mostHeight: 480 };
+
 /** Whether a map's panel is a column beside it. */
-export const useWide = (): boolean =>
-  useWindowDimensions().width >= WIDE_WINDOW;
+export function useWide(): boolean {
+  const { width, height } = useWindowDimensions();
+  const sideways = height <= SIDEWAYS.mostHeight;
+  return width >= (sideways ? SIDEWAYS.leastWidth : WIDE_WINDOW);
+}
 
 /** A screen's ground, clear of the status bar and the notch. */
 export function Ground({ style, ...props }: ViewProps): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { t } from '@/core/strings';
-import { space, useTextScale } from '@/core/theme';
+import { LIFTED, space, useTextScale } from '@/core/theme';
 import { ModeSwitch, SearchCard } from '@/core/widgets';
 import { SettingsButton, TabHeader } from '../parts/tab-header';
 
@@ -19,7 +19,7 @@ export function SearchHeader({
   overMap: boolean;
 }): ReactNode {
   const oneRow = useWindowDimensions().width / useTextScale() >= ONE_ROW_WIDTH;
-  const lifted = overMap && styles.lifted;
+  const lifted = overMap && LIFTED;
   return (
     <>
       {!oneRow && <TabHeader />}
@@ -44,5 +44,4 @@ export function SearchHeader({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   search: { flex: 1 },
-  lifted: { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.14)' },
 });

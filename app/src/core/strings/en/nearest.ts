@@ -7,6 +7,7 @@ export const nearest = {
   straight: 'Straight line',
   lies: 'to the {{compass}}',
   tooSoon: 'Leaves before you arrive',
+  lastLeft: 'Last left {{time}}',
   then: 'then {{time}}',
   more_one: '+{{count}} destination',
   more_other: '+{{count}} destinations',

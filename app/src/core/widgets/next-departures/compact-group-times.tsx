@@ -30,7 +30,7 @@ export function CompactGroupTimes({
 }: GroupTimesProps): ReactNode {
   const format = useTimeFormatter();
   const textScale = useTextScale();
-  const { times, lastLeft, every, sentence } = groupWords(
+  const { times, lastLeft, lastLeftBriefly, every, sentence } = groupWords(
     format,
     schedule,
     shortlisted(next, schedule.from),
@@ -54,7 +54,7 @@ export function CompactGroupTimes({
       <Inline gap={space.xs * textScale} style={styles.times}>
         {!!lastLeft && (
           <Text variant="caption" tabular>
-            {lastLeft}
+            {lastLeftBriefly ?? lastLeft}
           </Text>
         )}
         {!!every && <Text variant="caption">{every}</Text>}

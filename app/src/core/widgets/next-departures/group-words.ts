@@ -31,6 +31,8 @@ interface GroupWords {
   times: TimeWords[];
   /** "Last left at 00:18". */
   lastLeft?: string;
+  /** The same, without its day. */
+  lastLeftBriefly?: string;
   /** Those of each time, which they name, and then `every`. */
   remarks: Remark[];
   /** "about every 10 min". */
@@ -54,6 +56,11 @@ function closedWords(
   return {
     times: first,
     lastLeft: last?.text,
+    lastLeftBriefly:
+      ends.last &&
+      t('nearest.lastLeft', {
+        time: about(ends.last.approximate, format.time(ends.last.at)),
+      }),
     remarks: [],
     sentence: spoken(
       spokenGroup(group),

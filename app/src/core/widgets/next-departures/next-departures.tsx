@@ -47,8 +47,10 @@ export function NextDepartures({
     () => stopSchedule(stopCalls, now),
     [stopCalls, now],
   );
-  const { shown, more } = soonestGroups(schedule, { most, walkMin });
-  const anyTooSoon = shown.some(({ times }) => times[0]?.tooSoon);
+  const { shown, more } = soonestGroups(schedule, { most, walkMin, compact });
+  const anyTooSoon = shown.some(
+    ({ times, closed }) => !closed && times[0]?.tooSoon,
+  );
   const Group = compact ? CompactGroupTimes : GroupTimes;
   return (
     <View style={styles.list}>

@@ -69,11 +69,14 @@ function nextOfDirection(
 /**
  * The `most` groups that leave soonest, in their fixed order. Within the hour,
  * each line and direction gets a place before any gets a second.
+ *
+ * @param options.compact Counts a closed line as two, since its words may wrap.
  */
 export function soonestGroups(
   { groups, from, coverage }: StopSchedule,
-  { most, walkMin }: { most: number; walkMin?: number },
+  options: { most: number; walkMin?: number; compact?: boolean },
 ): { shown: NextOfGroup[]; more: number } {
+  const { most, walkMin, compact } = options;
   // `from` is the start of this minute, so the walk ends a little after this.
   const arrival = from + (walkMin ?? -Infinity) * MINUTE;
   const horizon = from + COUNTDOWN_MINUTES * MINUTE;
@@ -89,9 +92,13 @@ export function soonestGroups(
       return { next, distant: at >= horizon, second: place > 0, at };
     }),
   );
-  const shown = sortBy(ranked, ['distant', 'second', 'at'])
-    .slice(0, most)
-    .map(({ next }) => next);
+  const shown: NextOfGroup[] = [];
+  let places = most;
+  for (const { next } of sortBy(ranked, ['distant', 'second', 'at'])) {
+    if (places <= 0) break;
+    shown.push(next);
+    places -= compact && next.closed ? 2 : 1;
+  }
   const placeOf = ({ group }: NextOfGroup): number =>
     groups.findIndex((each) => each.group === group);
   return {

@@ -1,9 +1,11 @@
+import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isRefused } from '@/core/location';
 import { t } from '@/core/strings';
-import { Button } from '@/core/widgets';
+import { LARGE_TEXT_SCALE, useTextScale } from '@/core/theme';
+import { Button, IconButton } from '@/core/widgets';
 import type { Nearest } from './use-nearest';
 
 /** Nearest, which shrinks to a title once it shows, and the way back. */
@@ -14,6 +16,8 @@ export function NearestButtons({
   nearest: Nearest;
   onFind(): void;
 }): ReactNode {
+  const large = useTextScale() > LARGE_TEXT_SCALE;
+  const back = { label: t('nearest.allStations'), onPress: close };
   return (
     <>
       <Button
@@ -25,14 +29,8 @@ export function NearestButtons({
         onPress={onFind}
         style={!mapped && styles.wide}
       />
-      {shown && (
-        <Button
-          small
-          kind="link"
-          label={t('nearest.allStations')}
-          onPress={close}
-        />
-      )}
+      {shown && !large && <Button small kind="link" {...back} />}
+      {shown && large && <IconButton icon={List} ground="card" {...back} />}
     </>
   );
 }

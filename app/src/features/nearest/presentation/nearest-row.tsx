@@ -1,7 +1,7 @@
 import type { Mode } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { links } from '@/core/links';
 import { t } from '@/core/strings';
 import { radius, space, themedStyles } from '@/core/theme';
@@ -15,6 +15,8 @@ import { WalkSummary } from './walk-summary';
 
 /** Under a map: enough for both directions of two lines. */
 const MOST_GROUPS = 4;
+/** From this height a column beside the map has room to spare. */
+const ROOMY_HEIGHT = 700;
 
 export interface NearestRowProps {
   rank: number;
@@ -39,7 +41,8 @@ export function NearestRow({
   ...head
 }: NearestRowProps): ReactNode {
   const styles = useStyles();
-  const wide = useWide();
+  const { height } = useWindowDimensions();
+  const roomy = useWide() && height >= ROOMY_HEIGHT;
   const now = useNow();
   const { unfolded, nearby } = head;
   const { station, stop, stopCalls, walkMin, bearing } = nearby;
@@ -48,14 +51,14 @@ export function NearestRow({
   return (
     <View style={[styles.row, unfolded && styles.unfolded]}>
       {divided && !unfolded && <View style={styles.divider} />}
-      <RowHead {...head} onPress={unfolded ? open : onChoose} />
+      <RowHead {...head} roomy={roomy} onPress={unfolded ? open : onChoose} />
       {unfolded && (
         <>
           <NextDepartures
             compact
             stopCalls={stopCalls}
             now={now}
-            most={wide ? undefined : MOST_GROUPS}
+            most={roomy ? undefined : MOST_GROUPS}
             walkMin={walk?.walkMin ?? walkMin}
             onPress={open}
           />

@@ -13,7 +13,7 @@ import {
   useTextScale,
 } from '@/core/theme';
 import { durationText, spokenDuration } from '@/core/time';
-import { Chevron, LineChips, Note, Tap, Text, useWide } from '@/core/widgets';
+import { Chevron, LineChips, Note, Tap, Text } from '@/core/widgets';
 import { compassText, distanceText, lineName } from '@/core/wording';
 import type { NearestStation } from '../domain/nearest-stations';
 
@@ -34,23 +34,32 @@ export function RowHead({
   rank,
   nearby: { station, stopCalls, distanceM, walkMin, bearing },
   unfolded,
+  roomy,
   warning,
   onPress,
 }: {
   rank: number;
   nearby: NearestStation;
   unfolded: boolean;
+  roomy: boolean;
   warning?: string;
   onPress(): void;
 }): ReactNode {
   const { timeScale } = useColors();
   const textScale = useTextScale();
-  const wide = useWide();
   const step = timeStep('walk', walkMin);
   const { lines } = stopCalls;
   const size = BADGE * textScale;
   // Large text is never cut, and has the distance under the name.
   const large = textScale > LARGE_TEXT_SCALE;
+  const note = !!warning && (
+    <Note
+      icon={TriangleAlert}
+      tone="warning"
+      text={warning}
+      numberOfLines={large ? undefined : unfolded ? 2 : 1}
+    />
+  );
   return (
     <Tap
       aria-expanded={unfolded}
@@ -63,7 +72,11 @@ export function RowHead({
         ...(unfolded ? [] : lines.map(lineName)),
       )}
       onPress={onPress}
-      style={[styles.head, (wide || large) && styles.airy]}
+      style={[
+        styles.head,
+        (roomy || large) && styles.airy,
+        large && styles.tall,
+      ]}
     >
       <View
         style={[
@@ -87,14 +100,7 @@ export function RowHead({
             </Text>
             {!unfolded && <LineChips lines={lines} most={fitting(lines)} />}
           </View>
-          {!!warning && (
-            <Note
-              icon={TriangleAlert}
-              tone="warning"
-              text={warning}
-              numberOfLines={large ? undefined : unfolded ? 2 : 1}
-            />
-          )}
+          {!large && note}
         </View>
         <View style={large ? styles.wrapping : styles.distance}>
           <Text variant="label" tabular>
@@ -104,6 +110,7 @@ export function RowHead({
             {t('nearest.walkTime', { duration: durationText(walkMin) })}
           </Text>
         </View>
+        {large && note}
       </View>
       {unfolded && <Chevron />}
     </Tap>
@@ -119,6 +126,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
   },
   airy: { paddingVertical: 10 },
+  tall: { alignItems: 'flex-start' },
   badge: { borderRadius: 99, alignItems: 'center', justifyContent: 'center' },
   fill: { flex: 1 },
   beside: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
