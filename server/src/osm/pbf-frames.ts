@@ -67,7 +67,10 @@ export function requiredFeatures(block: Buffer): string[] {
   const pbf = new Pbf(block);
   const features: string[] = [];
   pbf.readFields((field) => {
-    if (field === 4) features.push(pbf.readString());
+    if (field !== 4 && field !== 5) return;
+    const feature = pbf.readString();
+    // It is listed as optional, but such a file leaves most nodes out.
+    if (field === 4 || feature === 'LocationsOnWays') features.push(feature);
   });
   return features;
 }

@@ -13,8 +13,9 @@ const FLOODED_POINTS = 3;
 /** A lake or a park, with its holes. Where its edge has gaps, they are closed. */
 export function areaOf({ kind, outer, inner }: Outline, nodes: Nodes): Area {
   const ringsOf = (runs: Run[]): { rings: Ring[]; mended: boolean } => {
-    const joining = { reversible: true, maxGap: Infinity };
-    const { chains, mended } = joinAcrossGaps(runs, nodes, joining);
+    const { chains, mended } = joinAcrossGaps(runs, nodes, {
+      reversible: true,
+    });
     const rings = chains.filter(isClosed).map((chain) => chain.map(nodes.at));
     return { rings, mended };
   };

@@ -16,19 +16,20 @@ import {
   unitsOf,
   type Extent,
 } from '@offline-transit/timetable/streets';
+import { clamp } from 'es-toolkit';
 import RBush from 'rbush';
 
-/** Around the stops, the map takes in this share of their span, or more. */
-const MARGIN_SHARE = 0.25;
+/** Around the stops, the map takes in their span again, within these. */
 const LEAST_MARGIN_M = 5000;
+const MOST_MARGIN_M = 50_000;
 
 /** Past the last street of a small extract, so that its sea has room. */
-const SHORE_MARGIN_M = 1500;
+const SHORE_MARGIN_M = 3000;
 
 const SMALL_WAY_REACH_M = 1500;
 
 /** How far from a stop each of the finer levels has tiles. */
-const LEVEL_REACH_M = [5000, 20_000];
+const LEVEL_REACH_M = [5000, 15_000, 30_000];
 
 const MAX_LATITUDE = 85;
 
@@ -57,11 +58,13 @@ export function boundsAround(points: Iterable<Point>): Bounds | undefined {
   return bounds;
 }
 
-function widened(bounds: Bounds, metres: number, share = 0): Bounds {
+/** By its own span, but by no less and no more than these. */
+function widened(bounds: Bounds, leastM: number, mostM = leastM): Bounds {
   const { south, west, north, east } = bounds;
   const narrowing = Math.cos(((south + north) / 2) * RADIANS);
   const span = Math.max(north - south, (east - west) * narrowing);
-  const lat = Math.max(metres / METRES_PER_DEGREE, span * share);
+  const lat =
+    clamp(span * METRES_PER_DEGREE, leastM, mostM) / METRES_PER_DEGREE;
   const lon = Math.min(lat / narrowing, (360 - (east - west)) / 2);
   return {
     south: Math.max(south - lat, -MAX_LATITUDE),
@@ -73,7 +76,7 @@ function widened(bounds: Bounds, metres: number, share = 0): Bounds {
 
 /** What to read of an extract, for at least one stop. */
 export const networkBounds = (stops: readonly Point[]): Bounds =>
-  widened(boundsAround(stops)!, LEAST_MARGIN_M, MARGIN_SHARE);
+  widened(boundsAround(stops)!, LEAST_MARGIN_M, MOST_MARGIN_M);
 
 /** The part of `network` in which the extract has streets, if any. */
 export function mapBounds(

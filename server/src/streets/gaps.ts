@@ -1,19 +1,27 @@
 import { apart } from '@offline-transit/timetable/drawing';
+import { zip } from 'es-toolkit';
 import type { Nodes } from './nodes';
 import { isClosed, joinRuns, type Run } from './runs';
 
 /** An outline in more pieces than this is past mending. */
 const MAX_PIECES = 300;
 
+/** In units. Ends that are further apart stay loose. */
+interface Mending {
+  reversible: boolean;
+  maxGap?: number;
+  /** The same, where joining them would close a ring. */
+  maxLastGap?: number;
+}
+
 /**
  * Joins an outline's runs, and then the loose ends that an extract leaves,
  * the nearest first.
- * @param maxGap In units. Ends that are further apart stay loose.
  */
 export function joinAcrossGaps(
   runs: readonly Run[],
   nodes: Nodes,
-  { reversible, maxGap }: { reversible: boolean; maxGap: number },
+  { reversible, maxGap = Infinity, maxLastGap = Infinity }: Mending,
 ): { chains: Run[]; mended: boolean } {
   const chains = joinRuns(runs, { reversible });
   const open = chains.filter((chain) => !isClosed(chain));
@@ -32,9 +40,13 @@ export function joinAcrossGaps(
     )
     .filter(({ run, units }) => !isClosed(run) && units <= maxGap)
     .sort((a, b) => a.units - b.units);
-  const loose = new Set(all);
-  const bridges = gaps.flatMap(({ run }) => {
-    if (!run.every((node) => loose.has(node))) return [];
+  // For each loose end, the one at the other end of its chain.
+  const loose = new Map(zip(all, [...ends, ...starts]));
+  const bridges = gaps.flatMap(({ run, units }) => {
+    const [one, other] = run.map((node) => loose.get(node));
+    if (one === undefined || other === undefined) return [];
+    if (one === run[1] && units > maxLastGap) return [];
+    loose.set(one, other).set(other, one);
     for (const node of run) loose.delete(node);
     return [run];
   });

@@ -6,13 +6,17 @@ import {
 import { UNIT_M, isOnGrid } from '@offline-transit/timetable/streets';
 import { maxBy, minBy } from 'es-toolkit';
 import { clipPolyline } from 'lineclip';
+import { floods } from './areas';
 import { joinAcrossGaps } from './gaps';
 import type { Nodes } from './nodes';
 import { pairOf, pixelOf, signedArea, type Area, type Ring } from './rings';
 import { isClosed, type Run } from './runs';
 
-/** A longer break in a coast is where it leaves the extract. */
-const MAX_GAP_M = 300;
+/** A break in a coast is a missing piece, or else where it leaves the extract. */
+const LONGEST_GAPS_M = [300, 1000, 3000];
+
+/** A coast whose ends are further apart is no island, and no lagoon. */
+const LONGEST_LAST_GAP_M = 100;
 
 /**
  * Carries a coast that the extract cuts off on past the map's edge, away from
@@ -64,12 +68,10 @@ function closedAlongEdge(coasts: Pixel[][], map: Size): Ring[] {
   return rings;
 }
 
-/** The sea within the map. It lies on the right of every coastline. */
-export function seaOf(coastlines: Run[], nodes: Nodes, map: Size): Area {
-  const joining = { reversible: false, maxGap: MAX_GAP_M / UNIT_M };
+function seaRightOf(chains: Run[], nodes: Nodes, map: Size): Area {
   const islands: Ring[] = [];
   const crossing: Pixel[][] = [];
-  for (const chain of joinAcrossGaps(coastlines, nodes, joining).chains) {
+  for (const chain of chains) {
     const coast = chain.map(nodes.at);
     const outside = coast.findIndex((point) => !isOnGrid(map, point));
     if (isClosed(chain) && outside < 0) {
@@ -100,4 +102,29 @@ export function seaOf(coastlines: Run[], nodes: Nodes, map: Size): Area {
   const openSea = crossing.length === 0 && largest < 0;
   const shores = openSea ? [cornersOf(map)] : closedAlongEdge(crossing, map);
   return { kind: 'water', rings: [...shores, ...islands], guessed: true };
+}
+
+/**
+ * The sea within the map, which lies on the right of every coastline. It joins
+ * ever longer breaks in the coast, for as long as the streets would be flooded.
+ */
+export function seaOf(
+  coastlines: Run[],
+  nodes: Nodes,
+  map: Size,
+  streetPoints: readonly Pixel[],
+): Area {
+  const seas = LONGEST_GAPS_M.map((metres) => {
+    const joining = {
+      reversible: false,
+      maxGap: metres / UNIT_M,
+      maxLastGap: LONGEST_LAST_GAP_M / UNIT_M,
+    };
+    return seaRightOf(
+      joinAcrossGaps(coastlines, nodes, joining).chains,
+      nodes,
+      map,
+    );
+  });
+  return seas.find((sea) => !floods(sea, streetPoints)) ?? seas[0]!;
 }

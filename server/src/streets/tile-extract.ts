@@ -84,7 +84,7 @@ export function tileExtract(
     .map((way) => nodes.at(way.nodes[0]!));
   const [flooding, areas] = partition(
     [
-      seaOf(extract.coasts, nodes, grid),
+      seaOf(extract.coasts, nodes, grid, sample),
       ...extract.outlines.map((outline) => areaOf(outline, nodes)),
     ],
     (area) => floods(area, sample),

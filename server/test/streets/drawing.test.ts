@@ -76,8 +76,15 @@ describe('the sea', () => {
     );
   });
 
-  test('surrounds a town on an island', async () => {
-    const shore = '-900,-900 900,-900 900,900 -900,900 -900,-900';
+  test('does not close a bay whose mouth is where the extract ends', async () => {
+    const bay = '-100,-400 -300,-200 300,-200 100,-400';
+    expect(
+      await ground(village().way(bay, COAST), '0,-300 0,-1500 0,100'),
+    ).toBe('water water land');
+  });
+
+  test('surrounds a town on an island, whose shore may have a small break', async () => {
+    const shore = '-900,-900 900,-900 900,900 -900,900 -900,-850';
     expect(await ground(village().way(shore, COAST), '0,0 1400,0 0,1200')).toBe(
       'land water water',
     );
