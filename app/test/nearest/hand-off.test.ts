@@ -39,7 +39,12 @@ const stops = {
   north: { ...at(40.7905), location_type: 2, parent_station: 'hall' },
   arrivals: { ...at(40.7908), parent_station: 'hall' },
   bay1: { ...at(40.7902), parent_station: 'hall', platform_code: '1' },
-  bay2: { ...at(40.7896), parent_station: 'hall', platform_code: '2' },
+  bay2: {
+    ...at(40.7896),
+    stop_name: 'Hall East',
+    parent_station: 'hall',
+    platform_code: '2',
+  },
   B: { ...at(40.7), stop_name: 'End' },
 };
 const metro = {
@@ -73,6 +78,13 @@ test('a row opens the platform’s map app with the travel mode', async () => {
 test('a picked bus bay gets the bay, not the rail entrance', async () => {
   await renderApp('/station/hall?mode=bus', { metro });
   fireEvent.press(await screen.findByRole('radio', { name: /Platform 2/ }));
+  await press('Walking directions');
+  expect(opened()).toEqual([link('40.7896,-124.1', 'w')]);
+});
+
+test('a link to one bay names it, and leads to it', async () => {
+  await renderApp('/station/bay2?mode=bus', { metro });
+  await screen.findByText('Bus · Hall East');
   await press('Walking directions');
   expect(opened()).toEqual([link('40.7896,-124.1', 'w')]);
 });

@@ -34,7 +34,7 @@ export function StopScreen({
 }
 
 export function StationTitle({
-  stopCalls: { station },
+  stopCalls: { station, stops },
   mode,
   line,
   note,
@@ -43,10 +43,13 @@ export function StationTitle({
   line?: Line;
   note?: string | false;
 }): ReactNode {
+  // A link can open one ramp or bay of a station.
+  const [{ name } = station] = stops;
+  const part = stops.length === 1 && name !== station.name && name;
   return (
     <TitleCard
       title={station.name}
-      subtitle={dotted(t(`common.mode.${mode}`), codeText(station), note)}
+      subtitle={dotted(t(`common.mode.${mode}`), part, codeText(station), note)}
       action={
         <FavoriteStar target={{ kind: 'station', station, mode, line }} />
       }
