@@ -35,6 +35,7 @@ export * from './network/station';
 export { findStation, findStops } from './stations/find-stops';
 export * from './stations/nearest';
 export * from './stations/rematch';
+export { lineEnds } from './tables/line-ends';
 export { lanesWithin, strokesWithin, type Stroke } from './tables/shapes';
 export type { Sql, SqlValue } from './tables/sql';
 export { MAX_SEARCH_LENGTH, stationsMatching } from './tables/station-search';

@@ -10,6 +10,7 @@ import {
 } from '@offline-transit/timetable/drawing';
 import { RADIANS, type Point } from '@offline-transit/timetable/geo';
 import simplify from 'simplify-js';
+import { between } from '../lanes/vectors';
 
 const TOLERANCE_M = 5;
 
@@ -19,6 +20,9 @@ const BESIDE_M = 60;
 /** A shape is a trip's own if most of the trip's stops lie this near. */
 const NEAR_M = 250;
 const NEAR_SHARE = 0.75;
+
+/** A shape that runs on this far past its last stop is going to a depot. */
+const OVERRUN_M = 150;
 
 /** A path laid flat, in metres east and south of its first point. */
 export class FlatShape {
@@ -51,6 +55,24 @@ export class FlatShape {
     return backwards * 2 + NEAR_M < forwards
       ? new FlatShape(this.view, this.path.toReversed())
       : this;
+  }
+
+  /** From the first stop to the last; undefined unless it runs on far past them. */
+  servedPart(stops: Point[]): Point[] | undefined {
+    const { path, view } = this;
+    if (path.length < 2) return undefined;
+    const matches = matchStops(path, stops.map(projector(view)));
+    const [first, last] = [matches[0]!, matches.at(-1)!];
+    const [start, end] = [first, last].map(({ segment, share }) =>
+      between(path[segment]!, path[segment + 1]!, share),
+    );
+    const overrun = Math.max(
+      apart(start!, path[0]!),
+      apart(end!, path.at(-1)!),
+    );
+    if (overrun < OVERRUN_M) return undefined;
+    const inner = path.slice(first.segment + 1, last.segment + 1);
+    return new FlatShape(view, [start!, ...inner, end!]).points();
   }
 
   /** Degrees from north at each stop; undefined where it is off the shape. */

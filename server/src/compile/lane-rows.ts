@@ -22,6 +22,7 @@ const LEVELS = [
   { reach: 120, widest: 360, lanes: { rail: 5, bus: 3 } },
   { reach: 700, widest: 2400, lanes: { rail: 3, bus: 1 } },
 ];
+const DETAIL = 0.15;
 /** A phone draws each step of a curve, and there are thousands of them. */
 const SHARPEST_TURN = Math.PI / 4;
 
@@ -45,6 +46,7 @@ export function laneRows(strokes: LinePath[], lines: LineRecord[]): LaneRow[] {
         mostLanes: lanes[mode],
         reach,
         widest,
+        detail: DETAIL * reach,
         radius: 0,
         sharpestTurn: SHARPEST_TURN,
       }).map(({ color, path, shifts }) => ({

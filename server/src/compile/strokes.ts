@@ -3,8 +3,9 @@ import {
   onlyPlaced,
   type Point,
 } from '@offline-transit/timetable/geo';
-import { groupBy, memoize, sortBy, uniq, windowed } from 'es-toolkit';
+import { groupBy, memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
+import { FlatShape } from './flat-shape';
 import type { Pattern } from './patterns';
 import { middleOf } from './stop-clusters';
 
@@ -12,6 +13,8 @@ import { middleOf } from './stop-clusters';
 const LONGEST_DETOUR = 1.2;
 /** A shape that never gets this far from a stop only joins the stops. */
 const AT_A_STOP_M = 10;
+/** Nor is a shape worth drawing whose steps are on average longer than this. */
+const LONGEST_STEP_M = 1500;
 
 /** A station, where one mode's vehicles call at it. */
 interface Place extends Point {
@@ -37,13 +40,9 @@ export function strokesOf(
   const passed = memoize(passedBetween, { getCacheKey: keyOf });
   const drawings = patterns.map((pattern) => {
     const [points, stops] = [shapeOf(pattern), stopsOf(pattern)];
-    const shaped =
-      stops.length > 0 &&
-      points.some((at) =>
-        stops.every((s) => metresBetween(at, s) > AT_A_STOP_M),
-      );
+    const shaped = followsTheGround(points, stops);
     const hops = windowed(placesOf(pattern), 2) as Hop[];
-    return { line: pattern.line, points, shaped, hops };
+    return { line: pattern.line, points, stops, shaped, hops };
   });
   const best = sortBy(drawings, [(d) => !d.shaped, (d) => -d.hops.length]);
 
@@ -52,8 +51,14 @@ export function strokesOf(
     const isNew = (hop: Hop): boolean =>
       hop[0] !== hop[1] &&
       drawn.size < drawn.add(keyOf(hop.toSorted(byRow))).size;
-    return own.flatMap(({ line, points, shaped, hops }) => {
-      if (shaped) return hops.filter(isNew).length > 0 ? { line, points } : [];
+    return own.flatMap(({ line, points, stops, shaped, hops }) => {
+      if (shaped) {
+        if (hops.filter(isNew).length === 0) return [];
+        return {
+          line,
+          points: FlatShape.through(points).servedPart(stops) ?? points,
+        };
+      }
       const paths: Place[][] = [];
       for (const [from, to] of hops.flatMap(passed).filter(isNew)) {
         if (paths.at(-1)?.at(-1) === from) paths.at(-1)!.push(to);
@@ -71,6 +76,14 @@ const byRow = (a: Place, b: Place): number => a.row - b.row;
 
 const stopsOf = ({ calls }: Pattern): GtfsStop[] =>
   onlyPlaced(calls.map(({ stop }) => stop));
+
+function followsTheGround(shape: Point[], stops: Point[]): boolean {
+  const steps = windowed(shape, 2);
+  const metres = sumBy(steps, ([from, to]) => metresBetween(from!, to!));
+  const isOffStops = (at: Point): boolean =>
+    stops.every((stop) => metresBetween(at, stop) > AT_A_STOP_M);
+  return metres < LONGEST_STEP_M * steps.length && shape.some(isOffStops);
+}
 
 function placesFinder(
   patterns: Pattern[],

@@ -10,8 +10,8 @@ import { TrackGraph } from './track-graph';
 
 /** A continent's coaches get a wider reach, which bounds time and memory. */
 const MOST_SAMPLES = 1e6;
-/** In reaches: the least detail kept, and how far from a junction lanes bend. */
-const [DETAIL, JUNCTION] = [0.15, 1.5];
+/** In reaches: how far from a junction lanes bend. */
+const JUNCTION = 1.5;
 /** Likewise: a lane may leave its neighbour by this much to save a point. */
 const STRAIGHT = 0.01;
 
@@ -31,6 +31,8 @@ export interface Bundling {
   mostLanes: number;
   /** Paths that run closer than this share a track. */
   reach: number;
+  /** A track may stray this far from its path, to run straighter. */
+  detail: number;
   /** The widest that a lane will be drawn. */
   widest: number;
   /** From how far before it a corner is rounded; 0 leaves corners as they are. */
@@ -52,7 +54,7 @@ export function lanesOf(tracks: readonly Track[], style: Bundling): Lane[] {
   const reach = Math.max(style.reach, total / MOST_SAMPLES);
   const graph = new TrackGraph(reach);
   const passes = passesOf(
-    laid.map(({ path }) => graph.lay(simplify(path, DETAIL * reach, true))),
+    laid.map(({ path }) => graph.lay(simplify(path, style.detail / 2, true))),
   );
   const runsOf = groupBy(
     laid.map(({ color }, index) => ({ color, runs: passes[index]! })),
@@ -81,9 +83,9 @@ export function lanesOf(tracks: readonly Track[], style: Bundling): Lane[] {
 
 /** A pass's middle line, short of its junctions. All its lanes follow it. */
 function middles(style: Bundling): (pass: Pass) => Pixel[] {
-  const { reach, radius, sharpestTurn } = style;
+  const { reach, detail, radius, sharpestTurn } = style;
   const forwards = memoize(({ knots }: Stretch) => {
-    const whole = simplify(knots, DETAIL * reach, true);
+    const whole = simplify(knots, detail, true);
     const cut = Math.min(JUNCTION * reach, lengthOf(whole) * 0.4);
     const inner = shortened(shortened(whole, cut).reverse(), cut).reverse();
     return rounded(inner, radius, sharpestTurn);

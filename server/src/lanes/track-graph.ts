@@ -1,12 +1,12 @@
-import type { Pixel } from '@offline-transit/timetable/drawing';
+import { apart, type Pixel } from '@offline-transit/timetable/drawing';
 import { legsOf, samplesOf, type Sample } from './legs';
 import { dot } from './vectors';
 
 /** A path joins a track within its reach, and stays on it up to this many. */
 const STAY = 1.6;
 const PARALLEL = Math.cos((35 * Math.PI) / 180);
-/** With fewer samples beside a track, a path only crosses it. */
-const FEWEST_SHARED = 4;
+/** In reaches: a path that is beside a track for less only crosses it. */
+const LEAST_SHARED = 4;
 /** A path that strays for no more links than this keeps to the track. */
 const MOST_LINKS = 8;
 
@@ -61,7 +61,8 @@ export class TrackGraph {
       if (knot || close.length === 0) continue;
       const [first, end] = [close[0]!, close.at(-1)!];
       const atAnEnd = first === 0 || end === leg.length - 1;
-      if (atAnEnd || close.length >= FEWEST_SHARED) {
+      const shared = apart(leg[first]!, leg[end]!) / this.reach;
+      if (atAnEnd || shared >= LEAST_SHARED) {
         for (let each = first; each <= end; each++) matches[each] = found[each];
       }
       close = [];

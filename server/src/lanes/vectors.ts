@@ -1,4 +1,5 @@
 import type { Pixel } from '@offline-transit/timetable/drawing';
+import { meanBy } from 'es-toolkit';
 
 export const plus = (a: Pixel, b: Pixel, times = 1): Pixel => ({
   x: a.x + b.x * times,
@@ -23,3 +24,8 @@ export function headingOf(from: Pixel, to: Pixel): Pixel {
 /** Radians from one heading to the next, clockwise in a picture. */
 export const turnOf = (a: Pixel, b: Pixel): number =>
   Math.atan2(a.x * b.y - a.y * b.x, dot(a, b));
+
+export const middleOf = (spots: readonly Pixel[]): Pixel => ({
+  x: meanBy(spots, ({ x }) => x),
+  y: meanBy(spots, ({ y }) => y),
+});

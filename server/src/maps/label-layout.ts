@@ -1,76 +1,129 @@
+import { once, sortBy, sumBy, uniq } from 'es-toolkit';
+import RBush, { type BBox } from 'rbush';
+import type { Caption } from './captions';
+import type { Marker } from './markers';
+import type { Judged } from './name-judge';
 import {
-  Obstacles,
-  boxAround,
-  labelBoxes,
-  type Box,
-  type LabelRequest,
-  type Pixel,
-  type PlacedLabel,
-} from '@offline-transit/timetable/drawing';
+  CHEAPEST_LEADER,
+  placesApart,
+  placesBeside,
+  type Place,
+} from './name-places';
+import type { Style } from './styles';
 
-/** Raised or lowered by these ems, a label may clear a level line. */
-const SHIFTS = [0, -0.2, 0.2, -0.85, 0.85];
+/** A name that has a place at no more than this asks no other to move. */
+const GOOD_ENOUGH = 2;
+/** How many names may move for one, and at how many of its places it asks. */
+const [MOST_MOVED, MOST_ASKED] = [2, 24];
 
-export interface Label<T> extends PlacedLabel<T> {
-  /** It found no room clear of the lines. */
-  overTrack: boolean;
+/** A name that is not needed may cross a line, but not lie along one. */
+const MOST_FOR_MINOR = 11;
+
+export interface Request {
+  marker: Marker;
+  captions: Caption[];
+  /** It is worth a leader, or a poor place, rather than being left out. */
+  isNeeded: boolean;
 }
 
-/** Too far off, a name would seem to be another station's. */
-function distanceTo({ x, y, width, height }: Box, at: Pixel): number {
-  return Math.hypot(
-    Math.max(x - at.x, at.x - x - width, 0),
-    Math.max(y - at.y, at.y - y - height, 0),
-  );
+interface Name {
+  isNeeded: boolean;
+  beside: Judged[];
+  /** With those at the end of a leader, which are slow to list. */
+  all(): Judged[];
+  place?: Judged;
+  taken: Taken[];
 }
 
-/** Small boxes along the paths, a step apart, and one where paths meet. */
-function boxesAlong(paths: Pixel[][], frame: Box, step: number): Box[] {
-  const boxes = new Map<number, Box>();
-  for (const path of paths) {
-    // A shape may stray far outside the picture.
-    const shown = path.filter(
-      ({ x, y }) => x >= 0 && y >= 0 && x <= frame.width && y <= frame.height,
-    );
-    shown.forEach((to, i) => {
-      const from = shown[i - 1] ?? to;
-      const steps = Math.hypot(to.x - from.x, to.y - from.y) / step;
-      for (let n = 0; n < steps; n++) {
-        const x = from.x + ((to.x - from.x) * n) / steps;
-        const y = from.y + ((to.y - from.y) * n) / steps;
-        const key = Math.round(y / step) * 10_000 + Math.round(x / step);
-        if (!boxes.has(key)) boxes.set(key, boxAround({ x, y }, 2));
-      }
-    });
-  }
-  return [...boxes.values()];
-}
+type Taken = BBox & { name: Name };
 
 /**
- * Places labels one by one: never on a marker or each other, and seldom on a
- * line. The function gives an empty list where there is no room.
+ * A place for each name in turn, where there is one. An earlier name moves to
+ * make room for a later one, but is never given up for it.
  */
-export function labelPlacer(
-  frame: Box,
-  size: number,
-  markers: Box[],
-  paths: Pixel[][],
-): <T>(request: LabelRequest<T>) => Label<T> | [] {
-  const taken = new Obstacles(markers);
-  const track = new Obstacles(boxesAlong(paths, frame, size / 2));
-  return (request) => {
-    const { item, text, at, gap } = request;
-    for (const overTrack of [false, true]) {
-      for (const shift of SHIFTS) {
-        const shifted = { ...request, at: { x: at.x, y: at.y + shift * size } };
-        const box = labelBoxes(shifted, size, frame).find(
-          (each) => !taken.hit(each) && (overTrack || !track.hit(each)),
-        );
-        if (!box || distanceTo(box, at) > gap + size / 4) continue;
-        taken.add(box);
-        return { ...box, item, text, overTrack };
-      }
+export function placeNames(
+  requests: readonly Request[],
+  judge: (marker: Marker, place: Place) => Judged | [],
+  style: Style,
+): (Judged | undefined)[] {
+  const board = new Board();
+  const names = requests.map(({ marker, captions, isNeeded }): Name => {
+    const judged = (places: Place[]): Judged[] =>
+      places.flatMap((place) => judge(marker, place));
+    const beside = sortBy(judged(placesBeside(marker, captions, style.size)), [
+      'cost',
+    ]);
+    if (!isNeeded) {
+      const clear = beside.filter(({ cost }) => cost <= MOST_FOR_MINOR);
+      return { isNeeded, beside: clear, all: () => clear, taken: [] };
     }
-    return [];
-  };
+    const all = once(() =>
+      sortBy(
+        [...beside, ...judged(placesApart(marker, captions, style))],
+        ['cost'],
+      ),
+    );
+    return { isNeeded, beside, all, taken: [] };
+  });
+  for (const name of names) board.settle(name);
+  // A name that moved, or came late, may by now have a better place.
+  for (const name of names) board.settle(name);
+  return names.map(({ place }) => place);
+}
+
+const costOf = ({ place }: Name): number => place?.cost ?? Infinity;
+
+class Board {
+  private readonly tree = new RBush<Taken>();
+
+  settle(name: Name): void {
+    this.putBest(name);
+    if (costOf(name) <= GOOD_ENOUGH) return;
+    const better = this.placesOf(name).filter(
+      ({ cost }) => cost < costOf(name),
+    );
+    let asked = 0;
+    for (const place of better) {
+      const hits = place.takes.flatMap((box) => this.tree.search(box));
+      const others = uniq(hits.map((hit) => hit.name)).filter(
+        (n) => n !== name,
+      );
+      if (others.length > MOST_MOVED) continue;
+      if (this.makesRoom(name, place, others) || ++asked === MOST_ASKED) return;
+    }
+  }
+
+  /** Moves the others out of the place, if all then fare better together. */
+  private makesRoom(name: Name, place: Judged, others: Name[]): boolean {
+    const all = [name, ...others];
+    const [before, cost] = [all.map((each) => each.place), sumBy(all, costOf)];
+    for (const other of others) this.put(other, undefined);
+    this.put(name, place);
+    for (const other of others) this.putBest(other);
+    const isFair =
+      name.isNeeded || all.every((n) => costOf(n) <= MOST_FOR_MINOR);
+    if (isFair && sumBy(all, costOf) < cost) return true;
+    all.forEach((each, index) => this.put(each, before[index]));
+    return false;
+  }
+
+  private placesOf(name: Name): Judged[] {
+    return costOf(name) < CHEAPEST_LEADER ? name.beside : name.all();
+  }
+
+  private putBest(name: Name): void {
+    const isFree = ({ takes }: Judged): boolean =>
+      !takes.some((box) => this.tree.collides(box));
+    this.put(name, undefined);
+    const beside = name.beside.find(isFree);
+    const isGood = beside && beside.cost < CHEAPEST_LEADER;
+    this.put(name, isGood ? beside : name.all().find(isFree));
+  }
+
+  private put(name: Name, place: Judged | undefined): void {
+    for (const box of name.taken) this.tree.remove(box);
+    name.place = place;
+    name.taken = (place?.takes ?? []).map((box) => ({ ...box, name }));
+    for (const box of name.taken) this.tree.insert(box);
+  }
 }

@@ -15,11 +15,18 @@ export interface Legend {
   markup: string[];
 }
 
+const rowsOf = (lines: readonly Line[], width: number): number =>
+  Math.ceil(lines.length / Math.max(1, Math.floor(width / COLUMN)));
+
+/** The height to set aside for a key whose width is not yet known. */
+export function tallestLegend(lines: readonly Line[], widest: number): number {
+  const shows = rowsOf(lines, widest) <= MOST_ROWS;
+  return shows ? Math.min(MOST_ROWS, lines.length) * ROW : 0;
+}
+
 /** The key to the lines, in as many columns as fit the width. */
 export function drawLegend(lines: readonly Line[], width: number): Legend {
-  const rows = Math.ceil(
-    lines.length / Math.max(1, Math.floor(width / COLUMN)),
-  );
+  const rows = rowsOf(lines, width);
   if (rows > MOST_ROWS) return { height: 0, markup: [] };
 
   const markup = lines.map((line, i) => {

@@ -4,12 +4,13 @@ import { renderAsync } from '@resvg/resvg-js';
 import type { Config } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
 import { openScheduleFile } from '../release/open-schedule';
-import { bandsOf } from './bands';
+import { withFocus } from '../release/map-focus';
 import {
   mapImageOf,
   type MapImage,
   type MapImages,
 } from '../release/map-image';
+import { bandsOf } from './bands';
 import { encodePng } from './png';
 import { needsSystemFonts } from './svg';
 import { systemMap } from './system-map';
@@ -55,7 +56,8 @@ async function drawImage(
   if (!map) return null;
   const svgs = bandsOf(map.height, BANDS).map(map.svgOf);
   const bands = await Promise.all(svgs.map(pixelsOf));
-  return mapImageOf(encodePng(bands, map), `The ${mode} map`);
+  const png = withFocus(encodePng(bands, map), map.focus);
+  return mapImageOf(png, `The ${mode} map`);
 }
 
 async function pixelsOf(svg: string): Promise<Buffer> {

@@ -1,166 +1,87 @@
-import {
-  apart,
-  boxAround,
-  contrast,
-  projector,
-  svgPath,
-  type Box,
-  type LabelRequest,
-  type Pixel,
-  type Viewport,
-} from '@offline-transit/timetable/drawing';
-import {
-  linesOf,
-  type Line,
-  type Mode,
-  type Station,
-  type Stroke,
-} from '@offline-transit/timetable/queries';
+import { visibleOn, type Pixel } from '@offline-transit/timetable/drawing';
+import { groupBy } from 'es-toolkit';
 import { markupIn, pieceAt, type Band, type Piece } from './bands';
-import { labelPlacer, type Label } from './label-layout';
-import { INK, PAPER, chip, element, fitted, text } from './svg';
+import { drawCaption } from './captions';
+import type { Judged } from './name-judge';
+import { PITCH, type Layout, type Mark } from './network-layout';
+import type { Style } from './styles';
+import { INK, PAPER, SECONDARY_INK, element } from './svg';
 
-export interface Network {
-  mode: Mode;
-  strokes: Stroke[];
-  /** The most important first. */
-  stations: Station[];
-}
+/** In weights of a line. */
+const RING = 0.4;
+const ROUNDED = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
 
-/** The size of names and the weight of lines, by the number of stations. */
-const SCALES = [
-  { upTo: 60, size: 24, weight: 9 },
-  { upTo: 200, size: 17, weight: 7 },
-  { upTo: 2000, size: 15, weight: 5 },
-  { upTo: Infinity, size: 15, weight: 2.5 },
-];
+const outline = (path: readonly Pixel[]): string =>
+  `M${path.map(({ x, y }) => `${+x.toFixed(1)} ${+y.toFixed(1)}`).join(' ')}`;
 
-/** Beyond these, names only crowd the picture and slow the build. */
-const MOST_NAMES = 1500;
-/** The busiest stations are named before the lines that end there crowd in. */
-const HUBS = 10;
-const LONGEST_NAME_EMS = 21;
-const LONGEST_LABEL_EMS = 7;
-const FAINTEST_CONTRAST = 1.4;
+const heights = (path: readonly Pixel[]): number[] => path.map(({ y }) => y);
 
-/** Lays out one mode from the origin, and then gives any band's markup. */
+/** Gives the markup of any band of the layout. */
 export function drawNetwork(
-  network: Network,
-  view: Viewport,
+  { lanes, marks }: Layout,
+  { size, weight }: Style,
 ): (band: Band) => string[] {
-  const { mode, strokes, stations } = network;
-  const { size, weight } = SCALES.find(({ upTo }) => stations.length <= upTo)!;
-  const project = projector(view);
-
-  const paths = strokes.map(({ line, points }) =>
-    pieceAt(
-      points.map((point) => project(point).y),
-      weight,
-      element('path', { d: svgPath(points, project), stroke: inkOf(line) }),
-    ),
+  const colors = Object.entries(groupBy(lanes, ({ color }) => color)).map(
+    ([color, own]) => ({
+      stroke: visibleOn(PAPER, color),
+      pieces: own.map(({ path }) =>
+        pieceAt(heights(path), weight, outline(path)),
+      ),
+    }),
   );
-  const markers = stations.map((station) => {
-    const [line, other] = linesOf(station, mode);
-    return {
-      station,
-      at: project(station),
-      radius: weight * (other ? 1 : 0.75),
-      color: other || !line ? INK : inkOf(line),
-    };
-  });
-  const circles = markers.map(({ at, radius, color }) =>
-    pieceAt(
-      [at.y],
-      2 * weight,
-      element('circle', { cx: at.x, cy: at.y, r: radius, stroke: color }),
-    ),
-  );
+  const markers = marks.toReversed().map((mark) => drawMarker(mark, weight));
+  const names = marks.flatMap(({ name }) => (name ? drawName(name, size) : []));
+  // A rim of paper shows which of two lines passes over the other.
+  const rim = {
+    stroke: PAPER,
+    'stroke-width': (2 * PITCH - 1) * weight,
+    'stroke-linecap': 'butt',
+  };
 
-  const frame = { x: 0, y: 0, width: view.width, height: view.height };
-  const named = markers.slice(0, MOST_NAMES);
-  const place = labelPlacer(
-    frame,
-    size,
-    named.map(({ at, radius }) => boxAround(at, radius)),
-    strokes.map(({ points }) => points.map(project)),
-  );
-  const nameOf = ({
-    station,
-    at,
-    radius,
-  }: (typeof named)[number]): Label<Pixel> | [] =>
-    place({
-      item: at,
-      text: fitted(station.name, size, LONGEST_NAME_EMS * size),
-      at,
-      gap: radius + size / 3,
-    });
-  const hubNames = named.slice(0, HUBS).flatMap(nameOf);
-  const chips = lineEnds(strokes, project, size)
-    .slice(0, MOST_NAMES)
-    .flatMap(place);
-  const names = [...hubNames, ...named.slice(HUBS).flatMap(nameOf)];
-
-  const boxed = ({ y, height }: Box, markup: string): Piece =>
-    pieceAt([y, y + height], size, markup);
-  const nameTexts = names.map((name) => boxed(name, drawName(name, size)));
-  const endChips = chips.map((box) =>
-    boxed(box, chip(box.item, box.text.trim(), box)),
-  );
-
-  const rounded = { 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
-  const track = { fill: 'none', 'stroke-width': weight, ...rounded };
-  const marker = { fill: PAPER, 'stroke-width': weight * 0.4 };
   return (band) => [
-    element('g', track, markupIn(band, paths)),
-    element('g', marker, markupIn(band, circles)),
-    element('g', { fill: INK, ...rounded }, markupIn(band, nameTexts)),
-    ...markupIn(band, endChips),
+    element('g', { fill: 'none', 'stroke-width': weight, ...ROUNDED }, [
+      ...colors.flatMap(({ stroke, pieces }) => {
+        const d = markupIn(band, pieces).join('');
+        return d
+          ? [element('path', { d, ...rim }), element('path', { d, stroke })]
+          : [];
+      }),
+      ...markupIn(band, markers),
+    ]),
+    element('g', { fill: INK, ...ROUNDED }, markupIn(band, names)),
   ];
 }
 
-/** The line's colour, darkened where it would vanish into the paper. */
-function inkOf({ color }: Line): string {
-  if (contrast(color, PAPER) >= FAINTEST_CONTRAST) return color;
-  return color.replace(/\w\w/g, (channel) =>
-    Math.round(parseInt(channel, 16) * 0.8)
-      .toString(16)
-      .padStart(2, '0'),
-  );
+function drawMarker(
+  { marker: { spots, radius }, lines }: Mark,
+  weight: number,
+): Piece {
+  const [line, other] = lines;
+  const ring = other || !line ? INK : visibleOn(PAPER, line.color);
+  const d = `${outline(spots)}h0`;
+  const bar = (stroke: string, reach: number): string =>
+    element('path', { d, stroke, 'stroke-width': 2 * reach });
+  const markup = bar(ring, radius) + bar(PAPER, radius - RING * weight);
+  return pieceAt(heights(spots), radius + 1, markup);
 }
 
-function drawName(label: Label<Pixel>, size: number): string {
-  const { anchor, anchorX, y, height, overTrack } = label;
+function drawName(name: Judged, size: number): Piece {
+  const { caption, box, align, slant, leader, overLine, takes } = name;
   const halo = {
     stroke: PAPER,
     'stroke-width': size / 3,
     'paint-order': 'stroke',
   };
-  return text(label.text, {
-    x: anchorX,
-    y: y + height / 2,
+  const turned = slant && {
+    transform: `rotate(${slant.degrees} ${slant.pivot.x} ${slant.pivot.y})`,
+  };
+  const thin = { stroke: SECONDARY_INK, 'stroke-width': size / 12 };
+  return pieceAt(
+    takes.flatMap(({ minY, maxY }) => [minY, maxY]),
     size,
-    'text-anchor': anchor,
-    ...(overTrack && halo),
-  });
-}
-
-/** A label for each place at which a line ends. */
-function lineEnds(
-  strokes: readonly Stroke[],
-  project: ReturnType<typeof projector>,
-  size: number,
-): LabelRequest<Line>[] {
-  const ends: LabelRequest<Line>[] = [];
-  for (const { line, points } of strokes) {
-    for (const at of [points[0]!, points.at(-1)!].map(project)) {
-      const labelled = ends.some(
-        (end) => end.item === line && apart(end.at, at) < 6 * size,
-      );
-      if (labelled) continue;
-      const label = fitted(line.label, size, LONGEST_LABEL_EMS * size);
-      ends.push({ item: line, text: `${label} `, at, gap: size * 0.7 });
-    }
-  }
-  return ends;
+    (leader ? element('path', { d: outline(leader), ...thin }) : '') +
+      element('g', { ...turned, ...(overLine && halo) }, [
+        drawCaption(caption, box, align, size),
+      ]),
+  );
 }

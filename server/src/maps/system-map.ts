@@ -1,30 +1,18 @@
-import {
-  projector,
-  viewportAround,
-  type Size,
-} from '@offline-transit/timetable/drawing';
-import { onlyPlaced, type Point } from '@offline-transit/timetable/geo';
-import {
-  stationsWithin,
-  stopsOf,
-  strokesWithin,
-  type Mode,
-  type Station,
-  type Timetable,
-} from '@offline-transit/timetable/queries';
+import type { Box, Size } from '@offline-transit/timetable/drawing';
+import type { Mode, Timetable } from '@offline-transit/timetable/queries';
 import { markupIn, type Band, type Piece } from './bands';
-import { withoutOutliers } from './framing';
-import { drawLegend } from './legend';
+import { busiestPart, groundOf, tracksIn } from './framing';
+import { drawLegend, tallestLegend } from './legend';
 import { drawNetwork } from './network';
+import { layOut, type Layout } from './network-layout';
+import { planOf } from './plan';
+import { styleOf } from './styles';
 import { INK, PAPER, SECONDARY_INK, element, fitted, text } from './svg';
 
 /** The largest texture that every phone can show. */
 const LONGEST_SIDE = 4096;
-const SHORTEST_SIDE = 1400;
 const MARGIN = 64;
 const TITLE_HEIGHT = 170;
-/** Room around the network for the outermost names. */
-const PADDING = 170;
 
 const SUBTITLES: Record<Mode, string> = {
   rail: 'Rail network',
@@ -32,6 +20,9 @@ const SUBTITLES: Record<Mode, string> = {
 };
 
 export interface SystemMap extends Size {
+  layout: Layout;
+  /** The part to open on. */
+  focus: Box;
   /** Without what lies outside the band, so that bands can be drawn apart. */
   svgOf(band: Band): string;
 }
@@ -41,26 +32,33 @@ export async function systemMap(
   timetable: Timetable,
   mode: Mode,
 ): Promise<SystemMap | undefined> {
-  const all = await Promise.all(
-    (await stationsWithin(timetable, mode)).map((station) =>
-      onItsMode(timetable, station, mode),
-    ),
-  );
-  const stations = onlyPlaced(all);
-  if (stations.length === 0) return undefined;
-  const strokes = await strokesWithin(timetable, mode);
+  const plan = await planOf(timetable, mode);
+  if (!plan) return undefined;
   const lines = timetable.lines.filter((line) => line.mode === mode);
+  const style = styleOf(mode, plan.sites.length);
 
-  const side = Math.min(LONGEST_SIDE, 1400 + 75 * Math.sqrt(stations.length));
-  const framed = withoutOutliers(stations);
-  const { width, height: wanted } = sizeFor(framed, side);
+  const side = Math.min(LONGEST_SIDE, style.side);
+  const mostTrim = TITLE_HEIGHT + tallestLegend(lines, side) + MARGIN;
+  const most = { width: side, height: Math.min(side, LONGEST_SIDE - mostTrim) };
+  const { width, height, warp, isToScale } = groundOf(plan.framed, most, style);
+  const layout = layOut(
+    tracksIn({ width, height }, plan.tracks, warp),
+    plan.sites.map((site) => ({ ...site, at: warp(site.at) })),
+    { width, height },
+    style,
+  );
+
+  const network = drawNetwork(layout, style);
   const legend = drawLegend(lines, width - 2 * MARGIN);
   const trim = TITLE_HEIGHT + legend.height + MARGIN;
-  const height = Math.min(wanted, LONGEST_SIDE - trim);
-  const view = viewportAround(framed, { width, height }, PADDING);
-
-  const network = drawNetwork({ mode, strokes, stations }, view);
-  const isCut = framed.length < stations.length;
+  const subtitle = [
+    SUBTITLES[mode] + (timetable.header.sample ? ' (fictional sample)' : ''),
+    ...(isToScale ? [] : ['Not to scale']),
+    ...(plan.framed.length < plan.sites.length
+      ? ['Some lines run beyond this map']
+      : []),
+  ].join(' · ');
+  const focus = busiestPart(layout.marks, style.size);
   const foot = TITLE_HEIGHT + height;
   // Covering what runs off the map is several times as fast as clipping it.
   const covering = (top: number, bottom: number, markup: string): Piece => ({
@@ -69,12 +67,14 @@ export async function systemMap(
     markup: paper(width, { top, bottom }) + markup,
   });
   const margins = [
-    covering(0, TITLE_HEIGHT, title(timetable, mode, width, isCut)),
+    covering(0, TITLE_HEIGHT, title(timetable.header.name, subtitle, width)),
     covering(foot, height + trim, moved(MARGIN, foot, legend.markup)),
   ];
   return {
     width,
     height: height + trim,
+    layout,
+    focus: { ...focus, y: focus.y + TITLE_HEIGHT },
     svgOf(band) {
       const { top, bottom } = band;
       const inMap = { top: top - TITLE_HEIGHT, bottom: bottom - TITLE_HEIGHT };
@@ -98,16 +98,7 @@ function moved(x: number, y: number, markup: string[]): string {
   return element('g', { transform: `translate(${x} ${y})` }, markup);
 }
 
-function title(
-  { header: { name, sample } }: Timetable,
-  mode: Mode,
-  width: number,
-  isCut: boolean,
-): string {
-  const subtitle =
-    SUBTITLES[mode] +
-    (sample ? ' (fictional sample)' : '') +
-    (isCut ? '. Some lines run beyond this map.' : '');
+function title(name: string, subtitle: string, width: number): string {
   return (
     text(fitted(name, 56, width - 2 * MARGIN), {
       x: MARGIN,
@@ -118,32 +109,4 @@ function title(
     }) +
     text(subtitle, { x: MARGIN, y: MARGIN + 80, size: 30, fill: SECONDARY_INK })
   );
-}
-
-/** A shared station's middle can lie off the track, among its bus stops. */
-async function onItsMode(
-  timetable: Timetable,
-  station: Station,
-  mode: Mode,
-): Promise<Station> {
-  if (station.modes.length === 1) return station;
-  const stops = await stopsOf(timetable, station);
-  const own = onlyPlaced(stops).filter((stop) => stop.modes.includes(mode));
-  if (own.length === 0) return { ...station, placed: false };
-  const { center } = viewportAround(own, { width: 1, height: 1 }, 0);
-  return { ...station, ...center };
-}
-
-/** A picture in the network's own proportions, at most `side` each way. */
-function sizeFor(points: readonly Point[], side: number): Size {
-  const square = viewportAround(points, { width: side, height: side }, PADDING);
-  const pixels = points.map(projector(square));
-  const extent = (axis: 'x' | 'y'): number => {
-    const least = pixels.reduce((min, at) => Math.min(min, at[axis]), side);
-    return Math.floor(side - 2 * Math.max(0, least - PADDING));
-  };
-  return {
-    width: Math.max(SHORTEST_SIDE, extent('x')),
-    height: Math.max(SHORTEST_SIDE / 2, extent('y')),
-  };
 }

@@ -32,7 +32,13 @@ export type DbMeta = z.infer<typeof DB_META>;
 /** All that `/db/meta` is sure to have in every format, later ones too. */
 export const ANY_DB_META = z.looseObject({ format: z.int() });
 
-const mapMeta = z.object({ ...announcedFile, width: count, height: count });
+const pixels = { width: count, height: count };
+const mapMeta = z.object({
+  ...announcedFile,
+  ...pixels,
+  /** The busiest part, from the picture's top left. It may overhang an edge. */
+  focus: z.optional(z.object({ x: z.int(), y: z.int(), ...pixels })),
+});
 export type MapMeta = z.infer<typeof mapMeta>;
 
 /** `GET /maps/meta`: null for a mode that has no map. */

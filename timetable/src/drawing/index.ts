@@ -3,7 +3,7 @@ export {
   LEADING,
   Obstacles,
   boxAround,
-  labelBoxes,
+  extentOf,
   placeLabels,
   textWidth,
   wrapped,
@@ -12,5 +12,5 @@ export {
 } from './labels';
 export { contrast, fallbackColors, lineColors, visibleOn } from './line-colors';
 export * from './plane';
-export { matchStops, passesNear } from './shape-matching';
+export { matchStops, nearestOnSegment, passesNear } from './shape-matching';
 export { inLane, svgPath } from './svg-path';

@@ -49,7 +49,7 @@ export function wrapped(text: string, fontSize: number, most: number): string {
   return lines.map((line) => line.trim()).join('\n');
 }
 
-function extentOf({ x, y, width, height }: Box): BBox {
+export function extentOf({ x, y, width, height }: Box): BBox {
   return { minX: x, minY: y, maxX: x + width, maxY: y + height };
 }
 

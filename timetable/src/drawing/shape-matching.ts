@@ -8,6 +8,11 @@ function shareAlong(at: Pixel, a: Pixel, b: Pixel): number {
   return Math.max(0, Math.min(1, along || 0));
 }
 
+export function nearestOnSegment(at: Pixel, a: Pixel, b: Pixel): Pixel {
+  const share = shareAlong(at, a, b);
+  return { x: a.x + share * (b.x - a.x), y: a.y + share * (b.y - a.y) };
+}
+
 function distanceToSegment(at: Pixel, a: Pixel, b: Pixel): number {
   const share = shareAlong(at, a, b);
   return Math.sqrt(

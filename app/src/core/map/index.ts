@@ -1,3 +1,4 @@
+export { Covered } from './covered';
 export { DrawnMap } from './drawn-map';
 export { FullMap } from './full-map';
 export { Land } from './land';

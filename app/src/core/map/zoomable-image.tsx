@@ -1,38 +1,34 @@
-import type { Size } from '@offline-transit/timetable/drawing';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { Covered } from './covered';
 import { PanZoom } from './pan-zoom';
+import { pictureFraming, type Picture } from './picture-framing';
 import { useSize } from './use-size';
 
 /** Android crashes on drawing a bitmap of over 100 MB, at 4 bytes a pixel. */
 const MOST_PIXELS = 25e6;
 
-export interface ZoomableImageProps extends Size {
+export interface ZoomableImageProps extends Picture {
   uri: string;
   label: string;
 }
 
-/** Shows a picture whole at first. `width` and `height` are its pixels. */
+/** Fills the view with a picture, which zooms out to the whole. Sizes are in its pixels. */
 export function ZoomableImage({
   uri,
   label,
-  ...pixels
+  ...picture
 }: ZoomableImageProps): ReactNode {
   const [size, onLayout] = useSize();
+  const { fit, limits, home } = pictureFraming(picture, size, use(Covered).top);
   // Phones decode a picture at its laid-out size, so it is laid out in full.
-  const width = pixels.width / PixelRatio.get();
-  const height = pixels.height / PixelRatio.get();
-  const fit = Math.min(size.width / width, size.height / height);
-  const limits = {
-    minScale: 1,
-    maxScale: Math.max(4, (1.5 * PixelRatio.get()) / fit),
-    reach: { x: (width * fit) / 2, y: (height * fit) / 2 },
-  };
+  const width = picture.width / PixelRatio.get();
+  const height = picture.height / PixelRatio.get();
   // Unless told `none`, Android shrinks a stored picture to about 2,048 pixels.
-  const drawable = pixels.width * pixels.height <= MOST_PIXELS;
+  const drawable = picture.width * picture.height <= MOST_PIXELS;
   return (
     <View onLayout={onLayout} style={styles.frame}>
-      <PanZoom label={label} size={size} limits={limits}>
+      <PanZoom label={label} size={size} limits={limits} home={home}>
         <Image
           testID="zoomable-image"
           source={{ uri }}
@@ -43,7 +39,7 @@ export function ZoomableImage({
             top: (size.height - height) / 2,
             width,
             height,
-            transform: [{ scale: fit }],
+            transform: [{ scale: fit * PixelRatio.get() }],
           }}
         />
       </PanZoom>

@@ -1,10 +1,11 @@
 import type { Mode } from '@offline-transit/timetable/queries';
 import MapIcon from 'lucide-react-native/icons/map';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ZoomableImage } from '@/core/map';
+import { use, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Covered, ZoomableImage } from '@/core/map';
 import { sizeText, t } from '@/core/strings';
-import { space } from '@/core/theme';
+import { radius, space, themedStyles } from '@/core/theme';
 import { Banner, EmptyState } from '@/core/widgets';
 import { DownloadStatus } from './download-status';
 import { downloadMap, useMapState, usePublishedCheck } from './map-state';
@@ -12,6 +13,9 @@ import { downloadMap, useMapState, usePublishedCheck } from './map-state';
 /** The mode's downloaded picture, or the way to get it. */
 export function SystemMap({ mode }: { mode: Mode }): ReactNode {
   usePublishedCheck();
+  const styles = useStyles();
+  const { top } = use(Covered);
+  const inset = useSafeAreaInsets().top;
   const state = useMapState(mode);
   const { saved, published, outdated, busy } = state;
   const name = t(`maps.name.${mode}`);
@@ -23,7 +27,7 @@ export function SystemMap({ mode }: { mode: Mode }): ReactNode {
       ? t('maps.downloadSized', { size: sizeText(published.sizeBytes) })
       : t('maps.download');
     return (
-      <ScrollView contentContainerStyle={styles.absent}>
+      <ScrollView contentContainerStyle={[styles.absent, { paddingTop: top }]}>
         <EmptyState
           icon={MapIcon}
           title={name}
@@ -36,8 +40,18 @@ export function SystemMap({ mode }: { mode: Mode }): ReactNode {
   }
   return (
     <>
+      <ZoomableImage
+        key={saved.name}
+        uri={saved.uri}
+        width={saved.width}
+        height={saved.height}
+        focus={saved.focus}
+        label={name}
+      />
+      {/* The picture is white, and the status bar may be too. */}
+      <View style={[styles.statusBar, { height: inset }]} />
       {outdated && (
-        <View style={styles.update}>
+        <View style={[styles.update, { top }]}>
           {!busy && (
             <Banner
               text={t('maps.outdated')}
@@ -47,18 +61,23 @@ export function SystemMap({ mode }: { mode: Mode }): ReactNode {
           <DownloadStatus state={state} />
         </View>
       )}
-      <ZoomableImage
-        key={saved.name}
-        uri={saved.uri}
-        width={saved.width}
-        height={saved.height}
-        label={name}
-      />
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   absent: { flexGrow: 1, justifyContent: 'center', padding: space.m },
-  update: { paddingHorizontal: space.m, paddingBottom: space.s, gap: space.s },
-});
+  statusBar: {
+    position: 'absolute',
+    width: '100%',
+    backgroundColor: colors.ground,
+  },
+  update: {
+    position: 'absolute',
+    left: space.s,
+    right: space.s,
+    borderRadius: radius.card,
+    backgroundColor: colors.ground,
+    gap: space.s,
+  },
+}));
