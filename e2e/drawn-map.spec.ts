@@ -80,3 +80,19 @@ test('a pinch away from the middle zooms about the fingers', async ({
   const after = await middleOf(rider);
   expect(Math.hypot(after.x - at.x, after.y - at.y)).toBeLessThan(12);
 });
+
+test('in Nearest, Zoom in closes on the walk and not on what the panel covers', async ({
+  page,
+}) => {
+  await page.getByRole('tab', { name: 'Stations' }).click();
+  await button(page, 'Nearest').click();
+  await expect(page.getByTestId('walk-summary')).toContainText('on foot');
+  const walk = page.getByTestId('map-walk');
+  const [at, { width }] = [await middleOf(walk), (await walk.boundingBox())!];
+  await button(page, 'Zoom in').last().click();
+  await expect
+    .poll(async () => (await walk.boundingBox())!.width)
+    .toBeGreaterThan(1.5 * width);
+  const after = await middleOf(walk);
+  expect(Math.hypot(after.x - at.x, after.y - at.y)).toBeLessThan(12);
+});

@@ -42,9 +42,9 @@ export function Drawing(props: DrawingProps): ReactNode {
   const { paths = [] } = props;
   const colors = useColors();
   const streets = useStreets()?.streets;
-  // The network steps back from what the map is about.
-  const opacity = paths.length > 0 ? 0.22 : walk ? 0.5 : 1;
   const [pins, stations] = partition(marks, (mark) => !!mark.pin);
+  // The network steps back from what the map is about.
+  const opacity = paths.length > 0 ? 0.22 : pins.length > 0 ? 0.45 : 1;
   return (
     <Svg
       width={view.width + 2 * OVERSCAN}

@@ -26,7 +26,7 @@ import { useStreetTiles } from './streets/use-street-tiles';
 import { useFrame } from './use-frame';
 import { useNetwork } from './use-network';
 import { useSize } from './use-size';
-import { OVERSCAN, fitted, openPart, posed } from './views';
+import { OVERSCAN, fitted, openPart, pivotOf, posed } from './views';
 
 const MOST_STATIONS = 300;
 const STATION_SPACING = 18;
@@ -110,6 +110,7 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
               maxScale: origin.metresPerPixel / METRES_PER_PIXEL.closest,
             }}
             framing={framing}
+            pivot={pivotOf(view, open, props.walk?.path)}
             onSettle={(next) => setMoved(next && { from: origin, pose: next })}
             onTap={(at) => markAt(marks, labels, at)?.onPress?.()}
           >

@@ -26,6 +26,8 @@ export interface PanZoomProps {
   /** Where it opens, and returns to on Recentre or a new `framing`. */
   home?: Pose;
   framing?: unknown;
+  /** What the buttons zoom about, from the top left. By default the middle. */
+  pivot?: Pixel;
   /** Called after each move, and without a pose on Recentre. */
   onSettle?(pose?: Pose): void;
   onTap?(at: Pixel): void;
@@ -39,6 +41,7 @@ export function PanZoom({
   limits,
   home = AT_REST,
   framing,
+  pivot = { x: size.width / 2, y: size.height / 2 },
   onSettle,
   onTap,
   children,
@@ -54,14 +57,14 @@ export function PanZoom({
     onSettle?.(next);
   };
   const settle = (): void => settleAt(pose.get());
-  const jumpTo = (next: Pose): void => {
+  const zoom = (factor: number, at: Pixel): Pose => {
+    'worklet';
+    const fromMiddle = { x: at.x - size.width / 2, y: at.y - size.height / 2 };
+    const next = zoomed(pose.get(), factor, fromMiddle, limits);
     pose.set(next);
-    settleAt(next);
+    return next;
   };
-  const surface = useWheel(
-    (factor, at) => pose.set(zoomed(pose.get(), factor, at, limits)),
-    settle,
-  );
+  const surface = useWheel(zoom, settle);
 
   const pan = Gesture.Pan()
     .minDistance(TAP_SLOP)
@@ -75,16 +78,13 @@ export function PanZoom({
   const follow = ({ allTouches: [a, b] }: GestureTouchEvent): void => {
     'worklet';
     if (!a || !b) return;
-    focus.set({
-      x: (a.x + b.x - size.width) / 2,
-      y: (a.y + b.y - size.height) / 2,
-    });
+    focus.set({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
   };
   const pinch = Gesture.Pinch()
     .onTouchesDown(follow)
     .onTouchesMove(follow)
     .onChange(({ scaleChange }) => {
-      pose.set(zoomed(pose.get(), scaleChange, focus.get(), limits));
+      zoom(scaleChange, focus.get());
     })
     .onEnd(() => scheduleOnRN(settle));
   const tap = Gesture.Tap()
@@ -115,9 +115,7 @@ export function PanZoom({
         </View>
       </GestureDetector>
       <MapButtons
-        onZoom={(factor) =>
-          jumpTo(zoomed(pose.get(), factor, { x: 0, y: 0 }, limits))
-        }
+        onZoom={(factor) => settleAt(zoom(factor, pivot))}
         onRecenter={away ? () => settleAt() : undefined}
       />
     </View>

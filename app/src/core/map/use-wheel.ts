@@ -7,7 +7,7 @@ const REST_MS = 120;
 
 /** A ref for the view that a mouse wheel zooms, in a browser. */
 export function useWheel(
-  onZoom: (factor: number, fromMiddle: Pixel) => void,
+  onZoom: (factor: number, at: Pixel) => void,
   onRest: () => void,
 ): RefObject<View | null> {
   const ref = useRef<View>(null);
@@ -21,8 +21,8 @@ export function useWheel(
       event.preventDefault();
       const box = element.getBoundingClientRect();
       zoom(2 ** (-event.deltaY / PIXELS_TO_DOUBLE), {
-        x: event.clientX - box.left - box.width / 2,
-        y: event.clientY - box.top - box.height / 2,
+        x: event.clientX - box.left,
+        y: event.clientY - box.top,
       });
       clearTimeout(timer);
       timer = setTimeout(() => rest(), REST_MS);

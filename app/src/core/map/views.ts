@@ -1,7 +1,10 @@
 import {
+  holds,
   pointAt,
+  projector,
   viewportAround,
   type Box,
+  type Pixel,
   type Size,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
@@ -44,6 +47,19 @@ export function openPart(
     width: width - (besideButtons ? BUTTONS_WIDTH : 0),
     height: height - top - bottom - KEY_HEIGHT,
   };
+}
+
+/** The middle of the open part, or of a walk that is in it, which then stays in view. */
+export function pivotOf(
+  view: Viewport,
+  open: Box,
+  walk: readonly Point[] = [],
+): Pixel {
+  const middle =
+    walk[0] && projector(view)(viewportAround(walk, open, 0).center);
+  return middle && holds(open, middle)
+    ? middle
+    : { x: open.x + open.width / 2, y: open.y + open.height / 2 };
 }
 
 /** The view that holds the points clear of all that lies over the map. */
