@@ -6,7 +6,7 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import type { OsmElement, OsmNode, Tags } from '../../src/osm/elements';
 
 type Point = { lat: number; lon: number };
-type Edge = { from: OsmNode; to: OsmNode; metres: number };
+type Edge = { from: OsmNode; to: OsmNode; metres: number; depth: number };
 type Graph = Map<OsmNode, Edge[]>;
 
 const FOR_WALKING =
@@ -32,6 +32,9 @@ function shut(tags: Tags = {}) {
   if (tags.foot) return !PUBLIC.test(tags.foot);
   return SOLID.test(`${tags.barrier}`) || !PUBLIC.test(tags.access ?? 'yes');
 }
+
+const depthOf = ({ tunnel = 'no' }: Tags = {}) =>
+  /^(no|building_passage)$/.test(tunnel) ? 0 : 30;
 
 /** Metres east and north, which is exact enough along one segment. */
 function offset(from: Point, to: Point) {
@@ -63,7 +66,12 @@ function edgesOf(elements: OsmElement[]): Edge[] {
           const [from, to] = [nodes.get(ref), nodes.get(way.refs[index + 1]!)];
           if (!from || !to) return [];
           const metres = Math.hypot(...offset(from, to));
-          return { from: side(from), to: side(to), metres };
+          return {
+            from: side(from),
+            to: side(to),
+            metres,
+            depth: depthOf(way.tags),
+          };
         })
       : [],
   );
@@ -111,33 +119,38 @@ export function plainWalker(elements: OsmElement[]) {
   }
   const edges = withoutScraps(graph);
 
-  const snaps = (point: Point) => {
+  const joins = (point: Point) => {
     const near = ({ from, metres }: Edge) =>
       Math.abs(from.lat - point.lat) * 111_000 < metres + 400;
-    const all = edges.filter(near).map((edge) => {
+    return edges.filter(near).map((edge) => {
       const [x, y] = offset(edge.from, point);
       const [dx, dy] = offset(edge.from, edge.to);
       const raw = (x * dx + y * dy) / (dx * dx + dy * dy) || 0;
       const share = Math.min(1, Math.max(0, raw));
       const away = Math.hypot(x - share * dx, y - share * dy);
-      return { edge, along: share * edge.metres, away };
+      return { edge, along: share * edge.metres, away, far: away + edge.depth };
     });
-    const least = all.reduce((a, { away }) => Math.min(a, away), Infinity);
-    return all.filter(({ away }) => away <= least + NEAR_TIE_M);
+  };
+  const least = (values: number[]) =>
+    values.reduce((a, b) => Math.min(a, b), Infinity);
+  const snaps = (point: Point) => {
+    const all = joins(point);
+    const nearest = least(all.map(({ far }) => far));
+    return all.filter(({ far }) => far <= nearest + NEAR_TIE_M);
   };
 
   /** One length for each pair of nearest ways: Infinity where none is walked. */
   const lengths = (from: Point, to: Point): number[] => {
     const limit = 2 * Math.hypot(...offset(from, to)) + 3000;
     const ends = snaps(to);
-    return snaps(from).flatMap(({ edge, along, away }) => {
+    return snaps(from).flatMap(({ edge, along, away, far }) => {
       const starts: [OsmNode, number][] = [
         [edge.from, along],
         [edge.to, edge.metres - along],
       ];
       const reached = dijkstra(graph, starts, limit);
       return ends.map((end) => {
-        if (Math.max(away, end.away) > 300) return Infinity;
+        if (Math.max(far, end.far) > 300) return Infinity;
         const between = Math.min(
           end.edge === edge ? Math.abs(end.along - along) : Infinity,
           (reached.get(end.edge.from) ?? Infinity) + end.along,
@@ -149,5 +162,9 @@ export function plainWalker(elements: OsmElement[]) {
     });
   };
 
-  return { edges, lengths, metresOffWays: (p: Point) => snaps(p)[0]!.away };
+  return {
+    edges,
+    lengths,
+    metresOffWays: (p: Point) => least(joins(p).map(({ away }) => away)),
+  };
 }

@@ -17,6 +17,11 @@ async function metres(town: Town, from: string, ...to: string[]) {
 /** 1,000 m from 0,0 to 200,0, with no way straight across. */
 const block = () => new Town().way('0,0 0,400 200,400 200,0');
 
+test('a rider above a tunnel starts on the street beside them', async () => {
+  const town = block().way('0,0 12,200 200,0', { ...STREET, tunnel: 'yes' });
+  expect(await metres(town, '10,200', '200,400')).toBe(410);
+});
+
 describe('a short cut of 200 m', () => {
   test.each<[Tags, number]>([
     [{ ...STREET, oneway: 'yes' }, 200],

@@ -1,5 +1,5 @@
 import type { Pixel } from '../drawing/plane';
-import { footNetworkOf } from './format';
+import { footNetworkOf, isTunnel } from './format';
 import { TILE_UNITS, UNIT_M, extentAround, tilesOver } from './grid';
 import type { StoredTile, Streets } from './street-file';
 import { crossesWater } from './water-crossing';
@@ -13,6 +13,9 @@ const REACHES = [30, MAX_SNAP_M].map((metres) => metres / UNIT_M);
 /** This near, an end is on the way, even on a bridge. */
 const ON_THE_WAY = 10 / UNIT_M;
 
+/** An end is seldom underground, so a tunnel counts as this much further. */
+const TUNNEL_DEPTH = 30 / UNIT_M;
+
 /** Where one end of a walk joins the ways. All is in units of level 0. */
 export interface Snap extends Pixel {
   tile: StoredTile;
@@ -21,6 +24,8 @@ export interface Snap extends Pixel {
   footNetwork: number;
   /** From the end itself. */
   distance: number;
+  /** `distance`, and a tunnel's depth. */
+  remoteness: number;
 }
 
 /** The nearest point of each segment that comes within reach. */
@@ -50,9 +55,10 @@ function snapsIn(tile: StoredTile, end: Pixel, reach: number): Snap[] {
       const dx = ax + share * (bx - ax) - x;
       const dy = ay + share * (by - ay) - y;
       const distance = Math.hypot(dx, dy);
-      if (distance > reach) continue;
+      const remoteness = distance + (isTunnel(styles[way]!) ? TUNNEL_DEPTH : 0);
+      if (remoteness > reach) continue;
       const at = { x: end.x + dx, y: end.y + dy };
-      snaps.push({ tile, vertex, footNetwork, distance, x: at.x, y: at.y });
+      snaps.push({ tile, vertex, footNetwork, distance, remoteness, ...at });
     }
   }
   return snaps;
@@ -69,7 +75,7 @@ export async function snap(
     );
     const nearest = tiles
       .flatMap((tile) => snapsIn(tile, end, reach))
-      .sort((a, b) => a.distance - b.distance)
+      .sort((a, b) => a.remoteness - b.remoteness)
       .find((at) => at.distance < ON_THE_WAY || !crossesWater(tiles, end, at));
     if (nearest) return nearest;
   }
