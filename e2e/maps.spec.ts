@@ -24,8 +24,18 @@ test('check 12: a downloaded rail map pans and zooms offline', async ({
     )
     .toBeGreaterThan(1000);
   await expectAccessible(page);
-  const whole = await boxOf(image);
-  const zoom = async () => (await boxOf(image)).width / whole.width;
+  const opened = await boxOf(image);
+  const zoom = async () => (await boxOf(image)).width / opened.width;
+  const view = await boxOf(page.getByRole('img', { name: 'Rail system map' }));
+  expect(opened.x).toBeLessThan(view.x + 1);
+  expect(opened.y).toBeLessThan(view.y + 1);
+  expect(opened.y + opened.height).toBeGreaterThan(view.y + view.height - 1);
+
+  for (let tap = 0; tap < 3; tap++) await button(page, 'Zoom out').click();
+  await expect
+    .poll(() => boxOf(image))
+    .toMatchObject({ x: expect.closeTo(0), width: expect.closeTo(view.width) });
+  await button(page, 'Recentre the map').click();
 
   await button(page, 'Zoom in').click();
   await expect.poll(zoom).toBeCloseTo(2);

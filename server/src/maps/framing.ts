@@ -29,8 +29,8 @@ const OUTLYING = 1.25;
 const FEWEST_TO_CUT = 200;
 /** In metres: a straight line bends with the ground at this step. */
 const BEND_STEP = 300;
-/** In ems: across a phone, this leaves names just large enough to read. */
-const FOCUS_SIDE = 48;
+/** Across a phone, this leaves names large enough to read. */
+const FOCUS_SIDE = { ems: 46, mostPixels: 850 };
 /** So many of the most important stations are tried as the busiest part's middle. */
 const FOCUS_TRIES = 100;
 
@@ -104,7 +104,7 @@ export function tracksIn(
 
 /** A phone's view of where most vehicles call, among names of this size. */
 export function busiestPart(sites: readonly Site[], size: number): Box {
-  const reach = (FOCUS_SIDE * size) / 2;
+  const reach = Math.min(FOCUS_SIDE.ems * size, FOCUS_SIDE.mostPixels) / 2;
   const { at } = maxBy(sites.slice(0, FOCUS_TRIES), (middle) =>
     sumBy(
       sites,
