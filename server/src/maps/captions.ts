@@ -14,7 +14,7 @@ export const ROW = 1.15;
 const [CHIP_ROW, CHIP_GAP, LONGEST_CHIP] = [1.55, 0.2, 14];
 const [LONGEST_NAME, WIDEST_ROW, NARROWEST_ROW] = [36, 19, 7];
 /** What a caption gives up to fit, against the costs in `name-places.ts`. */
-const COSTS = { extraRow: 1, noChips: 12, noName: 14 };
+const COSTS = { extraRow: 1, noChips: 12, noName: 20 };
 
 /** A station's name in rows, over the chips of the lines that end there. */
 export interface Caption extends Size {

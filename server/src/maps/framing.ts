@@ -11,12 +11,7 @@ import { clipPolyline } from 'lineclip';
 import type { Track } from '../lanes/lanes';
 import { samplesOf } from '../lanes/legs';
 import { plus } from '../lanes/vectors';
-import {
-  magnified,
-  type Magnified,
-  type Magnifying,
-  type Warp,
-} from './magnifier';
+import { magnified, type Magnified, type Magnifying } from './magnifier';
 import type { Site } from './network-layout';
 
 const SHORTEST_SIDE = 1400;
@@ -88,9 +83,8 @@ export function groundOf(
 
 /** The tracks on warped ground, without what strays far outside the frame. */
 export function tracksIn(
-  { width, height }: Size,
+  { width, height, warp }: Magnified,
   tracks: Track[],
-  warp: Warp,
 ): Track[] {
   const edge = width / 20;
   return tracks.flatMap(({ color, path }) => {

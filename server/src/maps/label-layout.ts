@@ -67,7 +67,9 @@ export function placeNames(
   });
   for (const name of names) board.settle(name);
   // A name that moved, or came late, may by now have a better place.
-  for (const name of names) board.settle(name);
+  for (const name of names) {
+    if (costOf(name) > GOOD_ENOUGH) board.settle(name);
+  }
   return names.map(({ place }) => place);
 }
 

@@ -21,6 +21,8 @@ export interface Magnified extends Size {
   /** Into a picture of this size, whose edges the outermost stations touch. */
   warp: Warp;
   isToScale: boolean;
+  /** Pixels for each of the stations' units, before any magnifying. */
+  scale: number;
 }
 
 export interface Magnifying {
@@ -44,6 +46,7 @@ export function magnified(
 ): Magnified {
   let fit = fitting(stations, most);
   let places = stations.map(fit.warp);
+  const { scale } = fit;
   const warps = [fit.warp];
   for (let step = 0; step < mostSteps; step++) {
     const pushes = crowding(places, room);
@@ -56,12 +59,16 @@ export function magnified(
   }
   return {
     ...fit,
+    scale,
     warp: (at) => warps.reduce((moved, warp) => warp(moved), at),
     isToScale: warps.length === 1,
   };
 }
 
-function fitting(places: readonly Pixel[], most: Size): Size & { warp: Warp } {
+function fitting(
+  places: readonly Pixel[],
+  most: Size,
+): Omit<Magnified, 'isToScale'> {
   const span = (axis: 'x' | 'y'): [least: number, length: number] => {
     const least = minBy(places, (at) => at[axis])![axis];
     return [least, maxBy(places, (at) => at[axis])![axis] - least];
@@ -71,6 +78,7 @@ function fitting(places: readonly Pixel[], most: Size): Size & { warp: Warp } {
   return {
     width: width * scale,
     height: height * scale,
+    scale,
     warp: ({ x, y }) => ({ x: (x - left) * scale, y: (y - top) * scale }),
   };
 }

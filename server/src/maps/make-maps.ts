@@ -4,7 +4,7 @@ import { renderAsync } from '@resvg/resvg-js';
 import type { Config } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
 import { openScheduleFile } from '../release/open-schedule';
-import { withFocus } from '../release/map-focus';
+import { focusNote } from '../release/map-focus';
 import {
   mapImageOf,
   type MapImage,
@@ -56,7 +56,7 @@ async function drawImage(
   if (!map) return null;
   const svgs = bandsOf(map.height, BANDS).map(map.svgOf);
   const bands = await Promise.all(svgs.map(pixelsOf));
-  const png = withFocus(encodePng(bands, map), map.focus);
+  const png = await encodePng(bands, map, focusNote(map.focus));
   return mapImageOf(png, `The ${mode} map`);
 }
 

@@ -7,11 +7,14 @@ import {
 } from '@offline-transit/timetable/drawing';
 import { maxBy, minBy, sortBy } from 'es-toolkit';
 import RBush, { type BBox } from 'rbush';
+import simplify from 'simplify-js';
 import type { Track } from '../lanes/lanes';
-import { middleOf } from '../lanes/vectors';
+import { between, middleOf } from '../lanes/vectors';
 
 /** Each round draws a marker's spots closer to where their lines meet. */
 const ROUNDS = 3;
+/** Any more, and a marker would slide far along lines that draw together. */
+const PULL = 0.7;
 
 /** A station's mark: a round-ended bar through a spot on each of its lanes. */
 export interface Marker {
@@ -28,10 +31,12 @@ interface Segment extends BBox {
 /**
  * Finds a station's spots, in order along its marker. A colour that has no
  * lane within `reach` runs beneath another, and gets no spot of its own.
+ * Spots within `pitch` of a straight bar do not bend it.
  */
 export function spotFinder(
   lanes: readonly Track[],
   reach: number,
+  pitch: number,
 ): (station: Pixel, colors: readonly string[]) => Pixel[] {
   const segments = new RBush<Segment>().load(
     lanes.flatMap(({ color, path }) =>
@@ -56,11 +61,12 @@ export function spotFinder(
     }
     let spots = [station];
     for (let round = 0; round < Math.min(ROUNDS, own.length + 1); round++) {
-      const middle = middleOf(spots);
+      const middle = between(station, middleOf(spots), PULL);
       spots = own.map((lane) => nearestOn(lane, middle));
     }
     const end = maxBy(spots, (spot) => apart(spot, middleOf(spots)))!;
-    return sortBy(spots, [(spot) => apart(spot, end)]);
+    const ordered = sortBy(spots, [(spot) => apart(spot, end)]);
+    return simplify(ordered, pitch, true);
   };
 }
 

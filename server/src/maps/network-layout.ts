@@ -1,11 +1,12 @@
-import type { Pixel, Size } from '@offline-transit/timetable/drawing';
+import type { Pixel } from '@offline-transit/timetable/drawing';
 import type { Line, Station } from '@offline-transit/timetable/queries';
-import { sortBy, uniq } from 'es-toolkit';
+import { clamp, sortBy, uniq } from 'es-toolkit';
 import { lanesOf, type Track } from '../lanes/lanes';
 import { plus } from '../lanes/vectors';
 import { captionsOf } from './captions';
 import { Ink } from './ink';
 import { placeNames } from './label-layout';
+import type { Magnified } from './magnifier';
 import { spotFinder, type Marker } from './markers';
 import { placeJudge, type Judged } from './name-judge';
 import type { Style } from './styles';
@@ -14,6 +15,8 @@ import type { Style } from './styles';
 const MOST_NAMES = 1500;
 /** In weights of a line, from the middle of one lane to the next. */
 export const PITCH = 1.25;
+/** In a small town's large picture, the two sides of a street are still one track. */
+const STREET_M = 30;
 const SHARPEST_TURN = Math.PI / 14;
 
 /** A station in the picture, with its lines of the map's mode. */
@@ -44,14 +47,14 @@ const colorsOf = ({ lines }: Site): string[] => uniq(lines.map((l) => l.color));
 export function layOut(
   tracks: Track[],
   sites: Site[],
-  frame: Size,
+  frame: Magnified,
   style: Style,
 ): Layout {
   const { size, weight, mostLanes, mostNeeded } = style;
   const pitch = PITCH * weight;
   const lanes = lanesOf(tracks, {
     mostLanes,
-    reach: 1.5 * pitch,
+    reach: clamp(STREET_M * frame.scale, 1.5 * pitch, 4 * pitch),
     detail: 0.8 * pitch,
     widest: pitch,
     radius: 4 * pitch,
@@ -61,7 +64,7 @@ export function layOut(
     path: path.map((at, index) => plus(at, shifts[index]!, pitch)),
   }));
 
-  const spotsOf = spotFinder(lanes, (mostLanes + 1) * pitch);
+  const spotsOf = spotFinder(lanes, style.markerReach * pitch, pitch);
   const marks = sortBy(sites, [
     ({ ends }) => ends.length === 0,
     (site) => -colorsOf(site).length,

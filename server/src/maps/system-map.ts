@@ -35,16 +35,17 @@ export async function systemMap(
   const plan = await planOf(timetable, mode);
   if (!plan) return undefined;
   const lines = timetable.lines.filter((line) => line.mode === mode);
-  const style = styleOf(mode, plan.sites.length);
+  const style = styleOf(mode, plan.sites.length, lines.length);
 
   const side = Math.min(LONGEST_SIDE, style.side);
   const mostTrim = TITLE_HEIGHT + tallestLegend(lines, side) + MARGIN;
   const most = { width: side, height: Math.min(side, LONGEST_SIDE - mostTrim) };
-  const { width, height, warp, isToScale } = groundOf(plan.framed, most, style);
+  const ground = groundOf(plan.framed, most, style);
+  const { width, height, warp, isToScale } = ground;
   const layout = layOut(
-    tracksIn({ width, height }, plan.tracks, warp),
+    tracksIn(ground, plan.tracks),
     plan.sites.map((site) => ({ ...site, at: warp(site.at) })),
-    { width, height },
+    ground,
     style,
   );
 

@@ -1,4 +1,3 @@
-import { crc32 } from 'node:zlib';
 import type { Box } from '@offline-transit/timetable/drawing';
 
 /*
@@ -9,17 +8,8 @@ import type { Box } from '@offline-transit/timetable/drawing';
 const HEADER_END = 33;
 const NOTE = /^tEXtFocus\0(-?\d+) (-?\d+) ([1-9]\d*) ([1-9]\d*);/;
 
-export function withFocus(png: Buffer, { x, y, width, height }: Box): Buffer {
-  const numbers = [x, y, width, height].map(Math.round).join(' ');
-  const note = Buffer.from(`tEXtFocus\0${numbers};`, 'latin1');
-  const [length, sum] = [Buffer.alloc(4), Buffer.alloc(4)];
-  length.writeUInt32BE(note.length - 'tEXt'.length);
-  sum.writeUInt32BE(crc32(note));
-  const [header, rest] = [
-    png.subarray(0, HEADER_END),
-    png.subarray(HEADER_END),
-  ];
-  return Buffer.concat([header, length, note, sum, rest]);
+export function focusNote({ x, y, width, height }: Box): string {
+  return `Focus\0${[x, y, width, height].map(Math.round).join(' ')};`;
 }
 
 /** Undefined for an operator's own picture. */

@@ -5,6 +5,7 @@ import {
 } from '@offline-transit/timetable/drawing';
 import { linesOf, stationsWithin } from '@offline-transit/timetable/queries';
 import { range, windowed } from 'es-toolkit';
+import { samplesOf } from '../../src/lanes/legs';
 import { makeMaps } from '../../src/maps/make-maps';
 import { distanceTo } from '../../src/maps/name-judge';
 import type { Mark } from '../../src/maps/network-layout';
@@ -27,7 +28,9 @@ const overlap = (a: Box, b: Box) =>
 const gapOf = ({ name }: Mark, { marker }: Mark) =>
   Math.min(
     ...name!.covers.flatMap((box) =>
-      marker.spots.map((at) => distanceTo(box, at)),
+      [marker.spots[0], ...samplesOf(marker.spots, 1)].map((at) =>
+        distanceTo(box, at),
+      ),
     ),
   ) - marker.radius;
 
