@@ -118,6 +118,18 @@ test('a pin chooses, the panel drags, and Nearest starts from the top', async ({
   await expect(search).toBeFocused();
 });
 
+test('under a lowered panel, the walk fills the map', async ({ app, page }) => {
+  await openNearest(app, page);
+  const walk = page.getByTestId('map-walk').first();
+  await button(page, 'Raise the panel over the map').click();
+  await button(page, 'Lower the panel to show the map').click();
+  await expect
+    .poll(async () => (await boxOf(walk)).height)
+    .toBeGreaterThan(200);
+  const { y, height } = await boxOf(walk);
+  await expect.poll(() => panelTop(page)).toBeGreaterThan(y + height);
+});
+
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 360, height: 640 } });
 

@@ -1,3 +1,4 @@
+export { Lowered } from './covered';
 export { Covered } from './covered';
 export { DrawnMap } from './drawn-map';
 export { FullMap } from './full-map';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useCramped, useTextScale } from '@/core/theme';
 import { useStateFor } from '@/core/use-state-for';
 import { Ground, useWide } from '@/core/widgets';
-import { Covered } from './covered';
+import { Covered, Lowered } from './covered';
 import { Panel, PanelHead } from './panel';
 import { restTops, type Rest } from './rests';
 import { useSize } from './use-size';
@@ -62,10 +62,15 @@ export function MapLayout({
       : mapShare * (cramped ? CRAMPED_SHARE : 1),
   });
   const top = insets.top + (stacked ? headerHeight : 0);
+  const lowered = stacked && rest === 'low';
   // The high rest hides the map, which stays as it was framed.
-  const bottom = stacked ? height - tops[rest === 'low' ? 2 : 1]! : 0;
+  const bottom = stacked ? height - tops[lowered ? 2 : 1]! : 0;
   const covered = useMemo(() => ({ top, bottom }), [top, bottom]);
-  const shownMap = <Covered value={covered}>{map}</Covered>;
+  const shownMap = (
+    <Covered value={covered}>
+      <Lowered value={lowered}>{map}</Lowered>
+    </Covered>
+  );
   // The header and the panel keep their place in the tree, and so their focus.
   return (
     <Ground style={styles.ground}>

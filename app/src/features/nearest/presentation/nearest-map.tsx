@@ -1,8 +1,8 @@
 import type { Mode } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { links } from '@/core/links';
-import { DrawnMap, Land } from '@/core/map';
+import { DrawnMap, Land, Lowered } from '@/core/map';
 import { TIME_FILLS, timeStep } from '@/core/theme';
 import { FAR_AWAY_M } from '../domain/nearest-stations';
 import type { Nearest } from './use-nearest';
@@ -18,6 +18,7 @@ export function NearestMap({
   /** Whether the map also shows before the rider asks. */
   standing: boolean;
 }): ReactNode {
+  const lowered = use(Lowered);
   const found = query.data;
   // To draw the whole network meanwhile would hold up the answer.
   if (!found && !timedOut && !standing) return <Land />;
@@ -34,7 +35,9 @@ export function NearestMap({
   }));
   // With a distant rider in the frame, the stations would merge into one dot.
   const near = found && stations[0] && stations[0].distanceM <= FAR_AWAY_M;
-  const frame = near ? [found.from, ...pins, ...(walk?.path ?? [])] : pins;
+  // A lowered panel shows the chosen station alone, so its walk fills the map.
+  const framed = lowered ? pins.filter((pin) => pin.chosen) : pins;
+  const frame = near ? [found.from, ...framed, ...(walk?.path ?? [])] : pins;
   return (
     <DrawnMap
       framing={`${opening} ${found?.mode} ${chosen?.station.id}`}
