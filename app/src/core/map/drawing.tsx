@@ -71,11 +71,8 @@ export function Drawing(props: DrawingProps): ReactNode {
               ...labels,
               ...marks.map((mark) => boxAround(mark, mark.radius)),
             ]}
-            lines={[
-              // Names may cross a network that has stepped back.
-              ...(opacity < 1 ? paths : strokes).map(({ points }) => points),
-              walk?.path ?? [],
-            ]}
+            // Names may cross a network that has stepped back.
+            lines={(opacity < 1 ? paths : strokes).map(({ points }) => points)}
           />
         )}
         <Strokes view={view} strokes={paths} width={10} color={colors.ground} />

@@ -21,7 +21,7 @@ import { marksOf } from './marks';
 import { NoStops } from './no-stops';
 import { PanZoom } from './pan-zoom';
 import { AT_REST, type Pose } from './pose';
-import { RIDER_RADIUS } from './rider-shapes';
+import { RIDER_RADIUS, walkBoxes } from './rider-shapes';
 import { useStreetTiles } from './streets/use-street-tiles';
 import { useFrame } from './use-frame';
 import { useNetwork } from './use-network';
@@ -47,6 +47,7 @@ const drawnBounds = (view: Viewport): Bounds =>
 /** The network over the downloaded streets, if any. It needs no connection. */
 export function DrawnMap(props: DrawnMapProps): ReactNode {
   const { mode, frame, framing, paths = [], interactive = true, style } = props;
+  const { walk } = props;
   const covered = use(Covered);
   const rider = useRider();
   const [size, onLayout] = useSize();
@@ -74,6 +75,7 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
     : [];
   const overlays = [
     ...dots.map((dot) => boxAround(dot, dot.radius)),
+    ...(walk ? walkBoxes(view, walk) : []),
     ...(interactive ? [buttonsIn(open, !!moved)] : []),
   ];
   const marks = marksOf(view, stations, props, {
@@ -110,7 +112,7 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
               maxScale: origin.metresPerPixel / METRES_PER_PIXEL.closest,
             }}
             framing={framing}
-            pivot={pivotOf(view, open, props.walk?.path)}
+            pivot={pivotOf(view, open, walk?.path)}
             onSettle={(next) => setMoved(next && { from: origin, pose: next })}
             onTap={(at) => markAt(marks, labels, at)?.onPress?.()}
           >

@@ -1,6 +1,8 @@
 import {
+  boxAround,
   projector,
   svgPath,
+  type Box,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
@@ -8,9 +10,11 @@ import { Circle, G, Path } from 'react-native-svg';
 import type { Fix } from '@/core/location';
 import { useColors } from '@/core/theme';
 import type { MapWalk } from './map-props';
+import { courseOf } from './streets/courses';
 
 export const RIDER_RADIUS = 7;
 const WALK_WIDTH = 9;
+const WALK_REACH = 3;
 
 export function RiderDot({
   view,
@@ -42,6 +46,10 @@ export function RiderDot({
     </>
   );
 }
+
+/** What names must keep clear of. */
+export const walkBoxes = (view: Viewport, { path }: MapWalk): Box[] =>
+  courseOf(path.map(projector(view))).map((at) => boxAround(at, WALK_REACH));
 
 /** Dots along the streets. A straight line is thin dashes, as nobody can follow it. */
 export function WalkPath({
