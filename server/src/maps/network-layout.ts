@@ -1,6 +1,6 @@
-import type { Pixel } from '@offline-transit/timetable/drawing';
+import { apart, type Pixel } from '@offline-transit/timetable/drawing';
 import type { Line, Station } from '@offline-transit/timetable/queries';
-import { clamp, sortBy, uniq } from 'es-toolkit';
+import { clamp, memoize, sortBy, uniq } from 'es-toolkit';
 import { lanesOf, type Track } from '../lanes/lanes';
 import { plus } from '../lanes/vectors';
 import { captionsOf } from './captions';
@@ -17,6 +17,7 @@ const MOST_NAMES = 1500;
 export const PITCH = 1.25;
 /** In a small town's large picture, the two sides of a street are still one track. */
 const STREET_M = 30;
+const ONE_END_EMS = 4;
 const SHARPEST_TURN = Math.PI / 14;
 
 /** A station in the picture, with its lines of the map's mode. */
@@ -43,6 +44,18 @@ export interface Layout {
 
 const colorsOf = ({ lines }: Site): string[] => uniq(lines.map((l) => l.color));
 
+/** A line that sets down at one stop and starts from the next ends there once. */
+function withEndsOnce(sites: Site[], reach: number): Site[] {
+  const placesOf = memoize<(line: Line) => Pixel[]>(() => []);
+  return sites.map((site) => {
+    const ends = site.ends.filter((line) =>
+      placesOf(line).every((at) => apart(at, site.at) > reach),
+    );
+    for (const line of ends) placesOf(line).push(site.at);
+    return { ...site, ends };
+  });
+}
+
 /** Puts the lines in lanes, the stations on their lanes, and the names beside them. */
 export function layOut(
   tracks: Track[],
@@ -65,7 +78,7 @@ export function layOut(
   }));
 
   const spotsOf = spotFinder(lanes, style.markerReach * pitch, pitch);
-  const marks = sortBy(sites, [
+  const marks = sortBy(withEndsOnce(sites, ONE_END_EMS * size), [
     ({ ends }) => ends.length === 0,
     (site) => -colorsOf(site).length,
     ({ lines }) => -lines.length,
@@ -78,7 +91,7 @@ export function layOut(
   });
 
   const named = marks.slice(0, MOST_NAMES);
-  const needed = mostNeeded + sites.filter(({ ends }) => ends[0]).length;
+  const needed = mostNeeded + marks.filter(({ ends }) => ends[0]).length;
   const ink = new Ink(
     frame,
     lanes.map(({ path }) => path),
