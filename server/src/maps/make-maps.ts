@@ -1,10 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import type { Mode, Timetable } from '@offline-transit/timetable/queries';
 import { renderAsync } from '@resvg/resvg-js';
+import { mapValues } from 'es-toolkit';
 import type { Config } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
 import { openScheduleFile } from '../release/open-schedule';
-import { focusNote } from '../release/map-focus';
 import {
   mapImageOf,
   type MapImage,
@@ -56,8 +56,8 @@ async function drawImage(
   if (!map) return null;
   const svgs = bandsOf(map.height, BANDS).map(map.svgOf);
   const bands = await Promise.all(svgs.map(pixelsOf));
-  const png = await encodePng(bands, map, focusNote(map.focus));
-  return mapImageOf(png, `The ${mode} map`);
+  const focus = mapValues(map.focus, Math.round);
+  return { ...mapImageOf(encodePng(bands, map), `The ${mode} map`), focus };
 }
 
 async function pixelsOf(svg: string): Promise<Buffer> {

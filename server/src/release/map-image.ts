@@ -2,12 +2,11 @@ import type { MapMeta, MapsMeta } from '@offline-transit/timetable/contract';
 import type { Size } from '@offline-transit/timetable/drawing';
 import type { Mode } from '@offline-transit/timetable/format';
 import { assetOf, type Asset } from './asset';
-import { focusOf } from './map-focus';
 
 const PNG_START = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex');
 const PNG_END = Buffer.from('0000000049454e44ae426082', 'hex');
 
-export type MapImage = Asset & Size;
+export type MapImage = Asset & Size & Pick<MapMeta, 'focus'>;
 
 /** Null for a mode that has no lines. */
 export type MapImages = Record<Mode, MapImage | null>;
@@ -30,7 +29,7 @@ export function mapsMeta(maps: MapImages): MapsMeta {
       sha256: image.sha256,
       width: image.width,
       height: image.height,
-      focus: focusOf(image.bytes),
+      focus: image.focus,
     };
   return { rail: describe(maps.rail), bus: describe(maps.bus) };
 }

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type {
   DbMeta,
+  MapMeta,
   MapsMeta,
   StreetsMeta,
 } from '@offline-transit/timetable/contract';
@@ -11,13 +12,14 @@ import {
 } from '@offline-transit/timetable/format';
 import { HEADER_QUERY, headerFrom } from '@offline-transit/timetable/queries';
 import Database from 'better-sqlite3';
+import { attempt } from 'es-toolkit';
 import {
   mapImageOf,
   mapsMeta,
   type MapImage,
   type MapImages,
 } from './map-image';
-import { assetOf, jsonBytes } from './asset';
+import { assetOf, jsonBytes, type Asset } from './asset';
 import { readDescribed, type Described } from './described-file';
 import {
   storeEditions,
@@ -89,7 +91,9 @@ export function readRelease(dir: string): Release {
   const map = (mode: Mode): MapImage | null => {
     const path = `maps/${mode}.png` as const;
     const bytes = readPublished(dir, path);
-    return bytes ? mapImageOf(bytes, join(dir, path)) : null;
+    if (!bytes) return null;
+    const image = mapImageOf(bytes, join(dir, path));
+    return { ...image, focus: listedMap(dir, mode, image)?.focus };
   };
   return {
     schedule: readSchedule(dir),
@@ -114,7 +118,7 @@ export function commitRelease(
   for (const mode of MODES) {
     const path = `maps/${mode}.png` as const;
     if (maps[mode]) files.set(path, maps[mode].bytes);
-    else if (isOwnImage(dir, path)) files.set(path, REMOVED);
+    else if (isOwnImage(dir, mode)) files.set(path, REMOVED);
   }
   if (streets || readPublished(dir, 'streets/meta')) {
     files.set('streets/latest.sqlite', streets?.bytes ?? REMOVED);
@@ -129,9 +133,15 @@ export function commitRelease(
   sweepEditions(dir);
 }
 
+/** What `maps/meta` says of this very image, which an operator may have replaced. */
+function listedMap(dir: string, mode: Mode, image: Asset): MapMeta | undefined {
+  const text = String(readPublished(dir, 'maps/meta'));
+  const [, listed] = attempt(() => (JSON.parse(text) as MapsMeta)[mode]);
+  return listed?.sha256 === image.sha256 ? listed : undefined;
+}
+
 /** True for an image that an earlier build put there and listed. */
-function isOwnImage(dir: string, path: PublishedPath): boolean {
-  const bytes = readPublished(dir, path);
-  const listed = readPublished(dir, 'maps/meta');
-  return !!bytes && !!listed?.includes(assetOf(bytes).sha256);
+function isOwnImage(dir: string, mode: Mode): boolean {
+  const bytes = readPublished(dir, `maps/${mode}.png`);
+  return !!bytes && !!listedMap(dir, mode, assetOf(bytes));
 }

@@ -6,14 +6,15 @@ import {
 import { linesOf, stationsWithin } from '@offline-transit/timetable/queries';
 import { range, windowed } from 'es-toolkit';
 import { samplesOf } from '../../src/lanes/legs';
-import { makeMaps } from '../../src/maps/make-maps';
 import { distanceTo } from '../../src/maps/name-judge';
 import type { Mark } from '../../src/maps/network-layout';
 import { systemMap, type SystemMap } from '../../src/maps/system-map';
-import { mapImageOf, mapsMeta } from '../../src/release/map-image';
+import { mapIndex, readRelease } from '../../src/release/release';
+import { BUS_ONLY, publishFeeds } from '../publish/published';
 import type { FeedInput } from '../support/compile';
 import { placed, type FeedSpec } from '../support/feed';
 import { openFeeds } from '../support/open';
+import { scratchFolder } from '../support/scratch';
 import { describeShared, sharedFeeds } from '../support/shared-data';
 
 const bare = (name: string) => name.replace(/\s/g, '');
@@ -28,9 +29,7 @@ const overlap = (a: Box, b: Box) =>
 const gapOf = ({ name }: Mark, { marker }: Mark) =>
   Math.min(
     ...name!.covers.flatMap((box) =>
-      [marker.spots[0], ...samplesOf(marker.spots, 1)].map((at) =>
-        distanceTo(box, at),
-      ),
+      samplesOf(marker.spots, 1).map((at) => distanceTo(box, at)),
     ),
   ) - marker.radius;
 
@@ -170,10 +169,11 @@ test('where not all names fit, ends and interchanges have theirs', async () => {
 });
 
 test('the part to open on is published, also for a picture that is read back', async () => {
-  const { file, timetable } = await openFeeds({ trips: ['A 08:00 > B 08:10'] });
-  const bus = mapImageOf((await makeMaps(file)).bus!.bytes, 'It');
+  const { timetable } = await openFeeds(BUS_ONLY);
+  const out = scratchFolder();
+  await publishFeeds(out, BUS_ONLY);
   const { focus } = (await systemMap(timetable, 'bus'))!;
-  const published = mapsMeta({ rail: null, bus }).bus!.focus!;
+  const published = mapIndex(readRelease(out)).bus!.focus!;
   expect(apart(published, focus)).toBeLessThan(1);
   expect(published.width).toBe(focus.width);
 });
