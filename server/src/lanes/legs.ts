@@ -20,7 +20,9 @@ export function samplesOf(path: readonly Pixel[], step: number): Sample[] {
       samples.push({ x, y, heading });
     }
   });
-  return samples;
+  // A path of no length is still at a place.
+  if (samples[0] || !path[0]) return samples;
+  return [{ ...path[0], heading: headingOf(path[0], path[0]) }];
 }
 
 /** Cut wherever the path doubles back, so that its way back can find its way out. */

@@ -58,7 +58,7 @@ export function placeJudge(
 ): (marker: Marker, place: Place) => Judged | [] {
   const discs = new RBush<BBox & { at: Pixel; marker: Marker }>().load(
     markers.flatMap((marker) =>
-      [marker.spots[0]!, ...samplesOf(marker.spots, marker.radius)].map((at) =>
+      samplesOf(marker.spots, marker.radius).map((at) =>
         Object.assign(extentOf(boxAround(at, marker.radius)), { at, marker }),
       ),
     ),

@@ -91,7 +91,7 @@ function slanted(
     box: { x: pivot.x - align * width, y: pivot.y - height / 2, width, height },
     align,
     slant: { degrees: rises ? -45 : 45, pivot },
-    covers: [ends[0]!, ...samplesOf(ends, height / 2)].map((at) =>
+    covers: samplesOf(ends, height / 2).map((at) =>
       boxAround(at, height * 0.36),
     ),
     cost: caption.cost + COSTS.slant + (rises ? 0 : 0.5),
