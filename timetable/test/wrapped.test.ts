@@ -1,4 +1,4 @@
-import { labelBoxes, wrapped } from '../src/drawing';
+import { placeLabels, wrapped } from '../src/drawing';
 
 test.each([
   ['Comédie', 'Comédie'],
@@ -17,7 +17,11 @@ test('a broken name takes a box as wide as its longest line', () => {
   const frame = { x: -500, y: -500, width: 1000, height: 1000 };
   const [one, two] = ['Harbor', 'Harbor\nSq'].map(
     (text) =>
-      labelBoxes({ item: 0, text, at: { x: 0, y: 0 }, gap: 4 }, 12, frame)[0]!,
+      placeLabels(
+        [{ item: 0, text, at: { x: 0, y: 0 }, gap: 4 }],
+        12,
+        frame,
+      )[0]!,
   );
   expect(two!.width).toBe(one!.width);
   expect(two!.height).toBe(2 * one!.height);

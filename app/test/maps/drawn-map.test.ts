@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { allowLocation, phone, resetPhone } from '../nearest/fake-location';
 import { moveTo, press } from '../nearest/rider';
 import { advance, renderApp } from '../support/render-app';
@@ -26,7 +26,7 @@ describe.each(SCREENS)('%s, with no signal', (_, url, open) => {
     allowLocation();
     await renderApp(url, { online: false, streets });
     await open?.();
-    await advance();
+    await waitFor(() => expect(phone.positionWatches.size).toBe(1));
     await moveTo();
     await screen.findByTestId('map-rider');
     await advance();

@@ -76,14 +76,15 @@ export class Obstacles {
 }
 
 /** Where a label fits in the frame: beside, below or above its point. */
-export function labelBoxes(
+function labelBoxes(
   { text, at, gap }: LabelRequest<unknown>,
   fontSize: number,
   frame: Box,
 ): LabelBox[] {
   const lines = text.split('\n');
-  const width = Math.max(...lines.map((line) => textWidth(line, fontSize)));
-  const height = lines.length * fontSize * LEADING;
+  const widths = lines.map((line) => textWidth(line, fontSize));
+  const width = Math.ceil(Math.max(...widths));
+  const height = Math.ceil(lines.length * fontSize * LEADING);
   const box = (
     anchor: LabelBox['anchor'],
     anchorX: number,
