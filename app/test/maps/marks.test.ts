@@ -8,7 +8,7 @@ import type { Station } from '@offline-transit/timetable/queries';
 import * as fc from 'fast-check';
 import { labelsOf, markAt } from '@/core/map/mark-labels';
 import { marksOf } from '@/core/map/marks';
-import { fitted, openPart } from '@/core/map/views';
+import { clearPart, fitted, openPart } from '@/core/map/views';
 import { DARK, LIGHT } from '@/core/theme/palette';
 
 const CENTER = { lat: 40, lon: -74 };
@@ -60,7 +60,7 @@ test('a tap on a name means its pin, even beside another pin', () => {
 
 test('five pins stay whole on a short map, however they lie', () => {
   const covered = { top: 70, bottom: 410 };
-  const frame = openPart(SIZE, covered, true);
+  const frame = clearPart(openPart(SIZE, covered), true);
   // Some lie in a heap, with others far off.
   const metres = fc.oneof(fc.constant(0), fc.integer({ min: -900, max: 900 }));
   const five = fc.array(fc.tuple(metres, metres), {

@@ -4,6 +4,7 @@ import {
   strokesWithin,
   type Timetable,
 } from '@offline-transit/timetable/queries';
+import { placed, point } from '../support/feed';
 import { openFeeds } from '../support/open';
 
 let timetable: Timetable;
@@ -52,6 +53,25 @@ test("a mode's outermost stations frame its network", async () => {
   const corners = await networkCorners(timetable, 'rail');
   expect(new Set(corners.map(({ lon }) => lon))).toEqual(
     new Set([179.98, 179.99]),
+  );
+});
+
+test('a large network is framed on its busy part, without its far branch', async () => {
+  const town = Array.from({ length: 200 }, (_, i) => `S${i}`);
+  const calls = (hour: string) =>
+    town
+      .map((id, i) => `${id} ${hour}:00:${String(i >> 2).padStart(2, '0')}`)
+      .join(' > ');
+  const { timetable: large } = await openFeeds({
+    trips: [calls('08'), calls('09'), calls('10'), 'S0 11:00 > Far 12:00'],
+    stops: {
+      ...Object.fromEntries(town.map((id, i) => [id, placed(i * 10)])),
+      Far: placed(90_000),
+    },
+  });
+  const corners = await networkCorners(large, 'bus');
+  expect(corners.map(({ lat }) => lat)).toEqual(
+    [0, 1990].map((north) => expect.closeTo(point(north).lat, 4)),
   );
 });
 

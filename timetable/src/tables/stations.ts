@@ -86,15 +86,20 @@ export function stationsWithin(
   );
 }
 
-/** Two opposite corners of the box around a mode's stations, if it has any. */
+/** A metro's far branches would shrink all the rest to a blot. */
+const FRAMED_STATIONS = 200;
+
+/** Two opposite corners of the box around a mode's busiest stations, if it has any. */
 export async function networkCorners(
   timetable: Timetable,
   mode: Mode,
 ): Promise<Point[]> {
   const boxes = await timetable.sql.all<Bounds>(
     `SELECT min(lat) AS south, min(lon) AS west, max(lat) AS north, max(lon) AS east
-     FROM station WHERE placed AND modes & ? HAVING count(*) > 0`,
-    [MODE_BITS[mode]],
+     FROM (SELECT lat, lon FROM station WHERE placed AND modes & ?
+       ORDER BY calls DESC, id LIMIT ?)
+     HAVING count(*) > 0`,
+    [MODE_BITS[mode], FRAMED_STATIONS],
   );
   return boxes.flatMap(({ south, west, north, east }) => [
     { lat: south, lon: west },

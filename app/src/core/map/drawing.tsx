@@ -44,7 +44,7 @@ export function Drawing(props: DrawingProps): ReactNode {
   const streets = useStreets()?.streets;
   const [pins, stations] = partition(marks, (mark) => !!mark.pin);
   // The network steps back from what the map is about.
-  const opacity = paths.length > 0 ? 0.22 : pins.length > 0 ? 0.45 : 1;
+  const opacity = paths.length > 0 ? 0.22 : pins.length > 0 ? 0.7 : 1;
   return (
     <Svg
       width={view.width + 2 * OVERSCAN}

@@ -26,7 +26,7 @@ import { useStreetTiles } from './streets/use-street-tiles';
 import { useFrame } from './use-frame';
 import { useNetwork } from './use-network';
 import { useSize } from './use-size';
-import { OVERSCAN, fitted, openPart, pivotOf, posed } from './views';
+import { OVERSCAN, clearPart, fitted, openPart, pivotOf, posed } from './views';
 
 const MOST_STATIONS = 300;
 const STATION_SPACING = 18;
@@ -81,7 +81,7 @@ export function DrawnMap(props: DrawnMapProps): ReactNode {
   const marks = marksOf(view, stations, props, {
     stations: STATION_SPACING,
     obstacles: dots,
-    frame: openPart(size, covered, interactive),
+    frame: clearPart(open, interactive),
   });
   const labels = labelsOf(marks, open, overlays);
   const drawing = (

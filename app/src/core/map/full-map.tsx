@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '@/core/theme';
+import { space, themedStyles } from '@/core/theme';
 import { Ground } from '@/core/widgets';
 import { Covered } from './covered';
 import { useSize } from './use-size';
@@ -18,6 +18,7 @@ export function FullMap({
   children: ReactNode;
 }): ReactNode {
   const [{ height }, onLayout] = useSize(USUAL_HEADER);
+  const styles = useStyles();
   const inset = useSafeAreaInsets().top;
   const top = inset + height;
   const covered = useMemo(() => ({ top, bottom: 0 }), [top]);
@@ -27,12 +28,20 @@ export function FullMap({
         {header}
       </View>
       <Covered value={covered}>{children}</Covered>
+      <View style={[styles.statusBar, { height: inset }]} />
     </Ground>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   ground: { paddingTop: 0 },
+  // A system map is white in the dark too, where the status bar's signs are white.
+  statusBar: {
+    position: 'absolute',
+    width: '100%',
+    backgroundColor: colors.land,
+    opacity: 0.85,
+  },
   header: {
     position: 'absolute',
     zIndex: 1,
@@ -42,4 +51,4 @@ const styles = StyleSheet.create({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-});
+}));

@@ -17,7 +17,7 @@ import { Covered } from './covered';
 import { KEY_HEIGHT } from './map-key';
 
 /** The strip at the map's right edge that the buttons stand in. */
-export const BUTTONS_WIDTH = TOUCH_TARGET + space.s;
+const BUTTONS_WIDTH = TOUCH_TARGET + space.s;
 
 /** The corner that the buttons take of a map's open part. */
 export function buttonsIn(open: Box, moved: boolean): Box {

@@ -20,7 +20,7 @@ export type MapPin = Point & {
 
 export interface MapProps {
   mode: Mode;
-  /** What to fit until the rider moves the map; by default the network. */
+  /** What to fit until the rider moves the map; by default the network's busy part. */
   frame?: readonly Point[];
   pins?: readonly MapPin[];
   /** Drawn bold, over a dimmed network. */

@@ -107,7 +107,7 @@ export function OnlineMap(props: MapProps): ReactNode {
           {...props}
           network={network}
           view={{ ...view, center, metresPerPixel }}
-          open={openPart(size, covered, interactive)}
+          open={openPart(size, covered)}
         />
       </MapView>
       {interactive && <MapButtons onZoom={zoom} onRecenter={recenter} />}

@@ -3,7 +3,7 @@ import { networkCorners, type Mode } from '@offline-transit/timetable/queries';
 import { useTimetableQuery } from '@/core/database';
 
 /**
- * The points to fit: `frame`, or without one the mode's whole network. Empty
+ * The points to fit: `frame`, or without one the mode's busy part. Empty
  * where the mode has no stops, and undefined until that is known.
  */
 export function useFrame(

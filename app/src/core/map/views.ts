@@ -11,7 +11,7 @@ import {
 import type { Point } from '@offline-transit/timetable/geo';
 import { clamp } from 'es-toolkit/math/clamp';
 import type { Edges } from './covered';
-import { BUTTONS_WIDTH } from './map-buttons';
+import { buttonsIn } from './map-buttons';
 import { KEY_HEIGHT } from './map-key';
 import type { Pose } from './pose';
 
@@ -35,18 +35,18 @@ export function posed(view: Viewport, { x, y, scale }: Pose): Viewport {
   };
 }
 
-/** The part of a map that nothing lies over, but for the buttons unless asked. */
-export function openPart(
-  { width, height }: Size,
-  { top, bottom }: Edges,
-  besideButtons = false,
-): Box {
-  return {
-    x: 0,
-    y: top,
-    width: width - (besideButtons ? BUTTONS_WIDTH : 0),
-    height: height - top - bottom - KEY_HEIGHT,
-  };
+/** The part of a map that nothing lies over, bar its buttons. */
+export function openPart({ width, height }: Size, { top, bottom }: Edges): Box {
+  return { x: 0, y: top, width, height: height - top - bottom - KEY_HEIGHT };
+}
+
+/** Of the open part: above the buttons in a tall map, and beside them in a wide one. */
+export function clearPart(open: Box, hasButtons: boolean): Box {
+  if (!hasButtons) return open;
+  const buttons = buttonsIn(open, false);
+  return open.height - buttons.height > open.width
+    ? { ...open, height: open.height - buttons.height }
+    : { ...open, width: open.width - buttons.width };
 }
 
 /** The middle of the open part, or of a walk that is in it, which then stays in view. */
@@ -70,7 +70,7 @@ export function fitted(
   hasButtons: boolean,
 ): Viewport | undefined {
   if (!points?.length) return undefined;
-  const open = openPart(size, covered, hasButtons);
+  const open = clearPart(openPart(size, covered), hasButtons);
   const padding = clamp(open.height / 9, PADDING.least, PADDING.most);
   const view = viewportAround(
     points,
