@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, themedStyles } from '@/core/theme';
+import { space } from '@/core/theme';
 import { Ground } from '@/core/widgets';
 import { Covered } from './covered';
 import { useSize } from './use-size';
@@ -18,7 +18,6 @@ export function FullMap({
   children: ReactNode;
 }): ReactNode {
   const [{ height }, onLayout] = useSize(USUAL_HEADER);
-  const styles = useStyles();
   const inset = useSafeAreaInsets().top;
   const top = inset + height;
   const covered = useMemo(() => ({ top, bottom: 0 }), [top]);
@@ -28,20 +27,12 @@ export function FullMap({
         {header}
       </View>
       <Covered value={covered}>{children}</Covered>
-      <View style={[styles.statusBar, { height: inset }]} />
     </Ground>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   ground: { paddingTop: 0 },
-  // A system map is white in the dark too, where the status bar's signs are white.
-  statusBar: {
-    position: 'absolute',
-    width: '100%',
-    backgroundColor: colors.land,
-    opacity: 0.85,
-  },
   header: {
     position: 'absolute',
     zIndex: 1,
@@ -51,4 +42,4 @@ const useStyles = themedStyles((colors) => ({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-}));
+});
