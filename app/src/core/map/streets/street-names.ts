@@ -11,7 +11,7 @@ import type { Room } from './room';
 export const NAME_SIZE = 11;
 export const DISTRICT_SPACING = 1;
 /** Kept free either side of a name, so that names never crowd. */
-const CLEARANCE = 9;
+const CLEARANCES = { district: 36, river: 9, street: 9 };
 /** A name goes on its street or, where a line runs along that, beside it. */
 const SHIFTS = [0, -12, 12, -18, 18];
 const MOST_NAMES = 20;
@@ -135,7 +135,7 @@ export function streetNames(
         isFree,
       );
       if (!course) continue;
-      room.takeLine(course, CLEARANCE);
+      room.takeLine(course, CLEARANCES[kind]);
       names.set(text, { text, kind, course });
       break;
     }
