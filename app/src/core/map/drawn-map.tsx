@@ -30,7 +30,7 @@ import { OVERSCAN, clearPart, fitted, openPart, pivotOf, posed } from './views';
 
 const MOST_STATIONS = 300;
 const STATION_SPACING = 18;
-const METRES_PER_PIXEL = { closest: 0.4, farthest: 600 };
+const METRES_PER_PIXEL = { closest: 0.25, farthest: 600 };
 
 interface Move {
   from: Viewport;
