@@ -1,9 +1,10 @@
 import {
+  metresAlong,
   metresBetween,
   onlyPlaced,
   type Point,
 } from '@offline-transit/timetable/geo';
-import { groupBy, memoize, sortBy, sumBy, uniq, windowed } from 'es-toolkit';
+import { groupBy, memoize, sortBy, uniq, windowed } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import { FlatShape } from './flat-shape';
 import type { Pattern } from './patterns';
@@ -78,11 +79,12 @@ const stopsOf = ({ calls }: Pattern): GtfsStop[] =>
   onlyPlaced(calls.map(({ stop }) => stop));
 
 function followsTheGround(shape: Point[], stops: Point[]): boolean {
-  const steps = windowed(shape, 2);
-  const metres = sumBy(steps, ([from, to]) => metresBetween(from!, to!));
   const isOffStops = (at: Point): boolean =>
     stops.every((stop) => metresBetween(at, stop) > AT_A_STOP_M);
-  return metres < LONGEST_STEP_M * steps.length && shape.some(isOffStops);
+  return (
+    metresAlong(shape) < LONGEST_STEP_M * (shape.length - 1) &&
+    shape.some(isOffStops)
+  );
 }
 
 function placesFinder(

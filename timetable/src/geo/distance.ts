@@ -83,3 +83,11 @@ export function closestTo<T extends Point>(
 ): T | undefined {
   return minBy(items, (item) => metresBetween(from, item));
 }
+
+export function metresAlong(path: readonly Point[]): number {
+  let metres = 0;
+  for (let at = 1; at < path.length; at++) {
+    metres += metresBetween(path[at - 1]!, path[at]!);
+  }
+  return metres;
+}

@@ -5,6 +5,7 @@ export {
   WORLD,
   bearingBetween,
   closestTo,
+  metresAlong,
   metresBetween,
   spherePoint,
   walkMinutes,

@@ -6,4 +6,4 @@ export { writeNames } from './name-list';
 export { MAX_SNAP_M } from './snap';
 export { openStreets, type Streets } from './street-file';
 export { streetTiles, type StreetTile } from './street-tiles';
-export { MAX_WALK_M, walkBetween, walkToStop, type Walk } from './walk';
+export { walkBetween, walkToStop, type Walk } from './walk';

@@ -3,6 +3,7 @@ import { apart } from '../drawing/plane';
 import type { Mode } from '../format/modes';
 import {
   closestTo,
+  metresAlong,
   metresBetween,
   wrapDegrees,
   type Point,
@@ -16,7 +17,7 @@ import { snap, type Snap } from './snap';
 import type { Streets } from './street-file';
 
 /** In a straight line. Nobody walks further to a stop. */
-export const MAX_WALK_M = 5000;
+const MAX_WALK_M = 5000;
 
 /** A path may be twice the straight line and this, as to a distant bridge. */
 const MAX_DETOUR_M = 3000;
@@ -33,11 +34,7 @@ export interface Walk {
 
 function walkAlong(points: Point[]): Walk {
   const path = points.map(({ lat, lon }) => ({ lat, lon: wrapDegrees(lon) }));
-  let metres = 0;
-  for (let at = 1; at < path.length; at++) {
-    metres += metresBetween(path[at - 1]!, path[at]!);
-  }
-  return { distanceM: Math.round(metres), path };
+  return { distanceM: Math.round(metresAlong(path)), path };
 }
 
 /**

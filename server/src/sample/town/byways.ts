@@ -1,3 +1,4 @@
+import { between } from '../../lanes/vectors';
 import { curveThrough } from '../curve';
 import type { Street } from './junctions';
 import {
@@ -10,7 +11,7 @@ import {
   SETTLED_ISLANDS,
   WATERWAYS,
 } from './land';
-import { between, encloses, leftOf, type Outline } from './outlines';
+import { encloses, leftOf, type Outline } from './outlines';
 
 /** From the water to the path beside it, where the districts' streets end. */
 export const SHORE_KM = 0.05;

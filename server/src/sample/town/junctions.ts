@@ -1,6 +1,7 @@
 import RBush from 'rbush';
+import { between } from '../../lanes/vectors';
 import type { Spot } from '../sites';
-import { between, segmentsOf, type Outline, type Segment } from './outlines';
+import { segmentsOf, type Outline, type Segment } from './outlines';
 
 export interface Street {
   name?: string;

@@ -1,6 +1,7 @@
 import { apart } from '@offline-transit/timetable/drawing';
 import { range } from 'es-toolkit';
 import RBush, { type BBox } from 'rbush';
+import { between } from '../../lanes/vectors';
 import { curveThrough, headingAt } from '../curve';
 import type { Spot } from '../sites';
 
@@ -64,11 +65,6 @@ export function encloses(outline: Outline, { x, y }: Spot): boolean {
   }
   return inside;
 }
-
-export const between = (a: Spot, b: Spot, share: number): Spot => ({
-  x: a.x + (b.x - a.x) * share,
-  y: a.y + (b.y - a.y) * share,
-});
 
 export const boxOf = (spots: Spot[], margin = 0): BBox => ({
   minX: Math.min(...spots.map(({ x }) => x)) - margin,

@@ -1,18 +1,12 @@
 import { apart } from '@offline-transit/timetable/drawing';
 import { minBy, range } from 'es-toolkit';
 import simplify from 'simplify-js';
+import { between } from '../../lanes/vectors';
 import type { Spot } from '../sites';
 import { DISTRICTS, crossName, streetName, type District } from './districts';
 import type { Street } from './junctions';
 import { openGround } from './open-ground';
-import {
-  between,
-  chance,
-  closed,
-  leftOf,
-  segmentsNear,
-  type Outline,
-} from './outlines';
+import { chance, closed, leftOf, segmentsNear, type Outline } from './outlines';
 
 const STEP_KM = 0.04;
 /** The share of blocks that are joined to the next, and that are a green. */

@@ -1,3 +1,4 @@
+import { between } from '../../lanes/vectors';
 import type { OsmElement, OsmNode, OsmWay, Tags } from '../../osm/elements';
 import { pointAt, type Spot } from '../sites';
 import { avenues } from './avenues';
@@ -14,7 +15,7 @@ import {
   WATERWAYS,
   banksOf,
 } from './land';
-import { between, type Outline } from './outlines';
+import { type Outline } from './outlines';
 import { planDistricts } from './plan';
 
 /** The sample's fictional town, as an OpenStreetMap extract would hold it. */
