@@ -1,7 +1,6 @@
-import { apart } from '@offline-transit/timetable/drawing';
+import { apart, nearestOnSegment } from '@offline-transit/timetable/drawing';
 import { range } from 'es-toolkit';
 import RBush, { type BBox } from 'rbush';
-import { between } from '../../lanes/vectors';
 import { curveThrough, headingAt } from '../curve';
 import type { Spot } from '../sites';
 
@@ -99,11 +98,9 @@ export function segmentsNear(
     lines.flatMap((line) => segmentsOf(line, km)),
   );
   return (spot) =>
-    tree.search(boxAt(spot)).filter(({ from, to }) => {
-      const along =
-        (spot.x - from.x) * (to.x - from.x) +
-        (spot.y - from.y) * (to.y - from.y);
-      const share = Math.max(0, Math.min(1, along / apart(from, to) ** 2));
-      return apart(spot, between(from, to, share)) < km;
-    });
+    tree
+      .search(boxAt(spot))
+      .filter(
+        ({ from, to }) => apart(spot, nearestOnSegment(spot, from, to)) < km,
+      );
 }
