@@ -15,12 +15,8 @@ export { unusualDay, type UnusualDay } from './departures/unusual-day';
 export type { HeadsignGroup } from './departures/via';
 export { MODES, type Mode } from './format/modes';
 export { findLeg } from './journeys/find-leg';
-export {
-  planJourneys,
-  type Journey,
-  type JourneyPlan,
-  type Leg,
-} from './journeys/plan';
+export * from './journeys/journey';
+export { planJourneys } from './journeys/plan';
 export * from './journeys/rematch';
 export { branchPaths, branchesOf } from './lines/branches';
 export * from './lines/find-line';
@@ -44,6 +40,11 @@ export { stopsOf } from './tables/stops';
 export { openTimetable, type Timetable } from './tables/timetable';
 export { HEADER_QUERY, headerFrom } from './tables/upgrade';
 export { wholeTables, type WholeTables } from './tables/whole-tables';
-export { legTo } from './trips/leg';
+export * from './trips/leg';
 export { legPath } from './trips/leg-path';
-export { findTrip, type StopTime, type Trip } from './trips/trip';
+export {
+  findTrip,
+  type StopTime,
+  type Trip,
+  type TripHead,
+} from './trips/trip';

@@ -55,6 +55,8 @@ export function compileSchedule(
     header: [{ json: JSON.stringify(header) }],
     ...stops,
     ...trips,
+    transfer: [],
+    continuation: [],
     shape: geometry.shapes,
     stroke: geometry.strokes,
     lane: geometry.lanes,

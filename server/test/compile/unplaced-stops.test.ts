@@ -1,6 +1,7 @@
 import { metresBetween } from '@offline-transit/timetable/geo';
 import {
   legPath,
+  wholeLeg,
   nearestStations,
   networkCorners,
   rematchStation,
@@ -95,7 +96,10 @@ describe.each([
     'leaves the leg from %s to %s a path through %j',
     async (from, to, steps) => {
       const { journeys } = await rider.plan(from, to, WEDNESDAY, 'bus');
-      const path = await legPath(rider.timetable, journeys[0].legs[0]);
+      const path = await legPath(
+        rider.timetable,
+        await wholeLeg(rider.timetable, journeys[0].legs[0]),
+      );
       expect(path.map((each) => each.lat)).toEqual(
         steps.map((step) => expect.closeTo(north(step).lat, 4)),
       );

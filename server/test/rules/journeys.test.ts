@@ -1,4 +1,4 @@
-import { findLeg, legPath } from '@offline-transit/timetable/queries';
+import { findLeg, legPath, wholeLeg } from '@offline-transit/timetable/queries';
 import { placed, point, type FeedSpec } from '../support/feed';
 import { WEDNESDAY, between, riderOf } from './rider';
 
@@ -164,7 +164,7 @@ describe('a leg', () => {
   async function legOf(spec: FeedSpec) {
     const rider = await riderOf(spec);
     const { journeys } = await rider.plan('A', 'Z', WEDNESDAY, 'bus');
-    return { rider, leg: journeys[0].legs[0] };
+    return { rider, leg: await wholeLeg(rider.timetable, journeys[0].legs[0]) };
   }
   const near = (north: number, east = 0) => ({
     lat: expect.closeTo(point(north, east).lat, 4),

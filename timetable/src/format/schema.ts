@@ -61,6 +61,15 @@ export const TABLES = {
   approximate INTEGER NOT NULL, headsign TEXT, departures TEXT NOT NULL,
   dwells TEXT, estimates TEXT DEFAULT NULL
 `,
+  transfer: `
+  fromStops TEXT NOT NULL, toStops TEXT NOT NULL, fromLine INTEGER,
+  toLine INTEGER, fromTrips TEXT, toTrips TEXT, rank INTEGER NOT NULL,
+  minimum INTEGER, forbidden INTEGER NOT NULL, service INTEGER
+`,
+  continuation: `
+  fromPattern INTEGER NOT NULL, toPattern INTEGER NOT NULL,
+  fromTrips TEXT NOT NULL, toTrips TEXT NOT NULL, days INTEGER NOT NULL
+`,
   shape: `
   id INTEGER PRIMARY KEY, south REAL NOT NULL, west REAL NOT NULL,
   north REAL NOT NULL, east REAL NOT NULL, lats TEXT NOT NULL,

@@ -5,14 +5,13 @@ import type { Timetable } from '../tables/timetable';
 import { legTo, type Leg } from '../trips/leg';
 import { tripOf } from '../trips/trip';
 import { feedsAt } from '../calendar/coverage';
-import {
-  listedCoverage,
-  type ListedCoverage,
-} from '../calendar/listed-coverage';
+import { listedCoverage } from '../calendar/listed-coverage';
 import { DAY, HOUR, startOfMinute, type Instant } from '../time/dates';
 import { ridesWithAChange } from './changes';
 import { directRides } from './direct';
 import { loadWays, type Ride, type Way } from './ways';
+
+import type { JourneyPlan } from './journey';
 
 export type { Leg };
 
@@ -25,21 +24,7 @@ export interface JourneySearch {
   from: Station;
   to: Station;
   mode: Mode;
-  /** The current minute still counts. */
   leavingAt: Instant;
-}
-
-export interface Journey {
-  /** One, or two with a change. */
-  legs: Leg[];
-  departure: Instant;
-  arrival: Instant;
-}
-
-export interface JourneyPlan {
-  /** By arrival. Empty where both stations are the same. */
-  journeys: Journey[];
-  coverage: ListedCoverage;
 }
 
 type Option = Ride[];
@@ -120,7 +105,14 @@ export async function planJourneys(
 
   const journeys = await Promise.all(
     topWithADirect(options).map(async (option) => ({
-      legs: await Promise.all(option.map((ride) => toLeg(timetable, ride))),
+      legs: await Promise.all(
+        option.map(async (ride, i) => ({
+          ...(await toLeg(timetable, ride)),
+          stayAboard: false,
+          changeSeconds: i && 120,
+        })),
+      ),
+      walks: [],
       departure: departureOf(option),
       arrival: arrivalOf(option),
     })),
@@ -132,5 +124,5 @@ export async function planJourneys(
     .map(({ pattern, serviceDate }) => ({ feed: pattern.feed, serviceDate }));
   const { date } = zone.wallTime(from);
   const coverage = listedCoverage(header, feedsAt(header, feeds), date, listed);
-  return { journeys, coverage };
+  return { journeys, coverage, later: undefined };
 }

@@ -5,7 +5,7 @@ import { onlyPlaced, type Placeable } from '../geo/placed';
 import type { Pattern } from '../network/pattern';
 import { shapeOf } from '../tables/shapes';
 import type { Timetable } from '../tables/timetable';
-import type { Leg } from './leg';
+import type { WholeLeg } from './leg';
 
 /**
  * A pattern's shape between the placed stops of some of its calls.
@@ -45,7 +45,7 @@ export async function patternPath(
 /** The part of a trip's shape along some of its stop times, such as a leg's. */
 export function legPath(
   timetable: Timetable,
-  { trip, stopTimes }: Pick<Leg, 'trip' | 'stopTimes'>,
+  { trip, stopTimes }: Pick<WholeLeg, 'trip' | 'stopTimes'>,
 ): Promise<Point[]> {
   const stops = trip.stopTimes.map(({ stop }) => stop);
   const start = trip.stopTimes.indexOf(stopTimes[0]!);

@@ -1,20 +1,39 @@
+import { callsOf } from '../tables/patterns';
+import type { Timetable } from '../tables/timetable';
 import type { Instant } from '../time/dates';
-import type { StopTime, Trip } from './trip';
+import { tripOf, type StopTime, type Trip, type TripHead } from './trip';
 
+/** A stretch on one trip, by its two ends. */
 export interface Leg {
-  trip: Trip;
-  /** From where the rider gets on to where they get off. */
-  stopTimes: StopTime[];
+  trip: TripHead;
   from: StopTime;
   to: StopTime;
+  /** The position of `to` in the trip. */
+  alightIndex: number;
   departure: Instant;
   arrival: Instant;
 }
 
-/** The ride from a trip's boarding stop to its stop time at `alight`. */
-export function legTo(trip: Trip, alight: number): Leg {
-  const stopTimes = trip.stopTimes.slice(trip.boardingIndex, alight + 1);
+export interface WholeLeg extends Leg {
+  trip: Trip;
+  /** From where the rider gets on to where they get off. */
+  stopTimes: StopTime[];
+}
+
+/** The ride from a trip's boarding stop to its stop time at `alightIndex`. */
+export function legTo(trip: Trip, alightIndex: number): WholeLeg {
+  const stopTimes = trip.stopTimes.slice(trip.boardingIndex, alightIndex + 1);
   const [from, to] = [stopTimes[0]!, stopTimes.at(-1)!];
   const [{ departure }, { arrival }] = [from, to];
-  return { trip, stopTimes, from, to, departure, arrival };
+  return { trip, stopTimes, from, to, alightIndex, departure, arrival };
+}
+
+/** Reads the stops between a leg's ends, which a list of journeys leaves out. */
+export async function wholeLeg(
+  timetable: Timetable,
+  { trip: { pattern, times, boardingIndex }, alightIndex }: Leg,
+): Promise<WholeLeg> {
+  const calls = await callsOf(timetable, pattern.key);
+  const trip = await tripOf(timetable, times, calls, boardingIndex);
+  return legTo(trip, alightIndex);
 }

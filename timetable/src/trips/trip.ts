@@ -21,14 +21,15 @@ export interface StopTime
   departure: Instant;
 }
 
-/** One vehicle's run on one service day. */
-export interface Trip {
+/** One vehicle's run on one service day, without its stop times. */
+export interface TripHead {
   id: string;
   serviceDate: IsoDate;
   line: Line;
   pattern: Pattern;
-  stopTimes: StopTime[];
-  /** The stop time that the id was made at: the rider's stop. */
+  /** Its place in this file alone. Never store it. */
+  times: TripTimes;
+  /** The position that the id was made at: the rider's stop. */
   boardingIndex: number;
   /** Seconds between vehicles where the trip has no exact times, else 0. */
   headway: number;
@@ -38,6 +39,38 @@ export interface Trip {
   wheelchair: boolean | null;
 }
 
+export interface Trip extends TripHead {
+  stopTimes: StopTime[];
+}
+
+export function tripHead(times: TripTimes, boarding: Call): TripHead {
+  const { pattern } = boarding;
+  const { date, start } = times.serviceDay;
+  return {
+    id: tripId(boarding, times.departure(boarding) - start),
+    serviceDate: date,
+    line: pattern.line,
+    pattern,
+    times,
+    boardingIndex: boarding.position,
+    headway: times.headway,
+    name: pattern.trips.nameOf(times),
+    wheelchair: pattern.trips.wheelchairOn(times),
+  };
+}
+
+export function stopTimeOf(times: TripTimes, call: Call, stop: Stop): StopTime {
+  return {
+    stop,
+    arrival: times.arrival(call),
+    departure: times.departure(call),
+    ...destinationOf(call),
+    pickup: call.pickup,
+    dropOff: call.dropOff,
+    approximate: isApproximate(times, call),
+  };
+}
+
 /** @param calls All of the trip's pattern's. */
 export async function tripOf(
   timetable: Timetable,
@@ -45,29 +78,13 @@ export async function tripOf(
   calls: readonly Call[],
   boardingIndex: number,
 ): Promise<Trip> {
-  const boarding = calls[boardingIndex]!;
-  const { pattern } = boarding;
-  const { date, start } = times.serviceDay;
   const stopRows = calls.map((call) => call.stopRow);
   const stops = await stopsByRow(timetable, stopRows);
   return {
-    id: tripId(boarding, times.departure(boarding) - start),
-    serviceDate: date,
-    line: pattern.line,
-    pattern,
-    boardingIndex,
-    headway: times.headway,
-    name: pattern.trips.nameOf(times),
-    wheelchair: pattern.trips.wheelchairOn(times),
-    stopTimes: calls.map((call) => ({
-      stop: stops.get(call.stopRow)!,
-      arrival: times.arrival(call),
-      departure: times.departure(call),
-      ...destinationOf(call),
-      pickup: call.pickup,
-      dropOff: call.dropOff,
-      approximate: isApproximate(times, call),
-    })),
+    ...tripHead(times, calls[boardingIndex]!),
+    stopTimes: calls.map((call) =>
+      stopTimeOf(times, call, stops.get(call.stopRow)!),
+    ),
   };
 }
 

@@ -1,24 +1,30 @@
 import {
   legPath,
+  wholeLeg,
   type Journey,
   type Mode,
 } from '@offline-transit/timetable/queries';
 import type { ReactNode } from 'react';
+import { useTimetableQuery } from '@/core/database';
 import { PathMap, type PathStop } from '@/core/map';
 
 /** The ridden part of each line, with its stops marked and its ends named. */
 export function JourneyMap({
-  journey: { legs },
+  journey,
   mode,
 }: {
   journey: Journey;
   mode: Mode;
 }): ReactNode {
-  const ridden = legs.map(({ trip, stopTimes }) => [
+  const ridden = journey.legs.map(({ trip, alightIndex }) => [
     trip.id,
-    trip.pattern.shape,
-    stopTimes.length,
+    trip.serviceDate,
+    alightIndex,
   ]);
+  const { data: legs } = useTimetableQuery(['legs', ridden], (timetable) =>
+    Promise.all(journey.legs.map((leg) => wholeLeg(timetable, leg))),
+  );
+  if (!legs) return null;
   const stops = legs.flatMap(({ trip: { line }, stopTimes, from, to }) =>
     stopTimes.map((stopTime): PathStop => ({
       place: stopTime.stop,
