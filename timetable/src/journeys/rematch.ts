@@ -12,9 +12,9 @@ import {
 import { stopsOf } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import { MINUTE, dayOf, type Instant } from '../time/dates';
+import type { Leg } from '../trips/leg';
 import { findTrip, type Trip } from '../trips/trip';
 import { findLeg } from './find-leg';
-import type { Leg } from './plan';
 
 /** Trip ids do not outlive a change of times, so the closest trip stands in. */
 const FURTHEST_MOVE = 30 * MINUTE;
