@@ -1,6 +1,8 @@
 export const alarms = {
   title: 'Arrival alarm',
+  set: 'Set arrival alarm',
   setFor: 'Set arrival alarm for {{station}} at {{time}}',
+  setForChange: 'Set alarm for the change at {{station}}',
   arrives: 'Arrives at {{station}} at {{time}}',
   timeOn: '{{time}} on {{day}}',
   lead: '{{duration}} before arrival',
