@@ -2,11 +2,14 @@ import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Timetable } from '@offline-transit/timetable/queries';
 import {
   keepPreviousData,
+  skipToken,
   useQuery,
+  type QueryFunctionContext,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { OpenSchedule, Schedules } from '@/core/domain';
+import { pauseUntil, type Pause } from './pause';
 
 /** Only sync sets it. */
 export const useScheduleStore = create<Schedules>(() => ({ schedule: null }));
@@ -26,18 +29,52 @@ export const useInstalledMeta = (): DbMeta => useOpenSchedule().meta;
 /** Its `data` is null where the timetable holds no such thing. */
 export type TimetableQuery<T> = UseQueryResult<T | null>;
 
+type Key = [name: string, ...unknown[]];
+
+function useAnswer<T>(
+  key: Key,
+  read:
+    | ((
+        timetable: Timetable,
+        context: QueryFunctionContext,
+      ) => Promise<T | undefined>)
+    | undefined,
+): TimetableQuery<T> {
+  const { timetable, meta } = useOpenSchedule();
+  return useQuery<T | null>({
+    queryKey: [...key, meta.sha256],
+    queryFn: read
+      ? async (context) => (await read(timetable, context)) ?? null
+      : skipToken,
+    placeholderData: keepPreviousData,
+  });
+}
+
 /**
  * Reads again after a sync and whenever `key` changes, so give it all that
  * `read` depends on. The old data stays meanwhile.
  */
 export function useTimetableQuery<T>(
-  key: [name: string, ...unknown[]],
+  key: Key,
   read: (timetable: Timetable) => Promise<T | undefined>,
 ): TimetableQuery<T> {
-  const { timetable, meta } = useOpenSchedule();
-  return useQuery<T | null>({
-    queryKey: [...key, meta.sha256],
-    queryFn: async () => (await read(timetable)) ?? null,
-    placeholderData: keepPreviousData,
-  });
+  return useAnswer(key, (timetable) => read(timetable));
+}
+
+/**
+ * The same for long work, which awaits `pause` between its steps. A new `key`,
+ * or leaving the screen, ends it there. It waits while `search` is undefined.
+ */
+export function useTimetableSearch<T>(
+  key: Key,
+  search:
+    | ((timetable: Timetable, pause: Pause) => Promise<T | undefined>)
+    | undefined,
+): TimetableQuery<T> {
+  // TanStack Query aborts only those whose signal has been read.
+  return useAnswer(
+    key,
+    search &&
+      ((timetable, { signal }) => search(timetable, pauseUntil(signal))),
+  );
 }

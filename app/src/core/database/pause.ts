@@ -1,0 +1,23 @@
+/** The work between two chances to draw: under a frame. */
+const SLICE_MS = 10;
+
+export type Pause = () => Promise<void> | void;
+
+/**
+ * For a search to await between its steps. It lets the screen draw after each
+ * slice of work, and throws once `signal` is aborted.
+ */
+export function pauseUntil(signal: AbortSignal): Pause {
+  let resumed = performance.now();
+  const endIfAborted = (): void => {
+    // React Native's signals have no `throwIfAborted`.
+    if (signal.aborted) throw new Error('The search is no longer wanted.');
+  };
+  const letDraw = async (): Promise<void> => {
+    await new Promise((wake) => setTimeout(wake));
+    endIfAborted();
+    resumed = performance.now();
+  };
+  return () =>
+    performance.now() - resumed < SLICE_MS ? endIfAborted() : letDraw();
+}
