@@ -118,7 +118,7 @@ describe.each([
     await tap('Back');
     await button(/^Leaves 13:15, arrives 13:25/);
     await tap('Swap From and To');
-    await button('From, Cedar');
+    await button(/^From, Cedar,/);
     expect(await button(/^Leaves 14:05, arrives 14:15/)).toBeVisible();
   });
 });

@@ -5,6 +5,7 @@ export {
   type ButtonProps,
   type IconButtonProps,
 } from './button';
+export { chipsFitting } from './chips-fitting';
 export { ClockTime, TimedText } from './clock-time';
 export { DottedStop } from './dotted-stop';
 export { DownloadProgress } from './download-progress';

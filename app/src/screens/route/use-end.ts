@@ -11,13 +11,18 @@ import { useLinkedQuery } from '@/core/use-linked-query';
 /** The station that the link gives as From or To. */
 export function useEnd(
   end: 'from' | 'to',
-  mode: Mode,
+  mode: Mode | 'all',
 ): TimetableQuery<Station> {
   const id = useLinkParams()[end];
   return useLinkedQuery<Station>(['end'], {
     ids: { [end]: id },
     find: async (timetable) => (id ? findStation(timetable, id) : undefined),
-    rematch: (timetable, station) => sameStation(timetable, station, mode),
+    rematch: (timetable, station) =>
+      sameStation(
+        timetable,
+        station,
+        mode === 'all' ? station.modes[0]! : mode,
+      ),
     idsOf: (station) => ({ [end]: station.id }),
   });
 }

@@ -1,4 +1,3 @@
-import type { Line } from '@offline-transit/timetable/queries';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,21 +12,20 @@ import {
   useTextScale,
 } from '@/core/theme';
 import { durationText, spokenDuration } from '@/core/time';
-import { Chevron, LineChips, Note, Tap, Text } from '@/core/widgets';
+import {
+  Chevron,
+  LineChips,
+  Note,
+  Tap,
+  Text,
+  chipsFitting,
+} from '@/core/widgets';
 import { compassText, distanceText, lineName } from '@/core/wording';
 import type { NearestStation } from '../domain/nearest-stations';
 
 const BADGE = 24;
-/** One line of markers, counted in letters, and what each adds to its label. */
-const MARKERS = { room: 18, padding: 2 };
-
-/** How many of the lines' markers fit in a row. */
-function fitting(lines: readonly Line[]): number {
-  let room = MARKERS.room;
-  const fits = ({ label }: Line): boolean =>
-    (room -= label.length + MARKERS.padding) >= 0;
-  return Math.max(1, lines.filter(fits).length);
-}
+/** The letters that fit beside a name. */
+const CHIPS_ROOM = 18;
 
 /** A station's number, name and distance. Folded, it also gives its lines. */
 export function RowHead({
@@ -98,7 +96,9 @@ export function RowHead({
             >
               {station.name}
             </Text>
-            {!unfolded && <LineChips lines={lines} most={fitting(lines)} />}
+            {!unfolded && (
+              <LineChips lines={lines} most={chipsFitting(lines, CHIPS_ROOM)} />
+            )}
           </View>
           {!large && note}
         </View>
