@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { DbMeta } from '@offline-transit/timetable/contract';
 import type { Header } from '@offline-transit/timetable/format';
 import type { CompileOptions, Compiled } from './compile-options';
+import { continuationRows } from './continuation-rows';
 import { databaseOf } from './database';
 import { drawPatterns } from './geometry';
 import { headerOf, languagesIn } from './header';
@@ -12,6 +13,7 @@ import { patternRows } from './pattern-rows';
 import { joinPatterns } from './patterns';
 import { stationRows } from './station-rows';
 import { joinStations } from './stations';
+import { transferRows } from './transfer-rows';
 import { unusedModes } from './unused-modes';
 
 const VERSION_HASH_LENGTH = 8;
@@ -49,14 +51,26 @@ export function compileSchedule(
     geometry,
   );
   const trips = patternRows(patterns, { ...stations, ...stops, ...geometry });
+  const { transfer, services } = transferRows(feeds, {
+    ...lines,
+    ...stations,
+    ...stops,
+    ...trips,
+  });
   const languages = languagesIn(lines, stations, patterns);
-  const header = headerOf(options, feeds, lines, trips, languages);
+  const header = headerOf(
+    options,
+    feeds,
+    lines,
+    { ...trips, services },
+    languages,
+  );
   const bytes = databaseOf({
     header: [{ json: JSON.stringify(header) }],
     ...stops,
     ...trips,
-    transfer: [],
-    continuation: [],
+    transfer,
+    continuation: continuationRows(feeds, patterns, stations, trips),
     shape: geometry.shapes,
     stroke: geometry.strokes,
     lane: geometry.lanes,

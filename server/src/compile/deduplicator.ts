@@ -39,6 +39,8 @@ export interface TripStopTimes {
   start: number;
   /** Seconds that the trip has run by then, where its first stop is unknown. */
   lead: number;
+  /** False where it comes to its first call on demand or from an unknown stop. */
+  fromOrigin: boolean;
 }
 
 /** A key that is equal exactly when the numbers are. */
@@ -95,7 +97,7 @@ export function deduplicator(
   return (trip) => {
     const ordered = orderedStopTimes(feed, trip);
     if (!ordered) return undefined;
-    const { stopTimes: all, terminus } = ordered;
+    const { stopTimes: all, origin, terminus } = ordered;
     const known = all.filter((each) => {
       const { stop, stopId } = each.call;
       if (stop) return true;
@@ -121,6 +123,7 @@ export function deduplicator(
       scratch[2 * known.length + index] = +estimated;
     });
     const timing = shared(scratch.subarray(0, 3 * known.length));
-    return { calls, timing, start, lead: start - all[0]!.departure };
+    const lead = start - all[0]!.departure;
+    return { calls, timing, start, lead, fromOrigin: known[0] === origin };
   };
 }

@@ -17,8 +17,11 @@ import {
   type Timing,
   type TripStopTimes,
 } from './deduplicator';
+import { continuationsOf, type Continuation } from './continuations';
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
 import { accountForFaults } from './faulty-trips';
+import { feedTransfers, type Transfer } from './feed-transfers';
+import { runOf, type Run, type TripTag } from './runs';
 import { sharedServices } from './services';
 import { merged } from './translations';
 import { tripCountsOf, type TripCount } from './trip-counts';
@@ -29,6 +32,7 @@ export interface Trip extends TripDetails {
   timing: Timing;
   /** Seconds between inexact frequency trips, else 0. */
   headway: number;
+  tag: TripTag | null;
 }
 
 /** Trips that differ only in their times and days. */
@@ -38,20 +42,26 @@ export interface RoutePattern extends TripCourse {
 }
 
 /** A feed without its stop times, which take nearly all of its memory. */
-export interface FeedTrips extends Omit<GtfsFeed, 'trips' | 'stopTimes'> {
+export interface FeedTrips extends Omit<
+  GtfsFeed,
+  'trips' | 'stopTimes' | 'stops' | 'transfers' | 'tripLinks'
+> {
   routePatterns: RoutePattern[];
+  transfers: Transfer[];
+  continuations: Continuation[];
   coverage: CoveredDates;
   tripCounts: TripCount[];
 }
 
 /** @throws FeedError where many trips cannot be mended, or none ever runs. */
 export function feedTripsOf(feed: GtfsFeed): FeedTrips {
-  const { id, digest, info, unlistedTrips, shapes, transfers, notes } = feed;
+  const { id, digest, info, unlistedTrips, shapes, linkedParents, notes } =
+    feed;
   const services = sharedServices();
   const stopTimesOf = deduplicator(feed);
   const byCalls = new Map<Call[], Map<string, RoutePattern>>();
-  const runs = new Map<Calendar, number>();
-  const kept = new Set<GtfsTrip>();
+  const counts = new Map<Calendar, number>();
+  const kept = new Map<GtfsTrip, Run[]>();
   let total = 0;
 
   // In order of id, so that the order of rows leaves no trace.
@@ -61,7 +71,8 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
     const { calls, timing } = stopTimes;
     const starts = startsOf(stopTimes, trip.frequencies);
     if (starts.length === 0) continue;
-    kept.add(trip);
+    const runs: Run[] = [];
+    kept.set(trip, runs);
     total += starts.length * trip.tripRows.size;
     if (total > LIMITS.trips) {
       const place = { feed: id, file: 'trips.txt' };
@@ -70,19 +81,29 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
     const byRow = byCalls.get(calls) ?? new Map<string, RoutePattern>();
     byCalls.set(calls, byRow);
     const rows = sortBy([...trip.tripRows], [([, row]) => keyOf(row.course)]);
-    for (const [calendar, { course, name, wheelchair }] of rows) {
+    for (const [calendar, { course, name, wheelchair, block }] of rows) {
       const key = keyOf(course);
       if (!byRow.has(key)) byRow.set(key, { ...course, calls, trips: [] });
       const { trips } = byRow.get(key)!;
       const service = services(calendar);
       for (const [start, headway] of starts) {
-        trips.push({ service, start, timing, headway, name, wheelchair });
+        const each = {
+          service,
+          start,
+          timing,
+          headway,
+          name,
+          wheelchair,
+          tag: null,
+        };
+        trips.push(each);
+        runs.push(runOf(trip, each, stopTimes, block));
       }
-      runs.set(calendar, (runs.get(calendar) ?? 0) + starts.length);
+      counts.set(calendar, (counts.get(calendar) ?? 0) + starts.length);
     }
   }
 
-  const coverage = coveredDatesOf(runs, services);
+  const coverage = coveredDatesOf(counts, services);
   accountForFaults(feed, kept.size);
   if (!coverage) {
     throw new FeedError(
@@ -90,15 +111,20 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
       notes.explain('no trip runs on any date'),
     );
   }
+  const routePatterns = [...byCalls.values()].flatMap((rows) => [
+    ...rows.values(),
+  ]);
   return {
     id,
     digest,
     info,
     agencies: sortBy(feed.agencies, ['id']),
     shapes,
-    transfers,
+    linkedParents,
+    transfers: feedTransfers(feed, kept, routePatterns),
+    continuations: continuationsOf(feed, kept, services),
     notes,
-    routePatterns: [...byCalls.values()].flatMap((rows) => [...rows.values()]),
+    routePatterns,
     coverage,
     tripCounts: tripCountsOf(feed.trips, kept),
     unlistedTrips,

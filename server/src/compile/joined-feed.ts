@@ -1,7 +1,9 @@
 import type { EditionRecord, StopRow } from '@offline-transit/timetable/format';
+import type { DayRun } from '@offline-transit/timetable/time';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsStop } from '../gtfs/stops';
 import type { CoveredDates } from './covered-dates';
+import type { Transfer } from './feed-transfers';
 import type { FeedTrips } from './feed-trips';
 
 /** How one edition knows a stop, and for how long. */
@@ -12,6 +14,10 @@ export interface StopAlias
   parentId: string | null;
 }
 
+export interface DatedTransfer extends Transfer {
+  days: DayRun[];
+}
+
 /** A feed's editions as one feed, in which each runs on its own dates. */
 export interface JoinedFeed extends Pick<
   FeedTrips,
@@ -20,7 +26,8 @@ export interface JoinedFeed extends Pick<
   | 'agencies'
   | 'routePatterns'
   | 'shapes'
-  | 'transfers'
+  | 'linkedParents'
+  | 'continuations'
   | 'notes'
 > {
   coverage: Pick<
@@ -28,6 +35,7 @@ export interface JoinedFeed extends Pick<
     'firstDay' | 'lastDay' | 'thinDays' | 'lastFullDay'
   >;
   editions: EditionRecord[];
+  transfers: DatedTransfer[];
   /** Each stop's, and each route's ids, from the latest edition back. */
   stopAliases: Map<GtfsStop, StopAlias[]>;
   routeIds: Map<GtfsRoute, Set<string>>;

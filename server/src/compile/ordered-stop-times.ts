@@ -9,6 +9,8 @@ import { mendTimes, type Verdicts } from './mend-times';
 export interface OrderedStopTimes {
   /** With times that run forwards. Those between the two ends may be blank. */
   stopTimes: StopTime[];
+  /** The first of them, unless the trip comes there on demand. */
+  origin: StopTime | undefined;
   /** The last of them, unless the trip goes on from there on demand. */
   terminus: StopTime | undefined;
 }
@@ -42,7 +44,13 @@ export function orderedStopTimes(
     fixed.length > 1 || goesOn ? mended(fixed, zones, verdicts) : fixed;
   if (trip.fault) return undefined;
   for (const repair of repairs) feed.notes.at(...repair, `trip ${trip.id}`);
-  return { stopTimes, terminus: goesOn ? undefined : stopTimes.at(-1) };
+  const [first] = stopTimes;
+  const comesOn = first && zones.some((z) => z.sequence < first.sequence);
+  return {
+    stopTimes,
+    origin: comesOn ? undefined : first,
+    terminus: goesOn ? undefined : stopTimes.at(-1),
+  };
 }
 
 function mended(

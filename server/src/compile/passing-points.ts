@@ -20,6 +20,9 @@ export function dropPassingPoints(feed: FeedTrips): void {
     feed.notes.at('passingPoint', { file: 'stop_times.txt' }, `stop ${id}`);
   }
   feed.routePatterns = feed.routePatterns.flatMap(shortener(points));
+  feed.continuations = feed.continuations.filter(
+    ({ blockStop }) => !blockStop || !points.has(blockStop),
+  );
   if (feed.routePatterns.length === 0) {
     const reason = 'no trip takes riders from one stop to another';
     throw new FeedError({ feed: feed.id }, feed.notes.explain(reason));

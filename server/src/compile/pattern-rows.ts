@@ -11,11 +11,20 @@ import type { GtfsStop } from '../gtfs/stops';
 import type { Timing } from './deduplicator';
 import type { Trip } from './feed-trips';
 import type { Pattern } from './patterns';
+import type { TripTag } from './runs';
+
+/** Where the file has a trip. Equal trips have one object. */
+export interface StoredTrip {
+  pattern: number;
+  position: number;
+}
 
 export interface PatternRows {
   pattern: PatternRow[];
   call: CallRow[];
   services: Service[];
+  /** Lacks the trips that a repair or a later edition took out. */
+  stored: Map<TripTag, StoredTrip>;
   latestSecond: number;
   trips: number;
   stopTimes: number;
@@ -36,6 +45,7 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
     pattern: [],
     call: [],
     services,
+    stored: new Map(),
     latestSecond: 0,
     trips: 0,
     stopTimes: 0,
@@ -46,7 +56,13 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
     const translated = pattern.headsignTranslations;
     const timings = uniq(pattern.trips.map(({ timing }) => timing));
     const timingIds = new Map(timings.map((timing, id) => [timing, id]));
-    const trips = distinctTrips(pattern.trips, serviceIds, timingIds);
+    const { trips, tagged } = distinctTrips(
+      pattern.trips,
+      serviceIds,
+      timingIds,
+    );
+    const storedAt = memoize((position: number) => ({ pattern: id, position }));
+    for (const [tag, at] of tagged) rows.stored.set(tag, storedAt(at));
     const serviceEnds = new Map(trips.map((t, i) => [t.service, i + 1]));
     rows.pattern.push({
       id,
@@ -103,17 +119,23 @@ export function patternRows(patterns: Pattern[], ids: RowIds): PatternRows {
 
 /** By service and start. Of equal trips, the one with an exact time stays. */
 function distinctTrips(
-  trips: Trip[],
+  all: Trip[],
   serviceIds: Map<Service, number>,
   timingIds: Map<Timing, number>,
-): Trip[] {
+): { trips: Trip[]; tagged: [TripTag, position: number][] } {
   const compare = (a: Trip, b: Trip): number =>
     serviceIds.get(a.service)! - serviceIds.get(b.service)! ||
     a.start - b.start ||
     timingIds.get(a.timing)! - timingIds.get(b.timing)!;
-  return trips
-    .toSorted((a, b) => compare(a, b) || a.headway - b.headway)
-    .filter((trip, i, all) => i === 0 || compare(all[i - 1]!, trip) !== 0);
+  const sorted = all.toSorted((a, b) => compare(a, b) || a.headway - b.headway);
+  const trips: Trip[] = [];
+  const tagged: [TripTag, number][] = [];
+  for (const trip of sorted) {
+    const last = trips.at(-1);
+    if (!last || compare(last, trip) !== 0) trips.push(trip);
+    if (trip.tag) tagged.push([trip.tag, trips.length - 1]);
+  }
+  return { trips, tagged };
 }
 
 function packUnlessZero(values: number[]): Packed | null {

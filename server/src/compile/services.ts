@@ -1,8 +1,14 @@
 import { runsOn, type Service } from '@offline-transit/timetable/format';
-import { weekdayOf, type Day } from '@offline-transit/timetable/time';
-import { memoize, sumBy } from 'es-toolkit';
+import {
+  joinRuns,
+  weekdayOf,
+  type Day,
+  type DayRun,
+} from '@offline-transit/timetable/time';
+import { difference, memoize, sumBy } from 'es-toolkit';
 import type { Calendar, DateRange } from '../gtfs/calendars';
 
+const EVERY_WEEKDAY = 0b1111111;
 const NEVER: DateRange = { weekdays: 0, firstDay: 0, lastDay: 0 };
 
 export type Services = (calendar: Calendar) => Service;
@@ -23,6 +29,44 @@ export function dayCountOf(service: Service): number {
 
 export function everRuns(service: Service): boolean {
   return dayCountOf(service) > 0;
+}
+
+/** True where some date has all of them. */
+export function runTogether(...services: Service[]): boolean {
+  const hasAll = (day: Day): boolean => services.every((s) => runsOn(s, day));
+  const weekly = {
+    weekdays: services.reduce((bits, s) => bits & s.weekdays, EVERY_WEEKDAY),
+    firstDay: Math.max(...services.map((s) => s.firstDay)),
+    lastDay: Math.min(...services.map((s) => s.lastDay)),
+  };
+  for (const first of weeklyStarts(weekly)) {
+    for (let day = first; day <= weekly.lastDay; day += 7) {
+      if (hasAll(day)) return true;
+    }
+  }
+  return services.some(({ added }) => added.some(hasAll));
+}
+
+/** The service of just these dates. */
+export function serviceOn(days: DayRun[]): Service {
+  const weekdays = EVERY_WEEKDAY;
+  return serviceOf({
+    ranges: days.map(([firstDay, lastDay]) => ({
+      weekdays,
+      firstDay,
+      lastDay,
+    })),
+    added: new Set(),
+    removed: new Set(),
+  });
+}
+
+export function datesOf(service: Service): DayRun[] {
+  const days = [
+    ...difference(daysOf(service), service.removed),
+    ...service.added,
+  ];
+  return joinRuns(days.map((day) => [day, day]));
 }
 
 /** Keeps only the exceptions that change something. */

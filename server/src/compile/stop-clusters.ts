@@ -27,7 +27,7 @@ export interface StopCluster extends Placeable, Neighbours {
 
 export function clustersOf({
   routePatterns,
-  transfers,
+  linkedParents,
 }: JoinedFeed): StopCluster[] {
   const neighbours = new Map<GtfsStop, Neighbours>();
   const around = memoize<(stop: GtfsStop) => Neighbours>(
@@ -51,7 +51,7 @@ export function clustersOf({
       spellings: spellingsOf(parent?.name || name),
       before: new Set(stops.flatMap((stop) => [...around(stop).before])),
       after: new Set(stops.flatMap((stop) => [...around(stop).after])),
-      transfers: parent ? transfers.get(parent) : undefined,
+      transfers: parent ? linkedParents.get(parent) : undefined,
     };
   });
 }

@@ -14,7 +14,7 @@ export interface TripCount {
 /** For each route that has trips, in order of id. */
 export function tripCountsOf(
   trips: GtfsTrip[],
-  kept: Set<GtfsTrip>,
+  kept: Map<GtfsTrip, unknown>,
 ): TripCount[] {
   const counts = new Map<GtfsRoute | undefined, TripCount>();
   const countOf = memoize(

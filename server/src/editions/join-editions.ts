@@ -2,7 +2,7 @@ import { inRuns, joinRuns } from '@offline-transit/timetable/time';
 import { memoize, range, sortBy, uniq } from 'es-toolkit';
 import { keyOf, type Call, type Timing } from '../compile/deduplicator';
 import type { RoutePattern } from '../compile/feed-trips';
-import type { JoinedFeed } from '../compile/joined-feed';
+import type { DatedTransfer, JoinedFeed } from '../compile/joined-feed';
 import { sharedServices, type Services } from '../compile/services';
 import { Notes } from '../gtfs/notes';
 import type { Shapes } from '../gtfs/shapes';
@@ -13,6 +13,7 @@ import { IdSpace } from './id-space';
 import { JoinedRoutes } from './joined-routes';
 import { JoinedStops } from './joined-stops';
 import { termsOf, type Term } from './succession';
+import { termTransfers } from './term-transfers';
 import { termTrips } from './term-trips';
 
 /** Makes one feed of each feed's editions, which store what they share once. */
@@ -59,7 +60,13 @@ function joinedNetwork(
   services: Services,
 ): Pick<
   JoinedFeed,
-  'routePatterns' | 'shapes' | 'transfers' | 'stopAliases' | 'routeIds'
+  | 'routePatterns'
+  | 'shapes'
+  | 'linkedParents'
+  | 'transfers'
+  | 'continuations'
+  | 'stopAliases'
+  | 'routeIds'
 > {
   const stops = new JoinedStops(feed);
   const routes = new JoinedRoutes();
@@ -70,16 +77,18 @@ function joinedNetwork(
   });
   const timingOf = memoize((timing: Timing) => sameTiming(timing));
   let routePatterns: RoutePattern[] = [];
+  const transfers: DatedTransfer[][] = [];
 
   for (const term of terms.toReversed()) {
     const { edition, startDay } = term;
     const own = termTrips(term, services);
     const used = stopsOf({ routePatterns: own });
-    const stopOf = stops.add(used, edition.transfers, startDay, {
+    const stopOf = stops.add(used, edition.linkedParents, startDay, {
       servedFrom: term === terms[0] ? null : instantOn(edition, startDay),
       servedUntil: term === terms.at(-1) ? null : endOf(term),
     });
     const routeOf = routes.add(uniq(own.map(({ route }) => route)), startDay);
+    transfers.push(termTransfers(term, stopOf, routeOf));
     const callsOf = memoize((calls: Call[]) =>
       calls.map((call) => ({ ...call, stop: stopOf.get(call.stop)! })),
     );
@@ -96,7 +105,9 @@ function joinedNetwork(
   return {
     routePatterns,
     shapes: (id) => shapes.get(id)!(),
-    transfers: stops.transfers,
+    linkedParents: stops.linkedParents,
+    transfers: transfers.flat(),
+    continuations: terms.flatMap(({ edition }) => edition.continuations),
     stopAliases: stops.aliases,
     routeIds: routes.routeIds,
   };

@@ -3,14 +3,14 @@ import type { Day } from '@offline-transit/timetable/time';
 import { memoize } from 'es-toolkit';
 import type { StopAlias } from '../compile/joined-feed';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
-import type { Transfers } from '../gtfs/transfers';
+import type { LinkedParents } from '../gtfs/transfers';
 import { IdSpace } from './id-space';
 import { MOVED_M, sameStops } from './same-stops';
 
 /** The stops of a feed's editions, each once, as the latest to have it gives it. */
 export class JoinedStops {
   readonly aliases = new Map<GtfsStop, StopAlias[]>();
-  readonly transfers: Transfers = new Map();
+  readonly linkedParents: LinkedParents = new Map();
   private readonly parents = new Map<string, ParentStation>();
   private readonly ids = new IdSpace();
 
@@ -20,7 +20,7 @@ export class JoinedStops {
   /** Adds an edition before those so far, and gives what its stops have become. */
   add(
     own: GtfsStop[],
-    transfers: Transfers,
+    links: LinkedParents,
     startDay: Day,
     served: Pick<StopAlias, 'servedFrom' | 'servedUntil'>,
   ): Map<GtfsStop, GtfsStop> {
@@ -52,11 +52,11 @@ export class JoinedStops {
       this.aliases.set(stop, [...(this.aliases.get(stop) ?? []), alias]);
     }
     for (const [ownParent, parent] of parents) {
-      const linked = [...(transfers.get(ownParent) ?? [])].flatMap(
+      const linked = [...(links.get(ownParent) ?? [])].flatMap(
         (other) => parents.get(other) ?? [],
       );
-      const known = this.transfers.get(parent) ?? [];
-      this.transfers.set(parent, new Set([...known, ...linked]));
+      const known = this.linkedParents.get(parent) ?? [];
+      this.linkedParents.set(parent, new Set([...known, ...linked]));
     }
     return joined;
   }

@@ -23,7 +23,11 @@ import { Notes } from '../gtfs/notes';
 import type { GtfsRoute } from '../gtfs/routes';
 import { openScheduleFile } from '../release/open-schedule';
 import type { Edition } from './edition';
-import { recoveredStops, recoveredTransfers } from './recover-stops';
+import { recoveredLinkedParents, recoveredStops } from './recover-stops';
+import {
+  recoveredContinuations,
+  recoveredTransfers,
+} from './recover-transfers';
 
 /**
  * Reads a feed back from a schedule file, as one edition. A folder that keeps no
@@ -41,32 +45,33 @@ export async function recoverEdition(
   const stopOf = recoveredStops(tables);
   const routeOf = recoveredRoutes(header, feed);
 
-  const routePatterns = tables.pattern
-    .filter((row) => row.feed === feed)
-    .map((row): RoutePattern => {
-      const calls = tables.call.slice(row.firstCall, row.lastCall + 1);
-      const translated: HeadsignTranslations = JSON.parse(
-        row.headsignTranslations ?? '[]',
-      );
-      const translationsOf = new Map<string | null, Translations>(translated);
-      return {
-        route: routeOf(row.line),
-        headsign: row.headsign,
-        translations: translationsOf.get(row.headsign) ?? {},
-        direction: row.direction,
-        shapeId: String(row.shape),
-        calls: calls.map((call) => ({
-          stop: stopOf(call.stop),
-          pickup: call.pickup,
-          dropOff: call.dropOff,
-          approximate: call.approximate === 1,
-          terminus: call.id === row.lastCall && call.pickup === 1,
-          headsign: call.headsign ?? '',
-          translations: translationsOf.get(call.headsign) ?? {},
-        })),
-        trips: tripsOf(row, calls, header.services),
-      };
-    });
+  const rows = tables.pattern.filter((row) => row.feed === feed);
+  const routePatterns = rows.map((row): RoutePattern => {
+    const calls = tables.call.slice(row.firstCall, row.lastCall + 1);
+    const translated: HeadsignTranslations = JSON.parse(
+      row.headsignTranslations ?? '[]',
+    );
+    const translationsOf = new Map<string | null, Translations>(translated);
+    return {
+      route: routeOf(row.line),
+      headsign: row.headsign,
+      translations: translationsOf.get(row.headsign) ?? {},
+      direction: row.direction,
+      shapeId: String(row.shape),
+      calls: calls.map((call) => ({
+        stop: stopOf(call.stop),
+        pickup: call.pickup,
+        dropOff: call.dropOff,
+        approximate: call.approximate === 1,
+        terminus: call.id === row.lastCall && call.pickup === 1,
+        headsign: call.headsign ?? '',
+        translations: translationsOf.get(call.headsign) ?? {},
+      })),
+      trips: tripsOf(row, calls, header.services),
+    };
+  });
+  const patterns = new Map(rows.map(({ id }, at) => [id, routePatterns[at]!]));
+  const recovered = { feed, header, patterns, stopOf, routeOf };
   const { agency } = routePatterns[0]!.route;
   const edition: Edition = {
     id,
@@ -84,7 +89,9 @@ export async function recoverEdition(
     })),
     unlistedTrips: 0,
     shapes: (shapeId) => unpackPath(tables.shape[Number(shapeId)]!),
-    transfers: recoveredTransfers(tables, stopOf),
+    linkedParents: recoveredLinkedParents(tables, stopOf),
+    transfers: recoveredTransfers(tables, recovered),
+    continuations: recoveredContinuations(tables, recovered),
     notes: new Notes(id),
   };
   // An earlier release's file has them still.
@@ -133,6 +140,7 @@ function tripsOf(row: PatternRow, calls: CallRow[], all: Service[]): Trip[] {
     headway: headways[at] ?? 0,
     name: names[at] ?? '',
     wheelchair: repeatingAt(access, at) as WheelchairCode,
+    tag: null,
   }));
 }
 

@@ -2,7 +2,7 @@ import { translationsIn } from '@offline-transit/timetable/format';
 import type { WholeTables } from '@offline-transit/timetable/queries';
 import { groupBy, memoize } from 'es-toolkit';
 import type { GtfsStop, ParentStation } from '../gtfs/stops';
-import type { Transfers } from '../gtfs/transfers';
+import type { LinkedParents } from '../gtfs/transfers';
 
 type StopRow = WholeTables['stop'][number];
 
@@ -52,10 +52,10 @@ export function recoveredStops(tables: WholeTables): (row: number) => GtfsStop {
 }
 
 /** Links the parents of each station, so that they join again however long it is. */
-export function recoveredTransfers(
+export function recoveredLinkedParents(
   { stop: rows }: WholeTables,
   stopOf: (row: number) => GtfsStop,
-): Transfers {
+): LinkedParents {
   const stations = Object.values(groupBy(rows, ({ station }) => station));
   return new Map(
     stations.flatMap((stops) => {

@@ -62,7 +62,7 @@ function isLastStopDoubted(
     [...tripRows.values()][0]?.course.route;
   const before = stopIdsOf(trip);
   const last = before.pop()!;
-  if (!beginsAnother(last, stops.ids())) return false;
+  if (!beginsAnother(last, stops.locations.keys())) return false;
   const next = [...trips.values()]
     .filter((other) => other !== trip && routeOf(other) === routeOf(trip))
     .map(stopIdsOf)

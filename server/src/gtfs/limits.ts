@@ -30,6 +30,10 @@ export const LIMITS = {
   trips: 2_000_000,
   /** The calls of all trips that differ in more than their times. */
   distinctCalls: 3_000_000,
+  /** The longest `min_transfer_time`. */
+  transferSeconds: 86_400,
+  /** Under one `block_id`, once frequencies are expanded. */
+  tripsOfBlock: 10_000,
   /** Of the whole build, however many feeds it has. */
   memoryBytes: 4_000_000_000,
 } as const;

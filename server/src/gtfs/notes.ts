@@ -49,6 +49,8 @@ const SENTENCES = {
   slippedTime: 'Times slightly before the previous one were kept as given',
   strayTime: 'Times out of order were interpolated and marked approximate',
   emptyFrequency: 'Frequencies that end as they start were ignored',
+  badTransfer: 'Bad transfers were ignored',
+  longBlock: 'Blocks with too many trips for one vehicle were ignored',
   nextStopHeadsign: 'Stop headsigns only name the next stop, and were ignored',
   wrongDirection: 'Trips that run against their direction_id were turned round',
   missingShape: 'Missing or unreadable shapes are drawn stop to stop',

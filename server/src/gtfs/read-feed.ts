@@ -16,15 +16,15 @@ import { readShapes, type Shapes } from './shapes';
 import { openSource } from './source';
 import type { StopTimes } from './stop-time-rows';
 import { readStopTimes } from './stop-times';
-import { readStops } from './stops';
-import { readTransfers, type Transfers } from './transfers';
+import { readStops, type Stops } from './stops';
+import { readTransfers, type GtfsTransfers } from './transfers';
 import { readTranslationRows } from './translation-rows';
 import { Translator } from './translator';
 import type { GtfsTrip } from './trip';
 import { readTrips } from './trips';
 
-/** Routes, services and stops are reached through the trips that use them. */
-export interface GtfsFeed {
+/** Routes and services are reached through the trips that use them. */
+export interface GtfsFeed extends GtfsTransfers {
   id: string;
   /** Hex SHA-256 of the tables' names and bytes, however they were packed. */
   digest: string;
@@ -35,7 +35,7 @@ export interface GtfsFeed {
   /** How many trips stop_times.txt has and trips.txt lacks. */
   unlistedTrips: number;
   shapes: Shapes;
-  transfers: Transfers;
+  stops: Stops;
   notes: Notes;
 }
 
@@ -59,7 +59,11 @@ export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
     const { byId, doubtLast } = await readTrips(reading, routes, calendars);
     await readFrequencies(reading, byId);
     const info = await readFeedInfo(reading);
-    const transfers = await readTransfers(reading, stops);
+    const transfers = await readTransfers(reading, {
+      stops,
+      routes,
+      trips: byId,
+    });
     const { stopTimes, unlistedIds } = await readStopTimes(
       reading,
       byId,
@@ -79,7 +83,8 @@ export async function readFeed(id: string, path: string): Promise<GtfsFeed> {
       stopTimes,
       unlistedTrips: unlistedIds.size,
       shapes,
-      transfers,
+      stops,
+      ...transfers,
       notes: reading.notes,
     };
   } finally {

@@ -15,6 +15,7 @@ import { readTable, type Row } from './table';
 import { callId } from './translation-rows';
 import type { Translating, Translator } from './translator';
 import { isRunning, type GtfsTrip } from './trip';
+import { parseTime } from './values';
 
 const REQUIRED = [
   'trip_id',
@@ -61,7 +62,7 @@ export async function readStopTimes(
     const tripId = row.trip_id.text();
     if (tripId !== trip?.id) trip = trips.get(tripId);
     if (!trip) return onUnlisted(row);
-    if (!isRunning(trip)) return;
+    if (!isRunning(trip)) return passOver(row, trip);
     if (++callCounts[trip.index]! > LIMITS.callsOfTrip) {
       throw row.trip_id.error(overLimit(LIMITS.callsOfTrip, 'calls a trip'));
     }
@@ -74,6 +75,7 @@ export async function readStopTimes(
       const column = fault.place.column as keyof StopTimeRow;
       const kind = row[column].endsFile() ? 'cutRow' : KINDS[column];
       trip.fault = { ...fault, kind: kind ?? fault.kind };
+      passOver(row, trip);
     }
   }
 
@@ -106,6 +108,12 @@ export async function readStopTimes(
     onRow,
   );
   return { stopTimes, unlistedIds };
+}
+
+/** A dropped trip still has its place among its block's. */
+function passOver(row: StopTimeRow, trip: GtfsTrip): void {
+  const time = parseTime(row.departure_time.text() || row.arrival_time.text());
+  trip.earliestUnread = Math.min(trip.earliestUnread, time ?? Infinity);
 }
 
 /** @throws BadValue where a cell cannot be read. */

@@ -1,5 +1,5 @@
 import type { Placeable, Point } from '@offline-transit/timetable/geo';
-import { compact } from 'es-toolkit';
+import { compact, memoize, uniq } from 'es-toolkit';
 import {
   BOARDING_AREA,
   ENTRANCE,
@@ -44,13 +44,17 @@ export interface Stops {
   /** All that `calledAt` has given. */
   called: CalledStop[];
   parentOf(id: string): ParentStation | null;
-  ids(): Iterable<string>;
+  /** The stops among `called` that an id stands for: itself, and those inside it. */
+  within(id: string): GtfsStop[];
+  /** By id. */
+  locations: Map<string, Location>;
 }
 
 export async function readStops(reading: Translating): Promise<Stops> {
   const { notes } = reading;
   const { locations, listings } = await readLocations(reading);
   const called: CalledStop[] = [];
+  const within = memoize<Stops['within']>(() => []);
   const parents = new Map<string, ParentStation>();
   for (const location of locations.values()) {
     if (location.type !== STATION) continue;
@@ -107,8 +111,10 @@ export async function readStops(reading: Translating): Promise<Stops> {
       placed: positions.length > 0,
     };
     called.push({ stop, positions, ...listing });
+    const outer = compact([own, platform, parent]).map((each) => each.id);
+    for (const each of uniq(outer)) within(each).push(stop);
     return stop;
   }
 
-  return { calledAt, called, parentOf, ids: () => locations.keys() };
+  return { calledAt, called, parentOf, within, locations };
 }

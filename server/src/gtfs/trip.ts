@@ -24,6 +24,8 @@ export interface TripDetails {
 
 export interface GtfsTripRow extends TripDetails {
   course: TripCourse;
+  /** Empty where it has none. */
+  block: string;
 }
 
 export interface Frequency {
@@ -45,6 +47,8 @@ export interface GtfsTrip {
   lostRows: Map<string, GtfsRoute | undefined> | null;
   /** Null for a trip that runs once, at its own times. */
   frequencies: Frequency[] | null;
+  /** The least time in those of its stop times that a fault kept from being read. */
+  earliestUnread: number;
   /** What no repair can mend, and so drops the trip. */
   fault: Fault | null;
 }

@@ -36,6 +36,7 @@ export async function readTrips(
       tripRows: new Map(),
       lostRows: null,
       frequencies: null,
+      earliestUnread: Infinity,
       fault: id ? null : cell.fault('badRow', cell.mismatch('an id')),
     };
     byId.set(id, trip);
@@ -67,6 +68,7 @@ export async function readTrips(
         'trip_headsign',
         'direction_id',
         'shape_id',
+        'block_id',
         'trip_short_name',
         'wheelchair_accessible',
       ],
@@ -105,14 +107,16 @@ export async function readTrips(
       };
       const name = row.trip_short_name.optionalName();
       const wheelchair = row.wheelchair_accessible.wheelchair();
+      const block = row.block_id.text();
       const earlier = trip.tripRows.get(calendar);
       if (!earlier) {
         if (trip.tripRows.size === 1) trip_id.note('severalServices');
-        trip.tripRows.set(calendar, { course, name, wheelchair });
+        trip.tripRows.set(calendar, { course, name, wheelchair, block });
       } else if (isDeepStrictEqual(earlier.course, course)) {
         trip_id.note('repeatedRow');
         if (earlier.name !== name) earlier.name = '';
         if (earlier.wheelchair !== wheelchair) earlier.wheelchair = 0;
+        if (earlier.block !== block) earlier.block = '';
       } else {
         lose(trip, route, [course, service_id.text()]);
         const cause = 'an earlier, different row has this id and service';

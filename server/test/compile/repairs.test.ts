@@ -186,7 +186,7 @@ test('a borrowed position and an unreadable optional file are reported', async (
     files: { 'transfers.txt': 'from,to\nA,B\n' },
   });
   expect(feed.notes.split('\n')).toEqual([
-    'f1: Optional files whose header names no known column were ignored (1, such as transfers.txt: expected from_stop_id, to_stop_id, transfer_type).',
+    'f1: Optional files whose header names no known column were ignored (1, such as transfers.txt: expected from_stop_id, to_stop_id, transfer_type, min_transfer_time, from_route_id, to_route_id, from_trip_id, to_trip_id).',
     `f1: Stops without a usable position take their parent's (1, such as stops.txt, line 2, column stop_lat: expected degrees from -90 to 90, but found "n/a", at stop A).`,
   ]);
 });

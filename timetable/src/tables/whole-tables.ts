@@ -1,10 +1,12 @@
 import type {
   CallRow,
+  ContinuationRow,
   EntranceRow,
   PatternRow,
   ShapeRow,
   StationRow,
   StopRow,
+  TransferRow,
 } from '../format/rows';
 import type { Timetable } from './timetable';
 
@@ -15,6 +17,8 @@ export interface WholeTables {
   entrance: EntranceRow[];
   pattern: PatternRow[];
   call: CallRow[];
+  transfer: TransferRow[];
+  continuation: ContinuationRow[];
   shape: ShapeRow[];
 }
 
@@ -28,6 +32,8 @@ export async function wholeTables({ sql }: Timetable): Promise<WholeTables> {
     entrance: await sql.all('SELECT * FROM entrance'),
     pattern: await inOrder('pattern'),
     call: await inOrder('call'),
+    transfer: await sql.all('SELECT * FROM transfer'),
+    continuation: await sql.all('SELECT * FROM continuation'),
     shape: await inOrder('shape'),
   };
 }

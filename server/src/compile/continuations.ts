@@ -1,0 +1,96 @@
+import { partition } from 'es-toolkit';
+import { restartsAtMidnight } from '../gtfs/frequencies';
+import type { GtfsFeed } from '../gtfs/read-feed';
+import type { GtfsStop } from '../gtfs/stops';
+import type { GtfsTripLink } from '../gtfs/transfers';
+import type { GtfsTrip } from '../gtfs/trip';
+import { blockPairs, leavesSoonAfter, type RunPair } from './blocks';
+import { tagOf, type Runs, type TripTag } from './runs';
+import { runTogether, type Services } from './services';
+
+/** A trip whose vehicle goes on as another; see `ContinuationRow`. */
+export interface Continuation {
+  from: TripTag;
+  to: TripTag;
+  days: 0 | 1;
+  /** Where the two meet, if only their block says that riders may stay aboard. */
+  blockStop: GtfsStop | null;
+}
+
+/** Where transfers.txt and a block disagree, transfers.txt holds. */
+export function continuationsOf(
+  feed: GtfsFeed,
+  runs: Runs,
+  services: Services,
+): Continuation[] {
+  const [staying, leaving] = partition(feed.tripLinks, (l) => l.staysAboard);
+  const [linked, barred] = [staying, leaving].map(targetsOf) as [
+    Targets,
+    Targets,
+  ];
+  const goesElsewhere = ([from, to]: RunPair): boolean =>
+    [...(linked.get(from.source) ?? [])]
+      .flatMap((trip) => runs.get(trip) ?? [])
+      .some(({ trip }) =>
+        runTogether(from.trip.service, to.trip.service, trip.service),
+      );
+  const continuations = (pairs: RunPair[], byBlock: boolean): Continuation[] =>
+    pairs
+      .filter(([from, to]) => !barred.get(from.source)?.has(to.source))
+      .map(([from, to]) => ({
+        from: tagOf(from.trip),
+        to: tagOf(to.trip),
+        days: to.trip.start < from.end ? 1 : 0,
+        blockStop: byBlock ? from.lastStop : null,
+      }));
+
+  const declared = staying.flatMap((link) => linkedPairs(feed, runs, link));
+  const implied = blockPairs(feed, runs, services);
+  return [
+    ...continuations(declared, false),
+    ...continuations(
+      implied.filter((pair) => !goesElsewhere(pair)),
+      true,
+    ),
+  ];
+}
+
+type Targets = Map<GtfsTrip, Set<GtfsTrip>>;
+
+function targetsOf(links: GtfsTripLink[]): Targets {
+  const targets: Targets = new Map();
+  for (const { from, to } of links) {
+    targets.set(from, (targets.get(from) ?? new Set()).add(to));
+  }
+  return targets;
+}
+
+function linkedPairs(
+  { notes }: GtfsFeed,
+  runs: Runs,
+  { from, to, line }: GtfsTripLink,
+): RunPair[] {
+  const ending = runs.get(from)?.filter(({ lastStop }) => lastStop) ?? [];
+  const starting = runs.get(to)?.filter(({ firstStop }) => firstStop) ?? [];
+  if (from.frequencies || to.frequencies) {
+    // The row names no run, so each goes on as the next that leaves.
+    return ending.flatMap((run) => {
+      const soon = starting.filter((next) => leavesSoonAfter(run, next));
+      const start = Math.min(...soon.map(({ trip }) => trip.start));
+      const first = soon.filter(({ trip }) => trip.start === start);
+      return first.map((next): RunPair => [run, next]);
+    });
+  }
+  const pairs = ending.flatMap((run) =>
+    starting.map((next): RunPair => [run, next]),
+  );
+  const follows = ([{ end }, { trip }]: RunPair): boolean =>
+    trip.start >= end || restartsAtMidnight(end, trip.start);
+  if (pairs.every(follows)) return pairs;
+  notes.at(
+    'badTransfer',
+    { file: 'transfers.txt', line, column: 'to_trip_id' },
+    `trip ${to.id} leaves before trip ${from.id} arrives`,
+  );
+  return [];
+}
