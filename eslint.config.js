@@ -38,7 +38,7 @@ const walls = [
   ...layered('timetable/src', [
     ...['time', 'geo', 'format', 'contract', 'drawing', 'search', 'network'],
     ...['tables', 'calendar', 'trips', 'departures', 'lines', 'stations'],
-    ...['journeys', 'streets'],
+    ...['raptor', 'journeys', 'streets'],
   ]),
   ...layered('server/src', [
     ...['config', 'gtfs', 'lanes', 'compile', 'osm', 'streets', 'release'],

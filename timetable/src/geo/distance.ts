@@ -23,6 +23,7 @@ const WALK_M_PER_MINUTE = 80;
 
 /** Keeps each coordinate in four bytes, to about 3 mm. */
 const SPHERE_RADIUS = 2 ** 31 - 1;
+export const SPHERE_UNITS_PER_METRE = SPHERE_RADIUS / EARTH_RADIUS_M;
 
 /** The same angle, from -180 to 180. */
 export function wrapDegrees(degrees: number): number {

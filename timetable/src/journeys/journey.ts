@@ -1,6 +1,7 @@
 import type { ListedCoverage } from '../calendar/listed-coverage';
 import type { Mode } from '../format/modes';
 import type { Station, Stop } from '../network/station';
+import type { Pause } from '../raptor/steps';
 import type { Instant, IsoDate } from '../time/dates';
 import type { Leg } from '../trips/leg';
 
@@ -25,11 +26,7 @@ export type JourneySearch = JourneyTime & {
   from: Station;
   to: Station;
   mode: Mode | 'all';
-  /**
-   * Awaited between short steps, so that a screen can draw. The search ends
-   * with whatever it throws.
-   */
-  pause?: () => Promise<void> | void;
+  pause?: Pause;
 };
 
 /** How a leg follows the one before it. */

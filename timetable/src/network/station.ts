@@ -1,4 +1,4 @@
-import type { Mode } from '../format/modes';
+import { MODES, type Mode } from '../format/modes';
 import type { Placeable } from '../geo/placed';
 import type { Instant } from '../time/dates';
 import type { Line } from './line';
@@ -21,8 +21,12 @@ export interface Station extends Placeable {
   calls: number;
 }
 
-export function linesOf(station: Station, mode: Mode): Line[] {
-  return station.lines.filter((line) => line.mode === mode);
+export function modesIn(mode: Mode | 'all'): readonly Mode[] {
+  return mode === 'all' ? MODES : [mode];
+}
+
+export function linesOf(station: Station, mode: Mode | 'all'): Line[] {
+  return station.lines.filter((line) => modesIn(mode).includes(line.mode));
 }
 
 /** A platform or a pole. */

@@ -20,7 +20,8 @@ export class TripTimes {
     readonly index: number,
     /** When it leaves its first stop. */
     readonly start: Instant,
-    private readonly timing: number,
+    /** Its position in its calls' lists. */
+    readonly timing: number,
     /** Seconds between vehicles where the trip has no exact times, else 0. */
     readonly headway: number,
   ) {}
@@ -85,14 +86,20 @@ export class PatternTrips {
     return running;
   }
 
-  /** In no useful order. */
-  runningOn(serviceDay: ServiceDay): TripTimes[] {
+  /** Those that start in a span, or all. In no useful order. */
+  runningOn(
+    serviceDay: ServiceDay,
+    from: Instant = -Infinity,
+    until: Instant = Infinity,
+  ): TripTimes[] {
     const trips: TripTimes[] = [];
     for (const i of this.servicesOn(serviceDay.day)) {
       const end = this.serviceEnds.get(i);
       const first = i === 0 ? 0 : this.serviceEnds.get(i - 1);
       for (let at = first; at < end; at++) {
         const start = serviceDay.start + this.starts.get(at);
+        if (start > until) break;
+        if (start < from) continue;
         const timing = this.timings.get(at);
         const headway = this.headways?.get(at) ?? 0;
         trips.push(new TripTimes(serviceDay, at, start, timing, headway));

@@ -85,6 +85,22 @@ export async function callsByRow(
   return new Map(calls.map((c) => [c.pattern.firstCall + c.position, c]));
 }
 
+/** Each of some patterns' calls, in order. */
+export async function callsOfPatterns(
+  timetable: Timetable,
+  rows: readonly number[],
+): Promise<Call[][]> {
+  const { sql, params } = oneOf('pattern.id', rows);
+  const ids = `id IN (SELECT call.id FROM pattern
+    JOIN call ON call.id BETWEEN firstCall AND lastCall WHERE ${sql})`;
+  const byPattern: Call[][] = [];
+  for (const call of await selectCalls(timetable, where(ids, ...params))) {
+    if (call.position === 0) byPattern.push([]);
+    byPattern.at(-1)!.push(call);
+  }
+  return byPattern;
+}
+
 /** All the calls of the pattern with this key; none where there is no such. */
 export function callsOf(timetable: Timetable, key: string): Promise<Call[]> {
   const sql = `id BETWEEN (SELECT firstCall FROM pattern WHERE key = ?)

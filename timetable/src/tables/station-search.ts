@@ -3,7 +3,7 @@ import { MODE_BITS, type Mode } from '../format/modes';
 import { packedLengthSql } from '../format/packed';
 import type { StationRow } from '../format/rows';
 import { NAME_BREAK, foldCode } from '../format/search-keys';
-import type { Station } from '../network/station';
+import { modesIn, type Station } from '../network/station';
 import { firstOf, matchesOf } from '../search/matcher';
 import { nameOrderSql, selectStations, stationsByRow } from './stations';
 import type { Timetable } from './timetable';
@@ -12,7 +12,7 @@ import type { Timetable } from './timetable';
 export const MAX_SEARCH_LENGTH = 200;
 
 export interface StationSearch {
-  mode: Mode;
+  mode: Mode | 'all';
   /** Blank for all stations, by name. */
   text: string;
   /** All by default. */
@@ -22,11 +22,14 @@ export interface StationSearch {
 
 type Entry = Pick<StationRow, 'id' | 'name' | 'terms' | 'codes'>;
 
-const entriesRead = new WeakMap<Timetable, { [M in Mode]?: Entry[] }>();
+const entriesRead = new WeakMap<Timetable, Record<number, Entry[]>>();
+
+const bitsOf = (mode: Mode | 'all'): number =>
+  modesIn(mode).reduce((bits, each) => bits | MODE_BITS[each], 0);
 
 /** A mode's stations, the busiest first. An older file has only their lines. */
-async function entriesOf(timetable: Timetable, mode: Mode): Promise<Entry[]> {
-  const known = entriesRead.get(timetable)?.[mode];
+async function entriesOf(timetable: Timetable, bits: number): Promise<Entry[]> {
+  const known = entriesRead.get(timetable)?.[bits];
   if (known) return known;
   // As one row, since each row is slow to cross from SQLite.
   const [row] = await timetable.sql.all<{ json: string }>(
@@ -35,12 +38,12 @@ async function entriesOf(timetable: Timetable, mode: Mode): Promise<Entry[]> {
        ORDER BY calls DESC, ${packedLengthSql('lines')} DESC,
          ${nameOrderSql(timetable)}
      ) AS json FROM station WHERE modes & ?`,
-    [MODE_BITS[mode]],
+    [bits],
   );
   const entries: Entry[] = JSON.parse(row!.json);
   entriesRead.set(timetable, {
     ...entriesRead.get(timetable),
-    [mode]: entries,
+    [bits]: entries,
   });
   return entries;
 }
@@ -76,10 +79,13 @@ export async function stationsMatching(
     return selectStations(
       timetable,
       `WHERE modes & ? ORDER BY ${nameOrderSql(timetable)} LIMIT ? OFFSET ?`,
-      [MODE_BITS[mode], limit, offset],
+      [bitsOf(mode), limit, offset],
     );
   }
-  const ranked = rankedEntries(await entriesOf(timetable, mode), wanted);
+  const ranked = rankedEntries(
+    await entriesOf(timetable, bitsOf(mode)),
+    wanted,
+  );
   const rows = firstOf(ranked, limit < 0 ? Infinity : offset + limit)
     .slice(offset)
     .map(({ id }) => id);

@@ -1,0 +1,53 @@
+import type { Call } from '../network/pattern';
+import type { Ride } from '../raptor/rides';
+import type { Router } from '../raptor/router';
+
+/**
+ * Where two vehicles meet more than once, moves each change to the place with
+ * the least walk in the street, and then the most time to spare.
+ */
+export function withEasiestChanges(
+  { network, query }: Router,
+  found: readonly Ride[],
+): Ride[] {
+  const { nodes, patterns } = network;
+  const changes = network.changesOn(query.day, 1, query.maxWalk);
+  const { station } = network.stops.columns;
+  const isBetween = ({ stopRow }: Call): boolean =>
+    station[stopRow] !== query.from && station[stopRow] !== query.to;
+  const rides = found.map((ride) => ({ ...ride }));
+  rides.forEach((next, i) => {
+    const ride = rides[i - 1];
+    if (!ride || next.stayAboard) return;
+    const entries = patterns
+      .callsOf(next.board.pattern.id)
+      .slice(0, next.alight.position)
+      .filter((call) => call.pickup !== 'none' && isBetween(call));
+    const exits = patterns
+      .callsOf(ride.board.pattern.id)
+      .slice(ride.board.position + 1)
+      .filter((call) => call.dropOff !== 'none' && isBetween(call));
+    // Of a loop's calls at one node, the last leaves the most time.
+    const entryAt = new Map(
+      entries.map((call) => [nodes.of(call, next.times.index), call]),
+    );
+    let [leastWalk, mostSpare] = [Infinity, 0];
+    for (const exit of exits) {
+      const arrival = ride.times.arrival(exit);
+      const edges = changes.from(nodes.of(exit, ride.times.index));
+      for (let at = 0; at < edges.length; at += 2) {
+        const entry = entryAt.get(edges[at]!);
+        if (!entry) continue;
+        const seconds = edges[at + 1]!;
+        const spare = next.times.departure(entry) - arrival - seconds;
+        const walk = changes.rules.isInside(exit.stopRow, entry.stopRow)
+          ? 0
+          : seconds;
+        if (spare < 0 || (leastWalk - walk || spare - mostSpare) <= 0) continue;
+        [leastWalk, mostSpare] = [walk, spare];
+        [ride.alight, next.board] = [exit, entry];
+      }
+    }
+  });
+  return rides;
+}

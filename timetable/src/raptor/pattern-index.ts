@@ -1,0 +1,65 @@
+import { MODE_BITS } from '../format/modes';
+import type { Call } from '../network/pattern';
+import { callsOfPatterns } from '../tables/patterns';
+import { patternsAt, type RoutingTables } from '../tables/routing';
+import type { Timetable } from '../tables/timetable';
+import { inSteps, type Pause } from './steps';
+
+const STOPS_A_STEP = 1000;
+const PATTERNS_A_STEP = 50;
+
+/**
+ * The patterns that searches have come to. A journey with one change needs
+ * only those at its ends, so the rest of a large metro stays unread.
+ */
+export class PatternIndex {
+  /** By stop row, of the patterns read so far. */
+  readonly callsAt: (Call[] | undefined)[];
+  private readonly calls = new Map<number, Call[]>();
+  /** By stop row, the `MODE_BITS` in which it may have patterns still unread. */
+  private readonly unread: number[];
+
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly tables: RoutingTables,
+  ) {
+    this.unread = tables.stops.modes.slice();
+    this.callsAt = new Array(this.unread.length);
+  }
+
+  /** Of a pattern that has been read. */
+  callsOf(pattern: number): Call[] {
+    return this.calls.get(pattern)!;
+  }
+
+  isIn(modes: number, pattern: number): boolean {
+    const line = this.timetable.lines[this.tables.lineOfPattern[pattern]!]!;
+    return (MODE_BITS[line.mode] & modes) !== 0;
+  }
+
+  /** Reads every pattern of some `MODE_BITS` that calls at these stops. */
+  reach(stops: readonly number[], modes: number, pause?: Pause): Promise<void> {
+    const { unread } = this;
+    const wanted = stops.filter((stop) => unread[stop]! & modes);
+    return inSteps(wanted, STOPS_A_STEP, pause, async (some) => {
+      const all = await patternsAt(this.timetable, some);
+      const patterns = all.filter((pattern) => this.isIn(modes, pattern));
+      await this.read(patterns, pause);
+      for (const stop of some) unread[stop]! &= ~modes;
+    });
+  }
+
+  read(patterns: readonly number[], pause?: Pause): Promise<void> {
+    const { calls, callsAt } = this;
+    const wanted = patterns.filter((pattern) => !calls.has(pattern));
+    return inSteps(wanted, PATTERNS_A_STEP, pause, async (some) => {
+      for (const own of await callsOfPatterns(this.timetable, some)) {
+        const { id } = own[0]!.pattern;
+        // Another search may have read it meanwhile.
+        if (calls.has(id)) continue;
+        calls.set(id, own);
+        own.forEach((call) => (callsAt[call.stopRow] ??= []).push(call));
+      }
+    });
+  }
+}
