@@ -77,17 +77,19 @@ export class Column {
   private readonly minimum: number;
 
   constructor(private readonly text: Packed) {
-    this.width = numberAt(text, 0, 1);
-    this.step = numberAt(text, 1, 1);
+    this.width = text.charCodeAt(0) - ZERO;
+    this.step = text.charCodeAt(1) - ZERO;
     this.minimum = numberAt(text, 2, MINIMUM_DIGITS) - BIAS;
     this.length = (text.length - PREFIX) / this.width;
   }
 
   get(index: number): number {
     const { text, width } = this;
-    return (
-      this.minimum + this.step * numberAt(text, PREFIX + index * width, width)
-    );
+    const at = PREFIX + index * width;
+    // Most times fit one digit, and a call is dear with no JIT.
+    const value =
+      width === 1 ? text.charCodeAt(at) - ZERO : numberAt(text, at, width);
+    return this.minimum + this.step * value;
   }
 }
 

@@ -1,11 +1,13 @@
 import type { Nodes } from './nodes';
 import type { StopIndex } from './stop-index';
 import type { Sign } from './time';
-import type { TransferRules } from './transfer-rules';
+import { changeOnFoot, type TransferRules } from './transfer-rules';
 
 /** RAPTOR's footpaths: the changes from each node, worked out on first use. */
 export class Changes {
   private readonly known: (number[] | undefined)[];
+  /** By metres. Nearly every walk is of this kind, so each is worked out once. */
+  private readonly onFoot: number[];
 
   constructor(
     private readonly stops: StopIndex,
@@ -15,6 +17,9 @@ export class Changes {
     private readonly maxWalk: number,
   ) {
     this.known = new Array(nodes.count);
+    this.onFoot = Array.from({ length: maxWalk + 1 }, (_, m) =>
+      changeOnFoot(m),
+    );
   }
 
   /** A node and the seconds to it, in turn. */
@@ -45,8 +50,10 @@ export class Changes {
     const inside = rules.interchangeOf(stop);
     inside.forEach((station) => stops.ofStation(station).forEach(addStop));
     const { station } = stops.columns;
-    stops.within(stop, this.maxWalk).forEach((other) => {
-      if (!inside.has(station[other]!)) addStop(other);
+    stops.within(stop, this.maxWalk, (other, metres) => {
+      if (inside.has(station[other]!)) return;
+      if (nodes.isRuled[other]) addStop(other);
+      else changes.push(other, this.onFoot[metres]!);
     });
     return changes;
   }

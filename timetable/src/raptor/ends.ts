@@ -24,12 +24,11 @@ export function endsOf(
   const owns = stops.ofStation(station);
   const ends = new Map<number, End>();
   for (const own of owns) {
-    for (const stop of stops.within(own, maxWalk)) {
-      const metres = stops.metresBetween(own, stop);
-      if (stops.columns.station[stop] === other) continue;
-      if (metres >= (ends.get(stop)?.metres ?? Infinity)) continue;
+    stops.within(own, maxWalk, (stop, metres) => {
+      if (stops.columns.station[stop] === other) return;
+      if (metres >= (ends.get(stop)?.metres ?? Infinity)) return;
       ends.set(stop, { own, metres, seconds: walkMinutes(metres) * MINUTE });
-    }
+    });
   }
   for (const own of owns) ends.set(own, { own, metres: 0, seconds: 0 });
   return ends;

@@ -9,6 +9,8 @@ import { append, kept } from './steps';
  * names has a node of its own at that stop. Any other node is a stop's row.
  */
 export class Nodes {
+  /** By stop row, 1 where it is an end of some transfer. */
+  readonly isRuled: Uint8Array;
   private readonly ids = new Map<string, number>();
   /** For each of those nodes, in order. */
   private readonly named: { stop: number; line: number }[] = [];
@@ -18,7 +20,9 @@ export class Nodes {
   constructor(
     private readonly stopCount: number,
     private readonly lineOfPattern: Record<number, number>,
-  ) {}
+  ) {
+    this.isRuled = new Uint8Array(stopCount);
+  }
 
   get count(): number {
     return this.stopCount + this.named.length;
@@ -26,6 +30,7 @@ export class Nodes {
 
   /** The nodes of one end of a `TransferRow`. */
   add(stops: number[], line: number | null, trips: Packed | null): number[] {
+    stops.forEach((stop) => (this.isRuled[stop] = 1));
     if (trips === null) {
       return stops.map((stop) =>
         line === null ? stop : this.name(`${stop} ${line}`, stop, line),
@@ -59,7 +64,7 @@ export class Nodes {
     { stopRow: stop, pattern }: Pick<Call, 'stopRow' | 'pattern'>,
     trip: number,
   ): number {
-    if (!this.byStop.has(stop)) return stop;
+    if (!this.isRuled[stop]) return stop;
     return (
       this.ids.get(`${stop} ${pattern.id} ${trip}`) ??
       this.ids.get(`${stop} ${pattern.line.row}`) ??

@@ -7,6 +7,10 @@ const CELL = CELL_M * SPHERE_UNITS_PER_METRE;
 /** More than the cells across the Earth. */
 const GRID_WIDTH = 2 ** 15;
 
+/** Whole metres, from a chord's square. Over a walk, a chord is as long as its arc. */
+const metresOf = (squared: number): number =>
+  Math.round(Math.sqrt(squared) / SPHERE_UNITS_PER_METRE);
+
 interface Grid {
   cellOf: number[];
   cells: Map<number, number[]>;
@@ -35,22 +39,28 @@ export class StopIndex {
     return x[stop] !== 0 || y[stop] !== 0 || z[stop] !== 0;
   }
 
-  /** Whole metres between two placed stops. Over a walk, a chord is the arc. */
+  /** Between two placed stops. */
   metresBetween(a: number, b: number): number {
     const { x, y, z } = this.columns;
-    const chord = Math.hypot(x[a]! - x[b]!, y[a]! - y[b]!, z[a]! - z[b]!);
-    return Math.round(chord / SPHERE_UNITS_PER_METRE);
+    return metresOf(
+      (x[a]! - x[b]!) ** 2 + (y[a]! - y[b]!) ** 2 + (z[a]! - z[b]!) ** 2,
+    );
   }
 
-  /** The placed stops within some whole metres of a stop; none for 0. */
-  within(stop: number, metres: number): number[] {
-    if (metres === 0 || !this.isPlaced(stop)) return [];
+  /** Visits the placed stops within some whole metres of a stop; none for 0. */
+  within(
+    stop: number,
+    metres: number,
+    visit: (other: number, metres: number) => void,
+  ): void {
+    if (metres === 0 || !this.isPlaced(stop)) return;
     const { cellOf, cells } = (this.grid ??= this.laidOut(stop));
     const { x, y, z } = this.columns;
-    const [x0, y0, z0] = [x[stop]!, y[stop]!, z[stop]!];
+    const x0 = x[stop]!;
+    const y0 = y[stop]!;
+    const z0 = z[stop]!;
     const limit = ((metres + 0.5) * SPHERE_UNITS_PER_METRE) ** 2;
     const rings = Math.ceil((metres + 0.5) / CELL_M);
-    const near: number[] = [];
     for (let row = -rings; row <= rings; row++) {
       for (let column = -rings; column <= rings; column++) {
         const cell = cells.get(cellOf[stop]! + row * GRID_WIDTH + column) ?? [];
@@ -59,11 +69,11 @@ export class StopIndex {
           const dx = x[other]! - x0;
           const dy = y[other]! - y0;
           const dz = z[other]! - z0;
-          if (dx * dx + dy * dy + dz * dz < limit) near.push(other);
+          const squared = dx * dx + dy * dy + dz * dz;
+          if (squared < limit) visit(other, metresOf(squared));
         }
       }
     }
-    return near;
   }
 
   /** On the plane that touches the Earth at a stop, where no distance grows. */

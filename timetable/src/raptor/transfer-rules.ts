@@ -8,6 +8,11 @@ import type { StopIndex } from './stop-index';
 
 const LEAST_CHANGE = 2 * MINUTE;
 
+/** The seconds to change outside a parent station, where the feed sets none. */
+export function changeOnFoot(metres: number): number {
+  return Math.max(LEAST_CHANGE, walkMinutes(metres) * MINUTE);
+}
+
 /** A `TransferRow`, between nodes. */
 export interface Transfer {
   row: TransferRow;
@@ -72,8 +77,8 @@ export class TransferRules {
   /** Between two nodes, however far apart. Infinity where it is forbidden. */
   seconds(from: number, to: number): number {
     const { nodes, byOrigin } = this;
-    const [a, b] = [nodes.stopOf(from), nodes.stopOf(to)];
-    const usual = this.withoutMinimum(a, b);
+    const a = nodes.stopOf(from);
+    const usual = this.withoutMinimum(a, nodes.stopOf(to));
     if (a === from && !byOrigin.has(from)) return usual;
 
     const ends = nodes.withWider(to);
@@ -99,7 +104,6 @@ export class TransferRules {
     if (together || !stops.isPlaced(a) || !stops.isPlaced(b)) {
       return LEAST_CHANGE;
     }
-    const walk = walkMinutes(stops.metresBetween(a, b)) * MINUTE;
-    return Math.max(LEAST_CHANGE, walk);
+    return changeOnFoot(stops.metresBetween(a, b));
   }
 }

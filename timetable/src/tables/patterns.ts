@@ -5,15 +5,28 @@ import type { Line } from '../network/line';
 import { PICK_DROP, type Call, type Pattern } from '../network/pattern';
 import type { Station, Stop } from '../network/station';
 import { PatternTrips } from '../network/trip-times';
-import { oneOf, where, type Condition } from './sql';
+import { oneOf, selectTuples, where, type Condition } from './sql';
 import type { Timetable } from './timetable';
+
+const CALL_COLUMNS = [
+  'pattern',
+  'id',
+  'stop',
+  'pickup',
+  'dropOff',
+  'approximate',
+  'headsign',
+  'departures',
+  'dwells',
+  'estimates',
+] as const;
 
 /** Each pattern is read once, since the stops along a line all share it. */
 async function loadPatterns(
   { sql, header, languages, lines, patterns }: Timetable,
-  calls: readonly CallRow[],
+  rows: readonly number[],
 ): Promise<void> {
-  const ids = calls.map((c) => c.pattern).filter((id) => !patterns.has(id));
+  const ids = [...new Set(rows)].filter((id) => !patterns.has(id));
   if (ids.length === 0) return;
   const unread = oneOf('id', ids);
   const query = `SELECT * FROM pattern WHERE ${unread.sql}`;
@@ -41,22 +54,29 @@ async function selectCalls(
   timetable: Timetable,
   { sql, params }: Condition,
 ): Promise<Call[]> {
-  const query = `SELECT * FROM call WHERE ${sql} ORDER BY id`;
-  const rows = await timetable.sql.all<CallRow>(query, params);
-  await loadPatterns(timetable, rows);
+  const rows = await selectTuples<CallRow, typeof CALL_COLUMNS>(
+    timetable.sql,
+    CALL_COLUMNS,
+    where(`call WHERE ${sql} ORDER BY id`, ...params),
+  );
+  await loadPatterns(
+    timetable,
+    rows.map((row) => row[0]),
+  );
+  // Indexes, since destructuring a list is slow with no JIT.
   return rows.map((row) => {
-    const pattern = timetable.patterns.get(row.pattern)!;
+    const pattern = timetable.patterns.get(row[0])!;
     return {
       pattern,
-      position: row.id - pattern.firstCall,
-      stopRow: row.stop,
-      pickup: PICK_DROP[row.pickup],
-      dropOff: PICK_DROP[row.dropOff],
-      approximate: row.approximate === 1,
-      headsign: row.headsign ?? pattern.headsign,
-      departures: new Column(row.departures),
-      dwells: columnOf(row.dwells),
-      estimates: columnOf(row.estimates),
+      position: row[1] - pattern.firstCall,
+      stopRow: row[2],
+      pickup: PICK_DROP[row[3]],
+      dropOff: PICK_DROP[row[4]],
+      approximate: row[5] === 1,
+      headsign: row[6] ?? pattern.headsign,
+      departures: new Column(row[7]),
+      dwells: columnOf(row[8]),
+      estimates: columnOf(row[9]),
     };
   });
 }

@@ -28,6 +28,25 @@ export function joined(by: 'AND' | 'OR', parts: Condition[]): Condition {
 export const oneOf = (column: string, rows: readonly number[]): Condition =>
   where(`${column} IN (SELECT value FROM json_each(?))`, JSON.stringify(rows));
 
+/**
+ * Rows as lists of some of their columns. They cross from SQLite as one JSON
+ * text, which is several times as fast as an object for each.
+ *
+ * @param from What follows `FROM`.
+ */
+export async function selectTuples<Row, Columns extends readonly (keyof Row)[]>(
+  sql: Sql,
+  columns: Columns,
+  from: Condition,
+): Promise<{ [At in keyof Columns]: Row[Columns[At]] }[]> {
+  const [row] = await sql.all<{ json: string }>(
+    `SELECT json_group_array(json_array(${columns.join()})) AS json
+     FROM (SELECT ${columns.join()} FROM ${from.sql})`,
+    from.params,
+  );
+  return JSON.parse(row!.json);
+}
+
 /** SQL for rows that overlap the bounds, also across the 180th meridian. */
 export function overlap(
   [south, west, north, east]: string[],
