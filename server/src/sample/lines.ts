@@ -22,6 +22,8 @@ export interface SampleLine {
   /** Where outbound trips end in the last hour. */
   lateTerminus?: SiteId;
   onRequest?: SiteId;
+  /** The line that its vehicles go on as, where one leaves a minute after they end. */
+  continuesAs?: string;
   /** Its trips are numbered from here, the two directions in turn. */
   firstNumber?: number;
   /** Which of its trips take a wheelchair. */
@@ -86,7 +88,7 @@ export const LINES: SampleLine[] = [
     paths: [['shipyard', 'boat', 'lagoon', 'sandpiper', 'driftwood', 'shipyard']],
   },
   {
-    id: '20x', shortName: '20X', longName: 'Business Park Express', type: BUS, color: '475569', every: 30, hours: [6, 19], weekdaysOnly: true,
+    id: '20x', shortName: '20X', longName: 'Business Park Express', type: BUS, color: '475569', every: 30, hours: [6, 19], weekdaysOnly: true, continuesAs: '2',
     paths: [['central', 'main1', 'plaza', 'brick', 'tech', 'hangar', 'airport']],
   },
   {

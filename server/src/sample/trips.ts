@@ -57,6 +57,10 @@ export class TripTables {
       }
       const path = ids.map((id) => SITES[id]);
       const tripId = `${line.id}-${service.id}-${direction}-${turn}`;
+      const end = this.addCalls(tripId, line, path, start);
+      const joint = line.continuesAs
+        ? [line.continuesAs, ids.at(-1), end + 1]
+        : [line.id, ids[0], start];
       this.trips.push({
         route_id: line.id,
         service_id: service.id,
@@ -69,8 +73,9 @@ export class TripTables {
           ? line.firstNumber + 2 * turn + direction
           : '',
         wheelchair_accessible: accessOf(line, turn),
+        // Named after the start of its last trip, so most blocks hold only one.
+        block_id: [service.id, ...joint].join('-'),
       });
-      this.addCalls(tripId, line, path, start);
       if (line.frequency) {
         this.frequencies.push({
           trip_id: tripId,
@@ -84,12 +89,13 @@ export class TripTables {
     }
   }
 
+  /** Gives the minute at which the trip ends. */
   private addCalls(
     tripId: string,
     line: SampleLine,
     path: Site[],
     start: number,
-  ): void {
+  ): number {
     const minutesPerKm = line.type === TRAM ? 1.9 : 3;
     let minutes = start;
     path.forEach((site, i) => {
@@ -105,6 +111,7 @@ export class TripTables {
         drop_off_type: boarding,
       });
     });
+    return minutes;
   }
 
   private shapeOf(line: SampleLine, path: Site[]): string {

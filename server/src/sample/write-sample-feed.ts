@@ -4,6 +4,7 @@ import type { IsoDate } from '@offline-transit/timetable/time';
 import { SAMPLE_ZONE, sampleCalendar } from './calendar';
 import { LINES, TRAM, type SampleLine } from './lines';
 import { toCsv, type Row } from './tables';
+import { TRANSFERS } from './transfers';
 import { TripTables } from './trips';
 
 export const SAMPLE_NAME = 'Alder Bay Transit';
@@ -54,6 +55,7 @@ export async function writeSampleFeed(
     trips: running.trips,
     stop_times: running.stopTimes,
     frequencies: running.frequencies,
+    transfers: TRANSFERS,
     shapes: [...running.shapes.values()].flat(),
   };
   await mkdir(dir, { recursive: true });

@@ -14,6 +14,7 @@ import {
 } from '../../src/release/open-schedule';
 import { backend, getJson } from '../http/loopback';
 import { scratchFolder } from '../support/scratch';
+import { storedRules } from '../support/transfers';
 
 const today = '2027-01-06';
 const out = scratchFolder();
@@ -88,6 +89,16 @@ test('has a branch, a short working, night trips, a frequency and a request stop
   expect((await departuresAt('quarry-a'))[0].pickup).not.toBe(
     central[0].pickup,
   );
+});
+
+test('has a minimum, a link and buses that go on as another line', async () => {
+  const rules = await storedRules(schedule.timetable, today);
+  expect(rules.transfers).toEqual([
+    'main1-a > market-1 link',
+    expect.stringMatching(/^stadium-1\S+ > stadium-1\S+ 240$/),
+  ]);
+  expect(rules.continuations).toHaveLength(26);
+  expect(rules.continuations[0]).toBe('20X@06:03 > 2@06:30');
 });
 
 test('is served with advisories on its lines, and places', async () => {

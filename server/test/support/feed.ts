@@ -29,6 +29,11 @@ export interface FeedSpec {
   routes?: Record<string, Row>;
   /** Columns by id. A service runs daily through 2026 and 2027. */
   services?: Record<string, Row>;
+  /**
+   * Rows of transfers.txt. `A > B 2 300` has a type and a minimum, both optional.
+   * An end may name a route as `A/R`, a trip as `A#T1`, or only a trip as `#T1`.
+   */
+  transfers?: string[];
   /** Adds or replaces whole files, by name. Null leaves one out. */
   files?: Record<string, Row[] | string | Uint8Array | null>;
 }
@@ -93,6 +98,26 @@ function parseCall(text: string): Row {
     ...Object.fromEntries(
       columns?.split(', ').map((pair) => pair.split('=')) ?? [],
     ),
+  };
+}
+
+function parseTransfer(text: string): Row {
+  const [from, , to, transfer_type, min_transfer_time] = text.split(' ');
+  const end = (side: string, written = ''): Row => {
+    const [, stop, route, trip] = /^([^/#]*)(?:\/([^#]*))?(?:#(.*))?$/.exec(
+      written,
+    )!;
+    return {
+      [`${side}_stop_id`]: stop,
+      [`${side}_route_id`]: route,
+      [`${side}_trip_id`]: trip,
+    };
+  };
+  return {
+    ...end('from', from),
+    ...end('to', to),
+    transfer_type,
+    min_transfer_time,
   };
 }
 
@@ -177,6 +202,7 @@ export function feedFiles(spec: FeedSpec): FeedFiles {
     'trips.txt': trips,
     'stop_times.txt': stopTimes,
     'frequencies.txt': frequencyRows.length > 0 ? frequencyRows : null,
+    'transfers.txt': spec.transfers?.map(parseTransfer) ?? null,
     ...spec.files,
   };
   const files: FeedFiles = {};
