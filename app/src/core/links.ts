@@ -50,7 +50,9 @@ export const links = {
     }),
   trip: (trip: { tripId: string; serviceDate: IsoDate }): Href =>
     link('/trip/[id]', { id: trip.tripId, date: trip.serviceDate }),
-  route: (from: string, to: string): Href => link('/route', { from, to }),
+  /** With `all`, the other mode is let in. */
+  route: (from?: string, to?: string, mode?: 'all'): Href =>
+    link('/route', { from, to, mode }),
   /** Alarm Setup, for the end of a leg. */
   alarm: (leg: Leg): Href => link('/alarm', legParams(leg)),
   settings: '/settings',

@@ -14,6 +14,7 @@ import { NearbyPlaces } from '@/features/places';
 import type { LinkedStop } from '@/features/schedule';
 import { StopPositions, stopPositions } from '@/features/stations';
 import { StationTitle, StopScreen } from '@/screens/parts/stop-screen';
+import { RouteButtons } from './route-buttons';
 import { StationDepartures } from './station-departures';
 
 const MUTED_PIN = '#D0D0D6';
@@ -57,6 +58,7 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
         )}
       />
       <StationDepartures stopCalls={stopCalls} mode={mode} />
+      <RouteButtons station={station} mode={mode} />
       {frame.length > 0 && (
         <TransitMap
           mode={mode}
