@@ -8,6 +8,7 @@ import {
   ReadFailed,
   TapArea,
   Text,
+  WorkBar,
 } from '@/core/widgets';
 import {
   useFavoriteCalls,
@@ -45,7 +46,7 @@ export function RouteTimes({
 }: FavoriteTimesProps): ReactNode {
   const { data: plan, error } = useFavoritePlan(favorite, now);
   if (error) return <ReadFailed error={error} />;
-  if (!plan) return null;
+  if (!plan) return <WorkBar />;
   const { journeys, coverage } = plan;
   // Once the first has left, the second stands in until the new plan comes.
   const next = journeys.find(({ departure }) => !hasLeft(departure, now));

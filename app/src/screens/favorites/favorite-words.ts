@@ -35,7 +35,7 @@ function kindOf(subject: Subject): string {
   const filter = subject.kind === 'station' && subject.line;
   return dotted(
     t(`favorites.kind.${subject.kind}`),
-    t(`common.mode.${mode}`),
+    mode === 'all' ? t('favorites.bothModes') : t(`common.mode.${mode}`),
     filter && t('favorites.onlyLine', { label: filter.label }),
   );
 }

@@ -41,8 +41,8 @@ export function NextJourney({
     >
       <Inline gap={space.xs} style={styles.times}>
         <Inline gap={6} style={styles.trip}>
-          {legs.map(({ trip }) => (
-            <LineChip key={trip.id} line={trip.line} small />
+          {legs.map(({ trip }, at) => (
+            <LineChip key={at} line={trip.line} small />
           ))}
           <Text variant="plain" tabular>
             {spanText(format, journey, date)}

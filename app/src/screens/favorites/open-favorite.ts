@@ -13,6 +13,8 @@ export function openFavorite(target: FavoriteTarget): void {
         : links.station(station.id, mode),
     );
   }
-  setMode(target.mode);
-  router.navigate(links.route(target.from.id, target.to.id));
+  const { from, to, mode } = target;
+  if (mode === 'all') return router.navigate(links.route(from.id, to.id, mode));
+  setMode(mode);
+  router.navigate(links.route(from.id, to.id));
 }

@@ -12,6 +12,7 @@ import {
   type Timetable,
 } from '@offline-transit/timetable/queries';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { rematchInAnyMode } from '@/core/domain';
 
 type Subject<S, L> =
   | {
@@ -22,7 +23,7 @@ type Subject<S, L> =
       line?: L;
     }
   | { kind: 'line'; line: L }
-  | { kind: 'route'; from: S; to: S; mode: Mode };
+  | { kind: 'route'; from: S; to: S; mode: Mode | 'all' };
 
 /** What a star stands for, in the open schedule. */
 export type FavoriteTarget = Subject<Station, Line>;
@@ -34,6 +35,11 @@ export interface Favorite {
   sortOrder: number;
   createdAt: string;
   ref: FavoriteRef;
+}
+
+export function stationsOf(target: FavoriteTarget): Station[] {
+  if (target.kind === 'line') return [];
+  return target.kind === 'route' ? [target.from, target.to] : [target.station];
 }
 
 export function refOf(target: FavoriteTarget): FavoriteRef {
@@ -73,8 +79,14 @@ export async function rematch(
       return line && { ...ref, line };
     }
     case 'route': {
-      const from = await rematchStation(timetable, ref.from, ref.mode);
-      const to = await rematchStation(timetable, ref.to, ref.mode);
+      const { mode } = ref;
+      const [from, to] = await Promise.all(
+        [ref.from, ref.to].map((end) =>
+          mode === 'all'
+            ? rematchInAnyMode(timetable, end)
+            : rematchStation(timetable, end, mode),
+        ),
+      );
       return from && to && { ...ref, from, to };
     }
   }

@@ -5,7 +5,7 @@ import {
   type Station,
 } from '@offline-transit/timetable/queries';
 import { meanBy } from 'es-toolkit/math/meanBy';
-import type { FavoriteTarget } from './favorite';
+import { stationsOf, type FavoriteTarget } from './favorite';
 
 /** What tells a favorite's station from another favorite's of the same name. */
 export interface Distinction {
@@ -15,11 +15,6 @@ export interface Distinction {
   code?: string;
   /** Where there is no code either: degrees from north, from their middle. */
   bearing?: number;
-}
-
-function stationsOf(target: FavoriteTarget): Station[] {
-  if (target.kind === 'line') return [];
-  return target.kind === 'route' ? [target.from, target.to] : [target.station];
 }
 
 const namesOf = (target: FavoriteTarget): string =>

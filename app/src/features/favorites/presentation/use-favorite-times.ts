@@ -1,22 +1,38 @@
-import type {
-  JourneyPlan,
-  StopCalls,
-} from '@offline-transit/timetable/queries';
+import type { StopCalls, Timetable } from '@offline-transit/timetable/queries';
 import { HOUR, type Instant } from '@offline-transit/timetable/time';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { useState } from 'react';
 import {
   useTimetable,
   useTimetableQuery,
+  useTimetableSearch,
   type TimetableQuery,
 } from '@/core/database';
 import { hasLeft } from '@/core/time';
 import type { Favorite } from '../domain/favorite';
-import { favoriteCalls, favoritePlan } from '../domain/favorite-times';
+import {
+  favoriteCalls,
+  favoritePlan,
+  type FavoritePlan,
+} from '../domain/favorite-times';
 
 export function useFavoriteCalls({ ref }: Favorite): TimetableQuery<StopCalls> {
   return useTimetableQuery(['favorite calls', ref], (timetable) =>
     favoriteCalls(timetable, ref),
   );
+}
+
+const searching = new WeakMap<Timetable, Mutex>();
+
+/** Side by side, many saved routes would each take a slice of every frame. */
+async function inTurn<T>(
+  timetable: Timetable,
+  search: () => Promise<T>,
+): Promise<T> {
+  const mutex = searching.get(timetable) ?? new Mutex();
+  searching.set(timetable, mutex);
+  await mutex.acquire();
+  return search().finally(() => mutex.release());
 }
 
 /**
@@ -26,11 +42,13 @@ export function useFavoriteCalls({ ref }: Favorite): TimetableQuery<StopCalls> {
 export function useFavoritePlan(
   { ref }: Favorite,
   now: Instant,
-): TimetableQuery<JourneyPlan> {
+): TimetableQuery<FavoritePlan> {
   const { zone } = useTimetable();
   const [asked, setAsked] = useState(now);
-  const query = useTimetableQuery(['favorite plan', ref, asked], (timetable) =>
-    favoritePlan(timetable, ref, asked),
+  const query = useTimetableSearch(
+    ['favorite plan', ref, asked],
+    (timetable, pause) =>
+      inTurn(timetable, () => favoritePlan(timetable, ref, asked, pause)),
   );
   if (query.data && !query.isPlaceholderData) {
     const holdsUntil = query.data.journeys[0]?.departure ?? asked + HOUR;
