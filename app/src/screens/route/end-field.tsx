@@ -4,21 +4,12 @@ import {
   type Station,
 } from '@offline-transit/timetable/queries';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useMode } from '@/core/mode';
 import { spoken, t } from '@/core/strings';
 import { TOUCH_TARGET, radius, space, themedStyles } from '@/core/theme';
-import {
-  Inline,
-  LineChips,
-  SearchCard,
-  Sheet,
-  Tap,
-  Text,
-  chipsFitting,
-} from '@/core/widgets';
+import { useLinkParams } from '@/core/use-link-params';
+import { Inline, LineChips, Tap, Text, chipsFitting } from '@/core/widgets';
 import { lineName } from '@/core/wording';
-import { StationList } from '@/features/stations';
+import { StationPicker } from './picker/station-picker';
 
 /** The letters that fit beside the label on a small phone. */
 const CHIPS_ROOM = 22;
@@ -33,15 +24,13 @@ interface EndFieldProps {
 /** One end of a journey, with the lines that tell it from its namesakes. */
 export function EndField({
   end,
-  mode: given,
+  mode,
   station,
   onPick,
 }: EndFieldProps): ReactNode {
   const styles = useStyles();
-  const chosen = useMode();
-  const mode = given === 'all' ? chosen : given;
-  // Null while the sheet is closed.
-  const [text, setText] = useState<string | null>(null);
+  const [picking, setPicking] = useState(false);
+  const { from, to } = useLinkParams();
   const label = t(`journeys.${end}`);
   const name = station?.name ?? t('journeys.choose');
   const lines = station ? linesOf(station, mode) : [];
@@ -49,7 +38,7 @@ export function EndField({
     <>
       <Tap
         aria-label={spoken(label, name, ...lines.map(lineName))}
-        onPress={() => setText('')}
+        onPress={() => setPicking(true)}
         style={styles.field}
       >
         <Inline gap={0}>
@@ -62,25 +51,14 @@ export function EndField({
           {name}
         </Text>
       </Tap>
-      {text !== null && (
-        <Sheet tall title={label} onClose={() => setText(null)}>
-          <SearchCard
-            autoFocus
-            label={t('journeys.search')}
-            value={text}
-            onChange={setText}
-          />
-          <View style={styles.list}>
-            <StationList
-              mode={mode}
-              text={text}
-              onPick={(picked) => {
-                setText(null);
-                onPick(picked);
-              }}
-            />
-          </View>
-        </Sheet>
+      {picking && (
+        <StationPicker
+          title={label}
+          mode={mode}
+          otherEnd={end === 'from' ? to : from}
+          onPick={onPick}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
   );
@@ -88,15 +66,13 @@ export function EndField({
 
 const useStyles = themedStyles((colors) => ({
   field: {
-    minHeight: TOUCH_TARGET + space.xs,
+    minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.m,
-    paddingVertical: 3,
+    paddingVertical: 1,
     borderRadius: radius.button,
     backgroundColor: colors.card,
   },
   // Both fields' chips start in one column.
   label: { minWidth: 40, paddingRight: space.s },
-  // The list's rows bring their own gutter.
-  list: { flex: 1, marginHorizontal: -space.m },
 }));

@@ -17,12 +17,7 @@ export function useEnd(
   return useLinkedQuery<Station>(['end'], {
     ids: { [end]: id },
     find: async (timetable) => (id ? findStation(timetable, id) : undefined),
-    rematch: (timetable, station) =>
-      sameStation(
-        timetable,
-        station,
-        mode === 'all' ? station.modes[0]! : mode,
-      ),
+    rematch: (timetable, station) => sameStation(timetable, station, mode),
     idsOf: (station) => ({ [end]: station.id }),
   });
 }

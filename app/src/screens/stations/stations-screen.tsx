@@ -46,7 +46,13 @@ export function StationsScreen(): ReactNode {
       }
       buttons={<NearestButtons nearest={nearest} onFind={findNearest} />}
     >
-      {text === '' && <AccessBanner nearest={nearest} onAsk={findNearest} />}
+      {text === '' && (
+        <AccessBanner
+          access={nearest.access}
+          wanted={nearest.wanted}
+          onAsk={findNearest}
+        />
+      )}
       {nearest.shown ? (
         <NearestList
           key={opening}

@@ -7,6 +7,7 @@ export { journeys } from './journeys';
 export { lines } from './lines';
 export { maps } from './maps';
 export { nearest } from './nearest';
+export { pickers } from './pickers';
 export { places } from './places';
 export { schedule } from './schedule';
 export { settings } from './settings';

@@ -19,10 +19,10 @@ export function settingsAction(page: 'app' | 'location'): Action | undefined {
 
 /** Says what keeps the app from the rider's location, and how to mend it. */
 export function AccessBanner({
-  nearest: { access, wanted },
+  access,
+  wanted,
   onAsk,
-}: {
-  nearest: Nearest;
+}: Pick<Nearest, 'access' | 'wanted'> & {
   onAsk(): void;
 }): ReactNode {
   const refused = isRefused(access);

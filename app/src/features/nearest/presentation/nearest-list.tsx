@@ -3,11 +3,9 @@ import {
   feedsOf,
   type Mode,
 } from '@offline-transit/timetable/queries';
-import Locate from 'lucide-react-native/icons/locate';
-import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { isAllowed, locateRider } from '@/core/location';
+import { isAllowed } from '@/core/location';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
 import { useToday } from '@/core/time';
@@ -21,6 +19,7 @@ import {
 } from '@/core/widgets';
 import { FixNotes } from './fix-notes';
 import type { NearestRowProps } from './nearest-row';
+import { NoFix } from './no-fix';
 import { useChosenInView, type ChosenInView } from './use-chosen-in-view';
 import type { Nearest } from './use-nearest';
 
@@ -79,25 +78,7 @@ function Stations({
   }
   if (!isAllowed(access)) return null;
   if (error) return <ReadFailed error={error} />;
-  if (timedOut) {
-    return (
-      <EmptyState
-        icon={LocateOff}
-        title={t('nearest.fix.timedOut')}
-        text={t('nearest.fix.timedOutHelp')}
-        actions={[{ label: t('common.retry'), onPress: locateRider }]}
-      />
-    );
-  }
-  if (!fix || !found || !chosen) {
-    return (
-      <EmptyState
-        icon={Locate}
-        title={t('nearest.fix.searching')}
-        text={t('nearest.fix.searchingHelp')}
-      />
-    );
-  }
+  if (!fix || !found || !chosen) return <NoFix timedOut={timedOut} />;
   const { stations } = found;
   const feeds = stations.flatMap(({ stopCalls }) => feedsOf(stopCalls));
   return (

@@ -1,44 +1,31 @@
-import {
-  linesOf,
-  stationsMatching,
-  type Mode,
-  type Station,
-} from '@offline-transit/timetable/queries';
-import Accessibility from 'lucide-react-native/icons/accessibility';
+import { stationsMatching } from '@offline-transit/timetable/queries';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTimetableQuery } from '@/core/database';
-import { codeText, lineName } from '@/core/wording';
-import { spoken, t } from '@/core/strings';
-import { space, useColors } from '@/core/theme';
+import { t } from '@/core/strings';
 import { useStateFor } from '@/core/use-state-for';
 import {
-  Chevron,
   EmptyState,
-  Inline,
-  LineChips,
   List,
-  MODE_ICONS,
   ReadFailed,
-  RoundIcon,
-  Row,
-  Text,
   WorkBar,
   otherModeAction,
 } from '@/core/widgets';
+import { StationRow, type StationRowProps } from './station-row';
 
 const FIRST_PAGE = 60;
 
-interface StationListProps {
-  mode: Mode;
+interface StationListProps extends Pick<StationRowProps, 'mode' | 'onPick'> {
   text: string;
-  onPick(station: Station): void;
+  /** Scrolls above all the stations, and goes once there is text. */
+  head?: ReactElement;
 }
 
 /** A mode's stations that match the text, read as the rider scrolls. */
 export function StationList({
   mode,
   text,
+  head,
   onPick,
 }: StationListProps): ReactNode {
   const [limit, setLimit] = useStateFor(`${mode} ${text}`, FIRST_PAGE);
@@ -64,6 +51,9 @@ export function StationList({
       onEndReached={() => {
         if (found.stations.length === limit) setLimit(limit * 2);
       }}
+      ListHeaderComponent={
+        found.text.trim() === '' && found.stations[0] ? head : null
+      }
       ListEmptyComponent={
         <NoStations mode={found.mode} text={found.text.trim()} />
       }
@@ -71,46 +61,19 @@ export function StationList({
   );
 }
 
-function StationRow({
-  station,
-  mode,
-  onPick,
-}: Omit<StationListProps, 'text'> & { station: Station }): ReactNode {
-  const colors = useColors();
-  const lines = linesOf(station, mode);
-  return (
-    <Row
-      testID="station-row"
-      aria-label={spoken(
-        station.name,
-        ...lines.map(lineName),
-        codeText(station),
-        station.wheelchair && t('common.wheelchair'),
-      )}
-      leading={<RoundIcon icon={MODE_ICONS[mode]} />}
-      title={station.name}
-      trailing={
-        <Inline>
-          {station.wheelchair && (
-            <Accessibility size={18} color={colors.secondary} />
-          )}
-          <Chevron />
-        </Inline>
-      }
-      onPress={() => onPick(station)}
-      style={{ marginHorizontal: space.m }}
-    >
-      <LineChips lines={lines}>
-        {!!station.code && <Text variant="caption">{codeText(station)}</Text>}
-      </LineChips>
-    </Row>
-  );
-}
-
 function NoStations({
   mode,
   text,
-}: Omit<StationListProps, 'onPick'>): ReactNode {
+}: Pick<StationListProps, 'mode' | 'text'>): ReactNode {
+  if (mode === 'all') {
+    return (
+      <EmptyState
+        icon={Search}
+        title={t('stations.noMatchAtAll', { text })}
+        text={t('stations.noMatchAtAllHelp')}
+      />
+    );
+  }
   const words = { mode: t(`common.mode.${mode}`).toLowerCase(), text };
   return (
     <EmptyState
