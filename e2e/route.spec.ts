@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, realMetro, test } from './support';
 
 declare global {
   var shownNotifications: { title: string; at: number }[];
@@ -136,4 +136,57 @@ test('an alarm whose page was closed does not claim to have fired', async ({
   await reopened.goto('/lines');
   await expect(reopened.getByText('This alarm could not ring')).toBeVisible();
   expect(await reopened.evaluate(() => shownNotifications)).toEqual([]);
+});
+
+test.describe('Montpellier', () => {
+  test.use({
+    metro: realMetro('montpellier'),
+    now: '2026-01-23T12:00:00+01:00',
+    timezoneId: 'Europe/Paris',
+  });
+
+  test('five trips show without scrolling, and a change is on the map', async ({
+    page,
+    app,
+  }) => {
+    await app.install('/route?from=S5563&to=S5291');
+    const rows = page.getByTestId('journey-row');
+    await expect(rows.first()).toHaveAccessibleName(
+      /^Leaves 12:12, arrives 13:08/,
+    );
+    await expect(rows.nth(4)).toBeInViewport({ ratio: 1 });
+    await button(page, 'Later').click();
+    await expect(rows).toHaveCount(10);
+
+    await rows.first().click();
+    await expect(page.getByText(/^5 min to change/)).toBeInViewport();
+    const map = page.getByTestId('drawn-map');
+    await expect(map).toContainText('Louis Blanc');
+    await expect(map.getByTestId('map-walk')).toHaveCount(1);
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+    await expect(rows.nth(9)).toBeVisible();
+  });
+});
+
+test.describe("New York's subway", () => {
+  test.use({
+    metro: realMetro('nyc/nyc-2026-subway'),
+    now: '2026-10-06T08:00:00-04:00',
+    timezoneId: 'America/New_York',
+    viewport: { width: 360, height: 640 },
+  });
+
+  test('a far better way shows without scrolling on a small phone', async ({
+    page,
+    app,
+  }) => {
+    await app.install('/route?from=G26&to=414');
+    await expect(
+      page.getByText(/^Another way arrives at 08:/),
+    ).toBeInViewport();
+    await expectAccessible(page);
+    await button(page, 'Show').click();
+    await expect(page.getByTestId('leg').nth(2)).toBeAttached();
+  });
 });

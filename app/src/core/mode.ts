@@ -1,4 +1,4 @@
-import type { Mode } from '@offline-transit/timetable/queries';
+import { MODES, type Mode } from '@offline-transit/timetable/queries';
 import { useTimetable } from '@/core/database';
 import { settingsStore } from '@/core/settings';
 
@@ -13,6 +13,12 @@ export function useMode(): Mode {
   return (
     chosen ?? (lines.some((line) => line.mode === 'rail') ? 'rail' : 'bus')
   );
+}
+
+/** Whether the metro has both rail and bus lines. */
+export function useBothModes(): boolean {
+  const { lines } = useTimetable();
+  return MODES.every((mode) => lines.some((line) => line.mode === mode));
 }
 
 export function setMode(mode: Mode): void {

@@ -39,6 +39,20 @@ test('close up every stop is named: two at one spot, namesakes, and long names',
   expect(namesAt(0.4, stations)).toEqual(stations.map(({ name }) => name));
 });
 
+test('a change is named even where passed stops lie all around it', () => {
+  const view = { ...SIZE, center: CENTER, metresPerPixel: 1 };
+  const around = [-20, 0, 20].flatMap((y) => [-20, 20].map((x) => place(x, y)));
+  const pins = [
+    { key: 'change', label: 'Harbour Square', ...place(0, 0) },
+    ...around.map((at, key) => ({ key: `${key}`, minor: true, ...at })),
+  ];
+  const marks = marksOf(view, [], { mode: 'bus', pins }, { stations: 18 });
+  expect(marks).toHaveLength(7);
+  expect(labelsOf(marks, FRAME).map(({ text }) => text)).toEqual([
+    'Harbour Square',
+  ]);
+});
+
 test('a tap on a name means its pin, even beside another pin', () => {
   const view = { ...SIZE, center: CENTER, metresPerPixel: 1 };
   const onPress = () => {};

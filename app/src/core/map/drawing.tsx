@@ -24,7 +24,7 @@ import { OVERSCAN } from './views';
 
 export interface DrawingProps extends Pick<
   DrawnMapProps,
-  'mode' | 'paths' | 'walk'
+  'mode' | 'paths' | 'footpaths' | 'walk'
 > {
   view: Viewport;
   /** Where names may go, and what lies over it. */
@@ -39,7 +39,7 @@ export interface DrawingProps extends Pick<
 
 export function Drawing(props: DrawingProps): ReactNode {
   const { view, mode, tiles, strokes, marks, labels, rider, walk } = props;
-  const { paths = [] } = props;
+  const { paths = [], footpaths = [] } = props;
   const colors = useColors();
   const streets = useStreets()?.streets;
   const [pins, stations] = partition(marks, (mark) => !!mark.pin);
@@ -78,6 +78,9 @@ export function Drawing(props: DrawingProps): ReactNode {
         <Strokes view={view} strokes={paths} width={10} color={colors.ground} />
         <Strokes view={view} strokes={paths} width={6} />
         <StationDots marks={stations} />
+        {footpaths.map((path, index) => (
+          <WalkPath key={index} view={view} walk={{ path, straight: true }} />
+        ))}
         {walk && <WalkPath view={view} walk={walk} />}
         {pins.map((mark) => (
           <Stem key={mark.key} mark={mark} />

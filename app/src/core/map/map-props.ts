@@ -25,6 +25,8 @@ export interface MapProps {
   pins?: readonly MapPin[];
   /** Drawn bold, over a dimmed network. */
   paths?: readonly Stroke[];
+  /** Walks between stops, in straight lines. */
+  footpaths?: readonly (readonly Point[])[];
   interactive?: boolean;
   onStationPress?(station: Station): void;
   style?: StyleProp<ViewStyle>;

@@ -8,6 +8,7 @@ import {
   type Pixel,
   type PlacedLabel,
 } from '@offline-transit/timetable/drawing';
+import { partition } from 'es-toolkit/array/partition';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { TOUCH_TARGET } from '@/core/theme';
 import type { Mark } from './marks';
@@ -25,18 +26,35 @@ export function labelsOf(
   covered: readonly Box[] = [],
 ): MarkLabel[] {
   const named = marks.filter((mark) => mark.label && holds(frame, mark));
-  const requests = uniqBy(named, (mark) =>
-    mark.pin && !mark.pin.text ? mark.label : mark,
-  ).map((mark) => ({
-    item: mark,
-    text: wrapped(mark.label!, LABEL_SIZE, WIDEST_LABEL),
-    at: mark,
-    gap: mark.radius + 4,
-  }));
-  return placeLabels(requests, LABEL_SIZE, frame, [
-    ...covered,
-    ...marks.map((mark) => boxAround(mark, mark.radius)),
-  ]).filter(({ item }, index) => item.pin || index < MOST_STATION_LABELS);
+  const [pins, rest] = partition(
+    uniqBy(named, (mark) => (mark.pin && !mark.pin.text ? mark.label : mark)),
+    ({ pin }) => !!pin && !pin.minor,
+  );
+  const labels: MarkLabel[] = [];
+  const place = (some: readonly Mark[], clearOf: readonly Mark[]): void => {
+    const requests = some
+      .filter((mark) => !labels.some(({ item }) => item === mark))
+      .map((mark) => ({
+        item: mark,
+        text: wrapped(mark.label!, LABEL_SIZE, WIDEST_LABEL),
+        at: mark,
+        gap: mark.radius + 4,
+      }));
+    if (requests.length === 0) return;
+    const boxes = clearOf.map((mark) => boxAround(mark, mark.radius));
+    const obstacles = [...covered, ...labels, ...boxes];
+    labels.push(...placeLabels(requests, LABEL_SIZE, frame, obstacles));
+  };
+  place(pins, marks);
+  // A path's ends and changes are named even over the stops that it passes.
+  place(
+    pins,
+    marks.filter(({ pin }) => !pin?.minor),
+  );
+  place(rest, marks);
+  return labels.filter(
+    ({ item }, index) => item.pin || index < MOST_STATION_LABELS,
+  );
 }
 
 /** What a finger means: the mark that it is on, a name, or the nearest in reach. */

@@ -14,6 +14,7 @@ import type { MapProps } from './map-props';
 import { labelsOf } from './mark-labels';
 import { marksOf } from './marks';
 import { NameMarker, PlaceMarker, latLng } from './online-markers';
+import { STRAIGHT_DASHES } from './rider-shapes';
 import { useAppended } from './use-appended';
 import type { Network } from './use-network';
 
@@ -30,7 +31,7 @@ export interface OnlineLayersProps extends MapProps {
 
 /** The lines, stations, pins and names that lie on the phone's own map. */
 export function OnlineLayers(props: OnlineLayersProps): ReactNode {
-  const { network, view, open, paths = [] } = props;
+  const { network, view, open, paths = [], footpaths = [] } = props;
   const colors = useColors();
   const routed = paths.length > 0;
   const strokes = routed ? paths : network.strokes.slice(-MOST_STROKES);
@@ -50,6 +51,15 @@ export function OnlineLayers(props: OnlineLayersProps): ReactNode {
           .map((at) => latLng(pointAt(view, at)))}
         strokeColor={visibleOn(colors.land, line.color)}
         strokeWidth={width}
+      />
+    )),
+    ...footpaths.map((path, index) => (
+      <Polyline
+        key={`walk ${index}`}
+        coordinates={path.map(latLng)}
+        strokeColor={colors.link}
+        strokeWidth={2}
+        lineDashPattern={STRAIGHT_DASHES}
       />
     )),
     ...marks

@@ -1,7 +1,6 @@
 import { visibleOn } from '@offline-transit/timetable/drawing';
 import type {
   Line,
-  Mode,
   Stroke,
   Timetable,
 } from '@offline-transit/timetable/queries';
@@ -11,12 +10,12 @@ import type { ReactNode } from 'react';
 import { useTimetableQuery } from '@/core/database';
 import { useColors } from '@/core/theme';
 import { Land } from './land';
-import type { MapPin } from './map-props';
+import type { MapPin, MapProps } from './map-props';
 import { TransitMap } from './transit-map';
 
 /** In the order that they get room for their names. */
-const ROLES = ['rider', 'end', 'passing'] as const;
-const RADII = { rider: 8, end: 5, passing: 2.5 };
+const ROLES = ['rider', 'change', 'end', 'passing'] as const;
+const RADII = { rider: 8, change: 6, end: 5, passing: 2.5 };
 
 export interface PathStop {
   place: Placeable;
@@ -25,8 +24,7 @@ export interface PathStop {
   role: (typeof ROLES)[number];
 }
 
-export interface PathMapProps {
-  mode: Mode;
+export interface PathMapProps extends Pick<MapProps, 'mode' | 'footpaths'> {
   /** With all that `read` depends on. */
   queryKey: [name: string, ...unknown[]];
   read(timetable: Timetable): Promise<Stroke[]>;
@@ -35,10 +33,10 @@ export interface PathMapProps {
 
 /** Frames some paths, each in its line's colour, with their stops. */
 export function PathMap({
-  mode,
   queryKey,
   read,
   stops,
+  ...props
 }: PathMapProps): ReactNode {
   const colors = useColors();
   const { data, isPending } = useTimetableQuery(queryKey, read);
@@ -56,11 +54,12 @@ export function PathMap({
       radius: RADII[role],
       fill: {
         rider: colors.fill,
+        change: colors.text,
         end: visibleOn(colors.land, line.color),
         passing: colors.ground,
       }[role],
     }),
   );
   const frame = [...pins, ...paths.flatMap(({ points }) => points)];
-  return <TransitMap mode={mode} frame={frame} pins={pins} paths={paths} />;
+  return <TransitMap {...props} frame={frame} pins={pins} paths={paths} />;
 }

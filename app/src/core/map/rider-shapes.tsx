@@ -13,6 +13,7 @@ import type { MapWalk } from './map-props';
 import { courseOf } from './streets/courses';
 
 export const RIDER_RADIUS = 7;
+export const STRAIGHT_DASHES = [5, 6];
 const WALK_WIDTH = 9;
 const WALK_REACH = 3;
 
@@ -75,7 +76,7 @@ export function WalkPath({
         d={d}
         stroke={colors.link}
         strokeWidth={straight ? 2 : 5}
-        strokeDasharray={straight ? [5, 6] : [0.1, 7.5]}
+        strokeDasharray={straight ? STRAIGHT_DASHES : [0.1, 7.5]}
       />
     </G>
   );

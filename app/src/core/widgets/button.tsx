@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   TOUCH_TARGET,
   radius,
@@ -43,7 +44,12 @@ export function Button({
       {...props}
       style={[styles.button, styles[kind], small && styles.small, style]}
     >
-      {Glyph && <Glyph size={small ? 18 : 20} color={color} />}
+      {Glyph && (
+        // On the web, a bare icon shrinks beside a label that wraps.
+        <View>
+          <Glyph size={small ? 18 : 20} color={color} />
+        </View>
+      )}
       <Text
         variant={small ? 'label' : 'heading'}
         tone={TONES[kind]}

@@ -15,6 +15,8 @@ export interface DottedStopProps extends TapProps {
   joined: boolean;
   /** Stands beside the dots, such as "+ 4 min". */
   between?: string | false;
+  /** Stands there too, and is spoken: a ride, a change or a walk. */
+  step?: ReactNode;
   highlighted?: boolean;
   /** A button beside it. Give false on a row that has none, for no chevron. */
   action?: ReactNode;
@@ -25,6 +27,7 @@ export function DottedStop({
   marker,
   joined,
   between,
+  step,
   highlighted,
   action,
   children,
@@ -44,12 +47,13 @@ export function DottedStop({
         </Tap>
         {action}
       </View>
-      <View aria-hidden style={styles.gap}>
+      <View aria-hidden={!step} style={[styles.gap, !!step && styles.step]}>
         {!!between && (
           <Text variant="caption" tabular>
             {between}
           </Text>
         )}
+        {step}
       </View>
       {joined && (
         <View aria-hidden style={styles.dots}>
@@ -90,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
   marker: { alignSelf: 'flex-start' },
   words: { flex: 1, gap: 2 },
   gap: { minHeight: space.s + 2, paddingLeft: 6 + MARKER + space.m },
+  step: { gap: space.xs, paddingVertical: space.xs, paddingRight: 6 },
   dots: {
     position: 'absolute',
     left: 6,

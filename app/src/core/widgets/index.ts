@@ -51,6 +51,7 @@ export { Tag } from './tag';
 export { Tap } from './tap';
 export { TapArea } from './tap-area';
 export { Text, type TextProps, type Tone } from './text';
+export { TimedStop } from './timed-stop';
 export { TitleCard, goBack } from './title-card';
 export { WaitText } from './wait-text';
 export { WorkBar } from './work-bar';

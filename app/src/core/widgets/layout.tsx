@@ -48,14 +48,20 @@ export function useListFoot(): { paddingBottom: number } {
   return { paddingBottom: useSafeAreaInsets().bottom + space.l };
 }
 
-/** A screen whose parts scroll together, a gutter apart. */
-export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
+/** A screen whose parts scroll together, by default a gutter apart. */
+export function ScrollScreen({
+  gap = space.m,
+  children,
+}: {
+  gap?: number;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Screen>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, useListFoot()]}
+        contentContainerStyle={[styles.content, { gap }, useListFoot()]}
       >
         {children}
       </ScrollView>
@@ -102,7 +108,7 @@ const useStyles = themedStyles((colors) => ({
   ground: { flex: 1, backgroundColor: colors.ground },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
-  content: { padding: space.m, gap: space.m },
+  content: { padding: space.m },
   head: { padding: space.m, paddingBottom: space.s, gap: space.s },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   section: { gap: space.s, paddingTop: space.s },

@@ -6,4 +6,8 @@ export {
   refreshAdvisories,
   useAdvisories,
 } from './presentation/use-advisories';
-export { useAdvisoryText } from './presentation/use-advisories-about';
+export {
+  useAdvisoryHint,
+  useAdvisoryText,
+  type AdvisoryScope,
+} from './presentation/use-advisories-about';

@@ -1,8 +1,12 @@
-export { JourneyLegs } from './presentation/journey-legs';
+export { AIMS, type Aim } from './domain/question';
+export { stationsUsed } from './domain/journey-parts';
+export { JourneyLines } from './presentation/journey-lines';
 export { JourneyMap } from './presentation/journey-map';
+export { JourneyResults } from './presentation/journey-results';
+export { JourneyRow, type JourneyRowProps } from './presentation/journey-row';
+export { JourneyStops } from './presentation/journey-stops';
 export {
   cautions,
   changeText,
   spokenJourney,
 } from './presentation/journey-words';
-export { JourneyResults } from './presentation/journey-results';

@@ -1,9 +1,13 @@
 import type { Journey, Mode } from '@offline-transit/timetable/queries';
-import { router, useFocusEffect } from 'expo-router';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
-import { links } from '@/core/links';
+import {
+  BackHandler,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { MapLayout } from '@/core/map';
 import { dotted, t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
@@ -13,8 +17,12 @@ import {
   minutesBetween,
   useTimeFormatter,
 } from '@/core/time';
-import { Button, ZoneNote, TitleCard } from '@/core/widgets';
-import { JourneyLegs, JourneyMap } from '@/features/journeys';
+import { Inline, Tag, TitleCard, ZoneNote } from '@/core/widgets';
+import { JourneyAlarm } from '@/features/alarms';
+import { JourneyMap, JourneyStops, cautions } from '@/features/journeys';
+import { JourneyAdvisory } from './advised-journey';
+
+const MAP_SHARE = 0.3;
 
 interface ChosenJourneyProps {
   journey: Journey;
@@ -44,6 +52,7 @@ export function ChosenJourney({
       return () => presses.remove();
     }, [onBack]),
   );
+  const notes = cautions(journey);
   const title = (
     <TitleCard
       title={t('journeys.span', {
@@ -61,24 +70,34 @@ export function ChosenJourney({
   );
   return (
     <MapLayout
+      mapShare={MAP_SHARE}
       map={<JourneyMap journey={journey} mode={mode} />}
       title={!cramped && title}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        {cramped && title}
-        <Button
-          kind="primary"
-          icon={AlarmClock}
-          label={t('journeys.setAlarm')}
-          onPress={() => router.push(links.alarm(legs.at(-1)!))}
+        <View style={styles.head}>
+          {cramped && title}
+          <JourneyAdvisory journey={journey} />
+          <JourneyAlarm journey={journey} leg={legs.length - 1} />
+          <ZoneNote />
+          {notes[0] && (
+            <Inline gap={space.xs}>
+              {notes.map((remark) => (
+                <Tag key={remark.text} {...remark} />
+              ))}
+            </Inline>
+          )}
+        </View>
+        <JourneyStops
+          journey={journey}
+          atChange={(leg) => <JourneyAlarm journey={journey} leg={leg} />}
         />
-        <ZoneNote />
-        <JourneyLegs journey={journey} date={date} />
       </ScrollView>
     </MapLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.m, paddingTop: 0, gap: space.s },
+  content: { paddingBottom: space.m, gap: space.s },
+  head: { paddingHorizontal: space.m, gap: space.s },
 });

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useInstalledMeta } from '@/core/database';
 import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
@@ -10,103 +9,88 @@ import { useMoment } from '@/core/time';
 import { useLinkParams } from '@/core/use-link-params';
 import {
   EmptyState,
-  IconButton,
-  MomentPicker,
   ReadFailed,
   ScrollScreen,
-  ZoneNote,
   WorkBar,
+  ZoneNote,
 } from '@/core/widgets';
 import { FavoriteStar } from '@/features/favorites';
 import { JourneyResults } from '@/features/journeys';
-import { TabHeader } from '../parts/tab-header';
+import { AdvisedRow } from './advised-journey';
 import { ChosenJourney } from './chosen-journey';
-import { EndField } from './end-field';
+import { RouteForm } from './route-form';
 import { useChoice } from './use-choice';
 import { useEnd } from './use-end';
+import { useOptions } from './use-options';
 
 export function RouteScreen(): ReactNode {
   const mode = useMode();
+  const options = useOptions();
   const moment = useMoment();
-  const { from: fromId, to: toId } = useLinkParams();
-  const ends = [useEnd('from', mode), useEnd('to', mode)];
+  const link = useLinkParams();
+  const { aim, modes } = options;
+  const ends = [useEnd('from', modes), useEnd('to', modes)];
   const [from, to] = ends.map((end) => end.data ?? undefined);
   const settled = ends.every((end) => end.isSuccess && !end.isPlaceholderData);
   const error = ends.find((end) => end.error)?.error;
+  const lost = (link.from && !from) || (link.to && !to);
 
-  const { search, journey, choose } = useChoice(mode);
+  // It changes with a sync and all that the rider asks, but not with the clock.
+  const question = JSON.stringify([
+    ...[link.from, link.to, modes, aim, link.date, link.time],
+    useInstalledMeta().sha256,
+  ]);
+  const [journey, choose] = useChoice(question);
 
   // A route that the mode does not serve would be saved as "No longer served".
-  const served = from?.modes.includes(mode) && to?.modes.includes(mode);
-  const star = served && from && to && from.id !== to.id && (
-    <FavoriteStar target={{ kind: 'route', from, to, mode }} />
+  const served = [from, to].every(
+    (end) => modes === 'all' || end?.modes.includes(modes),
   );
-  if (journey) {
-    return (
-      <ChosenJourney
-        journey={journey}
-        mode={mode}
-        star={star}
-        onBack={() => choose(undefined)}
-      />
-    );
-  }
-
-  const lost = (fromId && !from) || (toId && !to);
+  const star = served && from && to && from.id !== to.id && (
+    <FavoriteStar target={{ kind: 'route', from, to, mode: modes }} />
+  );
   return (
-    <ScrollScreen>
-      <TabHeader />
-      <View style={styles.form}>
-        <View style={styles.fields}>
-          <EndField
-            end="from"
-            mode={mode}
-            station={from}
-            onPick={({ id }) => router.setParams({ from: id })}
+    <>
+      {journey && (
+        <ChosenJourney
+          {...{ journey, mode, star }}
+          onBack={() => choose(undefined)}
+        />
+      )}
+      {/* Kept under a chosen journey, so that Back finds the list as it was. */}
+      <View style={journey ? styles.hidden : styles.shown}>
+        <ScrollScreen gap={space.s}>
+          <RouteForm
+            {...{ from, to, options, moment }}
+            star={!journey && star}
           />
-          <EndField
-            end="to"
-            mode={mode}
-            station={to}
-            onPick={({ id }) => router.setParams({ to: id })}
-          />
-        </View>
-        <View style={styles.buttons}>
-          <IconButton
-            icon={ArrowUpDown}
-            label={t('journeys.swap')}
-            ground="card"
-            onPress={() => router.setParams({ from: toId, to: fromId })}
-          />
-          {star}
-        </View>
+          {!journey && <ZoneNote />}
+          {error ? <ReadFailed error={error} /> : !settled && <WorkBar />}
+          {settled &&
+            (from && to ? (
+              <JourneyResults
+                key={question}
+                {...{ from, to, aim, moment }}
+                mode={modes}
+                covered={!!journey}
+                Row={AdvisedRow}
+                onChoose={choose}
+                onBothModes={() => options.setModes('all')}
+              />
+            ) : (
+              <EmptyState
+                icon={Route}
+                title={t(lost ? 'journeys.unknown' : 'journeys.start')}
+                text={t(lost ? 'journeys.unknownHelp' : 'journeys.startHelp')}
+              />
+            ))}
+        </ScrollScreen>
       </View>
-      <MomentPicker moment={moment} />
-      <ZoneNote />
-      {error ? <ReadFailed error={error} /> : !settled && <WorkBar />}
-      {settled &&
-        (from && to ? (
-          <JourneyResults
-            key={search}
-            from={from}
-            to={to}
-            mode={mode}
-            moment={moment}
-            onChoose={choose}
-          />
-        ) : (
-          <EmptyState
-            icon={Route}
-            title={t(lost ? 'journeys.unknown' : 'journeys.start')}
-            text={t(lost ? 'journeys.unknownHelp' : 'journeys.startHelp')}
-          />
-        ))}
-    </ScrollScreen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { flexDirection: 'row', gap: space.s },
-  fields: { flex: 1, gap: space.s },
-  buttons: { justifyContent: 'space-around' },
+  shown: { flex: 1 },
+  hidden: { display: 'none' },
 });

@@ -15,7 +15,7 @@ export const common = {
   readFailed: 'The schedule could not be read',
   readFailedHelp: 'Close the app and open it again, or sync in Settings.',
   modeSwitch: 'Rail or bus',
-  mode: { rail: 'Rail', bus: 'Bus' },
+  mode: { rail: 'Rail', bus: 'Bus', all: 'Both' },
   tabs: {
     map: 'Map',
     lines: 'Lines',

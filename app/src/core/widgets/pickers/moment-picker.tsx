@@ -35,18 +35,19 @@ function dateLabel({ date, today }: Moment): string {
 export function MomentPicker({
   moment,
   dateOnly,
+  untimed = t(moment.isNow ? 'time.now' : 'time.fromFirst'),
 }: {
   moment: Moment;
   dateOnly?: boolean;
+  /** What the time reads until one is picked. */
+  untimed?: string;
 }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const format = useTimeFormatter();
   const scale = useTextScale();
   const date = dateLabel(moment);
-  const time = moment.link.time
-    ? format.timeOfDay(moment.minutes)
-    : t(moment.isNow ? 'time.now' : 'time.fromFirst');
+  const time = moment.link.time ? format.timeOfDay(moment.minutes) : untimed;
   const step = (days: number): void =>
     moment.setDate(addDays(moment.date, days));
   const words = { flexGrow: 1, flexShrink: 1, flexBasis: WORDS_WIDTH * scale };

@@ -20,19 +20,24 @@ export interface Dated {
   startsAt: Instant | null;
 }
 
-/** Those in force at some time on a date, earliest first. Today begins now. */
+/**
+ * Those in force at some time on a date, earliest first. Today begins now.
+ *
+ * @param through Lengthens the date to an instant after its midnight.
+ */
 export function advisoriesOn<T extends { advisory: Advisory }>(
   { zone }: Timetable,
   all: readonly T[],
   date: IsoDate,
   now: Instant,
+  through: Instant = -Infinity,
 ): (T & Dated)[] {
   const isToday = zone.wallTime(now).date === date;
   const from = isToday ? now : zone.midnight(dayOf(date));
   const until = zone.midnight(dayOf(date) + 1);
   const starts = all
     .map((each) => ({ each, at: firstInForce(each.advisory, from) }))
-    .filter(({ at }) => at < until);
+    .filter(({ at }) => at < until || at <= through);
   return sortBy(starts, ['at']).map(({ each, at }) => ({
     ...each,
     startsAt: at > from ? at : null,

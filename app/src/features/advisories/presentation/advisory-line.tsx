@@ -23,7 +23,7 @@ export function AdvisoryLine(scope: AdvisoryScope): ReactNode {
   if (!shown[0]) return null;
 
   const count = t('advisories.count', { count: shown.length });
-  const text = concernText(format, shown[0], scope.stations?.length ?? 0);
+  const text = concernText(format, shown[0], { stations: [], ...scope });
   const first = shown.map(({ advisory }) => advisory.id).join('\n');
   return (
     <Tap

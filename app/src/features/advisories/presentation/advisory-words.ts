@@ -2,7 +2,7 @@ import type { Period } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
 import { dotted, t } from '@/core/strings';
 import { dateText, type TimeFormatter } from '@/core/time';
-import type { Concern } from '../domain/concerns';
+import type { Concern, Shown } from '../domain/concerns';
 import type { Dated } from '../domain/selection';
 
 /** More names would leave no room for the title. */
@@ -45,8 +45,9 @@ function fewOf(names: readonly string[]): string {
 /** Says what it is about, where that is not plain from the screen. */
 function reachText(
   { reach, lines, stations }: Concern,
-  stationsShown: number,
+  shown: Shown,
 ): string | false {
+  const stationsShown = shown.stations.length;
   if (reach === 'stop') {
     const names = fewOf(stations.map(({ name }) => name));
     return stationsShown > 1 && t('advisories.at', { names });
@@ -54,7 +55,8 @@ function reachText(
   const labels = fewOf(lines.map(({ label }) => label));
   const named = { count: lines.length, labels };
   return reach === 'line'
-    ? stationsShown === 1 && t('advisories.lines', named)
+    ? (stationsShown === 1 || shown.lines.length > 1) &&
+        t('advisories.lines', named)
     : stationsShown > 0 && t('advisories.elsewhere', named);
 }
 
@@ -62,11 +64,11 @@ function reachText(
 export function concernText(
   format: TimeFormatter,
   concern: Concern & Dated,
-  stationsShown: number,
+  shown: Shown,
 ): string {
   const { startsAt, advisory } = concern;
   return dotted(
-    reachText(concern, stationsShown),
+    reachText(concern, shown),
     startsAt !== null &&
       t('advisories.startsAt', { time: format.time(startsAt) }),
     advisory.title,

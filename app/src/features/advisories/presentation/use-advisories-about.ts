@@ -3,7 +3,7 @@ import type {
   Station,
   StopCalls,
 } from '@offline-transit/timetable/queries';
-import type { IsoDate } from '@offline-transit/timetable/time';
+import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { useTimetable, useTimetableQuery } from '@/core/database';
 import { t } from '@/core/strings';
@@ -19,6 +19,8 @@ export interface AdvisoryScope {
   stations?: readonly Station[];
   /** The date that the screen shows. */
   date: IsoDate;
+  /** When a journey arrives, which may be after that date. */
+  through?: Instant;
   /** Leaves out those that are only about other stops of the lines. */
   hereOnly?: boolean;
 }
@@ -28,6 +30,7 @@ export function useAdvisoriesAbout({
   lines,
   stations = [],
   date,
+  through,
   hereOnly,
 }: AdvisoryScope): (Concern & Dated)[] {
   const { advisories = [], etag } = useAdvisoryList() ?? {};
@@ -42,9 +45,15 @@ export function useAdvisoriesAbout({
     ],
     (open) => concernsOf(open, advisories, { lines, stations }),
   );
-  return sortBy(advisoriesOn(timetable, concerns ?? [], date, now), [
+  return sortBy(advisoriesOn(timetable, concerns ?? [], date, now, through), [
     ({ reach }) => REACHES.indexOf(reach),
   ]).filter(({ reach }) => !hereOnly || reach !== 'elsewhere');
+}
+
+/** "Advisory", or their count, where some are about its stations or whole lines. */
+export function useAdvisoryHint(scope: AdvisoryScope): string | undefined {
+  const count = useAdvisoriesAbout({ ...scope, hereOnly: true }).length;
+  return count > 0 ? t('advisories.count', { count }) : undefined;
 }
 
 /**
@@ -63,7 +72,7 @@ export function useAdvisoryText(
     hereOnly: true,
   }).filter(({ reach }) => withLines || reach === 'stop');
   if (!closest) return undefined;
-  const text = concernText(format, closest, 1);
+  const text = concernText(format, closest, { lines, stations: [station] });
   if (more.length === 0) return text;
   return `${t('advisories.count', { count: more.length + 1 })}: ${text}`;
 }

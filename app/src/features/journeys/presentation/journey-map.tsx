@@ -1,42 +1,64 @@
+import { onlyPlaced } from '@offline-transit/timetable/geo';
 import {
   legPath,
-  wholeLeg,
   type Journey,
+  type Line,
   type Mode,
+  type Stop,
 } from '@offline-transit/timetable/queries';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactNode } from 'react';
-import { useTimetableQuery } from '@/core/database';
-import { PathMap, type PathStop } from '@/core/map';
+import { Land, PathMap, type PathStop } from '@/core/map';
+import {
+  changesIn,
+  journeyKey,
+  onFoot,
+  walkBefore,
+} from '../domain/journey-parts';
+import { useWholeLegs } from './use-whole-legs';
 
-/** The ridden part of each line, with its stops marked and its ends named. */
+type Marked = PathStop & { place: Stop };
+
+const marked = (role: PathStop['role'], stop: Stop, line: Line): Marked => ({
+  place: stop,
+  name: stop.station.name,
+  line,
+  role,
+});
+
+/** Where the rider starts, ends, and gets on or off. */
+function landmarks(journey: Journey): Marked[] {
+  const { legs } = journey;
+  const [first, last] = [legs[0]!, legs.at(-1)!];
+  const changes = changesIn(journey);
+  const starts = [walkBefore(journey, 0)?.from, first.from.stop];
+  const ends = [walkBefore(journey, legs.length)?.to, last.to.stop];
+  return [
+    ...changes.map(({ off }) => marked('change', off.to.stop, off.trip.line)),
+    ...starts.flatMap((at) => (at ? marked('end', at, first.trip.line) : [])),
+    ...ends.flatMap((at) => (at ? marked('end', at, last.trip.line) : [])),
+    ...changes.map(({ on }) => marked('end', on.from.stop, on.trip.line)),
+  ];
+}
+
+/** The ridden part of each line and each walk, with every station marked once. */
 export function JourneyMap({
   journey,
   mode,
 }: {
   journey: Journey;
+  /** Of the network behind it. */
   mode: Mode;
 }): ReactNode {
-  const ridden = journey.legs.map(({ trip, alightIndex }) => [
-    trip.id,
-    trip.serviceDate,
-    alightIndex,
-  ]);
-  const { data: legs } = useTimetableQuery(['legs', ridden], (timetable) =>
-    Promise.all(journey.legs.map((leg) => wholeLeg(timetable, leg))),
-  );
-  if (!legs) return null;
-  const stops = legs.flatMap(({ trip: { line }, stopTimes, from, to }) =>
-    stopTimes.map((stopTime): PathStop => ({
-      place: stopTime.stop,
-      name: stopTime.stop.station.name,
-      line,
-      role: stopTime === from || stopTime === to ? 'end' : 'passing',
-    })),
+  const legs = useWholeLegs(journey);
+  if (!legs) return <Land />;
+  const passed = legs.flatMap(({ trip, stopTimes }) =>
+    stopTimes.map(({ stop }) => marked('passing', stop, trip.line)),
   );
   return (
     <PathMap
       mode={mode}
-      queryKey={['leg paths', ridden]}
+      queryKey={['leg paths', journeyKey(journey)]}
       read={(timetable) =>
         Promise.all(
           legs.map(async (leg) => ({
@@ -45,7 +67,11 @@ export function JourneyMap({
           })),
         )
       }
-      stops={stops}
+      stops={uniqBy(
+        [...landmarks(journey), ...passed].filter(({ place }) => place.placed),
+        ({ place }) => place.station.id,
+      )}
+      footpaths={onFoot(journey).map(({ from, to }) => onlyPlaced([from, to]))}
     />
   );
 }

@@ -1,0 +1,99 @@
+import type { Journey } from '@offline-transit/timetable/queries';
+import { useIsFocused } from 'expo-router';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '@/core/strings';
+import { weekdayText, type Moment } from '@/core/time';
+import {
+  CoverageNotes,
+  EditionNote,
+  EmptyState,
+  NotCovered,
+  ReadFailed,
+  Section,
+  WorkBar,
+} from '@/core/widgets';
+import { journeyKey } from '../domain/journey-parts';
+import { whenFor, type Aim, type JourneyEnds } from '../domain/question';
+import { BetterWay, LastLeft, WalkInstead } from './answer-notes';
+import { JourneyList } from './journey-list';
+import type { JourneyRowProps } from './journey-row';
+import { useAnswer } from './use-answer';
+
+export interface JourneyAnswerProps extends JourneyEnds {
+  aim: Aim;
+  moment: Moment;
+  /** Something lies over it, so it need not follow the clock. */
+  covered: boolean;
+  Row: ComponentType<JourneyRowProps>;
+  onChoose(journey: Journey): void;
+  onBothModes(): void;
+}
+
+/** The list, then Other ways. Give it a new `key` for each new question. */
+export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
+  const { from, to, mode, aim, moment, Row, onChoose } = props;
+  const asked = whenFor(aim, moment);
+  const [when, setWhen] = useState(asked);
+  if (useIsFocused() && !props.covered && when !== asked) setWhen(asked);
+  const answer = useAnswer({ from, to, mode, aim, when });
+  const { listing, others = [], next, gain, walk, error } = answer;
+  if (!listing) return error ? <ReadFailed error={error} /> : <WorkBar />;
+
+  const { coverage, journeys, time } = listing;
+  // After midnight, the last trip's day is not the date's.
+  const weekday = 'lastOn' in time && weekdayText(time.lastOn);
+  const searching = !error && [next, gain, walk].includes(undefined);
+  const found = journeys.length + others.length > 0 || !!walk;
+  const offer = gain &&
+    mode !== 'all' && {
+      label: t(`journeys.join.${gain}.${mode}`),
+      onPress: props.onBothModes,
+    };
+  const rows = (some: readonly Journey[]): ReactNode => (
+    <View>
+      {some.map((journey) => (
+        <Row
+          key={journeyKey(journey)}
+          journey={journey}
+          date={moment.date}
+          onPress={() => onChoose(journey)}
+        />
+      ))}
+    </View>
+  );
+  const none = !found && !searching && !error && coverage.covered;
+  return (
+    <>
+      <EditionNote coverage={coverage} />
+      <CoverageNotes coverage={coverage} />
+      <NotCovered coverage={coverage} onDate={moment.setDate} />
+      {walk && <WalkInstead walk={walk} />}
+      <BetterWay aim={aim} date={moment.date} {...{ answer, onChoose }} />
+      {aim === 'last' && <LastLeft answer={answer} />}
+      {none ? (
+        <EmptyState
+          icon={RouteOff}
+          title={
+            weekday ? t('journeys.noneOn', { weekday }) : t('journeys.none')
+          }
+          text={t(`journeys.noneHelp.${aim}`)}
+          actions={[offer ?? undefined]}
+        />
+      ) : (
+        <JourneyList
+          ends={{ from, to, mode }}
+          title={weekday && !!journeys[0] && t('journeys.lastOf', { weekday })}
+          {...{ listing, rows, offer }}
+        />
+      )}
+      {others[0] && (
+        <Section title={t('journeys.otherWays')}>{rows(others)}</Section>
+      )}
+      {next && <Section title={t('journeys.next')}>{rows([next])}</Section>}
+      {error && <ReadFailed error={error} />}
+      {searching && <WorkBar />}
+    </>
+  );
+}
