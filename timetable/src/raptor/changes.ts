@@ -3,11 +3,12 @@ import type { StopIndex } from './stop-index';
 import type { Sign } from './time';
 import { changeOnFoot, type TransferRules } from './transfer-rules';
 
+/** By metres. Nearly every change is a plain walk, so each is timed once. */
+const ON_FOOT: number[] = [];
+
 /** RAPTOR's footpaths: the changes from each node, worked out on first use. */
 export class Changes {
   private readonly known: (number[] | undefined)[];
-  /** By metres. Nearly every walk is of this kind, so each is worked out once. */
-  private readonly onFoot: number[];
 
   constructor(
     private readonly stops: StopIndex,
@@ -17,9 +18,6 @@ export class Changes {
     private readonly maxWalk: number,
   ) {
     this.known = new Array(nodes.count);
-    this.onFoot = Array.from({ length: maxWalk + 1 }, (_, m) =>
-      changeOnFoot(m),
-    );
   }
 
   /** A node and the seconds to it, in turn. */
@@ -42,10 +40,7 @@ export class Changes {
         sign > 0 ? rules.seconds(node, other) : rules.seconds(other, node);
       if (seconds < Infinity) changes.push(other, seconds);
     };
-    const addStop = (stop: number): void => {
-      add(stop);
-      nodes.namedAt(stop)?.forEach(add);
-    };
+    const addStop = (stop: number): void => nodes.at(stop).forEach(add);
     const stop = nodes.stopOf(node);
     const inside = rules.interchangeOf(stop);
     inside.forEach((station) => stops.ofStation(station).forEach(addStop));
@@ -53,7 +48,7 @@ export class Changes {
     stops.within(stop, this.maxWalk, (other, metres) => {
       if (inside.has(station[other]!)) return;
       if (nodes.isRuled[other]) addStop(other);
-      else changes.push(other, this.onFoot[metres]!);
+      else changes.push(other, (ON_FOOT[metres] ??= changeOnFoot(metres)));
     });
     return changes;
   }

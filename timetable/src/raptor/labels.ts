@@ -38,10 +38,13 @@ export class Labels {
     this.bound = bound;
   }
 
-  /** Where this round's rides improved on a node, how and when they reach it. */
-  arrivalAt(node: number): { by: Alighting; time: number } | undefined {
+  /** Ends the journey some seconds from a node, if this round's ride there beats the bound. */
+  finishAt(node: number, seconds: number): Alighting | undefined {
     const by = this.rideTo[node];
-    return by && { by, time: this.arrival[node]! };
+    const time = this.arrival[node]! + seconds;
+    if (!by || time >= this.bound) return undefined;
+    this.bound = time;
+    return by;
   }
 
   /** Starts the journey at a node. */
@@ -58,9 +61,10 @@ export class Labels {
     this.ready[node] = -NEVER;
   }
 
-  /** The nodes to board at in this round. */
+  /** The nodes at which boarding in this round can still be of use. */
   takeImproved(): number[] {
-    return this.improved.splice(0);
+    const { marked, bound } = this;
+    return this.improved.splice(0).filter((node) => marked[node]! < bound);
   }
 
   /** Ends a round's riding, and gives the nodes to change from. */

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { unpack, type Packed } from '../format/packed';
 import type { Call } from '../network/pattern';
-import { append, kept } from './steps';
+import { kept } from './steps';
 
 /**
  * RAPTOR keeps one best time for each place, which is sound only where every
@@ -19,7 +19,7 @@ export class Nodes {
 
   constructor(
     private readonly stopCount: number,
-    private readonly lineOfPattern: Record<number, number>,
+    private readonly lineOfPattern: readonly number[],
   ) {
     this.isRuled = new Uint8Array(stopCount);
   }
@@ -49,9 +49,8 @@ export class Nodes {
       : this.named[node - this.stopCount]!.stop;
   }
 
-  /** A stop's nodes beside its own. */
-  namedAt(stop: number): readonly number[] | undefined {
-    return this.byStop.get(stop);
+  at(stop: number): readonly number[] {
+    return this.byStop.get(stop) ?? [stop];
   }
 
   /** The positions of a pattern's trips that some transfer names. */
@@ -83,7 +82,7 @@ export class Nodes {
     return kept(this.ids, key, () => {
       const node = this.count;
       this.named.push({ stop, line });
-      append(this.byStop, stop, node);
+      kept(this.byStop, stop, () => [stop]).push(node);
       return node;
     });
   }

@@ -4,6 +4,7 @@ import { callsOfPatterns } from '../tables/patterns';
 import { patternsAt, type RoutingTables } from '../tables/routing';
 import type { Timetable } from '../tables/timetable';
 import { inSteps, type Pause } from './steps';
+import type { Sign } from './time';
 
 const STOPS_A_STEP = 1000;
 const PATTERNS_A_STEP = 50;
@@ -35,6 +36,28 @@ export class PatternIndex {
   isIn(modes: number, pattern: number): boolean {
     const line = this.timetable.lines[this.tables.lineOfPattern[pattern]!]!;
     return (MODE_BITS[line.mode] & modes) !== 0;
+  }
+
+  /** The patterns read at some stops, and by row each one's first position at any. */
+  firstPositions(
+    stops: readonly number[],
+    sign: Sign,
+  ): { ids: number[]; positions: Int32Array } {
+    const ids: number[] = [];
+    const positions = new Int32Array(this.tables.lineOfPattern.length).fill(-1);
+    for (let i = 0; i < stops.length; i++) {
+      const calls = this.callsAt[stops[i]!];
+      for (let each = calls ? calls.length - 1 : -1; each >= 0; each--) {
+        const { pattern, position } = calls![each]!;
+        const { id } = pattern;
+        const at =
+          sign > 0 ? position : pattern.lastCall - pattern.firstCall - position;
+        const first = positions[id]!;
+        if (first < 0) ids.push(id);
+        if (first < 0 || at < first) positions[id] = at;
+      }
+    }
+    return { ids, positions };
   }
 
   /** Reads every pattern of some `MODE_BITS` that calls at these stops. */

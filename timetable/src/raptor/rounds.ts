@@ -1,7 +1,7 @@
 import type { Changes } from './changes';
 import type { End } from './ends';
 import { Labels } from './labels';
-import { type Alighting, type Boarding } from './rides';
+import type { Alighting, Boarding } from './rides';
 import { inSteps, type Pause } from './steps';
 import { ThroughRides } from './through-rides';
 import type { TripWindow } from './trip-window';
@@ -47,85 +47,94 @@ export interface Finish {
  */
 export async function runRounds(
   passage: Passage,
-  { leaving, limit, maxChanges, returning }: RoundsQuery,
+  query: RoundsQuery,
 ): Promise<{ finishes: Finish[]; ready: Int32Array }> {
-  const { window, changes, sources, targets, pause } = passage;
-  const { zero, directed } = window;
-  const nodesAt = (stop: number): number[] => [
-    stop,
-    ...(directed.nodes.namedAt(stop) ?? []),
-  ];
-  const labels = new Labels(
-    directed.nodes.count,
-    (limit - zero + 1) | 0,
-    returning,
-  );
-  // A journey never changes at one of its own two stations.
-  sources.forEach(({ own, seconds }, stop) => {
-    for (const node of nodesAt(stop)) {
-      labels.start(node, leaving - zero + seconds);
-      if (stop === own) labels.barAlighting(node);
-    }
-  });
-  targets.forEach(({ own }, stop) => {
-    if (stop === own) nodesAt(stop).forEach((node) => labels.barBoarding(node));
-  });
-
-  const finishes: Finish[] = [];
+  const { window, changes, modes, finishing, pause } = passage;
+  const { patterns, nodes } = window.directed;
+  const labels = startingLabels(passage, query);
   const throughRides = new ThroughRides(passage, labels);
-  for (let round = 0; round <= maxChanges; round++) {
-    const isLast = round === maxChanges;
-    const queue = await patternsToRide(passage, labels.takeImproved(), isLast);
+
+  async function ride(
+    ids: number[],
+    first: (id: number) => number,
+  ): Promise<void> {
     const aboard: Boarding[] = [];
-    await inSteps([...queue.keys()], PATTERNS_A_STEP, pause, (some) =>
-      some.forEach((pattern) =>
-        window.convoysOf(pattern).forEach((convoy) => {
-          const boarding = labels.ride(convoy, queue.get(pattern)!);
+    await inSteps(ids, PATTERNS_A_STEP, pause, (some) =>
+      some.forEach((id) =>
+        window.convoysOf(id).forEach((convoy) => {
+          const boarding = labels.ride(convoy, first(id));
           if (boarding && convoy.onward?.length !== 0) aboard.push(boarding);
         }),
       ),
     );
     await throughRides.follow(aboard);
+  }
 
-    targets.forEach(({ seconds }, stop) => {
-      for (const node of nodesAt(stop)) {
-        const arrival = labels.arrivalAt(node);
-        if (!arrival || arrival.time + seconds >= labels.bound) continue;
-        labels.bound = arrival.time + seconds;
-        const arrives = zero + labels.bound;
-        finishes[round] = { last: arrival.by, arrives, changes: round };
-      }
-    });
-    if (isLast) break;
+  const finishes: Finish[] = [];
+  for (let round = 0; ; round++) {
+    // These go first, since an arrival spares the others all that is later.
+    await ride([...finishing], () => 0);
+    const last = finishIn(passage, labels);
+    if (last)
+      finishes.push({
+        last,
+        arrives: window.zero + labels.bound,
+        changes: round,
+      });
+    const stops = labels.takeImproved().map((node) => nodes.stopOf(node));
+    if (round === query.maxChanges || stops.length === 0) break;
+
+    await patterns.reach(stops, modes, pause);
+    const { ids, positions } = patterns.firstPositions(
+      stops,
+      window.directed.sign,
+    );
+    const others = ids.filter(
+      (id) => !finishing.has(id) && patterns.isIn(modes, id),
+    );
+    await ride(others, (id) => positions[id]!);
     await inSteps(labels.takeReached(), NODES_A_STEP, pause, (some) =>
       labels.change(some, changes),
     );
   }
-  return { finishes: finishes.filter(Boolean), ready: labels.ready };
+  return { finishes, ready: labels.ready };
 }
 
-/** Each pattern at some nodes, with its first position at one. */
-async function patternsToRide(
-  { window: { directed }, modes, finishing, pause }: Passage,
-  improved: readonly number[],
-  isLast: boolean,
-): Promise<Map<number, number>> {
-  const { sign, nodes, patterns } = directed;
-  const stops = improved.map((node) => nodes.stopOf(node));
-  if (!isLast) await patterns.reach(stops, modes, pause);
-  const queue = new Map<number, number>();
-  for (let i = 0; i < stops.length; i++) {
-    const calls = patterns.callsAt[stops[i]!] ?? [];
-    for (let each = 0; each < calls.length; each++) {
-      const { pattern, position } = calls[each]!;
-      const at =
-        sign > 0 ? position : pattern.lastCall - pattern.firstCall - position;
-      if (!(at >= queue.get(pattern.id)!)) queue.set(pattern.id, at);
-    }
-  }
-  queue.forEach((_, id) => {
-    if (!(isLast ? finishing.has(id) : patterns.isIn(modes, id)))
-      queue.delete(id);
+function startingLabels(
+  {
+    window: {
+      zero,
+      directed: { nodes },
+    },
+    sources,
+    targets,
+  }: Passage,
+  { leaving, limit, returning }: RoundsQuery,
+): Labels {
+  const labels = new Labels(nodes.count, (limit - zero + 1) | 0, returning);
+  // A journey never changes at one of its own two stations.
+  sources.forEach(({ own, seconds }, stop) =>
+    nodes.at(stop).forEach((node) => {
+      labels.start(node, leaving - zero + seconds);
+      if (stop === own) labels.barAlighting(node);
+    }),
+  );
+  targets.forEach(({ own }, stop) => {
+    if (stop === own) nodes.at(stop).forEach((n) => labels.barBoarding(n));
   });
-  return queue;
+  return labels;
+}
+
+/** Lowers the bound to this round's earliest arrival, if that beats it. */
+function finishIn(
+  { window, targets }: Passage,
+  labels: Labels,
+): Alighting | undefined {
+  let last: Alighting | undefined;
+  targets.forEach(({ seconds }, stop) =>
+    window.directed.nodes.at(stop).forEach((node) => {
+      last = labels.finishAt(node, seconds) ?? last;
+    }),
+  );
+  return last;
 }

@@ -8,7 +8,7 @@ import type { Pause } from './steps';
 import { opposite, type Sign } from './time';
 
 /** Most searches end in the first. */
-const WIDTHS = [4 * HOUR, 12 * HOUR, Infinity];
+const WIDTHS = [2 * HOUR, 8 * HOUR, Infinity];
 
 /** Times here and below are signed instants; see `Sign`. */
 export interface RouterQuery {

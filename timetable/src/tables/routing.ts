@@ -17,7 +17,7 @@ export interface StopColumns {
 export interface RoutingTables {
   stops: StopColumns;
   /** By pattern row. */
-  lineOfPattern: Record<number, number>;
+  lineOfPattern: number[];
   transfers: TransferRow[];
   continuations: ContinuationRow[];
 }
@@ -27,7 +27,9 @@ const COLUMNS = `SELECT json_object(
   'station', json_group_array(station), 'modes', json_group_array(modes),
   'parent', json_group_array(feed || ':' || parentId),
   'x', json_group_array(x), 'y', json_group_array(y), 'z', json_group_array(z)
-) AS stops, (SELECT json_group_object(CAST(id AS TEXT), line) FROM pattern) AS lines
+) AS stops, (
+  SELECT json_group_array(line) FROM (SELECT line FROM pattern ORDER BY id)
+) AS lines
 FROM (SELECT station, modes, feed, parentId, x, y, z FROM stop ORDER BY id)`;
 
 export async function routingTables({
