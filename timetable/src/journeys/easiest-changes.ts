@@ -1,20 +1,21 @@
 import type { Call } from '../network/pattern';
 import type { Ride } from '../raptor/rides';
-import type { Router } from '../raptor/router';
+import type { Search } from '../raptor/search';
 
 /**
  * Where two vehicles meet more than once, moves each change to the place with
  * the least walk in the street, and then the most time to spare.
  */
 export function withEasiestChanges(
-  { network, query }: Router,
+  search: Search,
   found: readonly Ride[],
 ): Ride[] {
+  const { network } = search;
   const { nodes, patterns } = network;
-  const changes = network.changesOn(query.day, 1, query.maxWalk);
+  const changes = network.changesOn(search.day, 1, search.maxWalk);
   const { station } = network.stops.columns;
   const isBetween = ({ stopRow }: Call): boolean =>
-    station[stopRow] !== query.from && station[stopRow] !== query.to;
+    station[stopRow] !== search.from && station[stopRow] !== search.to;
   const rides = found.map((ride) => ({ ...ride }));
   rides.forEach((next, i) => {
     const ride = rides[i - 1];

@@ -1,8 +1,9 @@
 import { minBy } from 'es-toolkit/array/minBy';
 import type { Station } from '../network/station';
+import { bestItinerary } from '../raptor/earliest';
 import { endsOf } from '../raptor/ends';
 import { Network } from '../raptor/network';
-import type { Router } from '../raptor/router';
+import type { Search } from '../raptor/search';
 import { stopsByRow } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import { MINUTE } from '../time/dates';
@@ -13,7 +14,7 @@ import {
   type JourneyList,
   type JourneySearch,
 } from './journey';
-import { openRouter } from './open-router';
+import { openSearch } from './open-search';
 import { listJourneys } from './plan';
 import { footpath } from './read-journeys';
 
@@ -22,14 +23,14 @@ const WORTH_THE_OTHER_MODE = 15 * MINUTE;
 
 /** The signed instant by which a journey must arrive to beat some others. */
 function toBeat(
-  { query }: Router,
+  search: Search,
   others: readonly Journey[],
   gain: number,
 ): number {
   const arrivals = others.map((each) =>
-    query.sign > 0 ? each.arrival : -each.departure,
+    search.sign > 0 ? each.arrival : -each.departure,
   );
-  return Math.min(query.end, Math.min(...arrivals) - gain);
+  return Math.min(search.end, Math.min(...arrivals) - gain);
 }
 
 /** The way on foot, where two stations are no further apart than a journey's walks. */
@@ -54,15 +55,15 @@ export async function walkInstead(
  */
 export async function otherWays(
   timetable: Timetable,
-  search: JourneySearch,
+  asked: JourneySearch,
   listed: readonly Journey[],
 ): Promise<JourneyList> {
-  if (await walkInstead(timetable, search.from, search.to)) {
+  if (await walkInstead(timetable, asked.from, asked.to)) {
     return { journeys: [], later: undefined };
   }
-  const router = await openRouter(timetable, search, OTHER_WAYS.maxWalk);
-  const until = toBeat(router, listed, WORTH_ANOTHER_WAY);
-  return listJourneys(router, OTHER_WAYS, until);
+  const search = await openSearch(timetable, asked, OTHER_WAYS.maxWalk);
+  const until = toBeat(search, listed, WORTH_ANOTHER_WAY);
+  return listJourneys(search, OTHER_WAYS, until);
 }
 
 /**
@@ -71,20 +72,20 @@ export async function otherWays(
  */
 export async function otherModeGain(
   timetable: Timetable,
-  search: JourneySearch,
+  asked: JourneySearch,
   shown: readonly Journey[],
 ): Promise<'journey' | 'faster' | undefined> {
-  const { from, to, mode } = search;
+  const { from, to, mode } = asked;
   const isOneMode = timetable.lines.every((line) => line.mode === mode);
   if (mode === 'all' || isOneMode) return undefined;
   if (await walkInstead(timetable, from, to)) return undefined;
   const { maxChanges, maxWalk } = OTHER_WAYS;
-  const router = await openRouter(
+  const search = await openSearch(
     timetable,
-    { ...search, mode: 'all' },
+    { ...asked, mode: 'all' },
     maxWalk,
   );
-  const until = toBeat(router, shown, WORTH_THE_OTHER_MODE);
-  const best = await router.best(maxChanges, until);
+  const until = toBeat(search, shown, WORTH_THE_OTHER_MODE);
+  const best = await bestItinerary(search, maxChanges, until);
   return best && (shown[0] ? 'faster' : 'journey');
 }

@@ -1,7 +1,8 @@
 import { walkMinutes } from '../geo/distance';
 import type { Stop } from '../network/station';
 import type { Ride } from '../raptor/rides';
-import type { Itinerary, Router } from '../raptor/router';
+import type { Itinerary } from '../raptor/itinerary';
+import type { Search } from '../raptor/search';
 import { stopsByRow } from '../tables/stops';
 import { MINUTE } from '../time/dates';
 import { stopTimeOf, tripHead } from '../trips/trip';
@@ -10,7 +11,7 @@ import type { Footpath, Journey, JourneyLeg } from './journey';
 
 /** The stop rows on either side of each way on foot: to each ride, and from the last. */
 function gapsOf(
-  { origin, destination }: Router,
+  { origin, destination }: Search,
   rides: Ride[],
 ): [number, number][] {
   const [first, last] = [rides[0]!.board.stopRow, rides.at(-1)!.alight.stopRow];
@@ -34,13 +35,13 @@ export function footpath(
 }
 
 function journeyOf(
-  router: Router,
+  search: Search,
   rides: Ride[],
   stops: Map<number, Stop>,
 ): Journey {
-  const { network, query } = router;
+  const { network } = search;
   const { nodes } = network;
-  const { rules } = network.changesOn(query.day, 1, query.maxWalk);
+  const { rules } = network.changesOn(search.day, 1, search.maxWalk);
   const legs = rides.map(
     ({ times, board, alight, stayAboard }, i): JourneyLeg => {
       const from = stopTimeOf(times, board, stops.get(board.stopRow)!);
@@ -63,7 +64,7 @@ function journeyOf(
       };
     },
   );
-  const walks = gapsOf(router, rides).flatMap(([from, to], before) => {
+  const walks = gapsOf(search, rides).flatMap(([from, to], before) => {
     const atAnEnd = before === 0 || before === rides.length;
     const walked = atAnEnd
       ? from !== to
@@ -85,14 +86,14 @@ function journeyOf(
 
 /** Reads the stops of some itineraries, and gives them by arrival. */
 export async function readJourneys(
-  router: Router,
+  search: Search,
   itineraries: readonly Itinerary[],
 ): Promise<Journey[]> {
   if (itineraries.length === 0) return [];
-  const all = itineraries.map(({ rides }) => withEasiestChanges(router, rides));
-  const rows = all.flatMap((rides) => gapsOf(router, rides).flat());
-  const stops = await stopsByRow(router.network.timetable, rows);
+  const all = itineraries.map(({ rides }) => withEasiestChanges(search, rides));
+  const rows = all.flatMap((rides) => gapsOf(search, rides).flat());
+  const stops = await stopsByRow(search.network.timetable, rows);
   return all
-    .map((rides) => journeyOf(router, rides, stops))
+    .map((rides) => journeyOf(search, rides, stops))
     .sort((a, b) => a.arrival - b.arrival || b.departure - a.departure);
 }

@@ -1,5 +1,8 @@
 import { minBy } from 'es-toolkit/array/minBy';
-import type { Itinerary, Router } from '../raptor/router';
+import { directRides } from '../raptor/direct';
+import { earliestArrivals } from '../raptor/earliest';
+import type { Itinerary } from '../raptor/itinerary';
+import type { Search } from '../raptor/search';
 import { MINUTE } from '../time/dates';
 import type { JourneyLimits } from './journey';
 
@@ -39,23 +42,24 @@ function distinct(itineraries: Itinerary[]): Itinerary[] {
  * @param until The latest arrival of use, as a signed instant.
  */
 export async function selectItineraries(
-  router: Router,
+  search: Search,
   { maxChanges, count }: JourneyLimits,
-  until = router.query.end,
+  until = search.end,
 ): Promise<Selection> {
-  const { start, lastLeaving, from, to } = router.query;
+  const { start, lastLeaving, from, to } = search;
   if (from === to) return { top: [], shown: [] };
   const effort = (each: Itinerary): number =>
-    2 * each.changes + Number(router.walksAtAnEnd(each));
-  const direct = await router.direct();
-  let all = distinct(direct.filter(({ arrives }) => arrives <= until));
+    2 * each.changes + Number(each.walksAtAnEnd);
+  let all = distinct(await directRides(search))
+    .filter(({ arrives }) => arrives <= until)
+    .slice(0, count);
   for (let leaving = start; leaving <= lastLeaving;) {
     const limit = all[count - 1]?.arrives ?? until;
-    const found = await router.earliest(leaving, {
-      limit,
-      maxChanges,
-      slack: SIMPLER_SLACK,
-    });
+    const found = await earliestArrivals(
+      search,
+      { leaving, limit, maxChanges },
+      SIMPLER_SLACK,
+    );
     const others = found.filter(
       (each) => effort(each) > 0 && each.leaves <= lastLeaving,
     );

@@ -1,6 +1,6 @@
 import { unpack } from '../format/packed';
 import type { ContinuationRow } from '../format/rows';
-import { append, kept } from './steps';
+import { append, kept } from './lookups';
 import type { Sign } from './time';
 
 /** A trip that a vehicle goes on as. */
@@ -41,12 +41,12 @@ export class Continuations {
   }
 
   /** Some patterns, and all from which a rider can stay aboard into them. */
-  leadingTo(patterns: Iterable<number>): Set<number> {
+  leadingTo(patterns: readonly number[]): number[] {
     const all = new Set(patterns);
     for (const pattern of all) {
       for (const earlier of this.feeding.get(pattern) ?? []) all.add(earlier);
     }
-    return all;
+    return [...all];
   }
 }
 

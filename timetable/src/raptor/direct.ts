@@ -1,18 +1,29 @@
 import type { Seat } from './convoy';
-import { leavesAt, stayingOn, type Alighting, type Boarding } from './rides';
-import type { Passage } from './rounds';
+import { itineraryOf, type Itinerary } from './itinerary';
+import { edgeOf, passageOf } from './passage';
+import {
+  leavesAt,
+  ridesTo,
+  stayingOn,
+  type Alighting,
+  type Boarding,
+} from './rides';
+import { patternsAtEnds, searchOn, type Search } from './search';
 
 /**
- * Each vehicle's ride from a source to a target, leaving between two signed
- * instants. RAPTOR would drop one that is overtaken, which the list keeps.
- * Where a loop gives several, it is the first to arrive and the last to leave.
+ * Each vehicle's ride between the two stations themselves. RAPTOR would drop
+ * one that is overtaken, which the list keeps. Where a loop gives several, it
+ * is the first to arrive and the last to leave.
  */
-export async function directRides(
-  { window, sources, targets, finishing, pause }: Passage,
-  from: number,
-  until: number,
-): Promise<Alighting[]> {
-  const { patterns, nodes } = window.directed;
+export async function directRides(asked: Search): Promise<Itinerary[]> {
+  const search = searchOn(asked.network, { ...asked, maxWalk: 0 });
+  const edge = edgeOf(search, Infinity);
+  const { window, sources, targets, finishing, pause } = await passageOf(
+    search,
+    search.sign,
+    edge,
+  );
+  const { nodes } = search.network;
   const found: Alighting[] = [];
 
   /** @param boarding Where the rider has stayed aboard into the trip. */
@@ -29,7 +40,7 @@ export async function directRides(
       }
       if (!sources.has(stopRow) || boardAt[position] === nodes.count) continue;
       const leaves = window.zero + leavesAt(seat, position);
-      if (leaves < from || leaves > until) continue;
+      if (leaves < search.start || leaves > search.lastLeaving) continue;
       // The vehicle is back at the origin, and this trip has a ride of its own.
       if (boarding?.stayAboard) return undefined;
       boarding = {
@@ -43,11 +54,10 @@ export async function directRides(
     return boarding;
   }
 
-  const calls = [...sources.keys()].flatMap((s) => patterns.callsAt[s] ?? []);
-  const leaving = new Set(calls.map(({ pattern }) => pattern.id));
-  for (const pattern of [...leaving].filter((id) => finishing.has(id))) {
+  for (const pattern of await patternsAtEnds(search, sources)) {
+    if (!finishing.has(pattern.id)) continue;
     await pause?.();
-    for (const convoy of window.convoysOf(pattern)) {
+    for (const convoy of window.convoysOf(pattern.id)) {
       const aboard = convoy.trips.flatMap(
         (_, trip) => ride({ convoy, trip }) ?? [],
       );
@@ -66,5 +76,7 @@ export async function directRides(
       }
     }
   }
-  return found;
+  return found
+    .map((last) => itineraryOf(search, ridesTo(last, search.sign)))
+    .filter(({ arrives }) => arrives <= search.end);
 }

@@ -9,7 +9,7 @@ import { Continuations } from './continuations';
 import { Course } from './convoy';
 import { Nodes } from './nodes';
 import { PatternIndex } from './pattern-index';
-import { kept } from './steps';
+import { kept } from './lookups';
 import { StopIndex } from './stop-index';
 import type { Sign } from './time';
 import { TransferRules, transferOf, type Transfer } from './transfer-rules';

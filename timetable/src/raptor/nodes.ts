@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { unpack, type Packed } from '../format/packed';
 import type { Call } from '../network/pattern';
-import { kept } from './steps';
+import { kept } from './lookups';
 
 /**
  * RAPTOR keeps one best time for each place, which is sound only where every

@@ -1,27 +1,11 @@
-import type { Changes } from './changes';
-import type { End } from './ends';
 import { Labels } from './labels';
+import type { Passage } from './passage';
 import type { Alighting, Boarding } from './rides';
-import { inSteps, type Pause } from './steps';
+import { inSteps } from './steps';
 import { ThroughRides } from './through-rides';
-import type { TripWindow } from './trip-window';
 
 const PATTERNS_A_STEP = 50;
 const NODES_A_STEP = 300;
-
-/** Two ends, and what a search between them may use. */
-export interface Passage {
-  window: TripWindow;
-  changes: Changes;
-  /** `MODE_BITS`. */
-  modes: number;
-  /** By stop row. */
-  sources: ReadonlyMap<number, End>;
-  targets: ReadonlyMap<number, End>;
-  /** The patterns that reach a target with no change. All have been read. */
-  finishing: ReadonlySet<number>;
-  pause: Pause | undefined;
-}
 
 /** Its times are signed instants. */
 export interface RoundsQuery {
@@ -29,8 +13,6 @@ export interface RoundsQuery {
   /** The latest arrival of use. */
   limit: number;
   maxChanges: number;
-  /** See `Labels`. */
-  returning?: Int32Array;
 }
 
 export interface Finish {
@@ -43,15 +25,17 @@ export interface Finish {
 /**
  * RAPTOR (Delling, Pajor and Werneck, 2012): each round adds one change.
  *
+ * @param returning See `Labels`.
  * @returns Each round's earliest arrival, where it beats those before it.
  */
 export async function runRounds(
   passage: Passage,
   query: RoundsQuery,
+  returning?: Int32Array,
 ): Promise<{ finishes: Finish[]; ready: Int32Array }> {
   const { window, changes, modes, finishing, pause } = passage;
   const { patterns, nodes } = window.directed;
-  const labels = startingLabels(passage, query);
+  const labels = startingLabels(passage, query, returning);
   const throughRides = new ThroughRides(passage, labels);
 
   async function ride(
@@ -109,7 +93,8 @@ function startingLabels(
     sources,
     targets,
   }: Passage,
-  { leaving, limit, returning }: RoundsQuery,
+  { leaving, limit }: RoundsQuery,
+  returning: Int32Array | undefined,
 ): Labels {
   const labels = new Labels(nodes.count, (limit - zero + 1) | 0, returning);
   // A journey never changes at one of its own two stations.

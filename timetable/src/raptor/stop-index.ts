@@ -1,6 +1,6 @@
 import { SPHERE_UNITS_PER_METRE } from '../geo/distance';
 import type { StopColumns } from '../tables/routing';
-import { append } from './steps';
+import { append } from './lookups';
 
 const CELL_M = 401;
 const CELL = CELL_M * SPHERE_UNITS_PER_METRE;

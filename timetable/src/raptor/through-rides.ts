@@ -1,7 +1,7 @@
 import type { Convoy, Seat } from './convoy';
 import type { Labels } from './labels';
+import type { Passage } from './passage';
 import { arrivesAt, stayingOn, type Boarding } from './rides';
-import type { Passage } from './rounds';
 
 /** Rides on, within a round, wherever a vehicle continues as another trip. */
 export class ThroughRides {

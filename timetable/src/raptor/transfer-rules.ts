@@ -3,7 +3,7 @@ import type { TransferRow } from '../format/rows';
 import { walkMinutes } from '../geo/distance';
 import { MINUTE } from '../time/dates';
 import type { Nodes } from './nodes';
-import { append, kept } from './steps';
+import { append, kept } from './lookups';
 import type { StopIndex } from './stop-index';
 
 const LEAST_CHANGE = 2 * MINUTE;

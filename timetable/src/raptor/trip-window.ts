@@ -5,7 +5,8 @@ import type { Continuations } from './continuations';
 import { staysBehind, type Convoy, type Course, type Seat } from './convoy';
 import type { Nodes } from './nodes';
 import type { PatternIndex } from './pattern-index';
-import { append, kept, type Pause } from './steps';
+import { append, kept } from './lookups';
+import type { Pause } from './steps';
 import type { Sign } from './time';
 
 export interface WindowSpan {

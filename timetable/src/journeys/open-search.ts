@@ -2,7 +2,7 @@ import { dayOfWhen } from '../calendar/tonight';
 import { MODE_BITS } from '../format/modes';
 import { walkMinutes } from '../geo/distance';
 import { Network } from '../raptor/network';
-import { Router, type RouterQuery } from '../raptor/router';
+import { searchOn, type Query, type Search } from '../raptor/search';
 import type { Timetable } from '../tables/timetable';
 import { DAY, MINUTE, dayOf, startOfMinute } from '../time/dates';
 import { MOST, type JourneySearch, type JourneyTime } from './journey';
@@ -11,7 +11,7 @@ import { MOST, type JourneySearch, type JourneyTime } from './journey';
 const LONGEST_WALK = walkMinutes(MOST.maxWalk) * MINUTE;
 
 type Times = Pick<
-  RouterQuery,
+  Query,
   'sign' | 'start' | 'lastLeaving' | 'end' | 'day' | 'only'
 >;
 
@@ -39,14 +39,14 @@ function timesOf({ zone, header }: Timetable, time: JourneyTime): Times {
   };
 }
 
-export async function openRouter(
+export async function openSearch(
   timetable: Timetable,
-  search: JourneySearch,
+  asked: JourneySearch,
   maxWalk: number,
-): Promise<Router> {
-  const { from, to, mode, pause } = search;
-  return new Router(await Network.of(timetable), {
-    ...timesOf(timetable, search),
+): Promise<Search> {
+  const { from, to, mode, pause } = asked;
+  return searchOn(await Network.of(timetable), {
+    ...timesOf(timetable, asked),
     from: from.row,
     to: to.row,
     modes: mode === 'all' ? MODE_BITS.rail | MODE_BITS.bus : MODE_BITS[mode],
