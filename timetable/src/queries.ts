@@ -15,7 +15,7 @@ export { unusualDay, type UnusualDay } from './departures/unusual-day';
 export type { HeadsignGroup } from './departures/via';
 export { MODES, type Mode } from './format/modes';
 export { connectionBetween } from './journeys/connection';
-export { findLeg } from './journeys/find-leg';
+export * from './journeys/find-leg';
 export * from './journeys/journey';
 export * from './journeys/other-ways';
 export { earliestJourney, planJourneys } from './journeys/plan';

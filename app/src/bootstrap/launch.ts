@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { useScheduleStore } from '@/core/database';
 import { onDevice, type Failure } from '@/core/domain';
 import { loadSettings } from '@/core/settings';
+import { cancelStrays } from '@/features/alarms';
 import { restoreSchedule } from '@/features/sync';
 import { wireAdapters } from './adapters';
 import { claimStorage } from './host';
@@ -34,4 +35,5 @@ export async function launch(): Promise<void> {
       ? { status: 'ready', scheduleLost: restored.value === 'lost' }
       : { status: 'failed', failure: restored.error },
   );
+  if (restored.isOk()) await cancelStrays();
 }

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack, useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { newQueryClient } from '@/bootstrap/query-client';
-import { AlarmBanner, useAlarmUpkeep } from '@/features/alarms';
+import { AlarmBanner, AlarmUpkeep } from '@/features/alarms';
 import { MapUpkeep } from '@/features/maps';
 import { SyncLine, SyncUpkeep } from '@/features/sync';
 
@@ -15,9 +15,9 @@ function StackFoot(): ReactNode {
 /** The screens, and all that runs beside them over an open schedule. */
 export function RunningApp(): ReactNode {
   const [client] = useState(newQueryClient);
-  useAlarmUpkeep();
   return (
     <QueryClientProvider client={client}>
+      <AlarmUpkeep />
       <SyncUpkeep />
       <AlarmBanner />
       <Stack screenOptions={{ headerShown: false }} />

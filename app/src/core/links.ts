@@ -1,6 +1,7 @@
-import type { Leg, Mode } from '@offline-transit/timetable/queries';
+import type { Mode } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import type { Href } from 'expo-router';
+import { alightingParams, type Alighting } from '@/core/domain';
 
 export interface ScheduleLink {
   mode: Mode;
@@ -21,22 +22,6 @@ function link(
   return { pathname, params: Object.fromEntries(given) };
 }
 
-export function legParams({
-  trip,
-  from,
-  to,
-  departure,
-  arrival,
-}: Leg): Record<string, string> {
-  return {
-    line: trip.line.id,
-    from: from.stop.station.id,
-    to: to.stop.station.id,
-    departure: String(departure),
-    arrival: String(arrival),
-  };
-}
-
 /** Features reach each other's screens through these alone. */
 export const links = {
   line: (id: string): Href => link('/line/[id]', { id }),
@@ -53,8 +38,8 @@ export const links = {
   /** With `all`, the other mode is let in. */
   route: (from?: string, to?: string, mode?: 'all'): Href =>
     link('/route', { from, to, mode }),
-  /** Alarm Setup, for the end of a leg. */
-  alarm: (leg: Leg): Href => link('/alarm', legParams(leg)),
+  alarm: (alighting: Alighting): Href =>
+    link('/alarm', alightingParams(alighting)),
   settings: '/settings',
   /** With advisories' ids, one to a line, those come first. */
   advisories: (first?: string): Href => link('/settings/advisories', { first }),

@@ -1,7 +1,10 @@
+import { mkdirSync, rmSync } from 'node:fs';
 import { findStation, planJourneys } from '@offline-transit/timetable/queries';
 import { Linking, Platform } from 'react-native';
-import { alarmLegOf } from '@/features/alarms/domain/alarm';
-import { legChange } from '@/features/alarms/domain/leg-change';
+import { withUserDatabase } from '@/core/database/user-database';
+import { deviceAlarms } from '@/features/alarms/data/device-alarms';
+import { alarmJourney } from '@/features/alarms/domain/alarm-journey';
+import { journeyChange } from '@/features/alarms/domain/journey-change';
 import {
   cancelAlarm,
   setAlarm,
@@ -11,9 +14,10 @@ import {
 import { refusalAction } from '@/features/alarms/presentation/refusal-words';
 import { syncSchedule } from '@/features/sync';
 import { backend } from '../support/fakes/backend';
+import { device } from '../support/fakes/device';
 import notifee, { AlarmType, centre } from '../support/fakes/notifee';
 import { REVISED_SAMPLE, SAMPLE } from '../support/metro';
-import { install, openSchedule, relaunch } from '../support/phone';
+import { install, openSchedule, quit, relaunch } from '../support/phone';
 
 const android = Platform.OS === 'android';
 const message = { title: 'Nearly there', body: 'By the schedule' };
@@ -27,7 +31,7 @@ async function nextRide(toId = 'airport') {
     mode: 'rail',
     leavingAt: Date.now() / 1000 + 3600,
   });
-  return alarmLegOf(journeys[0]!.legs.at(-1)!);
+  return alarmJourney({ legs: journeys[0]!.legs.slice(-1), leg: 0 });
 }
 
 const set = async (changes = {}) => {
@@ -38,6 +42,16 @@ const set = async (changes = {}) => {
     ...changes,
   });
   return result.isOk() ? 'set' : result.error;
+};
+
+/** Each is for an arrival of its own. */
+const setMany = async (count: number) => {
+  const { arrivalAt } = await nextRide();
+  return Promise.all(
+    Array.from({ length: count }, (_, i) =>
+      set({ arrivalAt: arrivalAt + (i + 1) * 60 }),
+    ),
+  );
 };
 
 beforeEach(() => install(SAMPLE));
@@ -76,7 +90,7 @@ test('refuses a past time, and a lead outside 1 to 30', async () => {
 });
 
 test('holds ten active alarms, and cancelling one makes room', async () => {
-  const outcomes = await Promise.all(Array.from({ length: 11 }, () => set()));
+  const outcomes = await setMany(11);
   expect(outcomes.filter((outcome) => outcome !== 'set')).toEqual(['tooMany']);
   expect(centre.pending.size).toBe(10);
 
@@ -101,7 +115,9 @@ test('only Android needs exact alarms and an open channel', async () => {
   expect(await set()).toBe(android ? 'exactAlarmsOff' : 'set');
   centre.channelBlocked = true;
   expect(await set()).toBe(android ? 'notificationsOff' : 'set');
-  expect(states()).toHaveLength(centre.pending.size);
+  expect(states().filter((state) => state === 'scheduled')).toHaveLength(
+    centre.pending.size,
+  );
 });
 
 test('keeps no alarm that the phone failed to schedule', async () => {
@@ -135,13 +151,13 @@ test('a sync flags only the rides that changed', async () => {
   backend.metro = REVISED_SAMPLE;
   await syncSchedule();
   const { timetable } = openSchedule()!;
+  const now = Date.now() / 1000;
   const changes = await Promise.all(
-    rides.map((ride) => legChange(timetable, ride)),
+    rides.map((ride) => journeyChange(timetable, ride, now)),
   );
-  const delays = changes.map((change, index) =>
-    change?.kind === 'moved'
-      ? change.leg.arrival - rides[index]!.arrivalAt
-      : change,
+  const delays = changes.map(
+    (change, index) =>
+      change && change.now!.legs[0]!.arrival - rides[index]!.arrivalAt,
   );
   expect(delays).toEqual(
     rides.map(({ line }) => (line.id === 'blue' ? 180 : undefined)),
@@ -151,12 +167,60 @@ test('a sync flags only the rides that changed', async () => {
   const kept = rides[delays.indexOf(undefined)]!;
   for (const end of ['departureAt', 'arrivalAt'] as const) {
     expect(
-      await legChange(timetable, { ...kept, [end]: kept[end] + 60 }),
+      await journeyChange(timetable, { ...kept, [end]: kept[end] + 60 }, now),
     ).toMatchObject({
-      kind: 'moved',
-      leg: { departure: kept.departureAt, arrival: kept.arrivalAt },
+      now: { legs: [{ departure: kept.departureAt, arrival: kept.arrivalAt }] },
     });
   }
+});
+
+test('the same alarm, asked for twice at once, rings once', async () => {
+  expect(await Promise.all([set(), set({ leadMin: 3 })])).toEqual([
+    'set',
+    'set',
+  ]);
+  expect(states().sort()).toEqual(['cancelled', 'scheduled']);
+  expect(centre.pending.size).toBe(1);
+});
+
+describe('at launch', () => {
+  const stray = (id: string, at = Date.now() / 1000 + 600) =>
+    deviceAlarms.schedule({ id, at, ...message });
+
+  test('a trigger of no alarm, or of a cancelled one, is cancelled', async () => {
+    await setMany(2);
+    const [cancelled, kept] = useAlarmStore.getState().alarms;
+    await cancelAlarm(cancelled!);
+    await stray(cancelled!.id);
+    await stray('unknown');
+    await relaunch();
+    expect([...centre.pending.keys()]).toEqual([kept!.id]);
+  });
+
+  test('so is one that Android only recorded', async () => {
+    centre.exactAllowed = false;
+    await stray('unknown');
+    await relaunch();
+    expect(await notifee.getTriggerNotificationIds()).toEqual([]);
+  });
+
+  test('so is one on a phone that has lost all that it stored', async () => {
+    await set();
+    quit();
+    rmSync(device.documents, { recursive: true });
+    mkdirSync(device.documents);
+    device.storage.clear();
+    await relaunch();
+    expect([openSchedule(), centre.pending.size]).toEqual([null, 0]);
+  });
+
+  test('none is cancelled where the alarms cannot be read', async () => {
+    await set();
+    await withUserDatabase((sql) => sql.run("UPDATE alarm SET json = '{'"));
+    expect(await relaunch()).toMatchObject({ status: 'ready' });
+    expect(useAlarmStore.getState().cause).toBeDefined();
+    expect(centre.pending.size).toBe(1);
+  });
 });
 
 describe('replacing an alarm', () => {
@@ -165,7 +229,7 @@ describe('replacing an alarm', () => {
     setAlarm({ ...(await nextRide()), leadMin: 2, message }, first());
 
   test('needs no room of its own', async () => {
-    for (let count = 0; count < 10; count++) await set();
+    await setMany(10);
     const { id } = first();
     expect((await replace()).isOk()).toBe(true);
     expect(centre.pending.size).toBe(10);

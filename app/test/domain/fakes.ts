@@ -10,11 +10,13 @@ export function holder(state) {
   };
 }
 
-/** Records in memory. Work that throws changes nothing. */
+/** Records in memory. Work runs in turn, and changes nothing if it throws. */
 export function memoryRecords() {
   let stored = new Map();
-  const change = (work) =>
-    onDevice(async () => {
+  let queue;
+  const change = (work, before = queue) =>
+    (queue = onDevice(async () => {
+      await before;
       const draft = new Map(stored);
       const outcome = await work({
         saved: [...stored.values()],
@@ -23,7 +25,7 @@ export function memoryRecords() {
       });
       stored = draft;
       return { outcome, saved: [...stored.values()] };
-    });
+    }));
   return { newId: randomUUID, change };
 }
 

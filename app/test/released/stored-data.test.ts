@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import type { Alarm } from '@/features/alarms/domain/alarm';
 import { useAlarmStore } from '@/features/alarms/presentation/alarm-store';
 import { useMapApp } from '@/features/nearest/presentation/map-app';
+import { centre } from '../support/fakes/notifee';
 import { restore } from '../support/phone';
 import { renderApp, reopenApp } from '../support/render-app';
 import { RELEASES } from './releases';
@@ -13,7 +15,14 @@ test.each(RELEASES)('what release %s stored opens whole', async (release) => {
   expect(screen.getByText('R · Red Line')).toBeTruthy();
   expect(screen.queryByText(/No longer served/)).toBeNull();
   expect(useAlarmStore.getState().alarms).toMatchObject([
-    { state: 'scheduled', leadMin: 5 },
+    { state: 'scheduled', leadMin: 5, before: [], after: [] },
+  ]);
+  expect(await screen.findByTestId('alarm-banner')).toHaveTextContent(
+    /^Alarm in .*Arrives at Airport/,
+  );
+  const [{ id, message }] = useAlarmStore.getState().alarms as [Alarm];
+  expect([...centre.pending.values()]).toMatchObject([
+    { notification: { id, ...message } },
   ]);
 
   await reopenApp('/lines');

@@ -1,4 +1,8 @@
-import { findLeg, legPath, wholeLeg } from '@offline-transit/timetable/queries';
+import {
+  findLegs,
+  legPath,
+  wholeLeg,
+} from '@offline-transit/timetable/queries';
 import { placed, point, type FeedSpec } from '../support/feed';
 import { WEDNESDAY, between, riderOf } from './rider';
 
@@ -208,15 +212,15 @@ describe('a leg', () => {
     const { leg } = await legOf({ trips: [calls] });
     const arrivalIn = async (trips: string | string[], within = 0) => {
       const rider = await riderOf({ trips: [trips].flat() });
-      const found = await findLeg(rider.timetable, {
+      const search = {
         from: await rider.station('A'),
         to: await rider.station('Z'),
         line: rider.timetable.lines[0],
-        leavingAt: leg.departure,
-        arrival: leg.arrival,
-        within,
-      });
-      return found && rider.clock(found.arrival);
+        departureAt: leg.departure,
+        arrivalAt: leg.arrival,
+      };
+      const { legs } = await findLegs(rider.timetable, [search], within);
+      return legs && rider.clock(legs[0].arrival);
     };
     expect(await arrivalIn('A 08:00 > Z 08:13')).toBe('08:13');
     expect(await arrivalIn('A 08:01 > Z 08:10')).toBeUndefined();

@@ -1,7 +1,7 @@
 import {
   filterLines,
   legRef,
-  rematchLeg,
+  rematchLegs,
   stopsOf,
 } from '@offline-transit/timetable/queries';
 import { placed, type FeedSpec } from '../support/feed';
@@ -223,9 +223,7 @@ test.each([
       routes: { Q: { route_short_name: '', route_long_name: 'Ligne du Port' } },
     },
   );
-  const leg = await rematchLeg(
-    (await reading(renumbered, now)).timetable,
-    stored,
-  );
+  const { timetable } = await reading(renumbered, now);
+  const leg = (await rematchLegs(timetable, [stored])).legs?.[0];
   expect([leg?.from.stop.id, leg?.to.stop.id]).toEqual(['X', 'Y']);
 });

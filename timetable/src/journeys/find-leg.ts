@@ -1,87 +1,115 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { serviceDaysTouching } from '../calendar/service-days';
 import type { Line } from '../network/line';
-import { canBoard, type Call } from '../network/pattern';
 import type { Station } from '../network/station';
-import type { TripTimes } from '../network/trip-times';
 import { callsAtStation } from '../tables/patterns';
 import { stopsByRow } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import { MINUTE, startOfMinute, type Instant } from '../time/dates';
 import type { Leg } from '../trips/leg';
 import { stopTimeOf, tripHead } from '../trips/trip';
+import { connectionBetween } from './connection';
+import type { JourneyLeg } from './journey';
 
+/** A leg as a link or a stored record knows it. */
 export interface LegSearch {
   line: Line;
   from: Station;
   to: Station;
-  leavingAt: Instant;
-  /** Settles between rides that leave equally near `leavingAt`. */
-  arrival: Instant;
-  /** Seconds by which the ride may leave earlier or later; none by default. */
-  within?: number;
+  departureAt: Instant;
+  arrivalAt: Instant;
+  /** These settle between legs that are otherwise alike. */
+  tripId?: string;
+  /** Where it ends. */
+  stopId?: string;
+  /** On a first leg: the rider is aboard already. */
+  stayAboard?: boolean;
 }
 
-interface Ride {
-  times: TripTimes;
-  board: Call;
-  alight: Call;
+export interface FoundLegs {
+  /** Absent where one has no trip, or none that can be changed to. */
+  legs?: JourneyLeg[];
+  /** The position of the first whose closest trip cannot be changed to. */
+  missed?: number;
 }
 
-/** A trip that calls twice at a station gives a ride for each call. */
-async function ridesNear(
+/** Every ride within the span, so one for each call of a trip that loops. */
+async function legsNear(
   timetable: Timetable,
-  { line, from, to, leavingAt, within = 0 }: LegSearch,
-): Promise<Ride[]> {
-  const first = startOfMinute(leavingAt) - within;
-  const end = startOfMinute(leavingAt) + within + MINUTE;
+  { line, from, to, departureAt }: LegSearch,
+  within: number,
+): Promise<Leg[]> {
+  const first = startOfMinute(departureAt) - within;
+  const end = startOfMinute(departureAt) + within + MINUTE;
   const days = [...serviceDaysTouching(timetable, first, end)];
-  const callsAt = async (station: Station): Promise<Call[]> =>
-    (await callsAtStation(timetable, station)).filter(
-      ({ pattern }) => pattern.line === line,
-    );
-  const boardings = (await callsAt(from)).filter(canBoard);
-  const exits = (await callsAt(to)).filter((call) => call.dropOff !== 'none');
+  const boardings = await callsAtStation(timetable, from);
+  const exits = await callsAtStation(timetable, to);
+  const stopRows = [...boardings, ...exits].map((call) => call.stopRow);
+  const stops = await stopsByRow(timetable, stopRows);
   return boardings.flatMap((board) => {
+    if (board.pattern.line !== line) return [];
     const trips = days
       .flatMap((day) => board.pattern.trips.runningOn(day))
       .filter((t) => t.departure(board) >= first && t.departure(board) < end);
     return exits
       .filter(({ pattern }) => pattern.id === board.pattern.id)
       .filter(({ position }) => position > board.position)
-      .flatMap((alight) => trips.map((times) => ({ times, board, alight })));
+      .flatMap((alight) =>
+        trips.map((times) => ({
+          trip: tripHead(times, board),
+          from: stopTimeOf(times, board, stops.get(board.stopRow)!),
+          to: stopTimeOf(times, alight, stops.get(alight.stopRow)!),
+          alightIndex: alight.position,
+          departure: times.departure(board),
+          arrival: times.arrival(alight),
+        })),
+      );
   });
 }
 
-async function legOf(
-  timetable: Timetable,
-  { times, board, alight }: Ride,
-): Promise<Leg> {
-  const stops = await stopsByRow(timetable, [board.stopRow, alight.stopRow]);
-  return {
-    trip: tripHead(times, board),
-    from: stopTimeOf(times, board, stops.get(board.stopRow)!),
-    to: stopTimeOf(times, alight, stops.get(alight.stopRow)!),
-    alightIndex: alight.position,
-    departure: times.departure(board),
-    arrival: times.arrival(alight),
-  };
+function closestFirst(legs: Leg[], search: LegSearch): Leg[] {
+  const { departureAt, arrivalAt, tripId, stopId } = search;
+  return sortBy(legs, [
+    (leg) =>
+      Math.abs(startOfMinute(leg.departure) - startOfMinute(departureAt)),
+    (leg) => Number(leg.trip.id !== tripId),
+    // By its length, a moved ride still ends at the same call of a loop.
+    (leg) => Math.abs(leg.arrival - leg.departure - (arrivalAt - departureAt)),
+    (leg) => Number(leg.to.stop.id !== stopId),
+  ]);
 }
 
-/** The line's ride between two stations that leaves nearest that minute. */
-export async function findLeg(
+/**
+ * A journey's legs in this schedule. Each is its line's ride that leaves closest
+ * to its minute, of those that the leg before connects with.
+ *
+ * @param within Seconds by which each may leave earlier or later.
+ */
+export async function findLegs(
   timetable: Timetable,
-  search: LegSearch,
-): Promise<Leg | undefined> {
-  const { leavingAt, arrival } = search;
-  const shift = ({ times, board }: Ride): number =>
-    Math.abs(startOfMinute(times.departure(board)) - startOfMinute(leavingAt));
-  // By its length, a moved ride still ends at the same call of a loop.
-  const stretch = ({ times, board, alight }: Ride): number =>
-    Math.abs(
-      times.arrival(alight) - times.departure(board) - (arrival - leavingAt),
-    );
-  const [ride] = (await ridesNear(timetable, search)).sort(
-    (a, b) => shift(a) - shift(b) || stretch(a) - stretch(b),
-  );
-  return ride && legOf(timetable, ride);
+  searches: readonly LegSearch[],
+  within = 0,
+): Promise<FoundLegs> {
+  const legs: JourneyLeg[] = [];
+  let missed: number | undefined;
+  for (const [at, search] of searches.entries()) {
+    const { stayAboard = false } = search;
+    const before = legs.at(-1);
+    const near = (await legsNear(timetable, search, within))
+      .filter((leg) => before || stayAboard || leg.from.pickup !== 'none')
+      .filter((leg) => at < searches.length - 1 || leg.to.dropOff !== 'none');
+    if (near.length === 0) return {};
+    for (const leg of closestFirst(near, search)) {
+      const connection = before
+        ? await connectionBetween(timetable, before, leg)
+        : { stayAboard, changeSeconds: 0 };
+      if (connection) {
+        legs.push({ ...leg, ...connection });
+        break;
+      }
+      missed ??= at;
+    }
+    if (legs.length === at) return { missed };
+  }
+  return { legs, missed };
 }

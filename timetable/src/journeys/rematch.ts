@@ -11,50 +11,50 @@ import {
 } from '../stations/rematch';
 import { stopsOf } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
-import { MINUTE, dayOf, type Instant } from '../time/dates';
+import { MINUTE, dayOf } from '../time/dates';
 import type { Leg } from '../trips/leg';
 import { findTrip, type Trip } from '../trips/trip';
-import { findLeg } from './find-leg';
+import { findLegs, type FoundLegs, type LegSearch } from './find-leg';
+import type { Connection } from './journey';
 
 /** Trip ids do not outlive a change of times, so the closest trip stands in. */
 const FURTHEST_MOVE = 30 * MINUTE;
 
 /** What to store of a leg so that a later schedule can find it again. */
-export interface LegRef {
+export interface LegRef extends Omit<LegSearch, 'line' | 'from' | 'to'> {
   line: LineRef;
   from: StationRef;
   to: StationRef;
-  departureAt: Instant;
-  arrivalAt: Instant;
 }
 
-export function legRef({ trip, from, to, departure, arrival }: Leg): LegRef {
+export function legRef(leg: Leg & Partial<Connection>): LegRef {
+  const { trip, from, to, departure, arrival, stayAboard } = leg;
   return {
     line: lineRef(trip.line),
     from: stationRef(from.stop.station),
     to: stationRef(to.stop.station),
     departureAt: departure,
     arrivalAt: arrival,
+    tripId: trip.id,
+    stopId: to.stop.id,
+    ...(stayAboard && { stayAboard }),
   };
 }
 
-/** Undefined where its line no longer makes the ride at about that time. */
-export async function rematchLeg(
+/** Finds another schedule's legs, where their lines run at about those times. */
+export async function rematchLegs(
   timetable: Timetable,
-  ref: LegRef,
-): Promise<Leg | undefined> {
-  const line = rematchLine(timetable, ref.line);
-  const from = await rematchStation(timetable, ref.from, ref.line.mode);
-  const to = await rematchStation(timetable, ref.to, ref.line.mode);
-  if (!line || !from || !to) return undefined;
-  return findLeg(timetable, {
-    line,
-    from,
-    to,
-    leavingAt: ref.departureAt,
-    arrival: ref.arrivalAt,
-    within: FURTHEST_MOVE,
-  });
+  refs: readonly LegRef[],
+): Promise<FoundLegs> {
+  const searches: LegSearch[] = [];
+  for (const ref of refs) {
+    const line = rematchLine(timetable, ref.line);
+    const from = await rematchStation(timetable, ref.from, ref.line.mode);
+    const to = await rematchStation(timetable, ref.to, ref.line.mode);
+    if (!line || !from || !to) return {};
+    searches.push({ ...ref, line, from, to });
+  }
+  return findLegs(timetable, searches, FURTHEST_MOVE);
 }
 
 /** Both the next stations and the end count, for circles and short workings. */

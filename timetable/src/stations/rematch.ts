@@ -10,7 +10,7 @@ import { findStation } from './find-stops';
 import { nearestStations } from './nearest';
 
 /** A stop may move round a corner between schedules, but not across town. */
-const SAME_PLACE_M = 300;
+export const SAME_PLACE_M = 300;
 const CANDIDATES = 25;
 
 /** What to store of a station so that a later schedule can find it again. */

@@ -1,4 +1,5 @@
 export { adapterSlot } from './adapter-slot';
+export * from './alighting';
 export { backend, fetchAnswer, fetchJson, type Backend } from './backend';
 export { causeText, logCause, onDevice } from './causes';
 export { currentInstant } from './clock';

@@ -1,5 +1,6 @@
 export { AlarmBanner } from './presentation/alarm-banner';
 export { AlarmButton } from './presentation/alarm-button';
 export { AlarmForm } from './presentation/alarm-form';
-export { useAlarmUpkeep } from './presentation/alarm-store';
+export { cancelStrays } from './presentation/alarm-store';
+export { AlarmUpkeep } from './presentation/alarm-upkeep';
 export { JourneyAlarm } from './presentation/journey-alarm';

@@ -25,6 +25,8 @@ const newCentre = () => ({
     string,
     { notification: Notification; trigger: TimestampTrigger }
   >(),
+  /** Android records these, yet never rings them. */
+  unscheduled: new Set<string>(),
   settingsOpened: [] as string[],
 });
 
@@ -57,11 +59,23 @@ const notifee = {
     validator('validateNotification')(notification);
     validator('validateTrigger')(trigger);
     // Without the exact-alarm permission it reports success all the same.
-    if (!exactDenied())
-      centre.pending.set(notification.id!, { notification, trigger });
+    if (exactDenied()) centre.unscheduled.add(notification.id!);
+    else centre.pending.set(notification.id!, { notification, trigger });
     return notification.id;
   },
-  cancelNotification: async (id: string) => void centre.pending.delete(id),
+  async cancelNotification(id: string) {
+    centre.pending.delete(id);
+    centre.unscheduled.delete(id);
+  },
+  // iOS gives the requests that are still to come. Android gives Notifee's own
+  // records, which outlive a forced stop, and so their time.
+  async getTriggerNotificationIds() {
+    const held = [...centre.pending].filter(
+      ([, { trigger }]) =>
+        Platform.OS === 'android' || trigger.timestamp > Date.now(),
+    );
+    return [...new Set([...held.map(([id]) => id), ...centre.unscheduled])];
+  },
   openNotificationSettings: async () =>
     void centre.settingsOpened.push('notifications'),
   openAlarmPermissionSettings: async () =>

@@ -78,4 +78,6 @@ export const deviceAlarms: AlarmScheduler = {
   },
 
   cancel: (id) => notifee.cancelNotification(id),
+
+  pending: () => notifee.getTriggerNotificationIds(),
 };

@@ -49,4 +49,6 @@ export const deviceAlarms: AlarmScheduler = {
     clearTimeout(timers.get(id));
     timers.delete(id);
   },
+
+  pending: async () => [...timers.keys()],
 };

@@ -8,5 +8,11 @@ export const storedAlarms = recordStore(
     state,
     json: JSON.stringify(rest),
   }),
-  ({ json, ...columns }) => ({ ...JSON.parse(json), ...columns }),
+  // Earlier releases stored the one leg alone.
+  ({ json, ...columns }) => ({
+    before: [],
+    after: [],
+    ...JSON.parse(json),
+    ...columns,
+  }),
 );

@@ -1,12 +1,10 @@
 import type { Instant } from '@offline-transit/timetable/time';
 import { adapterSlot } from '@/core/domain';
-import type { Obstacle } from './alarm';
+import type { Message, Obstacle } from './alarm';
 
-export interface Ring {
+export interface Ring extends Message {
   id: string;
   at: Instant;
-  title: string;
-  body: string;
 }
 
 /** The device's local notifications. Any call may reject. */
@@ -21,6 +19,8 @@ export interface AlarmScheduler {
   /** Replaces any ring with the same id. */
   schedule(ring: Ring): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** The ids of the rings that it holds. */
+  pending(): Promise<string[]>;
 }
 
 export const alarmScheduler = adapterSlot<AlarmScheduler>('alarm scheduler');

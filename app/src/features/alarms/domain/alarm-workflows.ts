@@ -1,46 +1,36 @@
-import { DAY } from '@offline-transit/timetable/time';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import { err, ok, type Result } from 'neverthrow';
 import {
-  adapterSlot,
   currentInstant,
   onDevice,
-  type Attempt,
-  type RecordStore,
   type Records,
   type StateHolder,
 } from '@/core/domain';
 import {
   brokenRule,
   isActive,
-  ringsAt,
+  isFull,
+  isShown,
   type Alarm,
   type Obstacle,
   type Refusal,
   type WantedAlarm,
 } from './alarm';
+import { sameArrival } from './alarm-journey';
+import {
+  alarmRecords,
+  arm,
+  changeAlarms,
+  orFailed,
+  type AlarmState,
+} from './alarm-records';
 import { alarmScheduler } from './alarm-scheduler';
+import { alarmUpkeep, type AlarmUpkeep } from './alarm-upkeep';
 
-/** How long after its arrival an alarm is kept. */
-const KEPT_FOR = 7 * DAY;
-
-export const alarmRecords = adapterSlot<RecordStore<Alarm>>('alarms');
-
-export interface AlarmState {
-  /** In the order that they ring. */
-  alarms: Alarm[];
-  /** Why the active ones cannot ring just now. */
-  silencedBy?: Obstacle | 'failed';
-  /** What was thrown at the latest `failed`. */
-  cause?: unknown;
-  /** The ids of those handed to the device since the app was opened. */
-  armed: ReadonlySet<string>;
-}
-
-interface AlarmWorkflows {
+interface AlarmWorkflows extends AlarmUpkeep {
   /**
    * Succeeds only once the device holds the notification and the alarm is
-   * saved. `replaced` is cancelled then, and stands otherwise.
+   * saved. `replaced` and any alarm for the same arrival are cancelled then, and
+   * stand otherwise.
    */
   setAlarm(
     wanted: WantedAlarm,
@@ -48,92 +38,49 @@ interface AlarmWorkflows {
   ): Promise<Result<void, Refusal>>;
   /** False where the alarm still stands. */
   cancelAlarm(alarm: Alarm): Promise<boolean>;
-  /**
-   * Marks due alarms as fired by the clock, since phones do not always report
-   * a delivery. The rest are armed again: a reload or a forced stop drops them.
-   */
-  settleAlarms(): Promise<void>;
+  /** Undoes `cancelAlarm`. One whose time came meanwhile is back as missed. */
+  restoreAlarm(alarm: Alarm): Promise<Result<void, Refusal>>;
+}
+
+const isTwin = (alarm: Alarm, wanted: WantedAlarm): boolean =>
+  isShown(alarm, currentInstant()) && sameArrival(alarm, wanted);
+
+async function disarm(records: Records<Alarm>, alarm: Alarm): Promise<void> {
+  await records.put({ ...alarm, state: 'cancelled' });
+  await alarmScheduler.get().cancel(alarm.id);
 }
 
 export function alarmWorkflows(state: StateHolder<AlarmState>): AlarmWorkflows {
-  const orFailed = <T>(result: Attempt<T>): Promise<T | 'failed'> =>
-    result.orTee(({ cause }) => state.setState({ cause })).unwrapOr('failed');
-
-  function change<T>(
-    work: (records: Records<Alarm>) => Promise<T>,
-  ): Promise<T | 'failed'> {
-    const changed = alarmRecords.get().change(work);
-    return orFailed(
-      changed.map(({ outcome, saved }) => {
-        state.setState({ alarms: sortBy(saved, [ringsAt]) });
-        return outcome;
-      }),
-    );
-  }
-
-  async function arm({ id, message, ...timing }: Alarm): Promise<void> {
-    const at = ringsAt(timing);
-    await alarmScheduler.get().schedule({ id, at, ...message });
-    state.setState({ armed: new Set(state.getState().armed).add(id) });
-  }
-
-  async function disarm(records: Records<Alarm>, alarm: Alarm): Promise<void> {
-    await records.put({ ...alarm, state: 'cancelled' });
-    await alarmScheduler.get().cancel(alarm.id);
-  }
-
-  async function rearm(waiting: Alarm[]): Promise<Obstacle | undefined> {
-    if (waiting.length === 0) return undefined;
-    const obstacle = await alarmScheduler.get().obstacle();
-    const active = waiting.filter((each) => isActive(each, currentInstant()));
-    if (!obstacle) await Promise.all(active.map(arm));
-    return obstacle;
-  }
-
-  async function settleAlarms(): Promise<void> {
-    await change(async ({ saved, put, remove }) => {
-      const waiting = saved.filter((alarm) => alarm.state === 'scheduled');
-      const silencedBy = await orFailed(onDevice(() => rearm(waiting)));
-      state.setState({ silencedBy });
-
-      const now = currentInstant();
-      const { needsOpenPage } = alarmScheduler.get();
-      const { armed } = state.getState();
-      const blocked = !!silencedBy && silencedBy !== 'failed';
-      for (const alarm of waiting.filter((each) => !isActive(each, now))) {
-        const missed = blocked || (needsOpenPage && !armed.has(alarm.id));
-        await put({ ...alarm, state: 'fired', missed });
-      }
-      for (const { id, arrivalAt } of saved) {
-        if (arrivalAt + KEPT_FOR < now) await remove(id);
-      }
-    });
-  }
-
+  const upkeep = alarmUpkeep(state);
+  const { settleAlarms } = upkeep;
   return {
-    settleAlarms,
+    ...upkeep,
 
     async setAlarm(wanted, replaced) {
       const scheduler = alarmScheduler.get();
+      const givesWay = (alarm: Alarm): boolean =>
+        alarm.id === replaced?.id || isTwin(alarm, wanted);
       const check = (alarms: Alarm[]): Refusal | undefined => {
-        const others = alarms.filter(({ id }) => id !== replaced?.id);
+        const others = alarms.filter((alarm) => !givesWay(alarm));
         return brokenRule(wanted, others, currentInstant());
       };
       const ask = (): Promise<Obstacle | undefined> =>
         scheduler.askPermission().then(() => scheduler.obstacle());
       const early =
-        check(state.getState().alarms) ?? (await orFailed(onDevice(ask)));
+        check(state.getState().alarms) ??
+        (await orFailed(state, onDevice(ask)));
       if (early) return err(early);
 
       const id = alarmRecords.get().newId();
       const alarm: Alarm = { ...wanted, id, state: 'scheduled' };
-      const refusal = await change(async (records) => {
+      const refusal = await changeAlarms(state, async (records) => {
         // Time has passed while the rider answered the system's question.
         const broken = check(records.saved);
         if (broken) return broken;
         await records.put(alarm);
-        await arm(alarm);
-        if (replaced) await disarm(records, replaced);
+        await arm(state, alarm);
+        for (const old of records.saved.filter(givesWay))
+          await disarm(records, old);
         return undefined;
       });
       if (refusal === 'failed') await onDevice(() => scheduler.cancel(id));
@@ -143,9 +90,26 @@ export function alarmWorkflows(state: StateHolder<AlarmState>): AlarmWorkflows {
     },
 
     async cancelAlarm(alarm) {
-      const outcome = await change((records) => disarm(records, alarm));
+      const outcome = await changeAlarms(state, (records) =>
+        disarm(records, alarm),
+      );
       if (outcome === 'failed') await settleAlarms();
       return outcome !== 'failed';
+    },
+
+    async restoreAlarm(alarm) {
+      const refusal = await changeAlarms(state, async ({ saved, put }) => {
+        const now = currentInstant();
+        if (alarm.arrivalAt <= now) return 'past';
+        if (saved.some((each) => isTwin(each, alarm))) return undefined;
+        const active = isActive(alarm, now);
+        if (active && isFull(saved, now)) return 'tooMany';
+        const missed = !active && alarm.state === 'scheduled';
+        await put(missed ? { ...alarm, state: 'fired', missed } : alarm);
+        return undefined;
+      });
+      await settleAlarms();
+      return refusal ? err(refusal) : ok();
     },
   };
 }

@@ -1,35 +1,31 @@
-import {
-  legRef,
-  type Leg,
-  type LegRef,
-} from '@offline-transit/timetable/queries';
-import {
-  MINUTE,
-  type Instant,
-  type IsoDate,
-} from '@offline-transit/timetable/time';
+import { MINUTE, type Instant } from '@offline-transit/timetable/time';
+import { clamp } from 'es-toolkit/math/clamp';
+import type { AlarmJourney } from './alarm-journey';
 
 export const LEAD_MINUTES = { least: 1, most: 30, usual: 5 } as const;
 export const MAX_ACTIVE_ALARMS = 10;
 
-/** The leg that an alarm is for, in terms that outlive a sync. */
-export interface AlarmLeg extends LegRef {
-  tripId: string;
-  serviceDate: IsoDate;
+export interface Message {
+  title: string;
+  body: string;
 }
 
-export interface Alarm extends AlarmLeg {
+export interface Alarm extends AlarmJourney {
   /** Its notification's id too. */
   id: string;
   leadMin: number;
   state: 'scheduled' | 'fired' | 'cancelled';
   /** Its time came while the device could not ring. */
   missed?: boolean;
-  message: { title: string; body: string };
+  message: Message;
+  /** Rings in place of `message` while the schedule differs from its journey. */
+  warning?: Message;
+  /** When it was given a warning. */
+  warnedAt?: Instant;
 }
 
 /** An alarm as the rider asks for it. */
-export type WantedAlarm = Omit<Alarm, 'id' | 'state' | 'missed'>;
+export type WantedAlarm = AlarmJourney & Pick<Alarm, 'leadMin' | 'message'>;
 
 /** What keeps the device from ringing. */
 export type Obstacle =
@@ -40,21 +36,23 @@ export type Refusal = Obstacle | 'lead' | 'past' | 'tooMany' | 'failed';
 
 type Timing = Pick<Alarm, 'arrivalAt' | 'leadMin'>;
 
-export function alarmLegOf(leg: Leg): AlarmLeg {
-  return {
-    tripId: leg.trip.id,
-    serviceDate: leg.trip.serviceDate,
-    ...legRef(leg),
-  };
-}
-
 export function ringsAt({ arrivalAt, leadMin }: Timing): Instant {
   return arrivalAt - leadMin * MINUTE;
 }
 
-/** True while even the shortest lead is still to come. */
+/** The longest lead that can still be set all through the minute from `now`. */
+function longestLead(arrivalAt: Instant, now: Instant): number {
+  return Math.floor((arrivalAt - now) / MINUTE) - 1;
+}
+
 export function canRingFor(arrivalAt: Instant, now: Instant): boolean {
-  return ringsAt({ arrivalAt, leadMin: LEAD_MINUTES.least }) > now;
+  return longestLead(arrivalAt, now) >= LEAD_MINUTES.least;
+}
+
+/** The usual lead, or less where that one would be refused. */
+export function offeredLead(arrivalAt: Instant, now: Instant): number {
+  const { least, usual } = LEAD_MINUTES;
+  return clamp(longestLead(arrivalAt, now), least, usual);
 }
 
 export function isActive(alarm: Alarm, now: Instant): boolean {
@@ -64,6 +62,12 @@ export function isActive(alarm: Alarm, now: Instant): boolean {
 /** A fired alarm still shows until its arrival. */
 export function isShown({ state, arrivalAt }: Alarm, now: Instant): boolean {
   return state === 'scheduled' || (state === 'fired' && arrivalAt > now);
+}
+
+export function isFull(alarms: readonly Alarm[], now: Instant): boolean {
+  return (
+    alarms.filter((each) => isActive(each, now)).length >= MAX_ACTIVE_ALARMS
+  );
 }
 
 /** The rule that a new alarm would break, if any. */
@@ -76,6 +80,5 @@ export function brokenRule(
   if (!(leadMin >= LEAD_MINUTES.least && leadMin <= LEAD_MINUTES.most))
     return 'lead';
   if (ringsAt(wanted) <= now) return 'past';
-  const active = others.filter((alarm) => isActive(alarm, now));
-  return active.length >= MAX_ACTIVE_ALARMS ? 'tooMany' : undefined;
+  return isFull(others, now) ? 'tooMany' : undefined;
 }

@@ -1,109 +1,133 @@
-import type { Leg } from '@offline-transit/timetable/queries';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { Alighting } from '@/core/domain';
 import { t } from '@/core/strings';
-import { space } from '@/core/theme';
-import { durationText, useTimeFormatter, useToday } from '@/core/time';
 import {
-  Banner,
-  Button,
-  Card,
-  IconButton,
-  LineMarker,
-  Row,
-  Text,
-} from '@/core/widgets';
+  minutesBetween,
+  useNow,
+  useTimeFormatter,
+  useToday,
+} from '@/core/time';
+import { Banner, Button, LineMarker, Row } from '@/core/widgets';
 import { lineName } from '@/core/wording';
-import { LEAD_MINUTES, ringsAt, type Refusal } from '../domain/alarm';
+import {
+  canRingFor,
+  isActive,
+  offeredLead,
+  ringsAt,
+  type Refusal,
+} from '../domain/alarm';
+import { alarmJourney, boardingLeg } from '../domain/alarm-journey';
 import { alarmScheduler } from '../domain/alarm-scheduler';
 import { setAlarm } from './alarm-store';
-import { arrivalText, wantedAlarm } from './alarm-words';
+import { arrivalText, onwardText, wantedAlarm, withLead } from './alarm-words';
+import { cancelWithUndo } from './cancel-with-undo';
+import { LeadStepper } from './lead-stepper';
 import { refusalAction, refusalText } from './refusal-words';
+import { useStandingAlarm } from './use-standing-alarm';
 
-/** Chooses how long before the leg's arrival to ring, and sets the alarm. */
+/** Sets the alarm for getting off there, or changes or cancels the one set. */
 export function AlarmForm({
-  leg,
-  onSet,
+  alighting,
+  onDone,
 }: {
-  leg: Leg;
-  onSet(): void;
+  alighting: Alighting;
+  onDone(): void;
 }): ReactNode {
   const format = useTimeFormatter();
+  const now = useNow();
   const today = useToday();
-  const [leadMin, setLeadMin] = useState<number>(LEAD_MINUTES.usual);
+  const journey = alarmJourney(alighting);
+  const standing = useStandingAlarm(journey);
+  const [chosen, setChosen] = useState<number>();
   const [refusal, setRefusal] = useState<Refusal>();
   const [busy, setBusy] = useState(false);
-  const wanted = wantedAlarm(format, leg, leadMin);
 
-  const step = (minutes: number): void => {
-    setRefusal(undefined);
-    setLeadMin(leadMin + minutes);
-  };
-  const confirm = async (): Promise<void> => {
+  const same = standing?.same ? standing.alarm : undefined;
+  const leadMin =
+    chosen ??
+    (same && isActive(same, now)
+      ? same.leadMin
+      : offeredLead(journey.arrivalAt, now));
+  // It may hold more of the journey than this screen was given.
+  const wanted = same
+    ? withLead(same, leadMin)
+    : wantedAlarm(format, alighting, leadMin);
+  const { line } = alighting.legs[alighting.leg]!.trip;
+  const boarding = boardingLeg(alighting);
+  const tooLate = !canRingFor(journey.arrivalAt, now);
+
+  const finish = async (work: () => Promise<boolean>): Promise<void> => {
     setBusy(true);
-    const result = await setAlarm(wanted);
-    if (result.isOk()) return onSet();
-    setRefusal(result.error);
-    setBusy(false);
+    if (await work()) onDone();
+    else setBusy(false);
   };
+  const confirm = async (): Promise<boolean> =>
+    (await setAlarm(wanted, standing?.alarm)).orTee(setRefusal).isOk();
 
   return (
     <>
       <Row
-        leading={<LineMarker line={leg.trip.line} />}
-        title={arrivalText(format, today, wanted)}
-        subtitle={lineName(leg.trip.line)}
+        leading={<LineMarker line={line} />}
+        title={arrivalText(format, today, journey)}
+        subtitle={onwardText(format, alighting) ?? lineName(line)}
       />
-      <Card style={styles.stepper}>
-        <IconButton
-          icon={Minus}
-          label={t('alarms.shorter')}
-          disabled={leadMin <= LEAD_MINUTES.least}
-          onPress={() => step(-1)}
-        />
-        <View aria-live="polite" style={styles.lead}>
-          <Text variant="heading" tabular style={styles.centered}>
-            {t('alarms.lead', { duration: durationText(leadMin) })}
-          </Text>
-          <Text variant="secondary" style={styles.centered}>
-            {t('alarms.ringsAt', {
-              time: format.time(ringsAt(wanted)),
-            })}
-          </Text>
-        </View>
-        <IconButton
-          icon={Plus}
-          label={t('alarms.longer')}
-          disabled={leadMin >= LEAD_MINUTES.most}
-          onPress={() => step(1)}
-        />
-      </Card>
-      <Banner text={t('alarms.bySchedule')} />
-      {alarmScheduler.get().needsOpenPage && (
-        <Banner kind="warning" text={t('alarms.keepOpen')} />
+      {tooLate ? (
+        <Banner kind="warning" text={t('alarms.tooLateToSet')} />
+      ) : (
+        <>
+          <LeadStepper
+            alarm={wanted}
+            onChange={(minutes) => {
+              setRefusal(undefined);
+              setChosen(minutes);
+            }}
+          />
+          {minutesBetween(ringsAt(wanted), boarding.departure) > 0 && (
+            <Banner
+              kind="warning"
+              text={t('alarms.beforeBoarding', {
+                line: lineName(boarding.trip.line),
+                station: boarding.from.stop.station.name,
+                time: format.time(boarding.departure),
+              })}
+            />
+          )}
+          {standing && !same && (
+            <Banner
+              kind="warning"
+              text={t('alarms.replaces', {
+                time: format.time(ringsAt(standing.alarm)),
+              })}
+            />
+          )}
+          <Banner text={t('alarms.bySchedule')} />
+          {alarmScheduler.get().needsOpenPage && (
+            <Banner kind="warning" text={t('alarms.keepOpen')} />
+          )}
+          {refusal && (
+            <Banner
+              kind="failure"
+              title={t(standing ? 'alarms.notUpdated' : 'alarms.notSet')}
+              text={refusalText(refusal)}
+              action={refusalAction(refusal)}
+            />
+          )}
+          <Button
+            kind="primary"
+            label={t(standing ? 'alarms.update' : 'alarms.confirm')}
+            disabled={busy}
+            onPress={() => void finish(confirm)}
+          />
+        </>
       )}
-      {refusal && (
-        <Banner
-          kind="failure"
-          title={t('alarms.notSet')}
-          text={refusalText(refusal)}
-          action={refusalAction(refusal)}
+      {standing && (
+        <Button
+          kind="danger"
+          label={t('alarms.cancel')}
+          disabled={busy}
+          onPress={() => void finish(() => cancelWithUndo(standing.alarm))}
         />
       )}
-      <Button
-        kind="primary"
-        label={t('alarms.confirm')}
-        disabled={busy}
-        onPress={confirm}
-      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
-  lead: { flex: 1, gap: space.xs },
-  centered: { textAlign: 'center' },
-});

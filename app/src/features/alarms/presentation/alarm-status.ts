@@ -1,7 +1,7 @@
 import { DAY, type Instant } from '@offline-transit/timetable/time';
-import { useTimetableQuery } from '@/core/database';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { useTimetableQuery, type TimetableQuery } from '@/core/database';
 import { currentInstant } from '@/core/domain';
-import { spanText } from '@/core/wording';
 import { t } from '@/core/strings';
 import {
   minutesBetween,
@@ -11,15 +11,16 @@ import {
   type TimeFormatter,
 } from '@/core/time';
 import { isShown, ringsAt, type Alarm, type Refusal } from '../domain/alarm';
-import { legChanges, type LegChange } from '../domain/leg-change';
+import { journeyChanges, type JourneyChange } from '../domain/journey-change';
 import { useAlarmStore } from './alarm-store';
 import { arrivalText, otherDay } from './alarm-words';
+import { changeWords } from './change-words';
 import { refusalText } from './refusal-words';
 
 /** An alarm as the rider is told of it. */
 export interface AlarmStatus {
   alarm: Alarm;
-  change?: LegChange;
+  change?: JourneyChange;
   silencedBy?: Refusal;
   kind: 'good' | 'warning' | 'failure';
   title: string;
@@ -37,21 +38,8 @@ function wordsFor(
 ): Omit<AlarmStatus, keyof Facts> {
   const today = format.zone.wallTime(now).date;
   if (change) {
-    const old = { departure: alarm.departureAt, arrival: alarm.arrivalAt };
-    const { date } = format.zone.wallTime(old.departure);
-    const was = spanText(format, old);
-    return {
-      kind: 'warning',
-      title: t(`alarms.${change.kind}`),
-      text:
-        change.kind === 'moved'
-          ? t('alarms.wasAndNow', {
-              was,
-              now: spanText(format, change.leg, date),
-            })
-          : t('alarms.was', { was }),
-      help: t(`alarms.${change.kind}Help`),
-    };
+    const { title, facts, help } = changeWords(format, change);
+    return { kind: 'warning', title, text: facts.join('\n'), help };
   }
   const text = arrivalText(format, today, alarm);
   if (alarm.state === 'fired') {
@@ -74,20 +62,38 @@ const urgency = ({ alarm, change }: Facts): number =>
   alarm.state === 'fired' ? 2 : Number(!!change);
 
 /**
- * The alarms worth showing: fired ones until their arrival, then those whose
- * trip a sync has changed, then the rest in the order that they ring.
+ * Fired ones, then those whose trip a sync has changed, then the rest in the
+ * order that they ring.
  */
+export function byUrgency<T extends Facts>(statuses: readonly T[]): T[] {
+  return sortBy(statuses, [
+    (status) => -urgency(status),
+    ({ alarm }) => ringsAt(alarm),
+    ({ alarm }) => alarm.id,
+  ]);
+}
+
+export function useJourneyChanges(): TimetableQuery<
+  Map<string, JourneyChange | undefined>
+> {
+  const alarms = useAlarmStore((state) => state.alarms);
+  return useTimetableQuery(['alarms', alarms], (timetable) =>
+    journeyChanges(timetable, alarms, currentInstant()),
+  );
+}
+
+/** The alarms worth showing, `byUrgency`. A fired one is, until its arrival. */
 export function useAlarmStatuses(): AlarmStatus[] {
   const format = useTimeFormatter();
   const now = useNow();
   const alarms = useAlarmStore((state) => state.alarms);
   const silencedBy = useAlarmStore((state) => state.silencedBy);
-  const { data: changes } = useTimetableQuery(['alarms', alarms], (timetable) =>
-    legChanges(timetable, alarms, currentInstant()),
-  );
-  return alarms
+  const { data: changes } = useJourneyChanges();
+  const shown = alarms
     .filter((alarm) => isShown(alarm, now))
-    .map((alarm) => ({ alarm, change: changes?.get(alarm.id), silencedBy }))
-    .sort((a, b) => urgency(b) - urgency(a))
-    .map((facts) => ({ ...facts, ...wordsFor(format, now, facts) }));
+    .map((alarm) => ({ alarm, change: changes?.get(alarm.id), silencedBy }));
+  return byUrgency(shown).map((facts) => ({
+    ...facts,
+    ...wordsFor(format, now, facts),
+  }));
 }

@@ -1,26 +1,62 @@
-import type { Leg } from '@offline-transit/timetable/queries';
+import type { Leg, LegRef } from '@offline-transit/timetable/queries';
 import type { Instant, IsoDate } from '@offline-transit/timetable/time';
-import { dotted, t } from '@/core/strings';
+import type { Alighting } from '@/core/domain';
+import { t } from '@/core/strings';
 import { dayText, durationText, type TimeFormatter } from '@/core/time';
 import { lineName } from '@/core/wording';
-import { alarmLegOf, type AlarmLeg, type WantedAlarm } from '../domain/alarm';
+import type { WantedAlarm } from '../domain/alarm';
+import {
+  alarmJourney,
+  isForChange,
+  type AlarmJourney,
+} from '../domain/alarm-journey';
 
-/** An alarm for the leg, with the words of its notification. */
-export function wantedAlarm(
+/** What the rider changes to, where the alarm is for a change. */
+export function onwardText(
   format: TimeFormatter,
-  leg: Leg,
+  { legs, leg }: Alighting,
+): string | undefined {
+  const next = legs[leg + 1];
+  if (!next || next.stayAboard) return undefined;
+  const { station } = next.from.stop;
+  const walks = station.id !== legs[leg]!.to.stop.station.id;
+  return t(walks ? 'alarms.onwardFrom' : 'alarms.onward', {
+    station: station.name,
+    line: lineName(next.trip.line),
+    headsign: next.from.place,
+    time: format.time(next.departure),
+  });
+}
+
+/** The same alarm with another lead. */
+export function withLead(
+  alarm: Omit<WantedAlarm, 'leadMin'>,
   leadMin: number,
 ): WantedAlarm {
-  const saved = alarmLegOf(leg);
-  const title = t('alarms.notification.title', {
-    station: saved.to.name,
+  const key = isForChange(alarm) ? 'changeTitle' : 'title';
+  const title = t(`alarms.notification.${key}`, {
+    station: alarm.to.name,
     duration: durationText(leadMin),
   });
-  const body = t('alarms.notification.body', {
-    line: lineName(leg.trip.line),
-    time: format.time(leg.arrival),
+  return { ...alarm, leadMin, message: { ...alarm.message, title } };
+}
+
+/** An alarm for getting off there, with the words of its notification. */
+export function wantedAlarm(
+  format: TimeFormatter,
+  alighting: Alighting,
+  leadMin: number,
+): WantedAlarm {
+  const { trip, arrival } = alighting.legs[alighting.leg]!;
+  const arrives = t('alarms.notification.body', {
+    line: lineName(trip.line),
+    time: format.time(arrival),
   });
-  return { ...saved, leadMin, message: { title, body } };
+  const body = [onwardText(format, alighting), arrives]
+    .filter(Boolean)
+    .join(' ');
+  const message = { title: '', body };
+  return withLead({ ...alarmJourney(alighting), message }, leadMin);
 }
 
 /** An alarm can be weeks away, so a weekday alone would not say when. */
@@ -37,25 +73,29 @@ export function otherDay(
 export function arrivalText(
   format: TimeFormatter,
   today: IsoDate,
-  { to, arrivalAt }: AlarmLeg,
+  journey: AlarmJourney,
 ): string {
-  const time = format.time(arrivalAt);
-  const day = otherDay(format, today, arrivalAt);
-  return t('alarms.arrives', {
-    station: to.name,
+  const time = format.time(journey.arrivalAt);
+  const day = otherDay(format, today, journey.arrivalAt);
+  return t(isForChange(journey) ? 'alarms.changes' : 'alarms.arrives', {
+    station: journey.to.name,
     time: day ? t('alarms.timeOn', { time, day }) : time,
   });
 }
 
-/** "Thu 15 Oct · Line B from Central to Airport". */
-export function legText(format: TimeFormatter, saved: AlarmLeg): string {
-  const { label, longName } = saved.line;
-  return dotted(
-    dayText(format.zone.wallTime(saved.departureAt).date),
-    t('alarms.leg', {
-      line: label === longName ? label : t('common.line', { label }),
-      from: saved.from.name,
-      to: saved.to.name,
-    }),
-  );
+/** "Line B from Central to Airport". */
+export function legText({ line, from, to }: LegRef): string {
+  const { label, longName } = line;
+  return t('alarms.leg', {
+    line: label === longName ? label : t('common.line', { label }),
+    from: from.name,
+    to: to.name,
+  });
+}
+
+export function spanOf(
+  first: LegRef,
+  last = first,
+): Pick<Leg, 'departure' | 'arrival'> {
+  return { departure: first.departureAt, arrival: last.arrivalAt };
 }

@@ -12,6 +12,10 @@ export function refusalText(refusal: Refusal): string {
   });
 }
 
+export function undoRefusalText(refusal: Refusal): string {
+  return refusal === 'past' ? t('alarms.arrived') : refusalText(refusal);
+}
+
 /** Opens the settings that would lift the refusal, or offers its details. */
 export function refusalAction(refusal?: Refusal): Action | undefined {
   if (refusal === 'failed') return copyDetails(useAlarmStore.getState().cause);
