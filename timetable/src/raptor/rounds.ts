@@ -55,7 +55,10 @@ export async function runRounds(
   }
 
   const finishes: Finish[] = [];
-  for (let round = 0; ; round++) {
+  const canFinish = [...finishing].some(
+    (id) => window.convoysOf(id).length > 0,
+  );
+  for (let round = 0; canFinish; round++) {
     // These go first, since an arrival spares the others all that is later.
     await ride([...finishing], () => 0);
     const last = finishIn(passage, labels);
