@@ -20,9 +20,10 @@ import {
 import { continuationsOf, type Continuation } from './continuations';
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
 import { accountForFaults } from './faulty-trips';
-import { feedTransfers, type Transfer } from './feed-transfers';
+import { feedTransfers } from './feed-transfers';
 import { runOf, type Run, type TripTag } from './runs';
 import { sharedServices } from './services';
+import type { Transfer } from './transfer';
 import { merged } from './translations';
 import { tripCountsOf, type TripCount } from './trip-counts';
 

@@ -3,8 +3,8 @@ import type { DayRun } from '@offline-transit/timetable/time';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsStop } from '../gtfs/stops';
 import type { CoveredDates } from './covered-dates';
-import type { Transfer } from './feed-transfers';
 import type { FeedTrips } from './feed-trips';
+import type { Transfer } from './transfer';
 
 /** How one edition knows a stop, and for how long. */
 export interface StopAlias

@@ -8,15 +8,15 @@ import { joinRuns, type DayRun } from '@offline-transit/timetable/time';
 import { isEqual, memoize, sortBy, uniq } from 'es-toolkit';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsStop } from '../gtfs/stops';
-import type { TransferEnd } from './feed-transfers';
 import type { JoinedFeed } from './joined-feed';
 import type { Lines } from './lines';
-import { neededTransfers } from './needed-transfers';
 import { joinedBy } from './order';
 import type { PatternRows, RowIds } from './pattern-rows';
 import type { TripTag } from './runs';
 import { serviceOn } from './services';
+import { stationTransfers } from './station-transfers';
 import type { Stations } from './stations';
+import type { TransferEnd } from './transfer';
 
 type Ids = Stations &
   Pick<Lines, 'lineOf'> &
@@ -42,7 +42,7 @@ export function transferRows(
   const transfer = feeds.flatMap((feed) => {
     const always = joinRuns(feed.editions.flatMap(({ days }) => days));
     const packed = endPacker(feed, ids);
-    const dated = neededTransfers(feed.transfers, ids).map((each) => {
+    const dated = stationTransfers(feed.transfers, ids).map((each) => {
       const [from, to] = [packed(each.from), packed(each.to)];
       const row: Omit<TransferRow, 'service'> = {
         fromStops: from.stops,

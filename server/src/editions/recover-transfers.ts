@@ -6,14 +6,11 @@ import {
 import type { WholeTables } from '@offline-transit/timetable/queries';
 import { chunk, memoize, zip } from 'es-toolkit';
 import type { Continuation } from '../compile/continuations';
-import {
-  routeTrips,
-  type Transfer,
-  type TransferEnd,
-} from '../compile/feed-transfers';
+import { routeTrips } from '../compile/feed-transfers';
 import type { RoutePattern } from '../compile/feed-trips';
 import { tagOf, type TripTag } from '../compile/runs';
 import { datesOf } from '../compile/services';
+import type { Transfer, TransferEnd } from '../compile/transfer';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsStop } from '../gtfs/stops';
 

@@ -1,7 +1,7 @@
 import type { DayRun } from '@offline-transit/timetable/time';
 import { memoize, uniq } from 'es-toolkit';
-import type { TransferEnd } from '../compile/feed-transfers';
 import type { DatedTransfer } from '../compile/joined-feed';
+import type { TransferEnd } from '../compile/transfer';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsStop } from '../gtfs/stops';
 import type { Term } from './succession';
