@@ -1,9 +1,7 @@
-import { MINUTE } from '@offline-transit/timetable/time';
+import { LEAST_CHANGE } from '@offline-transit/timetable/format';
 import { intersection, memoize, partition, uniqBy } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
 import { linkBetween, type Transfer } from './transfer';
-
-const LEAST_CHANGE = 2 * MINUTE;
 
 /**
  * Keeps each transfer that sets a time or forbids, and each that may override such a

@@ -33,11 +33,15 @@ export function stationTransfers(
   const decides = ({ rank, from, to }: DatedTransfer): boolean =>
     rank !== LINK_RANK && hasTrips(from) && hasTrips(to);
   return joinedBy(parts, stationsOf).flatMap((all) => {
-    const [from, to] = stationsOf(all[0]!).map((id) => stations[id]!.stops[0]!);
+    const [from, to] = stationsOf(all[0]!) as [number, number];
     const kept = all.filter(decides);
     const days = linkedDays(all);
     if (from === to || isEqual(days, linkedDays(kept))) return kept;
-    return [...kept, { ...linkBetween([from!], [to!]), days }];
+    // A row is read back with its feed, so it names no other's stops.
+    const { feed } = all[0]!.from.stops[0]!;
+    const stopsOf = (station: number): GtfsStop[] =>
+      stations[station]!.stops.filter((stop) => stop.feed === feed);
+    return [...kept, { ...linkBetween(stopsOf(from), stopsOf(to)), days }];
   });
 }
 

@@ -50,6 +50,8 @@ const SENTENCES = {
   strayTime: 'Times out of order were interpolated and marked approximate',
   emptyFrequency: 'Frequencies that end as they start were ignored',
   badTransfer: 'Bad transfers were ignored',
+  untimedTransfer:
+    'Transfers that need a minimum and give none take the usual time',
   longBlock: 'Blocks with too many trips for one vehicle were ignored',
   nextStopHeadsign: 'Stop headsigns only name the next stop, and were ignored',
   wrongDirection: 'Trips that run against their direction_id were turned round',

@@ -6,6 +6,7 @@ import type { ParentStation, Stops } from './stops';
 import { readTable, type Reading, type Row } from './table';
 import type { GtfsTrip } from './trip';
 
+const NEEDS_MINIMUM = 2;
 const FORBIDDEN = 3;
 const STAY_ABOARD = 4;
 const GET_OFF = 5;
@@ -118,15 +119,18 @@ function transferIn(
   type: number,
   known: Known,
 ): GtfsTransfer {
-  const forbidden = type === FORBIDDEN;
+  const from = endIn(
+    row.from_stop_id,
+    row.from_route_id,
+    row.from_trip_id,
+    known,
+  );
+  const to = endIn(row.to_stop_id, row.to_route_id, row.to_trip_id, known);
+  if (type === FORBIDDEN) return { from, to, minimum: null, forbidden: true };
   const time = row.min_transfer_time;
-  return {
-    from: endIn(row.from_stop_id, row.from_route_id, row.from_trip_id, known),
-    to: endIn(row.to_stop_id, row.to_route_id, row.to_trip_id, known),
-    minimum:
-      forbidden || !time.text() ? null : time.integer(LIMITS.transferSeconds),
-    forbidden,
-  };
+  const minimum = time.text() ? time.integer(LIMITS.transferSeconds) : null;
+  if (minimum === null && type === NEEDS_MINIMUM) time.note('untimedTransfer');
+  return { from, to, minimum, forbidden: false };
 }
 
 function endIn(

@@ -58,7 +58,7 @@ test.each([
   ],
   [
     'a row that changes nothing is left out',
-    ['P1 > P2 0', 'P1#T1 > P2#T3 1', 'P > P 2', 'P2 > P1 2 120'],
+    ['P1 > P2 0', 'P1#T1 > P2#T3 1', 'P > P', 'P2 > P1 2 120'],
     [],
   ],
   [
@@ -69,7 +69,7 @@ test.each([
   [
     'such rows leave one link',
     ['P1 > C 0', 'C > P2 0', 'P1#T1 > C#T4 1'],
-    ['C > P1 link'],
+    ['C > P1+P2 link'],
   ],
   [
     'a link that another row makes is left out',
@@ -79,7 +79,7 @@ test.each([
   [
     'a forbidding row makes no link',
     ['P2 > C 0', 'P1 > C 3'],
-    ['C > P1 link', 'P1 > C never'],
+    ['C > P1+P2 link', 'P1 > C never'],
   ],
   [
     'a row stays that overrides a wider one',
@@ -164,7 +164,7 @@ test("a dropped trip's row decides nothing, and still links", async () => {
       stops: { ...NETWORK.stops, unused: {} },
     },
   );
-  expect(transfers).toEqual(['C > P1 link']);
+  expect(transfers).toEqual(['C > P1+P2 link']);
 });
 
 test('a platform stands for its boarding areas', async () => {
@@ -220,6 +220,13 @@ test.each(['P1,C,2,300,more\n', 'P1,C'])(
     });
   },
 );
+
+test('a minimum that is missing is reported, and its row still links', async () => {
+  expect(await compiled(['P1 > C 2'])).toMatchObject({
+    transfers: ['C > P1+P2 link'],
+    notes: [expect.stringContaining('need a minimum and give none')],
+  });
+});
 
 test('ids and blocks are unique only inside their feed', async () => {
   const feed = (route_id: string, calls: string, transfers: string[]) => ({

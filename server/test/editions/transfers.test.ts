@@ -103,7 +103,12 @@ describe.each([
 
 test("a feed that is read back takes none of another feed's rules", async () => {
   const metro = operator();
-  const feeds = { one: APRIL, two: month(20260401, ['C > C 3']) };
+  // Its D is one station with the other feed's.
+  const one = month(20260401, ['C > C 3'], {
+    trips: ['C 08:00 > D 08:10'],
+    stops: { D: placed(2000) },
+  });
+  const feeds = { one, two: APRIL };
   await metro.buildAll('2026-03-25', feeds);
   const before = await storedRules(await metro.open(), '2026-04-02');
   rmSync(join(metro.out, '.editions'), { recursive: true });

@@ -1,4 +1,4 @@
-import type { Instant } from '../time/dates';
+import { MINUTE, type Instant } from '../time/dates';
 import type { Packed } from './packed';
 
 /** GTFS wheelchair access, of a stop or a trip: unknown, possible, not possible. */
@@ -145,12 +145,15 @@ export interface CallRow {
   estimates: Packed | null;
 }
 
+/** Seconds that every change takes, whatever its feed says. */
+export const LEAST_CHANGE = 2 * MINUTE;
+
 /**
  * A row of transfers.txt about changing vehicles. Unless it is `forbidden`, it
  * also links its two ends' stations, both ways and for every trip.
  */
 export interface TransferRow {
-  /** Stop ids. A parent station is given as its stops. */
+  /** Stop ids, each list of one station. A parent station is given as its stops. */
   fromStops: Packed;
   toStops: Packed;
   /** Indexes into the header's lines. Null where the end names no whole line. */
@@ -159,7 +162,7 @@ export interface TransferRow {
   /** A pattern's id and a position among its trips, in turn. Null for any trip. */
   fromTrips: Packed | null;
   toTrips: Packed | null;
-  /** Of the rows that match a change, the highest decides. */
+  /** Of the rows that match a change, the highest decides. 0 for a bare link. */
   rank: number;
   /** Seconds. Null where the row gives none. */
   minimum: number | null;
