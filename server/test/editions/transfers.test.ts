@@ -106,7 +106,7 @@ test("a feed that is read back takes none of another feed's rules", async () => 
   // Its D is one station with the other feed's.
   const one = month(20260401, ['C > C 3'], {
     trips: ['C 08:00 > D 08:10'],
-    stops: { D: placed(2000) },
+    stops: { C: placed(3000), D: placed(2000) },
   });
   const feeds = { one, two: APRIL };
   await metro.buildAll('2026-03-25', feeds);
