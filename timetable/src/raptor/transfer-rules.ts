@@ -1,12 +1,10 @@
 import { unpack } from '../format/packed';
-import type { TransferRow } from '../format/rows';
+import { LEAST_CHANGE, type TransferRow } from '../format/rows';
 import { walkMinutes } from '../geo/distance';
 import { MINUTE } from '../time/dates';
 import type { Nodes } from './nodes';
 import { append, kept } from './lookups';
 import type { StopIndex } from './stop-index';
-
-const LEAST_CHANGE = 2 * MINUTE;
 
 /** The seconds to change outside a parent station, where the feed sets none. */
 export function changeOnFoot(metres: number): number {
