@@ -11,8 +11,14 @@ import { Inline, LineChips, Tap, Text, chipsFitting } from '@/core/widgets';
 import { lineName } from '@/core/wording';
 import { StationPicker } from './picker/station-picker';
 
-/** The letters that fit beside the label on a small phone. */
-const CHIPS_ROOM = 22;
+/** In letters: the field's row on a small phone, less "+2", and two short chips. */
+const ROOM = { row: 18, least: 6 };
+
+/** Beside the name where there is room for them, and otherwise under it. */
+function chipsRoom(name: string): number {
+  const beside = ROOM.row - name.length;
+  return beside >= ROOM.least ? beside : ROOM.row;
+}
 
 interface EndFieldProps {
   end: 'from' | 'to';
@@ -41,15 +47,22 @@ export function EndField({
         onPress={() => setPicking(true)}
         style={styles.field}
       >
-        <Inline gap={0}>
-          <Text variant="caption" style={styles.label}>
-            {label}
-          </Text>
-          <LineChips lines={lines} most={chipsFitting(lines, CHIPS_ROOM)} />
-        </Inline>
-        <Text variant="heading" tone={station ? 'text' : 'secondary'}>
-          {name}
+        <Text variant="caption" style={styles.label}>
+          {label}
         </Text>
+        <Inline gap={0} style={styles.value}>
+          <Text
+            variant="label"
+            tone={station ? 'text' : 'secondary'}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+          <LineChips
+            lines={lines}
+            most={chipsFitting(lines, chipsRoom(name))}
+          />
+        </Inline>
       </Tap>
       {picking && (
         <StationPicker
@@ -67,12 +80,15 @@ export function EndField({
 const useStyles = themedStyles((colors) => ({
   field: {
     minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingHorizontal: space.m,
-    paddingVertical: 1,
+    paddingVertical: 2,
     borderRadius: radius.button,
     backgroundColor: colors.card,
   },
-  // Both fields' chips start in one column.
+  // Both fields' names start in one column.
   label: { minWidth: 40, paddingRight: space.s },
+  value: { flex: 1 },
+  name: { maxWidth: '100%', paddingRight: space.s },
 }));

@@ -58,7 +58,6 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
         )}
       />
       <StationDepartures stopCalls={stopCalls} mode={mode} />
-      <RouteButtons station={station} mode={mode} />
       {frame.length > 0 && (
         <TransitMap
           mode={mode}
@@ -69,6 +68,7 @@ function StationInfo({ stopCalls, mode }: LinkedStop): ReactNode {
         />
       )}
       <Directions stops={picked?.stops ?? stops} mode={mode} />
+      <RouteButtons station={station} mode={mode} />
       <Section title={t('stations.lines')}>
         <Inline gap={0} role="group" aria-label={t('stations.lines')}>
           {stopCalls.lines.map((line) => (

@@ -15,13 +15,17 @@ import {
   RoundIcon,
   Row,
   Text,
+  chipsFitting,
 } from '@/core/widgets';
 import { codeText, distanceText, lineName } from '@/core/wording';
+
+/** About two rows of chips, where a railway's lines have long names. */
+const CHIPS = { most: 8, letters: 54 };
 
 export interface StationRowProps {
   station: Station;
   mode: Mode | 'all';
-  /** From the rider. */
+  /** From the rider. It takes the code's place. */
   distanceM?: number;
   onPick(station: Station): void;
 }
@@ -62,13 +66,17 @@ export function StationRow({
       onPress={() => onPick(station)}
       style={{ marginHorizontal: space.m }}
     >
-      <LineChips lines={lines}>
-        {distance && (
-          <Text variant="tag" tabular>
+      <LineChips
+        lines={lines}
+        most={Math.min(CHIPS.most, chipsFitting(lines, CHIPS.letters))}
+      >
+        {distance ? (
+          <Text variant="label" tabular style={{ marginLeft: space.xs }}>
             {distance}
           </Text>
+        ) : (
+          !!station.code && <Text variant="caption">{codeText(station)}</Text>
         )}
-        {!!station.code && <Text variant="caption">{codeText(station)}</Text>}
       </LineChips>
     </Row>
   );
