@@ -1,3 +1,4 @@
+export { farBetter } from './domain/comparisons';
 export { AIMS, type Aim } from './domain/question';
 export { stationsUsed } from './domain/journey-parts';
 export { JourneyLines } from './presentation/journey-lines';
@@ -9,4 +10,5 @@ export {
   cautions,
   changeText,
   spokenJourney,
+  walkText,
 } from './presentation/journey-words';

@@ -1,3 +1,4 @@
+import type { Journey } from '@offline-transit/timetable/queries';
 import type { Instant } from '@offline-transit/timetable/time';
 import type { ReactNode } from 'react';
 import { t } from '@/core/strings';
@@ -15,6 +16,7 @@ import {
   useFavoritePlan,
   type Favorite,
 } from '@/features/favorites';
+import { farBetter, walkText } from '@/features/journeys';
 import { StationAdvisory } from '../parts/station-advisory';
 import { NextJourney } from './next-journey';
 
@@ -39,6 +41,19 @@ export function StationTimes({
   );
 }
 
+/** The list's first, unless it has none or Route would point to another way. */
+function nextOf(
+  journeys: Journey[],
+  ways: Journey[],
+  now: Instant,
+): Journey | undefined {
+  // Once one has left, the rest stand in until the new plan comes.
+  const isComing = ({ departure }: Journey): boolean =>
+    !hasLeft(departure, now);
+  const [listed, others] = [journeys.filter(isComing), ways.filter(isComing)];
+  return farBetter('leave', listed, others)?.journey ?? listed[0] ?? others[0];
+}
+
 export function RouteTimes({
   favorite,
   now,
@@ -47,14 +62,14 @@ export function RouteTimes({
   const { data: plan, error } = useFavoritePlan(favorite, now);
   if (error) return <ReadFailed error={error} />;
   if (!plan) return <WorkBar />;
-  const { journeys, coverage } = plan;
-  // Once the first has left, the second stands in until the new plan comes.
-  const next = journeys.find(({ departure }) => !hasLeft(departure, now));
+  const { journeys, others, coverage, walk } = plan;
+  const next = nextOf(journeys, others, now);
   return (
     <>
       <TapArea onPress={onPress}>
         {next && <NextJourney journey={next} now={now} />}
-        {!journeys[0] && (
+        {walk && <Text variant="secondary">{walkText(walk)}</Text>}
+        {!journeys[0] && !others[0] && !walk && (
           <Text variant="secondary">
             {t(coverage.covered ? 'favorites.noTrip' : 'schedule.notCovered')}
           </Text>

@@ -9,9 +9,14 @@ import {
   useTimeFormatter,
   waitText,
 } from '@/core/time';
-import { Inline, LineChip, Tag, Text, WaitText } from '@/core/widgets';
+import { Inline, Tag, Text, WaitText } from '@/core/widgets';
 import { spanText } from '@/core/wording';
-import { cautions, changeText, spokenJourney } from '@/features/journeys';
+import {
+  JourneyLines,
+  cautions,
+  changeText,
+  spokenJourney,
+} from '@/features/journeys';
 
 /** A journey's lines, its departure and arrival, and the wait for it. */
 export function NextJourney({
@@ -41,9 +46,7 @@ export function NextJourney({
     >
       <Inline gap={space.xs} style={styles.times}>
         <Inline gap={6} style={styles.trip}>
-          {legs.map(({ trip }, at) => (
-            <LineChip key={at} line={trip.line} small />
-          ))}
+          <JourneyLines journey={journey} />
           <Text variant="plain" tabular>
             {spanText(format, journey, date)}
           </Text>
@@ -64,6 +67,7 @@ export function NextJourney({
 
 const styles = StyleSheet.create({
   journey: { gap: 2 },
-  times: { justifyContent: 'flex-end' },
-  trip: { flexGrow: 1, flexShrink: 1 },
+  times: { justifyContent: 'flex-end', alignItems: 'flex-end' },
+  // Many lines wrap among themselves, and leave the wait beside the times.
+  trip: { flexGrow: 1, flexBasis: 200 },
 });

@@ -5,16 +5,16 @@ import {
   otherWays,
   planJourneys,
   stopsOf,
+  walkInstead,
+  type Footpath,
+  type Journey,
   type JourneyPlan,
   type JourneySearch,
   type StopCalls,
   type Timetable,
 } from '@offline-transit/timetable/queries';
-import { MINUTE, type Instant } from '@offline-transit/timetable/time';
+import type { Instant } from '@offline-transit/timetable/time';
 import { rematch, type FavoriteRef } from './favorite';
-
-/** From this much time saved, another way is worth its changes and walks. */
-const FAR_SOONER = 15 * MINUTE;
 
 /** What calls at a saved station, in its mode and on its line if it has one. */
 export async function favoriteCalls(
@@ -29,9 +29,13 @@ export async function favoriteCalls(
   return line ? onlyLine(calls, line) : calls;
 }
 
-export type FavoritePlan = Pick<JourneyPlan, 'journeys' | 'coverage'>;
+export interface FavoritePlan extends JourneyPlan {
+  others: Journey[];
+  /** Where the two stations are so close that no other way is sought. */
+  walk: Footpath | undefined;
+}
 
-/** Route's list for a saved route, or its other ways where they are far sooner. */
+/** What Route shows for a saved route. */
 export async function favoritePlan(
   timetable: Timetable,
   ref: FavoriteRef,
@@ -41,11 +45,8 @@ export async function favoritePlan(
   const target = await rematch(timetable, ref);
   if (target?.kind !== 'route') return undefined;
   const search = { ...target, leavingAt, pause };
-  const { journeys, coverage } = await planJourneys(timetable, search);
-  const others = await otherWays(timetable, search, journeys);
-  const listed = journeys[0]?.arrival ?? Infinity;
-  const sooner = others.journeys.filter(
-    ({ arrival }) => listed - arrival >= FAR_SOONER,
-  );
-  return { journeys: sooner[0] ? sooner : journeys, coverage };
+  const plan = await planJourneys(timetable, search);
+  const others = await otherWays(timetable, search, plan.journeys);
+  const walk = await walkInstead(timetable, target.from, target.to);
+  return { ...plan, others: others.journeys, walk };
 }

@@ -36,7 +36,7 @@ async function inTurn<T>(
 }
 
 /**
- * Plans again only once its first journey has left, the date has changed or,
+ * Plans again only once one of its journeys has left, the date has changed or,
  * with no journey, after an hour, since a plan looks one day ahead.
  */
 export function useFavoritePlan(
@@ -51,7 +51,12 @@ export function useFavoritePlan(
       inTurn(timetable, () => favoritePlan(timetable, ref, asked, pause)),
   );
   if (query.data && !query.isPlaceholderData) {
-    const holdsUntil = query.data.journeys[0]?.departure ?? asked + HOUR;
+    const { journeys, others } = query.data;
+    const departures = [...journeys, ...others].map(
+      ({ departure }) => departure,
+    );
+    const holdsUntil =
+      departures.length > 0 ? Math.min(...departures) : asked + HOUR;
     const sameDate = zone.wallTime(now).date === zone.wallTime(asked).date;
     if (hasLeft(holdsUntil, now) || now < asked || !sameDate) setAsked(now);
   }
