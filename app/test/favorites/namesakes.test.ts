@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { placed, type FeedSpec } from '../../../server/test/support/feed';
 import { backend } from '../support/fakes/backend';
-import { renderApp, reopenApp } from '../support/render-app';
+import { reopenApp } from '../support/render-app';
 import { button, syncTo, tap } from '../support/rider';
+import { starred } from './rider';
 
 const named = (stop_name: string, north: number, stop_code = '') => ({
   stop_name,
@@ -29,17 +30,6 @@ const feed: FeedSpec = {
   },
 };
 
-/** Stars what each link shows, and opens Favorites. */
-async function starred(urls: string[], feeds = [feed]) {
-  await renderApp('/lines', { metro: { feeds } });
-  for (const url of urls) {
-    await reopenApp(url);
-    await tap('Add to Favorites');
-    await screen.findByText('Saved to Favorites');
-  }
-  return reopenApp('/favorites');
-}
-
 /** What is said of each row. */
 const rows = async () =>
   (await screen.findAllByRole('button', { name: /^Move or remove/ })).map(
@@ -51,11 +41,14 @@ const rows = async () =>
   );
 
 test('a station is saved for each mode and each line filter, and each opens as saved', async () => {
-  const app = await starred([
-    '/station/both?mode=rail',
-    '/station/both?mode=bus',
-    '/schedule/both?mode=bus&line=2',
-  ]);
+  const app = await starred(
+    [
+      '/station/both?mode=rail',
+      '/station/both?mode=bus',
+      '/schedule/both?mode=bus&line=2',
+    ],
+    feed,
+  );
   expect(await rows()).toEqual([
     'Central, Station · Rail',
     'Central, Station · Bus',
@@ -73,7 +66,7 @@ test('a station is saved for each mode and each line filter, and each opens as s
 });
 
 test('a route is saved for each mode', async () => {
-  await starred([]);
+  await starred([], feed);
   await reopenApp('/route?from=both&to=Z');
   for (const mode of ['Rail', 'Bus']) {
     await tap(mode, 'radio');
@@ -89,6 +82,7 @@ test('a route is saved for each mode', async () => {
 test('stations of one name are told apart by lines, else by code, else by where they lie', async () => {
   await starred(
     ['east', 'coded', 'west', 'bare'].map((id) => `/station/${id}`),
+    feed,
   );
   await button('86 St, Station · Bus, Line 2');
   expect(await rows()).toEqual([
@@ -101,14 +95,14 @@ test('stations of one name are told apart by lines, else by code, else by where 
 
 test('routes of one name are told apart by the lines of the end that differs', async () => {
   const buses = { ...feed, routes: {} };
-  await starred(['/route?from=west&to=Z', '/route?from=east&to=Z'], [buses]);
+  await starred(['/route?from=west&to=Z', '/route?from=east&to=Z'], buses);
   await button('86 St to End, Route · Bus, Line 1, at 86 St');
   await button('86 St to End, Route · Bus, Line 2, at 86 St');
 });
 
 test('lines of one name are told apart by their agencies', async () => {
   const feeds = ['x', 'y'].map((id) => ({ id, trips: line('1', 'A') }));
-  await starred(['/line/x:1', '/line/y:1'], feeds);
+  await starred(['/line/x:1', '/line/y:1'], ...feeds);
   await button('1, Line · Bus · x Transit');
   await button('1, Line · Bus · y Transit');
 });
@@ -119,7 +113,7 @@ test('two whose stations a sync joins are one row, which moves, goes and comes b
     stops: { a: named(a, 0), b: named(b, 40), Z: named('End', 9000) },
   });
   const apart = piers('Ferry/Ramp A', 'Pier');
-  await starred(['/station/a', '/station/b', '/station/Z'], [apart]);
+  await starred(['/station/a', '/station/b', '/station/Z'], apart);
   backend.online = true;
   await syncTo({ feeds: [piers('Ferry/Ramp A', 'Ferry/Ramp B')] });
   const [ferry, end] = ['Ferry, Station · Bus', 'End, Station · Bus'];

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { placed, type FeedSpec } from '../../../server/test/support/feed';
+import { placed } from '../../../server/test/support/feed';
 import * as times from '@/features/favorites/domain/favorite-times';
 import { backend } from '../support/fakes/backend';
-import { advance, renderApp, reopenApp } from '../support/render-app';
+import { advance, reopenApp } from '../support/render-app';
 import { syncTo, tap } from '../support/rider';
 import { showTab } from '../tabs/rider';
+import { journey, starred } from './rider';
 
 const MINUTE = 60_000;
 
@@ -15,24 +16,12 @@ const trips = [
   { calls: 'B 12:40 > D 12:50', route_id: '3' },
 ];
 
-/** Stars what each link shows, and opens Favorites offline. */
-async function starred(urls: string[], feed: FeedSpec = { trips }) {
-  await renderApp('/lines', { metro: { feeds: [feed] }, online: false });
-  for (const url of urls) {
-    await reopenApp(url);
-    await tap('Add to Favorites');
-    await screen.findByText('Saved to Favorites');
-  }
-  return reopenApp('/favorites');
-}
-
 const groups = () => screen.findAllByTestId('next-group');
-const journey = () => screen.findByTestId('next-journey');
 
 afterEach(() => jest.restoreAllMocks());
 
 test('a station counts down, and its times open it', async () => {
-  const app = await starred(['/station/A']);
+  const app = await starred(['/station/A'], { trips });
   expect((await groups())[0]).toHaveTextContent(/^1B5,20 min/);
   await advance(6 * MINUTE);
   const [one, two] = await groups();
@@ -45,7 +34,7 @@ test('a station counts down, and its times open it', async () => {
 
 test('a route moves on when its trip leaves, and is planned only then', async () => {
   const plan = jest.spyOn(times, 'favoritePlan');
-  await starred(['/route?from=A&to=B']);
+  await starred(['/route?from=A&to=B'], { trips });
   expect(await journey()).toHaveTextContent('112:05 – 12:155 min');
   await advance(5 * MINUTE);
   expect(await journey()).toHaveTextContent('112:05 – 12:15now');
@@ -57,7 +46,7 @@ test('a route moves on when its trip leaves, and is planned only then', async ()
 
 test('nothing is planned while the tab is hidden', async () => {
   const plan = jest.spyOn(times, 'favoritePlan');
-  await starred(['/route?from=A&to=B']);
+  await starred(['/route?from=A&to=B'], { trips });
   await journey();
   await showTab(/^Lines/);
   await advance(30 * MINUTE);
@@ -67,7 +56,7 @@ test('nothing is planned while the tab is hidden', async () => {
 });
 
 test('a route names its change, or says why it has no trip', async () => {
-  await starred(['/route?from=A&to=D', '/route?from=D&to=A']);
+  await starred(['/route?from=A&to=D', '/route?from=D&to=A'], { trips });
   expect((await journey()).props['aria-label']).toBe(
     'Leaves 12:20, arrives 12:50, in 20 minutes, Line 1, Line 3, Change at B',
   );
@@ -75,7 +64,7 @@ test('a route names its change, or says why it has no trip', async () => {
 });
 
 test('a date that is not covered has no times', async () => {
-  await starred(['/station/A', '/route?from=A&to=B']);
+  await starred(['/station/A', '/route?from=A&to=B'], { trips });
   jest.setSystemTime(new Date('2028-02-01T12:00:00-08:00'));
   await reopenApp('/favorites');
   await advance();
@@ -83,7 +72,7 @@ test('a date that is not covered has no times', async () => {
 });
 
 test('a sync gives the new schedule’s times', async () => {
-  await starred(['/station/A', '/route?from=A&to=B']);
+  await starred(['/station/A', '/route?from=A&to=B'], { trips });
   await journey();
   backend.online = true;
   const earlier = ['Y 08:00 > Z 08:10', { calls: 'A 12:11 > B 12:21' }];
@@ -100,14 +89,14 @@ test('a sync gives the new schedule’s times', async () => {
 
 describe('a station starred with a line filter', () => {
   test('shows that line alone, and reopens on it', async () => {
-    const app = await starred(['/schedule/A?line=2']);
+    const app = await starred(['/schedule/A?line=2'], { trips });
     expect(await groups()).toHaveLength(1);
     await tap('A, Station · Bus · Line 2 only');
     expect(app.getPathnameWithParams()).toBe('/schedule/A?mode=bus&line=2');
   });
 
   test('shows every line once that one no longer calls', async () => {
-    await starred(['/schedule/A?line=2']);
+    await starred(['/schedule/A?line=2'], { trips });
     backend.online = true;
     await syncTo({ feeds: [{ trips: trips.slice(0, 2) }] });
     expect((await groups())[0]).toHaveTextContent(/^1B/);
