@@ -1,11 +1,12 @@
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { restartsAtMidnight } from '../gtfs/frequencies';
 import type { GtfsFeed } from '../gtfs/read-feed';
 import type { GtfsStop } from '../gtfs/stops';
 import type { GtfsTripLink } from '../gtfs/transfers';
 import type { GtfsTrip } from '../gtfs/trip';
 import { blockPairs, leavesSoonAfter, type RunPair } from './blocks';
-import { tagOf, type Runs, type TripTag } from './runs';
+import { joinedBy } from './order';
+import { tagOf, type Run, type Runs, type TripTag } from './runs';
 import { runTogether, type Services } from './services';
 
 /** A trip whose vehicle goes on as another; see `ContinuationRow`. */
@@ -72,15 +73,7 @@ function linkedPairs(
 ): RunPair[] {
   const ending = runs.get(from)?.filter(({ lastStop }) => lastStop) ?? [];
   const starting = runs.get(to)?.filter(({ firstStop }) => firstStop) ?? [];
-  if (from.frequencies || to.frequencies) {
-    // The row names no run, so each goes on as the next that leaves.
-    return ending.flatMap((run) => {
-      const soon = starting.filter((next) => leavesSoonAfter(run, next));
-      const start = Math.min(...soon.map(({ trip }) => trip.start));
-      const first = soon.filter(({ trip }) => trip.start === start);
-      return first.map((next): RunPair => [run, next]);
-    });
-  }
+  if (from.frequencies || to.frequencies) return nextRuns(ending, starting);
   const pairs = ending.flatMap((run) =>
     starting.map((next): RunPair => [run, next]),
   );
@@ -93,4 +86,18 @@ function linkedPairs(
     `trip ${to.id} leaves before trip ${from.id} arrives`,
   );
   return [];
+}
+
+/** A row names none of a frequency's runs, so each goes on as the next that leaves. */
+function nextRuns(ending: Run[], starting: Run[]): RunPair[] {
+  const coming = sortBy(
+    joinedBy(starting, ({ trip }) => trip.start),
+    [([run]) => -run!.trip.start],
+  );
+  return sortBy(ending, ['end']).flatMap((run) => {
+    while (coming[0] && coming.at(-1)![0]!.trip.start < run.end) coming.pop();
+    return (coming.at(-1) ?? [])
+      .filter((next) => leavesSoonAfter(run, next))
+      .map((next): RunPair => [run, next]);
+  });
 }

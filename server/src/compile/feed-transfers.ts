@@ -1,4 +1,6 @@
 import { memoize } from 'es-toolkit';
+import { FeedError } from '../gtfs/feed-error';
+import { LIMITS, overLimit } from '../gtfs/limits';
 import type { GtfsFeed } from '../gtfs/read-feed';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsTransferEnd } from '../gtfs/transfers';
@@ -10,8 +12,9 @@ import { LINK_RANK, type Transfer, type TransferEnd } from './transfer';
 /** Summed over both ends, these give GTFS's order, then stops over stations. */
 const WEIGHTS = { trip: 9, route: 3, stop: 1 };
 
+/** @throws FeedError past the limit on transfers. */
 export function feedTransfers(
-  { transfers, stops }: GtfsFeed,
+  { id, transfers, stops }: GtfsFeed,
   runs: Runs,
   routePatterns: RoutePattern[],
 ): Transfer[] {
@@ -34,7 +37,12 @@ export function feedTransfers(
     forbidden,
     days: null,
   }));
-  return decisiveTransfers(all);
+  const kept = decisiveTransfers(all);
+  if (kept.length <= LIMITS.transfers) return kept;
+  throw new FeedError(
+    { feed: id, file: 'transfers.txt' },
+    overLimit(LIMITS.transfers, 'transfers that can change an answer'),
+  );
 }
 
 export function routeTrips(

@@ -11,13 +11,13 @@ import {
   type TripCourse,
   type TripDetails,
 } from '../gtfs/trip';
+import { continuationsOf, type Continuation } from './continuations';
 import {
   deduplicator,
   type Call,
   type Timing,
   type TripStopTimes,
 } from './deduplicator';
-import { continuationsOf, type Continuation } from './continuations';
 import { coveredDatesOf, type CoveredDates } from './covered-dates';
 import { accountForFaults } from './faulty-trips';
 import { feedTransfers } from './feed-transfers';
@@ -82,21 +82,13 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
     const byRow = byCalls.get(calls) ?? new Map<string, RoutePattern>();
     byCalls.set(calls, byRow);
     const rows = sortBy([...trip.tripRows], [([, row]) => keyOf(row.course)]);
-    for (const [calendar, { course, name, wheelchair, block }] of rows) {
+    for (const [calendar, { course, block, ...details }] of rows) {
       const key = keyOf(course);
       if (!byRow.has(key)) byRow.set(key, { ...course, calls, trips: [] });
       const { trips } = byRow.get(key)!;
       const service = services(calendar);
       for (const [start, headway] of starts) {
-        const each = {
-          service,
-          start,
-          timing,
-          headway,
-          name,
-          wheelchair,
-          tag: null,
-        };
+        const each = { service, start, timing, headway, tag: null, ...details };
         trips.push(each);
         runs.push(runOf(trip, each, stopTimes, block));
       }

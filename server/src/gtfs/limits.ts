@@ -30,6 +30,8 @@ export const LIMITS = {
   trips: 2_000_000,
   /** The calls of all trips that differ in more than their times. */
   distinctCalls: 3_000_000,
+  /** Those that can change an answer, and so are stored. */
+  transfers: 500_000,
   /** The longest `min_transfer_time`. */
   transferSeconds: 86_400,
   /** Under one `block_id`, once frequencies are expanded. */

@@ -221,6 +221,15 @@ test.each(['P1,C,2,300,more\n', 'P1,C'])(
   },
 );
 
+test('too many that would be stored are refused', async () => {
+  const text = `from_stop_id,to_stop_id,transfer_type\n${'P1,C,3\n'.repeat(500_001)}`;
+  await expect(
+    compiled([], { files: { 'transfers.txt': text } }),
+  ).rejects.toThrow(
+    'transfers.txt: over the limit of 500,000 transfers that can change an answer',
+  );
+});
+
 test('a minimum that is missing is reported, and its row still links', async () => {
   expect(await compiled(['P1 > C 2'])).toMatchObject({
     transfers: ['C > P1+P2 link'],
