@@ -1,9 +1,15 @@
+import * as queries from '@offline-transit/timetable/queries';
 import { screen } from '@testing-library/react-native';
 import { placed, type FeedSpec } from '../../../server/test/support/feed';
 import * as times from '@/features/favorites/domain/favorite-times';
-import { advance } from '../support/render-app';
+import { advance, reopenApp } from '../support/render-app';
 import { button, tap } from '../support/rider';
 import { journey, starred } from './rider';
+
+jest.mock('@offline-transit/timetable/queries', () => {
+  const real = jest.requireActual('@offline-transit/timetable/queries');
+  return { ...real, otherWays: jest.fn(real.otherWays) };
+});
 
 const on = (route_id: string, calls: string, more = {}) => ({
   route_id,
@@ -30,6 +36,8 @@ test.each([
   'where the list %s, the next journey follows Route',
   async (_, direct, shown) => {
     await save({ trips: [...twoChanges, ...direct] });
+    await journey();
+    await advance();
     expect(await journey()).toHaveTextContent(shown);
   },
 );
@@ -106,4 +114,24 @@ test('saved routes are searched one at a time, also after one fails', async () =
   expect(plan).toHaveBeenCalledTimes(1);
   failures[0]!();
   expect(await journey()).toHaveTextContent(/12:05 – 12:30/);
+});
+
+test('the list’s trip shows while other ways are sought, and "No trip" waits for them', async () => {
+  const feed = { trips: [...twoChanges, 'A 12:10 > D 13:00'] };
+  await starred(['/route?from=A&to=D', '/route?from=D&to=A'], feed);
+  await screen.findByText(/^No trip/);
+  let finish = () => {};
+  const held = new Promise<void>((resolve) => (finish = resolve));
+  const { otherWays } = jest.requireActual<typeof queries>(
+    '@offline-transit/timetable/queries',
+  );
+  jest
+    .mocked(queries.otherWays)
+    .mockImplementationOnce((...given) => held.then(() => otherWays(...given)));
+  await reopenApp('/favorites');
+  expect(await journey()).toHaveTextContent(/^R12:10 – 13:00/);
+  expect(screen.queryByText(/^No trip/)).toBeNull();
+  finish();
+  await screen.findByText('12:05 – 12:30');
+  await screen.findByText('No trip in the next 24 hours.');
 });

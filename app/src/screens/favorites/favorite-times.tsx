@@ -13,7 +13,7 @@ import {
 } from '@/core/widgets';
 import {
   useFavoriteCalls,
-  useFavoritePlan,
+  useFavoriteJourneys,
   type Favorite,
 } from '@/features/favorites';
 import { farBetter, walkText } from '@/features/journeys';
@@ -59,22 +59,24 @@ export function RouteTimes({
   now,
   onPress,
 }: FavoriteTimesProps): ReactNode {
-  const { data: plan, error } = useFavoritePlan(favorite, now);
+  const { plan, others, error } = useFavoriteJourneys(favorite, now);
   if (error) return <ReadFailed error={error} />;
   if (!plan) return <WorkBar />;
-  const { journeys, others, coverage, walk } = plan;
-  const next = nextOf(journeys, others, now);
+  const { journeys, coverage, walk } = plan;
+  const next = nextOf(journeys, others ?? [], now);
+  const none = !journeys[0] && others?.length === 0 && !walk;
   return (
     <>
       <TapArea onPress={onPress}>
         {next && <NextJourney journey={next} now={now} />}
         {walk && <Text variant="secondary">{walkText(walk)}</Text>}
-        {!journeys[0] && !others[0] && !walk && (
+        {none && (
           <Text variant="secondary">
             {t(coverage.covered ? 'favorites.noTrip' : 'schedule.notCovered')}
           </Text>
         )}
       </TapArea>
+      {!others && <WorkBar />}
       <CoverageNotes coverage={coverage} />
     </>
   );

@@ -2,12 +2,10 @@
 import {
   loadStopCalls,
   onlyLine,
-  otherWays,
   planJourneys,
   stopsOf,
   walkInstead,
   type Footpath,
-  type Journey,
   type JourneyPlan,
   type JourneySearch,
   type StopCalls,
@@ -30,12 +28,12 @@ export async function favoriteCalls(
 }
 
 export interface FavoritePlan extends JourneyPlan {
-  others: Journey[];
+  search: JourneySearch;
   /** Where the two stations are so close that no other way is sought. */
   walk: Footpath | undefined;
 }
 
-/** What Route shows for a saved route. */
+/** Route's list for a saved route. */
 export async function favoritePlan(
   timetable: Timetable,
   ref: FavoriteRef,
@@ -44,9 +42,8 @@ export async function favoritePlan(
 ): Promise<FavoritePlan | undefined> {
   const target = await rematch(timetable, ref);
   if (target?.kind !== 'route') return undefined;
-  const search = { ...target, leavingAt, pause };
-  const plan = await planJourneys(timetable, search);
-  const others = await otherWays(timetable, search, plan.journeys);
+  const search = { ...target, leavingAt };
+  const plan = await planJourneys(timetable, { ...search, pause });
   const walk = await walkInstead(timetable, target.from, target.to);
-  return { ...plan, others: others.journeys, walk };
+  return { ...plan, search, walk };
 }

@@ -1,4 +1,9 @@
-import type { StopCalls, Timetable } from '@offline-transit/timetable/queries';
+import {
+  otherWays,
+  type Journey,
+  type StopCalls,
+  type Timetable,
+} from '@offline-transit/timetable/queries';
 import { HOUR, type Instant } from '@offline-transit/timetable/time';
 import { Mutex } from 'es-toolkit/promise/mutex';
 import { useState } from 'react';
@@ -35,24 +40,40 @@ async function inTurn<T>(
   return search().finally(() => mutex.release());
 }
 
+export interface FavoriteJourneys {
+  /** Each is absent until it is first ready. The list never waits for the others. */
+  plan: FavoritePlan | null | undefined;
+  others: Journey[] | undefined;
+  error: Error | null;
+}
+
 /**
  * Plans again only once one of its journeys has left, the date has changed or,
  * with no journey, after an hour, since a plan looks one day ahead.
  */
-export function useFavoritePlan(
+export function useFavoriteJourneys(
   { ref }: Favorite,
   now: Instant,
-): TimetableQuery<FavoritePlan> {
+): FavoriteJourneys {
   const { zone } = useTimetable();
   const [asked, setAsked] = useState(now);
-  const query = useTimetableSearch(
+  const list = useTimetableSearch(
     ['favorite plan', ref, asked],
     (timetable, pause) =>
       inTurn(timetable, () => favoritePlan(timetable, ref, asked, pause)),
   );
-  if (query.data && !query.isPlaceholderData) {
-    const { journeys, others } = query.data;
-    const departures = [...journeys, ...others].map(
+  const plan = list.isPlaceholderData ? undefined : (list.data ?? undefined);
+  const ways = useTimetableSearch(
+    ['favorite ways', ref, asked],
+    plan &&
+      ((timetable, pause) =>
+        inTurn(timetable, () =>
+          otherWays(timetable, { ...plan.search, pause }, plan.journeys),
+        )),
+  );
+  const others = ways.data?.journeys;
+  if (plan && others && !ways.isPlaceholderData) {
+    const departures = [...plan.journeys, ...others].map(
       ({ departure }) => departure,
     );
     const holdsUntil =
@@ -60,5 +81,5 @@ export function useFavoritePlan(
     const sameDate = zone.wallTime(now).date === zone.wallTime(asked).date;
     if (hasLeft(holdsUntil, now) || now < asked || !sameDate) setAsked(now);
   }
-  return query;
+  return { plan: list.data, others, error: list.error ?? ways.error };
 }
