@@ -45,7 +45,7 @@ describe('after a sync', () => {
       [
         '13:21',
         'Your trip has changed',
-        'The change at B no longer works. Was 13:00 – 13:26. Now 13:02 – 13:36 · A to C',
+        'The change at B no longer works. Was 13:00 – 13:26. Now 13:02 – 13:36 · Alarm for C',
       ],
     ]);
     await tap('Review');
@@ -80,7 +80,7 @@ describe('after a sync', () => {
       [
         '13:21',
         'Your trip is no longer scheduled',
-        'Was 13:00 – 13:26 · A to C',
+        'Was 13:00 – 13:26 · Alarm for C',
       ],
     ]);
     await syncTo(metro);

@@ -45,6 +45,7 @@ export const alarms = {
   notification: {
     title: '{{station}} in {{duration}}',
     changeTitle: 'Change at {{station}} in {{duration}}',
+    which: 'Alarm for {{station}}',
     body: '{{line}} is scheduled to arrive at {{time}}.',
   },
   countdown: 'Alarm {{wait}}',
@@ -54,15 +55,14 @@ export const alarms = {
   silenced: 'This alarm cannot ring',
   moved: 'Your trip has changed',
   gone: 'Your trip is no longer scheduled',
-  was: 'Was {{span}}',
-  now: 'Now {{span}}',
+  was: 'Was {{was}}',
+  wasAndNow: 'Was {{was}}\nNow {{now}}',
   movedWithin: 'A change on the way is different',
   changeMissed: 'The change at {{station}} no longer works',
-  ends: '{{from}} to {{to}}',
   movedHelp:
-    'This is the closest trip in the new schedule. The alarm keeps the old time until you update it.',
+    'This is the closest trip in the new schedule. The alarm for {{station}} stays at {{time}} until you update it.',
   goneHelp:
-    'The alarm keeps the old time. Cancel it, and choose another trip in Route.',
+    'The alarm for {{station}} stays at {{time}}. Cancel it, and choose another trip in Route.',
   leg: '{{line}} from {{from}} to {{to}}',
   review: 'Review',
   update: 'Update alarm',

@@ -14,8 +14,8 @@ export interface AlarmUpkeep {
    * a delivery. The rest are armed again: a reload or a forced stop drops them.
    */
   settleAlarms(): Promise<void>;
-  /** Gives each alarm, by id, its warning or else its own message back. */
-  warnOf(warnings: ReadonlyMap<string, Message | undefined>): Promise<void>;
+  /** Gives each alarm its warning, or else its own message back. */
+  warnOf(warningFor: (alarm: Alarm) => Message | undefined): Promise<void>;
   /** Cancels each ring that the device holds for no alarm. */
   cancelStrays(): Promise<void>;
 }
@@ -56,13 +56,13 @@ export function alarmUpkeep(state: StateHolder<AlarmState>): AlarmUpkeep {
   return {
     settleAlarms,
 
-    async warnOf(warnings) {
-      const isStale = ({ id, warning }: Alarm): boolean =>
-        warnings.has(id) && !isEqual(warnings.get(id), warning);
+    async warnOf(warningFor) {
+      const isStale = (alarm: Alarm): boolean =>
+        !isEqual(warningFor(alarm), alarm.warning);
       if (!state.getState().alarms.some(isStale)) return;
       await changeAlarms(state, async ({ saved, put }) => {
         for (const alarm of saved.filter(isStale)) {
-          const warning = warnings.get(alarm.id);
+          const warning = warningFor(alarm);
           const warnedAt = warning && (alarm.warnedAt ?? currentInstant());
           await put({ ...alarm, warning, warnedAt });
         }

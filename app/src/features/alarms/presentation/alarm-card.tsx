@@ -2,9 +2,9 @@ import { legRef } from '@offline-transit/timetable/queries';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Alighting } from '@/core/domain';
-import { dotted, t } from '@/core/strings';
+import { t } from '@/core/strings';
 import { space } from '@/core/theme';
-import { dayText, useTimeFormatter } from '@/core/time';
+import { useTimeFormatter } from '@/core/time';
 import {
   Banner,
   Button,
@@ -14,11 +14,10 @@ import {
   type BannerProps,
   type ButtonProps,
 } from '@/core/widgets';
-import { spanText } from '@/core/wording';
 import { legsOf } from '../domain/alarm-journey';
 import type { AlarmStatus } from './alarm-status';
 import { cancelAlarm, restoreAlarm, setAlarm } from './alarm-store';
-import { legText, spanOf, wantedAlarm } from './alarm-words';
+import { legsText, wantedAlarm } from './alarm-words';
 import { refusalAction, refusalText, undoRefusalText } from './refusal-words';
 
 const TONES = { good: 'green', warning: 'warning', failure: 'danger' } as const;
@@ -43,7 +42,7 @@ export function AlarmCard({
   onTap,
   onKeep,
 }: AlarmCardProps): ReactNode {
-  const { alarm, change, kind, title, text, help } = status;
+  const { alarm, change, kind, title, text, detail, help } = status;
   const format = useTimeFormatter();
   const [busy, setBusy] = useState(false);
   // A notice would lie under the sheet, so failures are shown here.
@@ -99,9 +98,11 @@ export function AlarmCard({
         {cancelled ? t('alarms.cancelled') : title}
       </Text>
       <Text tabular tone={cancelled ? 'secondary' : 'text'}>
-        {text}
+        {detail ? `${text}\n${detail}` : text}
       </Text>
-      <Legs {...status} />
+      <Text variant="secondary" tabular>
+        {legsText(format, moved?.legs.map(legRef) ?? legsOf(alarm))}
+      </Text>
       {!!help && <Text variant="plain">{help}</Text>}
       {failure && <Banner kind="failure" {...failure} />}
       {cancelled ? (
@@ -136,22 +137,6 @@ export function AlarmCard({
       )}
     </Card>
   );
-}
-
-/** A journey with a change gives each leg's times: the new ones, if it moved. */
-function Legs({ alarm, change }: AlarmStatus): ReactNode {
-  const format = useTimeFormatter();
-  const legs = change?.now?.legs.map(legRef) ?? legsOf(alarm);
-  const day = dayText(format.zone.wallTime(legs[0]!.departureAt).date);
-  return legs.map((leg, at) => (
-    <Text key={at} variant="secondary" tabular>
-      {dotted(
-        at === 0 && day,
-        legs.length > 1 && spanText(format, spanOf(leg)),
-        legText(leg),
-      )}
-    </Text>
-  ));
 }
 
 const styles = StyleSheet.create({

@@ -14,19 +14,15 @@ import { isShown, ringsAt, type Alarm, type Refusal } from '../domain/alarm';
 import { journeyChanges, type JourneyChange } from '../domain/journey-change';
 import { useAlarmStore } from './alarm-store';
 import { arrivalText, otherDay } from './alarm-words';
-import { changeWords } from './change-words';
+import { changeWords, type AlarmWords } from './change-words';
 import { refusalText } from './refusal-words';
 
 /** An alarm as the rider is told of it. */
-export interface AlarmStatus {
+export interface AlarmStatus extends AlarmWords {
   alarm: Alarm;
   change?: JourneyChange;
   silencedBy?: Refusal;
   kind: 'good' | 'warning' | 'failure';
-  title: string;
-  text: string;
-  /** What to do, where something is wrong. */
-  help?: string;
 }
 
 type Facts = Pick<AlarmStatus, 'alarm' | 'change' | 'silencedBy'>;
@@ -37,10 +33,7 @@ function wordsFor(
   { alarm, change, silencedBy }: Facts,
 ): Omit<AlarmStatus, keyof Facts> {
   const today = format.zone.wallTime(now).date;
-  if (change) {
-    const { title, facts, help } = changeWords(format, change);
-    return { kind: 'warning', title, text: facts.join('\n'), help };
-  }
+  if (change) return { kind: 'warning', ...changeWords(format, alarm, change) };
   const text = arrivalText(format, today, alarm);
   if (alarm.state === 'fired') {
     const title = t(alarm.missed ? 'alarms.missed' : 'alarms.fired');

@@ -29,10 +29,11 @@ export function AlarmUpkeep(): null {
 
   useEffect(() => {
     if (!changes || isPlaceholderData) return;
-    const warnings = [...changes].map(
-      ([id, change]) => [id, change && warningOf(format, change)] as const,
-    );
-    void warnOf(new Map(warnings));
+    void warnOf((alarm) => {
+      if (!changes.has(alarm.id)) return alarm.warning;
+      const change = changes.get(alarm.id);
+      return change && warningOf(format, alarm, change);
+    });
   }, [format, changes, isPlaceholderData]);
 
   return null;

@@ -1,9 +1,9 @@
 import type { Leg, LegRef } from '@offline-transit/timetable/queries';
 import type { Instant, IsoDate } from '@offline-transit/timetable/time';
 import type { Alighting } from '@/core/domain';
-import { t } from '@/core/strings';
+import { dotted, t } from '@/core/strings';
 import { dayText, durationText, type TimeFormatter } from '@/core/time';
-import { lineName } from '@/core/wording';
+import { lineName, spanText } from '@/core/wording';
 import type { WantedAlarm } from '../domain/alarm';
 import {
   alarmJourney,
@@ -84,13 +84,26 @@ export function arrivalText(
 }
 
 /** "Line B from Central to Airport". */
-export function legText({ line, from, to }: LegRef): string {
+function legText({ line, from, to }: LegRef): string {
   const { label, longName } = line;
   return t('alarms.leg', {
     line: label === longName ? label : t('common.line', { label }),
     from: from.name,
     to: to.name,
   });
+}
+
+/** The day and the legs, which have their own times where there are several. */
+export function legsText(
+  format: TimeFormatter,
+  legs: readonly LegRef[],
+): string {
+  const day = dayText(format.zone.wallTime(legs[0]!.departureAt).date);
+  if (legs.length === 1) return dotted(day, legText(legs[0]!));
+  const timed = legs.map((leg) =>
+    dotted(spanText(format, spanOf(leg)), legText(leg)),
+  );
+  return [day, ...timed].join('\n');
 }
 
 export function spanOf(
