@@ -37,11 +37,13 @@ export function AlarmForm({
   const now = useNow();
   const today = useToday();
   const journey = alarmJourney(alighting);
-  const standing = useStandingAlarm(journey);
+  const latest = useStandingAlarm(journey);
   const [chosen, setChosen] = useState<number>();
   const [refusal, setRefusal] = useState<Refusal>();
-  const [busy, setBusy] = useState(false);
+  // While it works and closes, the form stays as it was at the tap.
+  const [busy, setBusy] = useState<{ standing: typeof latest }>();
 
+  const standing = busy ? busy.standing : latest;
   const same = standing?.same ? standing.alarm : undefined;
   const leadMin =
     chosen ??
@@ -57,9 +59,9 @@ export function AlarmForm({
   const tooLate = !canRingFor(journey.arrivalAt, now);
 
   const finish = async (work: () => Promise<boolean>): Promise<void> => {
-    setBusy(true);
+    setBusy({ standing });
     if (await work()) onDone();
-    else setBusy(false);
+    else setBusy(undefined);
   };
   const confirm = async (): Promise<boolean> =>
     (await setAlarm(wanted, standing?.alarm)).orTee(setRefusal).isOk();
@@ -115,7 +117,7 @@ export function AlarmForm({
           <Button
             kind="primary"
             label={t(standing ? 'alarms.update' : 'alarms.confirm')}
-            disabled={busy}
+            disabled={!!busy}
             onPress={() => void finish(confirm)}
           />
         </>
@@ -124,7 +126,7 @@ export function AlarmForm({
         <Button
           kind="danger"
           label={t('alarms.cancel')}
-          disabled={busy}
+          disabled={!!busy}
           onPress={() => void finish(() => cancelWithUndo(standing.alarm))}
         />
       )}
