@@ -8,4 +8,5 @@ export {
 export type { App } from './app';
 export { expectAccessible } from './axe';
 export { test } from './fixtures';
+export { fakeNotifications } from './notifications';
 export { realMetro, sharedPath } from './real-feeds';
