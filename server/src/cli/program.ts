@@ -1,4 +1,4 @@
-import { MODES } from '@offline-transit/timetable/queries';
+import { LIST, MODES, MOST } from '@offline-transit/timetable/queries';
 import { Command, Option } from 'commander';
 import { description, version } from '../../../package.json';
 import * as values from './values';
@@ -22,9 +22,9 @@ const config = (): Option =>
     values.text,
   );
 
-const mode = (): Option =>
+const mode = (...more: string[]): Option =>
   new Option('--mode <mode>', 'the network to look in')
-    .choices(MODES)
+    .choices([...MODES, ...more])
     .makeOptionMandatory();
 
 /** Each command loads its own libraries, and only when it runs. */
@@ -109,12 +109,25 @@ export function createProgram(): Command {
     .requiredOption('--to <id>', 'a station or one of its stops')
     .action(async (options) => (await import('./walk')).walk(options));
 
-  query('route', 'list up to five trips, direct or with one change')
+  query('route', 'list up to five trips between two stations')
     .requiredOption('--from <id>', 'any id of the first station')
     .requiredOption('--to <id>', 'any id of the last station')
-    .addOption(mode())
+    .addOption(mode('all'))
     .requiredOption('--date <date>', 'YYYY-MM-DD', values.date)
     .requiredOption('--time <time>', 'HH:MM', values.time)
+    .option(
+      '--max-changes <n>',
+      `up to ${MOST.maxChanges}; staying on board is no change`,
+      values.upTo(MOST.maxChanges, 'a whole number'),
+      LIST.maxChanges,
+    )
+    .option(
+      '--max-walk <metres>',
+      `up to ${MOST.maxWalk}, for each walk at an end or between stops`,
+      values.upTo(MOST.maxWalk, 'whole metres'),
+      LIST.maxWalk,
+    )
+    .option('--arrive-by', 'list the latest trips that arrive by --time')
     .action(async (options) => (await import('./route')).route(options));
 
   return program;

@@ -32,8 +32,12 @@ export function degrees(limit: number): (value: string) => number {
     parseDegrees(value, limit) ?? refuse(`degrees from -${limit} to ${limit}`);
 }
 
-export function port(value: string): number {
-  return /^\d+$/.test(value) && Number(value) <= 65_535
-    ? Number(value)
-    : refuse('a port from 0 to 65535');
+/** A whole number from 0 to `most`. */
+export function upTo(most: number, what: string): (value: string) => number {
+  return (value) =>
+    /^\d+$/.test(value) && Number(value) <= most
+      ? Number(value)
+      : refuse(`${what} from 0 to ${most}`);
 }
+
+export const port = upTo(65_535, 'a port');
