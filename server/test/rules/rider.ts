@@ -2,10 +2,15 @@ import {
   findStation,
   findStops,
   loadStopCalls,
+  otherModeGain,
+  otherWays,
   planJourneys,
   stationsMatching,
   stopSchedule,
   type Departure,
+  type Journey,
+  type JourneyLimits,
+  type JourneySearch,
   type Mode,
 } from '@offline-transit/timetable/queries';
 import { parseClock } from '@offline-transit/timetable/time';
@@ -39,13 +44,38 @@ export async function riderOf(
     stopSchedule(await stopCalls(id, mode), instant(from));
   const search = (text: string, mode: Mode = 'bus') =>
     stationsMatching(timetable, { mode, text, limit: 1000 });
-  const plan = async (from: string, to: string, at: string, mode: Mode) =>
-    planJourneys(timetable, {
-      from: await station(from),
-      to: await station(to),
-      mode,
-      leavingAt: instant(at),
-    });
+  /** @param when A moment to leave at, `by` a moment, or `last` and a date. */
+  const journeySearch = async (
+    from: string,
+    to: string,
+    when = `${WEDNESDAY} 07:00`,
+    mode: JourneySearch['mode'] = 'bus',
+  ): Promise<JourneySearch> => {
+    const [, kind, at] = /^(by |last )?(.*)/.exec(when)!;
+    const time =
+      kind === 'last '
+        ? { lastOn: at }
+        : kind
+          ? { arrivingBy: instant(at) }
+          : { leavingAt: instant(at) };
+    return { from: await station(from), to: await station(to), mode, ...time };
+  };
+  const plan = async (
+    from: string,
+    to: string,
+    when?: string,
+    mode?: JourneySearch['mode'],
+    limits?: Partial<JourneyLimits>,
+  ) =>
+    planJourneys(timetable, await journeySearch(from, to, when, mode), limits);
+  /** `A 08:00 > B 08:10, B 08:15 > C 08:30`, with ` + ` for staying aboard. */
+  const told = ({ legs }: Journey) =>
+    legs
+      .map(({ from, to, departure, arrival, stayAboard }, i) => {
+        const joint = i === 0 ? '' : stayAboard ? ' + ' : ', ';
+        return `${joint}${from.stop.id} ${clock(departure)} > ${to.stop.id} ${clock(arrival)}`;
+      })
+      .join('');
 
   return {
     ...opened,
@@ -56,27 +86,23 @@ export async function riderOf(
     stopCalls,
     schedule,
     plan,
+    told,
     /** What Stop Schedule lists, as `HH:MM`. */
     times: async (...question: Parameters<typeof schedule>) =>
       (await schedule(...question)).departures.map(({ at }) => clock(at)),
     /** The names that Stations lists. */
     names: async (text = '', mode?: Mode) =>
       (await search(text, mode)).map(({ name }) => name),
-    /** Each journey as `A 08:00 > B 08:10, B 08:15 > C 08:30`. */
-    journeys: async (
-      from: string,
-      to: string,
-      at = `${WEDNESDAY} 07:00`,
-      mode: Mode = 'bus',
-    ) =>
-      (await plan(from, to, at, mode)).journeys.map(({ legs }) =>
-        legs
-          .map(
-            (leg) =>
-              `${leg.from.stop.id} ${clock(leg.departure)} > ${leg.to.stop.id} ${clock(leg.arrival)}`,
-          )
-          .join(', '),
-      ),
+    journeys: async (...question: Parameters<typeof plan>) =>
+      (await plan(...question)).journeys.map(told),
+    /** All that Route shows: the list, Other ways, and the other mode's offer. */
+    async route(...question: Parameters<typeof journeySearch>) {
+      const search = await journeySearch(...question);
+      const { journeys: list } = await planJourneys(timetable, search);
+      const { journeys: others } = await otherWays(timetable, search, list);
+      const gain = await otherModeGain(timetable, search, [...list, ...others]);
+      return { list, others, gain };
+    },
   };
 }
 
