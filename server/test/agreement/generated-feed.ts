@@ -38,7 +38,7 @@ const rarely = <T>(usual: T, ...others: T[]) =>
     fc.constantFrom(...Array(3 * others.length).fill(usual), ...others),
   );
 
-const timeText = (seconds: number) =>
+export const timeText = (seconds: number) =>
   `${Math.floor(seconds / 3600)}:${new Date(seconds * 1000).toISOString().slice(14, 19)}`;
 
 /** Most trips run around midnight, where they meet each other and the change. */

@@ -3,7 +3,8 @@ import { seededRandom } from '../support/random';
 import { expectSameDepartures, pickQuestion } from './departures';
 import { expectSameDirections } from './directions';
 import { CLOCK_CHANGES, generatedFeed } from './generated-feed';
-import { expectSameJourneys } from './journeys';
+import { pickJourneyQuestion } from './journey-questions';
+import { expectSameList } from './journeys';
 import { expectEveryBranch, expectSameLineEnds } from './lines';
 import { expectSameNearest } from './nearest';
 import { openPair, pickTime } from './pair';
@@ -31,7 +32,8 @@ test.each(
           };
           const question = { ...pickQuestion(pair, random), ...when };
           seen.departures += await expectSameDepartures(pair, question);
-          for (const { legs } of await expectSameJourneys(pair, random, when)) {
+          const trip = { ...pickJourneyQuestion(pair, random), ...when };
+          for (const { legs } of (await expectSameList(pair, trip)).journeys) {
             seen.changes += legs.length - 1;
           }
         }

@@ -1,71 +1,143 @@
-import { planJourneys, type Leg } from '@offline-transit/timetable/queries';
-import { parseClock } from '@offline-transit/timetable/time';
-import type { Random } from '../support/random';
-import { lineKey, pickDate, pickTime, type Pair } from './pair';
 import {
-  arrivalOf,
-  bruteForceJourneys,
-  departureOf,
-  type PlainLeg,
+  earliestJourney,
+  otherModeGain,
+  otherWays,
+  planJourneys,
+  walkInstead,
+  type Journey,
+} from '@offline-transit/timetable/queries';
+import { seededRandom } from '../support/random';
+import { asked } from './journey-check';
+import { isRounding } from './journey-faults';
+import { pickJourneyQuestion, timesOf, WIDER } from './journey-questions';
+import type { Pair } from './pair';
+import { exactMetres } from './plain/changes';
+import {
+  asGood,
+  beats,
+  bestFirst,
+  byArrival,
+  directRides,
+  expectedList,
+  unbeaten,
+  worthListing,
 } from './plain/journeys';
+import { searchFor, type PlainQuestion } from './plain/question';
 
-const sameLeg = (leg: Leg) => (plain: PlainLeg) =>
-  plain.departure === leg.departure &&
-  plain.arrival === leg.arrival &&
-  plain.from.id === leg.from.stop.id &&
-  plain.to.id === leg.to.stop.id &&
-  plain.trip.line.key === lineKey(leg.trip.line);
+const MINUTE = 60;
 
-/** Plans between two stations of one mode; gives the journeys that agreed. */
+/** The rules leave the spec's list no choice of times. Gives the product's plan. */
+export async function expectSameList(pair: Pair, question: PlainQuestion) {
+  const { plain, search, words, ...check } = asked(pair, question);
+  const plan = await planJourneys(pair.timetable, search);
+  check.expectSound(plan.journeys);
+  check.expectEqual(
+    'list',
+    plan.journeys.map(timesOf).sort(byArrival).map(words.times),
+    expectedList(plain, question).map(words.times),
+  );
+  return plan;
+}
+
+/** With any limits, the best is the best possible, and none is needlessly slow. */
+export async function expectBestFound(pair: Pair, question: PlainQuestion) {
+  const { plain, search, words, bestOf, ...check } = asked(pair, question);
+  const { maxChanges, maxWalk } = question;
+  const limits = { maxChanges, maxWalk };
+  const { journeys } = await planJourneys(pair.timetable, search, limits);
+  const one = await earliestJourney(pair.timetable, search, limits);
+  const possible = unbeaten(plain, question, 5);
+  const direct = directRides(plain, question);
+  check.expectSound(journeys);
+  check.expectEqual('best', bestOf(journeys), bestOf([...possible, ...direct]));
+  check.expectSound(one ? [one] : []);
+  check.expectEqual('earliest', bestOf(one ? [one] : []), bestOf(possible));
+  const beaten = journeys
+    .filter((each) => each.walks.length > 0 || timesOf(each).changes > 0)
+    .flatMap((each) =>
+      possible
+        .filter((p) => asGood(p, timesOf(each)) && bestOf([p]) < bestOf([each]))
+        .map((better) => [words.legs(each), words.times(better)]),
+    );
+  check.expectEqual('beaten', beaten, []);
+
+  // Walks leave a choice of where to board, and so of when to set out.
+  if (maxWalk > 0 || question.kind === 'last') return journeys;
+  const listed = journeys.map(timesOf).sort(bestFirst(question));
+  const due = worthListing(plain, question, 5).filter(
+    (each) =>
+      (!listed[4] || bestFirst(question)(each, listed[3]) < 0) &&
+      !possible.some((other) => beats(other, each)),
+  );
+  const texts = listed.map(words.times);
+  const missing = due.map(words.times).filter((each) => !texts.includes(each));
+  check.expectEqual('missing', missing, []);
+  return journeys;
+}
+
+/** What the screen adds to the list: Other ways, and the other mode's offer. */
+export async function expectSameOffers(
+  pair: Pair,
+  listQuestion: PlainQuestion,
+  listed: Journey[],
+) {
+  const question = { ...listQuestion, ...WIDER };
+  const { plain, search, bestOf, ...check } = asked(pair, question);
+  const { journeys: others } = await otherWays(pair.timetable, search, listed);
+  const walk = await walkInstead(pair.timetable, search.from, search.to);
+  const metres = Math.min(
+    ...plain.from.stops.flatMap((a) =>
+      plain.to.stops.map((b) => exactMetres(a, b)),
+    ),
+  );
+  const onFoot = Math.round(metres) <= WIDER.maxWalk;
+  check.expectEqual(
+    'walkInstead',
+    walk && isRounding(walk.distanceM, metres),
+    onFoot || undefined,
+  );
+  const best = onFoot ? Infinity : bestOf(unbeaten(plain, question, 1));
+  const needed = bestOf(listed) - 5 * MINUTE;
+  check.expectSound(others);
+  check.expectEqual(
+    'otherWays',
+    {
+      best: bestOf(others),
+      tooSlow: others.filter((each) => bestOf([each]) > needed).length,
+      tooMany: others.length > 3,
+    },
+    { best: best <= needed ? best : Infinity, tooSlow: 0, tooMany: false },
+  );
+  if (question.mode === 'all') return { others, gain: undefined };
+
+  const shown = [...listed, ...others];
+  const both = { ...question, mode: 'all' as const };
+  const withBoth = bestOf(unbeaten(searchFor(pair.plain, both), both, 1));
+  const gains =
+    !onFoot && withBoth < Infinity && withBoth <= bestOf(shown) - 15 * MINUTE;
+  const gain = await otherModeGain(pair.timetable, search, shown);
+  const offer = shown.length > 0 ? 'faster' : 'journey';
+  check.expectEqual('otherModeGain', gain, gains ? offer : undefined);
+  return { others, gain };
+}
+
+/** `JOURNEYS=50` asks fifty times as many questions. */
+export const SCALE = Number(process.env.JOURNEYS ?? 1);
+
+/** Asks all that the Route screen would, for so many pairs of stations. */
 export async function expectSameJourneys(
   pair: Pair,
-  random: Random,
-  when?: { date: string; time: string },
+  count: number,
+  dates?: string[],
 ) {
-  const { timetable, product, plain } = pair;
-  const origin = random.pick(plain.trips);
-  const { mode } = origin.line;
-  const target = random.pick(plain.trips.filter((t) => t.line.mode === mode));
-  const [fromId, toId] = [origin, target].map(
-    ({ calls }) => random.pick(calls).stop.id,
-  );
-  const [from, to] = [fromId, toId].map(
-    (id) => plain.network.stationOf(id).key,
-  );
-  if (from === to) return [];
-  const { date, time } = when ?? {
-    date: pickDate(pair, fromId, random),
-    time: random.pick([pickTime(random), '08:00', '23:30']),
-  };
-
-  const question = { from, to, mode, date, time };
-  const { five, exists } = bruteForceJourneys(plain, question);
-  const { journeys } = await planJourneys(timetable, {
-    from: product.byStopId.get(fromId)!.station,
-    to: product.byStopId.get(toId)!.station,
-    mode,
-    leavingAt: timetable.zone.instantOf({ date, minutes: parseClock(time)! }),
-  });
-  expect({
-    question,
-    journeys: journeys.map(({ legs, departure, arrival }) => ({
-      departure,
-      arrival,
-      legs: legs.length,
-      ends: [legs[0].from, legs.at(-1)!.to].map(({ stop }) =>
-        product.keyOf(stop.station),
-      ),
-      possible: exists(legs.map(sameLeg)),
-    })),
-  }).toEqual({
-    question,
-    journeys: five.map((legs) => ({
-      departure: departureOf(legs),
-      arrival: arrivalOf(legs),
-      legs: legs.length,
-      ends: [from, to],
-      possible: true,
-    })),
-  });
-  return journeys;
+  const random = seededRandom(5);
+  let shown = 0;
+  for (let i = 0; i < count * SCALE; i++) {
+    const question = pickJourneyQuestion(pair, random);
+    if (dates) question.date = random.pick(dates);
+    const { journeys } = await expectSameList(pair, question);
+    const { others } = await expectSameOffers(pair, question, journeys);
+    shown += journeys.length + others.length;
+  }
+  expect(shown).toBeGreaterThan(0);
 }

@@ -1,4 +1,5 @@
 import { seededRandom } from '../support/random';
+import { SCALE } from './journeys';
 import { readRows } from './plain/tables';
 import { describeAgreement } from './suite';
 
@@ -16,6 +17,10 @@ function sample(path: string) {
 
 describeAgreement('nyc/', { questions: 300, positions: 1000, sample });
 
+/** Journeys need every time, which only a long run has time to read for all. */
+const isReadWhole = (feed: string) =>
+  SCALE > 1 || ['lirr', 'subway'].includes(feed);
+
 for (const feed of [
   'bus-bk',
   'bus-busco',
@@ -30,6 +35,6 @@ for (const feed of [
   describeAgreement(`nyc/nyc-2026-${feed}`, {
     questions: 40,
     positions: 300,
-    sample,
+    sample: isReadWhole(feed) ? undefined : sample,
   });
 }

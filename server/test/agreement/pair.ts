@@ -5,11 +5,13 @@ import {
   type Line,
   type Station,
   type StationStops,
+  type Timetable,
 } from '@offline-transit/timetable/queries';
 import type { FeedInput } from '../support/compile';
 import { openFeeds } from '../support/open';
 import type { Random } from '../support/random';
 import { shiftDate } from './plain/clock';
+import type { FeedSource } from './plain/feed';
 import { PlainSchedule } from './plain/schedule';
 import { stationKey } from './plain/stations';
 
@@ -23,6 +25,18 @@ export async function openPair(
   sample?: (path: string) => Set<string>,
 ) {
   const { timetable, feeds } = await openFeeds(input);
+  return pairOf(
+    timetable,
+    feeds.map(({ id, path }) => ({
+      path,
+      prefix: feeds.length > 1 ? `${id}:` : '',
+      through: sample?.(path),
+    })),
+  );
+}
+
+/** An open schedule, beside the plain reading of what it was built from. */
+export async function pairOf(timetable: Timetable, sources: FeedSource[]) {
   const byId = new Map<string, StationStops>();
   for (const mode of MODES) {
     const search = { mode, text: '', limit: 1e9 };
@@ -43,15 +57,10 @@ export async function openPair(
     keyOf: ({ id }: Station) => stationKey(byId.get(id)!.stops),
   };
 
-  const sources = feeds.map(({ id, path }) => ({
-    path,
-    prefix: feeds.length > 1 ? `${id}:` : '',
-    through: sample?.(path),
-  }));
   const plain = new PlainSchedule(sources);
   /** The stops of which every time was read plainly. */
   const known = new Set(
-    sample
+    sources[0].through
       ? sources
           .flatMap(({ prefix, through }) =>
             [...through!].map((id) => prefix + id),

@@ -1,3 +1,5 @@
+import { shiftDate } from './clock';
+import { remembered } from './lists';
 import { readRows } from './tables';
 
 const WEEKDAYS = [
@@ -13,7 +15,6 @@ const WEEKDAYS = [
 export function readCalendar(feed: string) {
   const weekly = readRows(feed, 'calendar.txt');
   const exceptions = readRows(feed, 'calendar_dates.txt');
-  const byDate = new Map<string, Set<string>>();
 
   function findActive(isoDate: string) {
     const date = isoDate.replaceAll('-', '');
@@ -36,21 +37,32 @@ export function readCalendar(feed: string) {
     return active;
   }
 
+  const activeOn = remembered(findActive);
+  const namedDates = [
+    ...weekly.flatMap((row) => [row.start_date, row.end_date]),
+    ...exceptions.map((row) => row.date),
+  ]
+    .map((date) => date.replace(/(....)(..)(..)/, '$1-$2-$3'))
+    .sort();
+
+  function findDates(ids: string) {
+    const dates = new Set<string>();
+    const last = namedDates.at(-1)!;
+    for (let date = namedDates[0]; date <= last; date = shiftDate(date, 1)) {
+      if (ids.split('\n').some((id) => activeOn(date).has(id))) dates.add(date);
+    }
+    return dates;
+  }
+
   return {
     serviceIds: new Set(
       [...weekly, ...exceptions].map((row) => row.service_id),
     ),
     /** Every date that the two files name, ascending. */
-    namedDates: [
-      ...weekly.flatMap((row) => [row.start_date, row.end_date]),
-      ...exceptions.map((row) => row.date),
-    ]
-      .map((date) => date.replace(/(....)(..)(..)/, '$1-$2-$3'))
-      .sort(),
-    activeOn(date: string) {
-      if (!byDate.has(date)) byDate.set(date, findActive(date));
-      return byDate.get(date)!;
-    },
+    namedDates,
+    activeOn,
+    /** The dates of any of some services, whose ids are given one to a line. */
+    datesOf: remembered(findDates),
   };
 }
 

@@ -4,9 +4,10 @@ import { secondsOf } from './clock';
 import { readLines, type PlainLine } from './lines';
 import { haltsOf, passingPointsOf } from './passing-points';
 import { readStopTimes } from './stop-times';
-import { accessOf, readStops, readTransfers, type PlainStop } from './stops';
+import { accessOf, readStops, type PlainStop } from './stops';
 import { groupBy } from './lists';
 import { readRows, type Row } from './tables';
+import { readTransfers } from './transfers';
 
 /** The trips of a line that call at the same stops under one direction id. */
 export interface PlainPattern {
@@ -20,6 +21,10 @@ export interface PlainPattern {
 }
 
 export interface PlainTrip {
+  /** With the feed's prefix, as `routeId` and `blockId` are. */
+  id: string;
+  routeId: string;
+  blockId: string | undefined;
   line: PlainLine;
   calendar: Calendar;
   serviceIds: string[];
@@ -30,6 +35,12 @@ export interface PlainTrip {
   calls: PlainCall[];
   /** Each time that the trip is made, as seconds to add to its calls. */
   runs: { shift: number; inexact: boolean }[];
+  byFrequency: boolean;
+  /** Every date that it runs on. */
+  dates: () => Set<string>;
+  /** Undefined where the feed's own first or last row is no call. */
+  firstStop: PlainStop | undefined;
+  lastStop: PlainStop | undefined;
 }
 
 export interface FeedSource {
@@ -38,6 +49,8 @@ export interface FeedSource {
   prefix: string;
   /** Reads the times of only the trips that call at these stops. */
   through?: Set<string>;
+  /** In place of its own, where editions share their stops. */
+  stops?: Map<string, PlainStop>;
 }
 
 function runsOf(firstDeparture: number, frequencies: Row[] | undefined) {
@@ -67,10 +80,10 @@ function dropHeadsignsThatNameTheNextStop(trips: PlainTrip[]) {
   for (const { calls } of trips) for (const call of calls) call.headsign = '';
 }
 
-export function readFeed({ path, prefix, through }: FeedSource) {
+export function readFeed({ path, prefix, through, stops }: FeedSource) {
   const calendar = readCalendar(path);
   const lines = readLines(path);
-  const stops = readStops(path, prefix);
+  stops ??= readStops(path, prefix);
   const byTrip = (rows: Row[]) => groupBy(rows, (row) => row.trip_id);
   const frequencies = byTrip(readRows(path, 'frequencies.txt'));
   const stopTimes = readStopTimes(path, through);
@@ -119,11 +132,25 @@ export function readFeed({ path, prefix, through }: FeedSource) {
     const runs = runsOf(start, frequencies.get(id));
     pattern.tripCount += runs.length * listings.length;
     if (!calls) continue;
+    const { route_id, block_id } = listings[0];
+    const serviceIds = listings.map((row) => row.service_id);
+    const [firstStop, lastStop] = [0, -1].map((end) =>
+      halts.at(end)!.stopId === own.stopIds.at(end)
+        ? called.at(end)
+        : undefined,
+    );
     trips.push({
+      id: prefix + id,
+      routeId: prefix + route_id,
+      blockId: block_id ? prefix + block_id : undefined,
+      byFrequency: frequencies.has(id),
       line,
       pattern,
       calendar,
-      serviceIds: listings.map((row) => row.service_id),
+      serviceIds,
+      dates: () => calendar.datesOf(serviceIds.join('\n')),
+      firstStop,
+      lastStop,
       headsign: listings[0].trip_headsign ?? '',
       name: listings[0].trip_short_name || null,
       wheelchair: accessOf(listings[0].wheelchair_accessible),
@@ -137,7 +164,11 @@ export function readFeed({ path, prefix, through }: FeedSource) {
     timezone: readRows(path, 'agency.txt')[0].agency_timezone,
     trips,
     patterns: [...patterns.values()],
-    transfers: readTransfers(path, stops),
+    transfers: readTransfers(path, prefix, {
+      stops,
+      routes: lines,
+      trips: listed,
+    }),
   };
 }
 

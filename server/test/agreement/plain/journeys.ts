@@ -1,133 +1,113 @@
-import type { PlainCall } from './calls';
-import { momentOf, serviceDayStart, shiftDate } from './clock';
-import { runsOn, type PlainTrip } from './feed';
-import { haversine } from './geo';
-import { groupBy } from './lists';
-import type { PlainSchedule } from './schedule';
-import type { PlainStop } from './stops';
+import { firstOfEach, groupBy } from './lists';
+import { spanOf, type PlainQuestion } from './question';
+import {
+  everyDirectRide,
+  everyJourney,
+  type Outcome,
+  type PlainSearch,
+} from './search';
 
-export interface PlainLeg {
-  /** One run of a trip on one service day. */
-  vehicle: object;
-  trip: PlainTrip;
-  from: PlainStop;
-  to: PlainStop;
-  departure: number;
-  arrival: number;
-}
+type Times = Pick<Outcome, 'departure' | 'arrival' | 'changes'>;
 
-export interface PlainSearch {
-  /** Station keys. */
-  from: string;
-  to: string;
-  mode: string;
-  date: string;
-  time: string;
-}
+export const byArrival = (a: Times, b: Times) =>
+  a.arrival - b.arrival || b.departure - a.departure || a.changes - b.changes;
 
-export const departureOf = (legs: PlainLeg[]) => legs[0].departure;
-export const arrivalOf = (legs: PlainLeg[]) => legs.at(-1)!.arrival;
+const byDeparture = (a: Times, b: Times) =>
+  b.departure - a.departure || a.arrival - b.arrival || a.changes - b.changes;
 
-function canChange(first: PlainLeg, second: PlainLeg) {
-  const spare = second.departure - first.arrival;
-  if (spare < 120 || first.vehicle === second.vehicle) return false;
-  if (first.to.parent && first.to.parent === second.from.parent) {
-    return true;
-  }
-  const metres = Math.round(haversine(first.to, second.from));
-  return spare >= Math.ceil(metres / 80) * 60;
-}
+export const bestFirst = ({ kind }: PlainQuestion) =>
+  kind === 'leave' ? byArrival : byDeparture;
 
-/** Every ride from the origin or to the destination that leaves within 24 h. */
-function everyLeg(schedule: PlainSchedule, search: PlainSearch) {
-  const { from, to, mode, date, time } = search;
-  const start = momentOf(schedule.timezone, date, time);
-  const dates = [...schedule.serviceDatesAround(date), shiftDate(date, 2)];
-  const legs: PlainLeg[] = [];
-  for (const trip of schedule.trips) {
-    if (trip.line.mode !== mode) continue;
-    const stations = schedule.network
-      .stationsOf(trip.pattern)
-      .map(({ key }) => key);
-    if (!stations.includes(from) && !stations.includes(to)) continue;
-    const rides: [PlainCall, PlainCall][] = [];
-    trip.calls.forEach((on, i) =>
-      trip.calls.forEach((off, j) => {
-        const useful = stations[i] === from || stations[j] === to;
-        if (i < j && useful && on.canBoard && off.canAlight) {
-          rides.push([on, off]);
-        }
-      }),
-    );
-    for (const serviceDate of dates.filter((each) => runsOn(trip, each))) {
-      for (const { shift } of trip.runs) {
-        const vehicle = {};
-        const zero = serviceDayStart(schedule.timezone, serviceDate) + shift;
-        for (const [on, off] of rides) {
-          const departure = zero + on.departure;
-          if (departure < start || departure > start + 86_400) continue;
-          const ends = { from: on.stop, to: off.stop };
-          const arrival = zero + off.arrival;
-          legs.push({ vehicle, trip, ...ends, departure, arrival });
-        }
-      }
-    }
-  }
-  return legs;
-}
+export const asGood = (a: Times, b: Times) =>
+  a.departure >= b.departure &&
+  a.arrival <= b.arrival &&
+  a.changes <= b.changes;
 
-/** The journeys to list, and a test of whether some legs can be travelled. */
-export function bruteForceJourneys(
-  schedule: PlainSchedule,
+/** Leaves as late and arrives as early, with any changes, and is not its equal. */
+export const beats = (a: Times, b: Times) =>
+  a.departure >= b.departure && a.arrival <= b.arrival && byArrival(a, b) < 0;
+
+/**
+ * The journeys that nothing beats, best first: at least `count` of them, or
+ * all. A few hours mostly hold as many, and take far less time than two days.
+ */
+export function unbeaten(
   search: PlainSearch,
+  question: PlainQuestion,
+  count: number,
 ) {
-  const { from, to } = search;
-  const stationOf = ({ id }: PlainStop) => schedule.network.stationOf(id).key;
-  const legs = everyLeg(schedule, search);
-  const leaving = legs.filter((leg) => stationOf(leg.from) === from);
-  const reaching = groupBy(
-    legs.filter((leg) => stationOf(leg.to) === to),
-    (leg) => stationOf(leg.from),
+  let kept: Outcome[] = [];
+  for (const hours of [2, 5, 12, 48]) {
+    const span = spanOf(search.schedule, question, hours);
+    const all = everyJourney({ ...search, span });
+    kept = [];
+    for (const each of all.sort(bestFirst(question))) {
+      if (!kept.some((other) => asGood(other, each))) kept.push(each);
+    }
+    kept = kept.filter(search.inTime);
+    const enough = question.kind === 'last' ? 1 : count;
+    if (onePerPair(kept).length >= enough) break;
+  }
+  return kept;
+}
+
+const onePerPair = (outcomes: Outcome[]) =>
+  outcomes.filter(
+    (each) =>
+      each ===
+      outcomes.find(
+        ({ on, off, changes }) =>
+          on.run === each.on.run &&
+          off.run === each.off.run &&
+          changes === each.changes,
+      ),
   );
-  const byArrival = (a: PlainLeg[], b: PlainLeg[]) =>
-    arrivalOf(a) - arrivalOf(b) ||
-    departureOf(b) - departureOf(a) ||
-    a.length - b.length;
 
-  const rides = (reaching.get(from) ?? []).map((leg) => [leg]).sort(byArrival);
-  const onePerVehicle = [...groupBy(rides, ([leg]) => leg.vehicle).values()];
-  const direct = [
-    ...groupBy(
-      onePerVehicle.map(([best]) => best),
-      ([leg]) => `${leg.trip.line.key} ${leg.departure} ${leg.arrival}`,
-    ).values(),
-  ].map(([once]) => once);
-
-  for (const list of reaching.values()) {
-    list.sort((a, b) => a.arrival - b.arrival);
+/**
+ * Each vehicle's direct ride, best first: one lap of a loop, and each part of a
+ * train that divides.
+ */
+export function directRides(search: PlainSearch, question: PlainQuestion) {
+  const rides = everyDirectRide(search)
+    .filter(search.inTime)
+    .sort((a, b) => bestFirst(question)(a, b) || a.runs.length - b.runs.length);
+  const shortest: typeof rides = [];
+  for (const ride of rides) {
+    const isPartOfIt = (other: typeof ride) =>
+      asGood(other, ride) && other.runs.every((run) => ride.runs.includes(run));
+    if (!shortest.some(isPartOfIt)) shortest.push(ride);
   }
-  const changes = leaving.flatMap((first) => {
-    const station = stationOf(first.to);
-    if (station === from || station === to) return [];
-    const second = reaching.get(station)?.find((leg) => canChange(first, leg));
-    return second ? [[first, second]] : [];
-  });
+  const end = question.kind === 'leave' ? 'on' : 'off';
+  const byRun = groupBy(shortest, (ride) => ride[end].run);
+  const isBestLap = ({ [end]: { run, position } }: Outcome) =>
+    position === byRun.get(run)![0][end].position;
+  return firstOfEach(
+    shortest.filter(isBestLap),
+    ({ on, departure, arrival }) =>
+      `${on.trip.line.key} ${departure} ${arrival}`,
+  );
+}
 
-  const worthwhile: PlainLeg[][] = [];
-  for (const journey of [...direct, ...changes].sort(byArrival)) {
-    const matched = worthwhile.some(
-      (other) =>
-        departureOf(other) >= departureOf(journey) &&
-        arrivalOf(other) <= arrivalOf(journey),
-    );
-    if (journey.length === 1 || !matched) worthwhile.push(journey);
-  }
-  const five = worthwhile.slice(0, 5);
-  if (direct[0] && !five.includes(direct[0])) five[4] = direct[0];
+/** Without walks: all that a list may hold, or at least `count`, best first. */
+export function worthListing(
+  search: PlainSearch,
+  question: PlainQuestion,
+  count: number,
+) {
+  const changing = onePerPair(unbeaten(search, question, count)).filter(
+    ({ changes }) => changes > 0,
+  );
+  return [...directRides(search, question), ...changing].sort(
+    bestFirst(question),
+  );
+}
 
-  const exists = (wanted: ((leg: PlainLeg) => boolean)[]) => {
-    const [firsts, seconds] = wanted.map((matches) => legs.filter(matches));
-    return firsts.some((a) => seconds?.some((b) => canChange(a, b)) ?? true);
-  };
-  return { five, exists };
+/** The spec's list, by arrival. */
+export function expectedList(search: PlainSearch, question: PlainQuestion) {
+  const all = worthListing(search, question, 5);
+  if (question.kind === 'last') return all.slice(0, 1);
+  const five = all.slice(0, 5);
+  const direct = all.find(({ changes }) => changes === 0);
+  if (direct && !five.includes(direct)) five[4] = direct;
+  return five.sort(byArrival);
 }

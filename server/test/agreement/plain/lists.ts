@@ -2,8 +2,9 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K) {
   const groups = new Map<K, T[]>();
   for (const item of items) {
     const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
   }
   return groups;
 }
@@ -18,3 +19,17 @@ export const stepsOf = <T>(items: T[]) =>
 
 export const withoutRepeatsInARow = <T>(items: T[]) =>
   items.filter((item, i) => item !== items[i - 1]);
+
+/** The first item with each key. */
+export const firstOfEach = <T>(items: T[], keyOf: (item: T) => unknown) =>
+  [...groupBy(items, keyOf).values()].map(([first]) => first);
+
+/** Works out the value for each key once. */
+export function remembered<K, V>(valueOf: (key: K) => V) {
+  const values = new Map<K, V>();
+  return (key: K) => {
+    let value = values.get(key);
+    if (value === undefined) values.set(key, (value = valueOf(key)));
+    return value;
+  };
+}

@@ -1,4 +1,6 @@
+import { PlainChanges } from './changes';
 import { momentOf, serviceDayStart, shiftDate } from './clock';
+import { continuationsOf } from './continuations';
 import {
   readFeed,
   runsOn,
@@ -9,6 +11,7 @@ import {
 import type { Boarding } from './groups';
 import { groupBy } from './lists';
 import { PlainNetwork } from './network';
+import { allowsChange } from './transfers';
 
 export interface PlainDeparture {
   at: number;
@@ -46,6 +49,8 @@ function visitsOf(trips: PlainTrip[]) {
 export class PlainSchedule {
   readonly timezone: string;
   readonly network: PlainNetwork;
+  readonly changes: PlainChanges;
+  readonly continuations: ReturnType<typeof continuationsOf>;
   /** Those whose times were read. */
   readonly trips: PlainTrip[];
   /** The calls at each stop that has any, by stop id. */
@@ -57,10 +62,15 @@ export class PlainSchedule {
     const feeds = sources.map(readFeed);
     this.timezone = feeds[0].timezone;
     this.trips = feeds.flatMap((feed) => feed.trips);
+    const transfers = feeds.flatMap((feed) => feed.transfers);
     this.network = new PlainNetwork(
       feeds.flatMap((feed) => feed.patterns),
-      feeds.flatMap((feed) => feed.transfers),
+      transfers
+        .filter(allowsChange)
+        .map(({ from, to }) => [from.place!, to.place!]),
     );
+    this.changes = new PlainChanges(this.network, transfers);
+    this.continuations = continuationsOf(this.trips, this.network, transfers);
     this.visits = groupBy(
       [...groupBy(this.trips, (trip) => trip.pattern).values()].flatMap(
         visitsOf,

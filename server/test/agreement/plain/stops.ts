@@ -44,11 +44,3 @@ export function readStops(feed: string, prefix: string) {
   }
   return stops;
 }
-
-/** The two ends of each change that `transfers.txt` allows. */
-export const readTransfers = (feed: string, stops: Map<string, PlainStop>) =>
-  readRows(feed, 'transfers.txt')
-    .filter((row) => row.transfer_type !== '3')
-    .map((row) => [row.from_stop_id, row.to_stop_id])
-    .filter((ids) => ids.every((id) => stops.has(id)))
-    .map((ids) => ids.map((id) => stops.get(id)!));
