@@ -4,7 +4,7 @@ import type { Search } from '../raptor/search';
 
 /**
  * Where two vehicles meet more than once, moves each change to the place with
- * the least walk in the street, and then the most time to spare.
+ * the least walk between stations, and then the most time to spare.
  */
 export function withEasiestChanges(
   search: Search,
@@ -41,9 +41,8 @@ export function withEasiestChanges(
         if (!entry) continue;
         const seconds = edges[at + 1]!;
         const spare = next.times.departure(entry) - arrival - seconds;
-        const walk = changes.rules.isInside(exit.stopRow, entry.stopRow)
-          ? 0
-          : seconds;
+        const walk =
+          station[exit.stopRow] === station[entry.stopRow] ? 0 : seconds;
         if (spare < 0 || (leastWalk - walk || spare - mostSpare) <= 0) continue;
         [leastWalk, mostSpare] = [walk, spare];
         [ride.alight, next.board] = [exit, entry];
