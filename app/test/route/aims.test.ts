@@ -120,6 +120,12 @@ describe('Last trip', () => {
     expect(warning()).toBeNull();
   });
 
+  test("by day is the date's own, also before its first has left", async () => {
+    await openRoute({ trips: ['A 16:00 > B 16:10'] }, `${AB}&aim=last`);
+    expect(departures()).toEqual(['16:00', 'Thursday 16:00']);
+    expect(warning()).toBeNull();
+  });
+
   test("of a picked date is that date's own", async () => {
     await openRoute(daytime, 'from=A&to=C&aim=last&date=2026-10-20');
     expect(departures()[0]).toBe('Wednesday 00:40');

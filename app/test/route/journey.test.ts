@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { BackHandler, Platform } from 'react-native';
+import { Polyline } from 'react-native-maps';
 import { placed } from '../../../server/test/support/feed';
 import { advisory, serve } from '../advisories/served';
-import { renderApp } from '../support/render-app';
+import { advance, renderApp } from '../support/render-app';
 import { button, tap } from '../support/rider';
 import { on, openRoute, rows } from './rider';
 
@@ -48,6 +50,16 @@ test('a change gives its platforms and minutes, and staying aboard is none', asy
   expect(screen.getAllByRole('button', { name: /alarm/i })).toHaveLength(2);
 });
 
+test('a vehicle that goes on as the same line names it once', async () => {
+  const trips = ['A 12:10 > B 12:20', 'B 12:21 > C 12:30'].map((calls) => ({
+    calls,
+    block_id: 'b',
+  }));
+  await openRoute({ trips }, 'from=A&to=C');
+  expect(rows()[0]).toMatch(/20 minutes, Line R, Stay on board$/);
+  expect(screen.getByTestId('journey-row')).toHaveTextContent(/minRStay/);
+});
+
 test('a ride unfolds into the stops that it passes', async () => {
   await openRoute(feed, 'from=A&to=D');
   await tap(/^Leaves 12:10/);
@@ -62,6 +74,19 @@ test('a walk at the end is listed, with the stop that it leads to', async () => 
   await button('D, 12:45');
   expect(screen.getByText('Walk 3 min · 200 m')).toBeTruthy();
   await button('W, 12:48');
+});
+
+test("the phone's own map draws that walk too, as dashes", async () => {
+  Constants.expoConfig!.extra = { hasMapsKey: true };
+  await renderApp('/route?from=A&to=W', { metro: { feeds: [feed] } });
+  await tap(/^Leaves 12:10/);
+  const map = await screen.findByLabelText('Map of lines and stations');
+  fireEvent(map, 'mapReady');
+  await advance();
+  const dashed = screen
+    .UNSAFE_getAllByType(Polyline)
+    .filter(({ props }) => props.lineDashPattern);
+  expect(dashed.map(({ props }) => props.coordinates.length)).toEqual([2]);
 });
 
 test.each<[string, object, string | undefined]>([

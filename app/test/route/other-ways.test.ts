@@ -63,6 +63,13 @@ test('the bus is offered where it alone gives a journey, and not otherwise', asy
   expect(screen.queryByText(/with bus too/)).toBeNull();
 });
 
+test('for the last trip, the bus is offered as a later start', async () => {
+  const late = { ...feed, trips: [...feed.trips, 'A 22:00 > F 22:30'] };
+  await openRoute(late, 'from=A&to=F&aim=last');
+  await tap('Leave later with bus too');
+  expect(departures()[0]).toBe('22:00');
+});
+
 test('two stops within a walk say so', async () => {
   await openRoute(feed, 'from=D&to=W');
   expect(screen.getByText('Walk 3 min · 200 m')).toBeTruthy();

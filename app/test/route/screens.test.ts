@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { renderApp, reopenApp } from '../support/render-app';
+import { advance, renderApp, reopenApp } from '../support/render-app';
 import { button, syncTo, tap } from '../support/rider';
 import { on, trams } from './rider';
 
@@ -53,6 +53,8 @@ test('across midnight the arrival names its day, and a night-long wait is marked
 test('a journey that leaves the next day is shown under its own date', async () => {
   await open('from=A&to=C&time=23:00');
   fireEvent.press(await screen.findByText('Thu 15 Oct, 12:10 – 12:40'));
+  await screen.findByTestId('drawn-map');
+  await advance();
   await screen.findByText('Thu 15 Oct · 30 min');
   expect(screen.getByRole('heading', { name: '12:10 – 12:40' })).toBeTruthy();
 });

@@ -15,7 +15,7 @@ import { TransitMap } from './transit-map';
 
 /** In the order that they get room for their names. */
 const ROLES = ['rider', 'change', 'end', 'passing'] as const;
-const RADII = { rider: 8, change: 6, end: 5, passing: 2.5 };
+const RADII = { rider: 8, change: 7, end: 5, passing: 2.5 };
 
 export interface PathStop {
   place: Placeable;
@@ -54,7 +54,7 @@ export function PathMap({
       radius: RADII[role],
       fill: {
         rider: colors.fill,
-        change: colors.text,
+        change: colors.ground,
         end: visibleOn(colors.land, line.color),
         passing: colors.ground,
       }[role],

@@ -60,11 +60,8 @@ export function RouteScreen(): ReactNode {
       {/* Kept under a chosen journey, so that Back finds the list as it was. */}
       <View style={journey ? styles.hidden : styles.shown}>
         <ScrollScreen gap={space.s}>
-          <RouteForm
-            {...{ from, to, options, moment }}
-            star={!journey && star}
-          />
-          {!journey && <ZoneNote />}
+          <RouteForm {...{ from, to, options, moment, star }} />
+          <ZoneNote />
           {error ? <ReadFailed error={error} /> : !settled && <WorkBar />}
           {settled &&
             (from && to ? (

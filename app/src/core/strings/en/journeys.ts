@@ -17,6 +17,10 @@ export const journeys = {
   join: {
     journey: { rail: 'Search with bus too', bus: 'Search with rail too' },
     faster: { rail: 'Faster with bus too', bus: 'Faster with rail too' },
+    later: {
+      rail: 'Leave later with bus too',
+      bus: 'Leave later with rail too',
+    },
   },
   aims: 'When to travel',
   aim: { leave: 'Leave at', arrive: 'Arrive by', last: 'Last trip' },

@@ -31,6 +31,12 @@ export function leavesStation({ off, on }: Change): boolean {
   return off.to.stop.station.id !== on.from.stop.station.id;
 }
 
+/** False where the vehicle of the leg before goes on as the same line. */
+export function startsLine({ legs }: Journey, index: number): boolean {
+  const { stayAboard, trip } = legs[index]!;
+  return !stayAboard || trip.line !== legs[index - 1]?.trip.line;
+}
+
 export function walkBefore(
   { walks }: Journey,
   index: number,

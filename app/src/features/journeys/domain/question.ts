@@ -76,8 +76,10 @@ async function timeOf(
 ): Promise<Pick<Listing, 'time' | 'start'>> {
   const { aim, when } = question;
   if (aim === 'last') {
-    const { ends, from } = await originSchedule(timetable, question);
-    return { time: { lastOn: dateOf(ends.day) }, start: from };
+    const { ends, date, from } = await originSchedule(timetable, question);
+    // By day, where service has yet to start, last night's is of no use.
+    const lastOn = ends.byDay && ends.ended ? date : dateOf(ends.day);
+    return { time: { lastOn }, start: from };
   }
   if (aim === 'arrive') {
     const start =

@@ -2,8 +2,9 @@ import type { Journey } from '@offline-transit/timetable/queries';
 import { useIsFocused } from 'expo-router';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
+import { space } from '@/core/theme';
 import { weekdayText, type Moment } from '@/core/time';
 import {
   CoverageNotes,
@@ -33,7 +34,7 @@ export interface JourneyAnswerProps extends JourneyEnds {
 
 /** The list, then Other ways. Give it a new `key` for each new question. */
 export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
-  const { from, to, mode, aim, moment, Row, onChoose } = props;
+  const { from, to, mode, aim, moment, Row, onChoose, onBothModes } = props;
   const asked = whenFor(aim, moment);
   const [when, setWhen] = useState(asked);
   if (useIsFocused() && !props.covered && when !== asked) setWhen(asked);
@@ -46,11 +47,12 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
   const weekday = 'lastOn' in time && weekdayText(time.lastOn);
   const searching = !error && [next, gain, walk].includes(undefined);
   const found = journeys.length + others.length > 0 || !!walk;
-  const offer = gain &&
-    mode !== 'all' && {
-      label: t(`journeys.join.${gain}.${mode}`),
-      onPress: props.onBothModes,
-    };
+  // With the arrival given, what is gained is a later start.
+  const gained = gain === 'faster' && aim !== 'leave' ? 'later' : gain;
+  const offer =
+    gained && mode !== 'all'
+      ? { label: t(`journeys.join.${gained}.${mode}`), onPress: onBothModes }
+      : undefined;
   const rows = (some: readonly Journey[]): ReactNode => (
     <View>
       {some.map((journey) => (
@@ -65,7 +67,8 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
   );
   const none = !found && !searching && !error && coverage.covered;
   return (
-    <>
+    <View style={styles.answer}>
+      <View style={styles.work}>{searching && <WorkBar />}</View>
       <EditionNote coverage={coverage} />
       <CoverageNotes coverage={coverage} />
       <NotCovered coverage={coverage} onDate={moment.setDate} />
@@ -79,7 +82,7 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
             weekday ? t('journeys.noneOn', { weekday }) : t('journeys.none')
           }
           text={t(`journeys.noneHelp.${aim}`)}
-          actions={[offer ?? undefined]}
+          actions={[offer]}
         />
       ) : (
         <JourneyList
@@ -93,7 +96,12 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
       )}
       {next && <Section title={t('journeys.next')}>{rows([next])}</Section>}
       {error && <ReadFailed error={error} />}
-      {searching && <WorkBar />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  answer: { gap: space.s },
+  // In the gap above the list, which then stays still when it goes.
+  work: { position: 'absolute', left: 0, right: 0, top: -space.xs },
+});

@@ -4,7 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useColors, useTextScale } from '@/core/theme';
 import { durationText } from '@/core/time';
 import { Inline, LineChip, Text } from '@/core/widgets';
-import { walkBefore } from '../domain/journey-parts';
+import { startsLine, walkBefore } from '../domain/journey-parts';
 
 const WALK_SIZE = 15;
 
@@ -16,7 +16,7 @@ export function JourneyLines({ journey }: { journey: Journey }): ReactNode {
     const footpath = walkBefore(journey, index);
     return (
       footpath && (
-        <Inline gap={0}>
+        <Inline gap={2}>
           <Footprints size={size} color={secondary} />
           <Text variant="tag" tone="secondary">
             {durationText(footpath.walkMin)}
@@ -30,7 +30,7 @@ export function JourneyLines({ journey }: { journey: Journey }): ReactNode {
       {journey.legs.map(({ trip }, index) => (
         <Fragment key={index}>
           {walk(index)}
-          <LineChip line={trip.line} small />
+          {startsLine(journey, index) && <LineChip line={trip.line} small />}
         </Fragment>
       ))}
       {walk(journey.legs.length)}

@@ -14,7 +14,7 @@ interface JourneyListProps {
   title: string | false;
   rows(journeys: readonly Journey[]): ReactNode;
   /** To let the other mode in. It comes late, so it stands under the rows. */
-  offer: Action | false | null | undefined;
+  offer: Action | undefined;
 }
 
 /** The direct and one-change journeys, and the ways to ask for more. */

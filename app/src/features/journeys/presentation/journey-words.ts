@@ -17,6 +17,7 @@ import {
   alightings,
   boardings,
   changesIn,
+  startsLine,
   walkBefore,
   type Change,
 } from '../domain/journey-parts';
@@ -94,7 +95,10 @@ export function spokenJourney(
       arrival: format.spokenFrom(date, journey.arrival),
     }),
     length,
-    ...journey.legs.flatMap(({ trip }, at) => [walk(at), lineName(trip.line)]),
+    ...journey.legs.flatMap(({ trip }, at) => [
+      walk(at),
+      startsLine(journey, at) && lineName(trip.line),
+    ]),
     walk(journey.legs.length),
     changeText(journey),
     ...cautions(journey).map(({ text }) => text),
