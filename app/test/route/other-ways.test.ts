@@ -37,6 +37,9 @@ test('an empty list is not "No trips" where another way has a walk', async () =>
   await openRoute(feed, 'from=A&to=E');
   expect(rows()[0]).toMatch(/Line V, Walk 3 minutes, Line X, 3 changes$/);
   expect(screen.queryByText('No trips found')).toBeNull();
+  expect(departures()).not.toContain('Thursday 12:10');
+  await tap('Later');
+  expect(departures()).toContain('Thursday 12:10');
 });
 
 test('the bus is offered unnamed, is kept in the link, and turns off', async () => {

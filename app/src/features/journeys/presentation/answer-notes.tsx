@@ -36,7 +36,7 @@ export function WalkInstead({ walk }: { walk: Footpath }): ReactNode {
 export function BetterWay({
   aim,
   date,
-  answer: { listing, others = [] },
+  answer: { listing, others },
   onChoose,
 }: {
   aim: Aim;
@@ -45,7 +45,11 @@ export function BetterWay({
   onChoose(journey: Journey): void;
 }): ReactNode {
   const format = useTimeFormatter();
-  const better = farBetter(aim, listing?.journeys ?? [], others);
+  const better = farBetter(
+    aim,
+    listing?.journeys ?? [],
+    others?.journeys ?? [],
+  );
   if (!better) return null;
   const { journey, minutes } = better;
   const end = aim === 'leave' ? 'arrival' : 'departure';
@@ -66,12 +70,15 @@ export function BetterWay({
 
 /** Warns that the last trip has left, unless another soon follows. */
 export function LastLeft({
-  answer: { listing, others = [], next },
+  answer: { listing, others, next },
 }: {
   answer: Answer;
 }): ReactNode {
   const now = useNow();
-  const last = bestOf('last', [...(listing?.journeys ?? []), ...others]);
+  const last = bestOf(
+    'last',
+    [listing, others].flatMap((list) => list?.journeys ?? []),
+  );
   if (!last || next === undefined || !hasLeft(last.departure, now)) return null;
   const wait = next ? minutesBetween(now, next.departure) : Infinity;
   if (wait <= LONGEST_NIGHT_WAIT_MINUTES) return null;

@@ -1,4 +1,8 @@
-import type { Journey } from '@offline-transit/timetable/queries';
+import {
+  LIST,
+  OTHER_WAYS,
+  type Journey,
+} from '@offline-transit/timetable/queries';
 import { useIsFocused } from 'expo-router';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useState, type ComponentType, type ReactNode } from 'react';
@@ -39,14 +43,17 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
   const [when, setWhen] = useState(asked);
   if (useIsFocused() && !props.covered && when !== asked) setWhen(asked);
   const answer = useAnswer({ from, to, mode, aim, when });
-  const { listing, others = [], next, gain, walk, error } = answer;
+  const { listing, others, next, gain, walk, error } = answer;
   if (!listing) return error ? <ReadFailed error={error} /> : <WorkBar />;
 
-  const { coverage, journeys, time } = listing;
+  const { coverage, time, start } = listing;
+  // Where the list is empty, Other ways take its place, and Later goes with them.
+  const listed = listing.journeys.length > 0;
+  const main = listed ? listing : others;
+  const found = !!main?.journeys[0];
   // After midnight, the last trip's day is not the date's.
   const weekday = 'lastOn' in time && weekdayText(time.lastOn);
   const searching = !error && [next, gain, walk].includes(undefined);
-  const found = journeys.length + others.length > 0 || !!walk;
   // With the arrival given, what is gained is a later start.
   const gained = gain === 'faster' && aim !== 'leave' ? 'later' : gain;
   const offer =
@@ -65,7 +72,7 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
       ))}
     </View>
   );
-  const none = !found && !searching && !error && coverage.covered;
+  const none = !found && !walk && !searching && !error && coverage.covered;
   return (
     <View style={styles.answer}>
       <View style={styles.work}>{searching && <WorkBar />}</View>
@@ -75,7 +82,7 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
       {walk && <WalkInstead walk={walk} />}
       <BetterWay aim={aim} date={moment.date} {...{ answer, onChoose }} />
       {aim === 'last' && <LastLeft answer={answer} />}
-      {none ? (
+      {none && (
         <EmptyState
           icon={RouteOff}
           title={
@@ -84,15 +91,28 @@ export function JourneyAnswer(props: JourneyAnswerProps): ReactNode {
           text={t(`journeys.noneHelp.${aim}`)}
           actions={[offer]}
         />
-      ) : (
+      )}
+      {found && (
         <JourneyList
-          ends={{ from, to, mode }}
-          title={weekday && !!journeys[0] && t('journeys.lastOf', { weekday })}
-          {...{ listing, rows, offer }}
+          key={String(listed)}
+          first={{
+            ...{ from, to, mode, start },
+            journeys: main.journeys,
+            later: aim === 'leave' ? main.later : undefined,
+            limits: listed ? LIST : OTHER_WAYS,
+          }}
+          title={
+            listed
+              ? weekday && t('journeys.lastOf', { weekday })
+              : t('journeys.otherWays')
+          }
+          {...{ rows, offer }}
         />
       )}
-      {others[0] && (
-        <Section title={t('journeys.otherWays')}>{rows(others)}</Section>
+      {listed && others?.journeys[0] && (
+        <Section title={t('journeys.otherWays')}>
+          {rows(others.journeys)}
+        </Section>
       )}
       {next && <Section title={t('journeys.next')}>{rows([next])}</Section>}
       {error && <ReadFailed error={error} />}

@@ -5,28 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import type { Action } from '@/core/notice';
 import { t } from '@/core/strings';
 import { Button, Inline, ReadFailed, Section } from '@/core/widgets';
-import type { JourneyEnds, Listing } from '../domain/question';
-import { useLater } from './use-later';
+import { useLater, type FirstPage } from './use-later';
 
 interface JourneyListProps {
-  ends: JourneyEnds;
-  listing: Listing;
+  first: FirstPage;
   title: string | false;
   rows(journeys: readonly Journey[]): ReactNode;
   /** To let the other mode in. It comes late, so it stands under the rows. */
   offer: Action | undefined;
 }
 
-/** The direct and one-change journeys, and the ways to ask for more. */
+/** Some journeys, and the ways to ask for more. */
 export function JourneyList({
-  ends,
-  listing,
+  first,
   title,
   rows,
   offer,
 }: JourneyListProps): ReactNode {
-  const { journeys, showMore, busy, error } = useLater(ends, listing);
-  const later = 'leavingAt' in listing.time && showMore;
+  const { journeys, showMore, busy, error } = useLater(first);
   return (
     <View>
       {title ? (
@@ -35,14 +31,14 @@ export function JourneyList({
         rows(journeys)
       )}
       <Inline gap={0} style={styles.more}>
-        {later && (
+        {showMore && (
           <Button
             small
             kind="link"
             icon={ChevronDown}
             label={t('journeys.later')}
             disabled={busy}
-            onPress={later}
+            onPress={showMore}
           />
         )}
         {offer && <Button small kind="link" {...offer} />}

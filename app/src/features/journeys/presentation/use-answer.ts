@@ -5,6 +5,7 @@ import {
   walkInstead,
   type Footpath,
   type Journey,
+  type JourneyList,
 } from '@offline-transit/timetable/queries';
 import { MINUTE } from '@offline-transit/timetable/time';
 import {
@@ -19,7 +20,7 @@ import { listFor, type Listing, type Question } from '../domain/question';
 /** Each part is undefined until it is ready, and null where there is none. */
 export interface Answer {
   listing: Listing | undefined;
-  others: Journey[] | undefined;
+  others: JourneyList | undefined;
   /** For Last trip: the first to leave after it, and not before the moment. */
   next: Journey | null | undefined;
   /** What letting the other mode in would give. */
@@ -87,7 +88,7 @@ export function useAnswer(question: Question): Answer {
 
   return {
     listing: list.data ?? undefined,
-    others: ways.data?.journeys,
+    others: ways.data ?? undefined,
     next: next.data,
     gain: gain.data,
     walk: walk.data,

@@ -1,9 +1,20 @@
-import { planJourneys, type Journey } from '@offline-transit/timetable/queries';
+import {
+  planJourneys,
+  type Journey,
+  type JourneyLimits,
+  type JourneyList,
+} from '@offline-transit/timetable/queries';
 import type { Instant } from '@offline-transit/timetable/time';
 import { useState } from 'react';
 import { useTimetableSearch } from '@/core/database';
 import { withLater } from '../domain/comparisons';
-import type { JourneyEnds, Listing } from '../domain/question';
+import type { JourneyEnds } from '../domain/question';
+
+/** A first page, with what it takes to find those that follow. */
+export interface FirstPage extends JourneyList, JourneyEnds {
+  limits: JourneyLimits;
+  start: Instant;
+}
 
 interface Later {
   /** The list, with every page that was asked for. */
@@ -15,28 +26,27 @@ interface Later {
 }
 
 /** Appends pages to a list by instants, since wall times can repeat. */
-export function useLater(
-  { from, to, mode }: JourneyEnds,
-  listing: Listing,
-): Later {
+export function useLater(first: FirstPage): Later {
+  const { from, to, mode, limits } = first;
   const [asked, setAsked] = useState<{ leavingAt: Instant; kept: Journey[] }>();
   const page = useTimetableSearch(
-    ['later journeys', from.id, to.id, mode, asked?.leavingAt],
+    ['later journeys', from.id, to.id, mode, limits, asked?.leavingAt],
     asked &&
       ((timetable, pause) =>
-        planJourneys(timetable, {
-          ...{ from, to, mode, pause },
-          leavingAt: asked.leavingAt,
-        })),
+        planJourneys(
+          timetable,
+          { from, to, mode, pause, leavingAt: asked.leavingAt },
+          limits,
+        )),
   );
   const journeys = withLater(
-    listing.journeys,
+    first.journeys,
     [...(asked?.kept ?? []), ...(page.data?.journeys ?? [])],
-    listing.start,
+    first.start,
   );
   // The list follows the clock, and so can pass its later pages.
-  const { later } = page.data ?? listing;
-  const leavingAt = later && Math.max(later, listing.later ?? later);
+  const { later } = page.data ?? first;
+  const leavingAt = later && Math.max(later, first.later ?? later);
   return {
     journeys,
     showMore:
