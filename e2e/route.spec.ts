@@ -1,20 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, realMetro, test } from './support';
-
-declare global {
-  var shownNotifications: { title: string; at: number }[];
-}
-
-/** A headless browser has no notification centre, so this stands in for it. */
-const fakeNotifications = (page: Page, permission: NotificationPermission) =>
-  page.addInitScript((answer) => {
-    globalThis.shownNotifications = [];
-    Object.defineProperty(Notification, 'permission', { value: answer });
-    Notification.requestPermission = async () => answer;
-    ServiceWorkerRegistration.prototype.showNotification = async (title) => {
-      shownNotifications.push({ title, at: Date.now() });
-    };
-  }, permission);
+import {
+  expect,
+  expectAccessible,
+  fakeNotifications,
+  realMetro,
+  test,
+} from './support';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name });
@@ -96,7 +87,10 @@ test('a cancelled alarm never rings', async ({ page, app }) => {
   await app.openOffline(LATER);
   await openAlarmSetup(page);
   await button(page, 'Confirm alarm').click();
-  await button(page, 'Cancel alarm').click();
+  await page
+    .getByTestId('alarm-banner')
+    .getByRole('button', { name: 'Cancel alarm' })
+    .click();
   await expect(page.getByTestId('alarm-banner')).toHaveCount(0);
   await page.clock.fastForward('03:00:00');
   expect(await page.evaluate(() => shownNotifications)).toEqual([]);
