@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { placed } from '../../../server/test/support/feed';
 import { advance, renderApp } from '../support/render-app';
 import { tap } from '../support/rider';
 import { departures, on, openRoute, rows } from './rider';
@@ -55,6 +56,20 @@ describe('Later', () => {
         ['10', '30', '50'].map((at) => `01:${at}, ${side} clocks go back`),
       ),
       '02:10',
+    ]);
+  });
+
+  test('does not list a vehicle again from a stop further on', async () => {
+    const stops = { A: placed(0), P: placed(200), X: placed(2000) };
+    const trips = [
+      ...on('T', 'A 12:10 > P 12:20 > X 12:30'),
+      ...on('U', 'X 12:35 > Y 12:40'),
+      ...on('V', 'Y 12:45 > B 12:50'),
+    ];
+    await openRoute({ stops, trips }, AB);
+    await tap('Later');
+    expect(departures().filter((at) => at.startsWith('12:'))).toEqual([
+      '12:10',
     ]);
   });
 

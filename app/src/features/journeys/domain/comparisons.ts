@@ -8,7 +8,6 @@ import {
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { journeyKey } from './journey-parts';
 import type { Aim } from './question';
 
 /** From this gain, the list alone would mislead. */
@@ -38,6 +37,10 @@ export function farBetter(
   return minutes >= FAR_BETTER_MINUTES ? { journey, minutes } : undefined;
 }
 
+/** Wherever they are boarded: a later page can walk on to catch the same ones. */
+const vehiclesOf = ({ legs }: Journey): string =>
+  legs.map(({ trip, arrival }) => [trip.pattern.id, arrival]).join();
+
 /** A list with those of its later pages that still leave from `start` on. */
 export function withLater(
   listed: readonly Journey[],
@@ -45,5 +48,5 @@ export function withLater(
   start: Instant,
 ): Journey[] {
   const coming = later.filter((each) => each.departure >= startOfMinute(start));
-  return sortBy(uniqBy([...listed, ...coming], journeyKey), ['arrival']);
+  return sortBy(uniqBy([...listed, ...coming], vehiclesOf), ['arrival']);
 }
