@@ -2,9 +2,12 @@ import type { Call } from '../network/pattern';
 import type { Ride } from '../raptor/rides';
 import type { Search } from '../raptor/search';
 
+/** The seconds to spare that a rider gives up to save one of walking. */
+const WALK_RELUCTANCE = 2;
+
 /**
  * Where two vehicles meet more than once, moves each change to the place with
- * the least walk between stations, and then the most time to spare.
+ * the most time to spare, unless that takes a walk to another station.
  */
 export function withEasiestChanges(
   search: Search,
@@ -32,7 +35,7 @@ export function withEasiestChanges(
     const entryAt = new Map(
       entries.map((call) => [nodes.of(call, next.times.index), call]),
     );
-    let [leastWalk, mostSpare] = [Infinity, 0];
+    let easiest = -Infinity;
     for (const exit of exits) {
       const arrival = ride.times.arrival(exit);
       const edges = changes.from(nodes.of(exit, ride.times.index));
@@ -41,10 +44,10 @@ export function withEasiestChanges(
         if (!entry) continue;
         const seconds = edges[at + 1]!;
         const spare = next.times.departure(entry) - arrival - seconds;
-        const walk =
-          station[exit.stopRow] === station[entry.stopRow] ? 0 : seconds;
-        if (spare < 0 || (leastWalk - walk || spare - mostSpare) <= 0) continue;
-        [leastWalk, mostSpare] = [walk, spare];
+        const walked = station[exit.stopRow] !== station[entry.stopRow];
+        const ease = spare - (walked ? WALK_RELUCTANCE * seconds : 0);
+        if (spare < 0 || ease <= easiest) continue;
+        easiest = ease;
         [ride.alight, next.board] = [exit, entry];
       }
     }
