@@ -1,9 +1,10 @@
 import * as queries from '@offline-transit/timetable/queries';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { placed, type FeedSpec } from '../../../server/test/support/feed';
 import * as times from '@/features/favorites/domain/favorite-times';
 import { advance, reopenApp } from '../support/render-app';
 import { button, tap } from '../support/rider';
+import { showTab } from '../tabs/rider';
 import { journey, starred } from './rider';
 
 jest.mock('@offline-transit/timetable/queries', () => {
@@ -134,4 +135,25 @@ test('the list’s trip shows while other ways are sought, and "No trip" waits f
   finish();
   await screen.findByText('12:05 – 12:30');
   await screen.findByText('No trip in the next 24 hours.');
+});
+
+test('leaving the tab ends the search for other ways, and coming back starts it again', async () => {
+  await save({ trips: twoChanges });
+  await journey();
+  const search = jest.mocked(queries.otherWays).mockClear();
+  search.mockImplementationOnce(async (_, { pause }) => {
+    for (;;) {
+      await new Promise((wake) => setTimeout(wake, 1000));
+      await pause!();
+    }
+  });
+  await reopenApp('/favorites');
+  await waitFor(() => expect(search).toHaveBeenCalledTimes(1));
+  const ended = jest.fn();
+  search.mock.results[0]!.value.catch(ended);
+  await showTab(/^Lines/);
+  await advance(2000);
+  expect(ended).toHaveBeenCalled();
+  await showTab(/^Favorites/);
+  expect(await journey()).toHaveTextContent(/12:05 – 12:30/);
 });

@@ -1,12 +1,15 @@
 import {
   otherWays,
   type Journey,
+  type JourneyList,
   type StopCalls,
   type Timetable,
 } from '@offline-transit/timetable/queries';
 import { HOUR, type Instant } from '@offline-transit/timetable/time';
+import { useQueryClient } from '@tanstack/react-query';
 import { Mutex } from 'es-toolkit/promise/mutex';
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import {
   useTimetable,
   useTimetableQuery,
@@ -27,6 +30,8 @@ export function useFavoriteCalls({ ref }: Favorite): TimetableQuery<StopCalls> {
   );
 }
 
+const WAYS = 'favorite ways';
+
 const searching = new WeakMap<Timetable, Mutex>();
 
 /** Side by side, many saved routes would each take a slice of every frame. */
@@ -38,6 +43,27 @@ async function inTurn<T>(
   searching.set(timetable, mutex);
   await mutex.acquire();
   return search().finally(() => mutex.release());
+}
+
+/** Leaving the tab ends this long search, which would hold up the next screen. */
+function useOtherWays(
+  key: unknown[],
+  plan: FavoritePlan | undefined,
+): TimetableQuery<JourneyList> {
+  const client = useQueryClient();
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) void client.cancelQueries({ queryKey: [WAYS] });
+  }, [client, focused]);
+  return useTimetableSearch(
+    [WAYS, ...key],
+    plan && focused
+      ? (timetable, pause) =>
+          inTurn(timetable, () =>
+            otherWays(timetable, { ...plan.search, pause }, plan.journeys),
+          )
+      : undefined,
+  );
 }
 
 export interface FavoriteJourneys {
@@ -63,19 +89,14 @@ export function useFavoriteJourneys(
       inTurn(timetable, () => favoritePlan(timetable, ref, asked, pause)),
   );
   const plan = list.isPlaceholderData ? undefined : (list.data ?? undefined);
-  const ways = useTimetableSearch(
-    ['favorite ways', ref, asked],
-    plan &&
-      ((timetable, pause) =>
-        inTurn(timetable, () =>
-          otherWays(timetable, { ...plan.search, pause }, plan.journeys),
-        )),
-  );
+  const ways = useOtherWays([ref, asked], plan);
   const others = ways.data?.journeys;
-  if (plan && others && !ways.isPlaceholderData) {
-    const departures = [...plan.journeys, ...others].map(
-      ({ departure }) => departure,
-    );
+  if (plan) {
+    const found = [
+      ...plan.journeys,
+      ...(ways.isPlaceholderData ? [] : (others ?? [])),
+    ];
+    const departures = found.map(({ departure }) => departure);
     const holdsUntil =
       departures.length > 0 ? Math.min(...departures) : asked + HOUR;
     const sameDate = zone.wallTime(now).date === zone.wallTime(asked).date;
