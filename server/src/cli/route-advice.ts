@@ -1,6 +1,7 @@
 import {
   earliestJourney,
   OTHER_WAYS,
+  walkInstead,
   type JourneyLimits,
   type JourneySearch,
   type Timetable,
@@ -21,12 +22,14 @@ function whatIsMissing(search: JourneySearch, limits: JourneyLimits): string {
     : `${trip} leaves within 24 hours.`;
 }
 
-/** The fewest options that are seen to give a journey, else another date. */
+/** A short walk, else options that are seen to give a journey, else another date. */
 async function whatToTry(
   timetable: Timetable,
   search: JourneySearch,
   limits: JourneyLimits,
 ): Promise<string> {
+  const walk = await walkInstead(timetable, search.from, search.to);
+  if (walk) return `walking: it is ${walk.distanceM} m`;
   const wider = {
     maxChanges: Math.max(limits.maxChanges, OTHER_WAYS.maxChanges),
     maxWalk: Math.max(limits.maxWalk, OTHER_WAYS.maxWalk),

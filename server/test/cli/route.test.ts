@@ -117,6 +117,10 @@ test.each([
     '--to C --max-changes 0',
     `No direct trip leaves within 24 hours. Try ${WIDER}.`,
   ],
+  [
+    '--from D --to E',
+    'No trip, direct or with one change, leaves within 24 hours. Try walking: it is 200 m.',
+  ],
   ['--to T', 'No bus line calls at T. Try --mode all.'],
   ['--to Y', `No bus line calls at Y. Try --mode all ${WIDER}.`],
   [
