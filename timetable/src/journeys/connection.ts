@@ -1,4 +1,3 @@
-import { dayOfWhen } from '../calendar/tonight';
 import { Network } from '../raptor/network';
 import type { Timetable } from '../tables/timetable';
 import type { Leg } from '../trips/leg';
@@ -37,9 +36,11 @@ export async function connectionBetween(
     return undefined;
   const nodeOf = ({ trip: { pattern, times } }: Leg, stopRow: number): number =>
     network.nodes.of({ pattern, stopRow }, times.index);
-  const day = dayOfWhen(timetable.zone, first.arrival);
   const changeSeconds = network
-    .changesOn(day, 1, OTHER_WAYS.maxWalk)
+    .changesAfter(
+      1,
+      OTHER_WAYS.maxWalk,
+    )(first.trip.times)
     .between(
       nodeOf(first, first.to.stop.row),
       nodeOf(second, second.from.stop.row),

@@ -15,7 +15,7 @@ export function withEasiestChanges(
 ): Ride[] {
   const { network } = search;
   const { nodes, patterns } = network;
-  const changes = network.changesOn(search.day, 1, search.maxWalk);
+  const changesAfter = network.changesAfter(1, search.maxWalk);
   const { station } = network.stops.columns;
   const isBetween = ({ stopRow }: Call): boolean =>
     station[stopRow] !== search.from && station[stopRow] !== search.to;
@@ -35,6 +35,7 @@ export function withEasiestChanges(
     const entryAt = new Map(
       entries.map((call) => [nodes.of(call, next.times.index), call]),
     );
+    const changes = changesAfter(ride.times);
     let easiest = -Infinity;
     for (const exit of exits) {
       const arrival = ride.times.arrival(exit);

@@ -41,7 +41,7 @@ function journeyOf(
 ): Journey {
   const { network } = search;
   const { nodes } = network;
-  const { rules } = network.changesOn(search.day, 1, search.maxWalk);
+  const changesAfter = network.changesAfter(1, search.maxWalk);
   const legs = rides.map(
     ({ times, board, alight, stayAboard }, i): JourneyLeg => {
       const from = stopTimeOf(times, board, stops.get(board.stopRow)!);
@@ -56,7 +56,7 @@ function journeyOf(
         arrival: to.arrival,
         stayAboard,
         changeSeconds: left
-          ? rules.seconds(
+          ? changesAfter(left.times).rules.seconds(
               nodes.of(left.alight, left.times.index),
               nodes.of(board, times.index),
             )
@@ -68,7 +68,8 @@ function journeyOf(
     const atAnEnd = before === 0 || before === rides.length;
     const walked = atAnEnd
       ? from !== to
-      : !rides[before]!.stayAboard && !rules.isInside(from, to);
+      : !rides[before]!.stayAboard &&
+        !changesAfter(rides[before - 1]!.times).rules.isInside(from, to);
     const metres = network.stops.metresBetween(from, to);
     return walked
       ? footpath(before, stops.get(from)!, stops.get(to)!, metres)

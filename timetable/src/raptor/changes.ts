@@ -1,3 +1,4 @@
+import type { TripTimes } from '../network/trip-times';
 import type { Nodes } from './nodes';
 import type { StopIndex } from './stop-index';
 import type { Sign } from './time';
@@ -5,6 +6,9 @@ import { changeOnFoot, type TransferRules } from './transfer-rules';
 
 /** By metres. Nearly every change is a plain walk, so each is timed once. */
 const ON_FOOT: number[] = [];
+
+/** A change from a trip goes by the transfers of that trip's edition. */
+export type ChangesAfter = (trip: TripTimes) => Changes;
 
 /** RAPTOR's footpaths: the changes from each node, worked out on first use. */
 export class Changes {

@@ -1,4 +1,4 @@
-import type { Changes } from './changes';
+import type { ChangesAfter } from './changes';
 import type { Convoy } from './convoy';
 import type { Alighting, Boarding } from './rides';
 import { NEVER } from './time';
@@ -117,15 +117,16 @@ export class Labels {
   }
 
   /** Makes every change from some of the nodes that this round reached. */
-  change(nodes: readonly number[], changes: Changes): void {
+  change(nodes: readonly number[], changesAfter: ChangesAfter): void {
     const { arrival, ready, marked, cameBy, rideTo, improved, bound } = this;
     for (let i = 0; i < nodes.length; i++) {
       const node = nodes[i]!;
       const arrived = arrival[node]!;
-      const by = rideTo[node];
+      const by = rideTo[node]!;
       rideTo[node] = undefined;
       if (arrived >= bound) continue;
-      const edges = changes.from(node);
+      const { convoy, trip } = by.boarding;
+      const edges = changesAfter(convoy.trips[trip]!).from(node);
       for (let at = 0, end = edges.length; at < end; at += 2) {
         const to = edges[at]!;
         const time = arrived + edges[at + 1]!;

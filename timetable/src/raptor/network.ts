@@ -4,7 +4,7 @@ import { runsOn } from '../format/service';
 import { routingTables, type RoutingTables } from '../tables/routing';
 import type { Timetable } from '../tables/timetable';
 import type { Day, Instant } from '../time/dates';
-import { Changes } from './changes';
+import { Changes, type ChangesAfter } from './changes';
 import { Continuations } from './continuations';
 import { Course } from './convoy';
 import { Nodes } from './nodes';
@@ -54,8 +54,12 @@ export class Network {
     this.services = [...new Set(transfers.flatMap((t) => t.service ?? []))];
   }
 
-  /** By the transfers that hold on a date. */
-  changesOn(day: Day, sign: Sign, maxWalk: number): Changes {
+  changesAfter(sign: Sign, maxWalk: number): ChangesAfter {
+    const on = memoize((day: Day) => this.changesOn(day, sign, maxWalk));
+    return (trip) => on(trip.serviceDay.day);
+  }
+
+  private changesOn(day: Day, sign: Sign, maxWalk: number): Changes {
     const { stops, nodes, timetable } = this;
     const { services } = timetable.header;
     const running = this.services.filter((at) => runsOn(services[at]!, day));

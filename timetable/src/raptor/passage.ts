@@ -1,5 +1,5 @@
 import { HOUR } from '../time/dates';
-import type { Changes } from './changes';
+import type { ChangesAfter } from './changes';
 import type { End } from './ends';
 import { patternsAtEnds, type Search } from './search';
 import type { Pause } from './steps';
@@ -9,7 +9,7 @@ import type { TripWindow } from './trip-window';
 /** A search in one direction, over one window. */
 export interface Passage {
   window: TripWindow;
-  changes: Changes;
+  changesAfter: ChangesAfter;
   /** `MODE_BITS`. */
   modes: number;
   /** By stop row. */
@@ -38,7 +38,7 @@ export async function passageOf(
   const first = Math.floor(search.start / HOUR) * HOUR;
   const [from, until] = search.sign > 0 ? [first, edge] : [-edge, -first];
   const window = network.window(sign, from, until, search.only);
-  const changes = network.changesOn(search.day, sign, search.maxWalk);
+  const changesAfter = network.changesAfter(sign, search.maxWalk);
   const [sources, targets] =
     sign > 0 ? [origin, destination] : [destination, origin];
 
@@ -49,5 +49,5 @@ export async function passageOf(
     .filter((id) => patterns.isIn(modes, id));
   await patterns.read(ids, pause);
   const finishing = new Set(ids);
-  return { window, changes, modes, sources, targets, finishing, pause };
+  return { window, changesAfter, modes, sources, targets, finishing, pause };
 }

@@ -33,7 +33,7 @@ export async function runRounds(
   query: RoundsQuery,
   returning?: Int32Array,
 ): Promise<{ finishes: Finish[]; ready: Int32Array }> {
-  const { window, changes, modes, finishing, pause } = passage;
+  const { window, changesAfter, modes, finishing, pause } = passage;
   const { patterns, nodes } = window.directed;
   const labels = startingLabels(passage, query, returning);
   const throughRides = new ThroughRides(passage, labels);
@@ -81,7 +81,7 @@ export async function runRounds(
     );
     await ride(others, (id) => positions[id]!);
     await inSteps(labels.takeReached(), NODES_A_STEP, pause, (some) =>
-      labels.change(some, changes),
+      labels.change(some, changesAfter),
     );
   }
   return { finishes, ready: labels.ready };

@@ -12,7 +12,7 @@ export interface Query {
   start: number;
   lastLeaving: number;
   end: number;
-  /** The date whose transfers hold. */
+  /** The date asked about. */
   day: Day;
   /** The one service day whose trips count. */
   only?: Day;
