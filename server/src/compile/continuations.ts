@@ -32,8 +32,11 @@ export function continuationsOf(
   const goesElsewhere = ([from, to]: RunPair): boolean =>
     [...(linked.get(from.source) ?? [])]
       .flatMap((trip) => runs.get(trip) ?? [])
-      .some(({ trip }) =>
-        runTogether(from.trip.service, to.trip.service, trip.service),
+      .some(
+        ({ trip }) =>
+          // A trip of the next service day has other dates, so it counts on all.
+          trip.start < from.end ||
+          runTogether(from.trip.service, to.trip.service, trip.service),
       );
   const continuations = (pairs: RunPair[], byBlock: boolean): Continuation[] =>
     pairs

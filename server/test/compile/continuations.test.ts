@@ -210,6 +210,16 @@ describe('transfers.txt', () => {
       ['R@08:00 > R@08:30'],
     ],
     [
+      'overrules the block from the next service day',
+      [
+        on('mondays', 'A 23:50 > B 24:05'),
+        on('mondays', 'B 24:07 > C 24:20'),
+        alone(on('tuesdays', 'B 00:10 > D 00:20')),
+      ],
+      ['#T1 > #T3 4'],
+      ['R@23:50 > R@00:10 next day'],
+    ],
+    [
       'leaves the block its other dates',
       [IN, on('mondays', OUT), on('tuesdays', 'B 08:30 > D 08:40')],
       ['#T1 > #T3 4'],
