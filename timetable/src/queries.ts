@@ -30,6 +30,7 @@ export {
 } from './lines/line-patterns';
 export type { Line } from './network/line';
 export * from './network/station';
+export type { Pause } from './raptor/steps';
 export { findStation, findStops } from './stations/find-stops';
 export * from './stations/nearest';
 export * from './stations/rematch';

@@ -1,7 +1,7 @@
+import type { Pause } from '@offline-transit/timetable/queries';
+
 /** The work between two chances to draw: under a frame. */
 const SLICE_MS = 10;
-
-export type Pause = () => Promise<void> | void;
 
 /**
  * For a search to await between its steps. It lets the screen draw after each

@@ -1,5 +1,5 @@
 import type { DbMeta } from '@offline-transit/timetable/contract';
-import type { Timetable } from '@offline-transit/timetable/queries';
+import type { Pause, Timetable } from '@offline-transit/timetable/queries';
 import {
   keepPreviousData,
   skipToken,
@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { OpenSchedule, Schedules } from '@/core/domain';
-import { pauseUntil, type Pause } from './pause';
+import { pauseUntil } from './pause';
 
 /** Only sync sets it. */
 export const useScheduleStore = create<Schedules>(() => ({ schedule: null }));

@@ -8,6 +8,7 @@ import {
   type Footpath,
   type JourneyPlan,
   type JourneySearch,
+  type Pause,
   type StopCalls,
   type Timetable,
 } from '@offline-transit/timetable/queries';
@@ -38,7 +39,7 @@ export async function favoritePlan(
   timetable: Timetable,
   ref: FavoriteRef,
   leavingAt: Instant,
-  pause: JourneySearch['pause'],
+  pause: Pause,
 ): Promise<FavoritePlan | undefined> {
   const target = await rematch(timetable, ref);
   if (target?.kind !== 'route') return undefined;

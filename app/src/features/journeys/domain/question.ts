@@ -6,6 +6,7 @@ import {
   type JourneyPlan,
   type JourneySearch,
   type JourneyTime,
+  type Pause,
   type StopSchedule,
   type Timetable,
   type When,
@@ -98,7 +99,7 @@ async function timeOf(
 export async function listFor(
   timetable: Timetable,
   question: Question,
-  pause: JourneySearch['pause'],
+  pause: Pause,
 ): Promise<Listing> {
   const { from, to, mode } = question;
   const asked = await timeOf(timetable, question);
