@@ -1,3 +1,4 @@
+import { LINK_RANK } from '@offline-transit/timetable/format';
 import { memoize } from 'es-toolkit';
 import { FeedError } from '../gtfs/feed-error';
 import { LIMITS, overLimit } from '../gtfs/limits';
@@ -7,7 +8,7 @@ import type { GtfsTransferEnd } from '../gtfs/transfers';
 import { decisiveTransfers } from './decisive-transfers';
 import type { RoutePattern } from './feed-trips';
 import { tagOf, type Runs, type TripTag } from './runs';
-import { LINK_RANK, type Transfer, type TransferEnd } from './transfer';
+import { type Transfer, type TransferEnd } from './transfer';
 
 /** Summed over both ends, these give GTFS's order, then stops over stations. */
 const WEIGHTS = { trip: 9, route: 3, stop: 1 };

@@ -1,3 +1,4 @@
+import { LINK_RANK } from '@offline-transit/timetable/format';
 import { joinRuns, type DayRun } from '@offline-transit/timetable/time';
 import { isEqual, memoize } from 'es-toolkit';
 import type { GtfsStop } from '../gtfs/stops';
@@ -5,7 +6,7 @@ import type { DatedTransfer } from './joined-feed';
 import { joinedBy } from './order';
 import type { PatternRows } from './pattern-rows';
 import type { Stations } from './stations';
-import { LINK_RANK, linkBetween, type TransferEnd } from './transfer';
+import { linkBetween, type TransferEnd } from './transfer';
 
 /** Gives each end one station, and two stations a bare link only where they need it. */
 export function stationTransfers(

@@ -1,3 +1,4 @@
+import { LINK_RANK } from '@offline-transit/timetable/format';
 import type { DayRun } from '@offline-transit/timetable/time';
 import type { GtfsRoute } from '../gtfs/routes';
 import type { GtfsStop } from '../gtfs/stops';
@@ -21,9 +22,6 @@ export interface Transfer {
   /** Null for all of its edition's dates. */
   days: DayRun[] | null;
 }
-
-/** Below every row of a feed, so it decides no change that one of them could. */
-export const LINK_RANK = 0;
 
 /** Says only that riders can change between these stops' stations. */
 export function linkBetween(from: GtfsStop[], to: GtfsStop[]): Transfer {

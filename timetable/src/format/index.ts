@@ -11,4 +11,5 @@ export * from './rows';
 export { FIRST_FORMAT, FORMAT_VERSION, INDEXES, TABLES } from './schema';
 export { searchCodes, searchTerms } from './search-keys';
 export { runsOn } from './service';
+export * from './transfers';
 export * from './translations';

@@ -15,7 +15,7 @@ export function feedDefaults({ firstDay, lastDay }: Feed): Partial<Feed> {
 }
 
 /**
- * Each table's columns, which `rows.ts` explains. In a file from before they
+ * Each table's columns, which `rows.ts` and `transfers.ts` explain. In a file from before they
  * were added, a table reads as empty and a column as its DEFAULT. Packed
  * columns are text because expo-sqlite's web build returns wrong BLOBs.
  */

@@ -44,15 +44,21 @@ export class Changes {
         sign > 0 ? rules.seconds(node, other) : rules.seconds(other, node);
       if (seconds < Infinity) changes.push(other, seconds);
     };
-    const addStop = (stop: number): void => nodes.at(stop).forEach(add);
+    const addStop = (other: number, usual: number): void => {
+      if (nodes.isRuled[other]) nodes.at(other).forEach(add);
+      else changes.push(other, usual);
+    };
     const stop = nodes.stopOf(node);
     const inside = rules.interchangeOf(stop);
-    inside.forEach((station) => stops.ofStation(station).forEach(addStop));
+    inside.forEach((station) =>
+      stops
+        .ofStation(station)
+        .forEach((other) => addStop(other, rules.withoutMinimum(stop, other))),
+    );
     const { station } = stops.columns;
     stops.within(stop, this.maxWalk, (other, metres) => {
       if (inside.has(station[other]!)) return;
-      if (nodes.isRuled[other]) addStop(other);
-      else changes.push(other, (ON_FOOT[metres] ??= changeOnFoot(metres)));
+      addStop(other, (ON_FOOT[metres] ??= changeOnFoot(metres)));
     });
     return changes;
   }

@@ -1,5 +1,5 @@
 import { unpack } from '../format/packed';
-import type { ContinuationRow } from '../format/rows';
+import type { ContinuationRow } from '../format/transfers';
 import { append, kept } from './lookups';
 import type { Sign } from './time';
 

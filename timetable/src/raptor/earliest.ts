@@ -7,7 +7,7 @@ import type { Search } from './search';
 import { opposite } from './time';
 
 /** Most searches end in the first. */
-const WIDTHS = [2 * HOUR, 8 * HOUR, Infinity];
+const WIDTHS = [3 * HOUR, 12 * HOUR, Infinity];
 
 /**
  * The earliest arrival, after any that arrive within `slack` seconds of it with

@@ -1,5 +1,5 @@
 import { unpack } from '../format/packed';
-import { LEAST_CHANGE, type TransferRow } from '../format/rows';
+import { LEAST_CHANGE, LINK_RANK, type TransferRow } from '../format/transfers';
 import { walkMinutes } from '../geo/distance';
 import { MINUTE } from '../time/dates';
 import type { Nodes } from './nodes';
@@ -16,8 +16,7 @@ export interface Transfer {
   row: TransferRow;
   from: number[];
   to: Set<number>;
-  /** The stations of its two ends. */
-  stations: [Set<number>, Set<number>];
+  stations: [from: number, to: number];
 }
 
 export function transferOf(
@@ -26,13 +25,12 @@ export function transferOf(
   nodes: Nodes,
 ): Transfer {
   const [from, to] = [unpack(row.fromStops), unpack(row.toStops)];
-  const stationsOf = (stops: number[]): Set<number> =>
-    new Set(stops.map((stop) => station[stop]!));
+  const decides = row.rank !== LINK_RANK;
   return {
     row,
-    from: nodes.add(from, row.fromLine, row.fromTrips),
-    to: new Set(nodes.add(to, row.toLine, row.toTrips)),
-    stations: [stationsOf(from), stationsOf(to)],
+    from: decides ? nodes.add(from, row.fromLine, row.fromTrips) : [],
+    to: new Set(decides ? nodes.add(to, row.toLine, row.toTrips) : []),
+    stations: [station[from[0]!]!, station[to[0]!]!],
   };
 }
 
@@ -52,12 +50,8 @@ export class TransferRules {
       for (const node of transfer.from) append(this.byOrigin, node, transfer);
       if (transfer.row.forbidden) continue;
       const [from, to] = transfer.stations;
-      for (const a of from) {
-        for (const b of to) {
-          link(a, b);
-          link(b, a);
-        }
-      }
+      link(from, to);
+      link(to, from);
     }
   }
 
@@ -95,7 +89,8 @@ export class TransferRules {
     return seconds;
   }
 
-  private withoutMinimum(a: number, b: number): number {
+  /** Between two stops, where no transfer gives the time. */
+  withoutMinimum(a: number, b: number): number {
     const { stops } = this;
     const { parent } = stops.columns;
     const together = parent[a] !== null && parent[a] === parent[b];

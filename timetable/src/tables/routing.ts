@@ -1,4 +1,4 @@
-import type { ContinuationRow, TransferRow } from '../format/rows';
+import type { ContinuationRow, TransferRow } from '../format/transfers';
 import { oneOf } from './sql';
 import type { Timetable } from './timetable';
 

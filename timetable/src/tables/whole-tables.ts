@@ -1,13 +1,12 @@
 import type {
   CallRow,
-  ContinuationRow,
   EntranceRow,
   PatternRow,
   ShapeRow,
   StationRow,
   StopRow,
-  TransferRow,
 } from '../format/rows';
+import type { ContinuationRow, TransferRow } from '../format/transfers';
 import type { Timetable } from './timetable';
 
 /** Where a row has an id, that is its position. */
