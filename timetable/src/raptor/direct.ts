@@ -32,10 +32,9 @@ export async function directRides(asked: Search): Promise<Itinerary[]> {
     const { calls, boardAt, alightAt } = convoy;
     for (let position = 0; position < calls.length; position++) {
       const { stopRow } = calls[position]!;
-      const canAlight =
-        boarding && position > 0 && alightAt[position] !== nodes.count;
-      if (canAlight && targets.has(stopRow)) {
-        found.push({ boarding: boarding!, position });
+      const canAlight = alightAt[position] !== nodes.count;
+      if (boarding && canAlight && targets.has(stopRow)) {
+        found.push({ boarding, position });
         return undefined;
       }
       if (!sources.has(stopRow) || boardAt[position] === nodes.count) continue;

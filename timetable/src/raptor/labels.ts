@@ -1,3 +1,4 @@
+import { LEAST_CHANGE } from '../format/transfers';
 import type { ChangesAfter } from './changes';
 import type { Convoy } from './convoy';
 import type { Alighting, Boarding } from './rides';
@@ -91,8 +92,8 @@ export class Labels {
     let arrives = timings[boarding ? trip : 0]!.arrives;
     for (let at = first, end = boardAt.length; at < end; at++) {
       const time = start + arrives[at]!;
-      const node = alightAt[at]!;
-      if (time < bound && time < arrival[node]! && at > first) {
+      if (time < bound && time < arrival[alightAt[at]!]!) {
+        const node = alightAt[at]!;
         arrival[node] = time;
         if (!rideTo[node]) this.reached.push(node);
         rideTo[node] = { boarding: boarding!, position: at };
@@ -124,13 +125,13 @@ export class Labels {
       const arrived = arrival[node]!;
       const by = rideTo[node]!;
       rideTo[node] = undefined;
-      if (arrived >= bound) continue;
+      if (arrived + LEAST_CHANGE >= bound) continue;
       const { convoy, trip } = by.boarding;
       const edges = changesAfter(convoy.trips[trip]!).from(node);
       for (let at = 0, end = edges.length; at < end; at += 2) {
-        const to = edges[at]!;
         const time = arrived + edges[at + 1]!;
-        if (time >= ready[to]! || time >= bound) continue;
+        if (time >= ready[edges[at]!]! || time >= bound) continue;
+        const to = edges[at]!;
         if (marked[to] === NEVER) improved.push(to);
         ready[to] = marked[to] = time;
         cameBy[to] = by;

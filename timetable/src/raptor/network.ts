@@ -55,8 +55,9 @@ export class Network {
   }
 
   changesAfter(sign: Sign, maxWalk: number): ChangesAfter {
-    const on = memoize((day: Day) => this.changesOn(day, sign, maxWalk));
-    return (trip) => on(trip.serviceDay.day);
+    const byDay: Record<Day, Changes> = {};
+    return ({ serviceDay: { day } }) =>
+      (byDay[day] ??= this.changesOn(day, sign, maxWalk));
   }
 
   private changesOn(day: Day, sign: Sign, maxWalk: number): Changes {

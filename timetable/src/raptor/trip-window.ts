@@ -111,13 +111,14 @@ export class TripWindow {
         call[end] === 'none' ? nowhere : nodes.of(call, kind),
       );
     const boardAt = nodesFor(sign > 0 ? 'pickup' : 'dropOff');
+    const alightAt = nodesFor(sign > 0 ? 'dropOff' : 'pickup');
     // A trip whose last stop the feed lacks still picks up at its last call.
-    boardAt[calls.length - 1] = nowhere;
+    boardAt[calls.length - 1] = alightAt[0] = nowhere;
     const goesOn = continuations.after(calls[0]!.pattern.id).size > 0;
     return {
       calls,
       boardAt,
-      alightAt: nodesFor(sign > 0 ? 'dropOff' : 'pickup'),
+      alightAt,
       trips: [],
       starts: [],
       timings: [],
