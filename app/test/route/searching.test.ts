@@ -45,7 +45,7 @@ const feed = {
 
 test('a pause gives way only after 10 ms of work, and throws once aborted', async () => {
   const controller = new AbortController();
-  const pause = pauseUntil(controller.signal);
+  const pause = pauseUntil(controller.signal, () => true);
   jest.advanceTimersByTime(9);
   expect(pause()).toBeUndefined();
 
@@ -59,6 +59,17 @@ test('a pause gives way only after 10 ms of work, and throws once aborted', asyn
 
   controller.abort();
   expect(pause).toThrow('no longer wanted');
+});
+
+test('a search rests between slices while its screen is out of view', async () => {
+  const pause = pauseUntil(new AbortController().signal, () => false);
+  jest.advanceTimersByTime(10);
+  const resume = jest.fn();
+  void pause()!.then(resume);
+  await jest.advanceTimersByTimeAsync(199);
+  expect(resume).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(resume).toHaveBeenCalled();
 });
 
 test('the list waits for no other way, nor they for the other mode', async () => {

@@ -7,6 +7,7 @@ import {
   type QueryFunctionContext,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { create } from 'zustand';
 import type { OpenSchedule, Schedules } from '@/core/domain';
 import { pauseUntil } from './pause';
@@ -63,7 +64,7 @@ export function useTimetableQuery<T>(
 
 /**
  * The same for long work, which awaits `pause` between its steps. A new `key`,
- * or leaving the screen, ends it there. It waits while `search` is undefined.
+ * or closing the screen, ends it there. It waits while `search` is undefined.
  */
 export function useTimetableSearch<T>(
   key: Key,
@@ -71,10 +72,12 @@ export function useTimetableSearch<T>(
     | ((timetable: Timetable, pause: Pause) => Promise<T | undefined>)
     | undefined,
 ): TimetableQuery<T> {
+  const { isFocused } = useNavigation();
   // TanStack Query aborts only those whose signal has been read.
   return useAnswer(
     key,
     search &&
-      ((timetable, { signal }) => search(timetable, pauseUntil(signal))),
+      ((timetable, { signal }) =>
+        search(timetable, pauseUntil(signal, isFocused))),
   );
 }
