@@ -1,4 +1,4 @@
-import { seededRandom, type Random } from '../support/random';
+import { seededRandom } from '../support/random';
 import { denseFeed } from './dense-feed';
 import { CLOCK_CHANGES, timeText } from './generated-feed';
 import { pickJourneyQuestion } from './journey-questions';
@@ -8,7 +8,7 @@ import type { PlainQuestion } from './plain/question';
 
 /** A seed's network, and questions about its busy hours. One in four has two feeds. */
 export async function openDense(seed: number) {
-  const random: Random = seededRandom(seed);
+  const random = seededRandom(seed);
   const [timezone, change] = random.pick(CLOCK_CHANGES);
   const made = Array.from({ length: random.pick([1, 1, 1, 2]) }, () =>
     denseFeed(random, timezone, change),
