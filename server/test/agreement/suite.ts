@@ -85,6 +85,8 @@ export function agreementTests(
     await expectSameLineEnds(pair, seededRandom(4));
   });
 
+  if (journeys === 0) return;
+
   check(`journeys agree with brute force for ${journeys} pairs`, () =>
     expectSameJourneys(pair, journeys, dates),
   );
