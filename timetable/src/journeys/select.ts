@@ -30,9 +30,9 @@ function distinct(itineraries: Itinerary[]): Itinerary[] {
     ]);
     const lines = rides.map(({ board }) => board.pattern.line.row);
     const keys = [`on ${vehicles}`, `at ${leaves} ${arrives} ${lines}`];
-    if (keys.some((key) => seen.has(key))) return false;
+    const isNew = !keys.some((key) => seen.has(key));
     for (const key of keys) seen.add(key);
-    return true;
+    return isNew;
   });
 }
 

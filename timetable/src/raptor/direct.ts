@@ -11,9 +11,8 @@ import {
 import { patternsAtEnds, searchOn, type Search } from './search';
 
 /**
- * Each vehicle's ride between the two stations themselves. RAPTOR would drop
- * one that is overtaken, which the list keeps. Where a loop gives several, it
- * is the first to arrive and the last to leave.
+ * Every ride between the two stations themselves, each boarded at the last
+ * chance. RAPTOR would drop one that is overtaken, which the list keeps.
  */
 export async function directRides(asked: Search): Promise<Itinerary[]> {
   const search = searchOn(asked.network, { ...asked, maxWalk: 0 });
@@ -26,16 +25,20 @@ export async function directRides(asked: Search): Promise<Itinerary[]> {
   const { nodes } = search.network;
   const found: Alighting[] = [];
 
-  /** @param boarding Where the rider has stayed aboard into the trip. */
+  /**
+   * @param boarding Where the rider has stayed aboard into the trip.
+   * @returns The boarding of a rider who is still aboard at its end.
+   */
   function ride(seat: Seat, boarding?: Boarding): Boarding | undefined {
     const { convoy, trip } = seat;
     const { calls, boardAt, alightAt } = convoy;
+    const foundBefore = found.length;
     for (let position = 0; position < calls.length; position++) {
       const { stopRow } = calls[position]!;
       const canAlight = alightAt[position] !== nodes.count;
       if (boarding && canAlight && targets.has(stopRow)) {
         found.push({ boarding, position });
-        return undefined;
+        boarding = undefined;
       }
       if (!sources.has(stopRow) || boardAt[position] === nodes.count) continue;
       const leaves = window.zero + leavesAt(seat, position);
@@ -50,7 +53,7 @@ export async function directRides(asked: Search): Promise<Itinerary[]> {
         stayAboard: false,
       };
     }
-    return boarding;
+    return found.length > foundBefore ? undefined : boarding;
   }
 
   for (const pattern of await patternsAtEnds(search, sources)) {

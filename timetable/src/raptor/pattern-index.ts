@@ -43,7 +43,6 @@ export class PatternIndex {
     stops: readonly number[],
     sign: Sign,
   ): { ids: number[]; positions: Int32Array } {
-    const ids: number[] = [];
     const positions = new Int32Array(this.tables.lineOfPattern.length).fill(-1);
     for (let i = 0; i < stops.length; i++) {
       const calls = this.callsAt[stops[i]!];
@@ -53,9 +52,13 @@ export class PatternIndex {
         const at =
           sign > 0 ? position : pattern.lastCall - pattern.firstCall - position;
         const first = positions[id]!;
-        if (first < 0) ids.push(id);
         if (first < 0 || at < first) positions[id] = at;
       }
+    }
+    // By row, so that no tie depends on what an earlier search read first.
+    const ids: number[] = [];
+    for (let id = 0, end = positions.length; id < end; id++) {
+      if (positions[id]! >= 0) ids.push(id);
     }
     return { ids, positions };
   }

@@ -54,7 +54,7 @@ export class StopIndex {
     visit: (other: number, metres: number) => void,
   ): void {
     if (metres === 0 || !this.isPlaced(stop)) return;
-    const { cellOf, cells } = (this.grid ??= this.laidOut(stop));
+    const { cellOf, cells } = (this.grid ??= this.laidOut());
     const { x, y, z } = this.columns;
     const x0 = x[stop]!;
     const y0 = y[stop]!;
@@ -76,9 +76,10 @@ export class StopIndex {
     }
   }
 
-  /** On the plane that touches the Earth at a stop, where no distance grows. */
-  private laidOut(at: number): Grid {
+  /** On the plane that touches the Earth at the first stop, where no distance grows. */
+  private laidOut(): Grid {
     const { x, y, z } = this.columns;
+    const at = x.findIndex((_, stop) => this.isPlaced(stop));
     const lon = Math.atan2(y[at]!, x[at]!);
     const lat = Math.atan2(z[at]!, Math.hypot(x[at]!, y[at]!));
     const [sinLon, cosLon] = [Math.sin(lon), Math.cos(lon)];
