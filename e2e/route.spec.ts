@@ -153,13 +153,18 @@ test.describe('Montpellier', () => {
     await expect(rows).toHaveCount(10);
 
     await rows.first().click();
-    await expect(page.getByText(/^5 min to change/)).toBeInViewport();
+    await expect(page.getByText(/^3 min to change/)).toBeInViewport();
     const map = page.getByTestId('drawn-map');
-    await expect(map).toContainText('Louis Blanc');
-    await expect(map.getByTestId('map-walk')).toHaveCount(1);
+    await expect(map).toContainText('Corum');
+    await expect(map.getByTestId('map-walk')).toHaveCount(0);
     await expectAccessible(page);
     await button(page, 'Back').click();
     await expect(rows.nth(9)).toBeVisible();
+
+    await page.goto('/route?from=S5311&to=S5291');
+    await rows.first().click();
+    await expect(page.getByText('Walk to Gare Saint-Roch')).toBeInViewport();
+    await expect(map.getByTestId('map-walk')).toHaveCount(1);
   });
 });
 

@@ -116,7 +116,7 @@ test.describe('at Comédie', () => {
 
     await page.goto('/route?from=S5426&to=S5563');
     await field(page, 'Time').fill('01:30');
-    await expect(page.getByTestId('journey-row').first()).toHaveText(/^05:15/);
+    await expect(page.getByTestId('journey-row').first()).toHaveText(/^05:13/);
   });
 
   test.describe('on a small phone', () => {
