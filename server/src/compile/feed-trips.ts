@@ -82,13 +82,21 @@ export function feedTripsOf(feed: GtfsFeed): FeedTrips {
     const byRow = byCalls.get(calls) ?? new Map<string, RoutePattern>();
     byCalls.set(calls, byRow);
     const rows = sortBy([...trip.tripRows], [([, row]) => keyOf(row.course)]);
-    for (const [calendar, { course, block, ...details }] of rows) {
+    for (const [calendar, { course, block, name, wheelchair }] of rows) {
       const key = keyOf(course);
       if (!byRow.has(key)) byRow.set(key, { ...course, calls, trips: [] });
       const { trips } = byRow.get(key)!;
       const service = services(calendar);
       for (const [start, headway] of starts) {
-        const each = { service, start, timing, headway, tag: null, ...details };
+        const each = {
+          service,
+          start,
+          timing,
+          headway,
+          name,
+          wheelchair,
+          tag: null,
+        };
         trips.push(each);
         runs.push(runOf(trip, each, stopTimes, block));
       }
