@@ -4,7 +4,7 @@ import { callsOfPatterns } from '../tables/patterns';
 import { patternsAt, type RoutingTables } from '../tables/routing';
 import type { Timetable } from '../tables/timetable';
 import { inSteps, type Pause } from './steps';
-import type { Sign } from './time';
+import { NEVER, type Sign } from './time';
 
 const STOPS_A_STEP = 1000;
 const PATTERNS_A_STEP = 50;
@@ -14,8 +14,8 @@ const PATTERNS_A_STEP = 50;
  * only those at its ends, so the rest of a large metro stays unread.
  */
 export class PatternIndex {
-  /** By stop row, of the patterns read so far. */
-  readonly callsAt: (Call[] | undefined)[];
+  /** By stop row, each call read so far: its pattern, and the calls before and after it. */
+  private readonly callsAt: (number[] | undefined)[];
   private readonly calls = new Map<number, Call[]>();
   /** By stop row, the `MODE_BITS` in which it may have patterns still unread. */
   private readonly unread: number[];
@@ -43,22 +43,22 @@ export class PatternIndex {
     stops: readonly number[],
     sign: Sign,
   ): { ids: number[]; positions: Int32Array } {
-    const positions = new Int32Array(this.tables.lineOfPattern.length).fill(-1);
+    const positions = new Int32Array(this.tables.lineOfPattern.length).fill(
+      NEVER,
+    );
+    const side = sign > 0 ? 1 : 2;
     for (let i = 0; i < stops.length; i++) {
       const calls = this.callsAt[stops[i]!];
-      for (let each = calls ? calls.length - 1 : -1; each >= 0; each--) {
-        const { pattern, position } = calls![each]!;
-        const { id } = pattern;
-        const at =
-          sign > 0 ? position : pattern.lastCall - pattern.firstCall - position;
-        const first = positions[id]!;
-        if (first < 0 || at < first) positions[id] = at;
+      for (let at = 0, end = calls?.length ?? 0; at < end; at += 3) {
+        const position = calls![at + side]!;
+        if (position < positions[calls![at]!]!)
+          positions[calls![at]!] = position;
       }
     }
     // By row, so that no tie depends on what an earlier search read first.
     const ids: number[] = [];
     for (let id = 0, end = positions.length; id < end; id++) {
-      if (positions[id]! >= 0) ids.push(id);
+      if (positions[id] !== NEVER) ids.push(id);
     }
     return { ids, positions };
   }
@@ -84,7 +84,9 @@ export class PatternIndex {
         // Another search may have read it meanwhile.
         if (calls.has(id)) continue;
         calls.set(id, own);
-        own.forEach((call) => (callsAt[call.stopRow] ??= []).push(call));
+        own.forEach(({ stopRow }, at) =>
+          (callsAt[stopRow] ??= []).push(id, at, own.length - 1 - at),
+        );
       }
     });
   }
