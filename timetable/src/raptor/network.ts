@@ -18,7 +18,7 @@ import { TripWindow, type Directed } from './trip-window';
 /** Enough for one screen's searches, in both directions and at every width. */
 const WINDOWS_KEPT = 6;
 
-const networks = new WeakMap<Timetable, Network>();
+const networks = new WeakMap<Timetable, Promise<Network>>();
 
 /** All that a schedule's searches share. Each part is made on first use. */
 export class Network {
@@ -33,11 +33,16 @@ export class Network {
   private readonly directions = new Map<Sign, Directed>();
   private readonly windows = new Map<string, TripWindow>();
 
-  static async of(timetable: Timetable): Promise<Network> {
-    const known = networks.get(timetable);
-    if (known) return known;
-    const tables = await routingTables(timetable);
-    return kept(networks, timetable, () => new Network(timetable, tables));
+  /** Searches that start together share one read. One that fails is not kept. */
+  static of(timetable: Timetable): Promise<Network> {
+    return kept(networks, timetable, () =>
+      routingTables(timetable)
+        .then((tables) => new Network(timetable, tables))
+        .catch((error: unknown) => {
+          networks.delete(timetable);
+          throw error;
+        }),
+    );
   }
 
   private constructor(
