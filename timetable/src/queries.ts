@@ -1,7 +1,7 @@
 // Opening a schedule, and every question that it answers.
 export { coverageOf, servesFully, type Coverage } from './calendar/coverage';
 export { gapAround, type ListedCoverage } from './calendar/listed-coverage';
-export type { Ends, When } from './calendar/tonight';
+export { LONGEST_NIGHT_GAP, type Ends, type When } from './calendar/tonight';
 export { serviceDayDepartures, type Departure } from './departures/service-day';
 export {
   feedsOf,
@@ -14,6 +14,7 @@ export * from './departures/stop-schedule';
 export { unusualDay, type UnusualDay } from './departures/unusual-day';
 export type { HeadsignGroup } from './departures/via';
 export { MODES, type Mode } from './format/modes';
+export { LEAST_CHANGE } from './format/transfers';
 export { connectionBetween } from './journeys/connection';
 export * from './journeys/find-leg';
 export * from './journeys/journey';

@@ -17,7 +17,8 @@ export type When = Instant | IsoDate;
 
 /** A night lasts from midnight to this many minutes after. */
 const NIGHT_MINUTES = 5 * 60;
-const LONGEST_NIGHT_GAP = HOUR;
+/** Up to this wait, nobody is stranded. */
+export const LONGEST_NIGHT_GAP = HOUR;
 
 interface Timed {
   at: Instant;

@@ -6,8 +6,7 @@ import { callsAtStation } from '../tables/patterns';
 import { stopsByRow } from '../tables/stops';
 import type { Timetable } from '../tables/timetable';
 import { MINUTE, startOfMinute, type Instant } from '../time/dates';
-import type { Leg } from '../trips/leg';
-import { stopTimeOf, tripHead } from '../trips/trip';
+import { legBetween, type Leg } from '../trips/leg';
 import { connectionBetween } from './connection';
 import type { JourneyLeg } from './journey';
 
@@ -55,14 +54,7 @@ async function legsNear(
       .filter(({ pattern }) => pattern.id === board.pattern.id)
       .filter(({ position }) => position > board.position)
       .flatMap((alight) =>
-        trips.map((times) => ({
-          trip: tripHead(times, board),
-          from: stopTimeOf(times, board, stops.get(board.stopRow)!),
-          to: stopTimeOf(times, alight, stops.get(alight.stopRow)!),
-          alightIndex: alight.position,
-          departure: times.departure(board),
-          arrival: times.arrival(alight),
-        })),
+        trips.map((times) => legBetween(times, board, alight, stops)),
       );
   });
 }

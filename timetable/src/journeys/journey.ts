@@ -69,7 +69,3 @@ export interface JourneyList {
 export interface JourneyPlan extends JourneyList {
   coverage: ListedCoverage;
 }
-
-export function changesOf({ legs }: Journey): number {
-  return legs.filter((leg) => !leg.stayAboard).length - 1;
-}

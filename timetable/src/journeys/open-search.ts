@@ -1,6 +1,6 @@
 import { dayOfWhen } from '../calendar/tonight';
-import { MODE_BITS } from '../format/modes';
 import { walkMinutes } from '../geo/distance';
+import { modeBits } from '../network/station';
 import { Network } from '../raptor/network';
 import { searchOn, type Query, type Search } from '../raptor/search';
 import type { Timetable } from '../tables/timetable';
@@ -49,7 +49,7 @@ export async function openSearch(
     ...timesOf(timetable, asked),
     from: from.row,
     to: to.row,
-    modes: mode === 'all' ? MODE_BITS.rail | MODE_BITS.bus : MODE_BITS[mode],
+    modes: modeBits(mode),
     maxWalk,
     pause,
   });

@@ -5,7 +5,7 @@ import type { Itinerary } from '../raptor/itinerary';
 import type { Search } from '../raptor/search';
 import { stopsByRow } from '../tables/stops';
 import { MINUTE } from '../time/dates';
-import { stopTimeOf, tripHead } from '../trips/trip';
+import { legBetween } from '../trips/leg';
 import { withEasiestChanges } from './easiest-changes';
 import type { Footpath, Journey, JourneyLeg } from './journey';
 
@@ -44,16 +44,9 @@ function journeyOf(
   const changesAfter = network.changesAfter(1, search.maxWalk);
   const legs = rides.map(
     ({ times, board, alight, stayAboard }, i): JourneyLeg => {
-      const from = stopTimeOf(times, board, stops.get(board.stopRow)!);
-      const to = stopTimeOf(times, alight, stops.get(alight.stopRow)!);
       const left = stayAboard ? undefined : rides[i - 1];
       return {
-        trip: tripHead(times, board),
-        from,
-        to,
-        alightIndex: alight.position,
-        departure: from.departure,
-        arrival: to.arrival,
+        ...legBetween(times, board, alight, stops),
         stayAboard,
         changeSeconds: left
           ? changesAfter(left.times).rules.seconds(

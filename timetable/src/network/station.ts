@@ -1,4 +1,4 @@
-import { MODES, type Mode } from '../format/modes';
+import { MODES, MODE_BITS, type Mode } from '../format/modes';
 import type { Placeable } from '../geo/placed';
 import type { Instant } from '../time/dates';
 import type { Line } from './line';
@@ -23,6 +23,10 @@ export interface Station extends Placeable {
 
 export function modesIn(mode: Mode | 'all'): readonly Mode[] {
   return mode === 'all' ? MODES : [mode];
+}
+
+export function modeBits(mode: Mode | 'all'): number {
+  return modesIn(mode).reduce((bits, each) => bits | MODE_BITS[each], 0);
 }
 
 export function linesOf(station: Station, mode: Mode | 'all'): Line[] {

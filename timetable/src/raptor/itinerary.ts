@@ -1,3 +1,4 @@
+import { changesOf } from '../trips/leg';
 import type { Ride } from './rides';
 import type { Search } from './search';
 
@@ -27,7 +28,7 @@ export function itineraryOf(
     rides,
     leaves,
     arrives,
-    changes: rides.filter((ride) => !ride.stayAboard).length - 1,
+    changes: changesOf({ legs: rides }),
     walksAtAnEnd: start.own !== on || end.own !== off,
     latestLeaving: leaves,
   };

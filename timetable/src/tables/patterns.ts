@@ -97,14 +97,6 @@ export function callsAtStation(
   return selectCalls(timetable, where(sql, row));
 }
 
-export async function callsByRow(
-  timetable: Timetable,
-  rows: readonly number[],
-): Promise<Map<number, Call>> {
-  const calls = await selectCalls(timetable, oneOf('id', rows));
-  return new Map(calls.map((c) => [c.pattern.firstCall + c.position, c]));
-}
-
 /** Each of some patterns' calls, in order. */
 export async function callsOfPatterns(
   timetable: Timetable,

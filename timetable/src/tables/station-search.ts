@@ -1,9 +1,9 @@
 import { foldWords } from '../format/fold';
-import { MODE_BITS, type Mode } from '../format/modes';
+import type { Mode } from '../format/modes';
 import { packedLengthSql } from '../format/packed';
 import type { StationRow } from '../format/rows';
 import { NAME_BREAK, foldCode } from '../format/search-keys';
-import { modesIn, type Station } from '../network/station';
+import { modeBits, type Station } from '../network/station';
 import { firstOf, matchesOf } from '../search/matcher';
 import { nameOrderSql, selectStations, stationsByRow } from './stations';
 import type { Timetable } from './timetable';
@@ -23,9 +23,6 @@ export interface StationSearch {
 type Entry = Pick<StationRow, 'id' | 'name' | 'terms' | 'codes'>;
 
 const entriesRead = new WeakMap<Timetable, Record<number, Entry[]>>();
-
-const bitsOf = (mode: Mode | 'all'): number =>
-  modesIn(mode).reduce((bits, each) => bits | MODE_BITS[each], 0);
 
 /** A mode's stations, the busiest first. An older file has only their lines. */
 async function entriesOf(timetable: Timetable, bits: number): Promise<Entry[]> {
@@ -79,11 +76,11 @@ export async function stationsMatching(
     return selectStations(
       timetable,
       `WHERE modes & ? ORDER BY ${nameOrderSql(timetable)} LIMIT ? OFFSET ?`,
-      [bitsOf(mode), limit, offset],
+      [modeBits(mode), limit, offset],
     );
   }
   const ranked = rankedEntries(
-    await entriesOf(timetable, bitsOf(mode)),
+    await entriesOf(timetable, modeBits(mode)),
     wanted,
   );
   const rows = firstOf(ranked, limit < 0 ? Infinity : offset + limit)

@@ -32,7 +32,7 @@ export type TimetableQuery<T> = UseQueryResult<T | null>;
 
 type Key = [name: string, ...unknown[]];
 
-function useAnswer<T>(
+function useRead<T>(
   key: Key,
   read:
     | ((
@@ -59,7 +59,7 @@ export function useTimetableQuery<T>(
   key: Key,
   read: (timetable: Timetable) => Promise<T | undefined>,
 ): TimetableQuery<T> {
-  return useAnswer(key, (timetable) => read(timetable));
+  return useRead(key, (timetable) => read(timetable));
 }
 
 /**
@@ -74,7 +74,7 @@ export function useTimetableSearch<T>(
 ): TimetableQuery<T> {
   const { isFocused } = useNavigation();
   // TanStack Query aborts only those whose signal has been read.
-  return useAnswer(
+  return useRead(
     key,
     search &&
       ((timetable, { signal }) =>

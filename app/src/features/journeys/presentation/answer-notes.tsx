@@ -1,6 +1,10 @@
 // What a rider must know before reading the list.
-import type { Footpath, Journey } from '@offline-transit/timetable/queries';
-import type { IsoDate } from '@offline-transit/timetable/time';
+import {
+  LONGEST_NIGHT_GAP,
+  type Footpath,
+  type Journey,
+} from '@offline-transit/timetable/queries';
+import { MINUTE, type IsoDate } from '@offline-transit/timetable/time';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
@@ -17,9 +21,6 @@ import { bestOf, farBetter } from '../domain/comparisons';
 import type { Aim } from '../domain/question';
 import { walkText } from './journey-words';
 import type { Answer } from './use-answer';
-
-/** As for a line that runs all night: up to this, nobody is stranded. */
-const LONGEST_NIGHT_WAIT_MINUTES = 60;
 
 export function WalkInstead({ walk }: { walk: Footpath }): ReactNode {
   return (
@@ -81,6 +82,6 @@ export function LastLeft({
   );
   if (!last || next === undefined || !hasLeft(last.departure, now)) return null;
   const wait = next ? minutesBetween(now, next.departure) : Infinity;
-  if (wait <= LONGEST_NIGHT_WAIT_MINUTES) return null;
+  if (wait <= LONGEST_NIGHT_GAP / MINUTE) return null;
   return <Banner kind="warning" title={t('journeys.lastLeft')} />;
 }

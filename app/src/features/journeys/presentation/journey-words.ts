@@ -1,4 +1,8 @@
-import type { Footpath, Journey } from '@offline-transit/timetable/queries';
+import {
+  LEAST_CHANGE,
+  type Footpath,
+  type Journey,
+} from '@offline-transit/timetable/queries';
 import { MINUTE, type IsoDate } from '@offline-transit/timetable/time';
 import { dotted, spoken, t } from '@/core/strings';
 import {
@@ -26,7 +30,7 @@ import {
 const LONG_WAIT_MINUTES = 45;
 
 /** What every change needs, which goes without saying. */
-const USUAL_CHANGE_MINUTES = 2;
+const USUAL_CHANGE_MINUTES = LEAST_CHANGE / MINUTE;
 
 const changeMinutes = ({ off, on }: Change): number =>
   minutesBetween(off.arrival, on.departure);
