@@ -21,9 +21,16 @@ export interface PlacesSource {
   credit?: string;
 }
 
-/** The operator's settings. */
-export interface Config {
+/** What the web app is called, and how it looks. */
+export interface Brand {
   name?: string;
+  color?: string;
+  /** The path of an image. */
+  icon?: string;
+}
+
+/** The operator's settings. */
+export interface Config extends Brand {
   website?: string;
   feeds?: FeedSource[];
   /**

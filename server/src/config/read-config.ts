@@ -27,6 +27,8 @@ export function readConfig(file: string): Promise<Config> {
     z
       .strictObject({
         name: text,
+        color: text,
+        icon: path,
         website: text.pipe(
           z.url({ protocol: /^https?$/, error: 'Expected an http(s) address' }),
         ),

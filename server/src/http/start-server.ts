@@ -16,7 +16,7 @@ import { addWebApp } from './web-app';
 
 export interface ServerOptions extends Pick<
   Config,
-  'alerts' | 'language' | 'places'
+  'name' | 'color' | 'icon' | 'alerts' | 'language' | 'places'
 > {
   /** A folder that `build` publishes into. */
   dataDir: string;
@@ -104,7 +104,7 @@ export async function startServer({
       places,
     }),
   );
-  if (options.webDir) await addWebApp(server, options.webDir);
+  if (options.webDir) await addWebApp(server, options.webDir, options);
 
   await server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;

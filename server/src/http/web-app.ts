@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import type { Brand } from '../config/config';
 
 /** Expo puts a hash of the content in these files' names. */
 const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.[\w.]+$/;
@@ -13,6 +14,7 @@ const NOT_A_SCREEN = /^\/(\.|(db|maps|streets|assets|_expo)\/|[^/]*\.[^/]*$)/;
 export async function addWebApp(
   server: FastifyInstance,
   dir: string,
+  _brand: Brand = {},
 ): Promise<void> {
   await server.register(fastifyStatic, {
     root: resolve(dir),
