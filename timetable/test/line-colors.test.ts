@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { contrast, lineColors } from '../src/drawing/line-colors';
+import { contrast, lineColors } from '../src/drawing';
 import type { Header } from '../src/format/header';
 import { linesIn } from '../src/network/line';
 

@@ -1,4 +1,5 @@
 // What the app and the system maps share of drawing a map.
+export * from './contrast';
 export {
   LEADING,
   Obstacles,
@@ -10,7 +11,7 @@ export {
   type LabelRequest,
   type PlacedLabel,
 } from './labels';
-export { contrast, fallbackColors, lineColors, visibleOn } from './line-colors';
+export { fallbackColors, lineColors } from './line-colors';
 export * from './plane';
 export { matchStops, nearestOnSegment, passesNear } from './shape-matching';
 export { inLane, svgPath } from './svg-path';

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import type { LineRecord } from '../format/header';
 import { MODES } from '../format/modes';
+import { TEXT_CONTRAST, contrast, textOn } from './contrast';
 
 /** For lines that have no colour: far apart, and all readable under white. */
 const FALLBACKS = [
@@ -15,40 +16,6 @@ const FALLBACKS = [
   '#6B6B12',
   '#7C4A2D',
 ];
-
-const MINIMUM_TEXT_CONTRAST = 4.5;
-
-function luminance(color: string): number {
-  const channel = (at: number): number => {
-    const value = parseInt(color.slice(at, at + 2), 16) / 255;
-    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-  };
-  return 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
-}
-
-/** The WCAG contrast ratio of two `#RRGGBB` colours. */
-export function contrast(a: string, b: string): number {
-  const ratio = (luminance(a) + 0.05) / (luminance(b) + 0.05);
-  return Math.max(ratio, 1 / ratio);
-}
-
-/** Yellow reaches more than this on pale ground only by turning olive. */
-const LEAST_CONTRAST = { onPale: 1.5, onDark: 3 };
-
-/** The colour, darkened or lightened just enough to be seen on the ground. */
-export function visibleOn(ground: string, color: string): string {
-  const isPale = contrast(ground, '#000000') > contrast(ground, '#FFFFFF');
-  const least = isPale ? LEAST_CONTRAST.onPale : LEAST_CONTRAST.onDark;
-  let shown = color;
-  for (let share = 0.05; contrast(shown, ground) < least; share += 0.05) {
-    shown = color.replace(/\w\w/g, (channel) => {
-      const value = parseInt(channel, 16);
-      const mixed = Math.round(value + ((isPale ? 0 : 255) - value) * share);
-      return mixed.toString(16).padStart(2, '0');
-    });
-  }
-  return shown;
-}
 
 function hashOf(text: string): number {
   let hash = 0;
@@ -88,10 +55,7 @@ export function lineColors(line: { color: string; textColor: string | null }): {
   fill: string;
   text: string;
 } {
-  const fill = line.color;
-  const wanted = line.textColor ?? '#FFFFFF';
-  const text = [wanted, '#FFFFFF'].find(
-    (color) => contrast(color, fill) >= MINIMUM_TEXT_CONTRAST,
-  );
-  return { fill, text: text ?? '#000000' };
+  const { color: fill, textColor: own } = line;
+  const readable = own !== null && contrast(own, fill) >= TEXT_CONTRAST;
+  return { fill, text: readable ? own : textOn(fill) };
 }

@@ -1,4 +1,4 @@
-import { LEADING } from '@offline-transit/timetable/drawing';
+import { LEADING, textOn } from '@offline-transit/timetable/drawing';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 import { fonts, useColors } from '@/core/theme';
@@ -67,7 +67,7 @@ export function Pin({
           textAnchor="middle"
           fontSize={size}
           fontFamily={fonts.semibold}
-          fill={colors.onFill}
+          fill={textOn(fill)}
         >
           {text}
         </Text>

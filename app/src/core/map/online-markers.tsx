@@ -1,6 +1,7 @@
 import {
   LEADING,
   pointAt,
+  textOn,
   type Viewport,
 } from '@offline-transit/timetable/drawing';
 import type { Point } from '@offline-transit/timetable/geo';
@@ -31,6 +32,7 @@ export function PlaceMarker({
   const side = 2 * radius + 2;
   const styles = useStyles();
   const colors = useColors();
+  const fill = pin?.fill ?? colors.fill;
   return (
     <Marker
       coordinate={latLng(at)}
@@ -48,12 +50,16 @@ export function PlaceMarker({
             {
               width: side,
               height: side,
-              backgroundColor: pin.fill ?? colors.fill,
+              backgroundColor: fill,
             },
           ]}
         >
           {!!pin.text && (
-            <Text variant="tag" tone="onFill" allowFontScaling={false}>
+            <Text
+              variant="tag"
+              style={{ color: textOn(fill) }}
+              allowFontScaling={false}
+            >
               {pin.text}
             </Text>
           )}

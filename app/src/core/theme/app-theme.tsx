@@ -29,7 +29,7 @@ function paperTheme(colors: Palette): MD3Theme {
     }),
     colors: {
       ...PaperTheme.colors,
-      primary: colors.green,
+      primary: colors.accent,
       background: colors.ground,
       surface: colors.ground,
       onSurface: colors.text,
@@ -51,7 +51,7 @@ export function AppTheme({ children }: { children: ReactNode }): ReactNode {
   const themes = useMemo(() => {
     const base = colors === DARK ? DarkTheme : DefaultTheme;
     const own = {
-      primary: colors.green,
+      primary: colors.accent,
       background: colors.ground,
       card: colors.ground,
       text: colors.text,

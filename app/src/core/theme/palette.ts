@@ -10,8 +10,11 @@ export interface Palette {
   secondary: string;
   fill: string;
   onFill: string;
-  green: string;
-  greenTint: string;
+  accent: string;
+  accentTint: string;
+  /** Green that means something: a first departure, an alarm that is set. */
+  good: string;
+  goodTint: string;
   link: string;
   warning: string;
   warningTint: string;
@@ -33,7 +36,7 @@ export interface Palette {
   timeScale: readonly [string, string, string, string];
 }
 
-/** The same scale as fills, under `onFill` text. */
+/** The same scale as fills. */
 export const TIME_FILLS = ['#53C46C', '#C5DB4A', '#FFBE45', '#FF8A75'] as const;
 
 export const LIGHT: Palette = {
@@ -46,8 +49,10 @@ export const LIGHT: Palette = {
   secondary: '#66666B',
   fill: '#53C46C',
   onFill: '#000000',
-  green: '#1B7A34',
-  greenTint: '#E3F6E7',
+  accent: '#1B7A34',
+  accentTint: '#E3F6E7',
+  good: '#1B7A34',
+  goodTint: '#E3F6E7',
   link: '#0662DB',
   warning: '#7A4A00',
   warningTint: '#FFF2D6',
@@ -77,8 +82,10 @@ export const DARK: Palette = {
   secondary: '#A8A8B0',
   fill: '#53C46C',
   onFill: '#000000',
-  green: '#6FD886',
-  greenTint: '#15301C',
+  accent: '#6FD886',
+  accentTint: '#15301C',
+  good: '#6FD886',
+  goodTint: '#15301C',
   link: '#7DB3FF',
   warning: '#FFD489',
   warningTint: '#352808',

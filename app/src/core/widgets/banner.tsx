@@ -11,7 +11,7 @@ import { Text } from './text';
 
 const KINDS = {
   info: { ground: 'card', tone: 'secondary', icon: Info },
-  good: { ground: 'greenTint', tone: 'green', icon: Info },
+  good: { ground: 'goodTint', tone: 'good', icon: Info },
   warning: { ground: 'warningTint', tone: 'warning', icon: TriangleAlert },
   failure: { ground: 'dangerTint', tone: 'danger', icon: TriangleAlert },
 } as const;

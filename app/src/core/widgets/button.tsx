@@ -16,7 +16,7 @@ const TONES = {
   secondary: 'text',
   link: 'link',
   /** A main action that has been taken, and can be again. */
-  quiet: 'green',
+  quiet: 'accent',
   danger: 'danger',
 } satisfies Record<string, Tone>;
 

@@ -75,10 +75,10 @@ export function RoundIcon({
       style={[
         useStyles().round,
         { width: size, height: size, borderRadius: size / 2 },
-        { backgroundColor: fill ?? colors.greenTint },
+        { backgroundColor: fill ?? colors.accentTint },
       ]}
     >
-      <Glyph size={size / 2} color={color ?? colors.green} />
+      <Glyph size={size / 2} color={color ?? colors.accent} />
     </View>
   );
 }

@@ -80,7 +80,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.ground,
   },
-  focused: { borderColor: colors.green },
+  focused: { borderColor: colors.accent },
   input: {
     fontFamily: typeScale.body.fontFamily,
     fontSize: typeScale.body.fontSize,

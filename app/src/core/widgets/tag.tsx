@@ -6,7 +6,7 @@ import { Text } from './text';
 
 const KINDS = {
   plain: ['card', 'secondary'],
-  good: ['greenTint', 'green'],
+  good: ['goodTint', 'good'],
   warning: ['warningTint', 'warning'],
   danger: ['dangerTint', 'danger'],
 } as const;

@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
 const useTones = themedStyles((colors) => ({
   text: { color: colors.text },
   secondary: { color: colors.secondary },
-  green: { color: colors.green },
+  accent: { color: colors.accent },
+  good: { color: colors.good },
   link: { color: colors.link },
   warning: { color: colors.warning },
   danger: { color: colors.danger },

@@ -1,4 +1,4 @@
-import { lineColors } from '@offline-transit/timetable/drawing';
+import { lineColors, textOn } from '@offline-transit/timetable/drawing';
 import type { Line, Mode, Stop } from '@offline-transit/timetable/queries';
 import { clockText, type Instant } from '@offline-transit/timetable/time';
 import { router } from 'expo-router';
@@ -71,7 +71,7 @@ export function TimedStop({
       ? { fill: colors.control, text: passed ? colors.secondary : colors.text }
       : line
         ? lineColors(line)
-        : { fill: timed, text: colors.onFill };
+        : { fill: timed, text: textOn(timed) };
   const icon = line ? VEHICLE_ICONS[line.vehicle] : MapPin;
   return (
     <DottedStop

@@ -45,7 +45,7 @@ export function TabsScreen(): ReactNode {
       )}
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.green,
+        tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
         // Five labels cannot grow and still fit; the system's own bars do not.
@@ -70,7 +70,7 @@ export function TabsScreen(): ReactNode {
               tabBarIcon: ({ focused }) => (
                 <Glyph
                   size={23}
-                  color={focused ? colors.green : colors.secondary}
+                  color={focused ? colors.accent : colors.secondary}
                 />
               ),
             }}

@@ -67,7 +67,7 @@ export function PickerField({
             display={kind === 'date' ? 'inline' : 'spinner'}
             value={draft}
             timeZoneName={PICKER_ZONE}
-            accentColor={colors.green}
+            accentColor={colors.accent}
             onValueChange={(_, picked) => setDraft(picked)}
             style={{ alignSelf: 'center' }}
           />

@@ -29,7 +29,7 @@ export function AlarmButton({ leg }: { leg: Leg }): ReactNode {
         time: format.time(leg.arrival),
       })}
       ground="none"
-      style={set && { backgroundColor: colors.greenTint }}
+      style={set && { backgroundColor: colors.goodTint }}
       onPress={() => router.navigate(links.alarm({ legs: [leg], leg: 0 }))}
     />
   );

@@ -20,7 +20,7 @@ import { cancelAlarm, restoreAlarm, setAlarm } from './alarm-store';
 import { legsText, wantedAlarm } from './alarm-words';
 import { refusalAction, refusalText, undoRefusalText } from './refusal-words';
 
-const TONES = { good: 'green', warning: 'warning', failure: 'danger' } as const;
+const TONES = { good: 'good', warning: 'warning', failure: 'danger' } as const;
 
 interface AlarmCardProps {
   status: AlarmStatus;

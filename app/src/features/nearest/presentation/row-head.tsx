@@ -1,3 +1,4 @@
+import { textOn } from '@offline-transit/timetable/drawing';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -82,7 +83,7 @@ export function RowHead({
           { width: size, height: size, backgroundColor: TIME_FILLS[step] },
         ]}
       >
-        <Text variant="label" tone="onFill">
+        <Text variant="label" style={{ color: textOn(TIME_FILLS[step]) }}>
           {rank}
         </Text>
       </View>

@@ -25,7 +25,7 @@ function lookOf(
 ): Pick<TextProps, 'variant' | 'tone'> {
   if (passed) return { variant: 'body', tone: 'secondary' };
   if (lastOfLine && !runsOn) return { variant: 'heading', tone: 'danger' };
-  return { variant: 'heading', tone: firstOfLine ? 'green' : 'text' };
+  return { variant: 'heading', tone: firstOfLine ? 'good' : 'text' };
 }
 
 function dayNote(
@@ -118,7 +118,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },
-  current: { backgroundColor: colors.greenTint, borderRadius: radius.card },
+  current: { backgroundColor: colors.accentTint, borderRadius: radius.card },
   hour: {
     minHeight: TOUCH_TARGET,
     paddingLeft: space.s,

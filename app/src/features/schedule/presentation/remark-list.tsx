@@ -4,7 +4,7 @@ import type { Remark } from '@/core/wording';
 
 const TONES = {
   plain: 'secondary',
-  good: 'green',
+  good: 'good',
   warning: 'warning',
   danger: 'danger',
 } as const;
