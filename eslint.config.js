@@ -61,6 +61,12 @@ const LINK_PARAMS = {
   message: 'It decodes ids twice. Use useLinkParams.',
 };
 
+const MODAL = {
+  selector:
+    'JSXOpeningElement[name.name="Modal"]:not(:has(> JSXAttribute[name.name="supportedOrientations"]))',
+  message: 'It turns a sideways iPhone upright. Use Sheet.',
+};
+
 const SQL = {
   selector: 'Literal[value=/^SELECT /], TemplateElement[value.raw=/SELECT /]',
   message: 'SQL about the schedule belongs in timetable/src/tables.',
@@ -123,7 +129,7 @@ module.exports = defineConfig([
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
-      'no-restricted-syntax': ['error', LINK_PARAMS, SQL],
+      'no-restricted-syntax': ['error', LINK_PARAMS, MODAL, SQL],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

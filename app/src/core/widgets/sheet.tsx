@@ -1,11 +1,18 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/core/strings';
 import { radius, space, themedStyles } from '@/core/theme';
 import { IconButton } from './button';
 import { Text } from './text';
+
+/** Without them, an iPhone turns upright for the sheet. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
 
 export interface SheetProps {
   title: string;
@@ -30,6 +37,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       onRequestClose={onClose}
     >
