@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useCramped, useTextScale } from '@/core/theme';
+import { useBack } from '@/core/use-back';
 import { useStateFor } from '@/core/use-state-for';
 import { Ground, useWide } from '@/core/widgets';
 import { Covered, Lowered } from './covered';
@@ -32,6 +33,8 @@ export interface MapLayoutProps {
   listHeight?: number;
   /** A new value returns the panel to its opening rest. */
   opening?: number;
+  /** What Android's Back closes, once a raised panel has come down. */
+  onBack?(): void;
 }
 
 /** A map behind a panel that moves; in a wide window, beside a column. */
@@ -44,6 +47,7 @@ export function MapLayout({
   mapShare = 0.4,
   listHeight,
   opening,
+  onBack,
 }: MapLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const cramped = useCramped();
@@ -53,6 +57,7 @@ export function MapLayout({
   const [rest, setRest] = useStateFor<Rest>(opening, 'half');
   const wide = useWide();
   const stacked = !wide && mapShare > 0;
+  useBack(stacked && rest === 'high' ? () => setRest('half') : onBack);
   const tops = restTops({
     height,
     clear: header ? 0 : space.s,
