@@ -53,7 +53,7 @@ export class AlertPoller {
     const { now, log } = this.options;
     const polls = this.sources.map(async (entry) => {
       try {
-        const alerts = await this.read(entry.source);
+        const alerts = await this.read(entry);
         this.batches.set(entry, { feed: entry.feed, fetchedAt: now(), alerts });
         this.readings = undefined;
         this.failing.delete(entry);
@@ -66,7 +66,7 @@ export class AlertPoller {
     await Promise.all(polls);
   }
 
-  private async read(source: string): Promise<Alert[]> {
+  private async read(source: AlertSource): Promise<Alert[]> {
     const bytes = await buffer(readSource(source, LIMITS));
     try {
       return await decodeAlerts(bytes, this.options.language);

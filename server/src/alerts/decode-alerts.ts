@@ -1,7 +1,7 @@
 import type { Period } from '@offline-transit/timetable/contract';
 import type { Instant } from '@offline-transit/timetable/time';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
-import { parseUrl } from '../config/source';
+import { parseUrl } from '../config/request';
 import { mapPaced } from '../paced';
 import type { Alert, Selector } from './alert';
 import { plainText } from './plain-text';

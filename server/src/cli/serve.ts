@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { attempt } from 'es-toolkit';
+import { buildSources } from '../config/config';
+import { checkVariables } from '../config/source';
 import { startServer } from '../http/start-server';
 import { feedIds } from '../publish/feed-ids';
 import { keepRebuilding } from '../publish/rebuilds';
@@ -29,6 +31,10 @@ export async function serve(options: ServeOptions): Promise<void> {
   if (options.streets && !feeds) {
     throw new Error('--streets needs --gtfs, or "feeds" in the config.');
   }
+  checkVariables([
+    ...(feeds ? buildSources(config) : []),
+    ...[config.alerts ?? [], config.places ?? []].flat(),
+  ]);
   const givenDir = options.data ?? config.out;
   const dataDir =
     givenDir ?? (feeds ? lastingFolder(feeds) : temporaryFolder());

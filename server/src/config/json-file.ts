@@ -2,14 +2,14 @@ import { buffer } from 'node:stream/consumers';
 
 import type { z } from 'zod';
 
-import { readSource, sourceLabel } from './source';
+import { readSource, sourceLabel, type Source } from './source';
 
 const LIMITS = { megabytes: 200, seconds: 120 };
 const FAULTS_SHOWN = 5;
 
 /** @throws Error naming the file, and each key that the schema refuses. */
 export async function readJsonFile<T>(
-  source: string,
+  source: Source,
   schema: z.ZodType<T>,
 ): Promise<T> {
   const bytes = await buffer(readSource(source, LIMITS));

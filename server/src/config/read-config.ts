@@ -4,6 +4,28 @@ import { z } from 'zod';
 import type { Config } from './config';
 import { readJsonFile } from './json-file';
 import { isUrl } from './source';
+import { PRINTABLE_ASCII, hasSoundVariables } from './variables';
+
+const HEADER_NAME = /^[\w!#$%&'*+.^`|~-]+$/;
+
+/** No message here repeats what was written, which may be a key. */
+const HEADERS = z
+  .record(z.string(), z.unknown(), 'Expected { "name": "value" }')
+  .refine(
+    (headers) => Object.keys(headers).every((name) => HEADER_NAME.test(name)),
+    "A header's name cannot hold a space, a colon or the like",
+  )
+  .pipe(
+    z.record(
+      z.string(),
+      z
+        .string()
+        .trim()
+        .min(1, 'Expected some text')
+        .regex(PRINTABLE_ASCII, 'Expected one line of printable ASCII')
+        .refine(hasSoundVariables, 'Write a variable as ${NAME}'),
+    ),
+  );
 
 /**
  * Paths come back resolved against the file's folder.
@@ -21,6 +43,7 @@ export function readConfig(file: string): Promise<Config> {
   );
   const feedId = text.regex(/^[^:]+$/, 'A feed id cannot contain ":"');
   const mode = z.enum(MODES);
+  const entry = z.strictObject({ source, headers: HEADERS.optional() });
 
   return readJsonFile(
     file,
@@ -33,21 +56,18 @@ export function readConfig(file: string): Promise<Config> {
           z.url({ protocol: /^https?$/, error: 'Expected an http(s) address' }),
         ),
         feeds: sourceList(
-          z.strictObject({ id: feedId.optional(), source: editions }),
+          entry.extend({ id: feedId.optional(), source: editions }),
         ),
         streets: z.union(
-          [source, z.literal(false)],
-          'Expected a path, a URL or false',
+          [z.preprocess(braced, entry), z.literal(false)],
+          'Expected a path, a URL, { source, headers } or false',
         ),
         out: path,
-        maps: z.partialRecord(mode, source),
+        maps: z.partialRecord(mode, z.preprocess(braced, entry)),
         modes: z.record(text, mode),
-        alerts: sourceList(z.strictObject({ feed: feedId.optional(), source })),
+        alerts: sourceList(entry.extend({ feed: feedId.optional() })),
         language: text,
-        places: z.preprocess(
-          braced,
-          z.strictObject({ source, credit: text.optional() }),
-        ),
+        places: z.preprocess(braced, entry.extend({ credit: text.optional() })),
       })
       .partial(),
   );

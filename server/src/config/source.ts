@@ -1,22 +1,54 @@
 import { createReadStream } from 'node:fs';
+import { mapValues } from 'es-toolkit';
+import { parseUrl, request, type RequestHeaders } from './request';
+import { withVariables } from './variables';
 
-/**
- * A source is the path of a file, or an http(s) URL. A mistyped URL counts as
- * one, so that no message repeats it as a path.
- */
-export function isUrl(source: string): boolean {
-  return /:\/\/|^\s*https?(:|\/\/)/i.test(source);
+export interface SourceEntry {
+  /** The path of a file, or an http(s) URL. */
+  source: string;
+  /** Sent to a URL. Their values, like the URL, may hold `${NAME}`. */
+  headers?: RequestHeaders;
 }
 
-/** Undefined where it is no well-formed http(s) URL. */
-export function parseUrl(source: string): URL | undefined {
-  const isSound = /^\s*https?:\/\/[^/]/i.test(source) && URL.canParse(source);
-  return isSound ? new URL(source) : undefined;
+export type Source = string | SourceEntry;
+
+export function addressOf(source: Source): string {
+  return typeof source === 'string' ? source : source.source;
+}
+
+/** A mistyped URL counts as one, so that no message repeats it as a path. */
+export function isUrl(source: Source): boolean {
+  return /:\/\/|^\s*https?(:|\/\/)/i.test(addressOf(source));
 }
 
 /** A source as messages name it: all of a URL but its host may hold a key. */
-export function sourceLabel(source: string): string {
-  return isUrl(source) ? (parseUrl(source)?.host ?? 'a malformed URL') : source;
+export function sourceLabel(source: Source): string {
+  const address = addressOf(source);
+  if (!isUrl(address)) return address;
+  return parseUrl(address)?.host ?? 'a malformed URL';
+}
+
+/** What a URL is asked with, keys and all. @throws As `withVariables` does. */
+export function requestOf(source: Source): {
+  url: string;
+  secrets: RequestHeaders;
+} {
+  const headers = typeof source === 'string' ? {} : (source.headers ?? {});
+  return {
+    url: withVariables(addressOf(source)),
+    secrets: mapValues(headers, withVariables),
+  };
+}
+
+/** @throws Error naming the first variable that one of these needs and lacks. */
+export function checkVariables(sources: readonly Source[]): void {
+  for (const source of sources.filter(isUrl)) {
+    try {
+      requestOf(source);
+    } catch (error) {
+      throw unreadable(source, causeOf(error as Error));
+    }
+  }
 }
 
 export interface SourceLimits {
@@ -26,13 +58,13 @@ export interface SourceLimits {
 
 /** Lets a host answer 304, with no bytes. */
 export interface Conditions {
-  headers: Record<string, string>;
+  headers: RequestHeaders;
   onAnswer(response: Response): void;
 }
 
 /** @throws Error naming the source and the cause, also past either limit. */
 export async function* readSource(
-  source: string,
+  source: Source,
   { megabytes, seconds }: SourceLimits,
   conditions?: Conditions,
 ): AsyncGenerator<Uint8Array> {
@@ -47,35 +79,36 @@ export async function* readSource(
       yield chunk;
     }
   } catch (error) {
-    const cause = signal.aborted
-      ? `it took more than ${seconds} s`
-      : causeOf(error as Error);
-    throw new Error(`Cannot read ${sourceLabel(source)}: ${cause}`);
+    throw unreadable(
+      source,
+      signal.aborted
+        ? `it took more than ${seconds} s`
+        : causeOf(error as Error),
+    );
   }
 }
 
 async function open(
-  source: string,
+  source: Source,
   signal: AbortSignal,
   conditions: Conditions | undefined,
 ): Promise<AsyncIterable<Uint8Array> | never[]> {
-  if (!isUrl(source)) return createReadStream(source, { signal });
-  // `fetch` refuses these too, but repeats the whole URL.
-  const url = parseUrl(source);
-  if (!url) throw new Error('expected an address such as https://host/path');
-  if (url.username || url.password) {
-    throw new Error('a URL cannot hold a user name or a password');
-  }
+  if (!isUrl(source)) return createReadStream(addressOf(source), { signal });
+  const { url, secrets } = requestOf(source);
+  const asked = conditions?.headers ?? {};
+  const isConditional = Object.keys(asked).length > 0;
   // Without this, `fetch` sends no-cache, and some hosts then never answer 304.
-  const headers = { 'cache-control': 'max-age=0', ...conditions?.headers };
-  const response = await fetch(url, { signal, headers: conditions && headers });
-  conditions?.onAnswer(response);
-  const asked = Object.keys(conditions?.headers ?? {}).length > 0;
-  if (response.ok || (asked && response.status === 304)) {
-    return response.body ?? [];
+  const headers = conditions ? { 'cache-control': 'max-age=0', ...asked } : {};
+  const response = await request(url, { signal, headers, secrets });
+  if (!response.ok && !isConditional) {
+    throw new Error(`the server answered ${response.status}`);
   }
-  await response.body?.cancel();
-  throw new Error(`the server answered ${response.status}`);
+  conditions?.onAnswer(response);
+  return response.body ?? [];
+}
+
+function unreadable(source: Source, cause: string): Error {
+  return new Error(`Cannot read ${sourceLabel(source)}: ${cause}`);
 }
 
 /** `fetch` says only "fetch failed", and keeps the reason in `cause`. */

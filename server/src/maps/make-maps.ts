@@ -3,7 +3,7 @@ import type { Mode, Timetable } from '@offline-transit/timetable/queries';
 import { renderAsync } from '@resvg/resvg-js';
 import { mapValues } from 'es-toolkit';
 import type { Config } from '../config/config';
-import { readSource, sourceLabel } from '../config/source';
+import { readSource, sourceLabel, type Source } from '../config/source';
 import { openScheduleFile } from '../release/open-schedule';
 import {
   mapImageOf,
@@ -43,7 +43,7 @@ export async function makeMaps(
   }
 }
 
-async function readImage(source: string): Promise<MapImage> {
+async function readImage(source: Source): Promise<MapImage> {
   const bytes = await buffer(readSource(source, OWN_IMAGE_LIMITS));
   return mapImageOf(bytes, sourceLabel(source));
 }

@@ -47,14 +47,14 @@ const BEST_RATING = 5;
  * @throws Error where the file is no GeoJSON, or is not in degrees.
  */
 export async function readPlaces(
-  { source, credit: givenCredit }: PlacesSource,
+  source: PlacesSource,
   log: (message: string) => void,
 ): Promise<Place[]> {
   const { features, copyright, attribution } = await readJsonFile(
     source,
     Collection,
   );
-  const credit = givenCredit || copyright || attribution || undefined;
+  const credit = source.credit || copyright || attribution || undefined;
   const label = sourceLabel(source);
   let badRatings = 0;
   const read = await mapPaced(features, (feature): Place | undefined => {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Point } from '@offline-transit/timetable/geo';
 import { STREETS_FORMAT } from '@offline-transit/timetable/streets';
 import { version } from '../../../package.json';
-import { isUrl, sourceLabel } from '../config/source';
+import { addressOf, isUrl, sourceLabel, type Source } from '../config/source';
 import { ExtractError } from '../osm/extract-error';
 import { MAX_EXTRACT_BYTES, readPbf } from '../osm/read-pbf';
 import { assetOf } from '../release/asset';
@@ -17,7 +17,7 @@ const LIMITS = { megabytes: MAX_EXTRACT_BYTES / 1e6, seconds: 1800 };
 
 interface ExtractJob {
   /** A PBF file or its URL. */
-  source: string;
+  source: Source;
   stops: Point[];
   sample: boolean;
   /** Is given back where it was made from the same extract and stops. */
@@ -41,7 +41,9 @@ export async function compileExtract(
 ): Promise<StreetFile> {
   const { scratch, log } = workplace;
   const name = sourceLabel(source);
-  const path = isUrl(source) ? join(scratch, 'streets.osm.pbf') : source;
+  const path = isUrl(source)
+    ? join(scratch, 'streets.osm.pbf')
+    : addressOf(source);
   if (isUrl(source)) await download(workplace, source, path, LIMITS);
   try {
     const madeFrom = await digestOf(path, name, stops);

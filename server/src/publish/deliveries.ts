@@ -1,7 +1,7 @@
 import { copyFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { FeedSource } from '../config/config';
-import { isUrl } from '../config/source';
+import { sourcesOf, type FeedSource } from '../config/config';
+import { isUrl, type SourceEntry } from '../config/source';
 import { readEdition, type Edition } from '../editions/edition';
 import type { Delivery } from '../editions/feed-editions';
 import { FeedError } from '../gtfs/feed-error';
@@ -19,7 +19,7 @@ export async function takeDeliveries(
   feeds: readonly FeedSource[],
 ): Promise<Delivery[]> {
   const ids = feedIds(feeds);
-  const sources = feeds.map(({ source }) => [source].flat());
+  const sources = feeds.map(sourcesOf);
   const fetched = await Promise.all(
     sources.map((own, feed) =>
       Promise.allSettled(
@@ -52,11 +52,12 @@ export async function takeDeliveries(
 /** A zip is copied first, since what is stored has to be what was read. */
 async function localPath(
   workplace: Workplace,
-  source: string,
+  entry: SourceEntry,
   name: string,
 ): Promise<string> {
+  const { source } = entry;
   const path = join(workplace.scratch, `${name}.zip`);
-  if (isUrl(source)) await download(workplace, source, path);
+  if (isUrl(source)) await download(workplace, entry, path);
   else {
     const info = await stat(source).catch(() => undefined);
     if (!info?.isFile() || info.size === 0) return source;

@@ -10,7 +10,14 @@ import {
 } from 'node:fs/promises';
 import { dirname, join, parse } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { readSource, sourceLabel, type SourceLimits } from '../config/source';
+import {
+  isUrl,
+  readSource,
+  requestOf,
+  sourceLabel,
+  type Source,
+  type SourceLimits,
+} from '../config/source';
 import { assetOf } from '../release/asset';
 import { storeIn } from '../release/edition-store';
 import type { Workplace } from './scratch';
@@ -26,7 +33,8 @@ const CONDITIONS = {
 const downloadsIn = (out: string): string => join(storeIn(out), 'downloads');
 
 /** The URL itself may hold a key. */
-const nameOf = (url: string): string => assetOf(Buffer.from(url)).sha256;
+const nameOf = (url: Source): string =>
+  assetOf(Buffer.from(requestOf(url).url)).sha256;
 
 /**
  * Puts a URL's content at `path`. The last download is kept, so the host need
@@ -36,7 +44,7 @@ const nameOf = (url: string): string => assetOf(Buffer.from(url)).sha256;
  */
 export async function download(
   { out, log }: Workplace,
-  url: string,
+  url: Source,
   path: string,
   limits: SourceLimits = FEED_LIMITS,
 ): Promise<void> {
@@ -69,8 +77,9 @@ export async function download(
 /** For a download that arrived damaged, which its host would go on vouching for. */
 export async function forgetDownload(
   { out }: Workplace,
-  url: string,
+  url: Source,
 ): Promise<void> {
+  if (!isUrl(url)) return;
   const kept = join(downloadsIn(out), nameOf(url));
   for (const file of [`${kept}.json`, kept]) await rm(file, { force: true });
 }
@@ -78,9 +87,9 @@ export async function forgetDownload(
 /** Removes what was kept of any other URL. */
 export async function sweepDownloads(
   out: string,
-  urls: string[],
+  sources: Source[],
 ): Promise<void> {
-  const names = urls.map(nameOf);
+  const names = sources.filter(isUrl).map(nameOf);
   for (const file of await readdir(downloadsIn(out)).catch(() => [])) {
     if (names.includes(parse(file).name)) continue;
     await rm(join(downloadsIn(out), file), { force: true });

@@ -1,6 +1,7 @@
 import { basename, posix, resolve } from 'node:path';
 import type { FeedSource } from '../config/config';
-import { isUrl, parseUrl } from '../config/source';
+import { parseUrl } from '../config/request';
+import { isUrl } from '../config/source';
 
 const FILE_NAME = /^(?:[\w.+~()-]|%[\da-f]{2})+\.zip$/i;
 /** Names switch from digits to letters once or twice, and keys all the time. */

@@ -3,8 +3,8 @@ import type { Instant } from '@offline-transit/timetable/time';
 import { attempt } from 'es-toolkit';
 import type { BuildReport } from '../compile/compile-options';
 import { compileSchedule } from '../compile/compile-schedule';
-import type { Config, FeedSource } from '../config/config';
-import { isUrl } from '../config/source';
+import { buildSources, type Config, type FeedSource } from '../config/config';
+import { checkVariables, isUrl } from '../config/source';
 import type { Delivery } from '../editions/feed-editions';
 import { joinEditions } from '../editions/join-editions';
 import { updateFeeds, type Hold } from '../editions/update-feeds';
@@ -48,13 +48,14 @@ export interface Outcome {
  * @throws FeedError or Error. A feed that fails keeps what it has published, and
  * keeps no other waiting. So does an extract at a URL; a bad local one stops all.
  */
-export function publish(options: PublishOptions): Promise<Outcome> {
-  const { out, feeds, streets, log = () => {} } = options;
+export async function publish(options: PublishOptions): Promise<Outcome> {
+  const { out, feeds, log = () => {} } = options;
+  const sources = buildSources(options);
+  checkVariables(sources);
   return withScratch(out, async (scratch) => {
     const workplace = { out, scratch, log };
     const deliveries = await takeDeliveries(workplace, feeds);
-    const sources = feeds.flatMap(({ source }) => source);
-    await sweepDownloads(out, sources.concat(streets || []));
+    await sweepDownloads(out, sources);
     const errors: Error[] = [];
     const putOff = (error: Error): void => {
       if (errors.push(error) > 1) log(`error: ${error.message}`);

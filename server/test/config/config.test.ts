@@ -26,7 +26,7 @@ describe('the config', () => {
     expect(await readConfig(file)).toEqual({
       feeds: [{ source: beside('bus.zip') }, settings.feeds[1]],
       alerts: [{ source: beside('live/alerts.pb') }],
-      maps: { rail: beside('rail.png') },
+      maps: { rail: { source: beside('rail.png') } },
       modes: settings.modes,
       out: beside('../public'),
       places: { source: beside('places.geojson') },
@@ -58,6 +58,7 @@ describe('the config', () => {
     ['{"website": "javascript:go()"}', /website: Expected an http/],
     ['{"feeds": [{"source": []}]}', /feeds\.0\.source: Expected at least one/],
     ['{"feeds": ["https://a.example/secret",]}', /Unexpected token '\]'$/],
+    ['{"streets": true}', /streets: Expected a path, a URL/],
     ['{"name": "A",}', /metro\.json is not UTF-8 JSON/],
   ])('refuses %s', async (text, message) => {
     await expect(readConfig(saved(text))).rejects.toThrow(message);
