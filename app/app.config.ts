@@ -1,10 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { readSettings } from './plugins/settings';
 
 const GREEN = '#53C46C';
 
-const appId = process.env.APP_ID || 'org.offlinetransit.app';
-const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+const settings = readSettings(process.env);
+const mapsKey = settings.GOOGLE_MAPS_API_KEY;
 const release =
   process.env.APP_PROFILE === 'production' ||
   // How Gradle and Xcode bundle a release, whoever starts them.
@@ -25,9 +26,18 @@ if (
 const permissions = (...names: string[]): string[] =>
   names.map((name) => `android.permission.${name}`);
 
+/** Apple's codes for why the libraries call APIs that could identify a phone. */
+const API_REASONS = {
+  DiskSpace: 'E174.1', // To see that a download fits.
+  FileTimestamp: 'C617.1', // Of the app's own files.
+  SystemBootTime: '35F9.1', // For timers.
+  UserDefaults: 'CA92.1', // The app's own.
+};
+
 const config: ExpoConfig = {
   name: 'Offline Transit',
-  slug: 'offline-transit',
+  slug: settings.EAS_SLUG,
+  owner: settings.EAS_OWNER,
   description: 'Rail and bus timetables that work without a connection.',
   scheme: 'offlinetransit',
   version,
@@ -35,12 +45,23 @@ const config: ExpoConfig = {
   primaryColor: GREEN,
   userInterfaceStyle: 'automatic',
   ios: {
-    bundleIdentifier: appId,
+    bundleIdentifier: settings.APP_ID,
+    buildNumber: settings.APP_BUILD_NUMBER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(
+        ([api, reason]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+          NSPrivacyAccessedAPITypeReasons: [reason],
+        }),
+      ),
+    },
   },
   android: {
-    package: appId,
+    package: settings.APP_ID,
+    versionCode: Number(settings.APP_BUILD_NUMBER),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -62,7 +83,10 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: 'single', lang: 'en' },
-  extra: { hasMapsKey: mapsKey !== undefined },
+  extra: {
+    hasMapsKey: mapsKey !== undefined,
+    eas: { projectId: settings.EAS_PROJECT_ID },
+  },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
@@ -88,13 +112,17 @@ const config: ExpoConfig = {
           'Your location finds the nearest stations. It never leaves this device.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so the App Store demands this text.
+        motionUsagePermission:
+          'This app does not read motion or fitness activity, and works without it.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     [
       'expo-build-properties',
       {
+        // Built with the iOS 27 SDK, an app without scenes stops at launch.
+        ios: { enableSceneSupport: true },
         android: {
           // Relative to android/app. Notifee ships its core in its package.
           extraMavenRepos: [
