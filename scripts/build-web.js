@@ -2,33 +2,27 @@
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const { join, relative, resolve } = require('node:path');
-const zlib = require('node:zlib');
 const { APP, ROOT, expo, withScratch } = require('./expo');
+const { addServiceWorker, compress, filesUnder } = require('./offline');
 
 const INPUTS = [
   'app/src',
   'app/public',
   'app/assets',
+  'app/plugins',
   'app/app.config.ts',
   'app/babel.config.js',
   'app/metro.config.js',
   'timetable/src',
   'package-lock.json',
   'scripts/build-web.js',
+  'scripts/offline.js',
 ];
 
 const FONT_LICENCE = require.resolve('@expo-google-fonts/inter/LICENSE_FONT');
 
 /** Names the inputs of the build that it lies in. */
 const STAMP = '.build-stamp';
-
-function filesUnder(path) {
-  if (!fs.statSync(path).isDirectory()) return [path];
-  return fs
-    .readdirSync(path)
-    .sort()
-    .flatMap((name) => filesUnder(join(path, name)));
-}
 
 function fingerprint() {
   const hash = createHash('sha256');
@@ -37,38 +31,6 @@ function fingerprint() {
     hash.update(relative(ROOT, file)).update(fs.readFileSync(file));
   }
   return hash.digest('hex');
-}
-
-async function addServiceWorker(folder) {
-  const { warnings } = await require('workbox-build').generateSW({
-    globDirectory: folder,
-    globPatterns: ['**/*'],
-    // Workbox leaves out node_modules by default, where fonts and SQLite are.
-    globIgnores: [],
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
-    maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
-    swDest: join(folder, 'sw.js'),
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    skipWaiting: true,
-    clientsClaim: true,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(db|maps|streets)\//],
-  });
-  // A warning means that some file would be missing offline.
-  if (warnings.length > 0) throw new Error(warnings.join('\n'));
-}
-
-/** The backend sends a file's compressed twin to browsers that accept it. */
-function compress(folder) {
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const file of filesUnder(folder)) {
-    if (!/\.(js|wasm|ttf)$/.test(file)) continue;
-    const bytes = fs.readFileSync(file);
-    fs.writeFileSync(`${file}.br`, zlib.brotliCompressSync(bytes, { params }));
-    // Browsers take Brotli only over HTTPS or from localhost.
-    fs.writeFileSync(`${file}.gz`, zlib.gzipSync(bytes));
-  }
 }
 
 async function buildWeb(outDir) {
