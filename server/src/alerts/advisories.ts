@@ -15,7 +15,8 @@ import { mapPaced } from '../paced';
 import type { AlertBatch } from './alert';
 import { alertMatcher } from './alert-matcher';
 import { effectTitle } from './effect-title';
-import type { Match } from './selector-match';
+import { matchNames } from './name-match';
+import type { Named } from './selector-match';
 
 /** Those in force, newest first, and then those to come, soonest first. */
 export async function advisoriesAt(
@@ -26,12 +27,15 @@ export async function advisoriesAt(
   const today = timetable.zone.wallTime(now).date;
   const bySource = await mapPaced(batches, async (batch) => {
     const matchesOf = await alertMatcher(timetable, batch, today);
-    return mapPaced(batch.alerts, (alert) => {
+    return mapPaced(batch.alerts, async (alert) => {
       const [period] = periodsLeft(alert.periods, now);
       if (!period) return [];
       const { start, end } = periodJson(period);
       const matches = matchesOf(alert);
-      const lines = uniq(matches.flatMap((match) => match.lines));
+      const named = alert.names
+        ? (await matchNames(timetable, batch.feed, today, alert.names)).named
+        : matches;
+      const lines = uniq(named.flatMap((each) => each.lines));
       const advisory: AdvisoryJson = {
         id: alert.id,
         title: alert.title || effectTitle(alert.effect, matches),
@@ -43,7 +47,7 @@ export async function advisoriesAt(
         activeTo: end,
         fetchedAt: isoText(batch.fetchedAt),
         periods: alert.periods.map(periodJson),
-        subjects: subjectsOf(matches),
+        subjects: subjectsOf(named),
         url: alert.url ?? null,
       };
       return [{ advisory, wait: (period.start ?? 0) - now }];
@@ -74,8 +78,8 @@ function lineIds(timetable: Timetable, line: Line): string[] {
 }
 
 /** A trip alone is no subject: the schedule does not keep the feed's trip ids. */
-function subjectsOf(matches: Match[]): Subject[] {
-  const subjects = matches
+function subjectsOf(named: Named[]): Subject[] {
+  const subjects = named
     .map(({ subject }) => subject)
     .filter(
       ({ routeId, stopId, agencyId, routeType }) =>

@@ -1,9 +1,13 @@
 import { buffer } from 'node:stream/consumers';
 import type { Instant } from '@offline-transit/timetable/time';
+import { difference } from 'es-toolkit';
 import type { AlertSource } from '../config/config';
 import { readSource, sourceLabel } from '../config/source';
-import type { Alert, AlertBatch, Readings } from './alert';
+import { openScheduleFile } from '../release/open-schedule';
+import type { Schedule } from '../release/release';
+import type { AlertBatch, Readings } from './alert';
 import { decodeAlerts } from './decode-alerts';
+import { isTyped, readTyped, type AlertReading } from './typed-alerts';
 
 const POLL_MS = 60_000;
 /** A request may wait for the first poll, and the app gives up after 10 s. */
@@ -11,6 +15,8 @@ const LIMITS = { megabytes: 20, seconds: 8 };
 
 interface PollerOptions {
   language?: string;
+  /** Typed advisories go by its clocks and its names. */
+  schedule: () => Schedule;
   now: () => Instant;
   log: (message: string) => void;
 }
@@ -18,7 +24,7 @@ interface PollerOptions {
 /** Keeps each source's last good reading. */
 export class AlertPoller {
   private readonly batches = new Map<AlertSource, AlertBatch>();
-  private readonly failing = new Set<AlertSource>();
+  private readonly warnings = new Map<AlertSource, string[]>();
   private readings?: Readings;
   private firstPoll?: Promise<void>;
   private timer?: NodeJS.Timeout;
@@ -48,31 +54,52 @@ export class AlertPoller {
     return this.readings;
   }
 
-  /** Reads every source once. A failure is logged when it begins. */
+  /** When each source was last read well, in their order. */
+  async readAt(): Promise<(Instant | undefined)[]> {
+    await this.firstPoll;
+    return this.sources.map((source) => this.batches.get(source)?.fetchedAt);
+  }
+
+  /** Reads every source once. A warning is logged when it begins. */
   async poll(): Promise<void> {
-    const { now, log } = this.options;
-    const polls = this.sources.map(async (entry) => {
-      try {
-        const alerts = await this.read(entry);
-        this.batches.set(entry, { feed: entry.feed, fetchedAt: now(), alerts });
-        this.readings = undefined;
-        this.failing.delete(entry);
-      } catch (error) {
-        if (!this.failing.has(entry))
-          log(`Warning: ${(error as Error).message}`);
-        this.failing.add(entry);
+    const polls = this.sources.map(async (source) => {
+      const warnings = await this.take(source).catch((error: Error) =>
+        error.message.split('\n'),
+      );
+      for (const warning of difference(
+        warnings,
+        this.warnings.get(source) ?? [],
+      )) {
+        this.options.log(`Warning: ${warning}`);
       }
+      this.warnings.set(source, warnings);
     });
     await Promise.all(polls);
   }
 
-  private async read(source: AlertSource): Promise<Alert[]> {
+  /** Resolves to the reading's warnings. */
+  private async take(source: AlertSource): Promise<string[]> {
+    const { alerts, warnings } = await this.read(source);
+    const fetchedAt = this.options.now();
+    this.batches.set(source, { feed: source.feed, fetchedAt, alerts });
+    this.readings = undefined;
+    return warnings;
+  }
+
+  private async read(source: AlertSource): Promise<AlertReading> {
+    const { schedule, now, language } = this.options;
     const bytes = await buffer(readSource(source, LIMITS));
+    if (isTyped(bytes)) {
+      const { timetable, close } = await openScheduleFile(schedule().bytes);
+      return readTyped(bytes, source, timetable, now()).finally(close);
+    }
     try {
-      return await decodeAlerts(bytes, this.options.language);
-    } catch (error) {
-      const cause = (error as Error).message;
-      throw new Error(`${sourceLabel(source)} is not GTFS-Realtime: ${cause}`);
+      return { alerts: await decodeAlerts(bytes, language), warnings: [] };
+    } catch {
+      // The decoder's own words are of offsets, and differ from page to page.
+      throw new Error(
+        `${sourceLabel(source)} is not GTFS-Realtime or a JSON list of advisories`,
+      );
     }
   }
 }

@@ -11,6 +11,15 @@ export interface Selector {
   someTrips?: boolean;
 }
 
+/** A line or a stop as a person names it, or by its id alone. */
+export type Name = string | { id: string };
+
+/** What an advisory that was typed by hand is about. */
+export interface Names {
+  lines: Name[] | 'all';
+  stops: Name[];
+}
+
 export interface Alert {
   id: string;
   /** Empty where the publisher gave no text. */
@@ -21,8 +30,24 @@ export interface Alert {
   /** An http(s) address. */
   url?: string;
   selectors: Selector[];
+  names?: Names;
   /** At least one, in order. None touches another. */
   periods: Period[];
+}
+
+/** Periods that touch become one, or the alert would seem to end early. */
+export function joinedPeriods(given: readonly Period[]): Period[] {
+  const sorted = given
+    .map((period) => ({ ...period }))
+    .sort((a, b) => (a.start ?? 0) - (b.start ?? 0));
+  const periods = [sorted.shift() ?? { start: null, end: null }];
+  for (const next of sorted) {
+    const last = periods.at(-1)!;
+    if (last.end === null) break;
+    if ((next.start ?? 0) > last.end) periods.push(next);
+    else last.end = next.end === null ? null : Math.max(last.end, next.end);
+  }
+  return periods;
 }
 
 /** One reading of one source. */

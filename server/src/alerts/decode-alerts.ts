@@ -3,7 +3,7 @@ import type { Instant } from '@offline-transit/timetable/time';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 import { parseUrl } from '../config/request';
 import { mapPaced } from '../paced';
-import type { Alert, Selector } from './alert';
+import { joinedPeriods, type Alert, type Selector } from './alert';
 import { plainText } from './plain-text';
 
 /** Publishers mean "no end" by the largest number that they can write. */
@@ -36,7 +36,7 @@ function alertOf(id: string, alert: realtime.IAlert, language: string): Alert {
     effect: given(alert, 'effect'),
     url: parseUrl(translated(alert.url, language))?.href,
     selectors: (alert.informedEntity ?? []).map(selectorOf),
-    periods: periodsOf(alert.activePeriod ?? []),
+    periods: joinedPeriods((alert.activePeriod ?? []).map(periodOf)),
   };
 }
 
@@ -48,22 +48,8 @@ function given<Key extends string>(
   return Object.hasOwn(message, key) ? (message[key] ?? undefined) : undefined;
 }
 
-/** Periods that touch become one, or the alert would seem to end early. */
-function periodsOf(ranges: realtime.ITimeRange[]): Period[] {
-  const sorted = ranges
-    .map(({ start, end }) => ({
-      start: instantOf(Number(start)),
-      end: instantOf(Number(end)),
-    }))
-    .sort((a, b) => (a.start ?? 0) - (b.start ?? 0));
-  const periods = [sorted.shift() ?? { start: null, end: null }];
-  for (const next of sorted) {
-    const last = periods.at(-1)!;
-    if (last.end === null) break;
-    if ((next.start ?? 0) > last.end) periods.push(next);
-    else last.end = next.end === null ? null : Math.max(last.end, next.end);
-  }
-  return periods;
+function periodOf({ start, end }: realtime.ITimeRange): Period {
+  return { start: instantOf(Number(start)), end: instantOf(Number(end)) };
 }
 
 function instantOf(time: number): Instant | null {

@@ -9,18 +9,41 @@ import {
   lineRef,
   stationRef,
   type Line,
+  type StationStops,
   type Timetable,
 } from '@offline-transit/timetable/queries';
 import type { IsoDate } from '@offline-transit/timetable/time';
 import { unionBy } from 'es-toolkit';
 import type { Selector } from './alert';
 
-/** What a selector means in one feed. */
-export interface Match {
-  selector: Selector;
-  feed: string;
+/** A subject, with the schedule's lines that it names. */
+export interface Named {
   lines: Line[];
   subject: Subject;
+}
+
+/** What a selector means in one feed. */
+export interface Match extends Named {
+  selector: Selector;
+  feed: string;
+}
+
+/** A line, a stop, or a line at a stop. The schedule may lack either id. */
+export function namedAs(
+  { routeId, stopId }: Subject,
+  line: Line | undefined,
+  found: StationStops | undefined,
+): Named {
+  const station = found && {
+    ...stationRef(found.station),
+    modes: MODES.filter((mode) =>
+      found.stops.some(({ modes }) => modes.includes(mode)),
+    ),
+  };
+  return {
+    lines: line ? [line] : [],
+    subject: { routeId, line: line && lineRef(line), stopId, station },
+  };
 }
 
 /**
@@ -59,17 +82,10 @@ export async function matchIn(
   }
 
   const found = stopId ? await findStops(timetable, stopId, date) : undefined;
-  const station = found && {
-    ...stationRef(found.station),
-    modes: MODES.filter((mode) =>
-      found.stops.some(({ modes }) => modes.includes(mode)),
-    ),
-  };
   const matchOf = (line?: Line, id = line?.id): Match => ({
     selector,
     feed,
-    lines: line ? [line] : [],
-    subject: { routeId: id, line: line && lineRef(line), stopId, station },
+    ...namedAs({ routeId: id, stopId }, line, found),
   });
   if (routeId) return [matchOf(findLine(timetable, routeId, date), routeId)];
   const typed = found?.station.lines.filter(({ type }) => type === routeType);

@@ -1,3 +1,4 @@
+import { recordingBuild } from '../publish/last-build';
 import type { Outcome } from '../publish/publish';
 import { buildWithinMemory } from './memory-cap';
 import { print, printJson, type OutputOptions } from './output';
@@ -22,12 +23,14 @@ export async function build(options: BuildOptions): Promise<void> {
   if (!feeds && !options.sample) {
     throw new Error('Give --gtfs, or "feeds" in the config, or --sample.');
   }
-  const outcome = await buildWithinMemory({
-    ...config,
-    feeds: options.sample ? undefined : feeds,
-    out,
-    force: options.force,
-  });
+  const outcome = await recordingBuild(out, () =>
+    buildWithinMemory({
+      ...config,
+      feeds: options.sample ? undefined : feeds,
+      out,
+      force: options.force,
+    }),
+  );
   if (options.json) return printJson(outcome);
 
   const { status, meta, report, streets } = outcome;

@@ -6,6 +6,7 @@ import { buildSources } from '../config/config';
 import { checkVariables } from '../config/source';
 import { startServer } from '../http/start-server';
 import { feedIds } from '../publish/feed-ids';
+import { FAILED, readLastBuild } from '../publish/last-build';
 import { keepRebuilding } from '../publish/rebuilds';
 import { readRelease } from '../release/release';
 import { lastingFolder, temporaryFolder } from './data-folder';
@@ -39,14 +40,19 @@ export async function serve(options: ServeOptions): Promise<void> {
   const dataDir =
     givenDir ?? (feeds ? lastingFolder(feeds) : temporaryFolder());
   if (feeds) log(`Publishing into ${dataDir}`);
-  const rebuild = (): Promise<boolean> =>
-    runBuild([
+  // A build that is killed, or cannot write, leaves no record of its failure.
+  let failedUnrecorded = false;
+  async function rebuild(): Promise<boolean> {
+    const succeeded = await runBuild([
       `--out=${dataDir}`,
       ...(options.config ? [`--config=${options.config}`] : []),
       ...(options.gtfs ?? []).map((feed) => `--gtfs=${feed}`),
       ...(options.streets ? [`--streets=${options.streets}`] : []),
       ...(feeds ? [] : ['--sample']),
     ]);
+    failedUnrecorded = !succeeded && !readLastBuild(dataDir).failed;
+    return succeeded;
+  }
 
   const builds = !!feeds || !givenDir;
   const buildsFirst = builds && !holdsRealMetro(dataDir);
@@ -61,6 +67,7 @@ export async function serve(options: ServeOptions): Promise<void> {
     ...config,
     dataDir,
     feedIds: feeds && feedIds(feeds),
+    lastBuild: () => (failedUnrecorded ? FAILED : readLastBuild(dataDir)),
     webDir,
     host,
     port,

@@ -22,12 +22,25 @@ export async function readJsonFile<T>(
     const cause = (error as Error).message.replace(/, (\.{3})?".*/s, '');
     throw new Error(`${label} is not UTF-8 JSON: ${cause}`);
   }
+  return checked(json, schema, label);
+}
+
+/**
+ * @param placeOf Says where a path leads, in the words of the file's author.
+ * @throws Error with a line for each key that the schema refuses.
+ */
+export function checked<T>(
+  json: unknown,
+  schema: z.ZodType<T>,
+  label: string,
+  placeOf = (path: PropertyKey[]): string => path.join('.'),
+): T {
   const result = schema.safeParse(json);
   if (result.success) return result.data;
   const faults = result.error.issues
     .slice(0, FAULTS_SHOWN)
     .map(({ path, message }) =>
-      [label, path.join('.'), message].filter(Boolean).join(': '),
+      [label, placeOf(path), message].filter(Boolean).join(': '),
     );
   throw new Error(faults.join('\n'));
 }

@@ -7,10 +7,12 @@ import { advisoryPreparer } from '../alerts/prepare-advisories';
 import type { Config } from '../config/config';
 import { loadPlaces } from '../places/load-places';
 import { PlaceIndex } from '../places/place-index';
+import { readLastBuild, type LastBuild } from '../publish/last-build';
 import type { Release } from '../release/release';
 import { sampleAlertReader } from '../sample/alerts';
 import { SAMPLE_PLACES } from '../sample/places';
 import { addApi } from './api';
+import { addHealth } from './health';
 import { followRelease } from '../release/follow-release';
 import { addWebApp } from './web-app';
 
@@ -22,6 +24,8 @@ export interface ServerOptions extends Pick<
   dataDir: string;
   /** The feeds that alerts may be tied to. By default, the stored schedule's. */
   feedIds?: string[];
+  /** By default, what the folder records of it. */
+  lastBuild?: () => LastBuild;
   /** The web export. Without it, only the API is served. */
   webDir?: string;
   host?: string;
@@ -74,6 +78,7 @@ export async function startServer({
     : async (): Promise<PlaceIndex> => (isSample() ? SAMPLE_INDEX : NO_PLACES);
   const poller = new AlertPoller(options.alerts ?? [], {
     language: options.language,
+    schedule: () => release().schedule,
     now,
     log,
   });
@@ -91,7 +96,7 @@ export async function startServer({
     closing.abort();
     poller.stop();
   });
-  await server.register(async (api) =>
+  await server.register(async (api) => {
     addApi(api, {
       release,
       advisories: async () => {
@@ -102,8 +107,14 @@ export async function startServer({
         return readings && prepare(readings, release().schedule, now());
       },
       places,
-    }),
-  );
+    });
+    addHealth(api, {
+      header: () => release().schedule.header,
+      lastBuild: options.lastBuild ?? (() => readLastBuild(options.dataDir)),
+      alertsReadAt: () => poller.readAt(),
+      now,
+    });
+  });
   if (options.webDir) await addWebApp(server, options.webDir, options);
 
   await server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {

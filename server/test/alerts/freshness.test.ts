@@ -96,8 +96,12 @@ test('a failing source keeps its last good list and time, and is reported once',
     await answering(none, none, none, none),
   ];
   const log = jest.fn();
-  const poller = new AlertPoller(sources, { now, log });
   const [prepare, schedule] = [advisoryPreparer(), readSchedule(dataDir)];
+  const poller = new AlertPoller(sources, {
+    now,
+    log,
+    schedule: () => schedule,
+  });
   const answer = async () => prepare(await poller.latest(), schedule, clock);
   async function pollAt(hour) {
     clock = hours(hour);

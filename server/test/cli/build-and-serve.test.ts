@@ -1,25 +1,11 @@
-import { on, once } from 'node:events';
+import { once } from 'node:events';
 import { readFileSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { getJson, publisher } from '../http/loopback';
 import { BUS_ONLY, TRAM_AND_BUS, contentsOf } from '../publish/published';
-import { writeFolder, zipFeed } from '../support/feed';
+import { zipFeed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
-import { runCli, startCli } from './run-cli';
-
-const configFile = (settings) =>
-  join(writeFolder({ 'metro.json': JSON.stringify(settings) }), 'metro.json');
-
-async function serve(args: string[], env = {}) {
-  const child = await startCli(['serve', '--port=0', '--json', ...args], env);
-  const messages = on(createInterface(child.stderr), 'line');
-  async function logged(text: string) {
-    for await (const [line] of messages) if (line.includes(text)) return line;
-  }
-  const [json] = await once(child.stdout, 'data');
-  return { child, logged, ...JSON.parse(json) };
-}
+import { configFile, runCli, serve } from './run-cli';
 
 test('build takes the rest from its config, and prints only JSON', async () => {
   const config = configFile({
@@ -122,7 +108,8 @@ test('build refuses the sample over a real metro', async () => {
   await runCli('build', '--gtfs', zipFeed(BUS_ONLY), '--out', out);
   const before = contentsOf(out);
   const { code, stderr } = await runCli('build', '--sample', '--out', out);
-  expect([code, contentsOf(out)]).toEqual([1, before]);
+  const recorded = { '.editions/last-build.json': expect.any(String) };
+  expect([code, contentsOf(out)]).toEqual([1, { ...before, ...recorded }]);
   expect(stderr).toContain('holds a real metro');
 });
 

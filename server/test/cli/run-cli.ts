@@ -1,6 +1,9 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
+import { writeFolder } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -24,12 +27,27 @@ export async function startCli(args: string[], env = {}) {
   return child;
 }
 
-export async function runCli(...args: string[]) {
-  const child = await startCli(args);
+export const runCli = (...args: string[]) => runCliWith({}, ...args);
+
+export async function runCliWith(env: object, ...args: string[]) {
+  const child = await startCli(args, env);
   const [stdout, stderr, [code]] = await Promise.all([
     text(child.stdout),
     text(child.stderr),
     once(child, 'close'),
   ]);
   return { code, stdout, stderr };
+}
+
+export const configFile = (settings) =>
+  join(writeFolder({ 'metro.json': JSON.stringify(settings) }), 'metro.json');
+
+export async function serve(args: string[], env = {}) {
+  const child = await startCli(['serve', '--port=0', '--json', ...args], env);
+  const messages = on(createInterface(child.stderr), 'line');
+  async function logged(text: string) {
+    for await (const [line] of messages) if (line.includes(text)) return line;
+  }
+  const [json] = await once(child.stdout, 'data');
+  return { child, logged, ...JSON.parse(json) };
 }

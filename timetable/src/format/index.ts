@@ -9,7 +9,7 @@ export * from './packed';
 export { packPath, unpackPath } from './paths';
 export * from './rows';
 export { FIRST_FORMAT, FORMAT_VERSION, INDEXES, TABLES } from './schema';
-export { searchCodes, searchTerms } from './search-keys';
+export { foldCode, searchCodes, searchTerms } from './search-keys';
 export { runsOn } from './service';
 export * from './transfers';
 export * from './translations';
