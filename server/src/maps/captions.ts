@@ -6,8 +6,8 @@ import {
 } from '@offline-transit/timetable/drawing';
 import type { Line } from '@offline-transit/timetable/queries';
 import { sumBy, uniq, uniqBy } from 'es-toolkit';
+import { drawChip, drawText, fitted, type Pen } from './paint';
 import type { Style } from './styles';
-import { chip, element, fitted, text } from './svg';
 
 /** In ems. */
 export const ROW = 1.15;
@@ -82,31 +82,35 @@ function chipsOf(ends: Line[], size: number): Chip[] {
 const widthOf = (chips: Chip[], size: number): number =>
   sumBy(chips, ({ width }) => width + CHIP_GAP * size) - CHIP_GAP * size;
 
-/** @param align From 0, flush with the box's left side, to 1, with its right. */
+interface Setting {
+  box: Box;
+  /** From 0, flush with the box's left side, to 1, with its right. */
+  align: 0 | 0.5 | 1;
+  size: number;
+  halo: boolean;
+}
+
+const ALIGNS = { 0: 'left', 0.5: 'center', 1: 'right' } as const;
+
 export function drawCaption(
+  pen: Pen,
   { rows, chips }: Caption,
-  box: Box,
-  align: 0 | 0.5 | 1,
-  size: number,
-): string {
-  const anchor = { 0: 'start', 0.5: 'middle', 1: 'end' }[align];
-  const name = rows.map((row, index) =>
-    text(row, {
+  { box, align, size, halo }: Setting,
+): void {
+  rows.forEach((row, index) =>
+    drawText(pen, row, {
       x: box.x + align * box.width,
       y: box.y + (index + 0.5) * ROW * size,
       size,
-      'text-anchor': anchor,
+      align: ALIGNS[align],
+      halo,
     }),
   );
   let x = box.x + align * (box.width - widthOf(chips, size));
   const height = (CHIP_ROW - CHIP_GAP) * size;
   const y = box.y + box.height - height;
-  const drawn = chips.map(({ line, label, width }) => {
-    const markup = chip(line, label, { x, y, width, height });
+  for (const { line, label, width } of chips) {
+    drawChip(pen, line, label, { x, y, width, height });
     x += width + CHIP_GAP * size;
-    return markup;
-  });
-  return (
-    name.join('') + (drawn[0] ? element('g', { stroke: 'none' }, drawn) : '')
-  );
+  }
 }

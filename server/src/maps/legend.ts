@@ -1,6 +1,6 @@
 import { textWidth } from '@offline-transit/timetable/drawing';
 import type { Line } from '@offline-transit/timetable/queries';
-import { INK, chip, fitted, text } from './svg';
+import { drawChip, drawText, fitted, type Pen } from './paint';
 
 const SIZE = 18;
 const ROW = 38;
@@ -11,8 +11,8 @@ const MOST_ROWS = 10;
 
 export interface Legend {
   height: number;
-  /** Drawn from the origin. */
-  markup: string[];
+  /** From the origin. */
+  draw(pen: Pen): void;
 }
 
 const rowsOf = (lines: readonly Line[], width: number): number =>
@@ -25,23 +25,23 @@ export function tallestLegend(lines: readonly Line[], widest: number): number {
 }
 
 /** The key to the lines, in as many columns as fit the width. */
-export function drawLegend(lines: readonly Line[], width: number): Legend {
+export function legendOf(lines: readonly Line[], width: number): Legend {
   const rows = rowsOf(lines, width);
-  if (rows > MOST_ROWS) return { height: 0, markup: [] };
+  if (rows > MOST_ROWS) return { height: 0, draw() {} };
 
-  const markup = lines.map((line, i) => {
-    const label = fitted(line.shortName, SIZE, COLUMN / 3);
-    const chipWidth = Math.max(2 * SIZE, textWidth(label, SIZE)) + 14;
-    const [x, y] = [Math.floor(i / rows) * COLUMN, (i % rows) * ROW];
-    return (
-      chip(line, label, { x, y, width: chipWidth, height: CHIP_HEIGHT }) +
-      text(fitted(line.longName, SIZE, COLUMN - chipWidth - 20), {
+  function draw(pen: Pen): void {
+    lines.forEach((line, i) => {
+      const label = fitted(line.shortName, SIZE, COLUMN / 3);
+      const chipWidth = Math.max(2 * SIZE, textWidth(label, SIZE)) + 14;
+      const [x, y] = [Math.floor(i / rows) * COLUMN, (i % rows) * ROW];
+      const box = { x, y, width: chipWidth, height: CHIP_HEIGHT };
+      drawChip(pen, line, label, box);
+      drawText(pen, fitted(line.longName, SIZE, COLUMN - chipWidth - 20), {
         x: x + chipWidth + 12,
         y: y + CHIP_HEIGHT / 2,
         size: SIZE,
-        fill: INK,
-      })
-    );
-  });
-  return { height: rows * ROW, markup };
+      });
+    });
+  }
+  return { height: rows * ROW, draw };
 }

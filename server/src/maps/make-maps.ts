@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import type { Mode, Timetable } from '@offline-transit/timetable/queries';
-import { renderAsync } from '@resvg/resvg-js';
 import { mapValues } from 'es-toolkit';
 import type { Config } from '../config/config';
 import { readSource, sourceLabel, type Source } from '../config/source';
@@ -10,19 +9,10 @@ import {
   type MapImage,
   type MapImages,
 } from '../release/map-image';
-import { bandsOf } from './bands';
-import { encodePng } from './png';
-import { needsSystemFonts } from './svg';
+import { pngOf } from './png';
 import { systemMap } from './system-map';
 
 const OWN_IMAGE_LIMITS = { megabytes: 50, seconds: 120 };
-
-/** Drawn side by side, one on each of Node's four threads for such work. */
-const BANDS = 4;
-
-const FONT_FILES = ['400Regular', '600SemiBold'].map((weight) =>
-  require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`),
-);
 
 /**
  * Each mode's image: the operator's own, else one drawn from the schedule.
@@ -36,8 +26,8 @@ export async function makeMaps(
   const imageFor = (mode: Mode): Promise<MapImage | null> =>
     own[mode] ? readImage(own[mode]) : drawImage(timetable, mode);
   try {
-    const [bus, rail] = await Promise.all([imageFor('bus'), imageFor('rail')]);
-    return { rail, bus };
+    // In turn, since a picture's pixels take up to 67 MB.
+    return { rail: await imageFor('rail'), bus: await imageFor('bus') };
   } finally {
     close();
   }
@@ -54,16 +44,6 @@ async function drawImage(
 ): Promise<MapImage | null> {
   const map = await systemMap(timetable, mode);
   if (!map) return null;
-  const svgs = bandsOf(map.height, BANDS).map(map.svgOf);
-  const bands = await Promise.all(svgs.map(pixelsOf));
   const focus = mapValues(map.focus, Math.round);
-  return { ...mapImageOf(encodePng(bands, map), `The ${mode} map`), focus };
-}
-
-async function pixelsOf(svg: string): Promise<Buffer> {
-  const image = await renderAsync(svg, {
-    font: { fontFiles: FONT_FILES, loadSystemFonts: needsSystemFonts(svg) },
-    logLevel: 'off',
-  });
-  return image.pixels;
+  return { ...mapImageOf(await pngOf(map), `The ${mode} map`), focus };
 }

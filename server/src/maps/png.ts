@@ -1,16 +1,29 @@
-import { constants } from 'node:zlib';
-import type { Size } from '@offline-transit/timetable/drawing';
-import { PNG } from 'pngjs';
+import { GlobalFonts, PngFilter, createCanvas } from '@napi-rs/canvas';
+import { once } from 'es-toolkit';
+import { FAMILY } from './paint';
+import type { SystemMap } from './system-map';
 
 /** Flat colours gain little from row filters or zlib's slower levels. */
-const QUICK = {
-  filterType: 0,
-  deflateLevel: 3,
-  deflateStrategy: constants.Z_DEFAULT_STRATEGY,
-};
+const QUICK = { filters: PngFilter.None, compressionLevel: 4 };
 
-/** Bands of RGBA rows as one PNG. resvg encodes only what it drew at once. */
-export function encodePng(bands: Buffer[], { width, height }: Size): Buffer {
-  const picture = { width, height, data: Buffer.concat(bands) };
-  return PNG.sync.write(picture as PNG, { ...QUICK });
+const FACES = { 500: '500Medium', 600: '600SemiBold' };
+
+const registerFonts = once(() => {
+  for (const [weight, face] of Object.entries(FACES)) {
+    const file = `@expo-google-fonts/inter/${face}/Inter_${face}.ttf`;
+    GlobalFonts.registerFromPath(require.resolve(file), FAMILY, { weight });
+  }
+});
+
+export async function pngOf(map: SystemMap): Promise<Buffer> {
+  registerFonts();
+  const canvas = createCanvas(map.width, map.height);
+  const pen = canvas.getContext('2d', { alpha: false });
+  // Otherwise the machine's language chooses among a font's letters.
+  pen.lang = 'en';
+  map.draw(pen);
+  const png = await canvas.encode('png', QUICK);
+  // This frees the pixels, without waiting for the collector.
+  canvas.width = 1;
+  return png;
 }

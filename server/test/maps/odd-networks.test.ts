@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { systemMap } from '../../src/maps/system-map';
 import { placed } from '../support/feed';
 import { openFeeds } from '../support/open';
+import { drawn } from './drawn';
 
 const IDS = [...'ABCDEF'];
 
@@ -46,13 +47,13 @@ test('any small network gets lanes and a picture, however its stops lie', async 
         });
         const mode = route_type === 1 ? 'rail' : 'bus';
         const map = await systemMap(timetable, mode);
-        const svg = map?.svgOf({ top: 0, bottom: map.height }) ?? '';
+        const picture = map ? drawn(map).values.join() : '';
         const lanes = await lanesWithin(timetable, mode, WORLD, 1);
         const points = lanes.flatMap(({ points, shifts = [] }) => [
           points,
           shifts,
         ]);
-        expect(svg + JSON.stringify(points.flat())).not.toMatch(
+        expect(picture + JSON.stringify(points.flat())).not.toMatch(
           /NaN|Infinity|null/,
         );
       },
