@@ -1,9 +1,16 @@
 import type { WheelchairCode } from '@offline-transit/timetable/format';
 import type { Day } from '@offline-transit/timetable/time';
+import type { Cells } from './cells';
 import { BadValue, FeedError, type FeedPlace } from './feed-error';
 import { LIMITS, overLimit } from './limits';
 import type { Fault, NoteKind, Notes } from './notes';
-import { parseDay, parseInteger, parseNumber, parseTime } from './values';
+import {
+  parseDay,
+  parseInteger,
+  parseNumber,
+  timeIn,
+  digitsIn,
+} from './values';
 
 const BAD_SPACING = /[\0- \x7f-\xa0]{2,}|[\0-\x1f\x7f-\xa0]/g;
 const LARGEST_INTEGER = 2 ** 31 - 1;
@@ -11,7 +18,7 @@ const SHOWN_CHARACTERS = 40;
 
 /** The row that a table is at. */
 export interface Cursor {
-  cells: string[];
+  cells: Cells;
   line: number;
   /** No line break ends the row. */
   open: boolean;
@@ -31,7 +38,11 @@ export class Cell {
   ) {}
 
   text(): string {
-    return this.index < 0 ? '' : (this.cursor.cells[this.index]?.trim() ?? '');
+    return this.cursor.cells.trimmed(this.index);
+  }
+
+  isBlank(): boolean {
+    return this.cursor.cells.isBlank(this.index);
   }
 
   id(): string {
@@ -66,7 +77,7 @@ export class Cell {
 
   /** NaN unless it is a whole number from 0 to `most`. */
   optionalInteger(most = LARGEST_INTEGER): number {
-    const value = parseInteger(this.text());
+    const value = this.inPlace(digitsIn) ?? parseInteger(this.text());
     return value >= 0 && value <= most ? value : NaN;
   }
 
@@ -79,22 +90,23 @@ export class Cell {
 
   /** An enumeration in which blank means 0. */
   code(most: number): number {
-    const text = this.text();
-    return text === '' || text === '0' ? 0 : this.integer(most);
+    return this.isBlank() ? 0 : this.integer(most);
   }
 
   /** An enumeration that no time depends on, so a bad value is only noted. */
   optionalCode(most: number): number | null {
+    if (this.isBlank()) return null;
     const value = this.optionalInteger(most);
     if (!Number.isNaN(value)) return value;
-    if (this.text()) this.note('badOption');
+    this.note('badOption');
     return null;
   }
 
   /** Seconds into the service day. */
   time(): number {
     return (
-      parseTime(this.text()) ??
+      this.inPlace(timeIn) ??
+      timeIn(this.text()) ??
       this.refuse('a time such as 08:05:00 or 25:30:00')
     );
   }
@@ -148,5 +160,17 @@ export class Cell {
 
   refuse(expected: string): never {
     throw new BadValue(this.place(), this.mismatch(expected));
+  }
+
+  /** Reads it without a copy, and so with any padding. */
+  private inPlace<T>(
+    read: (text: string, start: number, end: number) => T,
+  ): T | undefined {
+    const {
+      cursor: { cells },
+      index,
+    } = this;
+    if (!cells.has(index)) return undefined;
+    return read(cells.text, cells.startOf(index), cells.endOf(index));
   }
 }

@@ -1,13 +1,18 @@
+import { isAscii } from 'node:buffer';
+import type { Cells } from './cells';
 import { LIMITS, overLimit } from './limits';
 import { parseRows } from './parse-rows';
 
 /** A cell that is kept holds its whole piece of text in memory. */
 const PIECE_BYTES = 16_384;
 
+const LINE_FEED = 10;
+
 const NOT_UTF8 = 'the text is not UTF-8; save the file as UTF-8';
 
 export interface CsvRow {
-  cells: string[];
+  /** Valid only until the next row. */
+  cells: Cells;
   /** Where the row starts, counted from 1. */
   line: number;
   /** A quote inside a quoted cell was not doubled. */
@@ -37,8 +42,13 @@ export async function readCsv(
   let line = 1;
   let openRow = '';
   let openLine = '';
+  let afterAscii = false;
 
   function decode(piece?: Buffer): string | undefined {
+    // After a whole character, ASCII needs no decoder.
+    const isPlain = piece && isAscii(piece);
+    if (isPlain && afterAscii) return piece.toString('latin1');
+    afterAscii = !!isPlain;
     try {
       return decoder.decode(piece, { stream: !!piece });
     } catch {
@@ -53,7 +63,7 @@ export async function readCsv(
     separator ??= separatorIn(text);
     const quoted = text.includes('"');
     openRow = parseRows(text, separator ?? ',', (cells, looseQuote) => {
-      if (text.length > rowLength && cells.join().length > rowLength) {
+      if (text.length > rowLength && cells.joined().length > rowLength) {
         fail(tooLong, line);
       }
       take({ cells, line, looseQuote, open: false });
@@ -76,8 +86,10 @@ export async function readCsv(
   }
 
   for await (const chunk of bytes) {
-    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
-      read(chunk.subarray(at, at + PIECE_BYTES));
+    // Whole lines need no joining, and a joined text is slower to read.
+    for (let at = 0, end; at < chunk.length; at = end) {
+      end = chunk.indexOf(LINE_FEED, at + PIECE_BYTES) + 1 || chunk.length;
+      read(chunk.subarray(at, end));
     }
   }
 
@@ -88,14 +100,7 @@ export async function readCsv(
   parse('"\n', (row) => onRow({ ...row, open, cut: 'a quote is not closed' }));
 }
 
-export function innerBreaks(cells: string[]): number {
-  let count = 0;
-  for (const cell of cells) {
-    if (cell.includes('\n')) count += cell.split('\n').length - 1;
-  }
-  return count;
-}
-
-export function isBlank(cell: string): boolean {
-  return cell.trim() === '';
+export function innerBreaks(cells: Cells): number {
+  const row = cells.joined();
+  return row.includes('\n') ? row.split('\n').length - 1 : 0;
 }

@@ -1,5 +1,4 @@
 import { maxBy } from 'es-toolkit';
-import { isBlank, type CsvRow } from './csv';
 import { FeedError, type FeedPlace } from './feed-error';
 import type { Notes } from './notes';
 
@@ -16,12 +15,17 @@ export interface Columns<Column extends string = string> {
   optional: readonly Column[];
 }
 
+interface Line {
+  cells: string[];
+  line: number;
+}
+
 /** Finds a table's header: the first row that names one of its columns. */
 export class HeaderFinder {
   /** Undefined until it is found. */
   names: string[] | undefined;
   private line = 0;
-  private readonly above: CsvRow[] = [];
+  private readonly above: Line[] = [];
   private readonly known: Set<string>;
 
   constructor(
@@ -41,7 +45,7 @@ export class HeaderFinder {
   }
 
   /** Takes each row that is not blank, until one is the header. */
-  consider(row: CsvRow): void {
+  consider(row: Line): void {
     if (this.above.length > MOST_TITLES) return this.needColumns();
     const names = row.cells.map(nameIn);
     if (!names.some((name) => this.known.has(name))) {
@@ -50,7 +54,7 @@ export class HeaderFinder {
     }
     for (const { cells, line } of this.above) {
       const place = { ...this.place, line };
-      const filled = cells.filter((cell) => !isBlank(cell));
+      const filled = cells.filter((cell) => cell.trim());
       if (filled.length > 2 && cells.length >= names.length) {
         throw new FeedError(
           place,

@@ -1,7 +1,9 @@
 import Papa, { type ParseStepResult, type Parser } from 'papaparse';
+import { Cells } from './cells';
 import { quoteMender } from './quotes';
 
-type Take = (cells: string[], looseQuote: boolean) => void;
+/** The cells are valid only during the call. */
+type Take = (cells: Cells, looseQuote: boolean) => void;
 
 /**
  * Text is mended only from its first faulty quote on, since mending is slow.
@@ -20,7 +22,7 @@ export function parseRows(text: string, delimiter: string, take: Take): string {
       // The last row is empty or unfinished.
       if (meta.cursor === read || errors.at(-1)?.code === 'MissingQuotes')
         return;
-      take(data, errors.length > 0);
+      take(Cells.of(data), errors.length > 0);
       read = meta.cursor;
     }
     Papa.parse(lines, { delimiter, newline: '\n', fastMode: false, step });
@@ -37,17 +39,16 @@ export function parseRows(text: string, delimiter: string, take: Take): string {
 
 /** Most of a large feed has no quotes, and needs no parser. */
 function splitRows(text: string, delimiter: string, take: Take): void {
-  let start = 0;
+  const cells = new Cells(text);
   let next = text.indexOf(delimiter);
-  while (start < text.length) {
+  for (let start = 0; start < text.length;) {
     const end = text.indexOf('\n', start);
-    const cells: string[] = [];
-    for (; next >= 0 && next < end; next = text.indexOf(delimiter, start)) {
-      cells.push(text.slice(start, next));
-      start = next + 1;
+    cells.restart(start);
+    for (; next >= 0 && next < end; next = text.indexOf(delimiter, next + 1)) {
+      cells.add(next);
     }
-    cells.push(text.slice(start, end));
-    start = end + 1;
+    cells.add(end);
     take(cells, false);
+    start = end + 1;
   }
 }

@@ -1,4 +1,4 @@
-import { innerBreaks, isBlank, type CsvRow } from './csv';
+import { innerBreaks, type CsvRow } from './csv';
 import { ANY_SEPARATOR } from './header';
 
 /** Why a row's cells cannot be matched to so many columns, if they cannot. */
@@ -9,7 +9,7 @@ export function malformation(
   if (looseQuote && (cells.length !== columns || innerBreaks(cells))) {
     return 'a quote is not closed, or text follows a closing quote';
   }
-  if (cells.length > columns && !cells.slice(columns).every(isBlank)) {
+  if (!cells.areBlankFrom(columns)) {
     return `the row has ${cells.length} cells and the header ${columns}; text that holds the separator needs quotes`;
   }
   return undefined;
@@ -21,6 +21,6 @@ export function swallowsRows(
   columns: number,
 ): boolean {
   if (!cut) return looseQuote && innerBreaks(cells) > 0;
-  const laterLines = cells.at(-1)!.replace(/.*/, '');
+  const laterLines = cells.all().at(-1)!.replace(/.*/, '');
   return laterLines.split(ANY_SEPARATOR).length >= columns;
 }

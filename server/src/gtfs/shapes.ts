@@ -63,10 +63,10 @@ export async function readShapes(
   );
 
   function pointsOf(group: number): Point[] {
-    const points = rows.read(group, (values, at) => ({
-      sequence: values[at]!,
-      lat: values[at + 1]! / UNITS_PER_DEGREE,
-      lon: values[at + 2]! / UNITS_PER_DEGREE,
+    const points = rows.read(group, (values) => ({
+      sequence: values[0]!,
+      lat: values[1]! / UNITS_PER_DEGREE,
+      lon: values[2]! / UNITS_PER_DEGREE,
     }));
     return points.sort(
       (a, b) => a.sequence - b.sequence || a.lat - b.lat || a.lon - b.lon,

@@ -47,18 +47,18 @@ export function stopTimeRows(
       rows.add(index, [kind, sequence, arrival, departure, bits, line]);
     },
     stopTimes: ({ index }) =>
-      rows.read(index, (values, at) => {
-        const call = calls[values[at]! >> 1]!;
-        floatBits[0] = values[at + 4]!;
+      rows.read(index, (values) => {
+        const call = calls[values[0]! >> 1]!;
+        floatBits[0] = values[4]!;
         return {
           call,
           dropOff: call.dropOff,
-          sequence: values[at + 1]!,
-          arrival: values[at + 2]!,
-          departure: values[at + 3]!,
-          estimated: (values[at]! & 1) === 1,
+          sequence: values[1]!,
+          arrival: values[2]!,
+          departure: values[3]!,
+          estimated: (values[0]! & 1) === 1,
           distance: float[0]!,
-          line: values[at + 5]!,
+          line: values[5]!,
         };
       }),
   };

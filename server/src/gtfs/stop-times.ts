@@ -15,7 +15,7 @@ import { readTable, type Row } from './table';
 import { callId } from './translation-rows';
 import type { Translating, Translator } from './translator';
 import { isRunning, type GtfsTrip } from './trip';
-import { parseTime } from './values';
+import { timeIn } from './values';
 
 const REQUIRED = [
   'trip_id',
@@ -112,7 +112,7 @@ export async function readStopTimes(
 
 /** A dropped trip still has its place among its block's. */
 function passOver(row: StopTimeRow, trip: GtfsTrip): void {
-  const time = parseTime(row.departure_time.text() || row.arrival_time.text());
+  const time = timeIn(row.departure_time.text() || row.arrival_time.text());
   trip.earliestUnread = Math.min(trip.earliestUnread, time ?? Infinity);
 }
 
@@ -124,11 +124,10 @@ function stopTimeIn(
   { namesCalls }: Translator,
 ): StopTime {
   const sequence = row.stop_sequence.integer();
-  const arrives = row.arrival_time.text();
-  const departs = row.departure_time.text();
-  let arrival = arrives ? row.arrival_time.time() : BLANK;
-  let departure =
-    departs && departs !== arrives ? row.departure_time.time() : arrival;
+  let arrival = row.arrival_time.isBlank() ? BLANK : row.arrival_time.time();
+  let departure = row.departure_time.isBlank()
+    ? arrival
+    : row.departure_time.time();
   if (departure === BLANK && isOnDemand(row)) departure = ON_DEMAND;
   if (arrival === BLANK) arrival = departure;
 

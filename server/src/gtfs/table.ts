@@ -1,6 +1,7 @@
 import type { Hash } from 'node:crypto';
 import { Cell, type Cursor } from './cell';
-import { isBlank, readCsv, type CsvRow } from './csv';
+import { Cells } from './cells';
+import { readCsv, type CsvRow } from './csv';
 import { FeedError } from './feed-error';
 import { HeaderFinder, type Columns } from './header';
 import { LINE_LIMITS, overLimit, type TableName } from './limits';
@@ -45,7 +46,7 @@ export async function readTable<Column extends string>(
 ): Promise<void> {
   const { feed, notes } = reading;
   const { file, required, optional, onBadRow, onCutRow } = table;
-  const cursor: Cursor = { cells: [], line: 0, open: false };
+  const cursor: Cursor = { cells: Cells.of([]), line: 0, open: false };
   const header = new HeaderFinder({ feed, file }, table, notes);
   const lineLimit = LINE_LIMITS[file];
   let fewestCells = Infinity;
@@ -62,9 +63,12 @@ export async function readTable<Column extends string>(
 
   function accept(csvRow: CsvRow): void {
     const { cells, line, open, cut } = csvRow;
-    if (!cut && cells.every(isBlank)) return;
+    if (!cut && cells.areBlankFrom(0)) return;
     if (line > lineLimit) fail(overLimit(lineLimit, 'lines'), line);
-    if (!header.names) return cut ? fail(cut, line) : header.consider(csvRow);
+    if (!header.names) {
+      if (cut) fail(cut, line);
+      return header.consider({ cells: cells.all(), line });
+    }
     row ??= Object.fromEntries(
       [...required, ...optional].map(cellFor),
     ) as Row<Column>;

@@ -8,7 +8,7 @@ import {
 } from '@offline-transit/timetable/time';
 import { parseDecimal } from '../decimal';
 
-const TIME = /^\d{1,3}:[0-5]\d(:[0-5]\d)?$/;
+const [ZERO, COLON] = [0x30, 0x3a];
 const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:[.,]0)?$/;
 
 /** `1,000` may be one or a thousand. */
@@ -24,25 +24,40 @@ export function parseNumber(text: string): number {
 
 /** NaN unless it is a whole number, which may be written as `3.0`. */
 export function parseInteger(text: string): number {
-  // Millions of cells hold only digits, and need no pattern.
-  let value = text ? 0 : NaN;
-  for (let at = 0; at < text.length; at++) {
-    const next = digit(text, at);
-    value = next >= 0 && next <= 9 ? value * 10 + next : NaN;
-  }
-  if (Number.isNaN(value) && !GROUPED_DIGITS.test(text))
-    value = parseNumber(text);
+  const value = GROUPED_DIGITS.test(text) ? NaN : parseNumber(text);
   return Number.isInteger(value) ? value : NaN;
 }
 
-/** Seconds into the service day; undefined where it is no time. */
-export function parseTime(text: string): number | undefined {
-  if (!TIME.test(text)) return undefined;
-  let at = 0;
-  let hours = 0;
-  while (text[at] !== ':') hours = hours * 10 + digit(text, at++);
-  const seconds = text.length > at + 3 ? pairAt(text, at + 4) : 0;
-  return hours * HOUR + pairAt(text, at + 1) * MINUTE + seconds;
+/** Undefined unless that part of the text is one or more digits. */
+export function digitsIn(
+  text: string,
+  start: number,
+  end: number,
+): number | undefined {
+  let value = 0;
+  for (let at = start; at < end; at++) {
+    const digit = text.charCodeAt(at) - ZERO;
+    if (digit < 0 || digit > 9) return undefined;
+    value = value * 10 + digit;
+  }
+  return end > start ? value : undefined;
+}
+
+/** Seconds into the service day; undefined unless it is H:MM or H:MM:SS. */
+export function timeIn(
+  text: string,
+  start = 0,
+  end = text.length,
+): number | undefined {
+  // With up to three digits of hours, its length tells which.
+  const hasSeconds = end - start > 6;
+  const hoursEnd = end - (hasSeconds ? 6 : 3);
+  if (hoursEnd - start > 3) return undefined;
+  const hours = digitsIn(text, start, hoursEnd);
+  const minutes = sixtiethsAt(text, hoursEnd);
+  const seconds = hasSeconds ? sixtiethsAt(text, end - 3) : 0;
+  if (hours === undefined || minutes < 0 || seconds < 0) return undefined;
+  return hours * HOUR + minutes * MINUTE + seconds;
 }
 
 export function parseDay(text: string): Day | undefined {
@@ -56,10 +71,8 @@ export function parseLanguage(text: string): string | undefined {
   return LANGUAGE_TAG.test(tag) ? tag : undefined;
 }
 
-function digit(text: string, at: number): number {
-  return text.charCodeAt(at) - 48;
-}
-
-function pairAt(text: string, at: number): number {
-  return digit(text, at) * 10 + digit(text, at + 1);
+/** Negative unless `:00` to `:59` stands there. */
+function sixtiethsAt(text: string, at: number): number {
+  const value = digitsIn(text, at + 1, at + 3) ?? -1;
+  return text.charCodeAt(at) === COLON && value < 60 ? value : -1;
 }

@@ -1,5 +1,6 @@
 import type { FileHandle } from 'node:fs/promises';
-import { crc32 } from 'node:zlib';
+import { pipeline } from 'node:stream';
+import { crc32, createInflateRaw } from 'node:zlib';
 import {
   Reader,
   Uint8ArrayReader,
@@ -18,9 +19,10 @@ const OPTIONS: ZipReaderConstructorOptions = {
   filenameValidation: 'balanced',
   normalizeFilename: (name) => name.replaceAll('\\', '/'),
   useWebWorkers: false,
-  // Its own inflater takes less time than Node's web stream does.
-  useCompressionStream: false,
 };
+
+const DEFLATE = 8;
+const INFLATED_CHUNK_BYTES = 262_144;
 
 class HandleReader extends Reader<FileHandle> {
   constructor(private readonly handle: FileHandle) {
@@ -101,10 +103,25 @@ async function checkName(entry: FileEntry): Promise<void> {
 
 /** Node's checksum is faster than the one in zip.js. */
 async function* checkedBytes(entry: FileEntry): AsyncIterable<Buffer> {
-  let checksum = 0;
-  for await (const chunk of entry.createReadable()) {
+  let [checksum, size] = [0, 0];
+  for await (const chunk of contentOf(entry)) {
+    size += chunk.length;
+    if (size > entry.uncompressedSize) break;
     checksum = crc32(chunk, checksum);
     yield Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length);
   }
+  if (size !== entry.uncompressedSize) {
+    throw new Error('its size does not match');
+  }
   if (checksum !== entry.crc32) throw new Error('its checksum does not match');
+}
+
+/** zlib inflates the next chunk on another thread, while this one is parsed. */
+function contentOf(entry: FileEntry): AsyncIterable<Uint8Array> {
+  if (entry.compressionMethod !== DEFLATE || entry.encrypted) {
+    return entry.createReadable();
+  }
+  const inflate = createInflateRaw({ chunkSize: INFLATED_CHUNK_BYTES });
+  // A failure reaches whoever reads the stream.
+  return pipeline(entry.createReadable({ passThrough: true }), inflate, noop);
 }

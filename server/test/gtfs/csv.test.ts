@@ -31,7 +31,7 @@ test('rows and their line numbers survive any split into chunks', async () => {
         const read = [];
         await readCsv(Readable.from(chunks), {
           separatorIn: () => ',',
-          onRow: ({ cells, line }) => read.push({ cells, line }),
+          onRow: ({ cells, line }) => read.push({ cells: cells.all(), line }),
           fail(reason) {
             throw new Error(reason);
           },
