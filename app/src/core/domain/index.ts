@@ -4,6 +4,7 @@ export { backend, fetchAnswer, fetchJson, type Backend } from './backend';
 export { causeText, logCause, onDevice } from './causes';
 export { currentInstant } from './clock';
 export type { Attempt, DeviceFault, Failure } from './failure';
+export * from './pause';
 export * from './same-station';
 export type * from './storage';
 export { syncRequest } from './sync-request';
