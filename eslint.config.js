@@ -156,7 +156,7 @@ module.exports = defineConfig([
     // They may import only each other, so nothing comes in through a third.
     files: ['app/src/**/domain/**', 'app/src/core/download/**'],
     rules: forbid(
-      `^(?![.]/|@/core/(domain|download)|@offline-transit/timetable/|(${PORTABLE})$)`,
+      `^(?![.]/|@/core/(domain|download)|@offline-transit/timetable/|(${PORTABLE}|fflate)$)`,
       'A domain knows no React, Expo or zustand.',
     ),
   },

@@ -31,7 +31,7 @@ test('names the metro and its size, and Download leads to Lines', async ({
   page,
 }) => {
   await page.goto('/');
-  const kilobytes = Math.ceil(metaOf(SAMPLE).sizeBytes / 1000);
+  const kilobytes = Math.ceil(metaOf(SAMPLE).gzip!.sizeBytes / 1000);
   await expect(page.getByText(`Download size: ${kilobytes} KB`)).toBeVisible();
   await expect(page.getByText('Alder Bay Transit')).toBeVisible();
   await expect(page.getByText('Fictional sample metro')).toBeVisible();
@@ -51,7 +51,7 @@ test('names the metro and its size, and Download leads to Lines', async ({
 });
 
 test('a cut download goes on after a reload', async ({ page, network }) => {
-  network.cutOnce('/db/latest.sqlite', 30_000);
+  network.cutOnce('/db/latest.sqlite.gz', 20_000);
   await page.goto('/');
   await download(page).click();
   await expect(
@@ -63,8 +63,8 @@ test('a cut download goes on after a reload', async ({ page, network }) => {
   await download(page).click();
   await expect(redLine(page)).toBeVisible();
   expect(network.requests).toContainEqual({
-    url: '/db/latest.sqlite',
-    range: 'bytes=30000-',
+    url: '/db/latest.sqlite.gz',
+    range: 'bytes=20000-',
     status: 206,
   });
 });

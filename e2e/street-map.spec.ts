@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support';
 
-const FILE = '/streets/latest.sqlite';
+const FILE = '/streets/latest.sqlite.gz';
 
 test('a cut street map goes on once the connection returns, and opens offline', async ({
   page,

@@ -7,7 +7,7 @@ import {
   test,
 } from './support';
 
-const FILE = '/db/latest.sqlite';
+const FILE = '/db/latest.sqlite.gz';
 
 test('check 10: a cut sync keeps the old version, and a later one resumes', async ({
   page,
@@ -16,7 +16,7 @@ test('check 10: a cut sync keeps the old version, and a later one resumes', asyn
   network,
 }) => {
   const [old, revised] = [metaOf(SAMPLE), metaOf(REVISED_SAMPLE)];
-  const half = Math.floor(revised.sizeBytes / 2);
+  const half = Math.floor(revised.gzip!.sizeBytes / 2);
   const sync = page.getByRole('button', { name: 'Sync', exact: true });
   await app.install('/settings');
   let pageLoads = 0;

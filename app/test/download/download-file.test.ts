@@ -24,7 +24,10 @@ beforeEach(relaunch);
 test('progress runs from nothing to the whole size', async () => {
   const progress = jest.fn();
   await downloadFile(publish('rail', 'pixels'), progress);
-  expect(progress.mock.calls.flat()).toEqual([0, 6]);
+  expect(progress.mock.calls.flat()).toEqual([
+    { receivedBytes: 0, totalBytes: 6 },
+    { receivedBytes: 6, totalBytes: 6 },
+  ]);
 });
 
 test('a stored image keeps its extension, which iOS needs to show it', async () => {

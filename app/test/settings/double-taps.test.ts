@@ -45,7 +45,7 @@ test('a second tap on the first run’s Retry downloads nothing', async () => {
 test('Sync keeps its place while it downloads', async () => {
   await renderApp('/settings');
   backend.metro = REVISED_SAMPLE;
-  backend.once('/db/latest.sqlite', silence);
+  backend.once('/db/latest.sqlite.gz', silence);
   await tap('Sync');
   expect(await button('Sync')).toBeDisabled();
 });

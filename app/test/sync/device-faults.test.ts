@@ -14,17 +14,21 @@ import {
   aboutToSync,
   expectInUse,
   expectOnly,
+  GZIP,
   HALF,
   nameOf,
   NEW,
   OLD,
+  PART,
   rangesAsked,
   sync,
 } from './old-and-new';
 
 const SWITCH = 'save installed-schedule';
 const wholeFiles = () =>
-  downloadedFiles().filter((name) => name !== `${nameOf(NEW)}.part`);
+  downloadedFiles().filter(
+    (name) => ![PART, `${nameOf(NEW)}.part`].includes(name),
+  );
 
 /** The native calls of a sync that nothing disturbs. */
 async function stepsOfSync() {
@@ -34,7 +38,9 @@ async function stepsOfSync() {
   expect(steps).toEqual(
     expect.arrayContaining([
       'receive',
+      `write ${PART}`,
       `write ${nameOf(NEW)}.part`,
+      `delete ${PART}`,
       'digest',
       `rename ${nameOf(NEW)}.part`,
       `open ${nameOf(NEW)}`,
@@ -89,7 +95,7 @@ test('a download goes on from where a kill left it', async () => {
   };
   await sync();
   await relaunch();
-  const kept = readFileSync(downloadPath(`${nameOf(NEW)}.part`)).length;
+  const kept = readFileSync(downloadPath(PART)).length;
 
   expect(await sync()).toBe('synced');
   expect(rangesAsked()).toEqual([null, `bytes=${kept}-`]);
@@ -105,7 +111,8 @@ test('under twice the size free, nothing is fetched', async () => {
 
 test.each([
   ['in the download', () => HALF],
-  ['at the switch', () => metaOf(NEW).sizeBytes],
+  ['in unpacking', () => GZIP.sizeBytes + HALF],
+  ['at the switch', () => GZIP.sizeBytes + metaOf(NEW).sizeBytes],
 ])('a disk that fills %s keeps the old schedule', async (_, room) => {
   device.writableBytes = room();
   expect(await sync()).toBe('storage');

@@ -7,6 +7,8 @@ import {
   HALF,
   NEW,
   OLD,
+  PART,
+  PLAIN,
   aboutToSync,
   cutHalfWay,
   expectInUse,
@@ -23,6 +25,11 @@ const loginPage = () =>
     headers: { 'content-type': 'text/html; charset=utf-8' },
   });
 const refused = () => Promise.reject(new Error('Network request failed'));
+
+function answerBoth(answer: (asked: Asked) => Response | Promise<Response>) {
+  backend.once(FILE, answer);
+  backend.once(PLAIN, answer);
+}
 
 beforeEach(aboutToSync);
 
@@ -67,14 +74,14 @@ describe.each([
   ['a Wi-Fi login page', loginPage, 'unexpectedReply'],
 ])('%s in place of the file', (_, answer, failure) => {
   test('saves none of the reply', async () => {
-    backend.once(FILE, answer);
+    answerBoth(answer);
     expect(await sync()).toBe(failure);
     await expectOnly(OLD);
   });
 
   test('keeps the half that came before', async () => {
     await cutHalfWay();
-    backend.once(FILE, answer);
+    answerBoth(answer);
     expect(await sync()).toBe(failure);
     await expectInUse(OLD);
 
@@ -92,9 +99,7 @@ test.each([
   expect(await sync()).toBe('interrupted');
   await relaunch();
   await expectInUse(OLD);
-  expect(downloadedFiles()).toEqual(
-    [nameOf(OLD), `${nameOf(NEW)}.part`].sort(),
-  );
+  expect(downloadedFiles()).toEqual([nameOf(OLD), PART].sort());
 
   expect(await sync()).toBe('synced');
   expect(rangesAsked()).toEqual([null, REST]);
@@ -126,7 +131,7 @@ test('nothing is taken from the phone’s HTTP cache', async () => {
 });
 
 test('a flipped byte is refused, and nothing of it is kept', async () => {
-  backend.once(FILE, (asked) => backend.file(asked, { flipAt: HALF }));
+  answerBoth((asked) => backend.file(asked, { flipAt: HALF }));
   expect(await sync()).toBe('damagedDownload');
   await expectOnly(OLD);
   expect(await sync()).toBe('synced');
@@ -143,7 +148,7 @@ test('a flipped byte in the kept half is mended by starting again', async () => 
 });
 
 test('a body longer than announced is refused', async () => {
-  backend.once(FILE, () => new Response(new Uint8Array(HALF * 3)));
+  answerBoth(() => new Response(new Uint8Array(metaOf(NEW).sizeBytes + 1)));
   expect(await sync()).toBe('damagedDownload');
   await expectOnly(OLD);
 });

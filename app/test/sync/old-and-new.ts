@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { withUserDatabase } from '@/core/database';
-import { storedName } from '@/core/download';
+import { gzipOf, partialName, storedName } from '@/core/download';
 import { syncSchedule, useSyncState } from '@/features/sync';
 import { scheduleFile } from '@/features/sync/domain/schedule-file';
 import { backend } from '../support/fakes/backend';
@@ -11,10 +11,14 @@ import { downloadedFiles, install, openSchedule } from '../support/phone';
 
 export const OLD = SAMPLE;
 export const NEW = REVISED_SAMPLE;
-export const FILE = '/db/latest.sqlite';
+export const PLAIN = '/db/latest.sqlite';
+export const FILE = `${PLAIN}.gz`;
 
 export const nameOf = (metro: Metro) => storedName(scheduleFile(metaOf(metro)));
-export const HALF = Math.floor(metaOf(NEW).sizeBytes / 2);
+export const GZIP = metaOf(NEW).gzip!;
+export const HALF = GZIP.sizeBytes >> 1;
+/** Where the new schedule's gzipped copy is gathered. */
+export const PART = partialName(gzipOf(scheduleFile(metaOf(NEW)))!);
 
 const userFile = () =>
   readFileSync(join(device.documents, 'SQLite/user.sqlite'));
@@ -47,9 +51,9 @@ export async function cutHalfWay() {
   backend.requests = [];
 }
 
-export const rangesAsked = () =>
+export const rangesAsked = (file = FILE) =>
   backend.requests
-    .filter(({ path }) => path === FILE)
+    .filter(({ path }) => path === file)
     .map(({ range }) => range);
 
 /** `metro` is open and answers, and the rider's own data has not changed. */

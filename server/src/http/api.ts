@@ -8,6 +8,7 @@ import type { PreparedAdvisories } from '../alerts/prepare-advisories';
 import { parseDegrees } from '../decimal';
 import type { PlaceIndex } from '../places/place-index';
 import { mapIndex, type Release } from '../release/release';
+import { addDatabase } from './database-routes';
 import { sendAdvisories } from './send-advisories';
 import { sendAsset } from './send-asset';
 
@@ -18,9 +19,6 @@ export interface ApiSources {
   /** Undefined while places are configured but have never been read. */
   places(): Promise<PlaceIndex | undefined>;
 }
-
-const SQLITE = 'application/vnd.sqlite3';
-const NO_STREETS = { error: 'There is no street map' };
 
 const EXPOSED_HEADERS = `ETag, Content-Range, Accept-Ranges, ${UPDATED_AT_HEADER}, ${UNREAD_SOURCES_HEADER}`;
 
@@ -45,24 +43,8 @@ export function addApi(api: FastifyInstance, sources: ApiSources): void {
       .send(),
   );
 
-  api.get('/db/meta', () => sources.release().schedule.meta);
-
-  api.get('/db/latest.sqlite', (_request, reply) =>
-    sendAsset(reply, sources.release().schedule, SQLITE),
-  );
-
-  api.get(
-    '/streets/meta',
-    (_request, reply) =>
-      sources.release().streets?.meta ?? reply.code(404).send(NO_STREETS),
-  );
-
-  api.get('/streets/latest.sqlite', (_request, reply) => {
-    const { streets } = sources.release();
-    return streets
-      ? sendAsset(reply, streets, SQLITE)
-      : reply.code(404).send(NO_STREETS);
-  });
+  addDatabase(api, 'db', 'schedule', () => sources.release().schedule);
+  addDatabase(api, 'streets', 'street map', () => sources.release().streets);
 
   api.get('/maps/meta', () => mapIndex(sources.release()));
 

@@ -7,7 +7,7 @@ import { version } from '../../../package.json';
 import { addressOf, isUrl, sourceLabel, type Source } from '../config/source';
 import { ExtractError } from '../osm/extract-error';
 import { MAX_EXTRACT_BYTES, readPbf } from '../osm/read-pbf';
-import { assetOf } from '../release/asset';
+import { described } from '../release/described-file';
 import type { StreetFile } from '../release/release';
 import { compileStreets } from '../streets/compile-streets';
 import { download, forgetDownload } from './download';
@@ -51,16 +51,7 @@ export async function compileExtract(
     log('Compiling the street map');
     const { bytes, report } = await compileStreets(path, stops, { name });
     for (const warning of report.warnings) log(`Warning: ${warning}`);
-    const { sha256 } = assetOf(bytes);
-    const sizeBytes = bytes.length;
-    const meta = {
-      format: STREETS_FORMAT,
-      sizeBytes,
-      sha256,
-      sample,
-      madeFrom,
-    };
-    return { bytes, sha256, meta };
+    return described(bytes, { format: STREETS_FORMAT, sample, madeFrom });
   } catch (error) {
     if (error instanceof ExtractError) await forgetDownload(workplace, source);
     throw error;

@@ -1,9 +1,47 @@
-import { assetOf, type Asset } from './asset';
-import { publishedStamp, readPublished } from './journal';
+import { gzipSync } from 'node:zlib';
+import type { AnnouncedFile } from '@offline-transit/timetable/contract';
+import { assetOf, jsonBytes, type Asset } from './asset';
+import {
+  REMOVED,
+  publishedStamp,
+  readPublished,
+  type PublishedPath,
+} from './journal';
+
+/** The folders that hold a database. */
+export type Part = 'db' | 'streets';
 
 /** A database, with the `meta` file that announces it. */
 export interface Described<Meta> extends Asset {
   meta: Meta;
+  /** The copy that riders download, where it has been made or read. */
+  gzip?: Asset;
+}
+
+/** A new database, ready to publish. */
+export function described<Facts>(
+  bytes: Buffer,
+  facts: Facts,
+): Described<Facts & AnnouncedFile> {
+  const [file, gzip] = [assetOf(bytes), assetOf(gzipSync(bytes))];
+  const meta = { ...facts, ...announced(file), gzip: announced(gzip) };
+  return { ...file, meta, gzip };
+}
+
+function announced({ bytes, sha256 }: Asset): AnnouncedFile {
+  return { sizeBytes: bytes.length, sha256 };
+}
+
+/** What to commit for a database, or for null to withdraw it. */
+export function filesOf(
+  part: Part,
+  file: Described<unknown> | null,
+): [PublishedPath, Buffer | undefined][] {
+  return [
+    [`${part}/latest.sqlite`, file ? file.bytes : REMOVED],
+    [`${part}/latest.sqlite.gz`, file ? file.gzip?.bytes : REMOVED],
+    [`${part}/meta`, file ? jsonBytes(file.meta) : REMOVED],
+  ];
 }
 
 /**
@@ -12,9 +50,9 @@ export interface Described<Meta> extends Asset {
  *
  * @throws Error where it is not the one announced.
  */
-export function readDescribed<Meta extends { sha256: string }>(
+export function readDescribed<Meta extends AnnouncedFile>(
   dir: string,
-  part: 'db' | 'streets',
+  part: Part,
 ): Described<Meta> | null {
   const stamp = publishedStamp(dir);
   const text = readPublished(dir, `${part}/meta`);
@@ -33,4 +71,18 @@ export function readDescribed<Meta extends { sha256: string }>(
       cause: error,
     });
   }
+}
+
+/**
+ * Adds the gzipped copy, if the folder has the one announced. A folder without
+ * it is not damaged: the app then takes the plain file.
+ */
+export function withGzip<File extends Described<AnnouncedFile>>(
+  dir: string,
+  part: Part,
+  file: File,
+): File {
+  const bytes = readPublished(dir, `${part}/latest.sqlite.gz`);
+  const gzip = bytes && assetOf(bytes);
+  return gzip?.sha256 === file.meta.gzip?.sha256 ? { ...file, gzip } : file;
 }

@@ -20,12 +20,14 @@ export const EDITION_INDEX = '.editions/index.json';
 /** In the order that they move: each `meta` after the files it describes. */
 const PUBLISHED_PATHS = [
   'streets/latest.sqlite',
+  'streets/latest.sqlite.gz',
   'streets/meta',
   'maps/rail.png',
   'maps/bus.png',
   'maps/meta',
   EDITION_INDEX,
   'db/latest.sqlite',
+  'db/latest.sqlite.gz',
   'db/meta',
 ] as const;
 
@@ -65,17 +67,18 @@ export function publishedStamp(dir: string): string {
 
 /**
  * Makes these files current, all or none. Unchanged files are left alone, so a
- * static host keeps their ETags. `scratch` is a folder inside `dir`.
+ * static host keeps their ETags. So is one given as undefined. `scratch` is a
+ * folder inside `dir`.
  */
 export function commitFiles(
   dir: string,
   scratch: string,
-  files: ReadonlyMap<PublishedPath, Buffer>,
+  files: ReadonlyMap<PublishedPath, Buffer | undefined>,
 ): void {
   const staged = join(scratch, 'release');
   mkdirSync(staged);
   for (const [path, bytes] of files) {
-    if (readPublished(dir, path)?.equals(bytes)) continue;
+    if (!bytes || readPublished(dir, path)?.equals(bytes)) continue;
     mkdirSync(dirname(join(dir, path)), { recursive: true });
     writeFileSync(join(staged, entryName(path)), bytes, { flush: true });
   }

@@ -20,7 +20,12 @@ import {
   type MapImages,
 } from './map-image';
 import { assetOf, jsonBytes, type Asset } from './asset';
-import { readDescribed, type Described } from './described-file';
+import {
+  filesOf,
+  readDescribed,
+  withGzip,
+  type Described,
+} from './described-file';
 import {
   storeEditions,
   sweepEditions,
@@ -95,10 +100,12 @@ export function readRelease(dir: string): Release {
     const image = mapImageOf(bytes, join(dir, path));
     return { ...image, focus: listedMap(dir, mode, image)?.focus };
   };
+  const schedule = withGzip(dir, 'db', readSchedule(dir));
+  const streets = readStreetFile(dir);
   return {
-    schedule: readSchedule(dir),
+    schedule,
     maps: { rail: map('rail'), bus: map('bus') },
-    streets: readStreetFile(dir),
+    streets: streets && withGzip(dir, 'streets', streets),
   };
 }
 
@@ -110,19 +117,16 @@ export function commitRelease(
   editions: StagedEditions | undefined,
 ): void {
   const { schedule, maps, streets } = release;
-  const files = new Map<PublishedPath, Buffer>([
-    ['db/latest.sqlite', schedule.bytes],
-    ['db/meta', jsonBytes(schedule.meta)],
+  const hasStreets = streets || readPublished(dir, 'streets/meta');
+  const files = new Map<PublishedPath, Buffer | undefined>([
+    ...filesOf('db', schedule),
+    ...(hasStreets ? filesOf('streets', streets) : []),
     ['maps/meta', jsonBytes(mapIndex(release))],
   ]);
   for (const mode of MODES) {
     const path = `maps/${mode}.png` as const;
     if (maps[mode]) files.set(path, maps[mode].bytes);
     else if (isOwnImage(dir, mode)) files.set(path, REMOVED);
-  }
-  if (streets || readPublished(dir, 'streets/meta')) {
-    files.set('streets/latest.sqlite', streets?.bytes ?? REMOVED);
-    files.set('streets/meta', streets ? jsonBytes(streets.meta) : REMOVED);
   }
   if (!editions) return commitFiles(dir, scratch, files);
 

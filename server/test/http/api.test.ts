@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { publishSample } from '../../src/sample/publish-sample';
 import { startCli } from '../cli/run-cli';
 import {
@@ -35,66 +36,69 @@ test.each(['db/meta', 'maps/meta'])(
   },
 );
 
-describe.each(['db/latest.sqlite', 'maps/rail.png'])('%s', (path) => {
-  const get = (headers = {}, method = 'GET') =>
-    fetch(`${url}/${path}`, { headers, method });
-  const etag = () => `"${sha256(file(path))}"`;
+describe.each(['db/latest.sqlite', 'db/latest.sqlite.gz', 'maps/rail.png'])(
+  '%s',
+  (path) => {
+    const get = (headers = {}, method = 'GET') =>
+      fetch(`${url}/${path}`, { headers, method });
+    const etag = () => `"${sha256(file(path))}"`;
 
-  test('comes unencoded, with its hash as a strong ETag', async () => {
-    const response = await get({ 'accept-encoding': 'gzip, br' });
-    expect(response.headers.get('etag')).toBe(etag());
-    expect(response.headers.get('content-encoding')).toBeNull();
-    expect((await bytesOf(response)).equals(file(path))).toBe(true);
-    expect((await get({ 'if-none-match': etag() })).status).toBe(304);
-    const head = await get({}, 'HEAD');
-    expect(head.headers.get('content-length')).toBe(`${file(path).length}`);
-  });
+    test('comes unencoded, with its hash as a strong ETag', async () => {
+      const response = await get({ 'accept-encoding': 'gzip, br' });
+      expect(response.headers.get('etag')).toBe(etag());
+      expect(response.headers.get('content-encoding')).toBeNull();
+      expect((await bytesOf(response)).equals(file(path))).toBe(true);
+      expect((await get({ 'if-none-match': etag() })).status).toBe(304);
+      const head = await get({}, 'HEAD');
+      expect(head.headers.get('content-length')).toBe(`${file(path).length}`);
+    });
 
-  test.each([
-    ['bytes=10-19', 10, 20],
-    ['bytes=100-', 100, undefined],
-    ['bytes=100-99999999', 100, undefined],
-    ['bytes=-7', -7, undefined],
-  ])('answers %s', async (range, start, end) => {
-    const response = await get({ range, 'if-range': etag() });
-    const { length } = file(path);
-    const piece = file(path).subarray(start, end);
-    const first = (start + length) % length;
-    expect(response.status).toBe(206);
-    expect(response.headers.get('content-range')).toBe(
-      `bytes ${first}-${first + piece.length - 1}/${length}`,
-    );
-    expect((await bytesOf(response)).equals(piece)).toBe(true);
-  });
+    test.each([
+      ['bytes=10-19', 10, 20],
+      ['bytes=100-', 100, undefined],
+      ['bytes=100-99999999', 100, undefined],
+      ['bytes=-7', -7, undefined],
+    ])('answers %s', async (range, start, end) => {
+      const response = await get({ range, 'if-range': etag() });
+      const { length } = file(path);
+      const piece = file(path).subarray(start, end);
+      const first = (start + length) % length;
+      expect(response.status).toBe(206);
+      expect(response.headers.get('content-range')).toBe(
+        `bytes ${first}-${first + piece.length - 1}/${length}`,
+      );
+      expect((await bytesOf(response)).equals(piece)).toBe(true);
+    });
 
-  test.each([
-    { range: 'bytes=10-', 'if-range': '"earlier"' },
-    { range: 'bytes=0-1,5-6' },
-    { range: 'lines=1-2' },
-  ])('comes whole for %j', async (headers) => {
-    const response = await get(headers);
-    expect(response.status).toBe(200);
-    expect((await bytesOf(response)).equals(file(path))).toBe(true);
-  });
+    test.each([
+      { range: 'bytes=10-', 'if-range': '"earlier"' },
+      { range: 'bytes=0-1,5-6' },
+      { range: 'lines=1-2' },
+    ])('comes whole for %j', async (headers) => {
+      const response = await get(headers);
+      expect(response.status).toBe(200);
+      expect((await bytesOf(response)).equals(file(path))).toBe(true);
+    });
 
-  test('refuses a range past its end', async () => {
-    const { length } = file(path);
-    const response = await get({ range: `bytes=${length}-` });
-    expect(response.status).toBe(416);
-    expect(response.headers.get('content-range')).toBe(`bytes */${length}`);
-  });
+    test('refuses a range past its end', async () => {
+      const { length } = file(path);
+      const response = await get({ range: `bytes=${length}-` });
+      expect(response.status).toBe(416);
+      expect(response.headers.get('content-range')).toBe(`bytes */${length}`);
+    });
 
-  test('can be resumed from another origin', async () => {
-    const preflight = await get({}, 'OPTIONS');
-    expect(preflight.status).toBe(204);
-    expect(preflight.headers.get('access-control-allow-headers')).toBe('*');
-    const { headers } = await get({}, 'HEAD');
-    expect(headers.get('access-control-allow-origin')).toBe('*');
-    expect(headers.get('access-control-expose-headers')).toContain(
-      'ETag, Content-Range',
-    );
-  });
-});
+    test('can be resumed from another origin', async () => {
+      const preflight = await get({}, 'OPTIONS');
+      expect(preflight.status).toBe(204);
+      expect(preflight.headers.get('access-control-allow-headers')).toBe('*');
+      const { headers } = await get({}, 'HEAD');
+      expect(headers.get('access-control-allow-origin')).toBe('*');
+      expect(headers.get('access-control-expose-headers')).toContain(
+        'ETag, Content-Range',
+      );
+    });
+  },
+);
 
 test('a new version is served at once, without the map that it lacks', async () => {
   const { meta } = await publishFeeds(dataDir, BUS_ONLY);
@@ -102,6 +106,28 @@ test('a new version is served at once, without the map that it lacks', async () 
   expect((await getJson(`${url}/maps/meta`)).rail).toBeNull();
   expect((await fetch(`${url}/maps/rail.png`)).status).toBe(404);
 });
+
+test('the gzipped copy is the schedule, and is announced', async () => {
+  const gzip = await bytesOf(await fetch(`${url}/db/latest.sqlite.gz`));
+  expect(gunzipSync(gzip).equals(file('db/latest.sqlite'))).toBe(true);
+  expect((await getJson(`${url}/db/meta`)).gzip).toEqual({
+    sizeBytes: gzip.length,
+    sha256: sha256(gzip),
+  });
+});
+
+test.each([
+  ['left out', rmSync],
+  ['half copied', (path) => truncateSync(path, 100)],
+])(
+  'a folder whose gzipped copy is %s is served without it',
+  async (_, spoil) => {
+    spoil(join(dataDir, 'db/latest.sqlite.gz'));
+    const other = await backend({ dataDir });
+    expect((await fetch(`${other}/db/latest.sqlite.gz`)).status).toBe(404);
+    expect((await fetch(`${other}/db/latest.sqlite`)).status).toBe(200);
+  },
+);
 
 test('a half-copied file is never served', async () => {
   const whole = file('db/latest.sqlite');

@@ -24,6 +24,7 @@ describe('the published folder', () => {
       expect.stringMatching(/^\.editions\/[0-9a-f]{64}$/),
       '.editions/index.json',
       'db/latest.sqlite',
+      'db/latest.sqlite.gz',
       'db/meta',
       'maps/bus.png',
       'maps/meta',

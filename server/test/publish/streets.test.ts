@@ -77,7 +77,11 @@ test.each([
   const after = contentsOf(out);
   expect(
     Object.keys(after).filter((path) => after[path] !== before[path]),
-  ).toEqual(['streets/latest.sqlite', 'streets/meta']);
+  ).toEqual([
+    'streets/latest.sqlite',
+    'streets/latest.sqlite.gz',
+    'streets/meta',
+  ]);
 });
 
 describe('a build without an extract', () => {

@@ -15,6 +15,13 @@ const announcedFile = {
   sha256: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
 };
 
+/** `gzip` describes the copy at the database's path plus `.gz`. */
+const DATABASE = z.object({
+  ...announcedFile,
+  gzip: z.optional(z.object(announcedFile)),
+});
+export type AnnouncedFile = z.infer<typeof DATABASE>;
+
 /** `GET /db/meta`. */
 export const DB_META = z.object({
   format: z.int(),
@@ -25,7 +32,7 @@ export const DB_META = z.object({
   publishedAt: isoDate,
   validFrom: isoDate,
   validUntil: isoDate,
-  ...announcedFile,
+  ...DATABASE.shape,
 });
 export type DbMeta = z.infer<typeof DB_META>;
 
@@ -53,7 +60,7 @@ export const MAPS_META = z.object({
 export type MapsMeta = z.infer<typeof MAPS_META>;
 
 /** `GET /streets/meta`, in every format of the street file, later ones too. */
-export const STREETS_META = z.object({ format: z.int(), ...announcedFile });
+export const STREETS_META = z.object({ format: z.int(), ...DATABASE.shape });
 export type StreetsMeta = z.infer<typeof STREETS_META>;
 
 /** `GET /places`, nearest first. */

@@ -1,4 +1,4 @@
 export { downloadFile } from './download-file';
 export type { Bytes } from './file-store';
 export * from './stored-files';
-export type { OnProgress } from './transfer';
+export type { OnProgress, Progress } from './transfer';

@@ -1,15 +1,23 @@
+import type { AnnouncedFile } from '@offline-transit/timetable/contract';
 import { onDevice, type Attempt, type DeviceFault } from '@/core/domain';
 import { fileStore, sha256, type Bytes } from './file-store';
 
 /** One version of a file that the backend publishes. */
-export interface RemoteFile {
+export interface RemoteFile extends AnnouncedFile {
   /** What all its versions share, without dots: `schedule`, `map-rail`. */
   family: string;
   /** Its path on the backend, which ends in its extension. */
   path: string;
-  sizeBytes: number;
-  sha256: string;
 }
+
+/** The smaller copy of a file, where one is published. */
+export function gzipOf({ family, path, gzip }: RemoteFile): RemoteFile | null {
+  return gzip ? { ...gzip, family, path: `${path}.gz` } : null;
+}
+
+/** What a download costs the rider's connection. */
+export const downloadBytes = (file: AnnouncedFile): number =>
+  (file.gzip ?? file).sizeBytes;
 
 const PARTIAL = '.part';
 

@@ -13,7 +13,12 @@ const STALL_MS = 20_000;
  */
 const PIECES = 20;
 
-export type OnProgress = (receivedBytes: number) => void;
+export interface Progress {
+  receivedBytes: number;
+  totalBytes: number;
+}
+
+export type OnProgress = (progress: Progress) => void;
 
 /** Gives up on a wait for the network with null, whatever the cause. */
 type Patiently = <T>(wait: Promise<T>) => Promise<T | null>;
@@ -54,7 +59,7 @@ async function saveBody(
     received += chunk.length;
     if (received > file.sizeBytes) return err({ kind: 'damagedDownload' });
     if (received - written >= file.sizeBytes / PIECES) await write();
-    onProgress(received);
+    onProgress({ receivedBytes: received, totalBytes: file.sizeBytes });
   }
   await write();
   return received === file.sizeBytes ? ok() : err({ kind: 'interrupted' });
@@ -69,6 +74,7 @@ export async function transfer(
   offset: number,
   onProgress: OnProgress,
 ): Promise<Result<void, Failure>> {
+  onProgress({ receivedBytes: offset, totalBytes: file.sizeBytes });
   const abort = new AbortController();
   // The abort alone is not enough: on iOS, a body that was cut before its
   // first read never settles, and no longer hears of an abort.

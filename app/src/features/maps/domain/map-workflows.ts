@@ -7,7 +7,7 @@ import type {
   StateHolder,
   StreetMaps,
 } from '@/core/domain';
-import { downloadFile, removeStored } from '@/core/download';
+import { downloadFile, removeStored, type Progress } from '@/core/download';
 import {
   askMaps,
   familyOf,
@@ -34,7 +34,7 @@ export type MapAssets = { [Id in MapId]: MapAsset<Id> | null } & {
 
 export interface MapWork {
   busy?: boolean;
-  progress?: { receivedBytes: number; totalBytes: number };
+  progress?: Progress;
   failure?: Failure;
 }
 
@@ -83,10 +83,9 @@ export function mapWorkflows(holders: MapHolders): MapWorkflows {
 
   function save(id: MapId, offer: MapOffer): Attempt {
     const file = mapFile(id, offer);
-    return downloadFile(file, (receivedBytes) => {
-      const progress = { receivedBytes, totalBytes: offer.sizeBytes };
-      work.setState({ [id]: { busy: true, progress } });
-    })
+    return downloadFile(file, (progress) =>
+      work.setState({ [id]: { busy: true, progress } }),
+    )
       .andThrough(() =>
         id === 'streets' ? showStreets(streets, offer) : okAsync(),
       )

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { downloadBytes } from '@/core/download';
 import { dotted, sizeText, t } from '@/core/strings';
 import { TOUCH_TARGET } from '@/core/theme';
 import { useTapPause } from '@/core/use-tap-pause';
@@ -37,7 +38,7 @@ function summary(state: MapState): string {
   if (published === null) return t('maps.unpublished');
   return dotted(
     t('maps.notDownloaded'),
-    published && sizeText(published.sizeBytes),
+    published && sizeText(downloadBytes(published)),
   );
 }
 

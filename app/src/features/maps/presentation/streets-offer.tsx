@@ -2,6 +2,7 @@ import type { DbMeta } from '@offline-transit/timetable/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { downloadBytes } from '@/core/download';
 import { sentences, sizeText, t } from '@/core/strings';
 import { radius, space, themedStyles, useColors } from '@/core/theme';
 import { Row } from '@/core/widgets';
@@ -46,7 +47,7 @@ export function StreetsOffer({
 }): ReactNode {
   const offer = usePublished((maps) => maps.streets);
   useEffect(() => void checkPublished(), [schedule]);
-  return schedule && offer && <StreetsTick sizeBytes={offer.sizeBytes} />;
+  return schedule && offer && <StreetsTick sizeBytes={downloadBytes(offer)} />;
 }
 
 const useStyles = themedStyles((colors) => ({

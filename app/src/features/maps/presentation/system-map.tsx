@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { downloadBytes } from '@/core/download';
 import { Covered, ZoomableImage } from '@/core/map';
 import { sizeText, t } from '@/core/strings';
 import { radius, space, themedStyles } from '@/core/theme';
@@ -24,7 +25,7 @@ export function SystemMap({ mode }: { mode: Mode }): ReactNode {
 
   if (!saved) {
     const label = published
-      ? t('maps.downloadSized', { size: sizeText(published.sizeBytes) })
+      ? t('maps.downloadSized', { size: sizeText(downloadBytes(published)) })
       : t('maps.download');
     return (
       <ScrollView contentContainerStyle={[styles.absent, { paddingTop: top }]}>

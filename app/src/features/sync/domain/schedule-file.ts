@@ -32,11 +32,10 @@ export const scheduleDevice = adapterSlot<ScheduleDevice>('schedule');
 
 const FAMILY = 'schedule';
 
-export const scheduleFile = ({ sizeBytes, sha256 }: DbMeta): RemoteFile => ({
+export const scheduleFile = (meta: DbMeta): RemoteFile => ({
+  ...meta,
   family: FAMILY,
   path: '/db/latest.sqlite',
-  sizeBytes,
-  sha256,
 });
 
 /**

@@ -6,6 +6,7 @@ import {
   type Schedules,
   type StateHolder,
 } from '@/core/domain';
+import type { Progress } from '@/core/download';
 import { isNeeded, refusalOf, type Offer, type Starter } from './offer';
 import { tidyFiles } from './schedule-file';
 import { installSchedule } from './swap';
@@ -19,7 +20,7 @@ import {
 /** How far the latest check or sync has come. After `checked`, nothing changed. */
 export type SyncState =
   | { status: 'idle' | 'checking' | 'checked' | 'synced' }
-  | { status: 'downloading'; receivedBytes: number; totalBytes: number }
+  | ({ status: 'downloading' } & Progress)
   | { status: 'failed'; action: 'check' | 'sync'; failure: Failure };
 
 export const isBusy = ({ status }: SyncState): boolean =>
@@ -69,12 +70,10 @@ export function syncWorkflows(
       await tidyFiles(schedule?.meta, 'drop');
       return ok('checked');
     }
-    const totalBytes = meta.sizeBytes;
     const installed = await installSchedule(
       schedules,
       meta,
-      (receivedBytes) =>
-        show({ status: 'downloading', receivedBytes, totalBytes }),
+      (progress) => show({ status: 'downloading', ...progress }),
       ({ feeds }) => {
         if (isSafe({ meta, feeds })) return true;
         published.setState({ refused: { sha256: meta.sha256, feeds } });

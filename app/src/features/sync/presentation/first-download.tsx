@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import type { Failure } from '@/core/domain';
+import { downloadBytes } from '@/core/download';
 import { sizeText, t } from '@/core/strings';
 import { useTapPause } from '@/core/use-tap-pause';
 import {
@@ -78,7 +79,9 @@ export function FirstDownload({
       {meta && (
         <ScheduleCard
           meta={meta}
-          facts={[t('sync.firstRun.size', { size: sizeText(meta.sizeBytes) })]}
+          facts={[
+            t('sync.firstRun.size', { size: sizeText(downloadBytes(meta)) }),
+          ]}
         />
       )}
       {children}

@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
+import { downloadBytes } from '@/core/download';
 import { dotted, sizeText, t } from '@/core/strings';
 import { dateText, dayText } from '@/core/time';
 import type { BannerProps } from '@/core/widgets';
@@ -44,7 +45,7 @@ export function answerWords(
   }
   if (newer) {
     const date = dateText(newer.publishedAt);
-    const size = sizeText(newer.sizeBytes);
+    const size = sizeText(downloadBytes(newer));
     return { ...NEWER, text: dotted(t('sync.published', { date }), size) };
   }
   if (refusal) {
