@@ -42,8 +42,8 @@ const walls = [
   ]),
   ...layered('server/src', [
     ...['config', 'gtfs', 'lanes', 'compile', 'osm', 'streets', 'release'],
-    ...['editions', 'maps', 'alerts', 'places', 'publish', 'sample', 'http'],
-    'cli',
+    ...['editions', 'maps', 'alerts', 'places', 'publish', 'sample', 'brand'],
+    ...['http', 'cli'],
   ]),
   ...layered('app/src/core', [
     ...['domain', 'download', 'database', 'failures', 'settings', 'time'],

@@ -1,10 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { drawBrand } from './plugins/brand';
 import { readSettings } from './plugins/settings';
 
-const GREEN = '#53C46C';
-
 const settings = readSettings(process.env);
+const { color, ground, icons } = drawBrand(__dirname, settings);
 const mapsKey = settings.GOOGLE_MAPS_API_KEY;
 const release =
   process.env.APP_PROFILE === 'production' ||
@@ -35,14 +35,14 @@ const API_REASONS = {
 };
 
 const config: ExpoConfig = {
-  name: 'Offline Transit',
+  name: settings.APP_NAME ?? 'Offline Transit',
   slug: settings.EAS_SLUG,
   owner: settings.EAS_OWNER,
   description: 'Rail and bus timetables that work without a connection.',
-  scheme: 'offlinetransit',
+  scheme: settings.APP_SCHEME ?? 'offlinetransit',
   version,
-  icon: './assets/icon.png',
-  primaryColor: GREEN,
+  icon: icons.icon,
+  primaryColor: color ?? ground,
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: settings.APP_ID,
@@ -63,9 +63,9 @@ const config: ExpoConfig = {
     package: settings.APP_ID,
     versionCode: Number(settings.APP_BUILD_NUMBER),
     adaptiveIcon: {
-      foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: GREEN,
+      foregroundImage: icons.adaptive,
+      monochromeImage: icons.monochrome,
+      backgroundColor: ground,
     },
     permissions: permissions(
       'POST_NOTIFICATIONS',
@@ -84,6 +84,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'en' },
   extra: {
+    brand: { name: settings.APP_NAME, color },
     hasMapsKey: mapsKey !== undefined,
     eas: { projectId: settings.EAS_PROJECT_ID },
   },
@@ -95,14 +96,16 @@ const config: ExpoConfig = {
     'expo-web-browser',
     // The words are English, so a right-to-left phone must not mirror them.
     ['expo-localization', { supportsRTL: false }],
-    './plugins/notification-icon',
+    ['./plugins/notification-icon', icons.notification],
+    // Its own scheme would be the same in every agency's app.
+    ['expo-dev-client', { addGeneratedScheme: false }],
     [
       'expo-splash-screen',
       {
-        image: './assets/splash.png',
+        image: icons.splash,
         imageWidth: 120,
         backgroundColor: '#FFFFFF',
-        dark: { image: './assets/splash.png', backgroundColor: '#0E0E11' },
+        dark: { image: icons.splash, backgroundColor: '#0E0E11' },
       },
     ],
     [

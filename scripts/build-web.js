@@ -8,11 +8,11 @@ const { addServiceWorker, compress, filesUnder } = require('./offline');
 const INPUTS = [
   'app/src',
   'app/public',
-  'app/assets',
   'app/plugins',
   'app/app.config.ts',
   'app/babel.config.js',
   'app/metro.config.js',
+  'server/src/brand',
   'timetable/src',
   'package-lock.json',
   'scripts/build-web.js',
@@ -33,6 +33,14 @@ function fingerprint() {
   return hash.digest('hex');
 }
 
+function addIcons(folder) {
+  const tsx = require('tsx/cjs/api');
+  const { webIconFiles } = tsx.require('../server/src/brand', __filename);
+  for (const [name, bytes] of Object.entries(webIconFiles())) {
+    fs.writeFileSync(join(folder, name), bytes);
+  }
+}
+
 async function buildWeb(outDir) {
   const stamp = fingerprint();
   const stampFile = join(outDir, STAMP);
@@ -47,6 +55,7 @@ async function buildWeb(outDir) {
   await withScratch(async (staging) => {
     expo(['export', '--platform', 'web', '--output-dir', staging]);
     fs.rmSync(join(staging, 'metadata.json'));
+    addIcons(staging);
     await addServiceWorker(staging);
     compress(staging);
     // The typeface may be passed on only with its licence.

@@ -2,6 +2,7 @@
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const { join } = require('node:path');
+const { Resvg } = require('@resvg/resvg-js');
 const { getConfig } = require('expo/config');
 const { APP, expo, withScratch } = require('./expo');
 const { checkAndroid } = require('./phone/android');
@@ -17,6 +18,15 @@ const RELEASE = {
   EAS_PROJECT_ID: '0f8fad5b-d9cb-469f-a165-70867728950e',
   EAS_OWNER: 'example-transit',
   EAS_SLUG: 'rider-app',
+};
+
+/** `ink` is the middle of the icon, whose mark may be one solid shape. */
+const OWN_BRAND = {
+  name: 'Offline Transit',
+  scheme: 'offlinetransit',
+  ground: '#53C46C',
+  ink: '#06230E',
+  isSolid: false,
 };
 
 function checkAddressIsRequired(scratch) {
@@ -70,13 +80,36 @@ function checkEas() {
   assert.doesNotMatch(eas, /autoIncrement/);
 }
 
-function checkNativeProjects(scratch) {
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
-    fs.cpSync(join(APP, name), join(scratch, name), { recursive: true });
+/** Generates both projects, and checks them for the brand that `env` gives. */
+function checkNativeProjects(scratch, env = {}, brand = OWN_BRAND) {
+  for (const name of ['app.config.ts', 'package.json']) {
+    fs.cpSync(join(APP, name), join(scratch, name));
   }
-  expo(['prebuild', '--no-install'], { cwd: scratch });
-  checkAndroid(join(scratch, 'android'), RELEASE);
-  checkIos(join(scratch, 'ios'), RELEASE);
+  fs.symlinkSync(join(APP, 'plugins'), join(scratch, 'plugins'), 'junction');
+  expo(['prebuild', '--no-install'], { cwd: scratch, env });
+  checkAndroid(join(scratch, 'android'), RELEASE, brand);
+  checkIos(join(scratch, 'ios'), RELEASE, brand);
+}
+
+function checkBrandedProjects(scratch) {
+  // A white disc on nothing, which belongs on the brand's colour.
+  const logo = new Resvg(
+    '<svg xmlns="http://www.w3.org/2000/svg" width="512" height="512"><circle cx="256" cy="256" r="256" fill="#FFF"/></svg>',
+  );
+  fs.writeFileSync(join(scratch, 'logo.png'), logo.render().asPng());
+  const env = {
+    APP_NAME: "Tram & Bus d'Été",
+    APP_SCHEME: 'trambus',
+    APP_COLOR: '002060',
+    APP_ICON: 'logo.png',
+  };
+  checkNativeProjects(scratch, env, {
+    name: env.APP_NAME,
+    scheme: env.APP_SCHEME,
+    ground: '#002060',
+    ink: '#FFFFFF',
+    isSolid: true,
+  });
 }
 
 async function main() {
@@ -85,6 +118,7 @@ async function main() {
     ['A release needs an https address', checkAddressIsRequired],
     ['EAS finds its project', checkEas],
     ['The native projects have the right settings', checkNativeProjects],
+    ["They take an agency's brand", checkBrandedProjects],
     ['The iOS and Android bundles build', checkBundles],
   ]) {
     console.log(title);

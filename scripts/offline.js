@@ -18,6 +18,8 @@ async function addServiceWorker(folder) {
     // Workbox leaves out node_modules by default, where fonts and SQLite are.
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    // A brand's icons have their revision in the address.
+    ignoreURLParametersMatching: [/^v$/],
     maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
     swDest: join(folder, 'sw.js'),
     inlineWorkboxRuntime: true,

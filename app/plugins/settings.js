@@ -8,6 +8,17 @@ const matching = (pattern, wanted) => z.string().regex(pattern, wanted);
 
 const SETTINGS = z.object({
   APP_ID: z.string().default('org.offlinetransit.app'),
+  APP_NAME: matching(
+    /^.{1,30}$/u,
+    'one line of at most 30 characters',
+  ).optional(),
+  APP_SCHEME: matching(
+    /^(?!https?$)[a-z][a-z\d.+-]*$/,
+    'a word of your own in small letters, with no ://',
+  ).optional(),
+  // These two are checked as they are drawn.
+  APP_COLOR: z.string().optional(),
+  APP_ICON: z.string().optional(),
   APP_BUILD_NUMBER: z
     .string()
     .refine(
@@ -32,6 +43,11 @@ function readSettings(env) {
     ]),
   );
   const { data, error } = SETTINGS.safeParse(given);
+  if (data?.APP_NAME && !data.APP_SCHEME) {
+    throw new Error(
+      "Set APP_SCHEME beside APP_NAME, or your links may open another agency's app.",
+    );
+  }
   if (data) return data;
   const faults = error.issues.map(
     ({ path: [key], message }) =>

@@ -44,7 +44,7 @@
     </style>
   </head>
   <body>
-    <noscript>Offline Transit needs JavaScript.</noscript>
+    <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -2,7 +2,7 @@ const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const { join, resolve } = require('node:path');
 const { APP } = require('../expo');
-const { captures, read } = require('./files');
+const { captures, colorsAcross, read, readPng, unescaped } = require('./files');
 
 const PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -14,8 +14,24 @@ const PERMISSIONS = [
   'VIBRATE',
 ];
 
+function checkIcons(res, { ground, ink, isSolid }) {
+  const colors = read(res, 'values/colors.xml').toUpperCase();
+  assert.deepEqual(captures(colors, /"ICONBACKGROUND">(.*)</g), [ground]);
+  // Expo names its PNGs .webp.
+  const launcher = readPng(res, 'mipmap-xxxhdpi/ic_launcher_foreground.webp');
+  assert.deepEqual(colorsAcross(launcher, 20, 50), [null, ink]);
+  const splash = readPng(res, 'drawable-xxxhdpi/splashscreen_logo.png');
+  assert.deepEqual(colorsAcross(splash, 31, 50), [ground, ink]);
+  const status = readPng(res, 'drawable-xxxhdpi/notification_icon.png');
+  assert.deepEqual(colorsAcross(status, 0, 10, 50).map(Boolean), [
+    false,
+    isSolid,
+    true,
+  ]);
+}
+
 /** Checks a generated Android project against the settings that made it. */
-function checkAndroid(project, env) {
+function checkAndroid(project, env, brand) {
   const manifest = read(project, 'app/src/main/AndroidManifest.xml');
   assert.deepEqual(
     captures(manifest, /<uses-permission android:name="[^"]*\.(\w+)"\/>/g),
@@ -30,11 +46,16 @@ function checkAndroid(project, env) {
   ]);
 
   const res = join(project, 'app/src/main/res');
-  assert(
-    fs.existsSync(join(res, 'drawable-xxxhdpi/notification_icon.png')),
-    'No notification icon',
-  );
-  assert.match(read(res, 'values/strings.xml'), /supportsRTL"[^>]*>false</);
+  const strings = read(res, 'values/strings.xml');
+  assert.match(strings, /supportsRTL"[^>]*>false</);
+  assert.deepEqual(captures(strings, /"app_name">(.*)</g).map(unescaped), [
+    brand.name,
+  ]);
+  const [, application] = manifest.split('<application');
+  assert.deepEqual(captures(application, /android:scheme="(.*?)"/g), [
+    brand.scheme,
+  ]);
+  checkIcons(res, brand);
 
   const [repos] = captures(
     read(project, 'gradle.properties'),

@@ -1,7 +1,7 @@
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const { dirname, join } = require('node:path');
-const { captures, read, readPng } = require('./files');
+const { captures, colorsAcross, read, readPng, unescaped } = require('./files');
 
 // The first is the development client's, and is stripped from releases. The
 // last is never asked, but the App Store refuses expo-location without it.
@@ -34,8 +34,17 @@ function checkScene(plist, appDelegate) {
   assert.match(appDelegate, /super\.application\(app, open: url/);
 }
 
+function checkIcons(assets, { ground, ink }) {
+  const icon = readPng(assets, 'AppIcon.appiconset/App-Icon-1024x1024@1x.png');
+  assert(!icon.alpha, 'The App Store refuses an icon with an alpha channel');
+  const splash = readPng(assets, 'SplashScreenLogo.imageset/image@3x.png');
+  for (const picture of [icon, splash]) {
+    assert.deepEqual(colorsAcross(picture, 5, 50), [ground, ink]);
+  }
+}
+
 /** Checks a generated Xcode project against the settings that made it. */
-function checkIos(project, env) {
+function checkIos(project, env, brand) {
   const xcodeproj = fs
     .readdirSync(project)
     .find((name) => name.endsWith('.xcodeproj'));
@@ -58,12 +67,15 @@ function checkIos(project, env) {
     captures(read(target, 'PrivacyInfo.xcprivacy'), /APICategory(\w+)/g),
     DECLARED_APIS,
   );
-
-  const icon = readPng(
-    target,
-    'Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png',
+  assert.deepEqual(valuesOf(plist, 'CFBundleDisplayName').map(unescaped), [
+    brand.name,
+  ]);
+  const schemes = captures(plist, /CFBundleURLSchemes<\/key>(.*?)<\/array>/gs);
+  assert.deepEqual(
+    captures(schemes.join(), /<string>(.*)</g),
+    [env.APP_ID, brand.scheme].sort(),
   );
-  assert(!icon.alpha, 'The App Store refuses an icon with an alpha channel');
+  checkIcons(join(target, 'Images.xcassets'), brand);
 }
 
 module.exports = { checkIos };

@@ -1,4 +1,5 @@
 export { AppTheme } from './app-theme';
+export { brand } from './brand';
 export * from './metrics';
 export { TIME_FILLS, timeStep } from './palette';
 export { useTextScale } from './text-scale';

@@ -1,4 +1,7 @@
-export interface Palette {
+import { accentOf, type Accent } from './accent';
+import { brand } from './brand';
+
+export interface Palette extends Accent {
   ground: string;
   card: string;
   /** A control that sits on a card. */
@@ -8,10 +11,6 @@ export interface Palette {
   hairline: string;
   text: string;
   secondary: string;
-  fill: string;
-  onFill: string;
-  accent: string;
-  accentTint: string;
   /** Green that means something: a first departure, an alarm that is set. */
   good: string;
   goodTint: string;
@@ -39,7 +38,10 @@ export interface Palette {
 /** The same scale as fills. */
 export const TIME_FILLS = ['#53C46C', '#C5DB4A', '#FFBE45', '#FF8A75'] as const;
 
-export const LIGHT: Palette = {
+const branded = (colors: Palette): Palette =>
+  brand.color ? { ...colors, ...accentOf(brand.color, colors) } : colors;
+
+export const LIGHT = branded({
   ground: '#FFFFFF',
   card: '#F3F2F8',
   control: '#E4E3EB',
@@ -70,9 +72,9 @@ export const LIGHT: Palette = {
     waterName: '#2F6478',
   },
   timeScale: ['#1B7A34', '#5F7000', '#9A5600', '#B3261E'],
-};
+});
 
-export const DARK: Palette = {
+export const DARK = branded({
   ground: '#0E0E11',
   card: '#1E1E23',
   control: '#303038',
@@ -103,7 +105,7 @@ export const DARK: Palette = {
     waterName: '#7FAEC6',
   },
   timeScale: ['#6FD886', '#CFDF62', '#FFBE45', '#FF9C92'],
-};
+});
 
 /** The minutes up to which a time keeps each of the first three colours. */
 const TIME_STEPS = { wait: [5, 15, 30], walk: [5, 10, 20] };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
-import { space } from '@/core/theme';
+import { brand, space } from '@/core/theme';
 import { Banner, Screen, Text, useListFoot } from '@/core/widgets';
 import { StreetsOffer } from '@/features/maps';
 import { FirstDownload, useOffer } from '@/features/sync';
@@ -23,7 +23,7 @@ export function FirstRunScreen({
         <NetworkArt />
         <View style={styles.words}>
           <Text variant="title" role="heading" aria-level={1}>
-            {t('sync.firstRun.title')}
+            {brand.name ?? t('sync.firstRun.title')}
           </Text>
           <Text tone="secondary">{t('sync.firstRun.pitch')}</Text>
         </View>

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { radius, themedStyles, TIME_FILLS, useColors } from '@/core/theme';
 
-const [GREEN, , AMBER, CORAL] = TIME_FILLS;
+const [, , AMBER, CORAL] = TIME_FILLS;
 
 const LINES = [
   { color: CORAL, path: 'M250 -200V90L310 150V600' },
   { color: AMBER, path: 'M-400 110H90L250 270H800' },
-  { color: GREEN, path: 'M-400 260H110L280 90H800' },
 ];
+
+const BRAND_LINE = 'M-400 260H110L280 90H800';
 
 const STOPS = [
   [50, 110],
@@ -37,9 +38,11 @@ export function NetworkArt(): ReactNode {
         style={StyleSheet.absoluteFill}
       >
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          {LINES.map(({ color, path }) => (
-            <Path key={color} d={path} stroke={color} strokeWidth={12} />
-          ))}
+          {[...LINES, { color: colors.fill, path: BRAND_LINE }].map(
+            ({ color, path }) => (
+              <Path key={path} d={path} stroke={color} strokeWidth={12} />
+            ),
+          )}
           {STOPS.map(([x, y]) => (
             <Circle
               key={`${x} ${y}`}
