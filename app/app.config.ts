@@ -97,8 +97,8 @@ const config: ExpoConfig = {
     // The words are English, so a right-to-left phone must not mirror them.
     ['expo-localization', { supportsRTL: false }],
     ['./plugins/notification-icon', icons.notification],
-    // Its own scheme would be the same in every agency's app.
-    ['expo-dev-client', { addGeneratedScheme: false }],
+    // Its scheme, which the bundler's QR code uses, is not the agency's own.
+    ['expo-dev-client', { addGeneratedScheme: !release }],
     [
       'expo-splash-screen',
       {
