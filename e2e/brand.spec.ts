@@ -10,7 +10,6 @@ test('a changed brand reaches a returning browser, and stays offline', async ({
   page,
   app,
   backend,
-  now,
 }) => {
   const button = page.getByRole('button', { name: /Download|Retry/ });
   await page.goto('/');
@@ -23,7 +22,6 @@ test('a changed brand reaches a returning browser, and stays offline', async ({
     dataDir: publishedFolder(SAMPLE),
     webDir: process.env.WEB_DIR,
     port: Number(new URL(backend.url).port),
-    now: () => Date.parse(now) / 1000,
     name: NAME,
     color: '#002060',
   });
@@ -35,8 +33,6 @@ test('a changed brand reaches a returning browser, and stays offline', async ({
     await (await serviceWorker.ready).update();
     await changed;
   });
-  const health = await page.goto('/health');
-  expect(health!.fromServiceWorker()).toBe(false);
   await rebranded.close();
 
   await app.goOffline('/lines');
@@ -54,4 +50,16 @@ test('a changed brand reaches a returning browser, and stays offline', async ({
   );
   expect(icon).toContain('#002060');
   expect(JSON.parse(manifest!).name).toBe(NAME);
+});
+
+test('/health gets past the service worker', async ({ browser, backend }) => {
+  // A page of its own, since a browser logs that JSON has no favicon.
+  const page = await browser.newPage();
+  await page.goto(backend.url);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  for (const path of ['/health', '/health/', '/health?full']) {
+    const reply = await page.goto(backend.url + path);
+    expect(await reply!.json()).toHaveProperty('ok');
+  }
+  await page.close();
 });

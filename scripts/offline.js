@@ -27,7 +27,7 @@ async function addServiceWorker(folder) {
     skipWaiting: true,
     clientsClaim: true,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(db|maps|streets)\//, /^\/health(\?|$)/],
+    navigateFallbackDenylist: [/^\/(db|maps|streets)\//, /^\/health\/?(\?|$)/],
   });
   // A warning means that some file would be missing offline.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
