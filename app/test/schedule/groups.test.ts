@@ -87,6 +87,15 @@ describe('the whole day', () => {
     expect(screen.getAllByTestId('poster-hour')).toHaveLength(13);
   });
 
+  test('opens on the line with most departures left, not on the first', async () => {
+    await open('/schedule/A', [
+      trip('A 12:05 > Z 12:10', { route_id: 'Q' }),
+      ...hourly(12, 14, 'C'),
+    ]);
+    await tap('Whole day');
+    expect(screen.getByRole('radio', { name: 'Line R' })).toBeChecked();
+  });
+
   test('keeps the rider’s choice across dates', async () => {
     await open('/schedule/A?view=day');
     await tap('Line R', 'radio');

@@ -1,4 +1,5 @@
 import { onlyLine, stopSchedule } from '@offline-transit/timetable/queries';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import Rows from 'lucide-react-native/icons/rows-3';
 import Table from 'lucide-react-native/icons/table';
 import { memo, useMemo, type ReactNode } from 'react';
@@ -55,7 +56,7 @@ const StopSchedule = memo(function StopSchedule({
     () => stopSchedule(filtered, moment.when),
     [filtered, moment.when],
   );
-  const running = schedule.groups.find(({ departures }) => departures[0]);
+  const busiest = maxBy(schedule.groups, ({ departures }) => departures.length);
 
   const top = (
     <View style={[styles.gutter, styles.top]}>
@@ -76,7 +77,7 @@ const StopSchedule = memo(function StopSchedule({
           kind="link"
           icon={wholeDay ? Rows : Table}
           label={t(wholeDay ? 'schedule.next' : 'schedule.wholeDay')}
-          onPress={() => view.toggle(running?.group)}
+          onPress={() => view.toggle(busiest?.group)}
           style={styles.toggle}
         />
       </Inline>
