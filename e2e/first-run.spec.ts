@@ -138,8 +138,15 @@ test('SQLite that never starts ends in a message', async ({ page }) => {
     Worker.prototype.postMessage = () => void (document.title = 'Opening');
   });
   await page.goto('/');
+  const fetched = page.waitForResponse(/latest\.sqlite/);
   await download(page).click();
+  await (await fetched).finished();
   await expect(page).toHaveTitle('Opening');
-  await page.clock.fastForward('01:00');
-  await expect(page.getByRole('alert')).toContainText('could not be opened');
+  // The schedule's minute starts only once it is unpacked and checked.
+  await expect(async () => {
+    await page.clock.fastForward('01:00');
+    expect(await page.getByRole('alert').allInnerTexts()).toEqual([
+      expect.stringContaining('could not be opened'),
+    ]);
+  }).toPass();
 });

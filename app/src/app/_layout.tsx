@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Gate } from '@/bootstrap/gate';
+import { GestureRoot } from '@/bootstrap/gesture-root';
 import { launch } from '@/bootstrap/launch';
 import { RunningApp } from '@/bootstrap/running-app';
 import { AppTheme } from '@/core/theme';
@@ -24,13 +24,13 @@ export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
 export default function RootLayout(): ReactNode {
   useEffect(() => void launch(), []);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <AppTheme>
         <Gate>
           <RunningApp />
         </Gate>
         <NoticeHost />
       </AppTheme>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,1 +1,3 @@
-export { AlarmSetupScreen as default } from '@/screens/alarm-setup/alarm-setup-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('AlarmSetupScreen');

@@ -1,1 +1,4 @@
-export { HomeScreen as default } from '@/screens/tabs/home-screen';
+/** Never shown: the root stack leaves it out, and opens the tabs instead. */
+export default function Home(): null {
+  return null;
+}

@@ -1,7 +1,5 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack, useSegments } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { newQueryClient } from '@/bootstrap/query-client';
+import type { ReactNode } from 'react';
 import { AlarmBanner, AlarmUpkeep } from '@/features/alarms';
 import { MapUpkeep } from '@/features/maps';
 import { SyncLine, SyncUpkeep } from '@/features/sync';
@@ -14,15 +12,19 @@ function StackFoot(): ReactNode {
 
 /** The screens, and all that runs beside them over an open schedule. */
 export function RunningApp(): ReactNode {
-  const [client] = useState(newQueryClient);
   return (
-    <QueryClientProvider client={client}>
+    <>
       <AlarmUpkeep />
       <SyncUpkeep />
       <AlarmBanner />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        {/* So `/` opens what lies under every link: the tab last used. */}
+        <Stack.Protected guard={false}>
+          <Stack.Screen name="index" />
+        </Stack.Protected>
+      </Stack>
       <StackFoot />
       <MapUpkeep />
-    </QueryClientProvider>
+    </>
   );
 }

@@ -165,7 +165,10 @@ test.each([
   ['badly recorded', () => device.storage.set('installed-schedule', '{"for')],
 ])('a schedule that is %s at launch is fetched again', async (_, damage) => {
   damage(downloadPath(nameOf(OLD)));
-  expect(await relaunch()).toEqual({ status: 'ready', scheduleLost: true });
+  expect(await relaunch()).toMatchObject({
+    status: 'ready',
+    scheduleLost: true,
+  });
   expect(openSchedule()).toBeNull();
   expect(downloadedFiles()).toEqual([]);
 

@@ -1,1 +1,3 @@
-export { FavoritesScreen as default } from '@/screens/favorites/favorites-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('FavoritesScreen');

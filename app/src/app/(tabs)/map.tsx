@@ -1,1 +1,3 @@
-export { MapScreen as default } from '@/screens/map/map-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('MapScreen');

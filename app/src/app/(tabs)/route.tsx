@@ -1,1 +1,3 @@
-export { RouteScreen as default } from '@/screens/route/route-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('RouteScreen');

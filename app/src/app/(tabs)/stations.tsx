@@ -1,1 +1,3 @@
-export { StationsScreen as default } from '@/screens/stations/stations-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('StationsScreen');

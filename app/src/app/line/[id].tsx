@@ -1,1 +1,3 @@
-export { LineDetailScreen as default } from '@/screens/line-detail/line-detail-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('LineDetailScreen');

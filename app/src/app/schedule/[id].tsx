@@ -1,1 +1,3 @@
-export { StopScheduleScreen as default } from '@/screens/stop-schedule/stop-schedule-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('StopScheduleScreen');

@@ -1,1 +1,3 @@
-export { AdvisoriesScreen as default } from '@/screens/advisories/advisories-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('AdvisoriesScreen');

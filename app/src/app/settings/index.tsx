@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/screens/settings/settings-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { StationInfoScreen as default } from '@/screens/station-info/station-info-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('StationInfoScreen');

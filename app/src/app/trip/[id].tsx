@@ -1,1 +1,3 @@
-export { TripScreen as default } from '@/screens/trip/trip-screen';
+import { laterScreen } from '@/screens/later';
+
+export default laterScreen('TripScreen');

@@ -4,6 +4,7 @@ import {
   keepPreviousData,
   skipToken,
   useQuery,
+  type QueryClient,
   type QueryFunctionContext,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -32,6 +33,33 @@ export type TimetableQuery<T> = UseQueryResult<T | null>;
 
 type Key = [name: string, ...unknown[]];
 
+/** What `useTimetableQuery` takes. */
+export type TimetableRead<T> = [
+  key: Key,
+  read: (timetable: Timetable) => Promise<T | undefined>,
+];
+
+const keyIn = ({ meta }: OpenSchedule, key: Key): unknown[] => [
+  ...key,
+  meta.sha256,
+];
+
+/** Time for the screen that an answer was read for to mount. */
+const AHEAD_MS = 10_000;
+
+/** Has the answer ready for a screen's first frame. Never fails. */
+export function readAhead<T>(
+  client: QueryClient,
+  schedule: OpenSchedule,
+  [key, read]: TimetableRead<T>,
+): Promise<void> {
+  return client.prefetchQuery({
+    queryKey: keyIn(schedule, key),
+    queryFn: async () => (await read(schedule.timetable)) ?? null,
+    gcTime: AHEAD_MS,
+  });
+}
+
 function useRead<T>(
   key: Key,
   read:
@@ -41,11 +69,11 @@ function useRead<T>(
       ) => Promise<T | undefined>)
     | undefined,
 ): TimetableQuery<T> {
-  const { timetable, meta } = useOpenSchedule();
+  const schedule = useOpenSchedule();
   return useQuery<T | null>({
-    queryKey: [...key, meta.sha256],
+    queryKey: keyIn(schedule, key),
     queryFn: read
-      ? async (context) => (await read(timetable, context)) ?? null
+      ? async (context) => (await read(schedule.timetable, context)) ?? null
       : skipToken,
     placeholderData: keepPreviousData,
   });
@@ -56,8 +84,7 @@ function useRead<T>(
  * `read` depends on. The old data stays meanwhile.
  */
 export function useTimetableQuery<T>(
-  key: Key,
-  read: (timetable: Timetable) => Promise<T | undefined>,
+  ...[key, read]: TimetableRead<T>
 ): TimetableQuery<T> {
   return useRead(key, (timetable) => read(timetable));
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
+import Bar from 'react-native-progress/Bar';
 import { dotted, sizeText, t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
 import { Text } from './text';

@@ -10,7 +10,7 @@ import { Text } from './text';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace('/lines');
 }
 
 /** A long name takes a smaller size, so that it stays within two lines. */

@@ -1,5 +1,4 @@
 export { LineList } from './presentation/line-list';
-export { LineMap } from './presentation/line-map';
 export { LineStopRow } from './presentation/line-stop-row';
 export { TripEnds } from './presentation/trip-ends';
 export { useLinePatterns } from './presentation/use-line-patterns';

@@ -47,6 +47,20 @@ export function LaunchFailedScreen({
   );
 }
 
+/** The connection was lost on a first visit, or a new release took its place. */
+export function NotLoadedScreen(): ReactNode {
+  return (
+    <DeadEnd
+      icon={TriangleAlert}
+      title={t('sync.launch.notLoaded')}
+      text={t('sync.launch.notLoadedHelp')}
+      actions={[
+        { label: t('common.retry'), onPress: () => void reloadAppAsync() },
+      ]}
+    />
+  );
+}
+
 /** Settings is on offer in case it is the schedule that needs replacing. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => logCause(error, 'screen'), [error]);

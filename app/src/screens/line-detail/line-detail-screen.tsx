@@ -26,12 +26,8 @@ import {
 import { lineName, longNameText, withVia } from '@/core/wording';
 import { AdvisoryLine } from '@/features/advisories';
 import { FavoriteStar } from '@/features/favorites';
-import {
-  LineMap,
-  LineStopRow,
-  TripEnds,
-  useLinePatterns,
-} from '@/features/lines';
+import { LineStopRow, TripEnds, useLinePatterns } from '@/features/lines';
+import { LineMap } from '@/features/lines/map';
 
 const MAP_SHARE = 0.26;
 

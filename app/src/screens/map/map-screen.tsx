@@ -6,7 +6,7 @@ import { FullMap, TransitMap, useOnlineMap } from '@/core/map';
 import { useMode } from '@/core/mode';
 import { t } from '@/core/strings';
 import { Banner } from '@/core/widgets';
-import { SystemMap } from '@/features/maps';
+import { SystemMap } from '@/features/maps/map';
 import { MapHeader, type MapKind } from './map-header';
 
 export function MapScreen(): ReactNode {

@@ -46,6 +46,8 @@ export const sync = {
       'It works in one tab at a time. Close the other one, and it will open here.',
     crashed: 'This screen ran into a problem',
     crashedHelp: 'Your schedule, favorites and alarms are safe.',
+    notLoaded: 'This screen could not be loaded',
+    notLoadedHelp: 'Connect and try again.',
     notFound: 'There is no such page',
     toLines: 'Go to Lines',
   },

@@ -1,14 +1,18 @@
 import type { Timetable } from '@offline-transit/timetable/queries';
+import type { QueryClient } from '@tanstack/react-query';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
-import { useTimetableQuery, type TimetableQuery } from '@/core/database';
-import type { Failure } from '@/core/domain';
+import {
+  readAhead,
+  useTimetableQuery,
+  type TimetableQuery,
+} from '@/core/database';
+import type { Failure, OpenSchedule } from '@/core/domain';
 import { copyDetails, failureMessage } from '@/core/failures';
 import { showNotice } from '@/core/notice';
 import { t } from '@/core/strings';
 import {
-  rematch,
   withoutTwins,
   type Favorite,
   type FavoriteTarget,
@@ -22,6 +26,7 @@ import {
   saveTarget,
   type Changed,
 } from '../domain/favorite-changes';
+import { callsRead, targetsRead } from './favorite-reads';
 
 interface Saved {
   /** Null until they have been read. */
@@ -37,21 +42,31 @@ export const loadFavorites = (): Promise<void> =>
     (failure) => useSaved.setState({ failure }),
   );
 
+/** As many stations as fit on a phone's screen. */
+const READ_AHEAD = 3;
+
+/** Lets the loaded favorites show in one frame, the first with their times. */
+export async function readFavoritesAhead(
+  client: QueryClient,
+  schedule: OpenSchedule,
+): Promise<void> {
+  const { favorites } = useSaved.getState();
+  const first = (favorites ?? [])
+    .filter(({ ref }) => ref.kind === 'station')
+    .slice(0, READ_AHEAD);
+  await Promise.all([
+    readAhead(client, schedule, targetsRead(favorites)),
+    ...first.map((each) => readAhead(client, schedule, callsRead(each))),
+  ]);
+}
+
 /** The favorites to list, and what each is in the open schedule. */
 export function useFavorites(): Saved & { targets: TimetableQuery<Targets> } {
   const { favorites, failure } = useSaved();
   useEffect(() => {
     if (!useSaved.getState().favorites) void loadFavorites();
   }, []);
-  const targets = useTimetableQuery(
-    ['favorites', favorites],
-    async (timetable) => {
-      const pairs = (favorites ?? []).map(
-        async ({ id, ref }) => [id, await rematch(timetable, ref)] as const,
-      );
-      return new Map(await Promise.all(pairs));
-    },
-  );
+  const targets = useTimetableQuery(...targetsRead(favorites));
   const listed = useMemo(
     () => favorites && withoutTwins(favorites, targets.data),
     [favorites, targets.data],

@@ -18,16 +18,13 @@ import {
 } from '@/core/database';
 import { hasLeft } from '@/core/time';
 import type { Favorite } from '../domain/favorite';
-import {
-  favoriteCalls,
-  favoritePlan,
-  type FavoritePlan,
-} from '../domain/favorite-times';
+import { favoritePlan, type FavoritePlan } from '../domain/favorite-times';
+import { callsRead } from './favorite-reads';
 
-export function useFavoriteCalls({ ref }: Favorite): TimetableQuery<StopCalls> {
-  return useTimetableQuery(['favorite calls', ref], (timetable) =>
-    favoriteCalls(timetable, ref),
-  );
+export function useFavoriteCalls(
+  favorite: Favorite,
+): TimetableQuery<StopCalls> {
+  return useTimetableQuery(...callsRead(favorite));
 }
 
 const WAYS = 'favorite ways';
