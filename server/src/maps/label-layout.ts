@@ -1,14 +1,10 @@
-import { once, sortBy, sumBy, uniq } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import RBush, { type BBox } from 'rbush';
 import type { Caption } from './captions';
 import type { Marker } from './markers';
-import type { Judged } from './name-judge';
-import {
-  CHEAPEST_LEADER,
-  placesApart,
-  placesBeside,
-  type Place,
-} from './name-places';
+import type { Judge, Judged } from './name-judge';
+import { placesApart, placesBeside } from './name-places';
+import { Ranking } from './ranking';
 import type { Style } from './styles';
 
 /** A name that has a place at no more than this asks no other to move. */
@@ -28,11 +24,10 @@ export interface Request {
 
 interface Name {
   isNeeded: boolean;
-  beside: Judged[];
-  /** With those at the end of a leader, which are slow to list. */
-  all(): Judged[];
-  place?: Judged;
-  taken: Taken[];
+  places: Ranking;
+  place: Judged | undefined;
+  /** Where the board lists it. */
+  taken: Taken | undefined;
 }
 
 type Taken = BBox & { name: Name };
@@ -43,27 +38,19 @@ type Taken = BBox & { name: Name };
  */
 export function placeNames(
   requests: readonly Request[],
-  judge: (marker: Marker, place: Place) => Judged | [],
+  judge: Judge,
   style: Style,
 ): (Judged | undefined)[] {
   const board = new Board();
   const names = requests.map(({ marker, captions, isNeeded }): Name => {
-    const judged = (places: Place[]): Judged[] =>
-      places.flatMap((place) => judge(marker, place));
-    const beside = sortBy(judged(placesBeside(marker, captions, style.size)), [
-      'cost',
-    ]);
-    if (!isNeeded) {
-      const clear = beside.filter(({ cost }) => cost <= MOST_FOR_MINOR);
-      return { isNeeded, beside: clear, all: () => clear, taken: [] };
-    }
-    const all = once(() =>
-      sortBy(
-        [...beside, ...judged(placesApart(marker, captions, style))],
-        ['cost'],
+    const places = new Ranking(
+      placesBeside(marker, captions, style.size).concat(
+        isNeeded ? placesApart(marker, captions, style) : [],
       ),
+      (place, cost) => judge(marker, place, cost),
+      isNeeded ? Infinity : MOST_FOR_MINOR,
     );
-    return { isNeeded, beside, all, taken: [] };
+    return { isNeeded, places, place: undefined, taken: undefined };
   });
   for (const name of names) board.settle(name);
   // A name that moved, or came late, may by now have a better place.
@@ -75,24 +62,26 @@ export function placeNames(
 
 const costOf = ({ place }: Name): number => place?.cost ?? Infinity;
 
+const meet = (a: BBox, b: BBox): boolean =>
+  a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
+
+const clash = (a: Judged, b: Judged): boolean =>
+  a.takes.some((p) => b.takes.some((q) => meet(p, q)));
+
 class Board {
   private readonly tree = new RBush<Taken>();
 
   settle(name: Name): void {
     this.putBest(name);
-    if (costOf(name) <= GOOD_ENOUGH) return;
-    const better = this.placesOf(name).filter(
-      ({ cost }) => cost < costOf(name),
-    );
+    const cost = costOf(name);
+    if (cost <= GOOD_ENOUGH) return;
     let asked = 0;
-    for (const place of better) {
-      const hits = place.takes.flatMap((box) => this.tree.search(box));
-      const others = uniq(hits.map((hit) => hit.name)).filter(
-        (n) => n !== name,
-      );
-      if (others.length > MOST_MOVED) continue;
-      if (this.makesRoom(name, place, others) || ++asked === MOST_ASKED) return;
-    }
+    name.places.find((place) => {
+      if (place.cost >= cost) return true;
+      const others = this.inTheWayOf(name, place);
+      if (others.length > MOST_MOVED) return false;
+      return this.makesRoom(name, place, others) || ++asked === MOST_ASKED;
+    });
   }
 
   /** Moves the others out of the place, if all then fare better together. */
@@ -109,23 +98,23 @@ class Board {
     return false;
   }
 
-  private placesOf(name: Name): Judged[] {
-    return costOf(name) < CHEAPEST_LEADER ? name.beside : name.all();
+  private inTheWayOf(name: Name, place: Judged): Name[] {
+    return this.tree
+      .search(place.extent)
+      .map((taken) => taken.name)
+      .filter((other) => other !== name && clash(place, other.place!));
   }
 
   private putBest(name: Name): void {
-    const isFree = ({ takes }: Judged): boolean =>
-      !takes.some((box) => this.tree.collides(box));
-    this.put(name, undefined);
-    const beside = name.beside.find(isFree);
-    const isGood = beside && beside.cost < CHEAPEST_LEADER;
-    this.put(name, isGood ? beside : name.all().find(isFree));
+    const isFree = (place: Judged): boolean => !this.inTheWayOf(name, place)[0];
+    this.put(name, name.places.find(isFree));
   }
 
   private put(name: Name, place: Judged | undefined): void {
-    for (const box of name.taken) this.tree.remove(box);
+    if (place === name.place) return;
+    if (name.taken) this.tree.remove(name.taken);
     name.place = place;
-    name.taken = (place?.takes ?? []).map((box) => ({ ...box, name }));
-    for (const box of name.taken) this.tree.insert(box);
+    name.taken = place && { ...place.extent, name };
+    if (name.taken) this.tree.insert(name.taken);
   }
 }

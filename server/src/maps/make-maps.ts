@@ -9,7 +9,6 @@ import {
   type MapImage,
   type MapImages,
 } from '../release/map-image';
-import { pngOf } from './png';
 import { systemMap } from './system-map';
 
 const OWN_IMAGE_LIMITS = { megabytes: 50, seconds: 120 };
@@ -26,8 +25,9 @@ export async function makeMaps(
   const imageFor = (mode: Mode): Promise<MapImage | null> =>
     own[mode] ? readImage(own[mode]) : drawImage(timetable, mode);
   try {
-    // In turn, since a picture's pixels take up to 67 MB.
-    return { rail: await imageFor('rail'), bus: await imageFor('bus') };
+    // One is laid out while the other is encoded, on another thread.
+    const [rail, bus] = await Promise.all([imageFor('rail'), imageFor('bus')]);
+    return { rail, bus };
   } finally {
     close();
   }
@@ -44,6 +44,8 @@ async function drawImage(
 ): Promise<MapImage | null> {
   const map = await systemMap(timetable, mode);
   if (!map) return null;
+  // Skia takes 20 MB, which reading the feeds has since given back.
+  const { pngOf } = await import('./png');
   const focus = mapValues(map.focus, Math.round);
   return { ...mapImageOf(await pngOf(map), `The ${mode} map`), focus };
 }

@@ -26,16 +26,18 @@ const MOST_EMS = 7;
 
 /** A place that is in the picture, and that no other station could claim. */
 export interface Judged extends Place {
+  cost: number;
   overLine: boolean;
   /** What it keeps other names out of. */
   takes: BBox[];
+  /** Around all of that. */
+  extent: BBox;
 }
 
 export function distanceTo({ x, y, width, height }: Box, at: Pixel): number {
-  return Math.hypot(
-    Math.max(x - at.x, at.x - x - width, 0),
-    Math.max(y - at.y, at.y - y - height, 0),
-  );
+  const across = Math.max(x - at.x, at.x - x - width, 0);
+  const down = Math.max(y - at.y, at.y - y - height, 0);
+  return Math.sqrt(across * across + down * down);
 }
 
 const grown = (
@@ -49,13 +51,35 @@ const grown = (
   height: height + 2 * down,
 });
 
-/** Adds what the lines cost a place. It gives an empty list for one that will not do. */
+function around(boxes: BBox[]): BBox {
+  const all = {
+    minX: Infinity,
+    minY: Infinity,
+    maxX: -Infinity,
+    maxY: -Infinity,
+  };
+  for (const { minX, minY, maxX, maxY } of boxes) {
+    all.minX = Math.min(all.minX, minX);
+    all.minY = Math.min(all.minY, minY);
+    all.maxX = Math.max(all.maxX, maxX);
+    all.maxY = Math.max(all.maxY, maxY);
+  }
+  return all;
+}
+
+/** Adds what lines and markers cost a place. Undefined for one that will not do. */
+export type Judge = (
+  marker: Marker,
+  place: Place,
+  cost: number,
+) => Judged | undefined;
+
 export function placeJudge(
   frame: Size,
   markers: readonly Marker[],
   ink: Ink,
   size: number,
-): (marker: Marker, place: Place) => Judged | [] {
+): Judge {
   const discs = new RBush<BBox & { at: Pixel; marker: Marker }>().load(
     markers.flatMap((marker) =>
       samplesOf(marker.spots, marker.radius).map((at) =>
@@ -70,6 +94,7 @@ export function placeJudge(
       for (const disc of discs.search(extentOf(grown(box, most * size)))) {
         const room = (distanceTo(box, disc.at) - disc.marker.radius) / size;
         if (disc.marker !== marker || room < 0) least = Math.min(least, room);
+        if (least < GAP) return least;
       }
     }
     return least;
@@ -79,29 +104,38 @@ export function placeJudge(
   const emsOfLine = (boxes: Box[]): number =>
     sumBy(boxes, (box) => ink.lengthIn(box)) / size;
 
-  return (marker, place) => {
-    const { covers, leader } = place;
+  return (marker, place, ownCost) => {
+    const { caption, box, align, slant, leader, covers } = place;
     const room = covers.every(inFrame) ? roomOf(covers, marker, ROOM.ample) : 0;
-    if (room < ROOM.least) return [];
+    if (room < ROOM.least) return undefined;
     const dots = samplesOf(leader ?? [], size / 3).map((at) =>
       boxAround(at, 1),
     );
     // Only a marker that is hemmed in by others is worth a leader across one.
     const crossed = dots
       .slice(1)
-      .filter((box) => roomOf([box], marker, GAP) < GAP);
+      .filter((dot) => roomOf([dot], marker, GAP) < GAP);
     const line = emsOfLine(covers);
     const cost =
-      place.cost +
+      ownCost +
       (ROOM.ample - room) * COSTS.emShortOfRoom +
       (line && COSTS.overLine + Math.min(line, MOST_EMS) * COSTS.emOfLine) +
       crossed.length * COSTS.dotOnMarker +
       emsOfLine(dots) * COSTS.emUnderLeader;
     // Names in a row must not read as one.
-    const spaced = covers.map((box) =>
-      grown(box, place.slant ? 1 : size / 4, 1),
-    );
+    const spaced = covers.map((box) => grown(box, slant ? 1 : size / 4, 1));
     const takes = [...spaced, ...dots].map(extentOf);
-    return Object.assign(place, { cost, overLine: line > 0, takes });
+    return {
+      caption,
+      box,
+      align,
+      slant,
+      leader,
+      covers,
+      cost,
+      overLine: line > 0,
+      takes,
+      extent: around(takes),
+    };
   };
 }

@@ -13,7 +13,6 @@ import type { Style } from './styles';
 /** In ems, between a marker and its name. */
 export const GAP = 0.25;
 const COSTS = { slant: 3, leader: 4, leaderEm: 1.5 };
-export const CHEAPEST_LEADER = COSTS.leader;
 
 /** Which way a name lies, and by how many half sides its middle lies past its edge. */
 const SIDES = [
@@ -32,6 +31,8 @@ const SIDES = [
   ),
 );
 
+const DIAGONALS = SIDES.filter(({ past }) => Math.abs(past.x * past.y) === 1);
+
 /** Somewhere that a station's name could go. */
 export interface Place {
   caption: Caption;
@@ -44,7 +45,12 @@ export interface Place {
   leader?: [Pixel, Pixel];
   /** What the letters cover. */
   covers: Box[];
+}
+
+/** A place that is yet to be worked out, and the least that it can cost. */
+export interface Candidate {
   cost: number;
+  place(): Place;
 }
 
 /** The point so far beyond the marker's edge, that way. */
@@ -61,7 +67,7 @@ function beyond({ spots, radius }: Marker, way: Pixel, length: number): Pixel {
 function level(
   marker: Marker,
   caption: Caption,
-  { way, past, cost }: (typeof SIDES)[number],
+  { way, past }: (typeof SIDES)[number],
   length: number,
 ): Place {
   const { width, height } = caption;
@@ -70,8 +76,10 @@ function level(
   const y = edge.y + ((past.y - 1) * height) / 2;
   const box = { x, y, width, height };
   const align = past.x > 0 ? 0 : past.x < 0 ? 1 : 0.5;
-  return { caption, box, align, covers: [box], cost: cost + caption.cost };
+  return { caption, box, align, covers: [box] };
 }
+
+const rises = (way: Pixel): boolean => way.x * way.y < 0;
 
 function slanted(
   marker: Marker,
@@ -82,7 +90,6 @@ function slanted(
   const { width, height } = caption;
   const pivot = beyond(marker, way, GAP * size);
   const align = way.x > 0 ? 0 : 1;
-  const rises = way.x * way.y < 0;
   const ends = [height * 0.45, width - height * 0.45].map((length) =>
     plus(pivot, way, length),
   );
@@ -90,11 +97,10 @@ function slanted(
     caption,
     box: { x: pivot.x - align * width, y: pivot.y - height / 2, width, height },
     align,
-    slant: { degrees: rises ? -45 : 45, pivot },
+    slant: { degrees: rises(way) ? -45 : 45, pivot },
     covers: samplesOf(ends, height / 2).map((at) =>
       boxAround(at, height * 0.36),
     ),
-    cost: caption.cost + COSTS.slant + (rises ? 0 : 0.5),
   };
 }
 
@@ -103,12 +109,17 @@ export function placesBeside(
   marker: Marker,
   captions: Caption[],
   size: number,
-): Place[] {
-  const diagonals = SIDES.filter(({ past }) => Math.abs(past.x * past.y) === 1);
+): Candidate[] {
   return captions.flatMap((caption) => [
-    ...SIDES.map((side) => level(marker, caption, side, GAP * size)),
-    ...(caption.rows.length === 1 && !caption.chips[0] ? diagonals : []).map(
-      ({ way }) => slanted(marker, caption, way, size),
+    ...SIDES.map((side) => ({
+      cost: side.cost + caption.cost,
+      place: () => level(marker, caption, side, GAP * size),
+    })),
+    ...(caption.rows.length === 1 && !caption.chips[0] ? DIAGONALS : []).map(
+      ({ way }) => ({
+        cost: caption.cost + COSTS.slant + (rises(way) ? 0 : 0.5),
+        place: () => slanted(marker, caption, way, size),
+      }),
     ),
   ]);
 }
@@ -118,20 +129,19 @@ export function placesApart(
   marker: Marker,
   captions: Caption[],
   { size, leaders }: Style,
-): Place[] {
+): Candidate[] {
   return captions.flatMap((caption) =>
     leaders.flatMap((ems) =>
-      SIDES.map((side): Place => {
-        const place = level(marker, caption, side, ems * size);
-        return {
-          ...place,
+      SIDES.map((side): Candidate => ({
+        cost: side.cost + caption.cost + COSTS.leader + ems * COSTS.leaderEm,
+        place: () => ({
+          ...level(marker, caption, side, ems * size),
           leader: [
             beyond(marker, side.way, 0),
             beyond(marker, side.way, (ems - GAP / 2) * size),
           ],
-          cost: place.cost + COSTS.leader + ems * COSTS.leaderEm,
-        };
-      }),
+        }),
+      })),
     ),
   );
 }

@@ -1,5 +1,5 @@
 import { GlobalFonts, PngFilter, createCanvas } from '@napi-rs/canvas';
-import { once } from 'es-toolkit';
+import { Mutex, once } from 'es-toolkit';
 import { FAMILY } from './paint';
 import type { SystemMap } from './system-map';
 
@@ -15,7 +15,15 @@ const registerFonts = once(() => {
   }
 });
 
+/** A picture's pixels take up to 67 MB, so only one has them at a time. */
+const easel = new Mutex();
+
 export async function pngOf(map: SystemMap): Promise<Buffer> {
+  await easel.acquire();
+  return encode(map).finally(() => easel.release());
+}
+
+async function encode(map: SystemMap): Promise<Buffer> {
   registerFonts();
   const canvas = createCanvas(map.width, map.height);
   const pen = canvas.getContext('2d', { alpha: false });
