@@ -1,7 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { Config } from '../config/config';
 import { publish, type Outcome } from '../publish/publish';
-import { publishSample } from '../sample/publish-sample';
 
 /** Without `feeds`, the sample metro. */
 export interface BuildJob extends Config {
@@ -19,6 +18,6 @@ export async function runBuildJob(): Promise<void> {
   const options = { ...job, log: (log: string) => send({ log }) };
   const outcome = feeds
     ? await publish({ ...options, feeds })
-    : await publishSample(options);
+    : await (await import('../sample/publish-sample')).publishSample(options);
   send({ outcome });
 }

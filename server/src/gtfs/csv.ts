@@ -36,7 +36,7 @@ export async function readCsv(
   { separatorIn, onRow, fail }: CsvReader,
 ): Promise<void> {
   const { rowLength } = LIMITS;
-  const tooLong = overLimit(rowLength, 'characters in a row');
+  const tooLong = (): string => overLimit(rowLength, 'characters in a row');
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let separator: string | undefined;
   let line = 1;
@@ -64,13 +64,13 @@ export async function readCsv(
     const quoted = text.includes('"');
     openRow = parseRows(text, separator ?? ',', (cells, looseQuote) => {
       if (text.length > rowLength && cells.joined().length > rowLength) {
-        fail(tooLong, line);
+        fail(tooLong(), line);
       }
       take({ cells, line, looseQuote, open: false });
       line += 1 + (quoted ? innerBreaks(cells) : 0);
     });
     if (openRow.length > rowLength) {
-      fail(`a quote is not closed, or the row is ${tooLong}`, line);
+      fail(`a quote is not closed, or the row is ${tooLong()}`, line);
     }
   }
 
@@ -82,7 +82,7 @@ export async function readCsv(
       pending.slice(0, -1).lastIndexOf('\r') + 1;
     parse(pending.slice(0, end), onRow);
     openLine = pending.slice(end);
-    if (openLine.length > rowLength) fail(tooLong, line);
+    if (openLine.length > rowLength) fail(tooLong(), line);
   }
 
   for await (const chunk of bytes) {

@@ -1,4 +1,4 @@
-const PAGE_BITS = 18;
+const PAGE_BITS = 21;
 const PAGE_BYTES = 1 << PAGE_BITS;
 const MOST_BYTES_A_VALUE = 5;
 
