@@ -9,6 +9,7 @@ import {
   type MapImage,
   type MapImages,
 } from '../release/map-image';
+import { pngOf } from './png';
 import { systemMap } from './system-map';
 
 const OWN_IMAGE_LIMITS = { megabytes: 50, seconds: 120 };
@@ -44,8 +45,6 @@ async function drawImage(
 ): Promise<MapImage | null> {
   const map = await systemMap(timetable, mode);
   if (!map) return null;
-  // Skia takes 20 MB, which reading the feeds has since given back.
-  const { pngOf } = await import('./png');
   const focus = mapValues(map.focus, Math.round);
   return { ...mapImageOf(await pngOf(map), `The ${mode} map`), focus };
 }
