@@ -41,7 +41,7 @@ test('an alarm rings at its lead, is then fired, and goes after a week', async (
   expect([...rings.values()]).toEqual([NOON + 300]);
   passTo(NOON + 300);
   await settleAlarms();
-  expect(state().alarms).toMatchObject([{ state: 'fired', missed: undefined }]);
+  expect(state().alarms).toMatchObject([{ state: 'fired', missed: false }]);
   passTo(wanted.arrivalAt + 7 * 86_400 + 1);
   await settleAlarms();
   expect(state().alarms).toEqual([]);

@@ -55,7 +55,8 @@ export async function resumeAfter(ms: number) {
   await setAppState('active');
 }
 
-async function start(url: string) {
+/** Launches the app at `url`, on the phone as it is. */
+export async function startApp(url: string) {
   quit();
   const app = renderRouter(ROUTES, { initialUrl: url });
   await waitFor(() =>
@@ -73,11 +74,16 @@ export async function renderApp(url: string, options: Options = {}) {
   if (installed) await install(metro);
   if (options.streets) await installStreets();
   backend.online = online;
-  return start(url);
+  return startApp(url);
+}
+
+export function killApp() {
+  screen.unmount();
+  quit();
 }
 
 /** Kills the app, and launches it again at `url` on the same phone. */
 export function reopenApp(url: string) {
-  screen.unmount();
-  return start(url);
+  killApp();
+  return startApp(url);
 }

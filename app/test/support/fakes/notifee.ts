@@ -16,17 +16,25 @@ export const { AlarmType, TriggerType } = jest.requireActual(
 const validator = (name: string) =>
   jest.requireActual(`@notifee/react-native/dist/validators/${name}`).default;
 
+interface Request {
+  notification: Notification;
+  trigger: TimestampTrigger;
+}
+
+const android = Platform.OS === 'android';
+
 const newCentre = () => ({
   allowed: true,
   exactAllowed: true,
   channelBlocked: false,
   channels: new Set<string>(),
-  pending: new Map<
-    string,
-    { notification: Notification; trigger: TimestampTrigger }
-  >(),
-  /** Android records these, yet never rings them. */
-  unscheduled: new Set<string>(),
+  /** What the system will ring. */
+  pending: new Map<string, Request>(),
+  /** On Android, Notifee's records of what the system does not hold. */
+  unscheduled: new Map<string, Request>(),
+  /** How long after its time the system rings. */
+  lateMs: 0,
+  rung: [] as { at: number; title?: string }[],
   settingsOpened: [] as string[],
 });
 
@@ -35,7 +43,48 @@ export const centre = newCentre();
 
 export const replaceCentre = () => Object.assign(centre, newCentre());
 
-const exactDenied = () => Platform.OS === 'android' && !centre.exactAllowed;
+const exactDenied = () => android && !centre.exactAllowed;
+
+/** Rings all that is due, though none before `earliest`, and forgets it. */
+function ringDue(earliest = 0) {
+  for (const [id, { notification, trigger }] of centre.pending) {
+    const at = Math.max(trigger.timestamp + centre.lateMs, earliest);
+    if (at > Date.now()) continue;
+    centre.pending.delete(id);
+    if (centre.allowed) centre.rung.push({ at, title: notification.title });
+  }
+}
+
+/** Each notification that has shown by now. */
+export function rung() {
+  ringDue();
+  return centre.rung;
+}
+
+function move(from: Map<string, Request>, to: Map<string, Request>) {
+  for (const [id, request] of from) to.set(id, request);
+  from.clear();
+}
+
+/** As Android does on a forced stop, or when exact alarms are withdrawn. */
+export function dropAlarms() {
+  ringDue();
+  if (android) move(centre.pending, centre.unscheduled);
+}
+
+/** Notifee then schedules each record again, and a past one rings at once. */
+export function restartPhone(onAgainAt = Date.now()) {
+  dropAlarms();
+  jest.setSystemTime(onAgainAt);
+  if (!exactDenied()) move(centre.unscheduled, centre.pending);
+  ringDue(onAgainAt);
+}
+
+function forget(id: string) {
+  ringDue();
+  centre.pending.delete(id);
+  centre.unscheduled.delete(id);
+}
 
 const settings = async () => ({
   authorizationStatus:
@@ -50,31 +99,25 @@ const notifee = {
   requestPermission: settings,
   createChannel: async ({ id }: { id: string }) =>
     centre.channels.add(id) && id,
-  isChannelBlocked: async () =>
-    Platform.OS === 'android' && centre.channelBlocked,
+  isChannelBlocked: async () => android && centre.channelBlocked,
   async createTriggerNotification(
     notification: Notification,
     trigger: TimestampTrigger,
   ) {
     validator('validateNotification')(notification);
     validator('validateTrigger')(trigger);
+    const id = notification.id!;
+    forget(id);
     // Without the exact-alarm permission it reports success all the same.
-    if (exactDenied()) centre.unscheduled.add(notification.id!);
-    else centre.pending.set(notification.id!, { notification, trigger });
-    return notification.id;
+    const holder = exactDenied() ? centre.unscheduled : centre.pending;
+    holder.set(id, { notification, trigger });
+    return id;
   },
-  async cancelNotification(id: string) {
-    centre.pending.delete(id);
-    centre.unscheduled.delete(id);
-  },
-  // iOS gives the requests that are still to come. Android gives Notifee's own
-  // records, which outlive a forced stop, and so their time.
+  cancelNotification: async (id: string) => forget(id),
+  // iOS gives the requests that are still to come, and Android the records.
   async getTriggerNotificationIds() {
-    const held = [...centre.pending].filter(
-      ([, { trigger }]) =>
-        Platform.OS === 'android' || trigger.timestamp > Date.now(),
-    );
-    return [...new Set([...held.map(([id]) => id), ...centre.unscheduled])];
+    ringDue();
+    return [...centre.pending.keys(), ...centre.unscheduled.keys()];
   },
   openNotificationSettings: async () =>
     void centre.settingsOpened.push('notifications'),

@@ -19,7 +19,7 @@ export interface AlarmScheduler {
   /** Replaces any ring with the same id. */
   schedule(ring: Ring): Promise<void>;
   cancel(id: string): Promise<void>;
-  /** The ids of the rings that it holds. */
+  /** The ids of the rings that it holds, and so has not rung. */
   pending(): Promise<string[]>;
 }
 

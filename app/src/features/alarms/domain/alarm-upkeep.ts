@@ -1,7 +1,13 @@
 import { DAY } from '@offline-transit/timetable/time';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { currentInstant, onDevice, type StateHolder } from '@/core/domain';
-import { isActive, type Alarm, type Message, type Obstacle } from './alarm';
+import {
+  isActive,
+  isShown,
+  type Alarm,
+  type Message,
+  type Obstacle,
+} from './alarm';
 import { arm, changeAlarms, orFailed, type AlarmState } from './alarm-records';
 import { alarmScheduler } from './alarm-scheduler';
 
@@ -11,7 +17,8 @@ const KEPT_FOR = 7 * DAY;
 export interface AlarmUpkeep {
   /**
    * Marks due alarms as fired by the clock, since phones do not always report
-   * a delivery. The rest are armed again: a reload or a forced stop drops them.
+   * a delivery, and as missed where they are known not to have rung. The rest
+   * are armed again: a reload or a forced stop drops them.
    */
   settleAlarms(): Promise<void>;
   /** Gives each alarm its warning, or else its own message back. */
@@ -30,6 +37,16 @@ export function alarmUpkeep(state: StateHolder<AlarmState>): AlarmUpkeep {
     return obstacle;
   }
 
+  const heldRings = (): Promise<string[]> =>
+    onDevice(() => alarmScheduler.get().pending()).unwrapOr([]);
+
+  /** Whether a due alarm was dropped while the app was closed. */
+  async function wasDropped({ id }: Alarm): Promise<boolean> {
+    if (state.getState().armed.has(id)) return false;
+    const { needsOpenPage } = alarmScheduler.get();
+    return needsOpenPage || (await heldRings()).includes(id);
+  }
+
   async function settleAlarms(): Promise<void> {
     await changeAlarms(state, async ({ saved, put, remove }) => {
       const waiting = saved.filter((alarm) => alarm.state === 'scheduled');
@@ -40,12 +57,12 @@ export function alarmUpkeep(state: StateHolder<AlarmState>): AlarmUpkeep {
       state.setState({ silencedBy });
 
       const now = currentInstant();
-      const { needsOpenPage } = alarmScheduler.get();
-      const { armed } = state.getState();
       const blocked = !!silencedBy && silencedBy !== 'failed';
       for (const alarm of waiting.filter((each) => !isActive(each, now))) {
-        const missed = blocked || (needsOpenPage && !armed.has(alarm.id));
+        const missed = blocked || (await wasDropped(alarm));
         await put({ ...alarm, state: 'fired', missed });
+        // Android would ring it at the next restart, however late.
+        if (missed) await onDevice(() => alarmScheduler.get().cancel(alarm.id));
       }
       for (const { id, arrivalAt } of saved) {
         if (arrivalAt + KEPT_FOR < now) await remove(id);
@@ -72,12 +89,12 @@ export function alarmUpkeep(state: StateHolder<AlarmState>): AlarmUpkeep {
 
     async cancelStrays() {
       const scheduler = alarmScheduler.get();
-      const held = await onDevice(() => scheduler.pending()).unwrapOr([]);
+      const held = await heldRings();
       if (held.length === 0) return;
       // Alarms are armed inside a transaction, so this one sees each that is held.
       await changeAlarms(state, async ({ saved }) => {
-        // A fired one may be a moment from ringing.
-        const kept = saved.filter((alarm) => alarm.state !== 'cancelled');
+        // One that has just fired may be a moment from ringing.
+        const kept = saved.filter((alarm) => isShown(alarm, currentInstant()));
         for (const id of held) {
           if (!kept.some((alarm) => alarm.id === id))
             await scheduler.cancel(id);
