@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Longer than any system's double tap. */
-const PAUSE_MS = 700;
+export const DOUBLE_TAP_MS = 700;
 
 /**
  * For a button whose work puts another in its place. Call `pause` on its tap,
@@ -11,7 +11,7 @@ export function useTapPause(): [paused: boolean, pause: () => void] {
   const [paused, setPaused] = useState(false);
   useEffect(() => {
     if (!paused) return;
-    const timer = setTimeout(() => setPaused(false), PAUSE_MS);
+    const timer = setTimeout(() => setPaused(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [paused]);
   return [paused, () => setPaused(true)];
