@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { format } from 'node:util';
 import { backend, replaceBackend } from './fakes/backend';
+import { closeDialogs } from './fakes/date-picker';
 import { device, replaceDevice } from './fakes/device';
 import { closeConnections } from './fakes/expo-sqlite';
 import './fakes/native-views';
@@ -45,4 +46,5 @@ beforeEach(() => {
   replaceDevice();
   replaceBackend();
   replaceCentre();
+  closeDialogs();
 });

@@ -1,6 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, View, type ModalProps } from 'react-native';
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/core/strings';
 import { radius, space, themedStyles } from '@/core/theme';
@@ -17,8 +23,10 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 export interface SheetProps {
   title: string;
   onClose(): void;
-  /** Takes nearly the whole height, for a list under a keyboard. */
+  /** Takes nearly the whole height, for a list that scrolls under a keyboard. */
   tall?: boolean;
+  /** Stays in view while the rest scrolls. */
+  foot?: ReactNode;
   children: ReactNode;
 }
 
@@ -27,6 +35,7 @@ export function Sheet({
   title,
   onClose,
   tall,
+  foot,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -68,7 +77,17 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          {children}
+          {tall ? (
+            children
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {foot}
         </View>
       </View>
     </Modal>
@@ -95,6 +114,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.ground,
   },
   tall: { flex: 1 },
+  content: { gap: space.s },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,6 @@
 // The native halves of libraries whose JavaScript runs as it is.
 import { NativeModules } from 'react-native';
 
-for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
-  NativeModules[`RNC${picker}Picker`] = {
-    open: jest.fn(async () => ({ action: 'dismissedAction' })),
-    dismiss: jest.fn(async () => true),
-  };
-}
-
 NativeModules.RNMapsAirModule = {};
 
 // Metro takes these from their source. Jest would take the compiled copies, in

@@ -1,8 +1,6 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { t } from '@/core/strings';
-import { space } from '@/core/theme';
 import { useTapPause } from '@/core/use-tap-pause';
 import { Sheet, Text } from '@/core/widgets';
 import { AlarmCard } from './alarm-card';
@@ -26,28 +24,24 @@ export function AlarmSheet({
   );
   return (
     <Sheet title={t('alarms.list')} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.list}>
-        {cards.map((status) => (
-          <AlarmCard
-            key={status.alarm.id}
-            status={status}
-            cancelled={!statuses.includes(status)}
-            paused={paused}
-            onTap={pause}
-            onKeep={(keep) =>
-              setCancelled((all) => [
-                ...all.filter(({ alarm }) => alarm.id !== status.alarm.id),
-                ...(keep ? [status] : []),
-              ])
-            }
-          />
-        ))}
-        {cards.length === 0 && (
-          <Text variant="secondary">{t('alarms.none')}</Text>
-        )}
-      </ScrollView>
+      {cards.map((status) => (
+        <AlarmCard
+          key={status.alarm.id}
+          status={status}
+          cancelled={!statuses.includes(status)}
+          paused={paused}
+          onTap={pause}
+          onKeep={(keep) =>
+            setCancelled((all) => [
+              ...all.filter(({ alarm }) => alarm.id !== status.alarm.id),
+              ...(keep ? [status] : []),
+            ])
+          }
+        />
+      ))}
+      {cards.length === 0 && (
+        <Text variant="secondary">{t('alarms.none')}</Text>
+      )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: space.s } });
