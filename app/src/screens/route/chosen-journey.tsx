@@ -1,13 +1,6 @@
 import type { Journey, Mode } from '@offline-transit/timetable/queries';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MapLayout } from '@/core/map';
 import { dotted, t } from '@/core/strings';
 import { space, useCramped } from '@/core/theme';
@@ -42,16 +35,6 @@ export function ChosenJourney({
   const cramped = useCramped();
   const { legs, departure, arrival } = journey;
   const { date } = format.zone.wallTime(departure);
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const presses = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => presses.remove();
-    }, [onBack]),
-  );
   const notes = cautions(journey);
   const title = (
     <TitleCard
@@ -73,6 +56,7 @@ export function ChosenJourney({
       mapShare={MAP_SHARE}
       map={<JourneyMap journey={journey} mode={mode} />}
       title={!cramped && title}
+      onBack={onBack}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.head}>

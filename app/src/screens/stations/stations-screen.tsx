@@ -31,6 +31,7 @@ export function StationsScreen(): ReactNode {
     setText('');
     nearest.open();
   };
+  const closeNearest = nearest.shown ? nearest.close : undefined;
   return (
     <MapLayout
       opening={opening}
@@ -45,6 +46,7 @@ export function StationsScreen(): ReactNode {
         />
       }
       buttons={<NearestButtons nearest={nearest} onFind={findNearest} />}
+      onBack={text ? () => setText('') : closeNearest}
     >
       {text === '' && (
         <AccessBanner
