@@ -1,17 +1,19 @@
 import { boundsOf } from '@offline-transit/timetable/drawing';
 import type { Bounds } from '@offline-transit/timetable/geo';
 import { useIsFocused } from 'expo-router';
-import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { type Region } from 'react-native-maps';
+import type { default as MapView, Region } from 'react-native-maps';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 import { useRider } from '@/core/location';
 import { t } from '@/core/strings';
-import { Covered } from './covered';
+import { Covered, NO_EDGES } from './covered';
 import { Land } from './land';
 import { MapButtons } from './map-buttons';
 import type { MapProps } from './map-props';
 import { NoStops } from './no-stops';
 import { OnlineLayers } from './online-layers';
+import { PaddedMap } from './padded-map';
 import { useFrame } from './use-frame';
 import { useNetwork } from './use-network';
 import { useSize } from './use-size';
@@ -36,13 +38,18 @@ const edgesOf = (region: Region): Bounds => ({
 /** The phone's own map, with stops and lines from the schedule. */
 export function OnlineMap(props: MapProps): ReactNode {
   const { mode, frame, paths = [], interactive = true, style } = props;
-  const covered = use(Covered);
   const rider = useRider();
   // Android's map misses every change that is made while its screen is away.
   const mounted = useIsFocused() || Platform.OS !== 'android';
   const map = useRef<MapView>(null);
-  const [size, onLayout] = useSize();
-  const [ready, setReady] = useState(false);
+  const [whole, onLayout] = useSize();
+  const [unsafe, setUnsafe] = useState(NO_EDGES);
+  const { top, bottom } = use(Covered);
+  const padding = { top: unsafe.top, bottom: Math.max(bottom, unsafe.bottom) };
+  // Regions count inside the padding, and so do all pixels from here on.
+  const height = Math.max(1, whole.height - padding.top - padding.bottom);
+  const size = { width: whole.width, height };
+  const covered = { top: Math.max(0, top - padding.top), bottom: 0 };
   const [moved, setMoved] = useState(false);
   const [seen, setSeen] = useState<Region>();
   const points = useFrame(mode, frame);
@@ -55,12 +62,6 @@ export function OnlineMap(props: MapProps): ReactNode {
     home && region ? region.longitudeDelta / home.longitudeDelta : 1;
   const metresPerPixel = (view?.metresPerPixel ?? 0) * zoomedOut;
   const network = useNetwork(mode, bounds, MOST_STATIONS, metresPerPixel);
-
-  // As text, an equal region does not move the map again.
-  const target = ready && !moved && home ? JSON.stringify(home) : null;
-  useEffect(() => {
-    if (target) map.current?.animateToRegion(JSON.parse(target) as Region);
-  }, [target]);
 
   if (points?.length === 0) return <NoStops mode={mode} style={style} />;
   if (!view || !home || !region || !mounted) {
@@ -83,10 +84,19 @@ export function OnlineMap(props: MapProps): ReactNode {
 
   return (
     <Land testID="online-map" onLayout={onLayout} style={style}>
-      <MapView
+      {/* A map that is fixed scrolls with its page, past the system's bars. */}
+      {interactive && (
+        <SafeAreaListener
+          style={StyleSheet.absoluteFill}
+          onChange={({ insets }) => setUnsafe(insets)}
+        />
+      )}
+      <PaddedMap
         ref={map}
         accessibilityLabel={t('common.map.label')}
-        style={StyleSheet.absoluteFill}
+        padding={padding}
+        unsafe={unsafe}
+        target={moved ? undefined : home}
         initialRegion={moved ? region : home}
         scrollEnabled={interactive}
         zoomEnabled={interactive}
@@ -96,7 +106,6 @@ export function OnlineMap(props: MapProps): ReactNode {
         showsUserLocation={!!rider}
         showsMyLocationButton={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setReady(true)}
         onPanDrag={() => setMoved(interactive)}
         onRegionChangeComplete={(next, { isGesture }) => {
           setSeen(next);
@@ -109,7 +118,7 @@ export function OnlineMap(props: MapProps): ReactNode {
           view={{ ...view, center, metresPerPixel }}
           open={openPart(size, covered)}
         />
-      </MapView>
+      </PaddedMap>
       {interactive && <MapButtons onZoom={zoom} onRecenter={recenter} />}
     </Land>
   );
