@@ -12,7 +12,7 @@ export interface OpenSchedule {
   close(): void;
 }
 
-function sqlOver(database: Database.Database): Sql {
+export function sqlOver(database: Database.Database): Sql {
   const statements = new Map<string, Database.Statement>();
   return {
     async all<Row>(query: string, params: readonly SqlValue[] = []) {

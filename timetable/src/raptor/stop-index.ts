@@ -89,8 +89,9 @@ export class StopIndex {
       const east = y[stop]! * cosLon - x[stop]! * sinLon;
       const out = x[stop]! * cosLon + y[stop]! * sinLon;
       const north = z[stop]! * cosLat - out * sinLat;
+      // With the first stop on a corner, an engine's last bit would pick its cell.
       const cell =
-        Math.floor(north / CELL) * GRID_WIDTH + Math.floor(east / CELL);
+        Math.round(north / CELL) * GRID_WIDTH + Math.round(east / CELL);
       grid.cellOf.push(cell);
       if (this.isPlaced(stop)) append(grid.cells, cell, stop);
     }
