@@ -9,6 +9,8 @@ import { typedInstant } from './typed-time';
 
 /** Lines, stops, or lines at stops, of all advisories together. */
 const MOST_SUBJECTS = 5000;
+/** Each is a search of all stations, at every poll. */
+const MOST_STOPS = 500;
 const ID_LENGTH = 12;
 
 const TEXT = z.string('Expected some text, in quotes').trim();
@@ -89,6 +91,10 @@ export function typedSchema(zone: Zone): z.ZodType<Alert[]> {
             ((lines !== 'all' && lines.length) || 1) * (stops.length || 1),
         ) <= MOST_SUBJECTS,
       `It is over the limit of ${MOST_SUBJECTS} lines, stops and lines at stops`,
+    )
+    .refine(
+      (all) => sumBy(all, ({ stops }) => stops.length) <= MOST_STOPS,
+      `It is over the limit of ${MOST_STOPS} stops`,
     )
     .transform((all) =>
       all.map(({ title, body, link, lines, stops, periods, ...own }) => ({

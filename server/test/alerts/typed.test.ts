@@ -135,6 +135,7 @@ test('each mistake is named once, and the last good list stays', async () => {
     [second({ periods: [{}], from: '2026-02-03' }), 'but not both'],
     [second({ stops: ['A', true] }), `${WORKS}, stops 2: Expected a name`],
     [second({ lines: many, stops: many }), 'over the limit of 5000'],
+    [second({ stops: Array(501).fill('A') }), 'over the limit of 500 stops'],
   ]) {
     save(saved);
     await pollAfter(0);
