@@ -1,5 +1,6 @@
 export type { LineChoice } from './domain/line-filter';
 export type { LinkedStop } from './domain/linked-stop';
+export { openingGroup } from './domain/poster';
 export { DayEnds } from './presentation/day-ends';
 export { LineFilter } from './presentation/line-filter';
 export { PosterList } from './presentation/poster-list';

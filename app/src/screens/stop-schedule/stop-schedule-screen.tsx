@@ -1,5 +1,4 @@
 import { onlyLine, stopSchedule } from '@offline-transit/timetable/queries';
-import { maxBy } from 'es-toolkit/array/maxBy';
 import Rows from 'lucide-react-native/icons/rows-3';
 import Table from 'lucide-react-native/icons/table';
 import { memo, useMemo, type ReactNode } from 'react';
@@ -21,6 +20,7 @@ import {
   PosterList,
   ScheduleList,
   ScheduleNotes,
+  openingGroup,
   useLineFilter,
   useStopCalls,
   type LineChoice,
@@ -56,7 +56,6 @@ const StopSchedule = memo(function StopSchedule({
     () => stopSchedule(filtered, moment.when),
     [filtered, moment.when],
   );
-  const busiest = maxBy(schedule.groups, ({ departures }) => departures.length);
 
   const top = (
     <View style={[styles.gutter, styles.top]}>
@@ -77,7 +76,7 @@ const StopSchedule = memo(function StopSchedule({
           kind="link"
           icon={wholeDay ? Rows : Table}
           label={t(wholeDay ? 'schedule.next' : 'schedule.wholeDay')}
-          onPress={() => view.toggle(busiest?.group)}
+          onPress={() => view.toggle(openingGroup(schedule))}
           style={styles.toggle}
         />
       </Inline>

@@ -1,6 +1,7 @@
 import type {
   HeadsignGroup,
   ListedDeparture,
+  HeadsignGroup,
   StopSchedule,
 } from '@offline-transit/timetable/queries';
 import {
@@ -10,6 +11,7 @@ import {
   type Zone,
 } from '@offline-transit/timetable/time';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 const DEPARTURES_IN_VIEW = 60;
 const LETTERS = 'abcdefghijkmnpqrstuvwxyz';
@@ -72,4 +74,16 @@ export function firstScreenful(
   }
   // The foot of the hour before shows too.
   return hours.slice(Math.max(0, first - 1), end);
+}
+
+/** The first that still runs, of the line with most departures left. */
+export function openingGroup({
+  groups,
+  departures,
+}: StopSchedule): HeadsignGroup | undefined {
+  const running = groups.filter((each) => each.departures.length > 0);
+  return maxBy(
+    running.map(({ group }) => group),
+    ({ line }) => departures.filter(({ group }) => group.line === line).length,
+  );
 }
