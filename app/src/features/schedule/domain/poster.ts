@@ -1,7 +1,6 @@
 import type {
   HeadsignGroup,
   ListedDeparture,
-  HeadsignGroup,
   StopSchedule,
 } from '@offline-transit/timetable/queries';
 import {
@@ -10,8 +9,8 @@ import {
   type IsoDate,
   type Zone,
 } from '@offline-transit/timetable/time';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 const DEPARTURES_IN_VIEW = 60;
 const LETTERS = 'abcdefghijkmnpqrstuvwxyz';
