@@ -98,7 +98,7 @@ export class AlertPoller {
     } catch {
       // The decoder's own words are of offsets, and differ from page to page.
       throw new Error(
-        `${sourceLabel(source)} is not GTFS-Realtime or a JSON list of advisories`,
+        `${sourceLabel(source)} is not GTFS-Realtime or a JSON list of advisories in UTF-8`,
       );
     }
   }

@@ -22,17 +22,9 @@ export interface AlertReading {
   warnings: string[];
 }
 
-/** Windows saves UTF-16 with a byte order mark, which the decoder drops. */
-function encodingOf([first, second]: Uint8Array): string {
-  if (first === 0xff && second === 0xfe) return 'utf-16le';
-  return first === 0xfe && second === 0xff ? 'utf-16be' : 'utf-8';
-}
-
 /** A protobuf may start with "\n[" too, but has small lengths among its bytes. */
 export function isTyped(bytes: Uint8Array): boolean {
-  const head = new TextDecoder(encodingOf(bytes)).decode(
-    bytes.subarray(0, HEAD_BYTES),
-  );
+  const head = new TextDecoder().decode(bytes.subarray(0, HEAD_BYTES));
   return /^\s*[[{/]/.test(head) && !/[\0-\b]/.test(head);
 }
 
@@ -40,7 +32,7 @@ function parse(bytes: Uint8Array, label: string): unknown {
   if (bytes.length > MOST_MEGABYTES * 1e6) {
     throw new Error(`${label} is over the limit of ${MOST_MEGABYTES} MB`);
   }
-  const decoder = new TextDecoder(encodingOf(bytes), { fatal: true });
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const [, text] = attempt(() => decoder.decode(bytes));
   if (text === null) throw new Error(`${label} has to be saved as UTF-8`);
   try {
