@@ -68,3 +68,19 @@ test('another date has the advisories that are in force on it', () => {
   );
   expect(counts).toEqual([0, 1, 1, 0]);
 });
+
+test.each([
+  [october(17, '00:00'), october(19, '00:00'), '17 Oct 2026 to 18 Oct 2026'],
+  [october(17, '00:00'), october(18, '00:00'), '17 Oct 2026'],
+  [null, october(19, '00:00'), 'Until 18 Oct 2026'],
+  [
+    october(17, '22:00'),
+    october(18, '00:00'),
+    '17 Oct 2026, 22:00 to 18 Oct 2026, 00:00',
+  ],
+])('the period from %s to %s reads "%s"', async (start, end, text) => {
+  serve(advisory('Works', { periods: [{ start, end }] }));
+  backend.online = true;
+  await lookAt(SCREEN, 15, '12:00');
+  await screen.findByText(text);
+});

@@ -1,5 +1,5 @@
 import type { Period } from '@offline-transit/timetable/contract';
-import type { Instant } from '@offline-transit/timetable/time';
+import { MINUTE, type Instant } from '@offline-transit/timetable/time';
 import { dotted, t } from '@/core/strings';
 import { dateText, type TimeFormatter } from '@/core/time';
 import type { Concern, Shown } from '../domain/concerns';
@@ -16,10 +16,22 @@ export function lastUpdatedText(format: TimeFormatter, at: Instant): string {
   return t('advisories.lastUpdated', { time: momentText(format, at) });
 }
 
-export function periodText(format: TimeFormatter, period: Period): string {
-  const [from, until] = [period.start, period.end].map(
-    (at) => at !== null && momentText(format, at),
+/** Whole days go by their first and last date, not by the midnight after. */
+export function periodText(
+  format: TimeFormatter,
+  { start, end }: Period,
+): string {
+  const { zone } = format;
+  const isWholeDays = [start, end].every(
+    (at) => at === null || zone.wallTime(at).minutes === 0,
   );
+  const text = (at: Instant | null, back = 0): string | false =>
+    at !== null &&
+    (isWholeDays
+      ? dateText(zone.wallTime(at - back).date)
+      : momentText(format, at));
+  const [from, until] = [text(start), text(end, MINUTE)];
+  if (from && from === until) return from;
   if (from && until) return t('advisories.between', { from, until });
   if (from) return t('advisories.from', { from });
   return until ? t('advisories.until', { until }) : t('advisories.always');
