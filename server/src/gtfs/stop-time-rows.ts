@@ -23,6 +23,9 @@ export interface StopTime {
   line: number;
 }
 
+/** As the file gives it. */
+export type WrittenStopTime = Omit<StopTime, 'dropOff'>;
+
 /** A trip's rows in the file's order, as new objects. */
 export type StopTimes = (trip: GtfsTrip) => StopTime[];
 
@@ -36,7 +39,7 @@ const floatBits = new Int32Array(float.buffer);
 export function stopTimeRows(
   trips: number,
   calls: GtfsCall[],
-): { add(trip: GtfsTrip, stopTime: StopTime): void; stopTimes: StopTimes } {
+): { add(trip: GtfsTrip, stopTime: WrittenStopTime): void; stopTimes: StopTimes } {
   const rows = new GroupedRows(trips, FIELDS);
   return {
     add({ index }, stopTime) {

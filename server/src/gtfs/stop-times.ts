@@ -7,8 +7,8 @@ import {
   BLANK,
   ON_DEMAND,
   stopTimeRows,
-  type StopTime,
   type StopTimes,
+  type WrittenStopTime,
 } from './stop-time-rows';
 import type { Stops } from './stops';
 import { readTable, type Row } from './table';
@@ -122,7 +122,7 @@ function stopTimeIn(
   line: number,
   calls: GtfsCalls,
   { namesCalls }: Translator,
-): StopTime {
+): WrittenStopTime {
   const sequence = row.stop_sequence.integer();
   let arrival = row.arrival_time.isBlank() ? BLANK : row.arrival_time.time();
   let departure = row.departure_time.isBlank()
@@ -145,9 +145,7 @@ function stopTimeIn(
   }
   const distance = along >= 0 ? along : BLANK;
   const estimated = row.timepoint.optionalCode(1) === 0;
-  return {
-    call,
-    dropOff,
+  return { call,
     sequence,
     arrival,
     departure,
