@@ -114,7 +114,7 @@ class Board {
     if (place === name.place) return;
     if (name.taken) this.tree.remove(name.taken);
     name.place = place;
-    name.taken = place && { ...place.extent, name };
+    name.taken = place && { name, ...place.extent };
     if (name.taken) this.tree.insert(name.taken);
   }
 }

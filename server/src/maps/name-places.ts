@@ -135,11 +135,11 @@ export function placesApart(
       SIDES.map((side): Candidate => ({
         cost: side.cost + caption.cost + COSTS.leader + ems * COSTS.leaderEm,
         place: () => ({
-          ...level(marker, caption, side, ems * size),
           leader: [
             beyond(marker, side.way, 0),
             beyond(marker, side.way, (ems - GAP / 2) * size),
           ],
+          ...level(marker, caption, side, ems * size),
         }),
       })),
     ),
