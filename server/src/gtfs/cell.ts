@@ -5,11 +5,11 @@ import { BadValue, FeedError, type FeedPlace } from './feed-error';
 import { LIMITS, overLimit } from './limits';
 import type { Fault, NoteKind, Notes } from './notes';
 import {
+  digitsIn,
   parseDay,
   parseInteger,
   parseNumber,
   timeIn,
-  digitsIn,
 } from './values';
 
 const BAD_SPACING = /[\0- \x7f-\xa0]{2,}|[\0-\x1f\x7f-\xa0]/g;
@@ -77,7 +77,8 @@ export class Cell {
 
   /** NaN unless it is a whole number from 0 to `most`. */
   optionalInteger(most = LARGEST_INTEGER): number {
-    const value = this.inPlace(digitsIn) ?? parseInteger(this.text());
+    const value =
+      this.cursor.cells.read(this.index, digitsIn) ?? parseInteger(this.text());
     return value >= 0 && value <= most ? value : NaN;
   }
 
@@ -105,7 +106,7 @@ export class Cell {
   /** Seconds into the service day. */
   time(): number {
     return (
-      this.inPlace(timeIn) ??
+      this.cursor.cells.read(this.index, timeIn) ??
       timeIn(this.text()) ??
       this.refuse('a time such as 08:05:00 or 25:30:00')
     );
@@ -160,17 +161,5 @@ export class Cell {
 
   refuse(expected: string): never {
     throw new BadValue(this.place(), this.mismatch(expected));
-  }
-
-  /** Reads it without a copy, and so with any padding. */
-  private inPlace<T>(
-    read: (text: string, start: number, end: number) => T,
-  ): T | undefined {
-    const {
-      cursor: { cells },
-      index,
-    } = this;
-    if (!cells.has(index)) return undefined;
-    return read(cells.text, cells.startOf(index), cells.endOf(index));
   }
 }

@@ -12,12 +12,13 @@ export class Cells {
   /** Each cell ends one letter before the next starts. */
   private readonly starts = [0];
 
-  constructor(readonly text: string) {}
+  constructor(private readonly text: string) {}
 
   static of(texts: string[]): Cells {
     const cells = new Cells(texts.join());
-    for (const text of texts)
-      cells.add(cells.startOf(cells.length) + text.length);
+    for (const { length } of texts) {
+      cells.add(cells.startOf(cells.length) + length);
+    }
     return cells;
   }
 
@@ -31,16 +32,13 @@ export class Cells {
     this.starts[++this.length] = end + 1;
   }
 
-  has(index: number): boolean {
-    return index >= 0 && index < this.length;
-  }
-
-  startOf(index: number): number {
-    return this.starts[index]!;
-  }
-
-  endOf(index: number): number {
-    return this.starts[index + 1]! - 1;
+  /** Lends a cell where it lies, with any padding. Undefined for an empty one. */
+  read<T>(
+    index: number,
+    parse: (text: string, start: number, end: number) => T,
+  ): T | undefined {
+    if (this.isEmpty(index)) return undefined;
+    return parse(this.text, this.startOf(index), this.endOf(index));
   }
 
   /** Without its padding. Empty for a cell that the row lacks. */
@@ -81,6 +79,15 @@ export class Cells {
   }
 
   private isEmpty(index: number): boolean {
-    return !this.has(index) || this.startOf(index) === this.endOf(index);
+    const isLacking = index < 0 || index >= this.length;
+    return isLacking || this.startOf(index) === this.endOf(index);
+  }
+
+  private startOf(index: number): number {
+    return this.starts[index]!;
+  }
+
+  private endOf(index: number): number {
+    return this.starts[index + 1]! - 1;
   }
 }

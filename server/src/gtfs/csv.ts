@@ -87,9 +87,11 @@ export async function readCsv(
 
   for await (const chunk of bytes) {
     // Whole lines need no joining, and a joined text is slower to read.
-    for (let at = 0, end; at < chunk.length; at = end) {
-      end = chunk.indexOf(LINE_FEED, at + PIECE_BYTES) + 1 || chunk.length;
-      read(chunk.subarray(at, end));
+    for (let rest = chunk; rest.length > 0;) {
+      const end =
+        rest.subarray(0, PIECE_BYTES).lastIndexOf(LINE_FEED) + 1 || PIECE_BYTES;
+      read(rest.subarray(0, end));
+      rest = rest.subarray(end);
     }
   }
 

@@ -39,7 +39,10 @@ const floatBits = new Int32Array(float.buffer);
 export function stopTimeRows(
   trips: number,
   calls: GtfsCall[],
-): { add(trip: GtfsTrip, stopTime: WrittenStopTime): void; stopTimes: StopTimes } {
+): {
+  add(trip: GtfsTrip, stopTime: WrittenStopTime): void;
+  stopTimes: StopTimes;
+} {
   const rows = new GroupedRows(trips, FIELDS);
   return {
     add({ index }, stopTime) {

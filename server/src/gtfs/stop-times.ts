@@ -145,14 +145,7 @@ function stopTimeIn(
   }
   const distance = along >= 0 ? along : BLANK;
   const estimated = row.timepoint.optionalCode(1) === 0;
-  return { call,
-    sequence,
-    arrival,
-    departure,
-    estimated,
-    distance,
-    line,
-  };
+  return { call, sequence, arrival, departure, estimated, distance, line };
 }
 
 function isOnDemand(row: StopTimeRow): boolean {

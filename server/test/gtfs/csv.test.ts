@@ -47,3 +47,16 @@ test('rows and their line numbers survive any split into chunks', async () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('a long file of carriage returns may hold a line feed', async () => {
+  const bytes = Buffer.from(`a,b\n${'c,d\r'.repeat(60_000)}`);
+  let rows = 0;
+  await readCsv(Readable.from([bytes]), {
+    separatorIn: () => ',',
+    onRow: () => rows++,
+    fail(reason) {
+      throw new Error(reason);
+    },
+  });
+  expect(rows).toBe(60_001);
+});

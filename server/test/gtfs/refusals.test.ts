@@ -192,6 +192,15 @@ describe('a bad archive', () => {
     );
   });
 
+  test.each([-1, 1])('with a table whose size is off by %i', async (off) => {
+    const bytes = zip();
+    const size = bytes.indexOf('PK\x01\x02') + 24;
+    bytes.writeUInt32LE(bytes.readUInt32LE(size) + off, size);
+    expect(await refusal(saved(bytes))).toContain(
+      'the file is damaged: its size does not match',
+    );
+  });
+
   test('past the limit on unpacked size, before any is unpacked', async () => {
     const bytes = zip();
     const entry = bytes.indexOf('PK\x01\x02');
