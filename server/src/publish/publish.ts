@@ -9,6 +9,7 @@ import type { Delivery } from '../editions/feed-editions';
 import { joinEditions } from '../editions/join-editions';
 import { updateFeeds, type Hold } from '../editions/update-feeds';
 import { makeMaps } from '../maps/make-maps';
+import { assetOf } from '../release/asset';
 import { described } from '../release/described-file';
 import { finishCommit, publishedStamp } from '../release/journal';
 import { commitRelease, readSchedule, scheduleOf } from '../release/release';
@@ -103,7 +104,7 @@ async function publishDeliveries(
   report.notes.unshift(...deliveryNotes(deliveries, update));
   for (const note of report.notes) log(`Note: ${note}`);
   const kept = held.length > 0 && !update.changed;
-  const schedule = (kept && earlier) || scheduleOf(described(bytes, meta));
+  let schedule = (kept && earlier) || scheduleOf({ ...assetOf(bytes), meta });
   for (const text of warningsOf(held, schedule, now)) log(`Warning: ${text}`);
 
   // A host's fault must not keep new times from riders.
@@ -112,11 +113,15 @@ async function publishDeliveries(
 
   if (schedule !== earlier || streets.changed) {
     log('Making the map images');
-    const maps = await makeMaps(schedule.bytes, options.maps);
-    const editions =
-      schedule === earlier
-        ? undefined
-        : await stageEditions(workplace, sample ? [] : feeds);
+    const isKept = schedule === earlier;
+    const [file, maps] = await Promise.all([
+      isKept ? schedule : described(bytes, meta),
+      makeMaps(schedule.bytes, options.maps),
+    ]);
+    schedule = { ...schedule, ...file };
+    const editions = isKept
+      ? undefined
+      : await stageEditions(workplace, sample ? [] : feeds);
     // Another build has published meanwhile, and its editions must not be lost.
     if (publishedStamp(out) !== stamp) {
       return publishDeliveries(workplace, deliveries, options, putOff);

@@ -1,4 +1,5 @@
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip as gzipLater } from 'node:zlib';
 import type { AnnouncedFile } from '@offline-transit/timetable/contract';
 import { assetOf, jsonBytes, type Asset } from './asset';
 import {
@@ -18,12 +19,14 @@ export interface Described<Meta> extends Asset {
   gzip?: Asset;
 }
 
-/** A new database, ready to publish. */
-export function described<Facts>(
+/** A new database, ready to publish. It is packed on another thread. */
+export async function described<Facts>(
   bytes: Buffer,
   facts: Facts,
-): Described<Facts & AnnouncedFile> {
-  const [file, gzip] = [assetOf(bytes), assetOf(gzipSync(bytes))];
+): Promise<Described<Facts & AnnouncedFile>> {
+  // In one chunk, so that it never waits for this thread.
+  const packed = await promisify(gzipLater)(bytes, { chunkSize: bytes.length });
+  const [file, gzip] = [assetOf(bytes), assetOf(packed)];
   const meta = { ...facts, ...announced(file), gzip: announced(gzip) };
   return { ...file, meta, gzip };
 }
