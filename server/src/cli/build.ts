@@ -38,7 +38,8 @@ export async function build(options: BuildOptions): Promise<void> {
   const { lines, stations, trips, stopTimes } = report.counts;
   print(`${VERBS[status]} ${meta.name}, version ${meta.version}`);
   print(`  Valid   ${meta.validFrom} to ${meta.validUntil}`);
-  print(`  Size    ${count(meta.sizeBytes)} bytes`);
+  const download = count((meta.gzip ?? meta).sizeBytes);
+  print(`  Size    ${count(meta.sizeBytes)} bytes, ${download} to download`);
   if (streets) {
     print(
       `  Streets ${count(streets.meta.sizeBytes)} bytes, ${streets.status}`,
