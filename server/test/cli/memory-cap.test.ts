@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { readLastBuild } from '../../src/publish/last-build';
 import { BUS_ONLY, contentsOf, publishFeeds } from '../publish/published';
 import { writeFeed } from '../support/feed';
 import { scratchFolder } from '../support/scratch';
@@ -39,5 +40,9 @@ test('a build that outgrows its container stops, and leaves the published versio
     'error: The build was stopped: it went over the limit of 180 MB of memory.',
   );
   expect(readdirSync(out)).toEqual(['.editions', 'db', 'maps']);
-  expect(contentsOf(out)).toEqual(before);
+  expect(readLastBuild(out).failed).toBe(true);
+  expect(contentsOf(out)).toEqual({
+    ...before,
+    '.editions/last-build.json': expect.any(String),
+  });
 });
