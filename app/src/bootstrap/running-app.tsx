@@ -1,5 +1,5 @@
 import { Stack, useSegments } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { AlarmBanner, AlarmUpkeep } from '@/features/alarms';
 import { MapUpkeep } from '@/features/maps';
 import { SyncLine, SyncUpkeep } from '@/features/sync';
@@ -10,12 +10,23 @@ function StackFoot(): ReactNode {
   return first !== '(tabs)' && first !== 'settings' && <SyncLine lowest />;
 }
 
-/** The screens, and all that runs beside them over an open schedule. */
-export function RunningApp(): ReactNode {
+/** It starts once the first screen has drawn. */
+function Upkeep(): ReactNode {
+  const drawn = useDeferredValue(true, false);
+  if (!drawn) return null;
   return (
     <>
       <AlarmUpkeep />
       <SyncUpkeep />
+      <MapUpkeep />
+    </>
+  );
+}
+
+/** The screens, and all that runs beside them over an open schedule. */
+export function RunningApp(): ReactNode {
+  return (
+    <>
       <AlarmBanner />
       <Stack screenOptions={{ headerShown: false }}>
         {/* So `/` opens what lies under every link: the tab last used. */}
@@ -24,7 +35,7 @@ export function RunningApp(): ReactNode {
         </Stack.Protected>
       </Stack>
       <StackFoot />
-      <MapUpkeep />
+      <Upkeep />
     </>
   );
 }
