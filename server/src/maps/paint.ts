@@ -66,7 +66,7 @@ export function drawText(
 ): void {
   const text = content.replace(UNPRINTABLE, ' ');
   const baseline = y + size * 0.36;
-  pen.font = `${bold ? 600 : 500} ${size}px "${FAMILY}", ${FALLBACKS}`;
+  pen.font = `${bold ? 700 : 500} ${size}px "${FAMILY}", ${FALLBACKS}`;
   pen.textAlign = align;
   if (halo) {
     pen.strokeStyle = PAPER;

@@ -6,7 +6,7 @@ import type { SystemMap } from './system-map';
 /** Flat colours gain little from row filters or zlib's slower levels. */
 const QUICK = { filters: PngFilter.None, compressionLevel: 4 };
 
-const FACES = { 500: '500Medium', 600: '600SemiBold' };
+const FACES = { 500: '500Medium', 700: '700Bold' };
 
 const registerFonts = once(() => {
   for (const [weight, face] of Object.entries(FACES)) {
