@@ -1,4 +1,4 @@
-import { isAscii } from 'node:buffer';
+import { attempt } from 'es-toolkit';
 import type { Cells } from './cells';
 import { LIMITS, overLimit } from './limits';
 import { parseRows } from './parse-rows';
@@ -6,7 +6,8 @@ import { parseRows } from './parse-rows';
 /** A cell that is kept holds its whole piece of text in memory. */
 const PIECE_BYTES = 16_384;
 
-const LINE_FEED = 10;
+/** The most that UTF-8 takes for one unit of a string. */
+const LETTER_BYTES = 3;
 
 const NOT_UTF8 = 'the text is not UTF-8; save the file as UTF-8';
 
@@ -41,20 +42,10 @@ export async function readCsv(
   let separator: string | undefined;
   let line = 1;
   let openRow = '';
-  let openLine = '';
-  let afterAscii = false;
+  let openLine = Buffer.alloc(0);
 
-  function decode(piece?: Buffer): string | undefined {
-    // After a whole character, ASCII needs no decoder.
-    const isPlain = piece && isAscii(piece);
-    if (isPlain && afterAscii) return piece.toString('latin1');
-    afterAscii = !!isPlain;
-    try {
-      return decoder.decode(piece, { stream: !!piece });
-    } catch {
-      return undefined;
-    }
-  }
+  const decode = (piece?: Buffer, stream = false): string | null =>
+    attempt(() => decoder.decode(piece, { stream }))[1];
 
   /** Passes on the rows that these lines complete. */
   function parse(lines: string, take: CsvReader['onRow']): void {
@@ -74,30 +65,29 @@ export async function readCsv(
     }
   }
 
+  /** Only whole lines are decoded, since a streaming decoder is far slower. */
   function read(piece: Buffer): void {
-    const pending = openLine + (decode(piece) ?? fail(NOT_UTF8));
+    const pending = Buffer.concat([openLine, piece]);
     // A final carriage return may be the first half of a line break.
     const end =
       pending.lastIndexOf('\n') + 1 ||
-      pending.slice(0, -1).lastIndexOf('\r') + 1;
-    parse(pending.slice(0, end), onRow);
-    openLine = pending.slice(end);
-    if (openLine.length > rowLength) fail(tooLong(), line);
+      pending.subarray(0, -1).lastIndexOf('\r') + 1;
+    parse(decode(pending.subarray(0, end)) ?? fail(NOT_UTF8), onRow);
+    openLine = pending.subarray(end);
+    if (openLine.length > rowLength * LETTER_BYTES) fail(tooLong(), line);
   }
 
   for await (const chunk of bytes) {
-    // Whole lines need no joining, and a joined text is slower to read.
-    for (let rest = chunk; rest.length > 0;) {
-      const end =
-        rest.subarray(0, PIECE_BYTES).lastIndexOf(LINE_FEED) + 1 || PIECE_BYTES;
-      read(rest.subarray(0, end));
-      rest = rest.subarray(end);
+    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
+      read(chunk.subarray(at, at + PIECE_BYTES));
     }
   }
 
-  const cut = decode() === undefined ? NOT_UTF8 : undefined;
-  const open = !openLine.endsWith('\r');
-  parse(`${openLine}\n`, (row) => onRow({ ...row, open, cut }));
+  // The last line may end inside a character.
+  const last = decode(openLine, true) ?? fail(NOT_UTF8);
+  const cut = decode() === null ? NOT_UTF8 : undefined;
+  const open = !last.endsWith('\r');
+  parse(`${last}\n`, (row) => onRow({ ...row, open, cut }));
   if (!openRow) return;
   parse('"\n', (row) => onRow({ ...row, open, cut: 'a quote is not closed' }));
 }
