@@ -1,5 +1,6 @@
+import type { Station } from '@offline-transit/timetable/queries';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { links } from '@/core/links';
 import { MapLayout } from '@/core/map';
@@ -26,6 +27,10 @@ export function StationsScreen(): ReactNode {
   const wide = useWide();
   // It only grows, so that the panel and the map keep still between choices.
   const [listHeight, setListHeight] = useStateFor(opening, USUAL_LIST_HEIGHT);
+  const open = useCallback(
+    ({ id }: Station) => router.push(links.station(id, mode)),
+    [mode],
+  );
   const findNearest = (): void => {
     Keyboard.dismiss();
     setText('');
@@ -64,11 +69,7 @@ export function StationsScreen(): ReactNode {
           onHeight={(height) => height > listHeight && setListHeight(height)}
         />
       ) : (
-        <StationList
-          mode={mode}
-          text={text}
-          onPick={(station) => router.push(links.station(station.id, mode))}
-        />
+        <StationList mode={mode} text={text} onPick={open} />
       )}
     </MapLayout>
   );

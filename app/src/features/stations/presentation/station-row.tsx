@@ -4,7 +4,7 @@ import {
   type Station,
 } from '@offline-transit/timetable/queries';
 import Accessibility from 'lucide-react-native/icons/accessibility';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { spoken, t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
 import {
@@ -30,7 +30,8 @@ export interface StationRowProps {
   onPick(station: Station): void;
 }
 
-export function StationRow({
+/** With a steady `onPick`, a key does not draw the rows that it will replace. */
+export const StationRow = memo(function StationRow({
   station,
   mode,
   distanceM,
@@ -80,4 +81,4 @@ export function StationRow({
       </LineChips>
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Station } from '@offline-transit/timetable/queries';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/core/strings';
 import { space } from '@/core/theme';
@@ -21,11 +21,14 @@ export function StationPicker({
   onClose,
 }: StationPickerProps): ReactNode {
   const [text, setText] = useState('');
-  const pick = (station: Station): void => {
-    onClose();
-    onPick(station);
-    rememberStation(station);
-  };
+  const pick = useCallback(
+    (station: Station) => {
+      onClose();
+      onPick(station);
+      rememberStation(station);
+    },
+    [onClose, onPick],
+  );
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchCard
