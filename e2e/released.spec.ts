@@ -25,46 +25,41 @@ async function restore(
   );
   await page.goto('/db/blank');
   const data = {
-    ...stored,
-    schedule: [...stored.schedule],
+    storage: stored.storage,
+    files: [
+      { name: stored.scheduleName, bytes: stored.schedule },
+      ...stored.maps,
+    ].map(({ name, bytes }) => ({ name, bytes: [...bytes] })),
     userDatabase: [...stored.userDatabase],
     skip: POOL_HEADER_BYTES,
   };
   const replace = () =>
-    page.evaluate(
-      async ({ storage, scheduleName, schedule, userDatabase, skip }) => {
-        async function write(file: FileSystemFileHandle, parts: BlobPart[]) {
-          const writer = await file.createWritable();
-          await writer.write(new Blob(parts));
-          await writer.close();
-        }
-        const root = await navigator.storage.getDirectory();
-        await root.removeEntry('downloads', { recursive: true });
-        const downloads = await root.getDirectoryHandle('downloads', {
-          create: true,
-        });
-        const file = await downloads.getFileHandle(scheduleName, {
-          create: true,
-        });
-        await write(file, [new Uint8Array(schedule)]);
+    page.evaluate(async ({ storage, files, userDatabase, skip }) => {
+      async function write(file: FileSystemFileHandle, parts: BlobPart[]) {
+        const writer = await file.createWritable();
+        await writer.write(new Blob(parts));
+        await writer.close();
+      }
+      const root = await navigator.storage.getDirectory();
+      await root.removeEntry('downloads', { recursive: true });
+      const downloads = await root.getDirectoryHandle('downloads', {
+        create: true,
+      });
+      for (const { name, bytes } of files) {
+        const file = await downloads.getFileHandle(name, { create: true });
+        await write(file, [new Uint8Array(bytes)]);
+      }
 
-        const pool = await root.getDirectoryHandle('expo-sqlite');
-        for await (const name of pool.keys()) {
-          const slot = await pool.getFileHandle(name);
-          const head = await (
-            await slot.getFile()
-          )
-            .slice(0, skip)
-            .arrayBuffer();
-          if (!new TextDecoder().decode(head).includes('user.sqlite\0'))
-            continue;
-          await write(slot, [head, new Uint8Array(userDatabase)]);
-        }
-        localStorage.clear();
-        Object.assign(localStorage, storage);
-      },
-      data,
-    );
+      const pool = await root.getDirectoryHandle('expo-sqlite');
+      for await (const name of pool.keys()) {
+        const slot = await pool.getFileHandle(name);
+        const head = await (await slot.getFile()).slice(0, skip).arrayBuffer();
+        if (!new TextDecoder().decode(head).includes('user.sqlite\0')) continue;
+        await write(slot, [head, new Uint8Array(userDatabase)]);
+      }
+      localStorage.clear();
+      Object.assign(localStorage, storage);
+    }, data);
   await expect(replace).toPass();
   await app.setOnline(false);
 }
