@@ -47,6 +47,12 @@ test('of two alarms a double click cancels one, and the other rings with what a 
   await expect(page.getByTestId('alarm-banner')).toContainText(
     'The change at B no longer works',
   );
+  // Saves take turns, so once a later one is confirmed, the warning is stored.
+  await button(/^Back$/).click();
+  await page.getByRole('tab', { name: 'Lines' }).click();
+  await page.getByTestId('line-row').first().click();
+  await button('Add to Favorites').click();
+  await expect(page.getByText('Saved to Favorites')).toBeVisible();
   await page.reload();
   await expect(button('Review')).toBeVisible();
   await page.clock.fastForward('02:00:00');
