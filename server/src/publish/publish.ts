@@ -9,7 +9,6 @@ import type { Delivery } from '../editions/feed-editions';
 import { joinEditions } from '../editions/join-editions';
 import { updateFeeds, type Hold } from '../editions/update-feeds';
 import { makeMaps } from '../maps/make-maps';
-import { assetOf } from '../release/asset';
 import { described } from '../release/described-file';
 import { finishCommit, publishedStamp } from '../release/journal';
 import { commitRelease, readSchedule, scheduleOf } from '../release/release';
@@ -104,7 +103,8 @@ async function publishDeliveries(
   report.notes.unshift(...deliveryNotes(deliveries, update));
   for (const note of report.notes) log(`Note: ${note}`);
   const kept = held.length > 0 && !update.changed;
-  let schedule = (kept && earlier) || scheduleOf({ ...assetOf(bytes), meta });
+  let schedule =
+    (kept && earlier) || scheduleOf({ bytes, sha256: meta.sha256, meta });
   for (const text of warningsOf(held, schedule, now)) log(`Warning: ${text}`);
 
   // A host's fault must not keep new times from riders.
