@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Bar from 'react-native-progress/Bar';
+import type { Progress } from '@/core/download';
 import { dotted, sizeText, t } from '@/core/strings';
 import { space, useColors } from '@/core/theme';
 import { Text } from './text';
 
-export interface DownloadProgressProps {
+export interface DownloadProgressProps extends Progress {
   /** What is being downloaded, for screen readers. */
   label: string;
-  receivedBytes: number;
-  totalBytes: number;
 }
 
 export function DownloadProgress({

@@ -18,6 +18,11 @@ function DeadEnd(props: ComponentProps<typeof EmptyState>): ReactNode {
   );
 }
 
+const reload = (): { label: string; onPress(): void } => ({
+  label: t('common.retry'),
+  onPress: () => void reloadAppAsync(),
+});
+
 export function OtherTabScreen(): ReactNode {
   return (
     <DeadEnd
@@ -39,10 +44,7 @@ export function LaunchFailedScreen({
       title={t('sync.launch.failed')}
       text={failureMessage(failure)}
       // In a browser, SQLite cannot start twice in one page.
-      actions={[
-        { label: t('common.retry'), onPress: () => void reloadAppAsync() },
-        copyDetails(failure.cause),
-      ]}
+      actions={[reload(), copyDetails(failure.cause)]}
     />
   );
 }
@@ -54,9 +56,7 @@ export function NotLoadedScreen(): ReactNode {
       icon={TriangleAlert}
       title={t('sync.launch.notLoaded')}
       text={t('sync.launch.notLoadedHelp')}
-      actions={[
-        { label: t('common.retry'), onPress: () => void reloadAppAsync() },
-      ]}
+      actions={[reload()]}
     />
   );
 }
